@@ -1,0 +1,25 @@
+import type { Platform } from '@offline-mapper/core/io/platform.ts';
+import type { Storage } from '@offline-mapper/core/storage/storage.ts';
+import type { ComponentType } from 'react';
+import type { DatePickerProps, DeviceService } from './device.ts';
+import type { FilePickerService, SharingService } from './files.ts';
+import type { HeadingService, LocationService } from './location.ts';
+import type { MapViewProps } from './map-view.ts';
+import type { AudioService, CameraService, ImageService, VideoPlayerProps } from './media.ts';
+
+/** Every device capability that the app uses. An entry point creates it and hands it to `App`. */
+export interface Services extends Platform {
+  /** Returns the process's one `Storage`, which the UI shares with the location task. */
+  getStorage: () => Promise<Storage>;
+  location: LocationService;
+  heading: HeadingService;
+  camera: CameraService;
+  images: ImageService;
+  audio: AudioService;
+  filePicker: FilePickerService;
+  sharing: SharingService;
+  device: DeviceService;
+  MapView: ComponentType<MapViewProps>;
+  VideoPlayer: ComponentType<VideoPlayerProps>;
+  DatePicker: ComponentType<DatePickerProps>;
+}
