@@ -1,0 +1,57 @@
+import { unwrapLongitude, wrapLongitude } from './angles.ts';
+import type { Bounds, Position } from './types.ts';
+
+export function calculateBounds(positions: readonly Position[]): Bounds {
+  if (positions.length === 0) throw new RangeError('positions must not be empty');
+  const bounds: Bounds = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const [longitude, latitude] of positions) {
+    bounds[0] = Math.min(bounds[0], longitude);
+    bounds[1] = Math.min(bounds[1], latitude);
+    bounds[2] = Math.max(bounds[2], longitude);
+    bounds[3] = Math.max(bounds[3], latitude);
+  }
+  return bounds;
+}
+
+export function getBoundsCenter([west, south, east, north]: Bounds): Position {
+  return [(west + east) / 2, (south + north) / 2];
+}
+
+export function shiftBounds([west, south, east, north]: Bounds, offsetDeg: number): Bounds {
+  return [west + offsetDeg, south, east + offsetDeg, north];
+}
+
+/** Returns the same box with `west` in [-180, 180). */
+export function wrapBounds(bounds: Bounds): Bounds {
+  return shiftBounds(bounds, wrapLongitude(bounds[0]) - bounds[0]);
+}
+
+/** Returns the copy of `bounds`, whole turns east or west, that lies nearest to `reference`. */
+export function unwrapBounds(bounds: Bounds, reference: Bounds): Bounds {
+  const [longitude] = getBoundsCenter(bounds);
+  return shiftBounds(bounds, unwrapLongitude(longitude, getBoundsCenter(reference)[0]) - longitude);
+}
+
+/** Returns the box around all of `boxes`, spanning the antimeridian where that is shorter. */
+export function unionBounds(boxes: readonly Bounds[]): Bounds | null {
+  const [first] = boxes;
+  if (first === undefined) return null;
+  const corners = boxes.flatMap((box): Position[] => {
+    const [west, south, east, north] = unwrapBounds(box, first);
+    return [
+      [west, south],
+      [east, north],
+    ];
+  });
+  return calculateBounds(corners);
+}
+
+export function intersectsBounds(first: Bounds, second: Bounds): boolean {
+  const [west, south, east, north] = unwrapBounds(second, first);
+  return west <= first[2] && east >= first[0] && south <= first[3] && north >= first[1];
+}
+
+export function containsBounds(outer: Bounds, inner: Bounds): boolean {
+  const [west, south, east, north] = unwrapBounds(inner, outer);
+  return west >= outer[0] && east <= outer[2] && south >= outer[1] && north <= outer[3];
+}

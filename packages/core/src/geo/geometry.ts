@@ -1,0 +1,78 @@
+import { calculatePolygonAreaM2 } from './area.ts';
+import { calculatePathLengthM } from './distance.ts';
+import type { Geometry, GeometryType, Position } from './types.ts';
+
+export function getGeometryType(geometry: Geometry): GeometryType {
+  switch (geometry.type) {
+    case 'Point':
+    case 'MultiPoint':
+      return 'point';
+    case 'LineString':
+    case 'MultiLineString':
+      return 'line';
+    case 'Polygon':
+    case 'MultiPolygon':
+      return 'polygon';
+  }
+}
+
+/** Returns each line or ring. A point is a path of one position. */
+export function listPaths(geometry: Geometry): Position[][] {
+  switch (geometry.type) {
+    case 'Point':
+      return [[geometry.coordinates]];
+    case 'MultiPoint':
+      return geometry.coordinates.map((position) => [position]);
+    case 'LineString':
+      return [geometry.coordinates];
+    case 'MultiLineString':
+    case 'Polygon':
+      return geometry.coordinates;
+    case 'MultiPolygon':
+      return geometry.coordinates.flat();
+  }
+}
+
+/** Returns the rings of each polygon part, or nothing for points and lines. */
+export function listPolygons(geometry: Geometry): Position[][][] {
+  if (geometry.type === 'Polygon') return [geometry.coordinates];
+  return geometry.type === 'MultiPolygon' ? geometry.coordinates : [];
+}
+
+export function listPositions(geometry: Geometry): Position[] {
+  return listPaths(geometry).flat();
+}
+
+/** Returns a copy with each line or ring replaced by `transform`'s result. Points are kept. */
+export function mapPaths(
+  geometry: Geometry,
+  transform: (path: Position[]) => Position[],
+): Geometry {
+  switch (geometry.type) {
+    case 'Point':
+    case 'MultiPoint':
+      return geometry;
+    case 'LineString':
+      return { type: geometry.type, coordinates: transform(geometry.coordinates) };
+    case 'MultiLineString':
+    case 'Polygon':
+      return { type: geometry.type, coordinates: geometry.coordinates.map(transform) };
+    case 'MultiPolygon':
+      return {
+        type: geometry.type,
+        coordinates: geometry.coordinates.map((rings) => rings.map(transform)),
+      };
+  }
+}
+
+/** Returns the length of a line, or the perimeter of a polygon including its holes. */
+export function calculateLengthM(geometry: Geometry): number {
+  return listPaths(geometry).reduce((lengthM, path) => lengthM + calculatePathLengthM(path), 0);
+}
+
+export function calculateAreaM2(geometry: Geometry): number {
+  return listPolygons(geometry).reduce(
+    (areaM2, rings) => areaM2 + calculatePolygonAreaM2(rings),
+    0,
+  );
+}

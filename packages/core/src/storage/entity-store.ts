@@ -1,0 +1,50 @@
+import { createStore, type Store } from 'tinybase';
+import type { BaseMap } from '../model/base-map.ts';
+import type { Layer } from '../model/layer.ts';
+import type { Project } from '../model/project.ts';
+
+/** The TinyBase tables that screens subscribe to. They mirror committed rows that are not deleted. */
+export interface EntityTables {
+  maps: BaseMap;
+  projects: Project;
+  layers: Layer;
+}
+
+export type EntityTable = keyof EntityTables;
+
+/**
+ * The one cell of each row, which holds the whole entity. As a cell of its own, user text that
+ * starts with U+FFFD would be dropped, because TinyBase reserves that prefix.
+ */
+export const ENTITY_CELL = 'entity';
+
+export type EntityStore = Store;
+
+export function createEntityStore(): EntityStore {
+  return createStore();
+}
+
+export function setEntities<Table extends EntityTable>(
+  store: EntityStore,
+  table: Table,
+  entities: readonly EntityTables[Table][],
+): void {
+  store.transaction(() => {
+    for (const entity of entities) store.setCell(table, entity.id, ENTITY_CELL, { ...entity });
+  });
+}
+
+export function getEntity<Table extends EntityTable>(
+  store: EntityStore,
+  table: Table,
+  id: string,
+): EntityTables[Table] | undefined {
+  return store.getCell(table, id, ENTITY_CELL) as EntityTables[Table] | undefined;
+}
+
+export function listEntities<Table extends EntityTable>(
+  store: EntityStore,
+  table: Table,
+): EntityTables[Table][] {
+  return store.getRowIds(table).flatMap((id) => getEntity(store, table, id) ?? []);
+}

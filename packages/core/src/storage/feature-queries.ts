@@ -1,0 +1,64 @@
+import type { Bounds } from '../geo/types.ts';
+import type { Feature } from '../model/feature.ts';
+import type { Storage } from './context.ts';
+import {
+  FEATURE_COLUMNS,
+  FEATURES_WITH_LAYERS,
+  toFeature,
+  type FeatureRow,
+} from './feature-rows.ts';
+import { buildSpatialFilter } from './spatial-filter.ts';
+import type { SqlValue } from '../io/sqlite.ts';
+
+const BATCH_SIZE = 500;
+
+const LAYER_FEATURES = `
+  FROM ${FEATURES_WITH_LAYERS} WHERE layers.id = ? AND features.deleted_at_ms IS NULL`;
+
+function selectRows(
+  { database }: Storage,
+  clause: string,
+  parameters: readonly SqlValue[],
+): Promise<FeatureRow[]> {
+  return database.read((sql) => sql.query(`SELECT ${FEATURE_COLUMNS} ${clause}`, parameters));
+}
+
+/** Yields the layer's features in creation order. Writes can run between two batches. */
+export async function* readFeatureBatches(
+  storage: Storage,
+  layerId: string,
+): AsyncGenerator<Feature[]> {
+  let lastKey = 0;
+  for (;;) {
+    const rows = await selectRows(
+      storage,
+      `${LAYER_FEATURES} AND features.key > ? ORDER BY features.key LIMIT ${BATCH_SIZE}`,
+      [layerId, lastKey],
+    );
+    const lastRow = rows.at(-1);
+    if (lastRow === undefined) return;
+    lastKey = lastRow.key;
+    yield rows.map(toFeature);
+  }
+}
+
+/** Returns up to `limit` of the layer's features, newest first. */
+export async function listNewestFeatures(
+  storage: Storage,
+  layerId: string,
+  limit: number,
+): Promise<Feature[]> {
+  const clause = `${LAYER_FEATURES} ORDER BY features.key DESC LIMIT ?`;
+  return (await selectRows(storage, clause, [layerId, limit])).map(toFeature);
+}
+
+/** Returns up to `limit` features of `layerIds` whose bounding boxes intersect `bounds`. */
+export async function listFeaturesInBounds(
+  storage: Storage,
+  query: { layerIds: readonly string[]; bounds: Bounds; limit: number },
+): Promise<Feature[]> {
+  const { clause, parameters } = buildSpatialFilter(query.layerIds, query.bounds);
+  return (await selectRows(storage, `${clause} LIMIT ?`, [...parameters, query.limit])).map(
+    toFeature,
+  );
+}

@@ -1,0 +1,28 @@
+import type { Project } from '../model/project.ts';
+import type { Mirror } from './mirror.ts';
+
+export interface ProjectRow {
+  id: string;
+  name: string;
+  description: string;
+  map_id: string | null;
+  active_layer_id: string | null;
+  last_camera: string | null;
+  created_at_ms: number;
+  updated_at_ms: number;
+}
+
+export const PROJECT_MIRROR: Mirror<'projects', ProjectRow> = {
+  table: 'projects',
+  condition: 'deleted_at_ms IS NULL',
+  toEntity: (row): Project => ({
+    id: row.id,
+    name: row.name,
+    description: row.description,
+    mapId: row.map_id,
+    activeLayerId: row.active_layer_id,
+    lastCamera: row.last_camera === null ? null : JSON.parse(row.last_camera),
+    createdAtMs: row.created_at_ms,
+    updatedAtMs: row.updated_at_ms,
+  }),
+};

@@ -1,0 +1,100 @@
+import type { Storage } from './context.ts';
+import type { Transaction } from './database.ts';
+import { publishRow } from './mirror.ts';
+import { PROJECT_MIRROR } from './project-rows.ts';
+import { insertRow, queryOne, toAssignments, type Columns } from './sql.ts';
+
+/** One change to a project. Every row and field that it touches is stamped with `revision`. */
+export interface Edit {
+  storage: Storage;
+  transaction: Transaction;
+  projectId: string;
+  /** `replicaId:counter`. */
+  revision: string;
+  timeMs: number;
+}
+
+/** The key in `field_revisions` that records a deletion or a restoration. */
+export const DELETION_FIELD = 'isDeleted';
+
+/** Takes the project's next revision and marks the project as changed. */
+export async function beginEdit(
+  storage: Storage,
+  transaction: Transaction,
+  projectId: string,
+): Promise<Edit> {
+  const { counter } = await queryOne<{ counter: number }>(
+    transaction,
+    `INSERT INTO project_versions (project_id, replica_id, counter) VALUES (?, ?, 1)
+     ON CONFLICT DO UPDATE SET counter = counter + 1 RETURNING counter`,
+    [projectId, storage.replicaId],
+  );
+  const timeMs = storage.clock.now();
+  await transaction.query('UPDATE projects SET updated_at_ms = ? WHERE id = ?', [
+    timeMs,
+    projectId,
+  ]);
+  await publishRow(storage, transaction, PROJECT_MIRROR, projectId);
+  return { storage, transaction, projectId, revision: `${storage.replicaId}:${counter}`, timeMs };
+}
+
+export async function insertVersionedRow(
+  { transaction, revision, timeMs }: Edit,
+  table: string,
+  columns: Columns,
+): Promise<void> {
+  await insertRow(transaction, table, {
+    created_revision: revision,
+    created_at_ms: timeMs,
+    updated_at_ms: timeMs,
+    ...columns,
+  });
+}
+
+export interface VersionedUpdate {
+  table: string;
+  id: string;
+  columns: Columns;
+  /** The mergeable fields whose values differ from the stored ones. */
+  changedFields: readonly string[];
+}
+
+export async function updateVersionedRow(
+  { transaction, revision, timeMs }: Edit,
+  { table, id, columns, changedFields }: VersionedUpdate,
+): Promise<void> {
+  const allColumns = { ...columns, updated_at_ms: timeMs };
+  const fieldRevisions = Object.fromEntries(changedFields.map((field) => [field, revision]));
+  await queryOne(
+    transaction,
+    `UPDATE ${table}
+     SET ${toAssignments(allColumns).join(', ')}, field_revisions = json_patch(field_revisions, ?)
+     WHERE id = ? RETURNING id`,
+    [...Object.values(allColumns), JSON.stringify(fieldRevisions), id],
+  );
+}
+
+/** Moves a row into or out of "Recently deleted". Its children follow without being touched. */
+export async function setRowDeleted(
+  edit: Edit,
+  table: string,
+  id: string,
+  isDeleted: boolean,
+): Promise<void> {
+  await updateVersionedRow(edit, {
+    table,
+    id,
+    columns: { deleted_at_ms: isDeleted ? edit.timeMs : null },
+    changedFields: [DELETION_FIELD],
+  });
+}
+
+/** Returns the keys whose values differ, including those that only one side has. */
+export function listChangedFields(
+  previous: Record<string, unknown>,
+  next: Record<string, unknown>,
+): string[] {
+  return Object.keys({ ...previous, ...next }).filter(
+    (key) => JSON.stringify(previous[key]) !== JSON.stringify(next[key]),
+  );
+}
