@@ -1,0 +1,52 @@
+import { VERSIONED_COLUMNS } from './projects.ts';
+
+export const COLLECTION_TABLES = `
+-- Each row owns its files: no two rows share a path.
+CREATE TABLE attachments (
+  ${VERSIONED_COLUMNS},
+  feature_id TEXT NOT NULL REFERENCES features (id) ON DELETE CASCADE,
+  kind TEXT NOT NULL,
+  name TEXT NOT NULL,
+  file_path TEXT NOT NULL,
+  mime TEXT NOT NULL,
+  size_bytes INTEGER NOT NULL,
+  duration_s REAL,
+  sha256 TEXT NOT NULL,
+  thumbnail_path TEXT,
+  levels TEXT
+) STRICT;
+
+CREATE INDEX attachments_by_feature ON attachments (feature_id);
+
+-- The tables below are local to this device and take no revisions.
+
+CREATE TABLE drafts (
+  project_id TEXT PRIMARY KEY REFERENCES projects (id) ON DELETE CASCADE,
+  layer_id TEXT NOT NULL REFERENCES layers (id) ON DELETE CASCADE,
+  feature_id TEXT REFERENCES features (id) ON DELETE CASCADE,
+  step TEXT NOT NULL,
+  accuracy_m REAL,
+  texts TEXT NOT NULL,
+  added_attachments TEXT NOT NULL,
+  removed_attachment_ids TEXT NOT NULL
+) STRICT;
+
+-- Apart from drafts, so that a keystroke never rewrites a large geometry.
+CREATE TABLE draft_sketches (
+  project_id TEXT PRIMARY KEY REFERENCES drafts (project_id) ON DELETE CASCADE,
+  sketch TEXT NOT NULL
+) STRICT;
+
+-- What "remember the last value" and auto-numbering continue from, by field id.
+CREATE TABLE prefill_values (
+  layer_id TEXT PRIMARY KEY REFERENCES layers (id) ON DELETE CASCADE,
+  attributes TEXT NOT NULL
+) STRICT;
+
+-- What the open camera's result is for, and that result once it has arrived.
+CREATE TABLE pending_capture (
+  id INTEGER PRIMARY KEY CHECK (id = 1),
+  target TEXT NOT NULL,
+  source TEXT
+) STRICT;
+`;
