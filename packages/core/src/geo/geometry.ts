@@ -2,6 +2,9 @@ import { calculatePolygonAreaM2 } from './area.ts';
 import { calculatePathLengthM } from './distance.ts';
 import type { Geometry, GeometryType, Position } from './types.ts';
 
+/** The fewest distinct vertices that a path of each type needs. */
+export const MIN_VERTEX_COUNT: Record<GeometryType, number> = { point: 1, line: 2, polygon: 3 };
+
 export function getGeometryType(geometry: Geometry): GeometryType {
   switch (geometry.type) {
     case 'Point':
