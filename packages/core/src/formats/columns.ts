@@ -1,0 +1,51 @@
+import { calculateAreaM2, calculateLengthM } from '../geo/geometry.ts';
+import type { DataFeature, DataField, DataLayer, DataValue } from './dataset.ts';
+import { formatTimestamp } from './values.ts';
+
+const SQUARE_METRES_PER_HECTARE = 10_000;
+
+const METADATA_COLUMNS: readonly DataField[] = [
+  { name: 'status', type: 'text' },
+  { name: 'accuracy_m', type: 'number' },
+  { name: 'heading_deg', type: 'number' },
+  { name: 'created_at', type: 'dateTime' },
+  { name: 'updated_at', type: 'dateTime' },
+];
+
+const LENGTH_COLUMN: DataField = { name: 'length_m', type: 'number' };
+const AREA_COLUMN: DataField = { name: 'area_ha', type: 'number' };
+
+/** The part of a layer that decides its columns. */
+export type LayerSchema = Pick<DataLayer, 'fields' | 'geometryType' | 'hasMetadata'>;
+
+/** Returns the layer's fields, then the metadata, then the measurements. Names can repeat. */
+export function listColumns({ fields, geometryType, hasMetadata }: LayerSchema): DataField[] {
+  return [
+    ...fields,
+    ...(hasMetadata ? METADATA_COLUMNS : []),
+    ...(geometryType === 'point' ? [] : [LENGTH_COLUMN]),
+    ...(geometryType === 'polygon' ? [AREA_COLUMN] : []),
+  ];
+}
+
+/** Returns the values of `listColumns`. Lengths are rounded to 1 mm and areas to 0.01 m². */
+export function buildRow(layer: LayerSchema, feature: DataFeature): DataValue[] {
+  const row = feature.values.slice();
+  if (layer.hasMetadata) {
+    const createdAt = formatTimestamp(feature.createdAtMs);
+    const isEdited = feature.updatedAtMs !== feature.createdAtMs;
+    const updatedAt = isEdited ? formatTimestamp(feature.updatedAtMs) : createdAt;
+    row.push(feature.status, feature.accuracyM, feature.headingDeg, createdAt, updatedAt);
+  }
+  if (layer.geometryType !== 'point') {
+    row.push(Number(calculateLengthM(feature.geometry).toFixed(3)));
+  }
+  if (layer.geometryType === 'polygon') {
+    row.push(Number((calculateAreaM2(feature.geometry) / SQUARE_METRES_PER_HECTARE).toFixed(6)));
+  }
+  return row;
+}
+
+export function getTitle({ titleFieldIndex }: DataLayer, feature: DataFeature): string {
+  return titleFieldIndex === null ? '' : String(feature.values[titleFieldIndex] ?? '');
+}

@@ -1,0 +1,138 @@
+import { wrapLongitude } from '../../geo/angles.ts';
+import { listPaths } from '../../geo/geometry.ts';
+import type { Position } from '../../geo/types.ts';
+import { buildRow, getTitle, listColumns } from '../columns.ts';
+import type { DataFeature, DataLayer, Dataset, DataTrack, DataTrackPoint } from '../dataset.ts';
+import { createNameAllocator } from '../names.ts';
+import { writeText, type Output } from '../output.ts';
+import { formatDecimal, formatTimestamp } from '../values.ts';
+import { escapeXml, formatElement, XML_DECLARATION } from '../xml.ts';
+
+// Attributes are extension elements in GDAL's namespace, which QGIS shows as fields.
+const ROOT_TAG =
+  '<gpx version="1.1" creator="Offline Mapper" xmlns="http://www.topografix.com/GPX/1/1"' +
+  ' xmlns:ogr="http://osgeo.org/gdal">\n';
+
+/**
+ * Expat, which GDAL parses with, allows in names only the letters of Unicode 2.0. These ranges of
+ * Latin, Greek, Cyrillic, Hebrew, Arabic, Thai, kana, Han and Hangul are among them.
+ */
+const NON_NAME_CHARACTERS =
+  /[^\wÀ-ÖØ-öø-ıĴ-ľŁ-ňŊ-žΆΈ-ΊΌΎ-ΡΣ-ώЁ-ЌЎ-яё-ќў-џҐґא-תء-غف-يก-ฮะ-ฺเ-๎ぁ-ゔァ-ヺー一-龥가-힣]+/g;
+
+interface ExtensionColumn {
+  /** The escaped start of the column's line in `<desc>`, or null when it has no line. */
+  label: string | null;
+  startTag: string;
+  endTag: string;
+}
+
+function listExtensionColumns(layer: DataLayer): ExtensionColumn[] {
+  const allocateName = createNameAllocator();
+  return listColumns(layer).map(({ name }, index) => {
+    const localName = name.replace(NON_NAME_CHARACTERS, '_');
+    const elementName = allocateName(
+      /^[\dะ-ฺๆ-๎ー]|^$/.test(localName) ? `_${localName}` : localName,
+    );
+    const nameAttribute = elementName === name ? '' : ` name="${escapeXml(name)}"`;
+    const isDescribed = index < layer.fields.length && index !== layer.titleFieldIndex;
+    return {
+      label: isDescribed ? `${escapeXml(name)}: ` : null,
+      startTag: `<ogr:${elementName}${nameAttribute}>`,
+      endTag: `</ogr:${elementName}>`,
+    };
+  });
+}
+
+/** Returns the elements that waypoints and routes share. GPS receivers show only `<desc>`. */
+function formatDetails(layer: DataLayer, columns: ExtensionColumn[], feature: DataFeature): string {
+  const row = buildRow(layer, feature);
+  let description = '';
+  let extensions = '';
+  columns.forEach(({ label, startTag, endTag }, index) => {
+    const value = row[index] ?? null;
+    if (value === null) return;
+    const text = typeof value === 'string' ? escapeXml(value) : value;
+    extensions += startTag + text + endTag;
+    if (label !== null) description += (description && '\n') + label + text;
+  });
+  return (
+    formatElement('name', getTitle(layer, feature)) +
+    (description && `<desc>${description}</desc>`) +
+    formatElement('type', layer.name) +
+    (extensions && `<extensions>${extensions}</extensions>`)
+  );
+}
+
+function formatPoint(tagName: string, position: Position, content: string): string {
+  const latitude = formatDecimal(position[1]);
+  const longitude = formatDecimal(wrapLongitude(position[0]));
+  const elevation = position[2] === undefined ? '' : `<ele>${formatDecimal(position[2])}</ele>`;
+  return `<${tagName} lat="${latitude}" lon="${longitude}">${elevation}${content}</${tagName}>\n`;
+}
+
+function formatTime(timestampMs: number | null): string {
+  return formatElement('time', formatTimestamp(timestampMs));
+}
+
+/** GPX has no multi-part geometry, so each part becomes a waypoint or a route of its own. */
+async function* formatLayer(layer: DataLayer): AsyncGenerator<string> {
+  const columns = listExtensionColumns(layer);
+  for await (const features of layer.readFeatures()) {
+    let text = '';
+    for (const feature of features) {
+      const details = formatDetails(layer, columns, feature);
+      for (const path of listPaths(feature.geometry)) {
+        if (layer.geometryType === 'line') {
+          const points = path.map((position) => formatPoint('rtept', position, ''));
+          text += `<rte>${details}\n${points.join('')}</rte>\n`;
+        } else if (path[0]) {
+          text += formatPoint('wpt', path[0], formatTime(feature.createdAtMs) + details);
+        }
+      }
+    }
+    yield text;
+  }
+}
+
+function formatTrackPoint({ position, timestampMs, accuracyM }: DataTrackPoint): string {
+  const extensions =
+    accuracyM === null
+      ? ''
+      : `<extensions><ogr:accuracy_m>${accuracyM}</ogr:accuracy_m></extensions>`;
+  return formatPoint('trkpt', position, formatTime(timestampMs) + extensions);
+}
+
+async function* formatTrack(track: DataTrack): AsyncGenerator<string> {
+  yield `<trk>${formatElement('name', track.name)}<trkseg>\n`;
+  let segmentIndex: number | undefined;
+  for await (const points of track.readPoints()) {
+    let text = '';
+    for (const point of points) {
+      if (point.segmentIndex !== (segmentIndex ?? point.segmentIndex))
+        text += '</trkseg><trkseg>\n';
+      segmentIndex = point.segmentIndex;
+      text += formatTrackPoint(point);
+    }
+    yield text;
+  }
+  yield '</trkseg></trk>\n';
+}
+
+async function* formatGpx(dataset: Dataset): AsyncGenerator<string> {
+  const metadata = formatElement('name', dataset.name) + formatElement('desc', dataset.description);
+  yield `${XML_DECLARATION}${ROOT_TAG}<metadata>${metadata}</metadata>\n`;
+  // The schema requires waypoints, then routes, then tracks.
+  for (const geometryType of ['point', 'line']) {
+    for (const layer of dataset.layers) {
+      if (layer.geometryType === geometryType) yield* formatLayer(layer);
+    }
+  }
+  for (const track of dataset.tracks) yield* formatTrack(track);
+  yield '</gpx>\n';
+}
+
+/** Writes GPX 1.1, which holds neither polygons nor attachments. */
+export function writeGpx(dataset: Dataset, output: Output): Promise<void> {
+  return writeText(output, formatGpx(dataset));
+}

@@ -1,0 +1,47 @@
+/** Leaves room for an extension within the 255 bytes that file systems allow. */
+const MAX_FILE_STEM_BYTES = 120;
+
+const RESERVED_WINDOWS_NAME = /^(con|prn|aux|nul|com\d|lpt\d)(\.|$)/i;
+
+/** Separators, wildcards, controls, direction overrides, and what ends or escapes a URL's path. */
+const UNSAFE_FILE_CHARACTERS = /[/\\:*?"<>|#%\s\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]+/gu;
+
+/** Returns the longest start of `text` that has whole characters and fits `maxBytes` of UTF-8. */
+export function truncateUtf8(text: string, maxBytes: number): string {
+  let sizeBytes = 0;
+  let length = 0;
+  for (const character of text) {
+    const codePoint = character.codePointAt(0) ?? 0;
+    sizeBytes += codePoint < 0x80 ? 1 : codePoint < 0x800 ? 2 : codePoint < 0x10000 ? 3 : 4;
+    if (sizeBytes > maxBytes) break;
+    length += character.length;
+  }
+  return text.slice(0, length);
+}
+
+/** Returns a file name without extension that is valid on Android, iOS, macOS and Windows. */
+export function toFileStem(name: string, fallback: string): string {
+  const cleanName = name.replace(UNSAFE_FILE_CHARACTERS, ' ').replace(/^[. ]+/, '');
+  const stem = truncateUtf8(cleanName, MAX_FILE_STEM_BYTES).replace(/[. ]+$/, '') || fallback;
+  return RESERVED_WINDOWS_NAME.test(stem) ? `_${stem}` : stem;
+}
+
+/**
+ * Returns a function that cuts a name to `maxBytes` and appends `_2`, `_3`, … until it differs,
+ * ignoring case, from `reservedNames` and from every name that the function returned before.
+ */
+export function createNameAllocator(
+  reservedNames: readonly string[] = [],
+  maxBytes = Infinity,
+): (name: string) => string {
+  const usedNames = new Set(reservedNames.map((name) => name.toLowerCase()));
+  return (name) => {
+    let uniqueName = truncateUtf8(name, maxBytes);
+    for (let number = 2; usedNames.has(uniqueName.toLowerCase()); number++) {
+      const suffix = `_${number}`;
+      uniqueName = truncateUtf8(name, maxBytes - suffix.length) + suffix;
+    }
+    usedNames.add(uniqueName.toLowerCase());
+    return uniqueName;
+  };
+}

@@ -1,0 +1,50 @@
+import type { Dataset } from '../formats/dataset.ts';
+import { FILE_FORMATS, type FileFormat } from '../formats/file-format.ts';
+import { toFileStem } from '../formats/names.ts';
+import { writeDataset } from '../formats/write-dataset.ts';
+import type { Platform } from '../io/platform.ts';
+import type { TaskOptions } from '../io/task.ts';
+
+/** An app that received a file can read it after the share sheet closed, as a mail upload does. */
+const MAX_EXPORT_AGE_MS = 60 * 60 * 1000;
+
+export interface ExportedFile {
+  path: string;
+  mime: string;
+  sizeBytes: number;
+}
+
+/** Android's share provider exposes only the cache. */
+function getExportsDirectory({ fileSystem }: Platform): string {
+  return `${fileSystem.cacheDirectory}/exports`;
+}
+
+/** Deletes the exports that are over an hour old, complete or not. */
+export async function removeOldExports(platform: Platform): Promise<void> {
+  const { fileSystem, clock } = platform;
+  const directory = getExportsDirectory(platform);
+  for (const name of await fileSystem.listDirectory(directory)) {
+    const ageMs = Math.abs(clock.now() - Number.parseInt(name, 10));
+    if (!(ageMs < MAX_EXPORT_AGE_MS)) await fileSystem.delete(`${directory}/${name}`);
+  }
+}
+
+/** Writes the dataset to a file with its name, in a directory that is named by the time. */
+export async function exportDataset(
+  platform: Platform,
+  dataset: Dataset,
+  format: FileFormat,
+  options: TaskOptions = {},
+): Promise<ExportedFile> {
+  const { fileSystem, clock, crypto } = platform;
+  const { extension, mime } = FILE_FORMATS[format];
+  const directory = `${getExportsDirectory(platform)}/${clock.now()}-${crypto.createUuid()}`;
+  const path = `${directory}/${toFileStem(dataset.name, 'Export')}.${extension}`;
+  try {
+    await writeDataset(platform, dataset, { format, path }, options);
+  } catch (error) {
+    await fileSystem.delete(directory);
+    throw error;
+  }
+  return { path, mime, sizeBytes: (await fileSystem.getSizeBytes(path)) ?? 0 };
+}

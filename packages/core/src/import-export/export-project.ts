@@ -1,0 +1,28 @@
+import type { FileFormat } from '../formats/file-format.ts';
+import type { TaskOptions } from '../io/task.ts';
+import type { Storage } from '../storage/context.ts';
+import { openProjectDataset, type ExportSelection } from './export-dataset.ts';
+import { exportDataset, removeOldExports, type ExportedFile } from './export-file.ts';
+
+export { removeOldExports, type ExportSelection };
+
+export type ExportFormat = FileFormat;
+
+export interface ExportResult extends ExportedFile {
+  /** Features and tracks in the file. */
+  featureCount: number;
+}
+
+/** Writes the selection to a new file in the cache. A failed or cancelled export leaves none. */
+export async function exportProject(
+  storage: Storage,
+  selection: ExportSelection,
+  format: ExportFormat,
+  options: TaskOptions = {},
+): Promise<ExportResult> {
+  await removeOldExports(storage);
+  const dataset = await openProjectDataset(storage, selection, format);
+  const file = await exportDataset(storage, dataset, format, options);
+  const featureCount = dataset.layers.reduce((count, layer) => count + layer.featureCount, 0);
+  return { ...file, featureCount: featureCount + dataset.tracks.length };
+}
