@@ -1,13 +1,18 @@
 import { createStore, type Store } from 'tinybase';
 import type { BaseMap } from '../model/base-map.ts';
+import type { Feature } from '../model/feature.ts';
 import type { Layer } from '../model/layer.ts';
 import type { Project } from '../model/project.ts';
+import type { Track } from '../model/track.ts';
 
 /** The TinyBase tables that screens subscribe to. They mirror committed rows that are not deleted. */
 export interface EntityTables {
   maps: BaseMap;
   projects: Project;
   layers: Layer;
+  tracks: Track;
+  /** Only the features that are open in a card, a form or navigation. */
+  features: Feature;
 }
 
 export type EntityTable = keyof EntityTables;

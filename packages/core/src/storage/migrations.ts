@@ -1,12 +1,16 @@
 import type { SqlExecutor } from '../io/sqlite.ts';
 import { AppError } from '../model/errors.ts';
 import type { Database } from './database.ts';
+import { COLLECTION_TABLES } from './schema/collection.ts';
 import { FEATURE_TABLES } from './schema/features.ts';
 import { PROJECT_TABLES } from './schema/projects.ts';
+import { TRACK_TABLES } from './schema/tracks.ts';
 import { queryOne } from './sql.ts';
 
 /** The entry at index N takes the database from `user_version` N to N + 1. */
-const MIGRATIONS: readonly string[] = [[PROJECT_TABLES, FEATURE_TABLES].join('')];
+const MIGRATIONS: readonly string[] = [
+  PROJECT_TABLES + FEATURE_TABLES + COLLECTION_TABLES + TRACK_TABLES,
+];
 
 /** Returns the schema version without writing. Throws when a newer app wrote the database. */
 export async function readSchemaVersion(sql: SqlExecutor): Promise<number> {

@@ -13,6 +13,7 @@ import {
   updateVersionedRow,
 } from './revisions.ts';
 import { queryOne, updateRow, type Columns } from './sql.ts';
+import { assertNoActiveTrack } from './track-rows.ts';
 
 export interface ProjectDetails {
   name: string;
@@ -95,13 +96,17 @@ export function saveLastCamera(storage: Storage, projectId: string, camera: Came
   return updateLocalColumns(storage, projectId, { last_camera: JSON.stringify(camera) });
 }
 
-/** Moves the project, with everything in it, into or out of "Recently deleted". */
+/**
+ * Moves the project, with everything in it, into or out of "Recently deleted". Throws
+ * `trackRecording` while one of its tracks is recording or paused.
+ */
 export function setProjectDeleted(
   storage: Storage,
   projectId: string,
   isDeleted: boolean,
 ): Promise<void> {
   return storage.database.write(async (transaction) => {
+    if (isDeleted) await assertNoActiveTrack(transaction, (row) => row.project_id === projectId);
     const edit = await beginEdit(storage, transaction, projectId);
     await setRowDeleted(edit, 'projects', projectId, isDeleted);
     await publishRow(storage, transaction, PROJECT_MIRROR, projectId);

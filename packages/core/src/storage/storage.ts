@@ -9,6 +9,7 @@ import { MAP_MIRROR } from './maps.ts';
 import { migrateDatabase, readSchemaVersion } from './migrations.ts';
 import { loadMirror } from './mirror.ts';
 import { PROJECT_MIRROR } from './project-rows.ts';
+import { TRACK_MIRROR } from './track-rows.ts';
 
 export type { Storage };
 
@@ -38,6 +39,7 @@ async function initializeStorage(
     await loadMirror(storage, sql, MAP_MIRROR);
     await loadMirror(storage, sql, PROJECT_MIRROR);
     await loadMirror(storage, sql, LAYER_MIRROR);
+    await loadMirror(storage, sql, TRACK_MIRROR);
   });
   return storage;
 }

@@ -1,0 +1,80 @@
+import { unwrapLongitude } from '../geo/angles.ts';
+import { calculateDistanceM } from '../geo/distance.ts';
+import type { Position } from '../geo/types.ts';
+import { getFixPosition, type Fix } from '../model/fix.ts';
+import { getAccuracyM } from './jump-filter.ts';
+
+/*
+ * Summing the steps between fixes also sums their errors, which can add a third to a walk and
+ * never stops while the user stands. The odometer smooths the position and measures it in chords
+ * that are long against the error.
+ */
+
+const SMOOTHING_TIME_CONSTANT_MS = 3000;
+
+/** Multiples of the fix's accuracy. */
+const CHORD_FACTOR = 2;
+const STOP_RADIUS_FACTOR = 2.5;
+
+/** A better accuracy is treated as this one, because receivers understate their slow drift. */
+const MIN_ACCURACY_M = 4;
+
+/** A chord that is completed more slowly than this means that the user has stopped. */
+const MIN_MOVING_SPEED_MPS = 0.4;
+
+export interface Odometer {
+  smoothedPosition: Position;
+  timeMs: number;
+  /** Where the current chord begins, and the track's distance there. */
+  chordStart: { position: Position; timeMs: number; distanceM: number };
+  /** The mean of the fixes since the user stopped. Null while moving. */
+  stop: { center: Position; fixCount: number } | null;
+}
+
+export function createOdometer(fix: Fix, distanceM: number): Odometer {
+  const position = getFixPosition(fix);
+  const timeMs = fix.timestampMs;
+  return {
+    smoothedPosition: position,
+    timeMs,
+    chordStart: { position, timeMs, distanceM },
+    stop: null,
+  };
+}
+
+function interpolatePosition(from: Position, to: Position, fraction: number): Position {
+  return [
+    from[0] + (unwrapLongitude(to[0], from[0]) - from[0]) * fraction,
+    from[1] + (to[1] - from[1]) * fraction,
+  ];
+}
+
+/** Returns the track's distance at `position`, which lies on the current chord. */
+export function readOdometerM({ chordStart }: Odometer, position: Position): number {
+  return chordStart.distanceM + calculateDistanceM(chordStart.position, position);
+}
+
+export function advanceOdometer(odometer: Odometer, fix: Fix): void {
+  const timeMs = fix.timestampMs;
+  const weight = 1 - Math.exp((odometer.timeMs - timeMs) / SMOOTHING_TIME_CONSTANT_MS);
+  const position = interpolatePosition(odometer.smoothedPosition, getFixPosition(fix), weight);
+  odometer.smoothedPosition = position;
+  odometer.timeMs = timeMs;
+
+  const { chordStart, stop } = odometer;
+  const accuracyM = Math.max(MIN_ACCURACY_M, getAccuracyM(fix));
+  const minChordM = CHORD_FACTOR * accuracyM;
+  const hasMoved = stop
+    ? calculateDistanceM(stop.center, position) >= STOP_RADIUS_FACTOR * accuracyM
+    : calculateDistanceM(chordStart.position, position) >= minChordM;
+
+  if (hasMoved) {
+    odometer.chordStart = { position, timeMs, distanceM: readOdometerM(odometer, position) };
+    odometer.stop = null;
+  } else if (stop) {
+    stop.fixCount++;
+    stop.center = interpolatePosition(stop.center, position, 1 / stop.fixCount);
+  } else if ((timeMs - chordStart.timeMs) / 1000 > minChordM / MIN_MOVING_SPEED_MPS) {
+    odometer.stop = { center: position, fixCount: 1 };
+  }
+}
