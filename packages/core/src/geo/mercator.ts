@@ -74,6 +74,16 @@ export function getVisibleBounds(camera: Camera, size: Size): Bounds {
   return [west, south, east, north];
 }
 
+/** Returns the square that reaches `radiusPx` from `center` on the screen. */
+export function getBoundsAround(center: Position, radiusPx: number, zoom: number): Bounds {
+  return getVisibleBounds({ center, zoom }, { width: 2 * radiusPx, height: 2 * radiusPx });
+}
+
+export function calculateScreenDistancePx(from: Position, to: Position, zoom: number): number {
+  const { x, y } = projectToScreen(to, { center: from, zoom }, { width: 0, height: 0 });
+  return Math.hypot(x, y);
+}
+
 /** Returns the camera that shows `target.center` in the middle of the area inside `padding`. */
 export function offsetCamera(target: Camera, padding: Padding): Camera {
   const offset = { x: (padding.right - padding.left) / 2, y: (padding.bottom - padding.top) / 2 };

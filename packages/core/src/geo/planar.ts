@@ -48,14 +48,18 @@ export function getOrientation(start: Position, end: Position, position: Positio
   return -Math.sign(orient2d(start[0], start[1], end[0], end[1], position[0], position[1]));
 }
 
-/** Casts a ray eastward through the closed `ring`. A position on the ring gives either result. */
+/** A vertex at the ray's latitude counts as below it, so that a ring's crossings have true parity. */
+export function crossesEastwardRay([start, end]: Segment, origin: Position): boolean {
+  const isStartAbove = start[1] > origin[1];
+  const isEndAbove = end[1] > origin[1];
+  if (isStartAbove === isEndAbove) return false;
+  return getOrientation(start, end, origin) === (isEndAbove ? 1 : -1);
+}
+
+/** `ring` must be closed. A position on the ring gives either result. */
 export function isInsideRing(position: Position, ring: readonly Position[]): boolean {
-  let isInside = false;
-  for (const [start, end] of listSegments(ring)) {
-    if (start[1] > position[1] === end[1] > position[1]) continue;
-    if (getOrientation(start, end, position) > 0 === end[1] > start[1]) isInside = !isInside;
-  }
-  return isInside;
+  const crossings = listSegments(ring).filter((segment) => crossesEastwardRay(segment, position));
+  return crossings.length % 2 === 1;
 }
 
 /** Returns how far along the segment, from 0 to 1, its nearest point to `point` lies. */

@@ -1,0 +1,160 @@
+import {
+  buildBoundsTree,
+  findInOverlappingPairs,
+  searchBoundsTree,
+  type BoundsTree,
+} from './bounds-tree.ts';
+import { getGeometryType, listPaths, listPolygons, MIN_VERTEX_COUNT } from './geometry.ts';
+import { findIntersection, getSegmentBounds } from './intersection.ts';
+import {
+  closeRing,
+  crossesEastwardRay,
+  isSamePosition,
+  listSegments,
+  openRing,
+  removeRepeatedPositions,
+  type Segment,
+} from './planar.ts';
+import type { Geometry, Position } from './types.ts';
+
+export type GeometryProblemKind =
+  | 'too_few_vertices'
+  | 'zero_area'
+  | 'self_intersection'
+  | 'hole_outside_shell'
+  | 'hole_crosses_shell'
+  | 'holes_overlap';
+
+export interface GeometryProblem {
+  kind: GeometryProblemKind;
+  /** Where to mark the problem, or null when it concerns a whole path. */
+  position: Position | null;
+}
+
+interface Ring {
+  /** Unique within the geometry. */
+  id: number;
+  partIndex: number;
+  isHole: boolean;
+  /** Open, and without consecutive repeats. */
+  vertices: Position[];
+}
+
+interface Edge {
+  ring: Ring;
+  index: number;
+  segment: Segment;
+}
+
+/** About 0.1 mm: decimal coordinates on one line are not exactly collinear in binary. */
+const COLLINEAR_TOLERANCE_DEG = 1e-9;
+
+function hasDistinctPositions(path: readonly Position[], minCount: number): boolean {
+  const distinctPositions: Position[] = [];
+  for (const position of path) {
+    if (distinctPositions.some((other) => isSamePosition(other, position))) continue;
+    distinctPositions.push(position);
+    if (distinctPositions.length >= minCount) return true;
+  }
+  return false;
+}
+
+function isCollinear({ vertices }: Ring): boolean {
+  const [originX = 0, originY = 0] = vertices[0] ?? [];
+  const offsets = vertices.map(([x, y]) => ({ x: x - originX, y: y - originY }));
+  const axis = offsets.reduce((longest, offset) =>
+    offset.x ** 2 + offset.y ** 2 > longest.x ** 2 + longest.y ** 2 ? offset : longest,
+  );
+  const maxCrossProduct = COLLINEAR_TOLERANCE_DEG * Math.hypot(axis.x, axis.y);
+  return offsets.every(({ x, y }) => Math.abs(x * axis.y - y * axis.x) <= maxCrossProduct);
+}
+
+function listRings(geometry: Geometry): Ring[] {
+  return listPolygons(geometry)
+    .flatMap((rings, partIndex) =>
+      rings.map((ring, ringIndex) => ({
+        partIndex,
+        isHole: ringIndex > 0,
+        vertices: openRing(removeRepeatedPositions(ring)),
+      })),
+    )
+    .map((ring, id) => ({ ...ring, id }));
+}
+
+function listEdges(ring: Ring): Edge[] {
+  return listSegments(closeRing(ring.vertices)).map((segment, index) => ({ ring, index, segment }));
+}
+
+function findIntersectionProblem(edgeTree: BoundsTree<Edge>): GeometryProblem | null {
+  const touchByRingPair = new Map<string, Position>();
+
+  return findInOverlappingPairs(edgeTree, (first, second): GeometryProblem | null => {
+    const intersection = findIntersection(first.segment, second.segment);
+    if (intersection === null) return null;
+    const { kind, position } = intersection;
+
+    if (first.ring === second.ring) {
+      const indexDelta = second.index - first.index;
+      const isAdjacent = indexDelta === 1 || indexDelta === first.ring.vertices.length - 1;
+      return isAdjacent && kind === 'touch' ? null : { kind: 'self_intersection', position };
+    }
+    // Imported parts often share a border, which leaves their area correct.
+    if (first.ring.partIndex !== second.ring.partIndex) {
+      return kind === 'crossing' ? { kind: 'self_intersection', position } : null;
+    }
+    // Two rings may touch at one position, as in OGC Simple Features. Crossing takes at least two.
+    if (kind === 'touch') {
+      const ringPair = `${first.ring.id},${second.ring.id}`;
+      const firstTouch = touchByRingPair.get(ringPair) ?? position;
+      touchByRingPair.set(ringPair, firstTouch);
+      if (isSamePosition(firstTouch, position)) return null;
+    }
+    return { kind: first.ring.isHole ? 'holes_overlap' : 'hole_crosses_shell', position };
+  });
+}
+
+function listRingsAround(position: Position, edgeTree: BoundsTree<Edge>): Ring[] {
+  const [longitude, latitude] = position;
+  const rings = new Set<Ring>();
+  for (const edge of searchBoundsTree(edgeTree, [longitude, latitude, Infinity, latitude])) {
+    if (!crossesEastwardRay(edge.segment, position)) continue;
+    if (rings.has(edge.ring)) rings.delete(edge.ring);
+    else rings.add(edge.ring);
+  }
+  return [...rings];
+}
+
+/** Requires that no rings cross, so that `hole` is wholly inside or outside each of the others. */
+function findNestingProblem(hole: Ring, edgeTree: BoundsTree<Edge>): GeometryProblem | null {
+  // One vertex may touch another ring and be counted either way, so two of three decide.
+  const samples = hole.vertices.slice(0, 3);
+  const enclosingRings = samples
+    .flatMap((vertex) => listRingsAround(vertex, edgeTree))
+    .filter((ring) => ring !== hole && ring.partIndex === hole.partIndex)
+    .filter((ring, index, rings) => rings.indexOf(ring) !== index);
+  const position = samples[0] ?? null;
+  if (enclosingRings.every((ring) => ring.isHole)) return { kind: 'hole_outside_shell', position };
+  return enclosingRings.some((ring) => ring.isHole) ? { kind: 'holes_overlap', position } : null;
+}
+
+/** Returns the first reason that `geometry` cannot be saved, or null. A line may cross itself. */
+export function findGeometryProblem(geometry: Geometry | null): GeometryProblem | null {
+  const paths = geometry === null ? [] : listPaths(geometry);
+  if (geometry === null || paths.length === 0) return { kind: 'too_few_vertices', position: null };
+  const geometryType = getGeometryType(geometry);
+  if (!paths.every((path) => hasDistinctPositions(path, MIN_VERTEX_COUNT[geometryType]))) {
+    return { kind: 'too_few_vertices', position: null };
+  }
+  if (geometryType !== 'polygon') return null;
+
+  const rings = listRings(geometry);
+  if (rings.some(isCollinear)) return { kind: 'zero_area', position: null };
+  const edgeTree = buildBoundsTree(rings.flatMap(listEdges), ({ segment }) =>
+    getSegmentBounds(segment),
+  );
+  let problem = findIntersectionProblem(edgeTree);
+  for (const ring of rings) {
+    if (ring.isHole) problem ??= findNestingProblem(ring, edgeTree);
+  }
+  return problem;
+}
