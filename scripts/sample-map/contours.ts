@@ -1,5 +1,10 @@
-import { measureClearanceM, sampleStations, type Path, type Point } from './geometry.ts';
-import type { Station } from './geometry.ts';
+import {
+  measureClearanceM,
+  sampleStations,
+  type Path,
+  type Point,
+  type Station,
+} from './geometry.ts';
 import { sampleGradient, traceRings, type Grid } from './grid.ts';
 import { SOUTH_EAST } from './projection.ts';
 

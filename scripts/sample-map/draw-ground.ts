@@ -56,9 +56,9 @@ export function drawContours(
   return [
     createElement('clipPath', { id: 'label-gaps' }, clip),
     zoom >= 13
-      ? drawLines(otherRings, COLORS.contour, 0.55 * unitM, { 'stroke-opacity': 0.6 })
+      ? drawLines(otherRings, COLORS.contour, 0.65 * unitM, { 'stroke-opacity': 0.65 })
       : '',
-    drawLines(indexRings, COLORS.contour, 1.1 * unitM, {
+    drawLines(indexRings, COLORS.contour, 1.25 * unitM, {
       'stroke-opacity': 0.8,
       'clip-path': 'url(#label-gaps)',
     }),
@@ -75,7 +75,7 @@ export function drawTrees({ trees }: Landscape, { zoom, unitM }: Scale): string 
     { x: x - 0.75 * sizeM, y: y + 0.7 * sizeM },
   ]);
   return [
-    zoom >= 15 ? drawRings(conifers, { fill: COLORS.tree, 'fill-opacity': 0.45 }) : '',
+    zoom >= 15 ? drawRings(conifers, { fill: COLORS.tree, 'fill-opacity': 0.6 }) : '',
     drawCircles(trees.solitary, 3.6, { fill: COLORS.treeCrown, ...outline }),
     drawCircles(trees.orchard, 2, { fill: COLORS.tree, 'fill-opacity': 0.8 }),
   ].join('');

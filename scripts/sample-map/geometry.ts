@@ -67,6 +67,17 @@ export function sampleStations(path: Path, spacingM: number): Station[] {
   return stations;
 }
 
+/** Displaces the inner vertices sideways by up to 12 m. */
+export function addMeanders(path: Path): Path {
+  const stations = sampleStations(path, SPLINE_STEP_M);
+  const meanders = stations.map((station, index) => {
+    const taper = Math.min(1, index / 8, (stations.length - 1 - index) / 8);
+    const acrossM = 8 * Math.sin(index / 3.7) + 4 * Math.sin(index / 1.6 + Math.sin(index / 5));
+    return offsetStation(station, 0, taper * acrossM);
+  });
+  return [...meanders, ...path.slice(-1)];
+}
+
 /** Reads points in the syntax of SVG's `points` attribute, such as `0,0 10,-5`. */
 export function parsePoints(text: string): Path {
   return text

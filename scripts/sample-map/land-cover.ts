@@ -16,8 +16,14 @@ import {
   type Path,
   type Point,
 } from './geometry.ts';
-import { createGrid, GRID_EXTENT_M, sampleGradient, sampleGrid, traceRings } from './grid.ts';
-import type { Grid } from './grid.ts';
+import {
+  createGrid,
+  GRID_EXTENT_M,
+  sampleGradient,
+  sampleGrid,
+  traceRings,
+  type Grid,
+} from './grid.ts';
 import { HILLS, LAKE, PLACE_NAMES, RIVER, ROADS, SETTLEMENTS, STREAMS } from './layout.ts';
 import { findSmallestBoundingBox, splitIntoParcels } from './parcels.ts';
 import { createRandom } from './random.ts';
@@ -44,7 +50,7 @@ export interface LandCover {
 const FIELD_AREA_M2 = 7500;
 const MIN_WOOD_AREA_M2 = 5000;
 /** Land that is higher above the valley floor is pasture. */
-const MAX_ARABLE_HEIGHT_M = 75;
+const MAX_ARABLE_HEIGHT_M = 55;
 const ORCHARD_RANGE_M = 90;
 const ARABLE_USES: LandUse[] = ['wheat', 'barley', 'meadow', 'meadow', 'clover'];
 
@@ -85,7 +91,7 @@ function calculateWoodScore(terrain: Grid, point: Point): number {
     Math.exp(-((measureDistanceM(point, target) / radiusM) ** 2));
   const gradient = sampleGradient(terrain, point);
   const terms = [
-    -0.72,
+    -0.76,
     1.3 * Math.hypot(gradient.x, gradient.y),
     0.55 * Math.min(1, measureHeightM(terrain, point) / 90),
     0.42 * noise(x / 620, y / 620) + 0.16 * noise(x / 210, y / 210) + 0.04 * noise(x / 70, y / 70),
@@ -105,7 +111,7 @@ function createFarmland(woods: Path[], gardens: Path[]): Path[] {
     woods,
     gardens,
     inflateLines(roads, 5),
-    inflateLines(STREAMS, 9),
+    inflateLines(STREAMS, 3),
     inflateLines([RIVER], 24),
     inflateRings([LAKE], 24),
   ];

@@ -1,6 +1,10 @@
 import { createBuildings, type Building } from './buildings.ts';
-import { createContourLabels, createContours } from './contours.ts';
-import type { Contour, ContourLabel } from './contours.ts';
+import {
+  createContourLabels,
+  createContours,
+  type Contour,
+  type ContourLabel,
+} from './contours.ts';
 import { offsetStation } from './geometry.ts';
 import type { Grid } from './grid.ts';
 import { createLandCover, type LandCover } from './land-cover.ts';

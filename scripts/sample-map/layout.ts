@@ -1,5 +1,12 @@
 // The fixed features of the fictional valley. The rest of the sheet is derived from them.
-import { createSpline, parsePoints, type Path, type Point, type Station } from './geometry.ts';
+import {
+  addMeanders,
+  createSpline,
+  parsePoints,
+  type Path,
+  type Point,
+  type Station,
+} from './geometry.ts';
 
 export type RoadClass = 'main' | 'lane' | 'track' | 'footpath';
 
@@ -33,34 +40,33 @@ export const RIVER = createSpline(`1620,-560 1450,-480 1310,-500 1180,-380 1130,
 export const STREAMS = [
   '330,-1330 270,-1130 265,-950 310,-770 290,-600 265,-430 320,-270 375,-120 385,20 350,150',
   '-820,-1300 -790,-1080 -740,-880 -790,-680 -760,-470 -660,-260 -620,-40 -570,150 -530,330 -490,480',
-  '-1380,-560 -1200,-440 -1010,-400 -830,-310 -660,-260',
+  '-1380,-560 -1200,-440 -1010,-400 -830,-310 -649,-262',
   '900,-1420 980,-1220 1010,-1020 1100,-820 1120,-590 1130,-330',
   '130,1440 60,1240 20,1040 60,840 10,650 -80,490 -130,320',
   '1380,1230 1200,1050 1080,830 990,610 860,420 700,290 550,120',
   '-700,1400 -740,1200 -830,1030 -880,860 -930,720',
-  '700,-830 560,-760 430,-690 290,-600',
-].map(createSpline);
+].map((text) => addMeanders(createSpline(text)));
 
-export const LAKE = createSpline(`-720,590 -770,565 -860,570 -950,595 -1040,605 -1130,660 -1180,735
-  -1160,790 -1080,815 -990,795 -915,790 -830,745 -770,680 -728,635 -720,590`);
+export const LAKE = createSpline(`-720,590 -765,582 -810,560 -870,568 -915,600 -975,606 -1040,600
+  -1100,630 -1125,690 -1175,745 -1165,785 -1110,800 -1060,835 -1000,825 -955,785 -900,775 -845,765
+  -805,725 -790,670 -745,635 -720,590`);
 
 export const HILLS: Hill[] = [
-  { x: -230, y: -760, heightM: 120, radiusM: 380, name: 'Falcon Hill' },
-  { x: -280, y: -1380, heightM: 110, radiusM: 330 },
-  { x: 640, y: -1180, heightM: 100, radiusM: 340 },
-  { x: -1220, y: -950, heightM: 130, radiusM: 420, name: 'High Crag' },
-  { x: -1150, y: -60, heightM: 50, radiusM: 300 },
-  { x: 560, y: 1000, heightM: 135, radiusM: 400, name: 'Beacon Top' },
-  { x: -370, y: 1170, heightM: 85, radiusM: 320 },
-  { x: 1310, y: 400, heightM: 90, radiusM: 360 },
+  { x: -230, y: -760, heightM: 140, radiusM: 300, name: 'Falcon Hill' },
+  { x: -280, y: -1380, heightM: 135, radiusM: 280 },
+  { x: 640, y: -1180, heightM: 160, radiusM: 290 },
+  { x: -1220, y: -950, heightM: 175, radiusM: 370, name: 'High Crag' },
+  { x: -1240, y: -110, heightM: 70, radiusM: 230 },
+  { x: 560, y: 1000, heightM: 175, radiusM: 330, name: 'Beacon Top' },
+  { x: -400, y: 1240, heightM: 125, radiusM: 280 },
+  { x: 1350, y: 520, heightM: 140, radiusM: 300 },
 ];
 
 const HILL_LANE = createSpline('0,-20 -10,-110 10,-210 70,-310 110,-410');
-const HILL_TRACK = createSpline(
-  '110,-410 115,-510 70,-600 60,-700 30,-800 -50,-865 -150,-840 -230,-760',
-);
+const HILL_TRACK = createSpline(`110,-410 108,-455 60,-478 -30,-470 -130,-478 -170,-500 -150,-528
+  -70,-545 10,-580 55,-650 52,-730 30,-800 -15,-845 -70,-830 -110,-785 -165,-755 -230,-760`);
 const RIDGE_PATH = createSpline(
-  '-230,-760 -320,-720 -410,-640 -425,-570 -350,-520 -300,-470 -370,-410 -410,-330 -350,-230',
+  '-230,-760 -320,-735 -410,-660 -425,-570 -350,-520 -300,-470 -370,-410 -410,-330 -350,-230',
 );
 const CHURCH_LANE = createSpline('-350,-230 -280,-150 -215,-70 -180,30');
 const HIGH_STREET = createSpline('-180,30 -90,8 0,-20');
@@ -100,8 +106,8 @@ export const ROADS: Road[] = [
   ...[
     RIDGE_PATH,
     ...[
-      '300,930 380,1040 470,1060 560,1000 660,960 760,860 900,720',
-      '-350,-230 -480,-240 -600,-350 -740,-520 -900,-610 -1010,-760 -1110,-800 -1220,-950',
+      '300,930 380,990 470,985 560,1000 670,1000 740,940 790,830 900,720',
+      '-350,-230 -480,-240 -600,-350 -740,-520 -900,-610 -1010,-720 -1050,-850 -1130,-930 -1220,-950',
       '62,170 -40,205 -160,275 -330,295 -470,400 -640,470 -780,525 -960,550 -1130,480',
       '820,-1080 740,-1110 640,-1180',
     ].map(createSpline),
@@ -122,12 +128,12 @@ export const SETTLEMENTS: Settlement[] = [
 export const CHURCH: Station = { x: -122, y: -44, angleRad: -0.26 };
 
 export const PLACE_NAMES: PlaceName[] = [
-  { kind: 'village', text: 'Alderbrook', x: -140, y: -275 },
+  { kind: 'village', text: 'Alderbrook', x: -150, y: -268 },
   { kind: 'farm', text: 'Larch Farm', x: -960, y: -10 },
   { kind: 'farm', text: 'Sunnyside', x: 440, y: 395 },
   { kind: 'farm', text: 'Eastcote', x: 850, y: -590 },
   { kind: 'farm', text: 'Mere End', x: -480, y: 860 },
-  { kind: 'lake', text: 'Heron Mere', x: -960, y: 705 },
+  { kind: 'lake', text: 'Heron Mere', x: -965, y: 712 },
   { kind: 'wood', text: 'Badger Wood', x: -560, y: -1050 },
   { kind: 'wood', text: 'Owl Wood', x: 640, y: 730 },
 ];

@@ -3,6 +3,7 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { gzipSync } from 'node:zlib';
+import { format } from 'prettier';
 import { drawSheet } from './draw-sheet.ts';
 import { createLandscape } from './landscape.ts';
 import { writeMbtiles, type Tile } from './mbtiles.ts';
@@ -46,7 +47,8 @@ writeMbtiles(
 );
 
 const project = createSampleProject(landscape.terrain, landscape.fields);
-await writeFile(join(OUTPUT_DIRECTORY, 'sample-project.json'), JSON.stringify(project));
+const projectJson = await format(JSON.stringify(project), { parser: 'json', printWidth: 100 });
+await writeFile(join(OUTPUT_DIRECTORY, 'sample-project.json'), projectJson);
 
 // Two files that the app rejects. An empty message is a valid vector tile without layers.
 writeMbtiles(

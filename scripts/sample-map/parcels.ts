@@ -13,8 +13,8 @@ const MIN_PARCEL_AREA_M2 = 500;
 const ANGLE_COUNT = 90;
 
 /**
- * Halves `ring` until its parts are between one and three times `targetAreaM2` or smaller. Cuts are
- * square to the smallest bounding box, so parcels line up with the roads around them.
+ * Halves `ring` until each part is under a random limit of one to three times `targetAreaM2`. Cuts
+ * are square to the smallest bounding box, so parcels line up with the roads around them.
  */
 export function splitIntoParcels(ring: Path, targetAreaM2: number, random: Random): Path[] {
   const areaM2 = areaD(ring);

@@ -13,9 +13,11 @@ export interface SampleProject {
   walk: [...Position, altitudeM: number][];
 }
 
-const POLE_SPACING_M = 46;
+const POLE_SPACING_M = 47;
 const WALK_SPACING_M = 10;
 const MIN_FIELD_AREA_M2 = 6000;
+/** Leaves out the fields whose boundary steps around gardens. */
+const MAX_FIELD_VERTEX_COUNT = 6;
 const FIELD_NAMES = ['Mill field', 'Long acre', 'Bridge field', 'Church piece', 'Brook field'];
 
 const CROP_NAMES: Record<LandUse, string> = {
@@ -30,9 +32,9 @@ const CROP_NAMES: Record<LandUse, string> = {
 /** Returns survey data that lines up with the drawn sheet. */
 export function createSampleProject(terrain: Grid, fields: Field[]): SampleProject {
   const poles = sampleStations(POWER_LINE, POLE_SPACING_M);
-  const middlePoles = poles.slice(6, -6);
+  const middlePoles = poles.slice(9, -9);
   const nearestFields = fields
-    .filter(({ ring }) => areaD(ring) > MIN_FIELD_AREA_M2)
+    .filter(({ ring }) => areaD(ring) > MIN_FIELD_AREA_M2 && ring.length <= MAX_FIELD_VERTEX_COUNT)
     .sort(
       (a, b) => measureClearanceM(a.center, middlePoles) - measureClearanceM(b.center, middlePoles),
     )

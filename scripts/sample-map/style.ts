@@ -2,10 +2,10 @@ import type { LandUse } from './land-cover.ts';
 
 /** Muted, so that a project's purple, teal and red features stand out. */
 export const COLORS = {
-  paper: '#F4F3E4',
-  garden: '#F1E9DC',
-  fieldBoundary: '#B9BA9A',
-  wood: '#C5DDA8',
+  paper: '#F1F3DC',
+  garden: '#F5EBDD',
+  fieldBoundary: '#ADB08C',
+  wood: '#C3DCAA',
   woodEdge: '#8FB673',
   tree: '#7FAA66',
   treeCrown: '#B2D193',
@@ -16,7 +16,7 @@ export const COLORS = {
   waterText: '#2470A3',
   woodText: '#41693A',
   ink: '#33363A',
-  building: '#4C4A4A',
+  building: '#625C5A',
   roadCasing: '#5C5A56',
   mainRoad: '#FBDDA0',
   lane: '#FFFFFF',

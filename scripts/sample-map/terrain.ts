@@ -9,9 +9,10 @@ interface BedPoint extends Point {
 }
 
 const FLOODPLAIN_HALF_WIDTH_M = 50;
-const UPLAND_HEIGHT_M = 150;
-const MAX_INCISION_M = 42;
-const BANK_SLOPE = 0.3;
+const UPLAND_HEIGHT_M = 95;
+const SUMMIT_RADIUS_M = 30;
+const MAX_INCISION_M = 32;
+const BANK_SLOPE = 0.33;
 
 const noise = createNoise2D(createRandom(11));
 const SHORE = [...RIVER, ...LAKE].filter((_, index) => index % 3 === 0);
@@ -19,12 +20,16 @@ const SHORE = [...RIVER, ...LAKE].filter((_, index) => index % 3 === 0);
 /** Returns elevations in metres: hills on both sides of the river, with a valley per stream. */
 export function createTerrain(): Grid {
   const beds = STREAMS.map(createBed);
-  return createGrid((point) =>
-    beds.reduce(
-      (elevationM, bed) => blendMinimum(elevationM, calculateValleyElevationM(point, bed), 26),
-      calculateUncutElevationM(point),
-    ),
-  );
+  return createGrid((point) => {
+    const uncutM = calculateUncutElevationM(point);
+    // Rounding lowers the ground, so it fades out towards the flat valley floor.
+    const roundingM = Math.min(30, 0.01 + 0.5 * (uncutM - calculateFloorElevationM(point)));
+    return beds.reduce(
+      (elevationM, bed) =>
+        blendMinimum(elevationM, calculateValleyElevationM(point, bed), roundingM),
+      uncutM,
+    );
+  });
 }
 
 /** The floor falls to the west. The lake lies between two contours, so none crosses it. */
@@ -33,13 +38,13 @@ export function calculateFloorElevationM({ x }: Point): number {
 }
 
 function calculateUncutElevationM(point: Point): number {
-  const hillsM = HILLS.reduce(
-    (sumM, hill) =>
-      sumM + hill.heightM * Math.exp(-((measureDistanceM(point, hill) / hill.radiusM) ** 1.6)),
-    UPLAND_HEIGHT_M,
-  );
+  const hillsM = HILLS.reduce((sumM, hill) => {
+    // A cone with a rounded tip, which keeps the summit where the layout puts it.
+    const distanceM = Math.hypot(measureDistanceM(point, hill), SUMMIT_RADIUS_M);
+    return sumM + hill.heightM * Math.exp(-((distanceM / hill.radiusM) ** 1.25));
+  }, UPLAND_HEIGHT_M);
   const distanceM = Math.max(0, measureClearanceM(point, SHORE) - FLOODPLAIN_HALF_WIDTH_M);
-  const uplandWeight = 1 - Math.exp(-((distanceM / 680) ** 1.9));
+  const uplandWeight = 1 - Math.exp(-((distanceM / 640) ** 2.3));
   return calculateFloorElevationM(point) + uplandWeight * (hillsM + calculateRoughnessM(point));
 }
 
@@ -47,8 +52,8 @@ function calculateUncutElevationM(point: Point): number {
 function calculateRoughnessM({ x, y }: Point): number {
   const sampleNoise = (wavelengthM: number): number =>
     noise(x / wavelengthM + wavelengthM, y / wavelengthM);
-  const gulliesM = 24 * Math.hypot(sampleNoise(760), 0.1) + 8 * Math.hypot(sampleNoise(340), 0.2);
-  return gulliesM - 14 + 1.8 * sampleNoise(150) + 0.45 * sampleNoise(62);
+  const gulliesM = 20 * Math.hypot(sampleNoise(760), 0.1) + 13 * Math.hypot(sampleNoise(380), 0.15);
+  return gulliesM - 14 + 2 * sampleNoise(170) + 0.4 * sampleNoise(62);
 }
 
 /** Cuts the stream into the slope, deepest in mid-course, and never lets it run uphill. */

@@ -5,7 +5,7 @@ import { NORTH_WEST, SOUTH_EAST, WORLD_ORIGIN, WORLD_SIZE_M } from './projection
 import { createElement } from './svg.ts';
 
 const TILE_SIZE_PX = 512;
-const WEBP_OPTIONS = { quality: 76, effort: 5, smartSubsample: true };
+const WEBP_OPTIONS = { quality: 80, effort: 5, smartSubsample: true };
 
 /**
  * Renders `shapes` (SVG in sheet coordinates) as the WebP tiles that cover the sheet at `zoom`.

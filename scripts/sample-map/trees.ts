@@ -2,6 +2,7 @@ import { pointInPolygonD, PointInPolygonResult } from 'clipper2-ts';
 import type { Building } from './buildings.ts';
 import {
   measureClearanceM,
+  measureDistanceM,
   offsetStation,
   sampleStations,
   type Path,
@@ -9,7 +10,7 @@ import {
 } from './geometry.ts';
 import { GRID_EXTENT_M, sampleGrid } from './grid.ts';
 import type { Field, LandCover } from './land-cover.ts';
-import { LAKE, RIVER, ROADS, STREAMS } from './layout.ts';
+import { CHURCH, LAKE, RIVER, ROADS, STREAMS } from './layout.ts';
 import { createRandom, type Random } from './random.ts';
 
 export interface Trees {
@@ -20,7 +21,7 @@ export interface Trees {
   orchard: Point[];
 }
 
-const WOODLAND_SPACING_M = 52;
+const WOODLAND_SPACING_M = 42;
 const ORCHARD_SPACING_M = 14;
 
 export function createTrees(landCover: LandCover, buildings: Building[]): Trees {
@@ -30,6 +31,7 @@ export function createTrees(landCover: LandCover, buildings: Building[]): Trees 
   const isClear = (point: Point): boolean =>
     measureClearanceM(point, lines) > 11 &&
     measureClearanceM(point, houses) > 16 &&
+    measureDistanceM(point, CHURCH) > 30 &&
     !containsPoint(LAKE, point);
 
   const banks = sampleStations(RIVER, 13).flatMap((station) =>
