@@ -1,0 +1,58 @@
+import type { Platform } from '@offline-mapper/core/io/platform.ts';
+import { createStorageProvider } from '@offline-mapper/core/storage/storage.ts';
+import { recordFixes } from '@offline-mapper/core/tracking/track-recorder.ts';
+import type { Services } from '@offline-mapper/mobile/services/services.ts';
+import { deviceClock, updateDeviceState } from '../device/device-store.ts';
+import type { Disk } from '../disk/disk.ts';
+import { createFakeAudioService, type FakeAudioService } from '../fakes/audio.ts';
+import { createFakeCameraService, type FakeCameraService } from '../fakes/camera.ts';
+import { createFakeCrypto } from '../fakes/crypto.ts';
+import { DatePicker } from '../fakes/DatePicker.tsx';
+import { createFakeDeviceService, type FakeDeviceService } from '../fakes/device.ts';
+import { createFakeFileSystem } from '../fakes/file-system.ts';
+import { createFakeFilePickerService, createFakeSharingService } from '../fakes/files.ts';
+import { createFakeImageService } from '../fakes/images.ts';
+import { startLocationReceiver, type LocationReceiver } from '../fakes/location-receiver.ts';
+import { createFakeHeadingService, createFakeLocationService } from '../fakes/location.ts';
+import { createFakeSqliteDriver } from '../fakes/sqlite.ts';
+import { VideoPlayer } from '../fakes/VideoPlayer.tsx';
+import { MapView } from '../map/MapView.tsx';
+
+/** `Services` with the extra members through which the panel and the tests cause events. */
+export interface FakeServices extends Services {
+  audio: FakeAudioService;
+  camera: FakeCameraService;
+  device: FakeDeviceService;
+  locationReceiver: LocationReceiver;
+}
+
+export function createFakeServices(disk: Disk): FakeServices {
+  const platform: Platform = {
+    sqlite: createFakeSqliteDriver(disk),
+    fileSystem: createFakeFileSystem(disk),
+    crypto: createFakeCrypto(),
+    clock: deviceClock,
+  };
+  const getStorage = createStorageProvider(platform);
+  const locationReceiver = startLocationReceiver(async (fixes) => {
+    const { isRecording } = await recordFixes(await getStorage(), fixes);
+    if (!isRecording) updateDeviceState({ hasBackgroundUpdates: false });
+  });
+
+  return {
+    ...platform,
+    getStorage,
+    locationReceiver,
+    location: createFakeLocationService(locationReceiver),
+    heading: createFakeHeadingService(),
+    camera: createFakeCameraService(disk),
+    images: createFakeImageService(disk, platform.fileSystem),
+    audio: createFakeAudioService(disk),
+    filePicker: createFakeFilePickerService(),
+    sharing: createFakeSharingService(disk),
+    device: createFakeDeviceService(),
+    MapView,
+    VideoPlayer,
+    DatePicker,
+  };
+}

@@ -1,0 +1,61 @@
+import type { Position } from '@offline-mapper/core/geo/types.ts';
+import type { LocationAccess } from '@offline-mapper/mobile/services/location.ts';
+import type { PermissionStatus, VisualMedia } from '@offline-mapper/mobile/services/media.ts';
+
+/** The localStorage entry that holds a `Partial<DeviceState>` as JSON. */
+export const DEVICE_STATE_KEY = 'simulated-device';
+
+/** An effect of the app that a browser cannot show. */
+export interface DeviceEvent {
+  kind: 'haptic' | 'share' | 'open' | 'clipboard' | 'notification' | 'screen';
+  detail: string;
+}
+
+/** Everything about the simulated phone that outlives the app's process, except its files. */
+export interface DeviceState {
+  position: Position;
+  accuracyM: number | null;
+  speedMps: number | null;
+  courseDeg: number | null;
+  /** While true, the receiver reports `position` about once a second. */
+  hasSignal: boolean;
+  headingDeg: number | null;
+  hasCompass: boolean;
+  locationAccess: LocationAccess;
+  isBackgroundLocationAllowed: boolean;
+  hasBackgroundUpdates: boolean;
+  cameraPermission: PermissionStatus;
+  microphonePermission: PermissionStatus;
+  pendingCameraResults: VisualMedia[];
+  /** Selects the next scene that the camera draws. */
+  captureCount: number;
+  freeBytes: number;
+  areWritesFailing: boolean;
+  isForeground: boolean;
+  /** Added to the browser's time to give the device's time. */
+  clockOffsetMs: number;
+  /** Oldest first. */
+  events: DeviceEvent[];
+}
+
+export const DEFAULT_DEVICE_STATE: DeviceState = {
+  position: [10, 47.5],
+  accuracyM: 3,
+  speedMps: 0,
+  courseDeg: null,
+  hasSignal: true,
+  headingDeg: 45,
+  hasCompass: true,
+  locationAccess: 'undetermined',
+  isBackgroundLocationAllowed: true,
+  hasBackgroundUpdates: false,
+  cameraPermission: 'undetermined',
+  microphonePermission: 'undetermined',
+  pendingCameraResults: [],
+  captureCount: 0,
+  freeBytes: 32e9,
+  areWritesFailing: false,
+  isForeground: true,
+  clockOffsetMs: 0,
+  events: [],
+};

@@ -1,0 +1,67 @@
+// Serves the map's tiles and glyphs from the same files that the phone reads.
+import type { SqliteConnection } from '@offline-mapper/core/io/sqlite.ts';
+import { MAP_FONT_STACK } from '@offline-mapper/mobile/services/map-view.ts';
+import { unzipSync } from 'fflate';
+import { addProtocol, setWorkerUrl } from 'maplibre-gl';
+import type { Platform } from '@offline-mapper/core/io/platform.ts';
+
+export const GLYPHS_URL = 'glyphs://{fontstack}/{range}.pbf';
+
+const TILE_QUERY =
+  'SELECT tile_data FROM tiles WHERE zoom_level = ? AND tile_column = ? AND tile_row = ?';
+
+export function getTileUrl(path: string): string {
+  return `mbtiles://${encodeURIComponent(path)}/{z}/{x}/{y}`;
+}
+
+function splitUrl(url: string): string[] {
+  return url.split('/').slice(2).map(decodeURIComponent);
+}
+
+function addMbtilesProtocol({ sqlite, fileSystem }: Platform): void {
+  // Like MapLibre Native, this keeps one connection for each path until the process ends.
+  const connectionsByPath = new Map<string, Promise<SqliteConnection>>();
+
+  async function openMbtiles(path: string): Promise<SqliteConnection> {
+    if ((await fileSystem.getSizeBytes(path)) === null) {
+      throw new Error(`MBTiles file ${path} does not exist, which aborts the process on a phone`);
+    }
+    return sqlite.open(path);
+  }
+
+  addProtocol('mbtiles', async ({ url }) => {
+    const [path = '', ...coordinates] = splitUrl(url);
+    const [zoom = 0, column = 0, row = 0] = coordinates.map(Number);
+    const connection = connectionsByPath.get(path) ?? openMbtiles(path);
+    connectionsByPath.set(path, connection);
+    const tmsRow = 2 ** zoom - 1 - row;
+    const [tile] = await (
+      await connection
+    ).query<{ tile_data: Uint8Array | null }>(TILE_QUERY, [zoom, column, tmsRow]);
+    // Status 404 makes the map draw a parent tile instead of reporting an error.
+    if (!tile?.tile_data?.length) throw Object.assign(new Error(`No tile ${url}`), { status: 404 });
+    return { data: tile.tile_data.buffer };
+  });
+}
+
+function addGlyphsProtocol(): void {
+  let archive: Promise<ArrayBuffer> | undefined;
+
+  addProtocol('glyphs', async ({ url }) => {
+    const [fontStack, entryName = ''] = splitUrl(url);
+    archive ??= fetch('/generated/glyphs.zip').then((response) => response.arrayBuffer());
+    const entries = unzipSync(new Uint8Array(await archive), {
+      filter: ({ name }) => name === entryName,
+    });
+    const glyphs = fontStack === MAP_FONT_STACK ? entries[entryName] : undefined;
+    // Rejecting would make the browser draw the text with a local font, which a phone cannot.
+    if (glyphs === undefined) console.error(`Missing glyphs ${url} blank their source on a phone`);
+    return { data: glyphs?.slice().buffer ?? new ArrayBuffer(0) };
+  });
+}
+
+export function configureMapLibre(platform: Platform): void {
+  setWorkerUrl(`${location.origin}/generated/maplibre-gl-worker.mjs`);
+  addMbtilesProtocol(platform);
+  addGlyphsProtocol();
+}

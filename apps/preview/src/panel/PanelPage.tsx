@@ -1,0 +1,83 @@
+import { useReducer, useRef, useState, useTransition } from 'react';
+import type { ReactElement } from 'react';
+import { updateDeviceState, useDeviceState } from '../device/device-store.ts';
+import { Section, SwitchControl } from './controls.tsx';
+import {
+  eraseDevice,
+  killBehindCamera,
+  loadSampleProject,
+  moveToMapCenter,
+  pressBackButton,
+  receiveCall,
+} from './panel-actions.ts';
+import type { PanelAction } from './panel-actions.ts';
+import './panel.css';
+import { PermissionControls } from './PermissionControls.tsx';
+import { PhoneFrame } from './PhoneFrame.tsx';
+import { RouteSection } from './RouteSection.tsx';
+import { LogSection, PositionSection, StorageSection } from './sections.tsx';
+
+export function PanelPage(): ReactElement {
+  const iframeRef = useRef<HTMLIFrameElement>(null);
+  const isForeground = useDeviceState((state) => state.isForeground);
+  const [isLandscape, setIsLandscape] = useState(false);
+  const [message, setMessage] = useState('Controls what the app’s phone senses and allows.');
+  const [isWorking, startWork] = useTransition();
+  // A new key replaces the iframe, which ends the app's page without warning it.
+  const [launchCount, relaunchApp] = useReducer((count: number) => count + 1, 0);
+
+  function runAction(action: PanelAction): void {
+    const control = iframeRef.current?.contentWindow?.previewControl;
+    if (control === undefined) return setMessage('The app has not started yet.');
+    startWork(async () => setMessage(await action(control, relaunchApp).catch(String)));
+  }
+
+  return (
+    <div className="simulator panel-page">
+      <PhoneFrame key={launchCount} iframeRef={iframeRef} isLandscape={isLandscape} />
+      <aside className="panel">
+        <header>
+          <div>
+            <h1>Simulated phone</h1>
+            <p role="status">{isWorking ? 'Working…' : message}</p>
+          </div>
+          <button
+            className="primary"
+            disabled={isWorking}
+            onClick={() => runAction(loadSampleProject)}
+          >
+            Load sample project
+          </button>
+        </header>
+        <div className="column">
+          <PositionSection onMoveToMapCenter={() => runAction(moveToMapCenter)} />
+          <RouteSection />
+          <LogSection />
+        </div>
+        <div className="column">
+          <Section title="Permissions">
+            <PermissionControls />
+          </Section>
+          <StorageSection />
+          <Section title="System">
+            <SwitchControl
+              label="App in the foreground"
+              value={isForeground}
+              onChange={(value) => updateDeviceState({ isForeground: value })}
+            />
+            <SwitchControl label="Landscape" value={isLandscape} onChange={setIsLandscape} />
+            <div className="button-grid">
+              <button onClick={() => runAction(pressBackButton)}>Back button</button>
+              <button onClick={() => runAction(receiveCall)}>Incoming call</button>
+              <button onClick={relaunchApp}>Force-close</button>
+              <button onClick={() => runAction(killBehindCamera)}>Kill in camera</button>
+              <button className="danger" onClick={() => runAction(eraseDevice)}>
+                Erase everything
+              </button>
+            </div>
+          </Section>
+        </div>
+      </aside>
+    </div>
+  );
+}
