@@ -11,6 +11,7 @@ const SOURCE_PATHS_BY_OUTPUT_NAME = {
   'inter-400.ttf': 'node_modules/@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf',
   'inter-600.ttf': 'node_modules/@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf',
   'glyphs.zip': 'apps/mobile/assets/glyphs.zip',
+  'world-overview.json': 'apps/mobile/assets/world-overview.json',
   samples: 'apps/preview/samples',
 };
 

@@ -43,6 +43,7 @@ export function createFakeServices(disk: Disk): FakeServices {
     ...platform,
     getStorage,
     locationReceiver,
+    loadWorldOverview: async () => (await fetch('/generated/world-overview.json')).json(),
     location: createFakeLocationService(locationReceiver),
     heading: createFakeHeadingService(),
     camera: createFakeCameraService(disk),
