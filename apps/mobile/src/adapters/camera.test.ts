@@ -1,0 +1,99 @@
+import { File } from 'expo-file-system';
+import * as ImagePicker from 'expo-image-picker';
+import { camera } from './camera.ts';
+
+jest.mock('expo-image-picker');
+
+const URI = 'file:///mock/cache/1f2e.jpg';
+const CANCELLED = { canceled: true, assets: null };
+
+function createResult(asset = {}) {
+  return { canceled: false, assets: [{ uri: URI, type: 'image', ...asset }] };
+}
+
+beforeAll(() => new File(URI).write(new Uint8Array(3)));
+
+test('reports and requests the camera permission', async () => {
+  ImagePicker.getCameraPermissionsAsync.mockResolvedValue({ status: 'undetermined' });
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ status: 'denied' });
+
+  expect(await camera.permission.getStatus()).toBe('undetermined');
+  expect(await camera.permission.request()).toBe('denied');
+});
+
+test.each([
+  ['photo', 'images'],
+  ['video', 'videos'],
+])('opens the camera for a %s at full quality', async (kind, mediaTypes) => {
+  ImagePicker.launchCameraAsync.mockResolvedValue(CANCELLED);
+
+  await camera.capture(kind);
+
+  expect(ImagePicker.launchCameraAsync).toHaveBeenLastCalledWith({ mediaTypes, quality: 1 });
+});
+
+test('describes a photo by the file that was written', async () => {
+  const asset = { fileName: null, fileSize: 999, mimeType: 'image/jpeg' };
+  ImagePicker.launchCameraAsync.mockResolvedValue(createResult(asset));
+
+  expect(await camera.capture('photo')).toEqual({
+    kind: 'photo',
+    uri: URI,
+    name: '1f2e.jpg',
+    mime: 'image/jpeg',
+    sizeBytes: 3,
+    durationS: null,
+  });
+});
+
+test("converts a video's duration from milliseconds", async () => {
+  ImagePicker.launchCameraAsync.mockResolvedValue(createResult({ type: 'video', duration: 2500 }));
+
+  expect(await camera.capture('video')).toMatchObject({ kind: 'video', durationS: 2.5 });
+});
+
+test('resolves to null when the camera is cancelled', async () => {
+  ImagePicker.launchCameraAsync.mockResolvedValue(CANCELLED);
+
+  expect(await camera.capture('photo')).toBeNull();
+});
+
+test('rejects when the camera is denied', async () => {
+  ImagePicker.launchCameraAsync.mockRejectedValue(new Error('User rejected permissions'));
+
+  await expect(camera.capture('photo')).rejects.toThrow('User rejected permissions');
+});
+
+test('picks several items in a compatible format', async () => {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue(createResult({ fileName: 'Pole.jpg' }));
+
+  expect(await camera.pickFromLibrary('photo')).toMatchObject([{ name: 'Pole.jpg' }]);
+  expect(ImagePicker.launchImageLibraryAsync.mock.lastCall[0]).toMatchObject({
+    allowsMultipleSelection: true,
+    preferredAssetRepresentationMode: 'compatible',
+  });
+});
+
+test('resolves to no items when the library is cancelled', async () => {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue(CANCELLED);
+
+  expect(await camera.pickFromLibrary('video')).toEqual([]);
+});
+
+test('recovers the photo that arrived after the app was destroyed', async () => {
+  ImagePicker.getPendingResultAsync.mockResolvedValue(createResult());
+
+  expect(await camera.takePendingResults()).toMatchObject([{ kind: 'photo', uri: URI }]);
+});
+
+test('has no pending results after a normal launch', async () => {
+  ImagePicker.getPendingResultAsync.mockResolvedValue(null);
+
+  expect(await camera.takePendingResults()).toEqual([]);
+});
+
+test('rejects when the pending result is an error', async () => {
+  ImagePicker.getPendingResultAsync.mockResolvedValue({ code: 'E_READ', message: 'unreadable' });
+
+  await expect(camera.takePendingResults()).rejects.toThrow('E_READ: unreadable');
+});
