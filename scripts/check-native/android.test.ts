@@ -1,0 +1,107 @@
+import { checkAndroidProject, PERMISSION_REASONS } from './android.ts';
+
+const LOCATION_SERVICE = '.services.LocationTaskService';
+const EXCLUDE_FILES = [{ exclude: [{ $: { domain: 'file', path: '.' } }] }];
+
+function createElement(name, attributes = {}) {
+  return { $: { 'android:name': name, ...attributes } };
+}
+
+function createProject({
+  permissions = Object.keys(PERMISSION_REASONS),
+  attributes = { 'android:allowBackup': 'false' },
+  service = createElement(LOCATION_SERVICE, { 'android:foregroundServiceType': 'location' }),
+  otherManifests = [],
+  dataExtractionRules = { 'cloud-backup': EXCLUDE_FILES, 'device-transfer': EXCLUDE_FILES },
+} = {}) {
+  return {
+    appManifest: {
+      'uses-permission': permissions.map((name) => createElement(name)),
+      application: [{ $: attributes }],
+    },
+    mergedManifests: [{ application: [{ service: [service] }] }, ...otherManifests],
+    dataExtractionRules,
+  };
+}
+
+const declarePermission = (name) => ({ 'uses-permission': [createElement(name)] });
+const removePermission = (name) => ({
+  'uses-permission': [createElement(name, { 'tools:node': 'remove' })],
+});
+
+test('accepts a complete project', () => {
+  expect(checkAndroidProject(createProject())).toEqual([]);
+});
+
+test('reports a missing permission', () => {
+  const permissions = Object.keys(PERMISSION_REASONS).filter((name) => !name.endsWith('CAMERA'));
+
+  expect(checkAndroidProject(createProject({ permissions }))).toEqual([
+    'Android manifest lacks android.permission.CAMERA (photos and videos)',
+  ]);
+});
+
+test('reports a required permission that is blocked', () => {
+  const otherManifests = [removePermission('android.permission.RECORD_AUDIO')];
+
+  expect(checkAndroidProject(createProject({ otherManifests }))).toEqual([
+    'Android manifest lacks android.permission.RECORD_AUDIO (voice comments)',
+  ]);
+});
+
+test('reports a permission that a library adds', () => {
+  const otherManifests = [declarePermission('android.permission.ACCESS_BACKGROUND_LOCATION')];
+
+  expect(checkAndroidProject(createProject({ otherManifests }))).toEqual([
+    'Android manifest has the unused permission android.permission.ACCESS_BACKGROUND_LOCATION',
+  ]);
+});
+
+test("accepts a library's permission that is blocked", () => {
+  const name = 'android.permission.INTERNET';
+  const otherManifests = [declarePermission(name), removePermission(name)];
+
+  expect(checkAndroidProject(createProject({ otherManifests }))).toEqual([]);
+});
+
+test.each([
+  ['is missing', { service: createElement('.OtherService') }],
+  ['has no type', { service: createElement(LOCATION_SERVICE) }],
+  [
+    'is removed',
+    {
+      otherManifests: [
+        {
+          application: [{ service: [createElement(LOCATION_SERVICE, { 'tools:node': 'remove' })] }],
+        },
+      ],
+    },
+  ],
+])('reports a location service that %s', (_fault, overrides) => {
+  expect(checkAndroidProject(createProject(overrides))).toEqual([
+    'Android manifest lacks LocationTaskService of type "location"',
+  ]);
+});
+
+test.each(['true', undefined])('reports an allowBackup of %s', (allowBackup) => {
+  const attributes = { 'android:allowBackup': allowBackup };
+
+  expect(checkAndroidProject(createProject({ attributes }))).toEqual([
+    `android:allowBackup must be "false", received ${allowBackup}`,
+  ]);
+});
+
+test('reports rules that allow a device transfer', () => {
+  const dataExtractionRules = { 'cloud-backup': EXCLUDE_FILES };
+
+  expect(checkAndroidProject(createProject({ dataExtractionRules }))).toEqual([
+    "android:dataExtractionRules must exclude the app's files from device-transfer",
+  ]);
+});
+
+test('reports both sections of a project without rules', () => {
+  expect(checkAndroidProject(createProject({ dataExtractionRules: null }))).toEqual([
+    expect.stringContaining('cloud-backup'),
+    expect.stringContaining('device-transfer'),
+  ]);
+});

@@ -1,0 +1,65 @@
+// Checks what can be checked of the phone builds without the Android SDK or Xcode.
+
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { checkAndroidProject } from './android.ts';
+import { checkBundle } from './bundle.ts';
+import {
+  exportBundles,
+  PLATFORMS,
+  prebuildCopy,
+  readBundleSources,
+  REPOSITORY_DIRECTORY,
+} from './expo-cli.ts';
+import { checkInfoPlist } from './ios.ts';
+import { checkNativeModules, findNativeModules, type NativeModule } from './native-modules.ts';
+import { readAndroidProject, readInfoPlist } from './native-projects.ts';
+
+async function checkBundles(outputDirectory: string): Promise<string[]> {
+  await exportBundles(outputDirectory);
+  const problems: string[] = [];
+  for (const platform of PLATFORMS) {
+    const sourcePaths = await readBundleSources(outputDirectory, platform);
+    console.log(`Exported the ${platform} bundle: ${sourcePaths.length} modules`);
+    problems.push(...checkBundle(platform, sourcePaths));
+  }
+  return problems;
+}
+
+async function checkProjects(
+  workspaceDirectory: string,
+  modules: NativeModule[],
+): Promise<string[]> {
+  const appDirectory = await prebuildCopy(workspaceDirectory);
+  console.log(`Generated the Android and iOS projects: ${modules.length} native modules`);
+  return [
+    ...checkAndroidProject(await readAndroidProject(appDirectory, modules)),
+    ...checkInfoPlist(await readInfoPlist(appDirectory)),
+  ];
+}
+
+async function collectProblems(temporaryDirectory: string): Promise<string[]> {
+  const modules = findNativeModules(REPOSITORY_DIRECTORY);
+  // Both commands must have exited before their directory is deleted, even when one fails.
+  const results = await Promise.allSettled([
+    checkBundles(path.join(temporaryDirectory, 'bundles')),
+    checkProjects(path.join(temporaryDirectory, 'workspace'), modules),
+  ]);
+  return [
+    ...checkNativeModules(modules),
+    ...results.flatMap((result) =>
+      result.status === 'fulfilled' ? result.value : String(result.reason),
+    ),
+  ];
+}
+
+const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'check-native-'));
+try {
+  const problems = await collectProblems(temporaryDirectory);
+  for (const problem of problems) console.error(`error: ${problem}`);
+  if (problems.length === 0) console.log('All native checks passed');
+  else process.exitCode = 1;
+} finally {
+  await rm(temporaryDirectory, { recursive: true, force: true });
+}
