@@ -1,5 +1,4 @@
 import type { SqlExecutor } from '../../io/sqlite.ts';
-import { queryOne } from '../../storage/sql.ts';
 import { createCorruptFileError } from './errors.ts';
 
 const SQLITE_SIGNATURE = 'SQLite format 3\0';
@@ -21,15 +20,14 @@ export function createSignatureCheck(): (chunk: Uint8Array) => void {
 /** Throws `corruptFile` unless the database is complete and structurally sound. */
 export async function checkIntegrity(sql: SqlExecutor, fileSizeBytes: number): Promise<void> {
   // SQLite pads a truncated last page with zeros, which quick_check does not detect in a blob.
-  const { sizeBytes } = await queryOne<{ sizeBytes: number }>(
-    sql,
+  const [pages] = await sql.query<{ sizeBytes: number }>(
     'SELECT page_count * page_size AS sizeBytes FROM pragma_page_count, pragma_page_size',
   );
-  if (fileSizeBytes < sizeBytes) {
-    throw createCorruptFileError(`file has ${fileSizeBytes} bytes, expected ${sizeBytes}`);
+  if (pages && fileSizeBytes < pages.sizeBytes) {
+    throw createCorruptFileError(`file has ${fileSizeBytes} bytes, expected ${pages.sizeBytes}`);
   }
-  const result = await queryOne<{ quick_check: string }>(sql, 'PRAGMA quick_check(1)');
-  if (result.quick_check !== 'ok') {
-    throw createCorruptFileError(`quick_check failed: ${result.quick_check}`);
+  const [result] = await sql.query<{ quick_check: string }>('PRAGMA quick_check(1)');
+  if (result?.quick_check !== 'ok') {
+    throw createCorruptFileError(`quick_check failed: ${result?.quick_check}`);
   }
 }

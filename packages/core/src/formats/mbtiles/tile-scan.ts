@@ -1,7 +1,6 @@
 import type { SqlExecutor } from '../../io/sqlite.ts';
 import { throwIfCancelled, yieldToEventLoop, type TaskOptions } from '../../io/task.ts';
 import { AppError } from '../../model/errors.ts';
-import { queryOne } from '../../storage/sql.ts';
 import { createCorruptFileError } from './errors.ts';
 import { addToLevel, type TileLevel } from './extent.ts';
 import {
@@ -21,6 +20,11 @@ export interface TileScan {
   largestTile: TileAddress;
 }
 
+async function countRows(sql: SqlExecutor): Promise<number> {
+  const [row] = await sql.query<{ rowCount: number }>('SELECT count(*) AS rowCount FROM tiles');
+  return row?.rowCount ?? 0;
+}
+
 function checkSignatures(tiles: readonly TileSummary[], isFirstBatch: boolean): void {
   const invalidTile = tiles.find(({ signature }) => detectTileMime(signature) === null);
   if (invalidTile === undefined) return;
@@ -37,10 +41,7 @@ function checkSignatures(tiles: readonly TileSummary[], isFirstBatch: boolean): 
  * that starts like a compressed stream, and aborts the process when that fails.
  */
 export async function scanTiles(sql: SqlExecutor, options: TaskOptions): Promise<TileScan> {
-  const { rowCount } = await queryOne<{ rowCount: number }>(
-    sql,
-    'SELECT count(*) AS rowCount FROM tiles',
-  );
+  const rowCount = await countRows(sql);
   const levels = new Map<number, TileLevel>();
   let largestTile: TileSummary | undefined;
   let scannedCount = 0;
