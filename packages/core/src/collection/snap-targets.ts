@@ -11,7 +11,7 @@ export interface SnapTargetQuery {
   excludedFeatureId?: string | null;
 }
 
-/** Returns the geometries for `findSnap`, or none when the map shows clusters in their place. */
+/** Returns the geometries for `buildSnapIndex`, or none when the map shows clusters in their place. */
 export async function loadSnapTargets(
   storage: Storage,
   { layerIds, bounds, excludedFeatureId }: SnapTargetQuery,

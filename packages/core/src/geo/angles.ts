@@ -13,5 +13,7 @@ export function unwrapLongitude(longitude: number, referenceLongitude: number): 
 
 /** Returns the same meridian in [-180, 180). A value in that range is returned unchanged. */
 export function wrapLongitude(longitude: number): number {
+  // Adding 180 to the largest value below 180 would round up to a whole turn.
+  if (longitude >= -180 && longitude < 180) return longitude;
   return longitude - 360 * Math.floor((longitude + 180) / 360);
 }

@@ -53,5 +53,6 @@ export function intersectsBounds(first: Bounds, second: Bounds): boolean {
 
 export function containsBounds(outer: Bounds, inner: Bounds): boolean {
   const [west, south, east, north] = unwrapBounds(inner, outer);
-  return west >= outer[0] && east <= outer[2] && south >= outer[1] && north <= outer[3];
+  const containsLongitudes = outer[2] - outer[0] >= 360 || (west >= outer[0] && east <= outer[2]);
+  return containsLongitudes && south >= outer[1] && north <= outer[3];
 }

@@ -1,10 +1,11 @@
-import { intersectsBounds } from './bounds.ts';
+import { buildBoundsTree, searchBoundsTree, type BoundsTree } from './bounds-tree.ts';
+import { shiftBounds, wrapBounds } from './bounds.ts';
 import { listPaths } from './geometry.ts';
 import { getSegmentBounds } from './intersection.ts';
 import { calculateScreenDistancePx, getBoundsAround } from './mercator.ts';
 import { findNearestOnSegment } from './nearest.ts';
 import { listSegments, type Segment } from './planar.ts';
-import type { Camera, Geometry, Position } from './types.ts';
+import type { Bounds, Camera, Geometry, Position } from './types.ts';
 
 export const SNAP_TOLERANCE_PX = 16;
 
@@ -14,21 +15,36 @@ export interface Snap {
   position: Position;
 }
 
+/** The targets' segments, or null when there are none. A point is a segment of no length. */
+export type SnapIndex = BoundsTree<Segment> | null;
+
 export interface SnapOptions {
-  targets: readonly Geometry[];
+  index: SnapIndex;
   camera: Camera;
   tolerancePx?: number;
 }
 
-/** Returns the nearest vertex within the tolerance, else the nearest edge position, else null. */
-export function findSnap(position: Position, options: SnapOptions): Snap | null {
-  const { targets, camera, tolerancePx = SNAP_TOLERANCE_PX } = options;
-  const searchBounds = getBoundsAround(position, tolerancePx, camera.zoom);
-  // This runs on each frame of a drag, so only segments near the finger are projected.
+/** Build it once for each set of targets, so that `findSnap` is cheap on every frame of a drag. */
+export function buildSnapIndex(targets: readonly Geometry[]): SnapIndex {
   const segments = targets
     .flatMap(listPaths)
-    .flatMap((path): Segment[] => listSegments(path.length === 1 ? [...path, ...path] : path))
-    .filter((segment) => intersectsBounds(searchBounds, getSegmentBounds(segment)));
+    .flatMap((path) => listSegments(path.length === 1 ? [...path, ...path] : path));
+  if (segments.length === 0) return null;
+  return buildBoundsTree(segments, (segment) => wrapBounds(getSegmentBounds(segment)));
+}
+
+function searchSegments(index: SnapIndex, bounds: Bounds): Segment[] {
+  if (index === null) return [];
+  // Either the search box or a segment can continue past 180°.
+  return [-360, 0, 360].flatMap((offsetDeg) =>
+    searchBoundsTree(index, shiftBounds(wrapBounds(bounds), offsetDeg)),
+  );
+}
+
+/** Returns the nearest vertex within the tolerance, else the nearest edge position, else null. */
+export function findSnap(position: Position, options: SnapOptions): Snap | null {
+  const { index, camera, tolerancePx = SNAP_TOLERANCE_PX } = options;
+  const segments = searchSegments(index, getBoundsAround(position, tolerancePx, camera.zoom));
 
   function selectNearest(kind: Snap['kind'], candidates: Position[]): Snap | null {
     let snap: Snap | null = null;

@@ -1,0 +1,21 @@
+import { createPolygon } from '../../testing/shapes.ts';
+import { calculatePolygonAreaM2 } from './area.ts';
+
+// Expected values are from GDAL 3.13's `OGRGeometry::GeodesicArea`, which uses GeographicLib in C.
+test.each([
+  ['a field', ['10 47.5, 10.001 47.5, 10.001 47.501, 10 47.501'], 8376.66337776184],
+  ['a square degree', ['0 0, 1 0, 1 1, 0 1'], 12_308_778_361.469452],
+  ['a clockwise ring', ['0 0, 0 1, 1 1, 1 0'], 12_308_778_361.469452],
+  ['a ring across 180°', ['179.5 -17, 180.5 -17, 180.5 -16, 179.5 -16'], 11_815_019_730.269653],
+  ['an Arctic triangle', ['15 78, 16 78.1, 15.4 78.4'], 463_514_417.3479614],
+  ['less than a square metre', ['4.5 51, 4.50002 51, 4.5 51.00001'], 0.7809410784393549],
+  [
+    'a polygon with a hole',
+    ['10 47, 10.1 47, 10.1 47.1, 10 47.1', '10.02 47.02, 10.04 47.02, 10.04 47.04'],
+    82_783_480.12275887,
+  ],
+])('the area of %s is within 0.001%% of the reference', (_, ringTexts, expectedM2) => {
+  const areaM2 = calculatePolygonAreaM2(createPolygon(...ringTexts).coordinates);
+
+  expect(Math.abs(areaM2 / expectedM2 - 1)).toBeLessThan(1e-5);
+});

@@ -1,0 +1,222 @@
+import { createPoint } from '../../testing/factories.ts';
+import {
+  createLine,
+  createPolygon,
+  matchNumbers,
+  parseMetricPath,
+  parsePath,
+} from '../../testing/shapes.ts';
+import {
+  addVertex,
+  convertToGeometry,
+  convertToSketch,
+  createSketch,
+  deleteVertex,
+  getSelectedVertex,
+  insertVertex,
+  listDisplayGeometries,
+  listMidpoints,
+  listVertices,
+  measureSketch,
+  moveVertex,
+  selectVertex,
+  startHole,
+} from './sketch.ts';
+
+const SHELL = '0 0, 8 0, 8 8';
+const HOLE = '5 1, 7 1, 7 3';
+
+function createRef(vertexIndex, pathIndex = 0, partIndex = 0) {
+  return { partIndex, pathIndex, vertexIndex };
+}
+
+function addVertices(sketch, text) {
+  return parsePath(text).reduce(addVertex, sketch);
+}
+
+function deleteTriangle(sketch, ref) {
+  return [ref, ref, ref].reduce(deleteVertex, sketch);
+}
+
+test.each([
+  { type: 'Point', coordinates: [1, 2, 3] },
+  { type: 'MultiPoint', coordinates: parsePath('1 2') },
+  createLine('179 0 5, 181 1 6'),
+  { type: 'MultiLineString', coordinates: [parsePath('0 0, 1 1'), parsePath('2 2, 3 3, 2 2')] },
+  createPolygon('0 0 1, 8 0 2, 8 8 3', HOLE),
+  {
+    type: 'MultiPolygon',
+    coordinates: [
+      createPolygon(SHELL, HOLE).coordinates,
+      createPolygon('9 0, 10 0, 10 1').coordinates,
+    ],
+  },
+])('a $type survives a round trip through JSON', (geometry) => {
+  const sketch = JSON.parse(JSON.stringify(convertToSketch(geometry)));
+
+  expect(convertToGeometry(sketch)).toEqual(geometry);
+});
+
+test('an empty sketch has no geometry', () => {
+  expect(convertToGeometry(createSketch('polygon'))).toBeNull();
+});
+
+describe('addVertex', () => {
+  test('appends to the current path', () => {
+    expect(convertToGeometry(addVertices(createSketch('polygon'), SHELL))).toEqual(
+      createPolygon(SHELL),
+    );
+  });
+
+  test('continues after the selected vertex', () => {
+    const sketch = selectVertex(convertToSketch(createLine('0 0, 3 0')), createRef(0));
+
+    expect(convertToGeometry(addVertices(sketch, '1 1, 2 1'))).toEqual(
+      createLine('0 0, 1 1, 2 1, 3 0'),
+    );
+  });
+
+  test('moves a single point, and wraps its longitude', () => {
+    expect(convertToGeometry(addVertices(createSketch('point'), '179 1, 181 2'))).toEqual(
+      createPoint(-179, 2),
+    );
+  });
+
+  test('adds a part to a multipoint', () => {
+    const sketch = convertToSketch({ type: 'MultiPoint', coordinates: [[1, 1]] });
+
+    expect(convertToGeometry(addVertex(sketch, [2, 2])).coordinates).toEqual(parsePath('1 1, 2 2'));
+  });
+
+  test('keeps longitudes continuous across 180°', () => {
+    expect(convertToGeometry(addVertices(createSketch('line'), '179 0, -179 0'))).toEqual(
+      createLine('179 0, 181 0'),
+    );
+  });
+
+  test('leaves its input unchanged, so that undo can keep it', () => {
+    const sketch = createSketch('line');
+
+    addVertex(sketch, [1, 1]);
+
+    expect(sketch.parts).toEqual([[[]]]);
+  });
+});
+
+test('moving the first vertex of a ring keeps it closed and keeps the altitude', () => {
+  const sketch = convertToSketch(createPolygon('0 0 7, 8 0 7, 8 8 7'));
+
+  expect(convertToGeometry(moveVertex(sketch, createRef(0), [1, 0]))).toEqual(
+    createPolygon('1 0 7, 8 0 7, 8 8 7'),
+  );
+});
+
+describe('midpoints', () => {
+  test('include the closing edge of a ring', () => {
+    const midpoints = listMidpoints(convertToSketch(createPolygon('0 0, 4 4, 8 0')));
+
+    expect(midpoints.at(-1)).toEqual({ ref: createRef(3), position: matchNumbers([4, 0]) });
+  });
+
+  test('interpolate the altitude', () => {
+    const [midpoint] = listMidpoints(convertToSketch(createLine('0 0 10, 2 0 20')));
+
+    expect(midpoint.position).toEqual(matchNumbers([1, 0, 15]));
+  });
+
+  test('become the selected vertex when inserted', () => {
+    const sketch = convertToSketch(createLine('0 0, 2 0'));
+
+    const extended = insertVertex(sketch, listMidpoints(sketch)[0].ref, [1, 1]);
+
+    expect(listVertices(extended)[1]).toEqual({
+      ref: getSelectedVertex(extended),
+      position: [1, 1],
+    });
+  });
+});
+
+describe('holes', () => {
+  test('receive the vertices added after they start', () => {
+    const sketch = startHole(convertToSketch(createPolygon(SHELL)));
+
+    expect(convertToGeometry(addVertices(sketch, HOLE))).toEqual(createPolygon(SHELL, HOLE));
+  });
+
+  test('follow their shell across 180°', () => {
+    const sketch = startHole(convertToSketch(createPolygon('179 0, 183 0, 183 4')));
+
+    expect(listVertices(addVertex(sketch, [-178, 1])).at(-1).position).toEqual([182, 1]);
+  });
+
+  test('are left out of the geometry while empty', () => {
+    expect(convertToGeometry(startHole(convertToSketch(createPolygon(SHELL))))).toEqual(
+      createPolygon(SHELL),
+    );
+  });
+
+  test('cannot start in an unfinished shell', () => {
+    const sketch = addVertices(createSketch('polygon'), '0 0, 1 1');
+
+    expect(startHole(sketch)).toBe(sketch);
+  });
+});
+
+describe('deleteVertex', () => {
+  test('removes an emptied hole', () => {
+    const sketch = deleteTriangle(convertToSketch(createPolygon(SHELL, HOLE)), createRef(0, 1));
+
+    expect(sketch).toEqual(convertToSketch(createPolygon(SHELL)));
+  });
+
+  test('removes an emptied part with its holes', () => {
+    const keptPart = createPolygon('9 0, 10 0, 10 1').coordinates;
+    const coordinates = [keptPart, createPolygon(SHELL, HOLE).coordinates];
+
+    const sketch = deleteTriangle(
+      convertToSketch({ type: 'MultiPolygon', coordinates }),
+      createRef(0, 0, 1),
+    );
+
+    expect(sketch).toEqual(convertToSketch({ type: 'MultiPolygon', coordinates: [keptPart] }));
+  });
+
+  test('leaves an empty sketch after the last vertex', () => {
+    expect(deleteVertex(convertToSketch(createPoint()), createRef(0))).toEqual(
+      createSketch('point'),
+    );
+  });
+});
+
+describe('measureSketch', () => {
+  const measurePolygon = (text) =>
+    measureSketch(parseMetricPath(text).reduce(addVertex, createSketch('polygon')));
+
+  test('includes the closing edge in the perimeter', () => {
+    expect(measurePolygon('0 0, 30 0, 30 40')).toEqual({
+      vertexCount: 3,
+      lengthM: expect.closeTo(120, 2),
+      areaM2: expect.closeTo(600, -1),
+    });
+  });
+
+  test('counts the only edge of an unfinished ring once', () => {
+    expect(measurePolygon('0 0, 30 0')).toEqual({
+      vertexCount: 2,
+      lengthM: expect.closeTo(30, 2),
+      areaM2: 0,
+    });
+  });
+});
+
+test('an unfinished hole is displayed as a line over its polygon', () => {
+  const sketch = addVertices(startHole(convertToSketch(createPolygon(SHELL))), '5 1, 7 1');
+
+  expect(listDisplayGeometries(sketch)).toEqual([createPolygon(SHELL), createLine('5 1, 7 1')]);
+});
+
+test('the first vertex of a line is displayed as a point', () => {
+  expect(listDisplayGeometries(addVertex(createSketch('line'), [1, 2]))).toEqual([
+    createPoint(1, 2),
+  ]);
+});
