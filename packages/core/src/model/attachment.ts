@@ -1,3 +1,5 @@
+import type { ExternalFile } from '../io/file-system.ts';
+
 export type AttachmentKind = 'photo' | 'video' | 'document' | 'voice';
 
 export const MAX_ATTACHMENT_SIZE_BYTES = 500_000_000;
@@ -9,6 +11,14 @@ export const MAX_LEVEL_COUNT = 48;
 
 /** Holds every attachment and thumbnail. Relative to the document directory. */
 export const ATTACHMENT_DIRECTORY = 'attachments';
+
+/** A file as a picker, the camera or the microphone delivers it. */
+export interface AttachmentSource extends ExternalFile {
+  kind: AttachmentKind;
+  durationS?: number | null;
+  /** Every level measured during a voice comment, each from 0 to 1. */
+  levels?: readonly number[];
+}
 
 /** A stored file, which belongs to a draft until that is committed to a feature. */
 export interface AttachmentContent {

@@ -12,6 +12,8 @@ export type Failure =
   | { code: 'databaseTooNew' }
   | { code: 'attachmentTooLarge'; sizeBytes: number }
   | { code: 'invalidGeometry' }
+  | { code: 'tooManyChoices'; valueCount: number }
+  | { code: 'draftExists' }
   | { code: 'trackRecording' };
 
 export class AppError extends Error {

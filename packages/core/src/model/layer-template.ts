@@ -1,6 +1,6 @@
 import type { GeometryType } from '../geo/types.ts';
 import type { Crypto } from '../io/crypto.ts';
-import type { Field, FieldType, Prefill } from './field.ts';
+import type { Choice, Field, FieldType, Prefill } from './field.ts';
 import { LAYER_COLORS, type LayerDefinition } from './layer.ts';
 
 export interface FieldTemplate {
@@ -17,6 +17,8 @@ export interface LayerTemplate {
   geometryType: GeometryType;
   color: string;
   fields: readonly FieldTemplate[];
+  /** The label of the choice field whose value replaces `color`. */
+  colorFieldLabel?: string;
 }
 
 export const BASIC_FIELDS: readonly FieldTemplate[] = [
@@ -36,25 +38,32 @@ export function createShortId(crypto: Crypto): string {
   return crypto.createUuid().slice(-12);
 }
 
+export function createChoice(label: string, crypto: Crypto): Choice {
+  return { id: createShortId(crypto), label };
+}
+
 export function instantiateField(template: FieldTemplate, crypto: Crypto): Field {
   const { label, type, choices = [], isRequired = false, prefill = { kind: 'none' } } = template;
   return {
     id: createShortId(crypto),
     label,
     type,
-    choices: choices.map((choiceLabel) => ({ id: createShortId(crypto), label: choiceLabel })),
+    choices: choices.map((choiceLabel) => createChoice(choiceLabel, crypto)),
     isRequired,
     prefill,
   };
 }
 
 export function instantiateLayer(template: LayerTemplate, crypto: Crypto): LayerDefinition {
+  const { name, geometryType, color, colorFieldLabel } = template;
   const fields = template.fields.map((field) => instantiateField(field, crypto));
   return {
-    ...template,
+    name,
+    geometryType,
+    color,
     fields,
     titleFieldId: fields[0]?.id ?? null,
     hasLabels: true,
-    colorFieldId: null,
+    colorFieldId: fields.find(({ label }) => label === colorFieldLabel)?.id ?? null,
   };
 }

@@ -1,5 +1,10 @@
 import type { SqlExecutor } from '../io/sqlite.ts';
-import type { Attachment, AttachmentContent, AttachmentKind } from '../model/attachment.ts';
+import {
+  listAttachmentPaths,
+  type Attachment,
+  type AttachmentContent,
+  type AttachmentKind,
+} from '../model/attachment.ts';
 import type { Storage } from './context.ts';
 import { insertVersionedRow, type Edit } from './revisions.ts';
 
@@ -85,4 +90,20 @@ export function insertAttachment(
     thumbnail_path: content.thumbnailPath,
     levels: content.levels === null ? null : JSON.stringify(content.levels),
   });
+}
+
+/** Replaces the rows with tombstones. Returns the files to delete once the edit has committed. */
+export async function removeAttachments(
+  { transaction, projectId, revision }: Edit,
+  attachments: readonly Attachment[],
+): Promise<string[]> {
+  for (const { id } of attachments) {
+    await transaction.query('DELETE FROM attachments WHERE id = ?', [id]);
+    await transaction.query('REPLACE INTO tombstones (project_id, id, revision) VALUES (?, ?, ?)', [
+      projectId,
+      id,
+      revision,
+    ]);
+  }
+  return attachments.flatMap(listAttachmentPaths);
 }

@@ -22,6 +22,9 @@ export const FEATURE_COLUMNS = `
 
 export const FEATURES_WITH_LAYERS = 'features JOIN layers ON layers.key = features.layer_key';
 
+/** The condition on `FEATURES_WITH_LAYERS` that excludes "Recently deleted". */
+export const IS_FEATURE_LIVE = 'features.deleted_at_ms IS NULL AND layers.deleted_at_ms IS NULL';
+
 export interface FeatureRow {
   key: number;
   id: string;

@@ -21,25 +21,27 @@ CREATE INDEX attachments_by_feature ON attachments (feature_id);
 -- The tables below are local to this device and take no revisions.
 
 CREATE TABLE drafts (
-  project_id TEXT PRIMARY KEY REFERENCES projects (id) ON DELETE CASCADE,
+  id TEXT PRIMARY KEY,
+  project_id TEXT NOT NULL UNIQUE REFERENCES projects (id) ON DELETE CASCADE,
   layer_id TEXT NOT NULL REFERENCES layers (id) ON DELETE CASCADE,
   feature_id TEXT REFERENCES features (id) ON DELETE CASCADE,
   step TEXT NOT NULL,
   accuracy_m REAL,
-  texts TEXT NOT NULL,
+  form TEXT NOT NULL,
   added_attachments TEXT NOT NULL,
   removed_attachment_ids TEXT NOT NULL
 ) STRICT;
 
 -- Apart from drafts, so that a keystroke never rewrites a large geometry.
 CREATE TABLE draft_sketches (
-  project_id TEXT PRIMARY KEY REFERENCES drafts (project_id) ON DELETE CASCADE,
+  draft_id TEXT PRIMARY KEY REFERENCES drafts (id) ON DELETE CASCADE,
   sketch TEXT NOT NULL
 ) STRICT;
 
 -- What "remember the last value" and auto-numbering continue from, by field id.
 CREATE TABLE prefill_values (
   layer_id TEXT PRIMARY KEY REFERENCES layers (id) ON DELETE CASCADE,
+  feature_id TEXT NOT NULL,
   attributes TEXT NOT NULL
 ) STRICT;
 

@@ -1,0 +1,98 @@
+import {
+  COLORS,
+  CONDITION,
+  defineChoice,
+  defineDate,
+  defineNumber,
+  defineText,
+  NOTES,
+  NUMBERED,
+  REMEMBERED,
+  REQUIRED,
+  SEVERITY,
+  TODAY,
+  type ProjectTemplate,
+} from './template.ts';
+
+export const HOUSING_AND_UTILITIES: ProjectTemplate<'housing-and-utilities'> = {
+  id: 'housing-and-utilities',
+  name: 'Housing and utilities',
+  description: 'Buildings, pipes, manholes and repairs',
+  layers: [
+    {
+      name: 'Network assets',
+      geometryType: 'point',
+      color: COLORS.blue,
+      fields: [
+        defineText('Asset number', NUMBERED),
+        defineChoice(
+          'Type',
+          ['Manhole', 'Valve', 'Hydrant', 'Meter', 'Storm drain', 'Pump station'],
+          REQUIRED,
+        ),
+        defineNumber('Depth, m'),
+        CONDITION,
+        defineDate('Inspected on', TODAY),
+        NOTES,
+      ],
+    },
+    {
+      name: 'Repairs',
+      geometryType: 'point',
+      color: COLORS.pink,
+      fields: [
+        defineChoice(
+          'Problem',
+          [
+            'Leak',
+            'Blockage',
+            'Missing cover',
+            'No supply',
+            'Roof damage',
+            'Facade damage',
+            'Other',
+          ],
+          REQUIRED,
+        ),
+        defineText('Address'),
+        SEVERITY,
+        defineChoice('Progress', ['Reported', 'Scheduled', 'Repaired']),
+        defineDate('Reported on', TODAY),
+        NOTES,
+      ],
+    },
+    {
+      name: 'Pipes',
+      geometryType: 'line',
+      color: COLORS.teal,
+      colorFieldLabel: 'Network',
+      fields: [
+        defineChoice('Network', ['Gas', 'Water', 'Storm water', 'Heating', 'Sewer'], REQUIRED),
+        defineChoice(
+          'Material',
+          ['PE', 'PVC', 'Steel', 'Cast iron', 'Concrete', 'Clay', 'Asbestos cement'],
+          REMEMBERED,
+        ),
+        defineNumber('Diameter, mm', REMEMBERED),
+        defineNumber('Depth, m'),
+        defineNumber('Year laid'),
+        CONDITION,
+        NOTES,
+      ],
+    },
+    {
+      name: 'Buildings',
+      geometryType: 'polygon',
+      color: COLORS.slate,
+      fields: [
+        defineText('Address', REQUIRED),
+        defineChoice('Use', ['House', 'Apartments', 'Public', 'Commercial', 'Utility']),
+        defineNumber('Floors'),
+        defineNumber('Dwellings'),
+        defineNumber('Year built'),
+        CONDITION,
+        NOTES,
+      ],
+    },
+  ],
+};

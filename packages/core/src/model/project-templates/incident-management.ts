@@ -1,0 +1,118 @@
+import {
+  COLORS,
+  defineChoice,
+  defineDate,
+  defineNumber,
+  defineText,
+  NOTES,
+  NUMBERED,
+  REMEMBERED,
+  REQUIRED,
+  SEVERITY,
+  TODAY,
+  type ProjectTemplate,
+} from './template.ts';
+
+export const INCIDENT_MANAGEMENT: ProjectTemplate<'incident-management'> = {
+  id: 'incident-management',
+  name: 'Incident management',
+  description: 'Incidents, damage, resources, access and zones',
+  layers: [
+    {
+      name: 'Incidents',
+      geometryType: 'point',
+      color: COLORS.pink,
+      fields: [
+        defineText('Incident number', NUMBERED),
+        defineChoice(
+          'Type',
+          [
+            'Fire',
+            'Flood',
+            'Storm',
+            'Landslide',
+            'Collision',
+            'Hazardous material',
+            'Missing person',
+            'Other',
+          ],
+          REQUIRED,
+        ),
+        SEVERITY,
+        defineNumber('People affected'),
+        defineChoice('Progress', ['Reported', 'Responding', 'Contained', 'Closed']),
+        defineText('Reported by', REMEMBERED),
+        defineDate('Reported on', TODAY),
+        NOTES,
+      ],
+    },
+    {
+      name: 'Damage assessment',
+      geometryType: 'point',
+      color: COLORS.violet,
+      colorFieldLabel: 'Damage',
+      fields: [
+        defineText('Address or object', REQUIRED),
+        defineChoice('Damage', ['None', 'Minor', 'Major', 'Destroyed'], REQUIRED),
+        defineChoice('Entry', ['Safe', 'Restricted', 'Unsafe']),
+        defineDate('Assessed on', TODAY),
+        NOTES,
+      ],
+    },
+    {
+      name: 'Resources',
+      geometryType: 'point',
+      color: COLORS.blue,
+      fields: [
+        defineChoice(
+          'Resource',
+          [
+            'Command post',
+            'Staging area',
+            'First aid',
+            'Shelter',
+            'Water source',
+            'Helicopter landing',
+            'Roadblock',
+          ],
+          REQUIRED,
+        ),
+        defineNumber('Capacity, people'),
+        defineText('Contact'),
+        NOTES,
+      ],
+    },
+    {
+      name: 'Access routes',
+      geometryType: 'line',
+      color: COLORS.indigo,
+      colorFieldLabel: 'Access',
+      fields: [
+        defineText('Route', REQUIRED),
+        defineChoice(
+          'Access',
+          ['Open', 'Off-road vehicles only', 'On foot only', 'Closed'],
+          REQUIRED,
+        ),
+        defineDate('Checked on', TODAY),
+        NOTES,
+      ],
+    },
+    {
+      name: 'Zones',
+      geometryType: 'polygon',
+      color: COLORS.brown,
+      colorFieldLabel: 'Zone',
+      fields: [
+        defineChoice(
+          'Zone',
+          ['Affected', 'Evacuation', 'Exclusion', 'To be searched', 'Searched'],
+          REQUIRED,
+        ),
+        defineText('Team'),
+        defineDate('Mapped on', TODAY),
+        NOTES,
+      ],
+    },
+  ],
+};

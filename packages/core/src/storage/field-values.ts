@@ -1,0 +1,79 @@
+import type { SqlExecutor } from '../io/sqlite.ts';
+import type { Field } from '../model/field.ts';
+import type { Storage } from './context.ts';
+import { FEATURES_WITH_LAYERS } from './feature-rows.ts';
+import { getAttributeKey } from './mergeable-fields.ts';
+import type { Edit } from './revisions.ts';
+import { queryOne } from './sql.ts';
+
+/*
+ * Statements over one field of a whole layer. The writes include features in "Recently deleted",
+ * so that a restored feature fits its layer.
+ */
+
+function getValuePath(fieldId: string): string {
+  return `$."${fieldId}"`;
+}
+
+/** Returns how many of the layer's features have a value in the field. */
+export async function countFieldValues(
+  storage: Storage,
+  layerId: string,
+  fieldId: string,
+): Promise<number> {
+  const { count } = await storage.database.read((sql) =>
+    queryOne<{ count: number }>(
+      sql,
+      `SELECT count(attributes ->> ?) AS count FROM ${FEATURES_WITH_LAYERS}
+       WHERE layers.id = ? AND features.deleted_at_ms IS NULL`,
+      [getValuePath(fieldId), layerId],
+    ),
+  );
+  return count;
+}
+
+/** Returns the sorted values of a text field as one row, however many there are. */
+export async function selectDistinctTexts(
+  sql: SqlExecutor,
+  layerId: string,
+  fieldId: string,
+): Promise<string[]> {
+  const { texts } = await queryOne<{ texts: string }>(
+    sql,
+    `SELECT json_group_array(value) AS texts FROM (
+       SELECT DISTINCT attributes ->> ? AS value FROM ${FEATURES_WITH_LAYERS}
+       WHERE layers.id = ? AND value IS NOT NULL ORDER BY value COLLATE NOCASE
+     )`,
+    [getValuePath(fieldId), layerId],
+  );
+  return JSON.parse(texts);
+}
+
+export async function removeFieldValues(
+  { transaction, revision }: Edit,
+  layerKey: number,
+  fieldId: string,
+): Promise<void> {
+  const path = getValuePath(fieldId);
+  await transaction.query(
+    `UPDATE features
+     SET attributes = json_remove(attributes, ?), field_revisions = json_patch(field_revisions, ?)
+     WHERE layer_key = ? AND attributes -> ? IS NOT NULL`,
+    [path, JSON.stringify({ [getAttributeKey(fieldId)]: revision }), layerKey, path],
+  );
+}
+
+/** `deriveStatus` in SQL. A status is derived, so it takes no revision. */
+export async function refreshStatuses(
+  sql: SqlExecutor,
+  layerKey: number,
+  fields: readonly Field[],
+): Promise<void> {
+  const paths = fields.filter(({ isRequired }) => isRequired).map(({ id }) => getValuePath(id));
+  const conditions = ['is_form_saved', ...paths.map(() => 'attributes -> ? IS NOT NULL')];
+  const status = `iif(${conditions.join(' AND ')}, 'complete', 'needs_description')`;
+  await sql.query(
+    `UPDATE features SET status = ${status} WHERE layer_key = ? AND status != ${status}`,
+    [...paths, layerKey, ...paths],
+  );
+}

@@ -1,0 +1,140 @@
+import { repairFieldReferences } from '../model/field-rules.ts';
+import type { Field } from '../model/field.ts';
+import { instantiateLayer, type LayerTemplate } from '../model/layer-template.ts';
+import type { LayerDefinition } from '../model/layer.ts';
+import { parseName } from '../model/name.ts';
+import type { Storage } from './context.ts';
+import type { Transaction } from './database.ts';
+import { refreshStatuses, removeFieldValues } from './field-values.ts';
+import {
+  LAYER_MIRROR,
+  selectLayerRow,
+  toLayer,
+  toLayerColumns,
+  type LayerRow,
+} from './layer-rows.ts';
+import { insertLayer } from './layers.ts';
+import { listLayerChanges } from './mergeable-fields.ts';
+import { publishRow } from './mirror.ts';
+import { publishOpenFeatures } from './open-features.ts';
+import { beginEdit, setRowDeleted, updateVersionedRow, type Edit } from './revisions.ts';
+import { queryOne } from './sql.ts';
+
+export type LayerChanges = Partial<Omit<LayerDefinition, 'geometryType' | 'fields'>>;
+
+/** Publishes the layer together with the open features that a change to it can affect. */
+export async function publishLayer({ storage, transaction }: Edit, layerId: string): Promise<void> {
+  await publishRow(storage, transaction, LAYER_MIRROR, layerId);
+  await publishOpenFeatures(storage, transaction);
+}
+
+function joinRequiredIds(fields: readonly Field[]): string {
+  const requiredIds = fields.filter(({ isRequired }) => isRequired).map(({ id }) => id);
+  return requiredIds.sort().join();
+}
+
+/**
+ * Applies the changes that `getChanges` returns for the stored layer, stamps those that differ,
+ * and brings the values and statuses of its features in line with its fields.
+ */
+export function editLayer(
+  storage: Storage,
+  layerId: string,
+  getChanges: (
+    layer: LayerDefinition,
+    transaction: Transaction,
+  ) => Partial<LayerDefinition> | Promise<Partial<LayerDefinition>>,
+): Promise<void> {
+  return storage.database.write(async (transaction) => {
+    const row = await selectLayerRow(transaction, layerId);
+    const previous = toLayer(row);
+    const next = repairFieldReferences({
+      ...previous,
+      ...(await getChanges(previous, transaction)),
+    });
+    const changedFields = listLayerChanges(previous, { ...next, name: parseName(next.name) });
+    if (changedFields.length === 0) return;
+
+    const edit = await beginEdit(storage, transaction, row.project_id);
+    const columns = toLayerColumns(next);
+    await updateVersionedRow(edit, { table: 'layers', id: layerId, columns, changedFields });
+    for (const field of previous.fields) {
+      if (!next.fields.some(({ id }) => id === field.id)) {
+        await removeFieldValues(edit, row.key, field.id);
+      }
+    }
+    if (joinRequiredIds(previous.fields) !== joinRequiredIds(next.fields)) {
+      await refreshStatuses(transaction, row.key, next.fields);
+    }
+    await publishLayer(edit, layerId);
+  });
+}
+
+/** Adds a layer at the top of the list, and returns its id. */
+export function createLayer(
+  storage: Storage,
+  projectId: string,
+  template: LayerTemplate,
+): Promise<string> {
+  return storage.database.write(async (transaction) => {
+    const { order } = await queryOne<{ order: number }>(
+      transaction,
+      'SELECT coalesce(min(sort_order) - 1, 0) AS "order" FROM layers WHERE project_id = ?',
+      [projectId],
+    );
+    const edit = await beginEdit(storage, transaction, projectId);
+    return insertLayer(edit, instantiateLayer(template, storage.crypto), order);
+  });
+}
+
+export function updateLayer(
+  storage: Storage,
+  layerId: string,
+  changes: LayerChanges,
+): Promise<void> {
+  return editLayer(storage, layerId, () => changes);
+}
+
+/** `layerIds` lists the project's layers from the top. Only those that move are stamped. */
+export function reorderLayers(
+  storage: Storage,
+  projectId: string,
+  layerIds: readonly string[],
+): Promise<void> {
+  return storage.database.write(async (transaction) => {
+    const rows = await transaction.query<Pick<LayerRow, 'id' | 'sort_order'>>(
+      `SELECT id, sort_order FROM layers
+       WHERE project_id = ? AND id IN (SELECT value FROM json_each(?))`,
+      [projectId, JSON.stringify(layerIds)],
+    );
+    const firstOrder = Math.min(...rows.map((row) => row.sort_order));
+    let edit: Edit | undefined;
+    for (const { id, sort_order: previousOrder } of rows) {
+      const order = firstOrder + layerIds.indexOf(id);
+      if (order === previousOrder) continue;
+      edit ??= await beginEdit(storage, transaction, projectId);
+      const columns = { sort_order: order };
+      await updateVersionedRow(edit, { table: 'layers', id, columns, changedFields: ['order'] });
+      await publishRow(storage, transaction, LAYER_MIRROR, id);
+    }
+  });
+}
+
+/** Moves the layer, with its features, into or out of "Recently deleted". */
+export function setLayerDeleted(
+  storage: Storage,
+  layerId: string,
+  isDeleted: boolean,
+): Promise<void> {
+  return storage.database.write(async (transaction) => {
+    const row = await queryOne<{ project_id: string; deleted_at_ms: number | null }>(
+      transaction,
+      'SELECT project_id, deleted_at_ms FROM layers WHERE id = ?',
+      [layerId],
+    );
+    if (isDeleted === (row.deleted_at_ms !== null)) return;
+    const edit = await beginEdit(storage, transaction, row.project_id);
+    await setRowDeleted(edit, 'layers', layerId, isDeleted);
+    await publishLayer(edit, layerId);
+  });
+}

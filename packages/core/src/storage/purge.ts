@@ -1,0 +1,122 @@
+import type { SqlExecutor, SqlValue } from '../io/sqlite.ts';
+import { RETENTION_MS, type DeletedItem, type DeletedItemKind } from '../model/deleted-item.ts';
+import { deleteFiles, selectReferencedPaths } from './attachment-files.ts';
+import type { Storage } from './context.ts';
+import type { Transaction } from './database.ts';
+import { listEntities, type EntityStore, type EntityTable } from './entity-store.ts';
+import { DELETION_FIELD } from './revisions.ts';
+
+/** The versioned tables inside a project, children first, each with its rows' project id in SQL. */
+const PROJECT_ID_BY_TABLE = {
+  features: '(SELECT project_id FROM layers WHERE layers.key = layer_key)',
+  layers: 'project_id',
+  tracks: 'project_id',
+};
+
+type ChildTable = keyof typeof PROJECT_ID_BY_TABLE;
+
+const CHILD_TABLES = Object.keys(PROJECT_ID_BY_TABLE) as ChildTable[];
+
+const TABLE_BY_KIND: Record<Exclude<DeletedItemKind, 'project'>, ChildTable> = {
+  feature: 'features',
+  layer: 'layers',
+  track: 'tracks',
+};
+
+/** Replaces the deleted rows that meet `condition` with tombstones. Their children cascade. */
+async function purgeRows(
+  sql: SqlExecutor,
+  table: ChildTable,
+  condition: string,
+  parameter: SqlValue,
+): Promise<void> {
+  const rows = `FROM ${table} WHERE deleted_at_ms IS NOT NULL AND ${condition}`;
+  await sql.query(
+    `REPLACE INTO tombstones (project_id, id, revision)
+     SELECT ${PROJECT_ID_BY_TABLE[table]}, id, field_revisions ->> '${DELETION_FIELD}' ${rows}`,
+    [parameter],
+  );
+  await sql.query(`DELETE ${rows}`, [parameter]);
+}
+
+/** A project leaves no tombstones: without it, there is nothing to merge a file into. */
+async function purgeProjects(
+  { store }: Storage,
+  transaction: Transaction,
+  condition: string,
+  parameters: readonly SqlValue[],
+): Promise<void> {
+  const rows = await transaction.query<{ id: string }>(
+    `DELETE FROM projects WHERE deleted_at_ms IS NOT NULL AND ${condition} RETURNING id`,
+    parameters,
+  );
+  const projectIds = new Set(rows.map(({ id }) => id));
+  transaction.afterCommit(() => removeProjectEntities(store, projectIds));
+}
+
+/** Layers and tracks stay mirrored while their project is in "Recently deleted". */
+function removeProjectEntities(store: EntityStore, projectIds: ReadonlySet<string>): void {
+  store.transaction(() => {
+    for (const table of store.getTableIds() as EntityTable[]) {
+      for (const entity of listEntities(store, table)) {
+        if ('projectId' in entity && projectIds.has(entity.projectId))
+          store.delRow(table, entity.id);
+      }
+    }
+  });
+}
+
+/** Runs `deleteRows`, then deletes the files that only those rows referred to. */
+async function purgeWithFiles(
+  storage: Storage,
+  deleteRows: (transaction: Transaction) => Promise<void>,
+): Promise<void> {
+  const unusedPaths = await storage.database.write(async (transaction) => {
+    const previousPaths = await selectReferencedPaths(transaction);
+    await deleteRows(transaction);
+    const remainingPaths = await selectReferencedPaths(transaction);
+    return [...previousPaths].filter((path) => !remainingPaths.has(path));
+  });
+  await deleteFiles(storage, unusedPaths);
+}
+
+/** Deletes one entry of "Recently deleted" for good. It has no effect on a restored item. */
+export function purgeItem(
+  storage: Storage,
+  { kind, id }: Pick<DeletedItem, 'kind' | 'id'>,
+): Promise<void> {
+  return purgeWithFiles(storage, async (transaction) => {
+    if (kind === 'project') return purgeProjects(storage, transaction, 'id = ?', [id]);
+    if (kind === 'layer') {
+      // A feature that was deleted on its own must stay deleted if a merge keeps its layer.
+      const isInLayer = `layer_key = (
+        SELECT key FROM layers WHERE layers.id = ? AND layers.deleted_at_ms IS NOT NULL)`;
+      await purgeRows(transaction, 'features', isInLayer, id);
+    }
+    await purgeRows(transaction, TABLE_BY_KIND[kind], 'id = ?', id);
+  });
+}
+
+/** Empties the "Recently deleted" list of one project. */
+export function purgeDeletedItems(storage: Storage, projectId: string): Promise<void> {
+  return purgeWithFiles(storage, async (transaction) => {
+    for (const table of CHILD_TABLES) {
+      await purgeRows(transaction, table, `${PROJECT_ID_BY_TABLE[table]} = ?`, projectId);
+    }
+  });
+}
+
+export function purgeDeletedProjects(storage: Storage): Promise<void> {
+  return purgeWithFiles(storage, (transaction) => purgeProjects(storage, transaction, 'TRUE', []));
+}
+
+/** Purges everything that was deleted 30 days ago or earlier. Runs at launch. */
+export function purgeExpiredItems(storage: Storage): Promise<void> {
+  const cutoffMs = storage.clock.now() - RETENTION_MS;
+  return purgeWithFiles(storage, async (transaction) => {
+    for (const table of CHILD_TABLES) {
+      await purgeRows(transaction, table, 'deleted_at_ms <= ?', cutoffMs);
+    }
+    await purgeProjects(storage, transaction, 'deleted_at_ms <= ?', [cutoffMs]);
+  });
+}
