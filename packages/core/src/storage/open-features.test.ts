@@ -1,0 +1,79 @@
+import { createFormProject, createPointFeature } from '../../testing/collection.ts';
+import { getEntity } from './entity-store.ts';
+import { setFeatureDeleted, updateFeature } from './features.ts';
+import { saveField } from './fields.ts';
+import { setLayerDeleted } from './layer-edits.ts';
+import { openFeature } from './open-features.ts';
+
+async function createOpenFeature() {
+  const project = await createFormProject();
+  const featureId = await createPointFeature(project.storage, project.layerId);
+  const handle = openFeature(project.storage, featureId);
+  await handle.loaded;
+  const getFeature = () => getEntity(project.storage.store, 'features', featureId);
+  return { ...project, featureId, handle, getFeature };
+}
+
+test('follows an update', async () => {
+  const { storage, featureId, getFeature } = await createOpenFeature();
+
+  await updateFeature(storage, featureId, { attributes: { name: 'Pole 2' } });
+
+  expect(getFeature().attributes).toEqual({ name: 'Pole 2' });
+});
+
+test('ignores an update that fails to commit', async () => {
+  const { platform, storage, featureId, getFeature } = await createOpenFeature();
+  platform.faults.isDiskFull = true;
+
+  await updateFeature(storage, featureId, { attributes: { name: 'Pole 2' } }).catch(() => null);
+
+  expect(getFeature().attributes).toEqual({});
+});
+
+test('follows a field that becomes required', async () => {
+  const { storage, layerId, fields, getFeature } = await createOpenFeature();
+
+  await saveField(storage, layerId, { ...fields[0], isRequired: true });
+
+  expect(getFeature().status).toBe('needs_description');
+});
+
+test('disappears with its layer', async () => {
+  const { storage, layerId, getFeature } = await createOpenFeature();
+
+  await setLayerDeleted(storage, layerId, true);
+
+  expect(getFeature()).toBeUndefined();
+});
+
+test('returns when its deletion is undone', async () => {
+  const { storage, featureId, getFeature } = await createOpenFeature();
+  await setFeatureDeleted(storage, featureId, true);
+  expect(getFeature()).toBeUndefined();
+
+  await setFeatureDeleted(storage, featureId, false);
+
+  expect(getFeature().id).toBe(featureId);
+});
+
+test('stays while another handle is open, however often one is released', async () => {
+  const { storage, featureId, handle, getFeature } = await createOpenFeature();
+  await openFeature(storage, featureId).loaded;
+
+  handle.release();
+  handle.release();
+
+  expect(getFeature().id).toBe(featureId);
+});
+
+test('leaves nothing behind when released before it has loaded', async () => {
+  const { storage, featureId, handle, getFeature } = await createOpenFeature();
+  handle.release();
+  const secondHandle = openFeature(storage, featureId);
+
+  secondHandle.release();
+  await secondHandle.loaded;
+
+  expect(getFeature()).toBeUndefined();
+});
