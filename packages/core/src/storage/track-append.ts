@@ -5,6 +5,7 @@ import type { Position } from '../geo/types.ts';
 import type { SqlExecutor } from '../io/sqlite.ts';
 import { getTrackPointPosition, type StoredTrackPoint, type TrackPoint } from '../model/track.ts';
 import { updateRow } from './sql.ts';
+import { storeFullChunks } from './track-chunks.ts';
 import { selectTrackPoints } from './track-points.ts';
 import { TRACK_MIRROR, type TrackRow } from './track-rows.ts';
 
@@ -70,6 +71,7 @@ export async function appendTrackPoints(
     return previous;
   });
   await insertPoints(sql, row, points);
+  await storeFullChunks(sql, row, row.point_count + points.length);
 
   const { bounds, startPosition } = TRACK_MIRROR.toEntity(row);
   const positions = points.map(getTrackPointPosition);

@@ -7,11 +7,40 @@ import { appendTrackPoints } from '../storage/track-append.ts';
 import { selectActiveTrackRow, type TrackRow } from '../storage/track-rows.ts';
 import { filterFixes, type FilterState } from './fix-filter.ts';
 
-/** Fixes that have arrived and are not committed. They stay queued when a commit fails. */
-const queues = new WeakMap<Storage, Fix[]>();
+/** A retry filters the whole backlog again, so a long one is not retried with every batch. */
+const MAX_UNDELAYED_FIX_COUNT = 300;
+const RETRY_DELAY_PER_FIX_MS = 5;
+
+interface FixQueue {
+  /** Fixes that have arrived and are not committed. They stay here when a commit fails. */
+  fixes: Fix[];
+  failure: { error: unknown; retryAtMs: number } | null;
+}
+
+const queues = new WeakMap<Storage, FixQueue>();
+
+function getQueue(storage: Storage): FixQueue {
+  const queue = queues.get(storage) ?? { fixes: [], failure: null };
+  queues.set(storage, queue);
+  return queue;
+}
 
 export function enqueueFixes(storage: Storage, fixes: readonly Fix[]): void {
-  queues.set(storage, (queues.get(storage) ?? []).concat(fixes));
+  const queue = getQueue(storage);
+  queue.fixes = queue.fixes.concat(fixes);
+}
+
+export function postponeRetry(storage: Storage, error: unknown): void {
+  const queue = getQueue(storage);
+  if (queue.fixes.length <= MAX_UNDELAYED_FIX_COUNT) return;
+  const retryAtMs = storage.clock.now() + queue.fixes.length * RETRY_DELAY_PER_FIX_MS;
+  queue.failure = { error, retryAtMs };
+}
+
+/** Throws the last commit's error while its retry is postponed. */
+export function throwUntilRetry(storage: Storage): void {
+  const { failure } = getQueue(storage);
+  if (failure && storage.clock.now() < failure.retryAtMs) throw failure.error;
 }
 
 /** Stores the points among `fixes`, and returns the track's columns that change with them. */
@@ -37,10 +66,12 @@ export async function flushFixes(
   storage: Storage,
   transaction: Transaction,
 ): Promise<string | null> {
-  const fixes = queues.get(storage) ?? [];
-  transaction.afterCommit(() =>
-    queues.set(storage, queues.get(storage)?.slice(fixes.length) ?? []),
-  );
+  const queue = getQueue(storage);
+  const { fixes } = queue;
+  transaction.afterCommit(() => {
+    queue.fixes = queue.fixes.slice(fixes.length);
+    queue.failure = null;
+  });
   const row = await selectActiveTrackRow(transaction);
   if (row && fixes.length > 0) {
     const nowMs = storage.clock.now();

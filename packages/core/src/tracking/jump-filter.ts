@@ -72,11 +72,14 @@ function isSteady(first: Fix, second: Fix, third: Fix): boolean {
 }
 
 /** Returns the candidates that `fix` may continue, followed by `fix`. */
-function extendCandidates(candidates: readonly Fix[], fix: Fix): Fix[] {
+function extendCandidates({ trustedFix, speedMps, candidates }: JumpState, fix: Fix): Fix[] {
   const first = candidates.at(-2);
   const second = candidates.at(-1);
   // An earlier time means that the candidate's time was wrong.
   if (!second || fix.timestampMs < second.timestampMs) return [fix];
+  // Anything is reachable across a long silence, so that must not confirm a spike before it.
+  const isSpike = trustedFix !== null && !isReachable(trustedFix, second, speedMps);
+  if (isSpike && fix.timestampMs - second.timestampMs > MAX_FIX_INTERVAL_MS) return [fix];
   return !first || isSteady(first, second, fix) ? [...candidates, fix] : [second, fix];
 }
 
@@ -88,7 +91,11 @@ function confirmCandidates(state: JumpState): TrustedFixes {
   if (candidates.length === 2 && !isReachable(first, last, 0)) return NO_FIXES;
 
   const speedMps = calculateSpeedMps(first, last);
-  const isConnected = trustedFix === null || isReachable(trustedFix, first, speedMps);
+  const isConnected =
+    trustedFix === null ||
+    isReachable(trustedFix, first, speedMps) ||
+    // The trusted fix may itself have been a small spike, which a fast journey soon outweighs.
+    calculateSpeedMps(trustedFix, last) <= SPEED_TOLERANCE * speedMps;
   if (!isConnected && last.timestampMs - first.timestampMs < RELOCATION_DURATION_MS) {
     return NO_FIXES;
   }
@@ -103,6 +110,13 @@ function isOutOfOrder({ trustedFix, candidates }: JumpState, { timestampMs }: Fi
   return intervalMs < MIN_FIX_INTERVAL_MS && intervalMs > -MAX_FIX_INTERVAL_MS;
 }
 
+/** The range from the trusted fix grows with time, and would soon reach a lasting wrong position. */
+function isNearerToCandidates(trustedFix: Fix, candidates: readonly Fix[], fix: Fix): boolean {
+  const last = candidates.at(-1);
+  if (!last || candidates.length < 2) return false;
+  return calculateFixDistanceM(last, fix) < calculateFixDistanceM(trustedFix, fix);
+}
+
 /** Updates `state`, and returns the fixes that `fix` makes trusted: none, itself or several. */
 export function filterJumps(state: JumpState, fix: Fix): TrustedFixes {
   if (isOutOfOrder(state, fix)) return NO_FIXES;
@@ -110,12 +124,13 @@ export function filterJumps(state: JumpState, fix: Fix): TrustedFixes {
   if (
     trustedFix &&
     fix.timestampMs - trustedFix.timestampMs <= MAX_FIX_INTERVAL_MS &&
-    isReachable(trustedFix, fix, state.speedMps)
+    isReachable(trustedFix, fix, state.speedMps) &&
+    !isNearerToCandidates(trustedFix, state.candidates, fix)
   ) {
     const speedMps = (state.speedMps + calculateSpeedMps(trustedFix, fix)) / 2;
     Object.assign(state, { trustedFix: fix, speedMps, candidates: [] });
     return { fixes: [fix], isReachable: true };
   }
-  state.candidates = extendCandidates(state.candidates, fix);
+  state.candidates = extendCandidates(state, fix);
   return confirmCandidates(state);
 }

@@ -22,11 +22,16 @@ const MIN_ACCURACY_M = 4;
 /** A chord that is completed more slowly than this means that the user has stopped. */
 const MIN_MOVING_SPEED_MPS = 0.4;
 
+/** A lower reported speed proves nothing: Android reports 0 when it has none. */
+const MIN_REPORTED_SPEED_MPS = 0.8;
+
 export interface Odometer {
   smoothedPosition: Position;
   timeMs: number;
   /** Where the current chord begins, and the track's distance there. */
   chordStart: { position: Position; timeMs: number; distanceM: number };
+  /** The smoothed position that has been farthest from the chord's start. */
+  farthestPosition: Position;
   /** The mean of the fixes since the user stopped. Null while moving. */
   stop: { center: Position; fixCount: number } | null;
 }
@@ -38,6 +43,7 @@ export function createOdometer(fix: Fix, distanceM: number): Odometer {
     smoothedPosition: position,
     timeMs,
     chordStart: { position, timeMs, distanceM },
+    farthestPosition: position,
     stop: null,
   };
 }
@@ -54,6 +60,27 @@ export function readOdometerM({ chordStart }: Odometer, position: Position): num
   return chordStart.distanceM + calculateDistanceM(chordStart.position, position);
 }
 
+function startChord(odometer: Odometer, position: Position): void {
+  const distanceM = readOdometerM(odometer, position);
+  odometer.chordStart = { position, timeMs: odometer.timeMs, distanceM };
+  odometer.farthestPosition = position;
+  odometer.stop = null;
+}
+
+function advanceChord(odometer: Odometer, minChordM: number): void {
+  const { smoothedPosition: position, farthestPosition, chordStart } = odometer;
+  const chordM = calculateDistanceM(chordStart.position, position);
+  if (chordM > calculateDistanceM(chordStart.position, farthestPosition)) {
+    odometer.farthestPosition = position;
+  } else if (calculateDistanceM(farthestPosition, position) >= minChordM) {
+    // The user has turned back, and one chord would cut off the way to the turn.
+    startChord(odometer, farthestPosition);
+    startChord(odometer, position);
+    return;
+  }
+  if (chordM >= minChordM) startChord(odometer, position);
+}
+
 export function advanceOdometer(odometer: Odometer, fix: Fix): void {
   const timeMs = fix.timestampMs;
   const weight = 1 - Math.exp((odometer.timeMs - timeMs) / SMOOTHING_TIME_CONSTANT_MS);
@@ -61,20 +88,21 @@ export function advanceOdometer(odometer: Odometer, fix: Fix): void {
   odometer.smoothedPosition = position;
   odometer.timeMs = timeMs;
 
-  const { chordStart, stop } = odometer;
   const accuracyM = Math.max(MIN_ACCURACY_M, getAccuracyM(fix));
-  const minChordM = CHORD_FACTOR * accuracyM;
-  const hasMoved = stop
-    ? calculateDistanceM(stop.center, position) >= STOP_RADIUS_FACTOR * accuracyM
-    : calculateDistanceM(chordStart.position, position) >= minChordM;
-
-  if (hasMoved) {
-    odometer.chordStart = { position, timeMs, distanceM: readOdometerM(odometer, position) };
-    odometer.stop = null;
-  } else if (stop) {
+  const isReportedMoving = (fix.speedMps ?? 0) >= MIN_REPORTED_SPEED_MPS;
+  const { stop } = odometer;
+  if (stop === null) {
+    const minChordM = CHORD_FACTOR * accuracyM;
+    advanceChord(odometer, minChordM);
+    const isSlow = (timeMs - odometer.chordStart.timeMs) / 1000 > minChordM / MIN_MOVING_SPEED_MPS;
+    if (isSlow && !isReportedMoving) odometer.stop = { center: position, fixCount: 1 };
+  } else if (
+    isReportedMoving ||
+    calculateDistanceM(stop.center, position) >= STOP_RADIUS_FACTOR * accuracyM
+  ) {
+    startChord(odometer, position);
+  } else {
     stop.fixCount++;
     stop.center = interpolatePosition(stop.center, position, 1 / stop.fixCount);
-  } else if ((timeMs - chordStart.timeMs) / 1000 > minChordM / MIN_MOVING_SPEED_MPS) {
-    odometer.stop = { center: position, fixCount: 1 };
   }
 }

@@ -8,6 +8,7 @@ import { getEntity, setEntities } from '../storage/entity-store.ts';
 import { publishRow } from '../storage/mirror.ts';
 import { beginEdit, insertVersionedRow, updateVersionedRow } from '../storage/revisions.ts';
 import { updateRow, type Columns } from '../storage/sql.ts';
+import { storeLastChunk } from '../storage/track-chunks.ts';
 import { selectTrackPoints } from '../storage/track-points.ts';
 import {
   assertNoActiveTrack,
@@ -17,7 +18,7 @@ import {
 } from '../storage/track-rows.ts';
 import { getActiveTrack } from '../storage/tracks.ts';
 import { createFilterState } from './fix-filter.ts';
-import { enqueueFixes, flushFixes } from './fix-queue.ts';
+import { enqueueFixes, flushFixes, postponeRetry, throwUntilRetry } from './fix-queue.ts';
 
 /** A location task that has been silent for longer is taken to have been ended by the system. */
 const MAX_TASK_SILENCE_MS = 30_000;
@@ -31,13 +32,14 @@ export interface Recovery {
 /**
  * Commits the points among `fixes`. Batches may overlap. `isRecording` is false when no track is
  * recording or paused. A failed commit rejects and sets the track's `saveFailure`; its fixes are
- * stored with the next batch.
+ * stored with a later batch, or by the next pause or stop.
  */
 export async function recordFixes(
   storage: Storage,
   fixes: readonly Fix[],
 ): Promise<{ isRecording: boolean }> {
   enqueueFixes(storage, fixes);
+  throwUntilRetry(storage);
   try {
     return await storage.database.write(async (transaction) => {
       const trackId = await flushFixes(storage, transaction);
@@ -45,6 +47,7 @@ export async function recordFixes(
       return { isRecording: trackId !== null };
     });
   } catch (error) {
+    postponeRetry(storage, error);
     const track = getActiveTrack(storage);
     const saveFailure = getFailure(error)?.code === 'storageFull' ? 'storageFull' : 'unexpected';
     if (track) setEntities(storage.store, 'tracks', [{ ...track, saveFailure }]);
@@ -85,6 +88,7 @@ async function saveTrack(
   row: TrackRow,
   endTimeMs: number,
 ): Promise<void> {
+  await storeLastChunk(transaction, row);
   await updateVersionedRow(await beginEdit(storage, transaction, row.project_id), {
     table: 'tracks',
     id: row.id,

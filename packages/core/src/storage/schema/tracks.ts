@@ -45,7 +45,7 @@ CREATE TABLE track_points (
   PRIMARY KEY (track_key, point_index)
 ) STRICT, WITHOUT ROWID;
 
--- Derived from the points, for drawing: each full run of points at several tolerances.
+-- Derived from the points, for drawing: each run of points at several tolerances.
 CREATE TABLE track_chunks (
   track_key INTEGER NOT NULL REFERENCES tracks (key) ON DELETE CASCADE,
   tolerance_m REAL NOT NULL,
@@ -55,9 +55,11 @@ CREATE TABLE track_chunks (
   east REAL NOT NULL,
   north REAL NOT NULL,
   vertex_count INTEGER NOT NULL,
-  geometry TEXT NOT NULL
+  geometry TEXT NOT NULL,
+  UNIQUE (track_key, tolerance_m, chunk_index)
 ) STRICT;
 
-CREATE INDEX track_chunks_by_tolerance
-  ON track_chunks (track_key, tolerance_m, chunk_index, west, south, east, north, vertex_count);
+-- Covers the search for a viewport, which then never reads geometry that it does not draw.
+CREATE INDEX track_chunks_by_bounds
+  ON track_chunks (track_key, tolerance_m, west, south, east, north, vertex_count);
 `;
