@@ -18,14 +18,18 @@ const AREA_COLUMN: DataField = { name: 'area_ha', type: 'number' };
 /** The part of a layer that decides its columns. */
 export type LayerSchema = Pick<DataLayer, 'fields' | 'geometryType' | 'hasMetadata'>;
 
-/** Returns the layer's fields, then the metadata, then the measurements. Names can repeat. */
-export function listColumns({ fields, geometryType, hasMetadata }: LayerSchema): DataField[] {
+/** Returns the columns that follow the layer's own fields: the metadata, then the measurements. */
+export function listDerivedColumns({ geometryType, hasMetadata }: LayerSchema): DataField[] {
   return [
-    ...fields,
     ...(hasMetadata ? METADATA_COLUMNS : []),
     ...(geometryType === 'point' ? [] : [LENGTH_COLUMN]),
     ...(geometryType === 'polygon' ? [AREA_COLUMN] : []),
   ];
+}
+
+/** Names can repeat. Writers number the later column, so a field keeps its name. */
+export function listColumns(layer: LayerSchema): DataField[] {
+  return [...layer.fields, ...listDerivedColumns(layer)];
 }
 
 /** Returns the values of `listColumns`. Lengths are rounded to 1 mm and areas to 0.01 m². */

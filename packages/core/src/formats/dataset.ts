@@ -40,6 +40,8 @@ export interface DataFeature {
 export interface DataLayer {
   name: string;
   geometryType: GeometryType;
+  /** True when any geometry is a MultiPoint, MultiLineString or MultiPolygon. */
+  hasMultiGeometry: boolean;
   /** `#RRGGBB`, or null when the source has no style. */
   color: string | null;
   fields: readonly DataField[];
@@ -47,7 +49,6 @@ export interface DataLayer {
   titleFieldIndex: number | null;
   /** False when no feature has an id, status, accuracy, heading or time, so writers omit them. */
   hasMetadata: boolean;
-  /** For progress and previews. Writers count what they read. */
   featureCount: number;
   /** Yields batches of a bounded size. Each call starts at the first feature. */
   readFeatures(): AsyncIterable<readonly DataFeature[]>;
@@ -63,7 +64,6 @@ export interface DataTrackPoint {
 
 export interface DataTrack {
   name: string;
-  /** For progress and previews. Writers count what they read. */
   pointCount: number;
   /** Yields batches of a bounded size. Each call starts at the first point. */
   readPoints(): AsyncIterable<readonly DataTrackPoint[]>;

@@ -1,3 +1,5 @@
+import { truncateUtf8 } from './values.ts';
+
 /** Leaves room for an extension within the 255 bytes that file systems allow. */
 const MAX_FILE_STEM_BYTES = 120;
 
@@ -5,19 +7,6 @@ const RESERVED_WINDOWS_NAME = /^(con|prn|aux|nul|com\d|lpt\d)(\.|$)/i;
 
 /** Separators, wildcards, controls, direction overrides, and what ends or escapes a URL's path. */
 const UNSAFE_FILE_CHARACTERS = /[/\\:*?"<>|#%\s\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]+/gu;
-
-/** Returns the longest start of `text` that has whole characters and fits `maxBytes` of UTF-8. */
-export function truncateUtf8(text: string, maxBytes: number): string {
-  let sizeBytes = 0;
-  let length = 0;
-  for (const character of text) {
-    const codePoint = character.codePointAt(0) ?? 0;
-    sizeBytes += codePoint < 0x80 ? 1 : codePoint < 0x800 ? 2 : codePoint < 0x10000 ? 3 : 4;
-    if (sizeBytes > maxBytes) break;
-    length += character.length;
-  }
-  return text.slice(0, length);
-}
 
 /** Returns a file name without extension that is valid on Android, iOS, macOS and Windows. */
 export function toFileStem(name: string, fallback: string): string {

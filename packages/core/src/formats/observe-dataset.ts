@@ -4,6 +4,9 @@ import type { DataAttachment, DataFeature, Dataset } from './dataset.ts';
 /** Copying this much of an attachment takes about as long as writing one feature. */
 const BYTES_PER_WORK_UNIT = 2048;
 
+/** On the phone a yield can take a whole frame, which is too long to spend after every batch. */
+const YIELD_INTERVAL_MS = 40;
+
 /**
  * Returns a dataset whose reads report progress, stop on cancellation and yield to the event loop,
  * so that writers need none of these. `passCount` is how often the writer reads each record.
@@ -18,6 +21,7 @@ export function observeDataset(
     dataset.tracks.reduce((count, track) => count + track.pointCount, 0);
   const totalWork = recordCount * passCount + dataset.attachmentSizeBytes / BYTES_PER_WORK_UNIT;
   let completedWork = 0;
+  let yieldedAtMs = -Infinity;
 
   async function* observe<Batch extends { length: number }>(
     batches: AsyncIterable<Batch>,
@@ -27,8 +31,10 @@ export function observeDataset(
       throwIfCancelled(signal);
       yield batch;
       completedWork += batch.length * workPerItem;
-      onProgress?.(completedWork < totalWork ? completedWork / totalWork : 1);
+      if (Math.abs(Date.now() - yieldedAtMs) < YIELD_INTERVAL_MS) continue;
+      onProgress?.(Math.min(1, completedWork / totalWork));
       await yieldToEventLoop();
+      yieldedAtMs = Date.now();
     }
   }
 

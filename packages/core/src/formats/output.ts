@@ -1,6 +1,8 @@
 import type { FileSystem } from '../io/file-system.ts';
 import type { Platform } from '../io/platform.ts';
 
+const CHUNK_SIZE_BYTES = 256 * 1024;
+
 /** Where a writer puts its result. */
 export interface Output {
   platform: Platform;
@@ -8,11 +10,39 @@ export interface Output {
   path: string;
   /** For intermediate files. It is deleted when the writer has finished. */
   temporaryDirectory: string;
+  /** Reading the dataset checks it already. Writers check it during other long work. */
+  signal: AbortSignal | undefined;
+}
+
+export function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(chunks.reduce((size, chunk) => size + chunk.length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
 }
 
 export async function* encodeUtf8(chunks: AsyncIterable<string>): AsyncGenerator<Uint8Array> {
   const encoder = new TextEncoder();
   for await (const chunk of chunks) yield encoder.encode(chunk);
+}
+
+export async function* readChunks(
+  fileSystem: FileSystem,
+  path: string,
+): AsyncGenerator<Uint8Array> {
+  const reader = await fileSystem.openReader(path);
+  try {
+    for (;;) {
+      const chunk = await reader.read(CHUNK_SIZE_BYTES);
+      if (chunk.length === 0) return;
+      yield chunk;
+    }
+  } finally {
+    await reader.close();
+  }
 }
 
 export async function writeChunks(

@@ -13,3 +13,27 @@ export function formatDecimal(value: number): string {
 export function formatTimestamp(timestampMs: number | null): string | null {
   return timestampMs === null ? null : new Date(timestampMs).toISOString();
 }
+
+const NON_ASCII_CHARACTER = /[^\u0000-\u007f]/;
+
+export function getUtf8SizeBytes(text: string): number {
+  if (!NON_ASCII_CHARACTER.test(text)) return text.length;
+  let sizeBytes = 0;
+  for (const character of text) {
+    const codePoint = character.codePointAt(0) ?? 0;
+    sizeBytes += codePoint < 0x80 ? 1 : codePoint < 0x800 ? 2 : codePoint < 0x10000 ? 3 : 4;
+  }
+  return sizeBytes;
+}
+
+/** Returns the longest start of `text` that has whole characters and fits `maxBytes` of UTF-8. */
+export function truncateUtf8(text: string, maxBytes: number): string {
+  let sizeBytes = 0;
+  let length = 0;
+  for (const character of text) {
+    sizeBytes += getUtf8SizeBytes(character);
+    if (sizeBytes > maxBytes) break;
+    length += character.length;
+  }
+  return text.slice(0, length);
+}

@@ -1,13 +1,27 @@
-import type { DataFeature, DataLayer, Dataset } from '../formats/dataset.ts';
-import type { FileFormat } from '../formats/file-format.ts';
+import type {
+  DataAttachment,
+  DataFeature,
+  DataLayer,
+  Dataset,
+  DataTrack,
+  DataTrackPoint,
+} from '../formats/dataset.ts';
+import { FILE_FORMATS, type FileFormat } from '../formats/file-format.ts';
+import { readChunks } from '../formats/output.ts';
+import type { Attachment } from '../model/attachment.ts';
 import { AppError } from '../model/errors.ts';
 import type { Feature } from '../model/feature.ts';
 import { getValueText } from '../model/field.ts';
 import type { Layer } from '../model/layer.ts';
-import type { Storage } from '../storage/context.ts';
+import type { Track, TrackPoint } from '../model/track.ts';
+import { listAttachmentsByFeature } from '../storage/attachments.ts';
+import { resolveDocumentPath, type Storage } from '../storage/context.ts';
 import { getEntity } from '../storage/entity-store.ts';
+import { listMultiGeometryLayerIds, sumAttachments } from '../storage/export-queries.ts';
 import { readFeatureBatches } from '../storage/feature-queries.ts';
 import { listLayers } from '../storage/layers.ts';
+import { readTrackPointBatches } from '../storage/track-points.ts';
+import { listTracks } from '../storage/tracks.ts';
 
 export interface ExportSelection {
   projectId: string;
@@ -21,19 +35,43 @@ export function listSelectedLayers(storage: Storage, selection: ExportSelection)
   );
 }
 
-function toDataFeature(layer: Layer, feature: Feature): DataFeature {
+function toDataAttachment(
+  storage: Storage,
+  { name, mime, sizeBytes, filePath }: Attachment,
+): DataAttachment {
+  const path = resolveDocumentPath(storage, filePath);
+  return { name, mime, sizeBytes, readBytes: () => readChunks(storage.fileSystem, path) };
+}
+
+function toDataFeature(layer: Layer, feature: Feature, attachments: DataAttachment[]): DataFeature {
   const values = layer.fields.map((field) => {
     const value = feature.attributes[field.id] ?? null;
     return value !== null && field.type === 'choice' ? getValueText(field, value) : value;
   });
-  return { ...feature, values, attachments: [] };
+  const { id, geometry, status, accuracyM, headingDeg, createdAtMs, updatedAtMs } = feature;
+  return {
+    id,
+    geometry,
+    values,
+    status,
+    accuracyM,
+    headingDeg,
+    createdAtMs,
+    updatedAtMs,
+    attachments,
+  };
 }
 
-function toDataLayer(storage: Storage, layer: Layer): DataLayer {
+function toDataLayer(
+  storage: Storage,
+  layer: Layer,
+  { hasMultiGeometry, hasAttachments }: { hasMultiGeometry: boolean; hasAttachments: boolean },
+): DataLayer {
   const titleFieldIndex = layer.fields.findIndex(({ id }) => id === layer.titleFieldId);
   return {
     name: layer.name,
     geometryType: layer.geometryType,
+    hasMultiGeometry,
     color: layer.color,
     fields: layer.fields.map(({ label, type }) => ({
       name: label,
@@ -44,13 +82,52 @@ function toDataLayer(storage: Storage, layer: Layer): DataLayer {
     featureCount: layer.statistics.featureCount,
     async *readFeatures() {
       for await (const features of readFeatureBatches(storage, layer.id)) {
-        yield features.map((feature) => toDataFeature(layer, feature));
+        const attachmentsByFeature = hasAttachments
+          ? await listAttachmentsByFeature(
+              storage,
+              features.map(({ id }) => id),
+            )
+          : null;
+        yield features.map((feature) => {
+          const attachments = attachmentsByFeature?.get(feature.id) ?? [];
+          return toDataFeature(
+            layer,
+            feature,
+            attachments.map((attachment) => toDataAttachment(storage, attachment)),
+          );
+        });
       }
     },
   };
 }
 
-/** Returns the part of the selection that `format` can hold. */
+function toDataTrackPoint(point: TrackPoint): DataTrackPoint {
+  const { longitude, latitude, altitudeM } = point;
+  return {
+    position: altitudeM === null ? [longitude, latitude] : [longitude, latitude, altitudeM],
+    timestampMs: point.timeMs,
+    accuracyM: point.accuracyM,
+    segmentIndex: point.segment,
+  };
+}
+
+/** Every read ends at the same point, even while the track is being recorded. */
+function toDataTrack(storage: Storage, { id, name, pointCount }: Track): DataTrack {
+  return {
+    name,
+    pointCount,
+    async *readPoints() {
+      let remainingCount = pointCount;
+      for await (const points of readTrackPointBatches(storage, id)) {
+        yield points.slice(0, remainingCount).map(toDataTrackPoint);
+        remainingCount -= points.length;
+        if (remainingCount <= 0) return;
+      }
+    },
+  };
+}
+
+/** Returns the part of the selection that `format` can hold. A single track gives it its name. */
 export async function openProjectDataset(
   storage: Storage,
   selection: ExportSelection,
@@ -60,13 +137,27 @@ export async function openProjectDataset(
   if (project === undefined) {
     throw new AppError({ code: 'notFound' }, `no project with id ${selection.projectId}`);
   }
+  const { hasPolygons, hasAttachments } = FILE_FORMATS[format];
+  const layers = listSelectedLayers(storage, selection).filter(
+    (layer) => hasPolygons || layer.geometryType !== 'polygon',
+  );
+  const tracks = listTracks(storage, project.id).filter(
+    ({ id, pointCount }) => selection.trackIds.includes(id) && pointCount > 0,
+  );
+  const layerIds = layers.map(({ id }) => id);
+  const multiGeometryLayerIds = await listMultiGeometryLayerIds(storage, layerIds);
+  const attachmentTotals = await sumAttachments(storage, hasAttachments ? layerIds : []);
+  const singleTrack = layers.length === 0 && tracks.length === 1 ? tracks[0] : undefined;
   return {
-    name: project.name,
+    name: singleTrack?.name ?? project.name,
     description: project.description,
-    layers: listSelectedLayers(storage, selection)
-      .filter((layer) => format !== 'gpx' || layer.geometryType !== 'polygon')
-      .map((layer) => toDataLayer(storage, layer)),
-    tracks: [],
-    attachmentSizeBytes: 0,
+    layers: layers.map((layer) =>
+      toDataLayer(storage, layer, {
+        hasMultiGeometry: multiGeometryLayerIds.includes(layer.id),
+        hasAttachments: attachmentTotals.count > 0,
+      }),
+    ),
+    tracks: tracks.map((track) => toDataTrack(storage, track)),
+    attachmentSizeBytes: attachmentTotals.sizeBytes,
   };
 }

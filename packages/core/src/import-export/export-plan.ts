@@ -1,7 +1,12 @@
+import type { Dataset } from '../formats/dataset.ts';
+import { FILE_FORMATS } from '../formats/file-format.ts';
+import { createDbfColumns, MAX_TEXT_BYTES } from '../formats/shapefile/dbf-writer.ts';
+import { listShapefileSets } from '../formats/shapefile/sets.ts';
 import type { GeometryType } from '../geo/types.ts';
-import { sumStatistics } from '../model/layer.ts';
+import { sumStatistics, type Layer } from '../model/layer.ts';
 import type { Storage } from '../storage/context.ts';
-import { listSelectedLayers } from './export-dataset.ts';
+import { countLongValues, sumAttachments } from '../storage/export-queries.ts';
+import { listSelectedLayers, openProjectDataset } from './export-dataset.ts';
 import type { ExportFormat, ExportSelection } from './export-project.ts';
 
 /** Something in the selection that the format leaves out or cuts. */
@@ -26,25 +31,83 @@ export interface ExportPlan {
   notices: ExportNotice[];
 }
 
+function listShapefileFieldNotices(dataset: Dataset): ExportNotice[] {
+  const renamedFields = new Map<string, { name: string; exportedName: string }>();
+  const skippedNames = new Set<string>();
+  for (const { table } of listShapefileSets(dataset)) {
+    const dbfColumns = createDbfColumns(table.columns);
+    table.columns.forEach((column, index) => {
+      const { name } = column;
+      const exportedName = dbfColumns[index]?.name;
+      if (exportedName === undefined) {
+        skippedNames.add(name);
+      } else if (exportedName !== name && table.fields.includes(column)) {
+        renamedFields.set(`${exportedName} ${name}`, { name, exportedName });
+      }
+    });
+  }
+  const notices: ExportNotice[] = [];
+  if (renamedFields.size > 0)
+    notices.push({ code: 'fieldsRenamed', fields: [...renamedFields.values()] });
+  if (skippedNames.size > 0) notices.push({ code: 'fieldsSkipped', fieldNames: [...skippedNames] });
+  return notices;
+}
+
+async function listShapefileValueNotices(
+  storage: Storage,
+  layers: readonly Layer[],
+): Promise<ExportNotice[]> {
+  const fieldNames = new Set<string>();
+  let totalCount = 0;
+  for (const layer of layers) {
+    for (const { fieldId, count } of await countLongValues(storage, layer.id, MAX_TEXT_BYTES)) {
+      const field = layer.fields.find(({ id }) => id === fieldId);
+      if (field === undefined) continue;
+      fieldNames.add(field.label);
+      totalCount += count;
+    }
+  }
+  if (totalCount === 0) return [];
+  return [{ code: 'valuesTruncated', count: totalCount, fieldNames: [...fieldNames] }];
+}
+
+/** Describes the file that `exportProject` would write, without loading any feature. */
 export async function planExport(
   storage: Storage,
   selection: ExportSelection,
   format: ExportFormat,
 ): Promise<ExportPlan> {
+  const { hasPolygons, hasAttachments, hasTrackTimes } = FILE_FORMATS[format];
+  const dataset = await openProjectDataset(storage, selection, format);
   const layers = listSelectedLayers(storage, selection);
   const countFeatures = (geometryType: GeometryType): number =>
     sumStatistics(layers.filter((layer) => layer.geometryType === geometryType)).featureCount;
   const polygonCount = countFeatures('polygon');
+  const trackCount = dataset.tracks.length;
+  const attachmentCount = (
+    await sumAttachments(
+      storage,
+      layers.map(({ id }) => id),
+    )
+  ).count;
+
   const notices: ExportNotice[] = [];
-  if (format === 'gpx' && polygonCount > 0) {
+  if (!hasPolygons && polygonCount > 0)
     notices.push({ code: 'polygonsSkipped', count: polygonCount });
+  if (!hasAttachments && attachmentCount > 0)
+    notices.push({ code: 'attachmentsSkipped', count: attachmentCount });
+  if (!hasTrackTimes && trackCount > 0)
+    notices.push({ code: 'trackTimesSkipped', count: trackCount });
+  if (format === 'shapefile') {
+    notices.push(...listShapefileFieldNotices(dataset));
+    notices.push(...(await listShapefileValueNotices(storage, layers)));
   }
   return {
     pointCount: countFeatures('point'),
     lineCount: countFeatures('line'),
-    polygonCount: format === 'gpx' ? 0 : polygonCount,
-    trackCount: 0,
-    attachmentCount: 0,
+    polygonCount: hasPolygons ? polygonCount : 0,
+    trackCount,
+    attachmentCount: hasAttachments ? attachmentCount : 0,
     notices,
   };
 }

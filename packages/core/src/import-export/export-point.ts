@@ -12,6 +12,7 @@ export function exportPoint(
   const layer: DataLayer = {
     name: '',
     geometryType: 'point',
+    hasMultiGeometry: false,
     color: null,
     fields: [{ name: 'name', type: 'text' }],
     titleFieldIndex: 0,

@@ -1,0 +1,48 @@
+const INITIAL_CAPACITY_BYTES = 64 * 1024;
+
+/** Appends binary values to a buffer that grows. Values are little-endian unless named otherwise. */
+export class ByteWriter {
+  private bytes = new Uint8Array(INITIAL_CAPACITY_BYTES);
+  private view = new DataView(this.bytes.buffer);
+  private length = 0;
+
+  writeUint8(value: number): void {
+    const offset = this.reserve(1);
+    this.view.setUint8(offset, value);
+  }
+
+  writeInt32(value: number): void {
+    const offset = this.reserve(4);
+    this.view.setInt32(offset, value, true);
+  }
+
+  writeInt32BigEndian(value: number): void {
+    const offset = this.reserve(4);
+    this.view.setInt32(offset, value, false);
+  }
+
+  writeFloat64(value: number): void {
+    const offset = this.reserve(8);
+    this.view.setFloat64(offset, value, true);
+  }
+
+  /** Returns a copy of what was written since the last call. */
+  takeBytes(): Uint8Array {
+    const bytes = this.bytes.slice(0, this.length);
+    this.length = 0;
+    return bytes;
+  }
+
+  /** Returns the offset of the reserved bytes. It can replace `view`. */
+  private reserve(sizeBytes: number): number {
+    const offset = this.length;
+    this.length += sizeBytes;
+    if (this.length > this.bytes.length) {
+      const bytes = new Uint8Array(this.length * 2);
+      bytes.set(this.bytes);
+      this.bytes = bytes;
+      this.view = new DataView(bytes.buffer);
+    }
+    return offset;
+  }
+}

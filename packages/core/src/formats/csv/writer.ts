@@ -1,0 +1,62 @@
+import type { Geometry } from '../../geo/types.ts';
+import type { Dataset, DataValue } from '../dataset.ts';
+import { mergeLayers } from '../merged-table.ts';
+import { createNameAllocator } from '../names.ts';
+import { writeText, type Output } from '../output.ts';
+import { toTrackPointLayers } from '../track-layers.ts';
+import { escapeFormula } from './formula.ts';
+import { formatWkt } from './wkt.ts';
+
+/** Without it, Excel reads the file in the system's code page. */
+const BYTE_ORDER_MARK = '\ufeff';
+
+const COORDINATE_COLUMNS = ['longitude', 'latitude', 'altitude_m'];
+const WKT_COLUMN = 'WKT';
+
+/** Text is always quoted, which tells "007" from 7 for readers that look. */
+function formatCell(value: DataValue): string {
+  if (typeof value !== 'string') return String(value ?? '');
+  // Readers written in C take a NUL for the end of the line, and lose the cells after it.
+  const text = escapeFormula(value).replaceAll('"', '""').replaceAll('\0', '\ufffd');
+  return `"${text}"`;
+}
+
+function formatLine(values: readonly DataValue[]): string {
+  return `${values.map(formatCell).join(',')}\r\n`;
+}
+
+function listCoordinates({ type, coordinates }: Geometry): DataValue[] {
+  if (type !== 'Point') return [null, null, null];
+  return [coordinates[0], coordinates[1], coordinates[2] ?? null];
+}
+
+async function* formatCsv(dataset: Dataset): AsyncGenerator<string> {
+  const layers = [...dataset.layers, ...toTrackPointLayers(dataset.tracks)];
+  const filledLayers = layers.filter((layer) => layer.featureCount > 0);
+  const hasWkt = filledLayers.some(
+    (layer) => layer.geometryType !== 'point' || layer.hasMultiGeometry,
+  );
+  const hasCoordinates = !hasWkt || filledLayers.some((layer) => layer.geometryType === 'point');
+  const geometryColumns = [
+    ...(hasCoordinates ? COORDINATE_COLUMNS : []),
+    ...(hasWkt ? [WKT_COLUMN] : []),
+  ];
+  const table = mergeLayers(filledLayers);
+  const allocateName = createNameAllocator([...COORDINATE_COLUMNS, WKT_COLUMN]);
+  const columnNames = table.columns.map(({ name }) => allocateName(name));
+  yield BYTE_ORDER_MARK + formatLine([...columnNames, ...geometryColumns]);
+  for await (const records of table.readRecords()) {
+    let text = '';
+    for (const { geometry, row } of records) {
+      if (hasCoordinates) row.push(...listCoordinates(geometry));
+      if (hasWkt) row.push(formatWkt(geometry));
+      text += formatLine(row);
+    }
+    yield text;
+  }
+}
+
+/** Writes one RFC 4180 table with a row for each feature and each track point. */
+export function writeCsv(dataset: Dataset, output: Output): Promise<void> {
+  return writeText(output, formatCsv(dataset));
+}

@@ -1,0 +1,165 @@
+import type { Bounds, Geometry, GeometryType } from '../../geo/types.ts';
+import type { SqlExecutor, SqlValue } from '../../io/sqlite.ts';
+import { cutAtAntimeridian } from '../antimeridian.ts';
+import { ByteWriter } from '../byte-writer.ts';
+import { buildRow, listColumns } from '../columns.ts';
+import type { DataField, DataFieldType, DataLayer, Dataset } from '../dataset.ts';
+import { createNameAllocator } from '../names.ts';
+import type { Output } from '../output.ts';
+import { createEmptyBounds, extendBounds, hasAltitude } from '../shapes.ts';
+import { toTrackLineLayers, toTrackPointLayers } from '../track-layers.ts';
+import { createAttachmentWriter, type WriteAttachment } from './attachment-writer.ts';
+import { encodeGeometry, toMultiGeometry } from './geometry-writer.ts';
+import {
+  ATTACHMENT_CHUNK_TABLE,
+  ATTACHMENT_TABLE,
+  CORE_TABLES,
+  quoteIdentifier,
+  toColumnName,
+  toTableName,
+  WGS84_SRS_ID,
+} from './schema.ts';
+
+const MAX_PARAMETER_COUNT = 32_766;
+
+const COLUMN_TYPES: Record<DataFieldType, string> = {
+  text: 'TEXT',
+  number: 'REAL',
+  date: 'DATE',
+  dateTime: 'DATETIME',
+};
+
+const GEOMETRY_TYPE_NAMES: Record<GeometryType, string> = {
+  point: 'POINT',
+  line: 'LINESTRING',
+  polygon: 'POLYGON',
+};
+
+const UUID_COLUMN: DataField = { name: 'uuid', type: 'text' };
+
+/** The values of `gpkg_geometry_columns.z`. */
+const Z_USAGE = { prohibited: 0, mandatory: 1, optional: 2 };
+
+interface TableSummary {
+  bounds: Bounds;
+  rowCount: number;
+  zRowCount: number;
+}
+
+function getGeometryTypeName(layer: DataLayer): string {
+  return (layer.hasMultiGeometry ? 'MULTI' : '') + GEOMETRY_TYPE_NAMES[layer.geometryType];
+}
+
+async function createFeatureTable(
+  sql: SqlExecutor,
+  tableName: string,
+  layer: DataLayer,
+): Promise<void> {
+  const allocateName = createNameAllocator(['fid', 'geom']);
+  const columns = [...listColumns(layer), ...(layer.hasMetadata ? [UUID_COLUMN] : [])];
+  const definitions = [
+    'fid INTEGER PRIMARY KEY AUTOINCREMENT NOT NULL',
+    ...columns.map(
+      ({ name, type }) =>
+        `${quoteIdentifier(allocateName(toColumnName(name)))} ${COLUMN_TYPES[type]}`,
+    ),
+    `geom ${getGeometryTypeName(layer)}`,
+  ];
+  await sql.execute(`CREATE TABLE ${quoteIdentifier(tableName)} (${definitions.join(', ')})`);
+}
+
+/** Each row has a value for every column after `fid`, which counts from 1. */
+async function insertRows(sql: SqlExecutor, tableName: string, rows: SqlValue[][]): Promise<void> {
+  const columnCount = rows[0]?.length ?? 1;
+  const maxRowCount = Math.floor(MAX_PARAMETER_COUNT / columnCount);
+  const placeholders = `(NULL${', ?'.repeat(columnCount)})`;
+  for (let startIndex = 0; startIndex < rows.length; startIndex += maxRowCount) {
+    const batch = rows.slice(startIndex, startIndex + maxRowCount);
+    const values = batch.map(() => placeholders).join(', ');
+    await sql.query(`INSERT INTO ${quoteIdentifier(tableName)} VALUES ${values}`, batch.flat());
+  }
+}
+
+/** Lines and polygons keep their continuous longitudes, so that they stay one editable shape. */
+function prepareGeometry(layer: DataLayer, geometry: Geometry): Geometry {
+  const wrapped = layer.geometryType === 'point' ? cutAtAntimeridian(geometry) : geometry;
+  return layer.hasMultiGeometry ? toMultiGeometry(wrapped) : wrapped;
+}
+
+async function insertFeatures(
+  sql: SqlExecutor,
+  tableName: string,
+  layer: DataLayer,
+  writeAttachment: WriteAttachment,
+): Promise<TableSummary> {
+  const summary = { bounds: createEmptyBounds(), rowCount: 0, zRowCount: 0 };
+  const byteWriter = new ByteWriter();
+  for await (const features of layer.readFeatures()) {
+    const rows = features.map((feature) => {
+      const geometry = prepareGeometry(layer, feature.geometry);
+      const hasZ = hasAltitude(geometry);
+      if (hasZ) summary.zRowCount++;
+      extendBounds(summary.bounds, geometry);
+      const row: SqlValue[] = buildRow(layer, feature);
+      if (layer.hasMetadata) row.push(feature.id);
+      row.push(encodeGeometry(byteWriter, geometry, hasZ));
+      return row;
+    });
+    await insertRows(sql, tableName, rows);
+    for (const { attachments } of features) {
+      const fid = ++summary.rowCount;
+      for (const attachment of attachments) await writeAttachment(tableName, fid, attachment);
+    }
+  }
+  return summary;
+}
+
+function getZUsage({ rowCount, zRowCount }: TableSummary): number {
+  if (zRowCount === 0) return Z_USAGE.prohibited;
+  return zRowCount === rowCount ? Z_USAGE.mandatory : Z_USAGE.optional;
+}
+
+async function registerFeatureTable(
+  sql: SqlExecutor,
+  tableName: string,
+  layer: DataLayer,
+  summary: TableSummary,
+): Promise<void> {
+  await sql.query(
+    `INSERT INTO gpkg_contents (table_name, data_type, identifier, min_x, min_y, max_x, max_y, srs_id)
+     VALUES (?, 'features', ?, ?, ?, ?, ?, ${WGS84_SRS_ID})`,
+    [tableName, tableName, ...summary.bounds.map((value) => (summary.rowCount > 0 ? value : null))],
+  );
+  await sql.query(
+    `INSERT INTO gpkg_geometry_columns VALUES (?, 'geom', ?, ${WGS84_SRS_ID}, ?, 0)`,
+    [tableName, getGeometryTypeName(layer), getZUsage(summary)],
+  );
+}
+
+/** Writes a table for each layer, `tracks`, `track_points` and the attachments. */
+export async function writeGeoPackage(dataset: Dataset, output: Output): Promise<void> {
+  const layers = [
+    ...dataset.layers,
+    ...toTrackLineLayers(dataset.tracks),
+    ...toTrackPointLayers(dataset.tracks),
+  ];
+  const allocateTableName = createNameAllocator([ATTACHMENT_TABLE, ATTACHMENT_CHUNK_TABLE]);
+  const tables = layers.map((layer) => ({
+    layer,
+    name: allocateTableName(toTableName(layer.name)),
+  }));
+  const sql = await output.platform.sqlite.open(output.path);
+  try {
+    // The file is discarded on failure, so it needs no journal. Its connection is private.
+    await sql.execute(`PRAGMA journal_mode = OFF; BEGIN; ${CORE_TABLES}`);
+    const writeAttachment = createAttachmentWriter(sql, allocateTableName);
+    for (const { layer, name } of tables) {
+      await createFeatureTable(sql, name, layer);
+      const summary = await insertFeatures(sql, name, layer, writeAttachment);
+      await registerFeatureTable(sql, name, layer, summary);
+    }
+    await sql.execute('COMMIT');
+  } finally {
+    await sql.close();
+  }
+}

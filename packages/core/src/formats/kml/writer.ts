@@ -1,0 +1,37 @@
+import type { DataAttachment, Dataset } from '../dataset.ts';
+import { encodeUtf8, writeText, type Output } from '../output.ts';
+import { writeZip, type ZipEntry } from '../zip-writer.ts';
+import { formatKml } from './document.ts';
+
+const MAX_ENTRY_NAME_LENGTH = 60;
+
+/** Plain ASCII, so that the entry's name and its URL are the same text in every viewer. */
+function buildEntryName(attachment: DataAttachment, number: number): string {
+  const name = attachment.name.replace(/[^\w.-]+|\.{2,}/g, '_').replace(/\.$/, '');
+  // The end is kept because it has the extension.
+  return `files/${number}-${name.slice(-MAX_ENTRY_NAME_LENGTH)}`;
+}
+
+async function* listKmzEntries(dataset: Dataset): AsyncGenerator<ZipEntry> {
+  const attachmentsByName = new Map<string, DataAttachment>();
+  const kml = formatKml(dataset, (attachment) => {
+    const name = buildEntryName(attachment, attachmentsByName.size + 1);
+    attachmentsByName.set(name, attachment);
+    return name;
+  });
+  // Viewers open the first KML entry, so the document precedes an attached KML file.
+  yield { name: 'doc.kml', isCompressible: true, chunks: encodeUtf8(kml) };
+  for (const [name, attachment] of attachmentsByName) {
+    yield { name, isCompressible: false, chunks: attachment.readBytes() };
+  }
+}
+
+/** Writes KML 2.2 without attachments. */
+export function writeKml(dataset: Dataset, output: Output): Promise<void> {
+  return writeText(output, formatKml(dataset, null));
+}
+
+/** Writes KML 2.2 in a ZIP archive, with the attachments linked from the balloons. */
+export function writeKmz(dataset: Dataset, output: Output): Promise<void> {
+  return writeZip(output, listKmzEntries(dataset));
+}

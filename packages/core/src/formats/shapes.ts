@@ -1,0 +1,62 @@
+import { listPaths } from '../geo/geometry.ts';
+import type { Bounds, Geometry, Position } from '../geo/types.ts';
+
+export type Winding = 'clockwise' | 'counterclockwise';
+
+/** Uses the shoelace formula relative to the first vertex, which keeps tiny rings exact. */
+export function getWinding(ring: readonly Position[]): Winding {
+  const [originX, originY] = ring[0] ?? [0, 0];
+  let doubleArea = 0;
+  let previousX = 0;
+  let previousY = 0;
+  for (const position of ring) {
+    const x = position[0] - originX;
+    const y = position[1] - originY;
+    doubleArea += previousX * y - x * previousY;
+    previousX = x;
+    previousY = y;
+  }
+  return doubleArea < 0 ? 'clockwise' : 'counterclockwise';
+}
+
+/** Returns the geometry with shells that have `shellWinding` and holes that have the other one. */
+export function orientPolygons(geometry: Geometry, shellWinding: Winding): Geometry {
+  if (geometry.type !== 'Polygon' && geometry.type !== 'MultiPolygon') return geometry;
+  const orientRing = (ring: Position[], index: number): Position[] =>
+    (getWinding(ring) === shellWinding) === (index === 0) ? ring : [...ring].reverse();
+  return geometry.type === 'Polygon'
+    ? { type: 'Polygon', coordinates: geometry.coordinates.map(orientRing) }
+    : {
+        type: 'MultiPolygon',
+        coordinates: geometry.coordinates.map((rings) => rings.map(orientRing)),
+      };
+}
+
+/** Formats with one dimension for all vertices write 0 for a missing altitude, as GDAL does. */
+export function hasAltitude(geometry: Geometry): boolean {
+  if (geometry.type === 'Point') return geometry.coordinates.length > 2;
+  return listPaths(geometry).some((path) => path.some((position) => position.length > 2));
+}
+
+export function createEmptyBounds(): Bounds {
+  return [Infinity, Infinity, -Infinity, -Infinity];
+}
+
+function includePosition(bounds: Bounds, position: Position): void {
+  if (position[0] < bounds[0]) bounds[0] = position[0];
+  if (position[1] < bounds[1]) bounds[1] = position[1];
+  if (position[0] > bounds[2]) bounds[2] = position[0];
+  if (position[1] > bounds[3]) bounds[3] = position[1];
+}
+
+/** Grows `bounds` in place, since writers call this for every feature, and returns it. */
+export function extendBounds(bounds: Bounds, geometry: Geometry): Bounds {
+  if (geometry.type === 'Point') {
+    includePosition(bounds, geometry.coordinates);
+  } else {
+    for (const path of listPaths(geometry)) {
+      for (const position of path) includePosition(bounds, position);
+    }
+  }
+  return bounds;
+}

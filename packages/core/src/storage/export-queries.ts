@@ -1,0 +1,57 @@
+import type { Storage } from './context.ts';
+import { FEATURES_WITH_LAYERS } from './feature-rows.ts';
+import { queryOne } from './sql.ts';
+
+const IN_LAYERS = `layers.id IN (SELECT value FROM json_each(?)) AND features.deleted_at_ms IS NULL`;
+
+export interface AttachmentTotals {
+  count: number;
+  sizeBytes: number;
+}
+
+export function sumAttachments(
+  storage: Storage,
+  layerIds: readonly string[],
+): Promise<AttachmentTotals> {
+  // CROSS JOIN makes SQLite walk the attachments, which are few, rather than the features.
+  const statement = `
+    SELECT count(*) AS count, total(size_bytes) AS sizeBytes
+    FROM attachments
+    CROSS JOIN features ON features.id = attachments.feature_id
+    CROSS JOIN layers ON layers.key = features.layer_key
+    WHERE ${IN_LAYERS} AND attachments.deleted_at_ms IS NULL`;
+  return storage.database.read((sql) => queryOne(sql, statement, [JSON.stringify(layerIds)]));
+}
+
+/** Returns those of `layerIds` that have a MultiPoint, MultiLineString or MultiPolygon. */
+export async function listMultiGeometryLayerIds(
+  storage: Storage,
+  layerIds: readonly string[],
+): Promise<string[]> {
+  const statement = `
+    SELECT id FROM layers WHERE id IN (SELECT value FROM json_each(?)) AND EXISTS (
+      SELECT 1 FROM features
+      WHERE layer_key = layers.key AND features.deleted_at_ms IS NULL AND instr(geometry, '"Multi')
+    )`;
+  const rows = await storage.database.read((sql) =>
+    sql.query<{ id: string }>(statement, [JSON.stringify(layerIds)]),
+  );
+  return rows.map(({ id }) => id);
+}
+
+/** Counts the values that have more than `maxBytes` of UTF-8, for each field that has any. */
+export function countLongValues(
+  storage: Storage,
+  layerId: string,
+  maxBytes: number,
+): Promise<{ fieldId: string; count: number }[]> {
+  // The first test of length skips most rows without parsing their JSON.
+  const statement = `
+    SELECT attribute.key AS fieldId, count(*) AS count
+    FROM ${FEATURES_WITH_LAYERS}, json_each(attributes) AS attribute
+    WHERE ${IN_LAYERS} AND octet_length(attributes) > ? AND octet_length(attribute.value) > ?
+    GROUP BY attribute.key`;
+  return storage.database.read((sql) =>
+    sql.query(statement, [JSON.stringify([layerId]), maxBytes, maxBytes]),
+  );
+}

@@ -1,0 +1,51 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { extname, join } from 'node:path';
+import initGdalJs from 'gdal3.js/node.js';
+
+// gdal3.js finds its WebAssembly relative to the working directory, which is the repository root.
+const GDAL_OPTIONS = {
+  env: { OGR2OGR_USE_ARROW_API: 'NO' },
+  logHandler: () => undefined,
+  errorHandler: () => undefined,
+};
+
+const GEOJSON_OPTIONS = ['-f', 'GeoJSON', '-lco', 'SIGNIFICANT_FIGURES=17'];
+
+let outputCount = 0;
+
+async function readLayer(gdal, dataset, { name, fields, geometryFields }) {
+  const output = await gdal.ogr2ogr(dataset, [...GEOJSON_OPTIONS, name], `layer${outputCount++}`);
+  const { features } = JSON.parse(new TextDecoder().decode(await gdal.getFileBytes(output)));
+  return {
+    type: 'FeatureCollection',
+    features,
+    fieldTypes: Object.fromEntries(fields.map((field) => [field.name, field.type])),
+    geometryType: geometryFields[0]?.type,
+    epsgCode: geometryFields[0]?.coordinateSystem?.projjson.id?.code,
+  };
+}
+
+/**
+ * Reads a vector file with GDAL, and returns a GeoJSON FeatureCollection for each layer name. Each
+ * also has GDAL's `fieldTypes`, `geometryType` and `epsgCode`. The extension of `fileName` selects
+ * the driver, and `.zip` means zipped Shapefiles. Unzip a KMZ first.
+ */
+export async function readWithGdal(fileName, bytes, openOptions = []) {
+  const gdal = await initGdalJs(GDAL_OPTIONS);
+  const directory = mkdtempSync(join(tmpdir(), 'offline-mapper-gdal-'));
+  try {
+    const extension = extname(fileName) === '.zip' ? '.shp.zip' : extname(fileName);
+    const path = join(directory, `input${outputCount++}${extension}`);
+    writeFileSync(path, bytes);
+    const [dataset] = (await gdal.open(path, openOptions)).datasets;
+    const layers = {};
+    for (const layer of (await gdal.ogrinfo(dataset, ['-so'])).layers) {
+      layers[layer.name] = await readLayer(gdal, dataset, layer);
+    }
+    await gdal.close(dataset);
+    return layers;
+  } finally {
+    rmSync(directory, { recursive: true });
+  }
+}
