@@ -1,5 +1,5 @@
 import type { Geometry } from '../../geo/types.ts';
-import type { Dataset, DataValue } from '../dataset.ts';
+import type { DataLayer, Dataset, DataValue } from '../dataset.ts';
 import { mergeLayers } from '../merged-table.ts';
 import { createNameAllocator } from '../names.ts';
 import { writeText, type Output } from '../output.ts';
@@ -30,13 +30,15 @@ function listCoordinates({ type, coordinates }: Geometry): DataValue[] {
   return [coordinates[0], coordinates[1], coordinates[2] ?? null];
 }
 
+function hasOnlyPoints(layer: DataLayer): boolean {
+  return layer.geometryType === 'point' && !layer.hasMultiGeometry;
+}
+
 async function* formatCsv(dataset: Dataset): AsyncGenerator<string> {
   const layers = [...dataset.layers, ...toTrackPointLayers(dataset.tracks)];
   const filledLayers = layers.filter((layer) => layer.featureCount > 0);
-  const hasWkt = filledLayers.some(
-    (layer) => layer.geometryType !== 'point' || layer.hasMultiGeometry,
-  );
-  const hasCoordinates = !hasWkt || filledLayers.some((layer) => layer.geometryType === 'point');
+  const hasWkt = !filledLayers.every(hasOnlyPoints);
+  const hasCoordinates = !hasWkt || filledLayers.some(hasOnlyPoints);
   const geometryColumns = [
     ...(hasCoordinates ? COORDINATE_COLUMNS : []),
     ...(hasWkt ? [WKT_COLUMN] : []),

@@ -1,0 +1,183 @@
+import { randomBytes } from 'node:crypto';
+import { DatabaseSync } from 'node:sqlite';
+import {
+  createDataAttachment,
+  createDataLayer,
+  createDataTrack,
+  createGeometryLayer,
+  createRecordLayer,
+  createTestFeature,
+  LINE,
+  TRACK_SEGMENTS,
+  writeAndListFeatures,
+  writeAndReadWithGdal,
+  writeTestFile,
+} from '../../../testing/datasets.ts';
+import { MAX_INLINE_SIZE_BYTES } from './attachment-writer.ts';
+
+async function writeAndQuery(layers, statement) {
+  const database = new DatabaseSync((await writeTestFile('geopackage', { layers })).path);
+  const rows = database.prepare(statement).all();
+  database.close();
+  return rows;
+}
+
+function createAttachmentLayer(attachment) {
+  return createDataLayer({
+    features: [createTestFeature(), createTestFeature({ attachments: [attachment] })],
+  });
+}
+
+test('writes a table with a valid, distinct name for each layer', async () => {
+  const names = [
+    'Опоры',
+    'a"; DROP TABLE x',
+    'Poles',
+    'POLES',
+    'gpkg_contents',
+    'a\u0000b',
+    'attachments',
+  ];
+
+  const layers = await writeAndReadWithGdal('geopackage', {
+    layers: names.map((name) => createDataLayer({ name })),
+  });
+
+  expect(Object.keys(layers)).toEqual([
+    'Опоры',
+    'a"; DROP TABLE x',
+    'Poles',
+    'POLES_2',
+    'layer_gpkg_contents',
+    'a b',
+    'attachments_2',
+  ]);
+});
+
+test('keeps fields named like its own columns or like SQL', async () => {
+  const layers = [createRecordLayer({ fid: 'a', GEOM: 'b', 'x" TEXT); --': 'c' })];
+
+  const [feature] = await writeAndListFeatures('geopackage', { layers });
+
+  expect(feature.properties).toEqual({ fid_2: 'a', GEOM_2: 'b', 'x" TEXT); --': 'c' });
+});
+
+test('declares the types of an empty layer', async () => {
+  const fields = ['text', 'number', 'date', 'dateTime'].map((type) => ({ name: type, type }));
+
+  const { Poles } = await writeAndReadWithGdal('geopackage', {
+    layers: [createDataLayer({ fields, features: [] })],
+  });
+
+  expect(Poles).toMatchObject({
+    geometryType: 'Point',
+    epsgCode: 4326,
+    fieldTypes: { text: 'String', number: 'Real', date: 'Date', dateTime: 'DateTime' },
+  });
+});
+
+test('promotes single parts in a layer that has multi-part geometry', async () => {
+  const multiLine = { type: 'MultiLineString', coordinates: [LINE.coordinates] };
+
+  const features = await writeAndListFeatures('geopackage', {
+    layers: [createGeometryLayer(LINE, multiLine)],
+  });
+
+  expect(features.map(({ geometry }) => geometry)).toEqual([multiLine, multiLine]);
+});
+
+test('keeps a line across the antimeridian in one piece', async () => {
+  const line = {
+    ...LINE,
+    coordinates: [
+      [179, 0],
+      [181, 0],
+    ],
+  };
+
+  const [feature] = await writeAndListFeatures('geopackage', {
+    layers: [createGeometryLayer(line)],
+  });
+
+  expect(feature.geometry).toEqual(line);
+});
+
+test('splits a batch that has more values than a statement can bind', async () => {
+  const fields = Array.from({ length: 100 }, (_, index) => ({ name: `f${index}`, type: 'number' }));
+  const features = Array(500).fill(createTestFeature({ values: Array(100).fill(1) }));
+  const layer = createDataLayer({
+    fields,
+    async *readFeatures() {
+      yield features;
+    },
+  });
+
+  expect(await writeAndQuery([layer], 'SELECT sum(f99) AS total FROM Poles')).toEqual([
+    { total: 500 },
+  ]);
+});
+
+test('writes a track as a line with a part for each segment', async () => {
+  const { tracks } = await writeAndReadWithGdal('geopackage', { tracks: [createDataTrack()] });
+
+  expect(tracks.features[0].geometry.coordinates).toEqual(TRACK_SEGMENTS);
+});
+
+test('repeats the only point of a segment, so that the line is valid', async () => {
+  const { tracks } = await writeAndReadWithGdal('geopackage', {
+    tracks: [createDataTrack([[[1, 2]]])],
+  });
+
+  expect(tracks.features[0].geometry.coordinates).toEqual([
+    [
+      [1, 2],
+      [1, 2],
+    ],
+  ]);
+});
+
+test('keeps the time and accuracy of each track point', async () => {
+  const { track_points } = await writeAndReadWithGdal('geopackage', {
+    tracks: [createDataTrack()],
+  });
+
+  expect(track_points.features[2].properties).toMatchObject({
+    track: 'Morning',
+    segment_number: 2,
+    time: '2027-01-10T09:00:02Z',
+    point_accuracy_m: 4.5,
+  });
+});
+
+test.each([[Uint8Array.of(9, 8, 7)], [new Uint8Array()]])(
+  'relates the attachment %j to its feature',
+  async (bytes) => {
+    const rows = await writeAndQuery(
+      [createAttachmentLayer(createDataAttachment({ bytes }))],
+      `SELECT base_table_name, relation_name, base_id, content_type, hex(data) AS data
+     FROM gpkgext_relations, Poles_attachments JOIN attachments ON attachments.id = related_id`,
+    );
+
+    expect(rows).toEqual([
+      {
+        base_table_name: 'Poles',
+        relation_name: 'media',
+        base_id: 2,
+        content_type: 'image/jpeg',
+        data: Buffer.from(bytes).toString('hex'),
+      },
+    ]);
+  },
+);
+
+test('stores a large attachment in chunks that add up to it', async () => {
+  const bytes = randomBytes(MAX_INLINE_SIZE_BYTES + 1);
+
+  const rows = await writeAndQuery(
+    [createAttachmentLayer(createDataAttachment({ bytes }))],
+    `SELECT chunk.data FROM attachments JOIN attachment_chunks AS chunk ON attachment_id = attachments.id
+     WHERE is_chunked ORDER BY chunk_index`,
+  );
+
+  expect(Buffer.concat(rows.map(({ data }) => data)).equals(bytes)).toBe(true);
+});
