@@ -17,9 +17,9 @@ const MIN_ARRIVAL_RADIUS_M = 5;
 /** A less accurate fix cannot tell that the user has arrived, wherever it falls. */
 const MAX_ARRIVAL_ACCURACY_M = 30;
 
-const FIRST_SEARCH_RADIUS_M = 100;
-const SEARCH_RADIUS_FACTOR = 3;
-const MAX_DISTANCE_M = Math.PI * EARTH_RADIUS_M;
+/** Beyond the last radius, one scan of the layer is cheaper than several of most of it. */
+const SEARCH_RADII_M = [100, 500, 2500];
+const WORLD_BOUNDS: Bounds = [-180, -90, 180, 90];
 const PAGE_SIZE = 32;
 
 export interface Guidance {
@@ -119,9 +119,10 @@ export async function findNextNearest(
   storage: Storage,
   query: NearestQuery,
 ): Promise<NearestFeature | null> {
-  for (let radiusM = FIRST_SEARCH_RADIUS_M; ; radiusM *= SEARCH_RADIUS_FACTOR) {
+  for (const radiusM of SEARCH_RADII_M) {
     const bounds = calculateCircleBounds(query.position, radiusM);
     const nearest = await findNearestInBounds(storage, query, bounds);
-    if (radiusM >= MAX_DISTANCE_M || (nearest && nearest.distanceM <= radiusM)) return nearest;
+    if (nearest && nearest.distanceM <= radiusM) return nearest;
   }
+  return findNearestInBounds(storage, query, WORLD_BOUNDS);
 }

@@ -30,8 +30,8 @@ export interface Odometer {
   timeMs: number;
   /** Where the current chord begins, and the track's distance there. */
   chordStart: { position: Position; timeMs: number; distanceM: number };
-  /** The smoothed position that has been farthest from the chord's start. */
-  farthestPosition: Position;
+  /** The positions on this chord that have been farthest from the previous chord's start. */
+  farthest: { origin: Position; smoothed: Position; measured: Position };
   /** The mean of the fixes since the user stopped. Null while moving. */
   stop: { center: Position; fixCount: number } | null;
 }
@@ -43,7 +43,7 @@ export function createOdometer(fix: Fix, distanceM: number): Odometer {
     smoothedPosition: position,
     timeMs,
     chordStart: { position, timeMs, distanceM },
-    farthestPosition: position,
+    farthest: { origin: position, smoothed: position, measured: position },
     stop: null,
   };
 }
@@ -62,23 +62,27 @@ export function readOdometerM({ chordStart }: Odometer, position: Position): num
 
 function startChord(odometer: Odometer, position: Position): void {
   const distanceM = readOdometerM(odometer, position);
+  const origin = odometer.chordStart.position;
+  odometer.farthest = { origin, smoothed: position, measured: position };
   odometer.chordStart = { position, timeMs: odometer.timeMs, distanceM };
-  odometer.farthestPosition = position;
   odometer.stop = null;
 }
 
-function advanceChord(odometer: Odometer, minChordM: number): void {
-  const { smoothedPosition: position, farthestPosition, chordStart } = odometer;
-  const chordM = calculateDistanceM(chordStart.position, position);
-  if (chordM > calculateDistanceM(chordStart.position, farthestPosition)) {
-    odometer.farthestPosition = position;
-  } else if (calculateDistanceM(farthestPosition, position) >= minChordM) {
-    // The user has turned back, and one chord would cut off the way to the turn.
-    startChord(odometer, farthestPosition);
+function advanceChord(odometer: Odometer, fix: Fix, minChordM: number): void {
+  const { smoothedPosition: position, farthest, chordStart } = odometer;
+  const measureReachM = (end: Position): number => calculateDistanceM(farthest.origin, end);
+  if (measureReachM(position) > measureReachM(farthest.smoothed)) {
+    farthest.smoothed = position;
+    const measured = getFixPosition(fix);
+    if (measureReachM(measured) > measureReachM(farthest.measured)) farthest.measured = measured;
+  } else if (calculateDistanceM(farthest.smoothed, position) >= minChordM) {
+    // The user has turned back. One chord would cut off the turn, and so does smoothing.
+    startChord(odometer, farthest.measured);
     startChord(odometer, position);
     return;
   }
-  if (chordM >= minChordM) startChord(odometer, position);
+  if (calculateDistanceM(chordStart.position, position) >= minChordM)
+    startChord(odometer, position);
 }
 
 export function advanceOdometer(odometer: Odometer, fix: Fix): void {
@@ -93,7 +97,7 @@ export function advanceOdometer(odometer: Odometer, fix: Fix): void {
   const { stop } = odometer;
   if (stop === null) {
     const minChordM = CHORD_FACTOR * accuracyM;
-    advanceChord(odometer, minChordM);
+    advanceChord(odometer, fix, minChordM);
     const isSlow = (timeMs - odometer.chordStart.timeMs) / 1000 > minChordM / MIN_MOVING_SPEED_MPS;
     if (isSlow && !isReportedMoving) odometer.stop = { center: position, fixCount: 1 };
   } else if (
