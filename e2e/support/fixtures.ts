@@ -1,10 +1,12 @@
 import { test as baseTest, expect } from '@playwright/test';
+import { AppDriver } from './app-driver.ts';
 import { captureScreen } from './capture.ts';
 import { DeviceDriver } from './device-driver.ts';
 import { MapDriver } from './map-driver.ts';
 import { SystemDriver } from './system-driver.ts';
 
 interface Fixtures {
+  app: AppDriver;
   device: DeviceDriver;
   system: SystemDriver;
   map: MapDriver;
@@ -16,6 +18,7 @@ interface Fixtures {
 
 /** Each test has its own browser context, and so a phone on which the app was just installed. */
 export const test = baseTest.extend<Fixtures>({
+  app: ({ page, device, map }, provide) => provide(new AppDriver(page, device, map)),
   device: ({ page }, provide) => provide(new DeviceDriver(page)),
   system: ({ page }, provide) => provide(new SystemDriver(page)),
   map: ({ page }, provide) => provide(new MapDriver(page)),

@@ -6,11 +6,14 @@ import type { FilePickerService, SharingService } from './files.ts';
 import type { HeadingService, LocationService } from './location.ts';
 import type { MapViewProps } from './map-view.ts';
 import type { AudioService, CameraService, ImageService, VideoPlayerProps } from './media.ts';
+import type { WorldOverview } from './world-overview.ts';
 
 /** Every device capability that the app uses. An entry point creates it and hands it to `App`. */
 export interface Services extends Platform {
   /** Returns the process's one `Storage`, which the UI shares with the location task. */
   getStorage: () => Promise<Storage>;
+  /** Reads `assets/world-overview.json` from the app's bundle on demand, never during launch. */
+  loadWorldOverview: () => Promise<WorldOverview>;
   location: LocationService;
   heading: HeadingService;
   camera: CameraService;

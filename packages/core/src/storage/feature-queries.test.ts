@@ -31,7 +31,7 @@ function intersectsOnGlobe(first, second) {
 
 test('finds exactly the features that a brute-force comparison of boxes finds', async () => {
   const { storage, polygonLayer } = await createTestProject();
-  const boxes = fc.sample(boundsArbitrary, { seed: 1, numRuns: 400 });
+  const boxes = await fc.sample(boundsArbitrary, { seed: 1, numRuns: 400 });
   const ids = await createFeatures(storage, polygonLayer.id, boxes.map(createRectangle));
 
   const property = fc.asyncProperty(boundsArbitrary, async (bounds) => {

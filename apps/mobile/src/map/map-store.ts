@@ -1,0 +1,124 @@
+import {
+  fitCamera,
+  NO_PADDING,
+  offsetCamera,
+  projectToScreen,
+  type Padding,
+} from '@offline-mapper/core/geo/mercator.ts';
+import type { Bounds, Camera, Position, Size } from '@offline-mapper/core/geo/types.ts';
+import { createStore, type StoreApi } from 'zustand';
+import type { CameraChange, MapLayerGroup } from '../services/map-view.ts';
+
+/** The drawing order of layer groups, bottom first. */
+export const MAP_LEVELS = [
+  'world',
+  'baseMap',
+  'features',
+  'tracks',
+  'labels',
+  'location',
+  'tool',
+] as const;
+
+export type MapLevel = (typeof MAP_LEVELS)[number];
+
+/** Space kept between a subject and the controls or the screen's edge. */
+const SUBJECT_MARGIN_PX = 32;
+
+/** A single point or a tiny shape is not enlarged beyond this. */
+const MAX_FIT_ZOOM = 18;
+
+export interface MapState {
+  size: Size;
+  /** The edges that controls and sheets cover. */
+  padding: Padding;
+  /** Changes on every frame of a movement. */
+  camera: Camera;
+  /** Changes when a movement ends. */
+  settledCamera: Camera;
+  /** The latest camera that code asked for. `MapCanvas` moves the map to it. */
+  requestedCamera: Camera | null;
+  isFollowing: boolean;
+  /** False while an overlay handles one-finger drags. */
+  isPanEnabled: boolean;
+  /** False while each tap places something. */
+  isDoubleTapZoomEnabled: boolean;
+  /** Left out of the layers while a tool draws it instead. */
+  hiddenFeatureId: string | null;
+  groups: Record<string, { group: MapLayerGroup; level: MapLevel }>;
+  handleCameraChange: (change: CameraChange) => void;
+  /** Ends follow mode, as do `showPosition` and `showBounds`. */
+  moveCamera: (camera: Camera) => void;
+  /** Centres `position` in the uncovered area, at the current zoom unless one is given. */
+  showPosition: (position: Position, zoom?: number) => void;
+  showBounds: (bounds: Bounds) => void;
+  /** Moves the camera only as far as needed to bring `bounds` out from under the controls. */
+  revealBounds: (bounds: Bounds) => void;
+  /** Like `showPosition`, but leaves follow mode as it is. */
+  centerPosition: (position: Position, zoom: number) => void;
+}
+
+export type MapStore = StoreApi<MapState>;
+
+export function addSubjectMargin({ top, right, bottom, left }: Padding): Padding {
+  const margin = SUBJECT_MARGIN_PX;
+  return { top: top + margin, right: right + margin, bottom: bottom + margin, left: left + margin };
+}
+
+function isUncovered(
+  [west, south, east, north]: Bounds,
+  { camera, size, padding }: MapState,
+): boolean {
+  const { top, right, bottom, left } = addSubjectMargin(padding);
+  const topLeft = projectToScreen([west, north], camera, size);
+  const bottomRight = projectToScreen([east, south], camera, size);
+  return (
+    topLeft.x >= left &&
+    topLeft.y >= top &&
+    bottomRight.x <= size.width - right &&
+    bottomRight.y <= size.height - bottom
+  );
+}
+
+/** Creates the state of one map on screen. */
+export function createMapStore(initialCamera: Camera, size: Size): MapStore {
+  return createStore<MapState>((set, get) => {
+    function fitBounds(bounds: Bounds, maxZoom: number): Camera {
+      return fitCamera(bounds, {
+        size: get().size,
+        padding: addSubjectMargin(get().padding),
+        maxZoom,
+      });
+    }
+
+    function centerOn(position: Position, zoom = get().camera.zoom): Camera {
+      return offsetCamera({ center: position, zoom }, get().padding);
+    }
+
+    return {
+      size,
+      padding: NO_PADDING,
+      camera: initialCamera,
+      settledCamera: initialCamera,
+      requestedCamera: null,
+      isFollowing: false,
+      isPanEnabled: true,
+      isDoubleTapZoomEnabled: true,
+      hiddenFeatureId: null,
+      groups: {},
+      handleCameraChange: ({ camera, isUserGesture, isSettled }) =>
+        set((state) => ({
+          camera,
+          settledCamera: isSettled ? camera : state.settledCamera,
+          isFollowing: state.isFollowing && !isUserGesture,
+        })),
+      moveCamera: (camera) => set({ requestedCamera: camera, isFollowing: false }),
+      showPosition: (position, zoom) => get().moveCamera(centerOn(position, zoom)),
+      showBounds: (bounds) => get().moveCamera(fitBounds(bounds, MAX_FIT_ZOOM)),
+      revealBounds(bounds) {
+        if (!isUncovered(bounds, get())) get().moveCamera(fitBounds(bounds, get().camera.zoom));
+      },
+      centerPosition: (position, zoom) => set({ requestedCamera: centerOn(position, zoom) }),
+    };
+  });
+}

@@ -1,0 +1,72 @@
+import { calculateBounds, unionBounds } from '@offline-mapper/core/geo/bounds.ts';
+import { listPositions } from '@offline-mapper/core/geo/geometry.ts';
+import { fitCamera } from '@offline-mapper/core/geo/mercator.ts';
+import type { Camera, Size } from '@offline-mapper/core/geo/types.ts';
+import { fitCameraToMap } from '@offline-mapper/core/map-catalog/map-view.ts';
+import type { BaseMap } from '@offline-mapper/core/model/base-map.ts';
+import { useMemo, useState, type ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { ContourArt } from '../../ui/ContourArt.tsx';
+import { useColors } from '../../ui/theme.ts';
+import { ShapeOverlay, type ThumbnailShape } from './ShapeOverlay.tsx';
+import { TileMosaic } from './TileMosaic.tsx';
+
+const NO_SHAPES: readonly ThumbnailShape[] = [];
+const SHAPE_PADDING = { top: 10, right: 10, bottom: 10, left: 10 };
+const MAX_SHAPE_ZOOM = 16;
+
+/** Crops the map's rim, which is often transparent or a margin. */
+const MAP_CROP_ZOOM = 0.25;
+
+function findCamera(
+  map: BaseMap | undefined,
+  shapes: readonly ThumbnailShape[],
+  size: Size,
+): Camera | null {
+  const bounds = unionBounds(
+    shapes.map(({ geometry }) => calculateBounds(listPositions(geometry))),
+  );
+  if (bounds) return fitCamera(bounds, { size, padding: SHAPE_PADDING, maxZoom: MAX_SHAPE_ZOOM });
+  if (map === undefined) return null;
+  const camera = fitCameraToMap(map, { size, mode: 'cover' });
+  return { ...camera, zoom: camera.zoom + MAP_CROP_ZOOM };
+}
+
+interface MapThumbnailProps {
+  map: BaseMap | undefined;
+  /** Memoized. The view fits them, or the map when there are none. */
+  shapes?: readonly ThumbnailShape[];
+  /** Replaces the fitted view. Memoized. */
+  camera?: Camera;
+  /** Sets the size and the corners. */
+  style: StyleProp<ViewStyle>;
+}
+
+/** A still picture of a map with shapes on it. Contour lines stand in where there are no tiles. */
+export function MapThumbnail({
+  map,
+  shapes = NO_SHAPES,
+  camera: fixedCamera,
+  style,
+}: MapThumbnailProps): ReactNode {
+  const colors = useColors();
+  const [size, setSize] = useState<Size | null>(null);
+  const camera = useMemo(
+    () => size && (fixedCamera ?? findCamera(map, shapes, size)),
+    [fixedCamera, map, shapes, size],
+  );
+  return (
+    <View
+      aria-hidden
+      style={[{ backgroundColor: colors.surfaceMuted, overflow: 'hidden' }, style]}
+      onLayout={({ nativeEvent: { layout } }) => {
+        if (layout.width > 0 && layout.width !== size?.width)
+          setSize({ width: layout.width, height: layout.height });
+      }}
+    >
+      <ContourArt color={colors.inputBorder} fit="cover" />
+      {size && camera && map && <TileMosaic key={map.id} map={map} camera={camera} size={size} />}
+      {size && camera && <ShapeOverlay shapes={shapes} camera={camera} size={size} />}
+    </View>
+  );
+}

@@ -1,0 +1,78 @@
+import type { BaseMap } from '@offline-mapper/core/model/base-map.ts';
+import { useNavigation } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MapThumbnail } from '../../map/thumbnail/MapThumbnail.tsx';
+import { useServices } from '../../services/context.ts';
+import { useSheets } from '../../state/app-context.ts';
+import { formatRecentDay } from '../../text/dates.ts';
+import { formatCount, formatFileSize } from '../../text/numbers.ts';
+import { Badge } from '../../ui/Badge.tsx';
+import { Card } from '../../ui/Card.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { SIZE, SPACE } from '../../ui/tokens.ts';
+import { Touchable } from '../../ui/Touchable.tsx';
+import { MapMenu } from './MapMenu.tsx';
+
+const FORMAT_LABELS: Record<BaseMap['format'], string> = {
+  mbtiles: 'MBTiles',
+  packaged: 'Map package',
+};
+
+interface MapCardProps {
+  map: BaseMap;
+  projectCount: number;
+}
+
+export function MapCard({ map, projectCount }: MapCardProps): ReactNode {
+  const navigation = useNavigation();
+  const { clock } = useServices();
+  const { showSheet } = useSheets();
+  const details = [
+    FORMAT_LABELS[map.format],
+    formatFileSize(map.sizeBytes),
+    `Added ${formatRecentDay(map.addedAtMs, clock.now())}`,
+  ].join(' · ');
+  return (
+    <Card>
+      <Touchable onPress={() => navigation.navigate('Projects', { mapId: map.id })}>
+        <MapThumbnail map={map} style={styles.thumbnail} />
+        <View style={styles.texts}>
+          <Text variant="heading" numberOfLines={2}>
+            {map.name}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {details}
+          </Text>
+        </View>
+        {projectCount > 0 && (
+          <View style={styles.badge}>
+            <Badge tone="raised" label={formatCount(projectCount, 'project')} />
+          </View>
+        )}
+      </Touchable>
+      <View style={styles.menuButton}>
+        <IconButton
+          icon={Ellipsis}
+          label={`Options for ${map.name}`}
+          variant="plain"
+          color="textSecondary"
+          onPress={() => showSheet(<MapMenu map={map} details={details} />)}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { height: 136 },
+  texts: {
+    paddingVertical: SPACE.md,
+    paddingLeft: SPACE.lg,
+    paddingRight: SIZE.touchTarget + SPACE.xs,
+  },
+  badge: { position: 'absolute', top: 10, right: 10 },
+  menuButton: { position: 'absolute', right: SPACE.xs, bottom: 9 },
+});

@@ -1,0 +1,73 @@
+import type { ExportNotice, ExportPlan } from '@offline-mapper/core/import-export/export-plan.ts';
+import type { ExportFormat } from '@offline-mapper/core/import-export/export-project.ts';
+import type { Message } from '../../text/errors.ts';
+import { formatCount } from '../../text/numbers.ts';
+
+export const FORMAT_TEXTS: Record<ExportFormat, { name: string; purpose: string }> = {
+  geopackage: { name: 'GeoPackage', purpose: 'Everything, for colleagues and QGIS' },
+  gpx: { name: 'GPX', purpose: 'For GPS devices and hiking apps' },
+  kmz: { name: 'KMZ', purpose: 'For Google Earth, with attachments' },
+  kml: { name: 'KML', purpose: 'For Google Earth, no attachments' },
+  shapefile: { name: 'Shapefile', purpose: 'For older GIS software, as a zip' },
+  geojson: { name: 'GeoJSON', purpose: 'For web maps and scripts' },
+  csv: { name: 'CSV', purpose: 'For spreadsheets' },
+};
+
+const MAX_LISTED_NAME_COUNT = 4;
+
+function listNames(names: readonly string[]): string {
+  const otherCount = names.length - MAX_LISTED_NAME_COUNT;
+  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
+  return otherCount > 0 ? `${listedNames} and ${formatCount(otherCount, 'other')}` : listedNames;
+}
+
+export function describeNotice(notice: ExportNotice, format: ExportFormat): Message {
+  const { name } = FORMAT_TEXTS[format];
+  switch (notice.code) {
+    case 'polygonsSkipped':
+      return {
+        title: `${formatCount(notice.count, 'polygon')} will be skipped`,
+        detail: `${name} can’t hold polygons. GeoPackage keeps them.`,
+      };
+    case 'attachmentsSkipped':
+      return {
+        title: `${formatCount(notice.count, 'attachment')} will be left out`,
+        detail: 'GeoPackage and KMZ keep them.',
+      };
+    case 'trackTimesSkipped':
+      return {
+        title: 'Tracks keep their shape, start and end',
+        detail: 'For the time of each point, use GPX or GeoPackage.',
+      };
+    case 'fieldsRenamed':
+      return {
+        title: `${formatCount(notice.fields.length, 'field name')} will change`,
+        detail: listNames(notice.fields.map((field) => `${field.name} → ${field.exportedName}`)),
+      };
+    case 'fieldsSkipped':
+      return {
+        title: `${formatCount(notice.fieldNames.length, 'field')} will be left out`,
+        detail: `${name} has no room for ${listNames(notice.fieldNames)}.`,
+      };
+    case 'valuesTruncated':
+      return {
+        title: `${formatCount(notice.count, 'long text')} will be cut`,
+        detail: `In ${listNames(notice.fieldNames)}. GeoPackage keeps them whole.`,
+      };
+  }
+}
+
+/** Returns "400 waypoints · 12 routes · 3 tracks", or null when the file would be empty. */
+export function summarizePlan(plan: ExportPlan, format: ExportFormat): string | null {
+  const counts: [number, string][] = [
+    [plan.pointCount, format === 'gpx' ? 'waypoint' : 'point'],
+    [plan.lineCount, format === 'gpx' ? 'route' : 'line'],
+    [plan.polygonCount, 'polygon'],
+    [plan.trackCount, 'track'],
+    [plan.attachmentCount, 'attachment'],
+  ];
+  const parts = counts
+    .filter(([count]) => count > 0)
+    .map(([count, noun]) => formatCount(count, noun));
+  return parts.length > 0 ? parts.join(' · ') : null;
+}

@@ -1,0 +1,54 @@
+import type { Camera } from '@offline-mapper/core/geo/types.ts';
+import { fitCameraToMap } from '@offline-mapper/core/map-catalog/map-view.ts';
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useEntity } from '../../hooks/use-entities.ts';
+import { BaseMapLayer } from '../../map/BaseMapLayer.tsx';
+import { FeatureLayers } from '../../map/FeatureLayers.tsx';
+import { LocationLayer } from '../../map/LocationLayer.tsx';
+import { MapCanvas } from '../../map/MapCanvas.tsx';
+import { WorldLayer } from '../../map/WorldLayer.tsx';
+import type { ScreenProps } from '../../navigation/routes.ts';
+import { useMapModeActions } from '../../state/app-context.ts';
+import { Fade } from '../../ui/Fade.tsx';
+import { MAP_COLORS, SPACE } from '../../ui/tokens.ts';
+import { CameraMemory } from './CameraMemory.tsx';
+import { CurrentMode } from './CurrentMode.tsx';
+import { OpenProjectContext } from './project-context.ts';
+import { useMapSensors } from './use-map-sensors.ts';
+
+const WORLD_CAMERA: Camera = { center: [10, 30], zoom: 1 };
+
+export function MapScreen({ route }: ScreenProps<'Map'>): ReactNode {
+  const { projectId } = route.params;
+  const project = useEntity('projects', projectId);
+  const map = useEntity('maps', project?.mapId ?? null);
+  const openProject = useMemo(() => ({ projectId, map }), [projectId, map]);
+  const size = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const { resetMode } = useMapModeActions();
+  useMapSensors();
+  useEffect(() => resetMode, [resetMode]);
+
+  if (project === undefined) return null;
+  const initialCamera = project.lastCamera ?? (map ? fitCameraToMap(map, { size }) : WORLD_CAMERA);
+  return (
+    <OpenProjectContext value={openProject}>
+      {isFocused && <StatusBar style="light" />}
+      {/* Another base map starts from its own extent. */}
+      <MapCanvas key={`${projectId} ${project.mapId}`} initialCamera={initialCamera}>
+        <WorldLayer />
+        {map && <BaseMapLayer map={map} />}
+        <FeatureLayers projectId={projectId} />
+        <LocationLayer />
+        <CameraMemory />
+        <Fade color={MAP_COLORS.ink} edge="top" height={insets.top + SPACE.xxl} opacity={0.7} />
+        <CurrentMode />
+      </MapCanvas>
+    </OpenProjectContext>
+  );
+}

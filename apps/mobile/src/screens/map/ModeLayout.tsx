@@ -1,0 +1,127 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Attribution } from '../../map/controls/Attribution.tsx';
+import { FollowButton } from '../../map/controls/FollowButton.tsx';
+import { ScaleBar } from '../../map/controls/ScaleBar.tsx';
+import { useMapState, useMapStore } from '../../map/map-context.ts';
+import { ScreenToast } from '../../ui/Toast.tsx';
+import { SPACE } from '../../ui/tokens.ts';
+import { useOpenProject } from './project-context.ts';
+import { ZoomToMapChip } from './ZoomToMapChip.tsx';
+
+/** On a screen that is wider than tall, a sheet stands beside the map at this width. */
+const SIDE_SHEET_WIDTH = 380;
+
+const MAX_CONTROLS_WIDTH = 520;
+
+interface ModeLayoutProps {
+  /** Below the status bar. */
+  top?: ReactNode;
+  /** `MapChip`s, in a row that ends with the follow button. */
+  chips?: ReactNode;
+  toolbar?: ReactNode;
+  /** A `SheetPanel`, which leaves the map usable. */
+  sheet?: ReactNode;
+  /** Called with the uncovered area's first layout and after each change, once `padding` is set. */
+  onFreeAreaChange?: () => void;
+}
+
+/** Arranges a mode's controls over the map, and tells the map which edges they cover. */
+export function ModeLayout({
+  top,
+  chips,
+  toolbar,
+  sheet,
+  onFreeAreaChange,
+}: ModeLayoutProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const mapStore = useMapStore();
+  const { map } = useOpenProject();
+  const size = useMapState((state) => state.size);
+  const hasSideSheet = Boolean(sheet) && size.width > size.height;
+  const hasBottomSheet = Boolean(sheet) && !hasSideSheet;
+
+  function updatePadding({ y, height }: LayoutRectangle): void {
+    if (height === 0) return;
+    const left = hasSideSheet ? insets.left + SIDE_SHEET_WIDTH : 0;
+    mapStore.setState({ padding: { top: y, right: 0, bottom: size.height - y - height, left } });
+    onFreeAreaChange?.();
+  }
+
+  const controlsInsets = {
+    paddingTop: insets.top + SPACE.sm,
+    paddingBottom: hasBottomSheet ? SPACE.sm : Math.max(insets.bottom - SPACE.sm, SPACE.md),
+  };
+  return (
+    <View
+      style={[
+        styles.root,
+        hasSideSheet && styles.sideRoot,
+        { paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      <View style={[styles.controls, controlsInsets]}>
+        <View style={styles.stack}>{top}</View>
+        <View
+          style={styles.freeArea}
+          onLayout={({ nativeEvent }) => updatePadding(nativeEvent.layout)}
+        >
+          {map && <ZoomToMapChip map={map} />}
+          <View style={styles.spacer} />
+          <View style={styles.stack}>
+            <ScreenToast />
+          </View>
+          <View style={styles.captions}>
+            <ScaleBar />
+            <Attribution text={map ? (map.attribution ?? map.name) : 'Made with Natural Earth'} />
+          </View>
+        </View>
+        {chips ? (
+          <View style={styles.chips}>
+            {chips}
+            <View style={styles.spacer} />
+            <FollowButton />
+          </View>
+        ) : null}
+        {toolbar ? <View style={styles.stack}>{toolbar}</View> : null}
+      </View>
+      {sheet ? (
+        <View
+          style={
+            hasSideSheet
+              ? [styles.sideSheet, { paddingTop: insets.top + SPACE.sm }]
+              : styles.bottomSheet
+          }
+        >
+          {sheet}
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
+  sideRoot: { flexDirection: 'row-reverse' },
+  controls: { flex: 1, gap: SPACE.sm, paddingHorizontal: SPACE.md, pointerEvents: 'box-none' },
+  stack: {
+    width: '100%',
+    maxWidth: MAX_CONTROLS_WIDTH,
+    alignSelf: 'center',
+    gap: SPACE.sm,
+    pointerEvents: 'box-none',
+  },
+  freeArea: { flex: 1, gap: SPACE.sm, pointerEvents: 'box-none' },
+  spacer: { flexGrow: 1, pointerEvents: 'none' },
+  captions: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: SPACE.lg,
+    pointerEvents: 'box-none',
+  },
+  chips: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, pointerEvents: 'box-none' },
+  bottomSheet: { maxHeight: '68%', pointerEvents: 'box-none' },
+  sideSheet: { width: SIDE_SHEET_WIDTH, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+});

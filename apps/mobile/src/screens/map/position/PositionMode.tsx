@@ -1,0 +1,55 @@
+import { calculateBounds } from '@offline-mapper/core/geo/bounds.ts';
+import type { Position } from '@offline-mapper/core/geo/types.ts';
+import Copy from 'lucide-react-native/icons/copy';
+import { useMemo, type ReactNode } from 'react';
+import { useFormatter } from '../../../hooks/use-formatter.ts';
+import { useMapLayerGroup, useMapPress, useMapStore } from '../../../map/map-context.ts';
+import { buildSelectionGroup } from '../../../map/style/selection.ts';
+import { useServices } from '../../../services/context.ts';
+import { useMapModeActions, useToasts } from '../../../state/app-context.ts';
+import { Button } from '../../../ui/Button.tsx';
+import { SheetPanel } from '../../../ui/SheetPanel.tsx';
+import { ModeLayout } from '../ModeLayout.tsx';
+import { useLongPressPosition } from './use-long-press-position.ts';
+
+/** Shows the coordinates of a long press. */
+export function PositionMode({ position }: { position: Position }): ReactNode {
+  const { sharing } = useServices();
+  const mapStore = useMapStore();
+  const { resetMode } = useMapModeActions();
+  const { showToast, showError } = useToasts();
+  const text = useFormatter().formatPosition(position);
+
+  useMapLayerGroup(
+    'tool',
+    useMemo(
+      () => buildSelectionGroup('position', [{ type: 'Point', coordinates: position }]),
+      [position],
+    ),
+  );
+  useLongPressPosition();
+  useMapPress('tap', () => {
+    resetMode();
+    return true;
+  });
+
+  async function copyCoordinates(): Promise<void> {
+    await sharing.copyText(text);
+    showToast({ tone: 'success', title: 'Coordinates copied' });
+  }
+
+  return (
+    <ModeLayout
+      onFreeAreaChange={() => mapStore.getState().revealBounds(calculateBounds([position]))}
+      sheet={
+        <SheetPanel title={text} subtitle="Position on the map" onClose={resetMode}>
+          <Button
+            label="Copy"
+            icon={Copy}
+            onPress={() => void copyCoordinates().catch(showError)}
+          />
+        </SheetPanel>
+      }
+    />
+  );
+}

@@ -1,0 +1,14 @@
+import { useMapPress } from '../../../map/map-context.ts';
+import { useServices } from '../../../services/context.ts';
+import { useMapModeActions } from '../../../state/app-context.ts';
+
+/** Makes a long press show the coordinates there, while the caller is mounted. */
+export function useLongPressPosition(): void {
+  const { device } = useServices();
+  const { setMode } = useMapModeActions();
+  useMapPress('longPress', (position) => {
+    device.playHaptic('selection');
+    setMode({ name: 'position', position });
+    return true;
+  });
+}

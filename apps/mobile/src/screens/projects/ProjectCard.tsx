@@ -1,0 +1,110 @@
+import { sumStatistics, type LayerStatistics } from '@offline-mapper/core/model/layer.ts';
+import type { Project } from '@offline-mapper/core/model/project.ts';
+import { useNavigation } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useEntities, useEntity, useLayers } from '../../hooks/use-entities.ts';
+import { useServices } from '../../services/context.ts';
+import { useSheets } from '../../state/app-context.ts';
+import { formatRecentDay } from '../../text/dates.ts';
+import { formatCount, formatNumber } from '../../text/numbers.ts';
+import { Badge } from '../../ui/Badge.tsx';
+import { Card } from '../../ui/Card.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
+import { ProgressBar } from '../../ui/ProgressBar.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { SPACE } from '../../ui/tokens.ts';
+import { Touchable } from '../../ui/Touchable.tsx';
+import { ProjectOptionsMenu } from './ProjectOptionsMenu.tsx';
+import { ProjectThumbnail } from './ProjectThumbnail.tsx';
+
+function ProjectProgress({ featureCount, completeCount }: LayerStatistics): ReactNode {
+  const unfinishedCount = featureCount - completeCount;
+  return (
+    <View style={styles.progress}>
+      <View style={styles.progressTexts}>
+        <Text variant="caption" color="textSecondary">
+          <Text variant="captionStrong">{`${formatNumber(completeCount)} of ${formatNumber(featureCount)}`}</Text>{' '}
+          complete
+        </Text>
+        <Badge
+          tone="warning"
+          label={formatCount(unfinishedCount, 'needs description', 'need description')}
+        />
+      </View>
+      <ProgressBar
+        label="Complete features"
+        color="success"
+        fraction={completeCount / featureCount}
+      />
+    </View>
+  );
+}
+
+export function ProjectCard({ project }: { project: Project }): ReactNode {
+  const navigation = useNavigation();
+  const { clock } = useServices();
+  const { showSheet } = useSheets();
+  const map = useEntity('maps', project.mapId);
+  const layers = useLayers(project.id);
+  const trackCount = useEntities('tracks').filter(
+    ({ projectId }) => projectId === project.id,
+  ).length;
+  const statistics = sumStatistics(layers);
+  const summary = [
+    formatCount(statistics.featureCount, 'feature'),
+    trackCount > 0
+      ? formatCount(trackCount, 'track')
+      : `Edited ${formatRecentDay(project.updatedAtMs, clock.now())}`,
+  ].join(' · ');
+  return (
+    <Card>
+      <Touchable
+        onPress={() => navigation.navigate('Map', { projectId: project.id })}
+        style={styles.content}
+      >
+        <View style={styles.summary}>
+          <ProjectThumbnail key={project.id} map={map} layers={layers} />
+          <View style={styles.texts}>
+            <Text variant="heading" numberOfLines={2} style={styles.name}>
+              {project.name}
+            </Text>
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              {map?.name ?? 'No base map'}
+            </Text>
+            <Text variant="caption" color="textSecondary">
+              {summary}
+            </Text>
+          </View>
+        </View>
+        {statistics.completeCount < statistics.featureCount && <ProjectProgress {...statistics} />}
+      </Touchable>
+      <View style={styles.menuButton}>
+        <IconButton
+          icon={Ellipsis}
+          label={`Options for ${project.name}`}
+          variant="plain"
+          color="textSecondary"
+          onPress={() => showSheet(<ProjectOptionsMenu project={project} />)}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: SPACE.md, gap: SPACE.md },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  texts: { flex: 1 },
+  name: { paddingRight: SPACE.xl + SPACE.xs, paddingBottom: 2 },
+  progress: { gap: SPACE.sm },
+  progressTexts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACE.xs,
+  },
+  menuButton: { position: 'absolute', top: 0, right: 0 },
+});

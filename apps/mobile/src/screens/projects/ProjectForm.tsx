@@ -1,0 +1,81 @@
+import type { ProjectDetails } from '@offline-mapper/core/storage/projects.ts';
+import { useState, type ReactNode } from 'react';
+import { useAction } from '../../hooks/use-action.ts';
+import { useDiscardGuard } from '../../hooks/use-discard-guard.tsx';
+import { describeNameProblem } from '../../text/errors.ts';
+import { Button } from '../../ui/Button.tsx';
+import { ErrorNotice } from '../../ui/ErrorNotice.tsx';
+import { Page, PageScrollView } from '../../ui/Page.tsx';
+import { TextField } from '../../ui/TextField.tsx';
+
+interface ProjectFormProps<Result> {
+  title: string;
+  submitLabel: string;
+  initialDetails: ProjectDetails;
+  onSave: (details: ProjectDetails) => Promise<Result>;
+  /** Leaves the screen after a successful save. */
+  onSaved: (result: Result) => void;
+  /** Further controls, below the name and the description. */
+  children?: ReactNode;
+}
+
+export function ProjectForm<Result>({
+  title,
+  submitLabel,
+  initialDetails,
+  onSave,
+  onSaved,
+  children,
+}: ProjectFormProps<Result>): ReactNode {
+  const [name, setName] = useState(initialDetails.name);
+  const [description, setDescription] = useState(initialDetails.description);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const allowLeaving = useDiscardGuard(
+    name !== initialDetails.name || description !== initialDetails.description,
+  );
+  const nameProblem = describeNameProblem(name);
+
+  const save = useAction(async () => {
+    setIsSubmitted(true);
+    if (nameProblem !== null) return;
+    const result = await onSave({ name, description });
+    allowLeaving();
+    onSaved(result);
+  });
+
+  return (
+    <Page
+      kind="form"
+      title={title}
+      footer={
+        <>
+          <ErrorNotice error={save.error} />
+          <Button
+            label={submitLabel}
+            variant="primary"
+            isBusy={save.isRunning}
+            onPress={() => save.run()}
+          />
+        </>
+      }
+    >
+      <PageScrollView>
+        <TextField
+          label="Name"
+          value={name}
+          error={isSubmitted ? nameProblem : null}
+          autoFocus
+          returnKeyType="done"
+          onChangeText={setName}
+        />
+        <TextField
+          label="Description · Optional"
+          value={description}
+          multiline
+          onChangeText={setDescription}
+        />
+        {children}
+      </PageScrollView>
+    </Page>
+  );
+}

@@ -1,0 +1,58 @@
+import type { Storage } from '@offline-mapper/core/storage/storage.ts';
+import { createContext, use } from 'react';
+import { useStore } from 'zustand';
+import type { Services } from '../services/services.ts';
+import { createLocationStore, type LocationState, type LocationStore } from './location-store.ts';
+import { createMapModeStore, type MapModeStore } from './map-mode-store.ts';
+import { createSheetStore, type SheetActions, type SheetStore } from './sheet-store.ts';
+import { createToastStore, type ToastActions, type ToastStore } from './toast-store.ts';
+
+/** The open storage and the stores of live UI state. One is created for each mounted `App`. */
+export interface AppContextValue {
+  storage: Storage;
+  locationStore: LocationStore;
+  mapModeStore: MapModeStore;
+  sheetStore: SheetStore;
+  toastStore: ToastStore;
+}
+
+export function createAppContextValue(services: Services, storage: Storage): AppContextValue {
+  return {
+    storage,
+    locationStore: createLocationStore(services),
+    mapModeStore: createMapModeStore(),
+    sheetStore: createSheetStore(),
+    toastStore: createToastStore(),
+  };
+}
+
+export const AppContext = createContext<AppContextValue | null>(null);
+
+export function useAppContext(): AppContextValue {
+  const value = use(AppContext);
+  if (value === null) throw new Error('useAppContext requires an AppContext provider');
+  return value;
+}
+
+export function useStorage(): Storage {
+  return useAppContext().storage;
+}
+
+/** Re-renders only when the selected value changes. */
+export function useLocation<Value>(select: (state: LocationState) => Value): Value {
+  return useStore(useAppContext().locationStore, select);
+}
+
+// Actions never change, so these hooks do not subscribe.
+
+export function useSheets(): SheetActions {
+  return useAppContext().sheetStore.getState();
+}
+
+export function useToasts(): ToastActions {
+  return useAppContext().toastStore.getState();
+}
+
+export function useMapModeActions(): Omit<ReturnType<MapModeStore['getState']>, 'mode'> {
+  return useAppContext().mapModeStore.getState();
+}

@@ -1,0 +1,116 @@
+import type { Fix } from '@offline-mapper/core/model/fix.ts';
+import { createStore, type StoreApi } from 'zustand';
+import type { LocationAccess } from '../services/location.ts';
+import type { Services } from '../services/services.ts';
+import type { Unsubscribe } from '../services/subscription.ts';
+
+/** Without a fix for this long, the last position is shown as out of date. */
+const SIGNAL_TIMEOUT_MS = 10_000;
+
+/** Smaller turns of the compass are not worth a redraw. */
+const MIN_HEADING_CHANGE_DEG = 2;
+
+export interface LocationState {
+  /** Null until it has been read. */
+  access: LocationAccess | null;
+  /** The latest fix, however old. */
+  fix: Fix | null;
+  hasSignal: boolean;
+  headingDeg: number | null;
+  /** Reads the access again, asking the user where the system allows it. */
+  requestAccess: () => Promise<LocationAccess>;
+  /** Runs the GPS and the compass until every returned function has been called. */
+  retainSensors: () => Unsubscribe;
+}
+
+export type LocationStore = StoreApi<LocationState>;
+
+type LocationServices = Pick<Services, 'location' | 'heading' | 'device' | 'clock'>;
+
+/** Feeds the store from the GPS and the compass until the returned function is called. */
+function watchSensors(
+  store: LocationStore,
+  { location, heading, clock }: LocationServices,
+): Unsubscribe {
+  let signalTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function handleFix(fix: Fix): void {
+    // The first report can be a cached position from long ago.
+    store.setState({ fix, hasSignal: clock.now() - fix.timestampMs < SIGNAL_TIMEOUT_MS });
+    clearTimeout(signalTimer);
+    signalTimer = setTimeout(() => store.setState({ hasSignal: false }), SIGNAL_TIMEOUT_MS);
+  }
+
+  function handleHeading(headingDeg: number | null): void {
+    const previousDeg = store.getState().headingDeg;
+    const isSmallChange =
+      headingDeg !== null &&
+      previousDeg !== null &&
+      Math.abs(headingDeg - previousDeg) < MIN_HEADING_CHANGE_DEG;
+    if (!isSmallChange) store.setState({ headingDeg });
+  }
+
+  // A sensor that fails to start reports nothing, which the screens show as no signal.
+  const watches = [location.watchFixes(handleFix), heading.watchHeading(handleHeading)].map(
+    (watch) => watch.catch(() => null),
+  );
+  return () => {
+    for (const watch of watches) void watch.then((unsubscribe) => unsubscribe?.());
+    clearTimeout(signalTimer);
+    store.setState({ hasSignal: false, headingDeg: null });
+  };
+}
+
+export function createLocationStore(services: LocationServices): LocationStore {
+  const { location, device } = services;
+  let retainCount = 0;
+  let stopSensors: Unsubscribe | null = null;
+  let stopForegroundWatch: Unsubscribe | null = null;
+
+  function updateSensors(): void {
+    const shouldRun = retainCount > 0 && store.getState().access === 'granted';
+    if (shouldRun) {
+      stopSensors ??= watchSensors(store, services);
+    } else {
+      stopSensors?.();
+      stopSensors = null;
+    }
+  }
+
+  function setAccess(access: LocationAccess): LocationAccess {
+    store.setState({ access });
+    updateSensors();
+    return access;
+  }
+
+  /** The user may have changed the access in the system settings. */
+  function refreshAccess(): void {
+    void location.getAccess().then(setAccess);
+  }
+
+  const store: LocationStore = createStore<LocationState>(() => ({
+    access: null,
+    fix: null,
+    hasSignal: false,
+    headingDeg: null,
+    async requestAccess() {
+      const access = await location.getAccess();
+      return setAccess(access === 'granted' ? access : await location.requestAccess());
+    },
+    retainSensors() {
+      retainCount++;
+      stopForegroundWatch ??= device.watchForeground((isForeground) => {
+        if (isForeground) refreshAccess();
+      });
+      refreshAccess();
+      return () => {
+        retainCount--;
+        updateSensors();
+        if (retainCount > 0) return;
+        stopForegroundWatch?.();
+        stopForegroundWatch = null;
+      };
+    },
+  }));
+  return store;
+}

@@ -1,0 +1,48 @@
+import { AccessibilityInfo } from 'react-native';
+import { createStore, type StoreApi } from 'zustand';
+import { describeError, isCancellation } from '../text/errors.ts';
+
+const TOAST_DURATION_MS = 6000;
+
+export interface ToastContent {
+  /** A `pending` toast stays until it is hidden or replaced. */
+  tone: 'success' | 'neutral' | 'warning' | 'danger' | 'pending';
+  title: string;
+  detail?: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export interface ToastActions {
+  /** Replaces the current toast and returns the new one's id. */
+  showToast: (content: ToastContent) => number;
+  /** Does nothing when another toast has replaced the one with `id`. */
+  hideToast: (id: number) => void;
+  /** Shows any error except a cancellation. Made for `promise.catch(showError)`. */
+  showError: (error: unknown) => void;
+}
+
+interface ToastState extends ToastActions {
+  toast: (ToastContent & { id: number }) | null;
+}
+
+export type ToastStore = StoreApi<ToastState>;
+
+export function createToastStore(): ToastStore {
+  let lastId = 0;
+  return createStore<ToastState>((set, get) => ({
+    toast: null,
+    showToast(content) {
+      const id = ++lastId;
+      set({ toast: { ...content, id } });
+      AccessibilityInfo.announceForAccessibility(content.title);
+      if (content.tone !== 'pending') setTimeout(() => get().hideToast(id), TOAST_DURATION_MS);
+      return id;
+    },
+    hideToast(id) {
+      if (get().toast?.id === id) set({ toast: null });
+    },
+    showError(error) {
+      if (!isCancellation(error)) get().showToast({ tone: 'danger', ...describeError(error) });
+    },
+  }));
+}

@@ -1,0 +1,95 @@
+import { getFailure, type Failure } from '@offline-mapper/core/model/errors.ts';
+import { findNameProblem, MAX_NAME_LENGTH } from '@offline-mapper/core/model/name.ts';
+import { formatCount, formatFileSize } from './numbers.ts';
+
+export interface Message {
+  title: string;
+  /** Says what to do next. */
+  detail: string;
+}
+
+function describeFailure(failure: Failure): Message {
+  switch (failure.code) {
+    case 'cancelled':
+      return { title: 'Cancelled.', detail: 'Nothing was changed.' };
+    case 'storageFull':
+      return { title: 'Your device is full.', detail: 'Free up some space, then try again.' };
+    case 'insufficientSpace':
+      return {
+        title: 'There isn’t enough space.',
+        detail: `This needs ${formatFileSize(failure.requiredBytes)} and your device has ${formatFileSize(failure.freeBytes)} free. Free up some space, then try again.`,
+      };
+    case 'corruptFile':
+      return {
+        title: "This file can't be opened.",
+        detail: 'It may be damaged, or only partly downloaded. Get a new copy and try again.',
+      };
+    case 'unsupportedTileFormat':
+      return {
+        title: 'Only raster tile MBTILES are supported.',
+        detail: 'Ask for this map with PNG, JPEG or WebP tiles.',
+      };
+    case 'mapInUse':
+      return {
+        title: `This map is used by ${formatCount(failure.projectCount, 'project')}.`,
+        detail: 'Give them another base map, or delete them first.',
+      };
+    case 'notFound':
+      return { title: 'This no longer exists.', detail: 'Look for it in Recently deleted.' };
+    case 'invalidInput':
+      return { title: 'Something isn’t filled in correctly.', detail: 'Check it and try again.' };
+    case 'databaseUnreadable':
+      return {
+        title: 'Your projects can’t be opened.',
+        detail:
+          'Nothing has been erased. Restart your device and try again. Don’t uninstall the app, because that deletes them.',
+      };
+    case 'databaseTooNew':
+      return {
+        title: 'Update the app to open your projects.',
+        detail: 'They were saved by a newer version, and have been left as they are.',
+      };
+    case 'attachmentTooLarge':
+      return {
+        title: `This file is ${formatFileSize(failure.sizeBytes)}.`,
+        detail: 'An attachment can be up to 500 MB. Choose a smaller file.',
+      };
+    case 'invalidGeometry':
+      return {
+        title: 'This shape can’t be saved.',
+        detail: 'Correct it on the map and try again.',
+      };
+    case 'tooManyChoices':
+      return {
+        title: `This field has ${formatCount(failure.valueCount, 'different value')}.`,
+        detail: 'That’s too many to choose from. Keep it as text, or correct the values first.',
+      };
+    case 'draftExists':
+      return { title: 'You have unsaved work.', detail: 'Save or discard it first.' };
+    case 'trackRecording':
+      return { title: 'A track is recording.', detail: 'Stop the track first, then try again.' };
+  }
+}
+
+/** Returns the user's words for any error. A library's own text is never shown. */
+export function describeError(error: unknown): Message {
+  const failure = getFailure(error);
+  if (failure) return describeFailure(failure);
+  return { title: 'That didn’t work.', detail: 'Nothing was lost. Please try again.' };
+}
+
+export function isCancellation(error: unknown): boolean {
+  return getFailure(error)?.code === 'cancelled';
+}
+
+/** Returns what is wrong with a typed name, or null when it is valid. */
+export function describeNameProblem(name: string): string | null {
+  switch (findNameProblem(name)) {
+    case 'empty':
+      return 'Enter a name.';
+    case 'tooLong':
+      return `Use ${MAX_NAME_LENGTH} characters or fewer.`;
+    case null:
+      return null;
+  }
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconComponent } from './Icon.tsx';
+import { Text } from './Text.tsx';
+import { useColors } from './theme.ts';
+import { RADIUS, SPACE, type ColorName } from './tokens.ts';
+
+export const TONES = {
+  neutral: { background: 'surfaceMuted', foreground: 'text' },
+  raised: { background: 'surface', foreground: 'text' },
+  success: { background: 'successSurface', foreground: 'success' },
+  warning: { background: 'warningSurface', foreground: 'warning' },
+  danger: { background: 'dangerSurface', foreground: 'danger' },
+} satisfies Record<string, { background: ColorName; foreground: ColorName }>;
+
+export type Tone = keyof typeof TONES;
+
+interface BadgeProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconComponent;
+}
+
+export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode {
+  const { background, foreground } = TONES[tone];
+  return (
+    <View style={[styles.badge, { backgroundColor: useColors()[background] }]}>
+      {icon && <Icon icon={icon} color={foreground} size={14} />}
+      <Text variant="captionStrong" color={foreground} style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingHorizontal: 10,
+    paddingVertical: 3,
+    borderRadius: RADIUS.pill,
+  },
+  label: { fontSize: 13 },
+});

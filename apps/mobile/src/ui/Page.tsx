@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { IconButton } from './IconButton.tsx';
+import { PageFrame } from './PageFrame.tsx';
+import { Text } from './Text.tsx';
+import { ScreenToast } from './Toast.tsx';
+import { SIZE, SPACE } from './tokens.ts';
+
+interface PageProps {
+  title: string;
+  /** `root` and `section` have a large title; `detail` and `form` a small, centred one. */
+  kind: 'root' | 'section' | 'detail' | 'form';
+  subtitle?: string;
+  /** An `IconButton` at the end of the header. */
+  action?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+function PageHeader({
+  title,
+  kind,
+  subtitle,
+  action,
+}: Omit<PageProps, 'footer' | 'children'>): ReactNode {
+  const navigation = useNavigation();
+  const largeTitle = (
+    <Text role="heading" variant="largeTitle" maxFontSizeMultiplier={1.4}>
+      {title}
+    </Text>
+  );
+  return (
+    <View style={styles.header}>
+      <View style={styles.bar}>
+        {kind === 'form' && <IconButton icon={X} label="Close" onPress={navigation.goBack} />}
+        {(kind === 'section' || kind === 'detail') && (
+          <IconButton icon={ChevronLeft} label="Back" onPress={navigation.goBack} />
+        )}
+        <View style={styles.titleArea}>
+          {kind === 'root' && largeTitle}
+          {(kind === 'detail' || kind === 'form') && (
+            <Text role="heading" variant="heading" isCentered numberOfLines={1}>
+              {title}
+            </Text>
+          )}
+        </View>
+        <View style={styles.action}>{action}</View>
+      </View>
+      {kind === 'section' && <View style={styles.sectionTitle}>{largeTitle}</View>}
+      {subtitle !== undefined && (
+        <Text color="textSecondary" numberOfLines={1}>
+          {subtitle}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** Every screen except the map. */
+export function Page({ footer, children, ...headerProps }: PageProps): ReactNode {
+  return (
+    <PageFrame header={<PageHeader {...headerProps} />} overlay={<ScreenToast />} footer={footer}>
+      {children}
+    </PageFrame>
+  );
+}
+
+/** The scrolling content of a page that is not one long list. */
+export function PageScrollView({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
+  bar: { minHeight: SIZE.touchTarget, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  titleArea: { flex: 1 },
+  action: { minWidth: SIZE.touchTarget },
+  sectionTitle: { paddingTop: SPACE.md },
+  scrollContent: { padding: SPACE.lg, paddingTop: SPACE.sm, gap: SPACE.lg },
+});

@@ -1,0 +1,143 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, {
+  FadeInDown,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+import { useBackButton } from '../hooks/use-back-button.ts';
+import { IconButton } from './IconButton.tsx';
+import { Text } from './Text.tsx';
+import { createStylesHook } from './theme.ts';
+import { FLOATING_SHADOW, RADIUS, SIZE, SPACE } from './tokens.ts';
+
+const CLOSE_DISTANCE_PX = 96;
+const CLOSE_VELOCITY_PX_PER_S = 900;
+
+export interface SheetPanelProps extends Pick<ViewProps, 'aria-modal'> {
+  title: string;
+  subtitle?: string;
+  /** Called by the close button, a drag down and the back button. Null allows none of them. */
+  onClose: (() => void) | null;
+  /** Stays below the scrolling content. */
+  footer?: ReactNode;
+  /** False when `children` is a list that scrolls by itself. */
+  isScrollable?: boolean;
+  children?: ReactNode;
+}
+
+/** The rounded panel of every sheet. It shrinks to the height that its parent allows. */
+export function SheetPanel({
+  title,
+  subtitle,
+  onClose,
+  footer,
+  isScrollable = true,
+  children,
+  ...viewProps
+}: SheetPanelProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const dragOffset = useSharedValue(0);
+  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+  const dragGesture = usePanGesture({
+    enabled: onClose !== null,
+    activeOffsetY: 8,
+    onUpdate: ({ translationY }) => dragOffset.set(Math.max(0, translationY)),
+    onDeactivate: ({ translationY, velocityY }) => {
+      const isClosing = translationY > CLOSE_DISTANCE_PX || velocityY > CLOSE_VELOCITY_PX_PER_S;
+      if (isClosing && onClose) scheduleOnRN(onClose);
+      dragOffset.set(withTiming(0));
+    },
+  });
+  useBackButton(() => onClose?.());
+
+  return (
+    <Animated.View
+      {...viewProps}
+      role="dialog"
+      aria-label={title}
+      entering={FadeInDown.duration(200)}
+      style={styles.frame}
+    >
+      <Animated.View
+        style={[styles.panel, { paddingBottom: Math.max(insets.bottom, SPACE.lg) }, dragStyle]}
+      >
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false}>
+            <View style={[styles.handle, onClose === null && styles.hidden]} />
+            <View style={styles.header}>
+              <View style={styles.titles}>
+                <Text role="heading" variant="title" numberOfLines={3} maxFontSizeMultiplier={1.5}>
+                  {title}
+                </Text>
+                {subtitle !== undefined && (
+                  <Text variant="caption" color="textSecondary" numberOfLines={2}>
+                    {subtitle}
+                  </Text>
+                )}
+              </View>
+              {onClose && <IconButton icon={X} label="Close" variant="muted" onPress={onClose} />}
+            </View>
+          </View>
+        </GestureDetector>
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.scroll}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </Animated.View>
+    </Animated.View>
+  );
+}
+
+const useStyles = createStylesHook((colors) =>
+  StyleSheet.create({
+    frame: { flexShrink: 1, width: '100%', maxWidth: SIZE.maxContentWidth, alignSelf: 'center' },
+    panel: {
+      flexShrink: 1,
+      borderTopLeftRadius: RADIUS.sheet,
+      borderTopRightRadius: RADIUS.sheet,
+      backgroundColor: colors.surface,
+      boxShadow: FLOATING_SHADOW,
+    },
+    handle: {
+      alignSelf: 'center',
+      width: 36,
+      height: 4,
+      marginVertical: SPACE.sm,
+      borderRadius: RADIUS.pill,
+      backgroundColor: colors.inputBorder,
+      opacity: 0.5,
+    },
+    hidden: { opacity: 0 },
+    header: {
+      minHeight: SIZE.touchTarget,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACE.md,
+      paddingHorizontal: SPACE.lg,
+    },
+    titles: { flex: 1 },
+    scroll: { flexGrow: 0 },
+    content: {
+      paddingHorizontal: SPACE.lg,
+      paddingTop: SPACE.sm,
+      paddingBottom: SPACE.xs,
+      gap: SPACE.md,
+    },
+    footer: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md, gap: SPACE.sm },
+  }),
+);

@@ -1,0 +1,90 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+import { useAppContext } from '../state/app-context.ts';
+import { TONES } from './Badge.tsx';
+import { Icon } from './Icon.tsx';
+import { TONE_ICONS } from './Notice.tsx';
+import { Text } from './Text.tsx';
+import { createStylesHook, useColors } from './theme.ts';
+import { FLOATING_SHADOW, RADIUS, SIZE, SPACE } from './tokens.ts';
+import { Touchable } from './Touchable.tsx';
+
+/** Draws the current toast, if there is one. */
+export function Toast(): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const { toast, hideToast } = useStore(useAppContext().toastStore);
+  if (toast === null) return null;
+  const { id, tone, title, detail, action } = toast;
+  return (
+    <Animated.View
+      key={id}
+      entering={FadeInDown.duration(180)}
+      role={tone === 'danger' ? 'alert' : 'status'}
+      style={styles.toast}
+    >
+      {tone === 'pending' ? (
+        <ActivityIndicator aria-hidden color={colors.text} />
+      ) : (
+        <Icon icon={TONE_ICONS[tone]} color={TONES[tone].foreground} />
+      )}
+      <View style={styles.texts}>
+        <Text variant="bodyStrong" numberOfLines={3}>
+          {title}
+        </Text>
+        {detail !== undefined && (
+          <Text variant="caption" color="textSecondary">
+            {detail}
+          </Text>
+        )}
+      </View>
+      {action && (
+        <Touchable
+          onPress={() => {
+            hideToast(id);
+            action.onPress();
+          }}
+          style={styles.action}
+        >
+          <Text variant="bodyStrong">{action.label}</Text>
+        </Touchable>
+      )}
+    </Animated.View>
+  );
+}
+
+/** A screen's toast. While a modal sheet is open, the sheet draws it instead. */
+export function ScreenToast(): ReactNode {
+  const isFocused = useIsFocused();
+  const isSheetOpen = useStore(useAppContext().sheetStore, (state) => state.sheet !== null);
+  return isFocused && !isSheetOpen ? <Toast /> : null;
+}
+
+const useStyles = createStylesHook((colors) =>
+  StyleSheet.create({
+    toast: {
+      minHeight: 56,
+      padding: SPACE.xs,
+      paddingLeft: 14,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACE.md,
+      borderRadius: RADIUS.button + 2,
+      borderWidth: 1,
+      borderColor: colors.border,
+      backgroundColor: colors.surface,
+      boxShadow: FLOATING_SHADOW,
+    },
+    texts: { flex: 1, paddingVertical: SPACE.xs },
+    action: {
+      minHeight: SIZE.touchTarget,
+      paddingHorizontal: SPACE.lg,
+      justifyContent: 'center',
+      borderRadius: RADIUS.input,
+      backgroundColor: colors.surfaceMuted,
+    },
+  }),
+);

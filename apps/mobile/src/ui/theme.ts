@@ -1,0 +1,19 @@
+import { useColorScheme } from 'react-native';
+import { DARK_COLORS, LIGHT_COLORS, type Colors } from './tokens.ts';
+
+export function useIsDark(): boolean {
+  return useColorScheme() === 'dark';
+}
+
+export function useColors(): Colors {
+  return useIsDark() ? DARK_COLORS : LIGHT_COLORS;
+}
+
+/** Builds a style sheet for each scheme once, and returns a hook that picks the current one. */
+export function createStylesHook<Styles>(createStyles: (colors: Colors) => Styles): () => Styles {
+  const lightStyles = createStyles(LIGHT_COLORS);
+  const darkStyles = createStyles(DARK_COLORS);
+  return function useStyles() {
+    return useIsDark() ? darkStyles : lightStyles;
+  };
+}

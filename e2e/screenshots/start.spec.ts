@@ -1,0 +1,71 @@
+import { expect, test } from '../support/fixtures.ts';
+
+test('catalog', async ({ app, device, system, capture }) => {
+  await device.openApp({ locationAccess: 'granted' });
+  await capture('catalog-1-empty');
+
+  await app.press('Import');
+  await system.pickSample('vector-tiles.mbtiles');
+  await expect(app.getText('Map not imported')).toBeVisible();
+  await capture('catalog-2-rejected');
+
+  await device.setState({ freeBytes: 150e6 });
+  await app.press('Choose a file');
+  await system.pickSample('sample-map.mbtiles');
+  await expect(app.getText('Space is running low')).toBeVisible();
+  await capture('catalog-3-low-space');
+
+  await app.press('Cancel');
+  await device.setState({ freeBytes: 32e9 });
+  await device.loadSampleProject();
+  await capture('catalog-4-filled');
+
+  await app.press('Options for Alder Valley');
+  await capture('catalog-5-menu');
+
+  await app.press('Rename');
+  await app.getTextField('Name').fill('');
+  await app.press('Save');
+  await capture('catalog-6-rename');
+
+  await app.press('Cancel', 'Options for Alder Valley', 'Delete');
+  await capture('catalog-7-in-use');
+
+  await app.press('Move 1 project');
+  await expect(app.getButton('Delete map')).toBeVisible();
+  await capture('catalog-8-delete');
+});
+
+test('projects', async ({ app, device, system, capture }) => {
+  await device.openApp({ locationAccess: 'granted' });
+  await app.press('Import');
+  await system.pickSample('sample-map.mbtiles');
+  await app.press(/^Alder Valley/);
+  await capture('projects-1-empty');
+
+  await app.getButton('New project').last().click();
+  await app.getTextField('Name').fill('Autumn field boundaries');
+  await capture('projects-2-new');
+
+  await device.setState({ areWritesFailing: true });
+  await app.press('Create project');
+  await expect(app.getText('Your device is full.')).toBeVisible();
+  await capture('projects-3-failed-write');
+
+  await device.setState({ areWritesFailing: false });
+  await app.submitNewProject('Autumn field boundaries');
+  await device.loadSampleProject();
+  await app.press(/^All projects/, 'New project');
+  await app.submitNewProject('Pond water samples');
+  await app.press('Quick Point', 'Back');
+  await capture('projects-4-filled');
+
+  await app.press('Options for Line 4 inspection');
+  await capture('projects-5-menu');
+
+  await app.press('Change base map');
+  await capture('projects-6-base-map');
+
+  await app.press('Close', 'Options for Line 4 inspection', 'Delete');
+  await capture('projects-7-delete');
+});

@@ -1,0 +1,52 @@
+import { calculateBounds, getBoundsCenter } from './bounds.ts';
+import { getGeometryType, listPaths, listPolygons } from './geometry.ts';
+import type { Geometry, Position } from './types.ts';
+
+function findLargest<Item>(
+  items: readonly Item[],
+  getSize: (item: Item) => number,
+): Item | undefined {
+  let largest: { item: Item; size: number } | undefined;
+  for (const item of items) {
+    const size = getSize(item);
+    if (largest === undefined || size > largest.size) largest = { item, size };
+  }
+  return largest?.item;
+}
+
+function getExtentDeg(positions: readonly Position[]): number {
+  const [west, south, east, north] = calculateBounds(positions);
+  return east - west + north - south;
+}
+
+/** Returns the middle of the widest stretch of the polygon along its middle latitude. */
+function findInteriorPosition(rings: readonly Position[][]): Position {
+  const center = getBoundsCenter(calculateBounds(rings.flat()));
+  const latitude = center[1];
+  const crossings = rings
+    .flatMap((ring) =>
+      ring.flatMap((end, index) => {
+        const start = ring[index - 1];
+        if (start === undefined || start[1] > latitude === end[1] > latitude) return [];
+        return [start[0] + ((latitude - start[1]) / (end[1] - start[1])) * (end[0] - start[0])];
+      }),
+    )
+    .sort((first, second) => first - second);
+  // Each even crossing enters the polygon, and the next one leaves it.
+  const spans = crossings.flatMap((west, index) =>
+    index % 2 === 0 ? [{ west, east: crossings[index + 1] ?? west }] : [],
+  );
+  const span = findLargest(spans, ({ west, east }) => east - west);
+  return span ? [(span.west + span.east) / 2, latitude] : center;
+}
+
+/** Returns one position on the geometry's largest part: inside a polygon, or halfway along a line. */
+export function findLabelPosition(geometry: Geometry): Position {
+  if (getGeometryType(geometry) === 'polygon') {
+    const rings = findLargest(listPolygons(geometry), (polygon) => getExtentDeg(polygon.flat()));
+    return findInteriorPosition(rings ?? []);
+  }
+  const path = findLargest(listPaths(geometry), getExtentDeg) ?? [];
+  const middleIndex = Math.floor((path.length - 1) / 2);
+  return getBoundsCenter(calculateBounds(path.slice(middleIndex, middleIndex + 2)));
+}
