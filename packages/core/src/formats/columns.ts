@@ -4,7 +4,7 @@ import { formatTimestamp } from './values.ts';
 
 const SQUARE_METRES_PER_HECTARE = 10_000;
 
-const METADATA_COLUMNS: readonly DataField[] = [
+export const METADATA_COLUMNS: readonly DataField[] = [
   { name: 'status', type: 'text' },
   { name: 'accuracy_m', type: 'number' },
   { name: 'heading_deg', type: 'number' },

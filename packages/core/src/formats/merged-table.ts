@@ -14,7 +14,7 @@ export interface TableRecord {
 export interface MergedTable {
   /** `layer`, then `fields`, then the derived columns. Names can repeat. */
   columns: DataField[];
-  /** The layers' own fields. Those with the same name and type share a column. */
+  /** The layers' own fields. Those with the same type and name, in any case, share a column. */
   fields: DataField[];
   readRecords(): AsyncIterable<TableRecord[]>;
 }
@@ -25,7 +25,9 @@ function mergeColumns(columns: DataField[], fields: readonly DataField[]): numbe
   for (const field of fields) {
     const index = columns.findIndex(
       ({ name, type }, candidateIndex) =>
-        name === field.name && type === field.type && !indexes.includes(candidateIndex),
+        name.toLowerCase() === field.name.toLowerCase() &&
+        type === field.type &&
+        !indexes.includes(candidateIndex),
     );
     indexes.push(index < 0 ? columns.push(field) - 1 : index);
   }

@@ -1,5 +1,6 @@
 import type { FileSystem } from '../io/file-system.ts';
 import type { Platform } from '../io/platform.ts';
+import type { Checkpoint } from './checkpoint.ts';
 
 const CHUNK_SIZE_BYTES = 256 * 1024;
 
@@ -10,8 +11,8 @@ export interface Output {
   path: string;
   /** For intermediate files. It is deleted when the writer has finished. */
   temporaryDirectory: string;
-  /** Reading the dataset checks it already. Writers check it during other long work. */
-  signal: AbortSignal | undefined;
+  /** Reading the dataset passes it already. Writers pass it during other long work. */
+  checkpoint: Checkpoint;
 }
 
 export function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array {

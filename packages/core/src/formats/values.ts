@@ -16,14 +16,10 @@ export function formatTimestamp(timestampMs: number | null): string | null {
 
 const NON_ASCII_CHARACTER = /[^\u0000-\u007f]/;
 
+const textEncoder = new TextEncoder();
+
 export function getUtf8SizeBytes(text: string): number {
-  if (!NON_ASCII_CHARACTER.test(text)) return text.length;
-  let sizeBytes = 0;
-  for (const character of text) {
-    const codePoint = character.codePointAt(0) ?? 0;
-    sizeBytes += codePoint < 0x80 ? 1 : codePoint < 0x800 ? 2 : codePoint < 0x10000 ? 3 : 4;
-  }
-  return sizeBytes;
+  return NON_ASCII_CHARACTER.test(text) ? textEncoder.encode(text).length : text.length;
 }
 
 /** Returns the longest start of `text` that has whole characters and fits `maxBytes` of UTF-8. */

@@ -1,5 +1,6 @@
 import type { Platform } from '../io/platform.ts';
 import { throwIfCancelled, type TaskOptions } from '../io/task.ts';
+import { createCheckpoint } from './checkpoint.ts';
 import { writeCsv } from './csv/writer.ts';
 import type { Dataset } from './dataset.ts';
 import { FILE_FORMATS, type FileFormat } from './file-format.ts';
@@ -7,7 +8,7 @@ import { writeGeoJson } from './geojson/writer.ts';
 import { writeGeoPackage } from './geopackage/writer.ts';
 import { writeGpx } from './gpx/writer.ts';
 import { writeKml, writeKmz } from './kml/writer.ts';
-import { observeDataset } from './observe-dataset.ts';
+import { estimateWork, observeDataset } from './observe-dataset.ts';
 import type { Output } from './output.ts';
 import { writeShapefile } from './shapefile/writer.ts';
 
@@ -40,12 +41,13 @@ export async function writeDataset(
   const content = FILE_FORMATS[format].hasAttachments
     ? dataset
     : { ...dataset, attachmentSizeBytes: 0 };
+  const checkpoint = createCheckpoint(estimateWork(content, writer.passCount), options);
   // Beside the result, because a rename cannot cross file systems.
   const temporaryDirectory = `${path}.${crypto.createUuid()}.tmp`;
-  const output = { platform, path: `${temporaryDirectory}/output`, temporaryDirectory, signal };
+  const output = { platform, path: `${temporaryDirectory}/output`, temporaryDirectory, checkpoint };
   try {
     await fileSystem.createDirectory(temporaryDirectory);
-    await writer.write(observeDataset(content, writer.passCount, options), output);
+    await writer.write(observeDataset(content, checkpoint), output);
     throwIfCancelled(signal);
     await fileSystem.move(output.path, path);
   } finally {

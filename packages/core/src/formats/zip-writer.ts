@@ -1,11 +1,13 @@
 import { Zip, ZipDeflate } from 'fflate';
-import { throwIfCancelled } from '../io/task.ts';
 import { concatenateBytes, writeChunks, type Output } from './output.ts';
+
+/** Hermes deflates about 4 MB/s, so a slice takes under 20 ms. */
+const SLICE_SIZE_BYTES = 64 * 1024;
 
 export interface ZipEntry {
   /** A relative path that the writer made safe. */
   name: string;
-  /** False for media, which is compressed already. */
+  /** False for media and binary coordinates, which take long to deflate and hardly shrink. */
   isCompressible: boolean;
   /** Read to its end before the next entry is requested. */
   chunks: AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
@@ -13,7 +15,7 @@ export interface ZipEntry {
 
 async function* encodeZip(
   entries: AsyncIterable<ZipEntry>,
-  { platform, signal }: Output,
+  { platform, checkpoint }: Output,
 ): AsyncGenerator<Uint8Array> {
   const pendingChunks: Uint8Array[] = [];
   const zip = new Zip((error, chunk) => {
@@ -26,8 +28,10 @@ async function* encodeZip(
     file.mtime = platform.clock.now();
     zip.add(file);
     for await (const chunk of chunks) {
-      throwIfCancelled(signal);
-      file.push(chunk);
+      for (let offset = 0; offset < chunk.length; offset += SLICE_SIZE_BYTES) {
+        file.push(chunk.subarray(offset, offset + SLICE_SIZE_BYTES));
+        await checkpoint();
+      }
       yield concatenateBytes(pendingChunks.splice(0));
     }
     file.push(new Uint8Array(), true);

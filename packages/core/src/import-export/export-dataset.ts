@@ -127,6 +127,13 @@ function toDataTrack(storage: Storage, { id, name, pointCount }: Track): DataTra
   };
 }
 
+/** Returns the selected tracks that have points. */
+export function listSelectedTracks(storage: Storage, selection: ExportSelection): DataTrack[] {
+  return listTracks(storage, selection.projectId)
+    .filter(({ id, pointCount }) => selection.trackIds.includes(id) && pointCount > 0)
+    .map((track) => toDataTrack(storage, track));
+}
+
 /** Returns the part of the selection that `format` can hold. A single track gives it its name. */
 export async function openProjectDataset(
   storage: Storage,
@@ -141,9 +148,7 @@ export async function openProjectDataset(
   const layers = listSelectedLayers(storage, selection).filter(
     (layer) => hasPolygons || layer.geometryType !== 'polygon',
   );
-  const tracks = listTracks(storage, project.id).filter(
-    ({ id, pointCount }) => selection.trackIds.includes(id) && pointCount > 0,
-  );
+  const tracks = listSelectedTracks(storage, selection);
   const layerIds = layers.map(({ id }) => id);
   const multiGeometryLayerIds = await listMultiGeometryLayerIds(storage, layerIds);
   const attachmentTotals = await sumAttachments(storage, hasAttachments ? layerIds : []);
@@ -157,7 +162,7 @@ export async function openProjectDataset(
         hasAttachments: attachmentTotals.count > 0,
       }),
     ),
-    tracks: tracks.map((track) => toDataTrack(storage, track)),
+    tracks,
     attachmentSizeBytes: attachmentTotals.sizeBytes,
   };
 }

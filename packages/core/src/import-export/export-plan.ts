@@ -6,7 +6,7 @@ import type { GeometryType } from '../geo/types.ts';
 import { sumStatistics, type Layer } from '../model/layer.ts';
 import type { Storage } from '../storage/context.ts';
 import { countLongValues, sumAttachments } from '../storage/export-queries.ts';
-import { listSelectedLayers, openProjectDataset } from './export-dataset.ts';
+import { listSelectedLayers, listSelectedTracks, openProjectDataset } from './export-dataset.ts';
 import type { ExportFormat, ExportSelection } from './export-project.ts';
 
 /** Something in the selection that the format leaves out or cuts. */
@@ -78,12 +78,11 @@ export async function planExport(
   format: ExportFormat,
 ): Promise<ExportPlan> {
   const { hasPolygons, hasAttachments, hasTrackTimes } = FILE_FORMATS[format];
-  const dataset = await openProjectDataset(storage, selection, format);
   const layers = listSelectedLayers(storage, selection);
   const countFeatures = (geometryType: GeometryType): number =>
     sumStatistics(layers.filter((layer) => layer.geometryType === geometryType)).featureCount;
   const polygonCount = countFeatures('polygon');
-  const trackCount = dataset.tracks.length;
+  const trackCount = listSelectedTracks(storage, selection).length;
   const attachmentCount = (
     await sumAttachments(
       storage,
@@ -99,7 +98,9 @@ export async function planExport(
   if (!hasTrackTimes && trackCount > 0)
     notices.push({ code: 'trackTimesSkipped', count: trackCount });
   if (format === 'shapefile') {
-    notices.push(...listShapefileFieldNotices(dataset));
+    notices.push(
+      ...listShapefileFieldNotices(await openProjectDataset(storage, selection, format)),
+    );
     notices.push(...(await listShapefileValueNotices(storage, layers)));
   }
   return {

@@ -1,4 +1,4 @@
-import { buildRow, getTitle, listColumns } from '../columns.ts';
+import { buildRow, getTitle, listColumns, METADATA_COLUMNS } from '../columns.ts';
 import type { DataAttachment, DataFeature, DataLayer, Dataset } from '../dataset.ts';
 import { createNameAllocator } from '../names.ts';
 import { toTrackLineLayers } from '../track-layers.ts';
@@ -6,8 +6,11 @@ import { escapeXml, formatElement, XML_DECLARATION } from '../xml.ts';
 import { escapeHtml, formatAttachmentLink, formatDescription } from './balloon.ts';
 import { formatGeometry } from './geometry-text.ts';
 
-/** Schedules the attachment for the archive and returns its relative URL. */
-export type AddAttachment = (attachment: DataAttachment) => string;
+/** The KMZ that the document goes into. */
+export interface KmlArchive {
+  /** Schedules the attachment for the archive and returns its relative URL. */
+  addAttachment(attachment: DataAttachment): string;
+}
 
 /** A white icon takes the layer's colour. Google Earth has this one built in. */
 const ICON_URL = 'http://maps.google.com/mapfiles/kml/shapes/placemark_circle.png';
@@ -19,7 +22,8 @@ interface KmlColumn {
   name: string;
   type: 'string' | 'double';
   dataStartTag: string;
-  /** The start of the column's row in the balloon, or null for the title. */
+  dataEndTag: string;
+  /** The start of the column's row in the balloon, or null for the title and the metadata. */
   rowStartHtml: string | null;
 }
 
@@ -30,15 +34,23 @@ interface KmlLayer {
   columns: KmlColumn[];
 }
 
-function toKmlLayer(layer: DataLayer, layerIndex: number): KmlLayer {
+/**
+ * Inside a KMZ, GDAL, and so QGIS, drops typed SchemaData but reads plain Data. The types are then
+ * only in the Schema that has the Folder's name.
+ */
+function toKmlLayer(layer: DataLayer, layerIndex: number, isInArchive: boolean): KmlLayer {
   const allocateName = createNameAllocator();
   const columns = listColumns(layer).map((column, index): KmlColumn => {
     const name = allocateName(column.name);
+    const isInBalloon = index !== layer.titleFieldIndex && !METADATA_COLUMNS.includes(column);
     return {
       name,
       type: column.type === 'number' ? 'double' : 'string',
-      dataStartTag: `<SimpleData name="${escapeXml(name)}">`,
-      rowStartHtml: index === layer.titleFieldIndex ? null : `<tr><td>${escapeHtml(name)}</td><td>`,
+      dataStartTag: isInArchive
+        ? `<Data name="${escapeXml(name)}"><value>`
+        : `<SimpleData name="${escapeXml(name)}">`,
+      dataEndTag: isInArchive ? '</value></Data>' : '</SimpleData>',
+      rowStartHtml: isInBalloon ? `<tr><td>${escapeHtml(name)}</td><td>` : null,
     };
   });
   return { layer, id: `layer-${layerIndex + 1}`, columns };
@@ -72,30 +84,31 @@ function formatSchema({ layer, id, columns }: KmlLayer): string {
 function formatPlacemark(
   { layer, id, columns }: KmlLayer,
   feature: DataFeature,
-  addAttachment: AddAttachment | null,
+  archive: KmlArchive | null,
 ): string {
   const row = buildRow(layer, feature);
   let data = '';
   let rowsHtml = '';
-  columns.forEach(({ dataStartTag, rowStartHtml }, index) => {
+  columns.forEach(({ dataStartTag, dataEndTag, rowStartHtml }, index) => {
     const value = row[index] ?? null;
     if (value === null) return;
     const isText = typeof value === 'string';
-    data += `${dataStartTag}${isText ? escapeXml(value) : value}</SimpleData>`;
+    data += `${dataStartTag}${isText ? escapeXml(value) : value}${dataEndTag}`;
     if (rowStartHtml) rowsHtml += `${rowStartHtml}${isText ? escapeHtml(value) : value}</td></tr>`;
   });
   const title = getTitle(layer, feature);
   let html =
     (title && `<h3>${escapeHtml(title)}</h3>`) + (rowsHtml && `<table>${rowsHtml}</table>`);
-  if (addAttachment) {
+  if (archive) {
     for (const attachment of feature.attachments) {
-      html += formatAttachmentLink(attachment, addAttachment(attachment));
+      html += formatAttachmentLink(attachment, archive.addAttachment(attachment));
     }
   }
+  const extendedData = archive ? data : `<SchemaData schemaUrl="#${id}">${data}</SchemaData>`;
   return (
     `<Placemark>${formatElement('name', title)}<Snippet maxLines="0"/>${formatDescription(html)}` +
     `<styleUrl>#${id}-style</styleUrl>` +
-    `<ExtendedData><SchemaData schemaUrl="#${id}">${data}</SchemaData></ExtendedData>` +
+    `<ExtendedData>${extendedData}</ExtendedData>` +
     `${formatGeometry(feature.geometry)}</Placemark>\n`
   );
 }
@@ -103,9 +116,11 @@ function formatPlacemark(
 /** Yields a KML 2.2 document with a Folder for each layer and one for the tracks. */
 export async function* formatKml(
   dataset: Dataset,
-  addAttachment: AddAttachment | null,
+  archive: KmlArchive | null,
 ): AsyncGenerator<string> {
-  const kmlLayers = [...dataset.layers, ...toTrackLineLayers(dataset.tracks)].map(toKmlLayer);
+  const kmlLayers = [...dataset.layers, ...toTrackLineLayers(dataset.tracks)].map((layer, index) =>
+    toKmlLayer(layer, index, archive !== null),
+  );
   yield (
     `${XML_DECLARATION}<kml xmlns="http://www.opengis.net/kml/2.2"><Document>\n` +
     formatElement('name', dataset.name) +
@@ -116,7 +131,7 @@ export async function* formatKml(
   for (const kmlLayer of kmlLayers) {
     yield `<Folder>${formatElement('name', kmlLayer.layer.name)}\n`;
     for await (const features of kmlLayer.layer.readFeatures()) {
-      yield features.map((feature) => formatPlacemark(kmlLayer, feature, addAttachment)).join('');
+      yield features.map((feature) => formatPlacemark(kmlLayer, feature, archive)).join('');
     }
     yield '</Folder>\n';
   }

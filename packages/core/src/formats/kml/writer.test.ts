@@ -87,6 +87,14 @@ test('writes the segments of a track as parts', async () => {
   expect(tracks.features[0].geometry.coordinates).toEqual(TRACK_SEGMENTS);
 });
 
+test('writes values in a KMZ as Data, which is all that GDAL reads there', async () => {
+  const { bytes } = await writeTestFile('kmz', { layers: [createRecordLayer({ Height: 12.5 })] });
+
+  expect(strFromU8(unzipSync(bytes)['doc.kml'])).toContain(
+    '<ExtendedData><Data name="Height"><value>12.5</value></Data></ExtendedData>',
+  );
+});
+
 test('shows a photo from the KMZ in the balloon', async () => {
   const bytes = Uint8Array.of(9, 8, 7);
 

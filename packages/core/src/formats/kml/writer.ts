@@ -14,10 +14,12 @@ function buildEntryName(attachment: DataAttachment, number: number): string {
 
 async function* listKmzEntries(dataset: Dataset): AsyncGenerator<ZipEntry> {
   const attachmentsByName = new Map<string, DataAttachment>();
-  const kml = formatKml(dataset, (attachment) => {
-    const name = buildEntryName(attachment, attachmentsByName.size + 1);
-    attachmentsByName.set(name, attachment);
-    return name;
+  const kml = formatKml(dataset, {
+    addAttachment(attachment) {
+      const name = buildEntryName(attachment, attachmentsByName.size + 1);
+      attachmentsByName.set(name, attachment);
+      return name;
+    },
   });
   // Viewers open the first KML entry, so the document precedes an attached KML file.
   yield { name: 'doc.kml', isCompressible: true, chunks: encodeUtf8(kml) };

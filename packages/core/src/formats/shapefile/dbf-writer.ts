@@ -55,7 +55,7 @@ export function widenColumns(columns: readonly DbfColumn[], row: readonly DataVa
     if (typeof value === 'number') {
       widenNumberColumn(column, String(value));
     } else if (value !== null && column.type !== 'date') {
-      const sizeBytes = getUtf8SizeBytes(value);
+      const sizeBytes = column.type === 'text' ? getUtf8SizeBytes(value) : value.length;
       if (sizeBytes > column.widthBytes) column.widthBytes = Math.min(MAX_TEXT_BYTES, sizeBytes);
     }
   });
@@ -87,7 +87,7 @@ function formatCell({ name, type, widthBytes }: DbfColumn, value: DataValue): st
   // GDAL reads a blank date as an invalid one and zeros as null.
   if (value === null) return (type === 'date' ? '0' : ' ').repeat(widthBytes);
   let text = type === 'date' ? String(value).replaceAll('-', '') : String(value);
-  let sizeBytes = getUtf8SizeBytes(text);
+  let sizeBytes = type === 'text' ? getUtf8SizeBytes(text) : text.length;
   if (sizeBytes > MAX_TEXT_BYTES) {
     text = truncateUtf8(text, MAX_TEXT_BYTES);
     sizeBytes = getUtf8SizeBytes(text);

@@ -86,7 +86,7 @@ async function* readWithHeader(
 async function* listSetEntries(set: ShapefileSet, output: Output): AsyncGenerator<ZipEntry> {
   const createEntry = (extension: string, chunks: ZipEntry['chunks']): ZipEntry => ({
     name: `${set.fileStem}.${extension}`,
-    isCompressible: true,
+    isCompressible: extension === 'dbf',
     chunks,
   });
   const layout = await measureTable(set.table);
