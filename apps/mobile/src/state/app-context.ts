@@ -2,14 +2,16 @@ import type { Storage } from '@offline-mapper/core/storage/storage.ts';
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 import type { Services } from '../services/services.ts';
+import { createDraftStore, type DraftState, type DraftStore } from './draft-store.ts';
 import { createLocationStore, type LocationState, type LocationStore } from './location-store.ts';
-import { createMapModeStore, type MapModeStore } from './map-mode-store.ts';
+import { createMapModeStore, type MapModeActions, type MapModeStore } from './map-mode-store.ts';
 import { createSheetStore, type SheetActions, type SheetStore } from './sheet-store.ts';
 import { createToastStore, type ToastActions, type ToastStore } from './toast-store.ts';
 
 /** The open storage and the stores of live UI state. One is created for each mounted `App`. */
 export interface AppContextValue {
   storage: Storage;
+  draftStore: DraftStore;
   locationStore: LocationStore;
   mapModeStore: MapModeStore;
   sheetStore: SheetStore;
@@ -19,6 +21,7 @@ export interface AppContextValue {
 export function createAppContextValue(services: Services, storage: Storage): AppContextValue {
   return {
     storage,
+    draftStore: createDraftStore(storage),
     locationStore: createLocationStore(services),
     mapModeStore: createMapModeStore(),
     sheetStore: createSheetStore(),
@@ -43,6 +46,11 @@ export function useLocation<Value>(select: (state: LocationState) => Value): Val
   return useStore(useAppContext().locationStore, select);
 }
 
+/** Re-renders only when the selected value changes. */
+export function useDraft<Value>(select: (state: DraftState) => Value): Value {
+  return useStore(useAppContext().draftStore, select);
+}
+
 // Actions never change, so these hooks do not subscribe.
 
 export function useSheets(): SheetActions {
@@ -53,6 +61,6 @@ export function useToasts(): ToastActions {
   return useAppContext().toastStore.getState();
 }
 
-export function useMapModeActions(): Omit<ReturnType<MapModeStore['getState']>, 'mode'> {
+export function useMapModeActions(): MapModeActions {
   return useAppContext().mapModeStore.getState();
 }

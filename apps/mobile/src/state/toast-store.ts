@@ -2,7 +2,8 @@ import { AccessibilityInfo } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 import { describeError, isCancellation } from '../text/errors.ts';
 
-const TOAST_DURATION_MS = 6000;
+/** A toast that is younger than this belongs to the action that is changing the screen. */
+const SETTLE_DURATION_MS = 700;
 
 export interface ToastContent {
   /** A `pending` toast stays until it is hidden or replaced. */
@@ -17,6 +18,8 @@ export interface ToastActions {
   showToast: (content: ToastContent) => number;
   /** Does nothing when another toast has replaced the one with `id`. */
   hideToast: (id: number) => void;
+  /** Hides a toast that belongs to the screen being left. */
+  hideSettledToast: () => void;
   /** Shows any error except a cancellation. Made for `promise.catch(showError)`. */
   showError: (error: unknown) => void;
 }
@@ -29,17 +32,21 @@ export type ToastStore = StoreApi<ToastState>;
 
 export function createToastStore(): ToastStore {
   let lastId = 0;
+  let shownAtMs = 0;
   return createStore<ToastState>((set, get) => ({
     toast: null,
     showToast(content) {
       const id = ++lastId;
+      shownAtMs = Date.now();
       set({ toast: { ...content, id } });
       AccessibilityInfo.announceForAccessibility(content.title);
-      if (content.tone !== 'pending') setTimeout(() => get().hideToast(id), TOAST_DURATION_MS);
       return id;
     },
     hideToast(id) {
       if (get().toast?.id === id) set({ toast: null });
+    },
+    hideSettledToast() {
+      if (Date.now() - shownAtMs > SETTLE_DURATION_MS) set({ toast: null });
     },
     showError(error) {
       if (!isCancellation(error)) get().showToast({ tone: 'danger', ...describeError(error) });

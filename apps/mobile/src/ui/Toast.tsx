@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useStore } from 'zustand';
@@ -12,11 +12,20 @@ import { createStylesHook, useColors } from './theme.ts';
 import { FLOATING_SHADOW, RADIUS, SIZE, SPACE } from './tokens.ts';
 import { Touchable } from './Touchable.tsx';
 
+const TOAST_DURATION_MS = 6000;
+
 /** Draws the current toast, if there is one. */
 export function Toast(): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const { toast, hideToast } = useStore(useAppContext().toastStore);
+
+  useEffect(() => {
+    if (toast === null || toast.tone === 'pending') return undefined;
+    const timer = setTimeout(() => hideToast(toast.id), TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast, hideToast]);
+
   if (toast === null) return null;
   const { id, tone, title, detail, action } = toast;
   return (

@@ -1,0 +1,58 @@
+import { commitDraft, discardDraft } from '@offline-mapper/core/collection/drafts.ts';
+import type { Draft } from '@offline-mapper/core/model/draft.ts';
+import { createDraftSaver } from '@offline-mapper/core/storage/drafts.ts';
+import type { Storage } from '@offline-mapper/core/storage/storage.ts';
+import { createStore, type StoreApi } from 'zustand';
+
+export interface DraftState {
+  /** The work that the Feature Editor has open. */
+  draft: Draft | null;
+  /** Set while the latest change exists only in memory, because storing it failed. */
+  saveError: unknown;
+  /** Opens a draft that `startDraft` or `loadDraft` returned. */
+  openDraft: (draft: Draft) => void;
+  /** Applies a change at once, and stores it in the background. */
+  updateDraft: (update: (draft: Draft) => Draft) => void;
+  /** Saves the draft as a feature and returns the feature's id. After a failure it stays open. */
+  commitOpenDraft: () => Promise<string>;
+  discardOpenDraft: () => Promise<void>;
+}
+
+export type DraftStore = StoreApi<DraftState>;
+
+export function createDraftStore(storage: Storage): DraftStore {
+  const saveDraft = createDraftSaver(storage);
+  return createStore<DraftState>((set, get) => {
+    function getOpenDraft(): Draft {
+      const { draft } = get();
+      if (draft === null) throw new Error('draft must be open, received null');
+      return draft;
+    }
+
+    return {
+      draft: null,
+      saveError: null,
+      openDraft: (draft) => set({ draft, saveError: null }),
+      updateDraft(update) {
+        const { draft: previous } = get();
+        // A fix or a gesture can arrive just after the draft has ended.
+        if (previous === null) return;
+        const draft = update(previous);
+        set({ draft });
+        saveDraft(draft).then(
+          () => set({ saveError: null }),
+          (saveError: unknown) => set({ saveError }),
+        );
+      },
+      async commitOpenDraft() {
+        const featureId = await commitDraft(storage, getOpenDraft());
+        set({ draft: null, saveError: null });
+        return featureId;
+      },
+      async discardOpenDraft() {
+        await discardDraft(storage, getOpenDraft());
+        set({ draft: null, saveError: null });
+      },
+    };
+  });
+}
