@@ -65,7 +65,7 @@ test('makes a walk across 180° continuous', () => {
   expect(geometry.coordinates).toEqual([parsePath('179.5 0, 180.5 0, 180.5 1, 179.5 0')]);
 });
 
-test('a noisy walk around a circle gives a valid polygon within 3% of its area', () => {
+test('a noisy walk around a circle gives a valid polygon within 3% of its area', async () => {
   const noiseM = fc.noBias(fc.integer({ min: -3000, max: 3000 })).map((noiseMm) => noiseMm / 1000);
   const walkArbitrary = fc.record({
     origin: fc.constantFrom([10, 47.5], [180, -17], [-70, 78]),
@@ -74,7 +74,7 @@ test('a noisy walk around a circle gives a valid polygon within 3% of its area',
     noises: fc.array(fc.tuple(noiseM, noiseM), { minLength: 300, maxLength: 300 }),
   });
 
-  fc.assert(
+  await fc.assert(
     fc.property(walkArbitrary, ({ origin, radiusM, turnCount, noises }) => {
       const path = noises.map(([eastM, northM], index) => {
         const angleRad = (2 * Math.PI * turnCount * index) / noises.length;
@@ -93,10 +93,10 @@ test('a noisy walk around a circle gives a valid polygon within 3% of its area',
   );
 });
 
-test('a scribble never gives an invalid polygon', () => {
+test('a scribble never gives an invalid polygon', async () => {
   const offsetM = fc.integer({ min: 0, max: 5 }).map((step) => step * 10);
 
-  fc.assert(
+  await fc.assert(
     fc.property(
       fc.array(fc.tuple(offsetM, offsetM), { minLength: 3, maxLength: 30, size: 'max' }),
       (offsets) => {

@@ -17,7 +17,7 @@ test('returns an empty path unchanged', () => {
   expect(simplifyPath([], 1)).toEqual([]);
 });
 
-test('stays within the tolerance of every original position', () => {
+test('stays within the tolerance of every original position', async () => {
   const offsetM = fc.integer({ min: -20, max: 20 });
   const offsetsArbitrary = fc.array(fc.tuple(offsetM, offsetM), {
     minLength: 2,
@@ -25,7 +25,7 @@ test('stays within the tolerance of every original position', () => {
     size: 'max',
   });
 
-  fc.assert(
+  await fc.assert(
     fc.property(offsetsArbitrary, (offsets) => {
       const path = offsets.map((offset) => offsetPosition(offset));
       const line = { type: 'LineString', coordinates: simplifyPath(path, 5) };

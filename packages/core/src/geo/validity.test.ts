@@ -120,10 +120,10 @@ function sortByAngle(vertices) {
 test.each([
   ['small rings full of degenerate cases', createRingArbitrary(2, 7)],
   ['large, nearly simple rings', createRingArbitrary(30, 60).map(sortByAngle)],
-])('agrees with a brute-force check on %s', (_, ringArbitrary) => {
+])('agrees with a brute-force check on %s', async (_, ringArbitrary) => {
   const outcomes = new Set();
 
-  fc.assert(
+  await fc.assert(
     fc.property(ringArbitrary, (vertices) => {
       // A power of two keeps the coordinates exact; one unit is about 1.7 m.
       const ring = [...vertices, vertices[0]].map(([x, y]) => [10 + x / 65_536, 47 + y / 65_536]);

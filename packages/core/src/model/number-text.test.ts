@@ -45,13 +45,13 @@ test('refuses three digits after the other separator', () => {
   expect(parseNumber('1,234', '.').problem.reason).toBe('ambiguousSeparator');
 });
 
-test('reads every formatted number back exactly', () => {
+test('reads every formatted number back exactly', async () => {
   const doubles = fc
     .double({ noNaN: true, noDefaultInfinity: true })
     .filter((value) => value !== 0);
   const thousandths = fc.integer({ min: -999_999, max: 999_999 }).map((value) => value / 1000);
 
-  fc.assert(
+  await fc.assert(
     fc.property(fc.oneof(doubles, thousandths), (value) => {
       expect(parseNumber(formatNumberInput(value))).toEqual({ value });
     }),
