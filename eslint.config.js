@@ -6,7 +6,16 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 
 const CORE = './packages/core/src';
 const CORE_FOUNDATION = ['model', 'geo', 'io'];
-const CORE_USE_CASES = ['import-export', 'map-catalog', 'tracking', 'collection', 'merge'];
+const CORE_USE_CASES = [
+  'import-export',
+  'map-catalog',
+  'tracking',
+  'collection',
+  'search',
+  'analysis',
+  'diagnostics',
+  'merge',
+];
 const toCorePaths = (directories) => directories.map((directory) => `${CORE}/${directory}`);
 
 const NATIVE_MODULES = [
@@ -82,7 +91,9 @@ export default defineConfig(
       'no-restricted-imports': [
         'error',
         {
-          patterns: [{ group: ['node:*', 'react*', 'expo*'], message: 'Core runs on every host.' }],
+          patterns: [
+            { group: ['node:*', 'react*', 'expo', 'expo-*'], message: 'Core runs on every host.' },
+          ],
         },
       ],
     },

@@ -1,8 +1,21 @@
 import { type } from 'arktype';
 
+export const TRACK_INTERVAL_RANGE_S = { min: 1, max: 60 } as const;
+export const TRACK_MIN_DISTANCE_RANGE_M = { min: 0, max: 500 } as const;
+
+function defineInteger({ min, max }: { min: number; max: number }): typeof type.number {
+  return type('number.integer').atLeast(min).atMost(max);
+}
+
 export const settingsSchema = type({
-  trackIntervalS: '1 <= number.integer <= 60 = 3',
-  trackMinDistanceM: '0 <= number.integer <= 1000 = 5',
+  coordinateFormat: "'decimal' | 'dms' | 'utm' | 'mgrs' = 'decimal'",
+  units: "'metric' | 'imperial' = 'metric'",
+  /** Shows every area in hectares, or in acres with imperial units. */
+  isAreaUnitFixed: 'boolean = false',
+  trackIntervalS: defineInteger(TRACK_INTERVAL_RANGE_S).default(3),
+  trackMinDistanceM: defineInteger(TRACK_MIN_DISTANCE_RANGE_M).default(5),
+  theme: "'system' | 'light' | 'dark' = 'system'",
+  diagnosticsEnabled: 'boolean = true',
 });
 
 export type Settings = typeof settingsSchema.infer;

@@ -12,6 +12,9 @@ export const VERSIONED_COLUMNS = `
   deleted_at_ms INTEGER`;
 
 export const PROJECT_TABLES = `
+-- Each value is JSON.
+CREATE TABLE settings (name TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT, WITHOUT ROWID;
+
 CREATE TABLE maps (
   id TEXT PRIMARY KEY,
   name TEXT NOT NULL,
