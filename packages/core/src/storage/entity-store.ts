@@ -1,7 +1,9 @@
 import { createStore, type Store } from 'tinybase';
 import type { BaseMap } from '../model/base-map.ts';
+import type { Bookmark } from '../model/bookmark.ts';
 import type { Feature } from '../model/feature.ts';
 import type { Layer } from '../model/layer.ts';
+import type { Mark, MarkLayer } from '../model/mark.ts';
 import type { Project } from '../model/project.ts';
 import type { Track } from '../model/track.ts';
 
@@ -11,6 +13,10 @@ export interface EntityTables {
   projects: Project;
   layers: Layer;
   tracks: Track;
+  marks: Mark;
+  /** Only for projects whose marks were hidden at some time. */
+  mark_layers: MarkLayer;
+  bookmarks: Bookmark;
   /** Only the features that are open in a card, a form or navigation. */
   features: Feature;
 }

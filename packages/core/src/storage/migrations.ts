@@ -1,6 +1,7 @@
 import type { SqlExecutor } from '../io/sqlite.ts';
 import { AppError } from '../model/errors.ts';
 import type { Database } from './database.ts';
+import { ANNOTATION_TABLES } from './schema/annotations.ts';
 import { COLLECTION_TABLES } from './schema/collection.ts';
 import { FEATURE_TABLES } from './schema/features.ts';
 import { PROJECT_TABLES } from './schema/projects.ts';
@@ -9,7 +10,7 @@ import { queryOne } from './sql.ts';
 
 /** The entry at index N takes the database from `user_version` N to N + 1. */
 const MIGRATIONS: readonly string[] = [
-  PROJECT_TABLES + FEATURE_TABLES + COLLECTION_TABLES + TRACK_TABLES,
+  PROJECT_TABLES + FEATURE_TABLES + COLLECTION_TABLES + TRACK_TABLES + ANNOTATION_TABLES,
 ];
 
 /** Returns the schema version without writing. Throws when a newer app wrote the database. */

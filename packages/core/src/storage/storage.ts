@@ -1,6 +1,7 @@
 import type { Platform } from '../io/platform.ts';
 import type { SqliteConnection } from '../io/sqlite.ts';
 import { AppError, getFailure } from '../model/errors.ts';
+import { BOOKMARK_MIRROR, MARK_LAYER_MIRROR, MARK_MIRROR } from './annotation-rows.ts';
 import { resolveDocumentPath, type Storage } from './context.ts';
 import { createDatabase } from './database.ts';
 import { createEntityStore } from './entity-store.ts';
@@ -9,6 +10,7 @@ import { MAP_MIRROR } from './maps.ts';
 import { migrateDatabase, readSchemaVersion } from './migrations.ts';
 import { loadMirror } from './mirror.ts';
 import { PROJECT_MIRROR } from './project-rows.ts';
+import { loadSettings } from './settings.ts';
 import { TRACK_MIRROR } from './track-rows.ts';
 
 export type { Storage };
@@ -36,10 +38,14 @@ async function initializeStorage(
   };
   await migrateDatabase(storage.database, schemaVersion);
   await storage.database.read(async (sql) => {
+    await loadSettings(storage, sql);
     await loadMirror(storage, sql, MAP_MIRROR);
     await loadMirror(storage, sql, PROJECT_MIRROR);
     await loadMirror(storage, sql, LAYER_MIRROR);
     await loadMirror(storage, sql, TRACK_MIRROR);
+    await loadMirror(storage, sql, MARK_MIRROR);
+    await loadMirror(storage, sql, MARK_LAYER_MIRROR);
+    await loadMirror(storage, sql, BOOKMARK_MIRROR);
   });
   return storage;
 }

@@ -1,0 +1,31 @@
+import { createArrowMark, createTextMark } from '../../testing/marks.ts';
+import { translatePosition } from '../geo/stroke.ts';
+import { findMarkAt, translateMark } from './mark-geometry.ts';
+
+const ZOOM = 16;
+
+const getTap = (x, y) => translatePosition([10, 47.5], { x, y }, ZOOM);
+
+test.each([
+  ['an arrow from 20 px beside it', createArrowMark(), 100, 20, true],
+  ['an arrow from 30 px beside it', createArrowMark(), 100, 30, false],
+  ['a text from its last letter', createTextMark(), 50, 0, true],
+  ['a text from 50 px below it', createTextMark(), 0, 50, false],
+])('hit-tests %s', (_, mark, x, y, isHit) => {
+  expect(findMarkAt([mark], getTap(x, y), ZOOM)).toBe(isHit ? mark : null);
+});
+
+test('prefers the upper of two marks under a tap', () => {
+  const marks = [createTextMark(), createTextMark()];
+
+  expect(findMarkAt(marks, getTap(0, 0), ZOOM)).toBe(marks[1]);
+});
+
+test('moves both ends of an arrow', () => {
+  // At zoom 0, 512 pixels span 360°.
+  const { geometry } = translateMark(createArrowMark(), { x: 128, y: 0 }, 0);
+
+  expect(geometry.coordinates.flat()).toEqual(
+    [100, 47.5, 100.01, 47.5].map((value) => expect.closeTo(value, 9)),
+  );
+});
