@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
 
 const APPLICATION_ID = 'org.offlinemapper.app';
 
@@ -13,7 +14,7 @@ const PHOTO_SAVING_USAGE = 'Save a copy of an attached photo or video to your li
 const config: ExpoConfig = {
   name: 'Offline Mapper',
   slug: 'offline-mapper',
-  version: '1.0.0',
+  version,
   platforms: ['android', 'ios'],
   orientation: 'default',
   userInterfaceStyle: 'automatic',
@@ -80,6 +81,7 @@ const config: ExpoConfig = {
         dark: { image: './assets/splash-icon.png', backgroundColor: '#0E1216' },
       },
     ],
+    './plugins/with-file-types.ts',
     './plugins/with-on-device-data.ts',
   ],
 };

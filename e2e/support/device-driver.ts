@@ -56,6 +56,11 @@ export class DeviceDriver {
     return events.filter((event) => event.kind === kind).map((event) => event.detail);
   }
 
+  /** Returns the scheme that the app has set for the system's dialogs, or null before it has. */
+  getColorScheme(): Promise<string | null> {
+    return this.page.locator('body').getAttribute('data-color-scheme');
+  }
+
   /** Returns the time on the device's clock. */
   async getTimeMs(): Promise<number> {
     return Date.now() + (await this.getState()).clockOffsetMs;

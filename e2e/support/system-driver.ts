@@ -32,6 +32,15 @@ export class SystemDriver {
     await this.dialog.getByLabel('Browse this computer').setInputFiles(files);
   }
 
+  /** Opens a file with the running app, as another app's "Open with" does. */
+  async openWith(file: InputFiles): Promise<void> {
+    await this.page.evaluate(
+      () => void window.previewControl.services.incomingFiles.openFromOtherApp(),
+    );
+    await this.page.getByRole('dialog', { name: 'Open with Offline Mapper' }).waitFor();
+    await this.pickFile(file);
+  }
+
   async pickSample(name: SampleFileName): Promise<void> {
     await this.dialog.getByRole('button', { name }).click();
   }
@@ -56,6 +65,12 @@ export class SystemDriver {
     ]);
     const bytes = await buffer(await download.createReadStream());
     return { name: download.suggestedFilename(), mime, bytes, text: bytes.toString() };
+  }
+
+  /** Accepts the dialog of "Save to device". */
+  async receiveSavedFile(): Promise<SharedFile> {
+    await this.page.locator('.system-dialog', { hasText: 'Save to device' }).waitFor();
+    return this.receiveSharedFile();
   }
 
   async receiveSharedText(): Promise<string> {

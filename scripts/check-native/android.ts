@@ -3,9 +3,13 @@ interface XmlElement {
   $?: Record<string, string | undefined>;
 }
 
+interface Activity extends XmlElement {
+  'intent-filter'?: Partial<Record<'action' | 'category' | 'data', XmlElement[]>>[];
+}
+
 export interface Manifest {
   'uses-permission'?: XmlElement[];
-  application?: (XmlElement & { service?: XmlElement[] })[];
+  application?: (XmlElement & { service?: XmlElement[]; activity?: Activity[] })[];
 }
 
 export type DataExtractionRules = Partial<
@@ -35,7 +39,7 @@ export const PERMISSION_REASONS: Record<string, string> = {
   'android.permission.WRITE_EXTERNAL_STORAGE': 'the camera up to Android 9',
 };
 
-function getNames(elements: XmlElement[]): Set<string> {
+export function getNames(elements: XmlElement[]): Set<string> {
   return new Set(elements.flatMap((element) => element.$?.['android:name'] ?? []));
 }
 

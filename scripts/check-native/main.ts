@@ -12,6 +12,7 @@ import {
   readBundleSources,
   REPOSITORY_DIRECTORY,
 } from './expo-cli.ts';
+import { checkDocumentTypes, checkIntentFilters } from './file-types.ts';
 import { checkInfoPlist } from './ios.ts';
 import { checkNativeModules, findNativeModules, type NativeModule } from './native-modules.ts';
 import { readAndroidProject, readInfoPlist } from './native-projects.ts';
@@ -33,9 +34,13 @@ async function checkProjects(
 ): Promise<string[]> {
   const appDirectory = await prebuildCopy(workspaceDirectory);
   console.log(`Generated the Android and iOS projects: ${modules.length} native modules`);
+  const androidProject = await readAndroidProject(appDirectory, modules);
+  const infoPlist = await readInfoPlist(appDirectory);
   return [
-    ...checkAndroidProject(await readAndroidProject(appDirectory, modules)),
-    ...checkInfoPlist(await readInfoPlist(appDirectory)),
+    ...checkAndroidProject(androidProject),
+    ...checkIntentFilters(androidProject.appManifest),
+    ...checkInfoPlist(infoPlist),
+    ...checkDocumentTypes(infoPlist),
   ];
 }
 

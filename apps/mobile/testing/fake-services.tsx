@@ -4,6 +4,7 @@ import { recordFixes } from '@offline-mapper/core/tracking/track-recorder.ts';
 import { useImperativeHandle } from 'react';
 import { View } from 'react-native';
 import worldOverview from '../../../test/world-overview.json';
+import { createFileInbox } from '../src/services/file-inbox.ts';
 
 function createEmitter() {
   const listeners = new Set();
@@ -42,6 +43,8 @@ export function createFakeServices(platform) {
   const [fixes, headings, foreground, backButton] = Array.from({ length: 4 }, createEmitter);
   const getStorage = createStorageProvider(platform);
 
+  const inbox = createFileInbox();
+
   const device = {
     locationAccess: 'granted',
     isBackgroundLocationAllowed: true,
@@ -52,6 +55,8 @@ export function createFakeServices(platform) {
       fixes.emit(fix);
       if (device.hasBackgroundUpdates) await recordFixes(await getStorage(), [fix]);
     },
+    /** Opens an `ExternalFile` from another app. Before the launch, it is the launching file. */
+    openWith: inbox.addFile,
     emitHeading: headings.emit,
     setForeground: foreground.emit,
     pressBack: () => [...backButton.listeners].reverse().some((listener) => listener()),
@@ -59,6 +64,7 @@ export function createFakeServices(platform) {
 
   const services = {
     ...platform,
+    appVersion: '1.2.3',
     getStorage,
     loadWorldOverview: async () => worldOverview,
     location: {
@@ -88,7 +94,9 @@ export function createFakeServices(platform) {
       createPlayer: jest.fn(),
     },
     filePicker: { pickFile: jest.fn(async () => null) },
+    incomingFiles: inbox,
     sharing: {
+      saveFile: jest.fn(async () => true),
       shareFile: jest.fn(async () => true),
       shareText: jest.fn(async () => true),
       openFile: jest.fn(async () => true),
@@ -96,6 +104,7 @@ export function createFakeServices(platform) {
     },
     device: {
       playHaptic: jest.fn(),
+      setColorScheme: jest.fn(),
       openAppSettings: jest.fn(async () => undefined),
       keepScreenAwake: jest.fn(() => jest.fn()),
       watchForeground: foreground.subscribe,

@@ -1,13 +1,13 @@
 /* The look of everything that the preview draws around and over the app. */
 .simulator {
-  --background: #f5f4ef;
-  --surface: #fff;
-  --surface-muted: #eeece5;
-  --text: #14191f;
-  --text-secondary: #555e68;
-  --border: #e1dfd7;
-  --input-border: #858b92;
-  --danger: #c62828;
+  --background: light-dark(#f5f4ef, #0e1216);
+  --surface: light-dark(#fff, #1a2027);
+  --surface-muted: light-dark(#eeece5, #28313b);
+  --text: light-dark(#14191f, #f3f4f2);
+  --text-secondary: light-dark(#555e68, #a6afb8);
+  --border: light-dark(#e1dfd7, #303943);
+  --input-border: light-dark(#858b92, #75808b);
+  --danger: light-dark(#c62828, #ff8a80);
   --accent: #ffd233;
   --on-accent: #14191f;
   color: var(--text);
@@ -16,17 +16,11 @@
     14px/20px 'Preview Inter',
     sans-serif;
 }
-@media (prefers-color-scheme: dark) {
-  .simulator {
-    --background: #0e1216;
-    --surface: #1a2027;
-    --surface-muted: #28313b;
-    --text: #f3f4f2;
-    --text-secondary: #a6afb8;
-    --border: #303943;
-    --input-border: #75808b;
-    --danger: #ff8a80;
-  }
+[data-color-scheme='light'] .simulator {
+  color-scheme: light;
+}
+[data-color-scheme='dark'] .simulator {
+  color-scheme: dark;
 }
 .fill-parent {
   position: absolute;

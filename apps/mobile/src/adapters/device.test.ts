@@ -1,6 +1,6 @@
 import { notificationAsync, selectionAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { AppState, BackHandler } from 'react-native';
+import { Appearance, AppState, BackHandler } from 'react-native';
 import { device } from './device.ts';
 
 jest.mock('expo-haptics', () => ({
@@ -61,4 +61,16 @@ test('handles the back button until unsubscribed', () => {
 
   expect(addEventListener).toHaveBeenCalledWith('hardwareBackPress', onPress);
   expect(remove).toHaveBeenCalled();
+});
+
+test.each([
+  ['dark', 'dark'],
+  ['light', 'light'],
+  ['system', 'auto'],
+])('sets the %s scheme as the appearance %s', (scheme, expectedAppearance) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme').mockReturnValue();
+
+  device.setColorScheme(scheme);
+
+  expect(setColorScheme).toHaveBeenCalledWith(expectedAppearance);
 });

@@ -1,6 +1,6 @@
 import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { AppState, BackHandler, Linking } from 'react-native';
+import { Appearance, AppState, BackHandler, Linking } from 'react-native';
 import type { DeviceService, HapticKind } from '../services/device.ts';
 
 const HAPTIC_PLAYERS: Record<HapticKind, () => Promise<void>> = {
@@ -17,6 +17,8 @@ export const device: DeviceService = {
   playHaptic(kind) {
     HAPTIC_PLAYERS[kind]().catch(ignoreError);
   },
+
+  setColorScheme: (scheme) => Appearance.setColorScheme(scheme === 'system' ? 'auto' : scheme),
 
   openAppSettings: () => Linking.openSettings(),
 

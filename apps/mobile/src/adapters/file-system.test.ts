@@ -139,6 +139,7 @@ describe('a content URI', () => {
 test.each([
   ['file:///mock/cache/ImagePicker/a.jpg', true],
   ['file:///private/var/app/tmp/app-Inbox/a.mbtiles', Platform.OS === 'ios'],
+  ['file:///private/var/app/Documents/Inbox/a.gpx', Platform.OS === 'ios'],
   ['file:///storage/emulated/0/Download/a.mbtiles', false],
   ['content://downloads/document/12', false],
 ])('releasing %s deletes it: %s', async (uri, isDeleted) => {

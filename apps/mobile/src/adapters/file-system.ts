@@ -38,12 +38,15 @@ function deleteEntry(uri: string): void {
   [new File(uri), new Directory(uri)].find((entry) => entry.exists)?.delete();
 }
 
-/** The camera and the recorder write to the cache; iOS copies a picked document to `tmp`. */
+/**
+ * The camera and the recorder write to the cache. iOS copies a picked document to `tmp`, and one
+ * from another app's "Open with" to `Documents/Inbox`.
+ */
 function isTemporaryCopy(uri: string): boolean {
   if (!uri.startsWith('file:')) return false;
   const path = toPath(uri);
   const isInCache = path.startsWith(`${fileSystem.cacheDirectory}/`);
-  return isInCache || (Platform.OS === 'ios' && path.includes('/tmp/'));
+  return isInCache || (Platform.OS === 'ios' && /\/(tmp|Documents\/Inbox)\//.test(path));
 }
 
 export const fileSystem: FileSystem = {

@@ -1,5 +1,6 @@
 import type { Platform } from '@offline-mapper/core/io/platform.ts';
 import { createStorageProvider } from '@offline-mapper/core/storage/storage.ts';
+import { version } from '../../package.json';
 import type { Services } from '../services/services.ts';
 import { createAudioService } from './audio.ts';
 import { camera } from './camera.ts';
@@ -10,6 +11,7 @@ import { filePicker } from './file-picker.ts';
 import { fileSystem } from './file-system.ts';
 import { createHeadingService } from './heading.ts';
 import { images } from './images.ts';
+import { createIncomingFileService } from './incoming-files.ts';
 import { createLocationService } from './location.ts';
 import { MapView } from './map-view/MapView.tsx';
 import { sharing } from './sharing.ts';
@@ -22,6 +24,7 @@ export function createNativeServices(): Services {
   const platform: Platform = { sqlite, fileSystem, crypto, clock: { now: () => Date.now() } };
   return {
     ...platform,
+    appVersion: version,
     getStorage: createStorageProvider(platform),
     loadWorldOverview,
     location: createLocationService(),
@@ -30,6 +33,7 @@ export function createNativeServices(): Services {
     images,
     audio: createAudioService(),
     filePicker,
+    incomingFiles: createIncomingFileService(),
     sharing,
     device,
     MapView,

@@ -4,6 +4,7 @@ import Share, { type ShareOptions } from 'react-native-share';
 import type { SharingService } from '../services/files.ts';
 import { fileSystem } from './file-system.ts';
 import { toFileUri } from './file-uri.ts';
+import { saveFile } from './save-file.ts';
 
 async function openShareSheet(options: ShareOptions): Promise<boolean> {
   const result = await Share.open({ ...options, failOnCancel: false });
@@ -18,6 +19,8 @@ export const sharing: SharingService = {
     }
     return openShareSheet({ url: toFileUri(path), type: mime });
   },
+
+  saveFile,
 
   shareText: (text) => openShareSheet({ message: text }),
 

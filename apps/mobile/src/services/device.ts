@@ -2,9 +2,13 @@ import type { Unsubscribe } from './subscription.ts';
 
 export type HapticKind = 'success' | 'warning' | 'selection';
 
+export type ColorScheme = 'system' | 'light' | 'dark';
+
 export interface DeviceService {
   /** Never fails: a device without haptics ignores the call. */
   playHaptic(kind: HapticKind): void;
+  /** Sets the appearance of the system's dialogs and keyboard in this app, until it exits. */
+  setColorScheme(scheme: ColorScheme): void;
   /** Opens this app's page in the system settings. */
   openAppSettings(): Promise<void>;
   /** Keeps the screen on until the returned function is called. */

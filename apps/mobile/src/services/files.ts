@@ -1,8 +1,17 @@
 import type { ExternalFile } from '@offline-mapper/core/io/file-system.ts';
+import type { Unsubscribe } from './subscription.ts';
 
 export interface FilePickerService {
   /** Shows the system picker for a file of any type. Resolves to null when the user cancels. */
   pickFile(): Promise<ExternalFile | null>;
+}
+
+export interface IncomingFileService {
+  /**
+   * Reports each file that another app opens with this one, once, including the one that launched
+   * the app. Only the newest listener is called, and files wait while there is none.
+   */
+  watchFiles(onFile: (file: ExternalFile) => void): Unsubscribe;
 }
 
 export interface LocalFile {
@@ -14,6 +23,11 @@ export interface LocalFile {
 export interface SharingService {
   /** Shows the share sheet for a file in the cache directory. Resolves to false when dismissed. */
   shareFile(file: LocalFile): Promise<boolean>;
+  /**
+   * Copies a file to where the user chooses in the system's dialog. Resolves to false when the user
+   * cancels. Replaces no file without asking, and leaves none when it rejects.
+   */
+  saveFile(file: LocalFile): Promise<boolean>;
   /** Shows the share sheet for plain text. Resolves to false when dismissed. */
   shareText(text: string): Promise<boolean>;
   /** Opens a file in the cache directory in a viewer. Resolves to false when there is none. */

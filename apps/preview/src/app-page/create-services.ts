@@ -1,6 +1,7 @@
 import type { Platform } from '@offline-mapper/core/io/platform.ts';
 import { createStorageProvider } from '@offline-mapper/core/storage/storage.ts';
 import { recordFixes } from '@offline-mapper/core/tracking/track-recorder.ts';
+import { version } from '@offline-mapper/mobile/package.json';
 import type { Services } from '@offline-mapper/mobile/services/services.ts';
 import { deviceClock, updateDeviceState } from '../device/device-store.ts';
 import type { Disk } from '../disk/disk.ts';
@@ -10,7 +11,12 @@ import { createFakeCrypto } from '../fakes/crypto.ts';
 import { DatePicker } from '../fakes/DatePicker.tsx';
 import { createFakeDeviceService, type FakeDeviceService } from '../fakes/device.ts';
 import { createFakeFileSystem } from '../fakes/file-system.ts';
-import { createFakeFilePickerService, createFakeSharingService } from '../fakes/files.ts';
+import {
+  createFakeFilePickerService,
+  createFakeIncomingFileService,
+  createFakeSharingService,
+  type FakeIncomingFileService,
+} from '../fakes/files.ts';
 import { createFakeImageService } from '../fakes/images.ts';
 import { startLocationReceiver, type LocationReceiver } from '../fakes/location-receiver.ts';
 import { createFakeHeadingService, createFakeLocationService } from '../fakes/location.ts';
@@ -23,6 +29,7 @@ export interface FakeServices extends Services {
   audio: FakeAudioService;
   camera: FakeCameraService;
   device: FakeDeviceService;
+  incomingFiles: FakeIncomingFileService;
   locationReceiver: LocationReceiver;
 }
 
@@ -41,6 +48,7 @@ export function createFakeServices(disk: Disk): FakeServices {
 
   return {
     ...platform,
+    appVersion: version,
     getStorage,
     locationReceiver,
     loadWorldOverview: async () => (await fetch('/generated/world-overview.json')).json(),
@@ -50,6 +58,7 @@ export function createFakeServices(disk: Disk): FakeServices {
     images: createFakeImageService(disk, platform.fileSystem),
     audio: createFakeAudioService(disk),
     filePicker: createFakeFilePickerService(),
+    incomingFiles: createFakeIncomingFileService(),
     sharing: createFakeSharingService(disk),
     device: createFakeDeviceService(),
     MapView,

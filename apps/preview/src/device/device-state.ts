@@ -7,7 +7,7 @@ export const DEVICE_STATE_KEY = 'simulated-device';
 
 /** An effect of the app that a browser cannot show. */
 export interface DeviceEvent {
-  kind: 'haptic' | 'share' | 'open' | 'clipboard' | 'notification' | 'screen';
+  kind: 'haptic' | 'share' | 'save' | 'open' | 'clipboard' | 'notification' | 'screen';
   detail: string;
 }
 

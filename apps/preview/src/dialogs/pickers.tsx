@@ -23,8 +23,8 @@ function BrowseRow({ onPick, ...inputProps }: BrowseRowProps): ReactElement {
   );
 }
 
-export function showFilePicker(): Promise<File | null> {
-  return showDialog<File>({ title: 'Choose a file', variant: 'sheet' }, (close) => (
+export function showFilePicker(title: string): Promise<File | null> {
+  return showDialog<File>({ title, variant: 'sheet' }, (close) => (
     <>
       {SAMPLE_FILES.map(({ name, description }) => (
         <button key={name} className="file-row" onClick={() => fetchSampleFile(name).then(close)}>

@@ -7,6 +7,7 @@ import {
   killBehindCamera,
   loadSampleProject,
   moveToMapCenter,
+  openFromOtherApp,
   pressBackButton,
   receiveCall,
 } from './panel-actions.ts';
@@ -71,6 +72,7 @@ export function PanelPage(): ReactElement {
               <button onClick={() => runAction(receiveCall)}>Incoming call</button>
               <button onClick={relaunchApp}>Force-close</button>
               <button onClick={() => runAction(killBehindCamera)}>Kill in camera</button>
+              <button onClick={() => runAction(openFromOtherApp)}>Open with…</button>
               <button className="danger" onClick={() => runAction(eraseDevice)}>
                 Erase everything
               </button>

@@ -21,6 +21,11 @@ export const receiveCall: PanelAction = async ({ services }) => {
   return 'A call came in. It ends a voice comment that is recording.';
 };
 
+export const openFromOtherApp: PanelAction = async ({ services }) => {
+  void services.incomingFiles.openFromOtherApp();
+  return 'Choose the file on the phone.';
+};
+
 export const killBehindCamera: PanelAction = async ({ services }, relaunchApp) => {
   if (!(await services.camera.capturePendingResult())) return 'Open the camera in the app first.';
   relaunchApp();

@@ -1,0 +1,46 @@
+import type { ExternalFile } from '@offline-mapper/core/io/file-system.ts';
+import { File } from 'expo-file-system';
+import { Linking, Platform } from 'react-native';
+import { createFileInbox } from '../services/file-inbox.ts';
+import type { IncomingFileService } from '../services/files.ts';
+import { getAndroidDocuments } from './android-documents.ts';
+
+const FILE_URI_PATTERN = /^(content|file):/;
+const UNKNOWN_FILE_NAME = 'File';
+
+/** A file whose provider refuses is still reported, so that the failure to read it is shown. */
+async function describeFile(uri: string): Promise<ExternalFile> {
+  try {
+    const file = new File(uri);
+    // `file.name` is the URI's last segment, which for a content URI is often only an id.
+    const name = uri.startsWith('content:')
+      ? await getAndroidDocuments().getDisplayName(uri)
+      : null;
+    // Android reports an unknown size as 0.
+    return { uri, name: name ?? file.name, mime: file.type || null, sizeBytes: file.size || null };
+  } catch {
+    return { uri, name: UNKNOWN_FILE_NAME, mime: null, sizeBytes: null };
+  }
+}
+
+export function createIncomingFileService(): IncomingFileService {
+  const inbox = createFileInbox();
+  let hasStarted = false;
+
+  async function receiveUri(uri: string | null | undefined): Promise<void> {
+    if (uri && FILE_URI_PATTERN.test(uri)) inbox.addFile(await describeFile(uri));
+  }
+
+  return {
+    watchFiles(onFile) {
+      // An Android process can outlive its activity and get a new one, launched by another file.
+      if (Platform.OS === 'android') void getAndroidDocuments().takeLaunchUri().then(receiveUri);
+      if (!hasStarted) {
+        hasStarted = true;
+        if (Platform.OS === 'ios') void Linking.getInitialURL().then(receiveUri);
+        Linking.addEventListener('url', ({ url }) => void receiveUri(url));
+      }
+      return inbox.watchFiles(onFile);
+    },
+  };
+}
