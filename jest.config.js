@@ -6,6 +6,7 @@ const UNCOMPILED_PACKAGES = [
   'expo[^/]*',
   '@expo[^/]*',
   '@ark',
+  '@kayahr/text-encoding',
   '@maplibre',
   '@mapbox',
   '@shopify/flash-list',
@@ -53,7 +54,12 @@ export default {
       ...sharedOptions,
       displayName: 'node',
       testEnvironment: 'node',
-      roots: ['<rootDir>/packages', '<rootDir>/scripts', '<rootDir>/apps/preview'],
+      roots: [
+        '<rootDir>/packages',
+        '<rootDir>/scripts',
+        '<rootDir>/apps/preview',
+        '<rootDir>/apps/packager',
+      ],
       testMatch: ['**/*.test.ts'],
       transform: {
         '\\.m?[jt]s$': [

@@ -9,3 +9,9 @@ interface AbortSignal {
 declare class TextEncoder {
   encode(text: string): Uint8Array;
 }
+
+/** Hermes has fewer encodings than Node and browsers. See formats/reading/text.ts. */
+declare class TextDecoder {
+  constructor(encoding?: 'utf-8', options?: { fatal?: boolean });
+  decode(bytes?: Uint8Array, options?: { stream?: boolean }): string;
+}

@@ -1,4 +1,4 @@
-import { getFailure, type Failure } from '@offline-mapper/core/model/errors.ts';
+import { getFailure, type Failure, type ImportLimit } from '@offline-mapper/core/model/errors.ts';
 import { findNameProblem, MAX_NAME_LENGTH } from '@offline-mapper/core/model/name.ts';
 import { formatCount, formatFileSize } from './numbers.ts';
 
@@ -7,6 +7,18 @@ export interface Message {
   /** Says what to do next. */
   detail: string;
 }
+
+const IMPORT_LIMIT_DETAILS: Record<ImportLimit, (maxValue: number) => string> = {
+  fileSizeBytes: (max) => `A file can be up to ${formatFileSize(max)}. Split it into smaller ones.`,
+  expandedSizeBytes: (max) => `A zip file can hold up to ${formatFileSize(max)}. Split it.`,
+  zipEntryCount: (max) => `A zip file can hold up to ${formatCount(max, 'file')}. Split it.`,
+  nestingDepth: (max) => `Folders and groups can be up to ${formatCount(max, 'level')} deep.`,
+  vertexCount: (max) => `A shape can have up to ${formatCount(max, 'point')}. Simplify it.`,
+  recordLength: (max) => `A record can have up to ${formatCount(max, 'character')}. Simplify it.`,
+  layerCount: (max) => `A file can have up to ${formatCount(max, 'layer')}. Split it.`,
+  trackCount: (max) => `A file can have up to ${formatCount(max, 'track')}. Split it.`,
+  fieldCount: (max) => `A layer can have up to ${formatCount(max, 'field')}. Remove some.`,
+};
 
 function describeFailure(failure: Failure): Message {
   switch (failure.code) {
@@ -23,6 +35,26 @@ function describeFailure(failure: Failure): Message {
       return {
         title: "This file can't be opened.",
         detail: 'It may be damaged, or only partly downloaded. Get a new copy and try again.',
+      };
+    case 'unsupportedFileType':
+      return {
+        title: 'This type of file can’t be imported.',
+        detail: 'Ask for a GeoPackage, GPX, KML, KMZ, zipped Shapefile, GeoJSON or CSV file.',
+      };
+    case 'unsupportedArchive':
+      return {
+        title: 'This zip file can’t be opened.',
+        detail: 'It has a password or unusual compression. Zip its files again without a password.',
+      };
+    case 'incompleteShapefile':
+      return {
+        title: 'This is only one part of a Shapefile.',
+        detail: 'Put the .shp, .dbf and .prj files in one zip file, and import that.',
+      };
+    case 'importLimitExceeded':
+      return {
+        title: 'This file is too big to import.',
+        detail: IMPORT_LIMIT_DETAILS[failure.limit](failure.maxValue),
       };
     case 'unsupportedTileFormat':
       return {

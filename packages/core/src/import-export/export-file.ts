@@ -2,10 +2,9 @@ import type { Dataset } from '../formats/dataset.ts';
 import { FILE_FORMATS, type FileFormat } from '../formats/file-format.ts';
 import { toFileStem } from '../formats/names.ts';
 import { writeDataset } from '../formats/write-dataset.ts';
-import { checkFreeSpace } from '../io/free-space.ts';
+import { requireFreeSpace } from '../io/free-space.ts';
 import type { Platform } from '../io/platform.ts';
 import type { TaskOptions } from '../io/task.ts';
-import { AppError } from '../model/errors.ts';
 
 /** An app that received a file can read it after the share sheet closed, as a mail upload does. */
 const MAX_EXPORT_AGE_MS = 60 * 60 * 1000;
@@ -40,14 +39,7 @@ export async function exportDataset(
 ): Promise<ExportedFile> {
   const { fileSystem, clock, crypto } = platform;
   const { extension, mime } = FILE_FORMATS[format];
-  const requiredBytes = dataset.attachmentSizeBytes;
-  const { level, freeBytes } = await checkFreeSpace(fileSystem, requiredBytes);
-  if (level === 'insufficient') {
-    throw new AppError(
-      { code: 'insufficientSpace', requiredBytes, freeBytes },
-      `attachments need ${requiredBytes} bytes, ${freeBytes} are free`,
-    );
-  }
+  await requireFreeSpace(fileSystem, dataset.attachmentSizeBytes);
   const directory = `${getExportsDirectory(platform)}/${clock.now()}-${crypto.createUuid()}`;
   const path = `${directory}/${toFileStem(dataset.name, 'Export')}.${extension}`;
   try {

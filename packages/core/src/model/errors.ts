@@ -1,9 +1,24 @@
+export type ImportLimit =
+  | 'fileSizeBytes'
+  | 'expandedSizeBytes'
+  | 'zipEntryCount'
+  | 'nestingDepth'
+  | 'vertexCount'
+  | 'recordLength'
+  | 'layerCount'
+  | 'trackCount'
+  | 'fieldCount';
+
 /** A failure that users can cause or must act on. The app maps each code to the user's words. */
 export type Failure =
   | { code: 'cancelled' }
   | { code: 'storageFull' }
   | { code: 'insufficientSpace'; requiredBytes: number; freeBytes: number }
   | { code: 'corruptFile' }
+  | { code: 'unsupportedFileType' }
+  | { code: 'unsupportedArchive' }
+  | { code: 'incompleteShapefile' }
+  | { code: 'importLimitExceeded'; limit: ImportLimit; maxValue: number }
   | { code: 'unsupportedTileFormat' }
   | { code: 'mapInUse'; projectCount: number }
   | { code: 'notFound' }

@@ -63,7 +63,7 @@ export function toLayerColumns(definition: LayerDefinition): Columns {
 
 export const LAYER_MIRROR: Mirror<'layers', LayerRow> = {
   table: 'layers',
-  condition: 'deleted_at_ms IS NULL',
+  condition: 'deleted_at_ms IS NULL AND is_staged = 0',
   toEntity: toLayer,
 };
 

@@ -14,7 +14,7 @@ export interface ProjectRow {
 
 export const PROJECT_MIRROR: Mirror<'projects', ProjectRow> = {
   table: 'projects',
-  condition: 'deleted_at_ms IS NULL',
+  condition: 'deleted_at_ms IS NULL AND is_staged = 0',
   toEntity: (row): Project => ({
     id: row.id,
     name: row.name,

@@ -74,7 +74,8 @@ export async function listDeletedProjects(storage: Storage): Promise<DeletedItem
     sql.query<UndatedItem>(
       `SELECT 'project' AS kind, id, name AS title, deleted_at_ms AS deletedAtMs, NULL AS layer,
          (SELECT coalesce(sum(feature_count), 0) FROM layers
-          WHERE project_id = projects.id AND layers.deleted_at_ms IS NULL) AS featureCount
+          WHERE project_id = projects.id AND layers.deleted_at_ms IS NULL AND layers.is_staged = 0
+         ) AS featureCount
        FROM projects WHERE deleted_at_ms IS NOT NULL`,
     ),
   );

@@ -7,3 +7,8 @@ const SIGNED_NUMBER = /^[+-]\d+([.,]\d+)?$/;
 export function escapeFormula(text: string): string {
   return FORMULA.test(text) && !SIGNED_NUMBER.test(text) ? `'${text}` : text;
 }
+
+/** Undoes `escapeFormula`. */
+export function unescapeFormula(text: string): string {
+  return text.startsWith("'") && escapeFormula(text.slice(1)) === text ? text.slice(1) : text;
+}

@@ -26,6 +26,8 @@ CREATE TABLE layers (
   color_field_id TEXT,
   sort_order INTEGER NOT NULL,
   is_visible INTEGER NOT NULL DEFAULT 1,
+  -- A staged layer belongs to an import that has not finished, and is hidden with its features.
+  is_staged INTEGER NOT NULL DEFAULT 0,
   feature_count INTEGER NOT NULL DEFAULT 0,
   complete_count INTEGER NOT NULL DEFAULT 0,
   length_m REAL NOT NULL DEFAULT 0,
@@ -53,6 +55,8 @@ CREATE TABLE features (
   area_m2 REAL NOT NULL,
   -- JSON, and last, so that reading the other columns never walks overflow pages.
   attributes TEXT NOT NULL,
+  -- Derived: the normalized attributes, which triggers copy to the search index.
+  search_texts TEXT NOT NULL DEFAULT '{}',
   geometry TEXT NOT NULL
 ) STRICT;
 

@@ -35,7 +35,9 @@ CREATE TABLE projects (
   description TEXT NOT NULL,
   map_id TEXT REFERENCES maps (id) ON DELETE SET NULL,
   active_layer_id TEXT,
-  last_camera TEXT
+  last_camera TEXT,
+  -- A staged project belongs to an import that has not finished.
+  is_staged INTEGER NOT NULL DEFAULT 0
 ) STRICT;
 
 -- A project's version vector: the highest counter seen from each replica.

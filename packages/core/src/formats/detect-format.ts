@@ -1,0 +1,32 @@
+import type { FileSystem } from '../io/file-system.ts';
+import { decodeAscii, openFileRange, readBytes } from './reading/bytes.ts';
+import { HEAD_SIZE_BYTES, readByteOrderMark } from './reading/text.ts';
+
+/** What the first bytes tell. Only its entries tell whether an archive is a KMZ or a Shapefile. */
+export type ContentType = 'mbtiles' | 'geopackage' | 'zip' | 'shp' | 'xml' | 'geojson' | 'csv';
+
+const SQLITE_APPLICATION_ID_OFFSET = 68;
+
+/** Returns null for content that is none of our formats. `pathOrUri` may be a pipe. */
+export async function detectContentType(
+  fileSystem: FileSystem,
+  pathOrUri: string,
+): Promise<ContentType | null> {
+  const head = await readBytes(openFileRange(fileSystem, pathOrUri, 0, HEAD_SIZE_BYTES));
+  const signature = decodeAscii(head);
+  if (signature.startsWith('SQLite format 3\0')) {
+    // "GPKG", or "GP10" and "GP11" before version 1.2.
+    return signature.startsWith('GP', SQLITE_APPLICATION_ID_OFFSET) ? 'geopackage' : 'mbtiles';
+  }
+  if (/^PK(\x03\x04|\x05\x06)/.test(signature)) return 'zip';
+  if (signature.startsWith('\0\0\x27\x0a')) return 'shp';
+
+  const isUtf16 = readByteOrderMark(head)?.startsWith('utf-16');
+  const text = isUtf16
+    ? signature.slice(2).replaceAll('\0', '')
+    : signature.replace(/^\xef\xbb\xbf/, '');
+  if (/^\s*</.test(text)) return 'xml';
+  // A GeoJSON text sequence starts each feature with a record separator.
+  if (/^[\s\x1e[]*\{/.test(text)) return 'geojson';
+  return /^%PDF|\0/.test(text) || text.trim() === '' ? null : 'csv';
+}

@@ -1,0 +1,119 @@
+import { getCrsName, resolveCrs, WGS84_CODE } from '../../geo/crs/crs.ts';
+import { AppError } from '../../model/errors.ts';
+import type { DataValue } from '../dataset.ts';
+import { openFileRange } from '../reading/bytes.ts';
+import { LAYER_COLUMN_NAME, memoizeTables } from '../reading/named-tables.ts';
+import { QuestionError, type ReadAnswers } from '../reading/questions.ts';
+import type { ReaderResult, RecordSink, Source, SourceRecord } from '../reading/source.ts';
+import { readText } from '../reading/text.ts';
+import { FeatureSplitter } from './split-reader.ts';
+
+/** How our writer starts a feature. In other files `layer` is an ordinary property. */
+const OWN_FEATURE_START = /^\{"type":"Feature",(?:"id":"[^"]*",)?"properties":\{"layer":"/;
+
+const GEOMETRY_TYPE = /^((Multi)?(Point|LineString|Polygon)|GeometryCollection)$/;
+
+interface GeoJsonObject {
+  type?: unknown;
+  id?: unknown;
+  name?: unknown;
+  /** From the 2008 specification, which GDAL and ArcGIS still write. */
+  crs?: { properties?: { name?: unknown; code?: unknown } } | null;
+  geometry?: unknown;
+  properties?: Record<string, unknown> | null;
+  features?: unknown;
+}
+
+function readCrs({ crs }: GeoJsonObject): string | null {
+  return crs ? String(crs.properties?.name ?? crs.properties?.code ?? 'unnamed') : null;
+}
+
+/** A `crs` after the features comes too late for them, so it is put to the user. */
+function assertNoLateCrs(crs: string | null, answers: ReadAnswers): void {
+  if (crs === null || answers.sourceCrs !== undefined) return;
+  const resolved = resolveCrs(crs);
+  if ('toWgs84' in resolved && resolved.toWgs84 === null) return;
+  const crsName = getCrsName(crs);
+  throw new QuestionError({
+    kind: 'sourceCrs',
+    reason: 'unknownCrs',
+    crsName,
+    fitsWgs84: false,
+    sampleCoordinates: [],
+  });
+}
+
+/** Booleans, arrays and objects become their JSON. So does a number beyond a double's range. */
+function toValue(value: unknown): DataValue {
+  if (typeof value === 'string' || value === null) return value;
+  if (typeof value !== 'number') return JSON.stringify(value);
+  return Number.isFinite(value) ? value : String(value);
+}
+
+/** Quotes the integers that a double would round, such as 64-bit ids, so that they stay exact. */
+function parseFeature(json: string): GeoJsonObject {
+  if (!/":\s*-?\d{16}/.test(json)) return JSON.parse(json);
+  const quoteUnsafeInteger = (token: string): string =>
+    /^-?\d+$/.test(token) && String(Number(token)) !== token ? `"${token}"` : token;
+  return JSON.parse(
+    json.replace(/"[^"\\]*(?:\\.[^"\\]*)*"|-?\d[\d.eE+-]{15,}/g, quoteUnsafeInteger),
+  );
+}
+
+/** Reads a FeatureCollection, a Feature, a geometry, or a sequence of them. */
+export async function readGeoJson(source: Source, sink: RecordSink): Promise<ReaderResult> {
+  let name: string | undefined;
+  let crs: string | null = null;
+  let featureCount = 0;
+  const getTable = memoizeTables((tableName) =>
+    sink.createTable({ name: tableName, crs: crs ?? WGS84_CODE, isCrsAssumed: crs === null }),
+  );
+
+  function readHeader(header: GeoJsonObject): void {
+    if (typeof header.name === 'string') name = header.name.trim() || undefined;
+    crs ??= readCrs(header);
+  }
+
+  function addFeature(feature: GeoJsonObject, isOwnExport: boolean): void {
+    if (feature.type !== 'Feature') return sink.skipRecords('malformedRecord');
+    const properties = typeof feature.properties === 'object' ? (feature.properties ?? {}) : {};
+    const table = getTable(isOwnExport ? String(properties.layer) : (name ?? source.name));
+    const { columns } = table;
+    const values: SourceRecord['values'] = [];
+    if (!isOwnExport && feature.id !== undefined && !('id' in properties)) {
+      values[columns.getOrAddIndex('id', 'string')] = toValue(feature.id);
+    }
+    for (const key of Object.keys(properties)) {
+      if (isOwnExport && key === LAYER_COLUMN_NAME) continue;
+      values[columns.getOrAddIndex(key, 'string')] = toValue(properties[key]);
+    }
+    featureCount++;
+    sink.addRecord(table, { geometry: feature.geometry, values });
+  }
+
+  function endDocument(document: GeoJsonObject): void {
+    if (document.type === 'FeatureCollection') {
+      if (crs === null && featureCount > 0) assertNoLateCrs(readCrs(document), source.answers);
+      return;
+    }
+    crs ??= readCrs(document);
+    if (document.type === 'Feature') return addFeature(document, false);
+    if (!GEOMETRY_TYPE.test(String(document.type))) {
+      throw new AppError({ code: 'unsupportedFileType' }, `JSON type is ${document.type}`);
+    }
+    addFeature({ type: 'Feature', geometry: document }, false);
+  }
+
+  const bytes = openFileRange(source.platform.fileSystem, source.path, 0, source.sizeBytes);
+  const splitter = new FeatureSplitter({
+    startFeatures: (json) => readHeader(JSON.parse(json)),
+    addFeature: (json) => addFeature(parseFeature(json), OWN_FEATURE_START.test(json)),
+    endDocument: (json) => endDocument(parseFeature(json)),
+  });
+  for await (const { text, fraction } of readText(bytes, source.answers.encoding)) {
+    splitter.write(text);
+    await sink.flush(fraction);
+  }
+  splitter.end();
+  return { name };
+}

@@ -1,0 +1,106 @@
+import { createCorruptFileError } from '../mbtiles/errors.ts';
+import { assertWithinLimit } from '../reading/limits.ts';
+
+/** Everything up to the next brace outside a string. It stops at a string that does not end. */
+const TEXT_BETWEEN_BRACES = /[^"{}]*(?:"[^"\\]*(?:\\.[^"\\]*)*"[^"{}]*)*/y;
+
+const FEATURES_START = /"features"\s*:\s*\[\s*$/;
+
+/** What may surround top-level objects, in a text sequence or an array. */
+const DOCUMENT_SEPARATOR = /^[\s\x1e[\],]*$/;
+
+export interface JsonHandler {
+  /** Receives a collection's members that precede its features, closed to be valid JSON. */
+  startFeatures(headerJson: string): void;
+  addFeature(json: string): void;
+  /** Receives each top-level object, without the features that were passed on. */
+  endDocument(json: string): void;
+}
+
+/** Cuts GeoJSON into its features by counting braces, so `JSON.parse` never gets the whole file. */
+export class FeatureSplitter {
+  private readonly handler: JsonHandler;
+  private unscannedText = '';
+  private depth = 0;
+  private isInFeatures = false;
+  private documentText = '';
+  /** The current feature, or the text since the previous one. */
+  private featureText = '';
+
+  constructor(handler: JsonHandler) {
+    this.handler = handler;
+  }
+
+  write(chunk: string): void {
+    const text = this.unscannedText + chunk;
+    let startIndex = 0;
+    let index = 0;
+    for (;;) {
+      TEXT_BETWEEN_BRACES.lastIndex = index;
+      TEXT_BETWEEN_BRACES.test(text);
+      index = TEXT_BETWEEN_BRACES.lastIndex;
+      const brace = text[index];
+      if (brace !== '{' && brace !== '}') break;
+      // Only the braces of documents and of their direct members matter.
+      if (brace === '{' ? this.depth < 2 : this.depth <= 2) {
+        this.append(text.slice(startIndex, index));
+        startIndex = index + 1;
+        if (brace === '{') this.openObject();
+        else this.closeObject();
+      }
+      this.depth += brace === '{' ? 1 : -1;
+      if (brace === '{') assertWithinLimit('nestingDepth', this.depth);
+      index++;
+    }
+    this.append(text.slice(startIndex, index));
+    this.unscannedText = text.slice(index);
+    const pendingLength = this.documentText.length + this.featureText.length;
+    assertWithinLimit('recordLength', pendingLength + this.unscannedText.length);
+  }
+
+  end(): void {
+    if (this.depth !== 0 || !DOCUMENT_SEPARATOR.test(this.documentText + this.unscannedText)) {
+      throw createCorruptFileError('JSON ends inside a value');
+    }
+  }
+
+  private append(text: string): void {
+    if (this.isInFeatures) this.featureText += text;
+    else this.documentText += text;
+  }
+
+  /** Ends the features at anything but a comma. A stray value then fails the document's parse. */
+  private leaveFeatures(): void {
+    this.isInFeatures = false;
+    this.documentText += this.featureText;
+    this.featureText = '';
+  }
+
+  private openObject(): void {
+    if (this.depth === 0) {
+      this.end();
+      this.documentText = '';
+    } else if (this.isInFeatures) {
+      if (this.featureText.trim() === ',') this.featureText = '';
+      else if (this.featureText.trim().startsWith(']')) this.leaveFeatures();
+      else throw createCorruptFileError('features must be objects that commas separate');
+    } else if (FEATURES_START.test(this.documentText)) {
+      this.handler.startFeatures(`${this.documentText}]}`);
+      this.isInFeatures = true;
+    }
+    this.append('{');
+  }
+
+  private closeObject(): void {
+    if (this.depth === 0) throw createCorruptFileError('JSON has an unmatched closing brace');
+    if (this.depth === 1) this.leaveFeatures();
+    this.append('}');
+    if (this.depth === 1) {
+      this.handler.endDocument(this.documentText);
+      this.documentText = '';
+    } else if (this.isInFeatures) {
+      this.handler.addFeature(this.featureText);
+      this.featureText = '';
+    }
+  }
+}

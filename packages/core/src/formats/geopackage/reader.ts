@@ -1,0 +1,189 @@
+import { resolveCrs } from '../../geo/crs/crs.ts';
+import type { SqlExecutor, SqlValue } from '../../io/sqlite.ts';
+import type { DataValue } from '../dataset.ts';
+import type { ColumnKind } from '../reading/columns.ts';
+import { findTrackLineColumns, findTrackPointColumns } from '../reading/own-tracks.ts';
+import type { ReaderResult, RecordSink, Source, SourceAttachment } from '../reading/source.ts';
+import {
+  listAttachments,
+  listColumns,
+  listMediaRelations,
+  openGeoPackage,
+  readAttachment,
+} from './attachment-reader.ts';
+import { decodeGeometry } from './geometry-reader.ts';
+import { ATTACHMENT_CHUNK_TABLE, quoteIdentifier } from './schema.ts';
+
+/** The number of rows in a query adapts, so that their geometries have about this size. */
+const TARGET_BATCH_BYTES = 64 * 1024;
+const FIRST_BATCH_SIZE = 8;
+const MAX_BATCH_SIZE = 500;
+
+interface Content {
+  name: string;
+  dataType: string;
+  geometryColumn: string | null;
+  /** `EPSG:code`, where the system has one. */
+  epsgCode: string | null;
+  definition: string | null;
+}
+
+interface FeatureTable extends Content {
+  columns: { name: string; type: string }[];
+  /** Null for a view. */
+  keyColumn: string | null;
+  rowCount: number;
+}
+
+const CONTENTS_QUERY = `
+  SELECT table_name AS name, data_type AS dataType, column_name AS geometryColumn, definition,
+    CASE WHEN upper(organization) = 'EPSG' THEN 'EPSG:' || organization_coordsys_id END AS epsgCode
+  FROM gpkg_contents
+  LEFT JOIN gpkg_geometry_columns AS geometry USING (table_name)
+  LEFT JOIN gpkg_spatial_ref_sys AS crs ON crs.srs_id = geometry.srs_id
+  ORDER BY gpkg_contents.rowid`;
+
+function getColumnKind(type: string): ColumnKind {
+  if (type === 'DATE') return 'date';
+  if (type === 'DATETIME') return 'dateTime';
+  return /INT|REAL|DOUBLE|FLOAT/.test(type) ? 'number' : 'text';
+}
+
+/** An integer that a double would round is selected as text, and a BLOB as hexadecimal. */
+function buildValueExpression({ name, type }: FeatureTable['columns'][number]): string {
+  const column = quoteIdentifier(name);
+  if (type === 'BOOLEAN')
+    return `CASE WHEN ${column} THEN 'true' WHEN NOT ${column} THEN 'false' END`;
+  return `CASE typeof(${column})
+    WHEN 'blob' THEN hex(${column})
+    WHEN 'integer' THEN iif(${column} BETWEEN ${Number.MIN_SAFE_INTEGER} AND ${Number.MAX_SAFE_INTEGER}, ${column}, CAST(${column} AS TEXT))
+    WHEN 'real' THEN iif(abs(${column}) < 9e999, ${column}, CAST(${column} AS TEXT))
+    ELSE ${column} END`;
+}
+
+/** GDAL names its placeholder for a missing system "Undefined SRS". */
+function getCrs({ epsgCode, definition }: Content): string | null {
+  const wkt = definition && !/^(\w+\[")?undefined/i.test(definition) ? definition : null;
+  return epsgCode !== null && (wkt === null || 'toWgs84' in resolveCrs(epsgCode)) ? epsgCode : wkt;
+}
+
+async function countRows(sql: SqlExecutor, name: string): Promise<number> {
+  const [row] = await sql.query<{ count: number }>(
+    `SELECT count(*) AS count FROM ${quoteIdentifier(name)}`,
+  );
+  return row?.count ?? 0;
+}
+
+async function describeTable(sql: SqlExecutor, content: Content): Promise<FeatureTable> {
+  const allColumns = await listColumns(sql, content.name);
+  const keyColumn = allColumns.find(({ pk, type }) => pk === 1 && type === 'INTEGER')?.name ?? null;
+  const columns = allColumns.filter(
+    ({ name }) =>
+      name !== keyColumn && name.toLowerCase() !== content.geometryColumn?.toLowerCase(),
+  );
+  return { ...content, columns, keyColumn, rowCount: await countRows(sql, content.name) };
+}
+
+/** Each row has the key, the geometry and then the values. */
+async function* readRowBatches(
+  sql: SqlExecutor,
+  table: FeatureTable,
+): AsyncGenerator<SqlValue[][]> {
+  const key = table.keyColumn && quoteIdentifier(table.keyColumn);
+  const expressions = [
+    key ?? 'NULL',
+    quoteIdentifier(table.geometryColumn ?? ''),
+    ...table.columns.map(buildValueExpression),
+  ];
+  const names = expressions.map((_, index) => `c${index}`);
+  const selection = expressions.map((expression, index) => `${expression} AS ${names[index]}`);
+  const paging = key ? `WHERE ${key} > ?2 ORDER BY ${key} LIMIT ?1` : 'LIMIT ?1 OFFSET ?2';
+  const statement = `SELECT ${selection.join(', ')} FROM ${quoteIdentifier(table.name)} ${paging}`;
+  let cursor = key ? Number.MIN_SAFE_INTEGER : 0;
+  let batchSize = FIRST_BATCH_SIZE;
+  for (;;) {
+    const objects = await sql.query<Record<string, SqlValue>>(statement, [batchSize, cursor]);
+    if (objects.length === 0) return;
+    const rows = objects.map((row) => names.map((name) => row[name] ?? null));
+    const sizeBytes = rows.reduce(
+      (total, row) => total + (typeof row[1] === 'object' ? (row[1]?.length ?? 0) : 0),
+      1,
+    );
+    batchSize = Math.min(MAX_BATCH_SIZE, Math.ceil((rows.length * TARGET_BATCH_BYTES) / sizeBytes));
+    cursor = key ? Number(rows.at(-1)?.[0]) : cursor + rows.length;
+    yield rows;
+  }
+}
+
+/** Our `tracks` table only draws the tracks that `track_points` holds in full. */
+function omitTrackLines(tables: readonly FeatureTable[]): readonly FeatureTable[] {
+  const listNames = ({ columns }: FeatureTable): string[] => columns.map(({ name }) => name);
+  if (!tables.some((table) => findTrackPointColumns(table.name, listNames(table)))) return tables;
+  return tables.filter((table) => !findTrackLineColumns(table.name, listNames(table)));
+}
+
+async function readTable(
+  sql: SqlExecutor,
+  featureTable: FeatureTable,
+  {
+    sink,
+    attachmentsById,
+    flush,
+  }: {
+    sink: RecordSink;
+    attachmentsById: ReadonlyMap<unknown, SourceAttachment[]>;
+    flush: (rowCount: number) => Promise<void>;
+  },
+): Promise<void> {
+  const table = sink.createTable({ name: featureTable.name, crs: getCrs(featureTable) });
+  for (const { name, type } of featureTable.columns) table.columns.add(name, getColumnKind(type));
+  for await (const rows of readRowBatches(sql, featureTable)) {
+    for (const row of rows) {
+      const values = row.slice(2) as DataValue[];
+      sink.addRecord(table, {
+        geometry: decodeGeometry(row[1]),
+        values,
+        attachments: attachmentsById.get(row[0]),
+      });
+    }
+    await flush(rows.length);
+  }
+}
+
+/** Reads each feature table with its related media. Other tables are counted as skipped. */
+export async function readGeoPackage(source: Source, sink: RecordSink): Promise<ReaderResult> {
+  const sql = await openGeoPackage(source);
+  try {
+    const relations = await listMediaRelations(sql);
+    const mediaTableNames = relations.flatMap((relation) => [
+      relation.related_table_name,
+      relation.mapping_table_name,
+    ]);
+    const tables: FeatureTable[] = [];
+    for (const content of await sql.query<Content>(CONTENTS_QUERY)) {
+      // QGIS keeps its styles in layer_styles.
+      if ([...mediaTableNames, ATTACHMENT_CHUNK_TABLE, 'layer_styles'].includes(content.name))
+        continue;
+      if (content.geometryColumn !== null) tables.push(await describeTable(sql, content));
+      else if (content.dataType !== 'attributes') sink.skipRecords('imagery');
+      else sink.skipRecords('noGeometry', await countRows(sql, content.name));
+    }
+    const totalCount = tables.reduce((count, table) => count + table.rowCount, 0);
+    let completedCount = 0;
+    const flush = (rowCount: number): Promise<void> =>
+      sink.flush((completedCount += rowCount) / totalCount);
+    for (const table of omitTrackLines(tables)) {
+      const tableRelations = relations.filter(
+        (relation) => relation.base_table_name === table.name,
+      );
+      await readTable(sql, table, {
+        sink,
+        attachmentsById: await listAttachments(sql, tableRelations),
+        flush,
+      });
+    }
+  } finally {
+    await sql.close();
+  }
+  return { readAttachment: (key) => readAttachment(source, key) };
+}

@@ -1,0 +1,184 @@
+import { getCrsName, resolveCrs, type CrsProblem } from '../../geo/crs/crs.ts';
+import { getGeometryType } from '../../geo/geometry.ts';
+import type { Geometry, GeometryType, Position } from '../../geo/types.ts';
+import { MAX_ATTACHMENT_SIZE_BYTES } from '../../model/attachment.ts';
+import type { Checkpoint } from '../checkpoint.ts';
+import type { DataTrackPoint } from '../dataset.ts';
+import { SourceColumns } from './columns.ts';
+import { GeometryConverter, isLongitudeLatitude } from './geometry.ts';
+import { assertWithinLimit } from './limits.ts';
+import { Overview, Sampler } from './overview.ts';
+import { createTrackRestorer, type TrackRestorer } from './own-tracks.ts';
+import { QuestionError, type ReadAnswers } from './questions.ts';
+import type { RecordSink, SkipReason, SourceAttachment, SourceRecord } from './source.ts';
+import type { SourceTable, SourceTrack, TableOptions } from './source.ts';
+import type { Sequence, Spool } from './spool.ts';
+
+/** The work of a record apart from its vertices and values, in the spool's unit of weight. */
+const RECORD_WEIGHT = 3;
+
+export type SpooledRecord = [Geometry, SourceRecord['values'], SourceAttachment[]?];
+
+export interface CollectedLayer {
+  table: SourceTable;
+  geometryType: GeometryType;
+  hasMultiGeometry: boolean;
+  firstRecord: SpooledRecord;
+  records: Sequence<SpooledRecord>;
+  sampler: Sampler<Geometry>;
+}
+
+export interface CollectedTrack extends SourceTrack {
+  points: Sequence<DataTrackPoint>;
+  sampler: Sampler<Position>;
+}
+
+interface TableState {
+  converter: GeometryConverter;
+  /** The system in use, and why it cannot place the coordinates. */
+  crs: string | null;
+  crsProblem: CrsProblem | 'missing' | null;
+  layers: Partial<Record<GeometryType, CollectedLayer>>;
+  recordCount: number;
+  outOfRangeCount: number;
+  restoreTrack: TrackRestorer | null;
+}
+
+/** Validates and reprojects what a reader finds, sorts it into layers and spools it. */
+export class Collector implements RecordSink {
+  readonly layers: CollectedLayer[] = [];
+  readonly tracks: CollectedTrack[] = [];
+  readonly skippedCounts: Partial<Record<SkipReason, number>> = {};
+  readonly overview = new Overview();
+  attachmentCount = 0;
+  attachmentSizeBytes = 0;
+
+  private readonly states = new Map<SourceTable, TableState>();
+  private readonly spool: Spool;
+  private readonly answers: ReadAnswers;
+  private readonly checkpoint: Checkpoint;
+  private completedFraction = 0;
+
+  /** The total work of `checkpoint` must be 1. */
+  constructor(spool: Spool, answers: ReadAnswers, checkpoint: Checkpoint) {
+    this.spool = spool;
+    this.answers = answers;
+    this.checkpoint = checkpoint;
+  }
+
+  createTable(options: TableOptions): SourceTable {
+    const columns = new SourceColumns();
+    return { ...options, columns, color: null, titleColumnIndex: null, hasSharedColumns: false };
+  }
+
+  addRecord(table: SourceTable, record: SourceRecord): void {
+    const state = this.states.get(table) ?? this.createState(table);
+    const geometries = state.converter.convert(record.geometry);
+    state.recordCount++;
+    if (geometries === 'coordinatesOutOfRange') {
+      state.outOfRangeCount++;
+      // Nothing more can be learned from a table that needs an answer and cannot be WGS84.
+      if (state.crsProblem !== null) this.assertPlaced(table, state);
+    }
+    if (typeof geometries === 'string') return this.skipRecords(geometries);
+    if (state.crsProblem !== null || state.restoreTrack?.(geometries, record.values)) return;
+    table.columns.observe(record.values);
+    const weight = RECORD_WEIGHT + state.converter.vertexCount + record.values.length / 4;
+    for (const geometry of geometries) {
+      const spooled: SpooledRecord = [geometry, record.values];
+      if (record.attachments) spooled.push(this.acceptAttachments(record.attachments));
+      const geometryType = getGeometryType(geometry);
+      const layer = (state.layers[geometryType] ??= this.createLayer(table, spooled));
+      layer.hasMultiGeometry ||= geometry.type.startsWith('Multi');
+      layer.records.append(spooled, weight);
+      this.overview.addGeometry(layer.sampler, geometry);
+    }
+  }
+
+  createTrack(name: string): SourceTrack {
+    const track: CollectedTrack = {
+      name,
+      points: this.spool.createSequence(),
+      sampler: new Sampler(),
+      addPoint: (point) => {
+        const [x = NaN, y = NaN, z = NaN] = point.position;
+        if (!isLongitudeLatitude(x, y)) return this.skipRecords('invalidTrackPoint');
+        const position: Position = Number.isFinite(z) ? [x, y, z] : [x, y];
+        track.points.append({ ...point, position }, RECORD_WEIGHT);
+        this.overview.addTrackPoint(track.sampler, position);
+      },
+    };
+    assertWithinLimit('trackCount', this.tracks.push(track));
+    return track;
+  }
+
+  skipRecords(reason: SkipReason, count = 1): void {
+    if (count > 0) this.skippedCounts[reason] = (this.skippedCounts[reason] ?? 0) + count;
+  }
+
+  async flush(completedFraction: number): Promise<void> {
+    await this.spool.flush();
+    await this.checkpoint(completedFraction - this.completedFraction);
+    this.completedFraction = completedFraction;
+  }
+
+  /** Asks for the CRS if any table's coordinates could not be placed. */
+  assertAllPlaced(): void {
+    for (const [table, state] of this.states) this.assertPlaced(table, state);
+  }
+
+  private assertPlaced(table: SourceTable, state: TableState): void {
+    const { firstCoordinates, outOfRangeCoordinates } = state.converter;
+    const isContradicted = table.isCrsAssumed && state.outOfRangeCount > state.recordCount / 2;
+    const reason = state.crsProblem ?? (isContradicted ? 'missing' : null);
+    if (reason === null || firstCoordinates === null) return;
+    throw new QuestionError({
+      kind: 'sourceCrs',
+      reason,
+      crsName: state.crs === null || reason === 'missing' ? null : getCrsName(state.crs),
+      fitsWgs84: outOfRangeCoordinates === null,
+      sampleCoordinates: outOfRangeCoordinates ?? firstCoordinates,
+    });
+  }
+
+  private createState(table: SourceTable): TableState {
+    const hasOwnCrs =
+      table.crs !== null && !table.isCrsAssumed && 'toWgs84' in resolveCrs(table.crs);
+    const crs = hasOwnCrs ? table.crs : (this.answers.sourceCrs ?? table.crs);
+    const resolved = crs === null ? ({ problem: 'missing' } as const) : resolveCrs(crs);
+    const toWgs84 = 'toWgs84' in resolved ? resolved.toWgs84 : null;
+    const state = {
+      // A reprojected shape has its longitudes wrapped, which only the shortest edges undo.
+      converter: new GeometryConverter(toWgs84, table.hasShortestEdges ?? toWgs84 !== null),
+      crs,
+      crsProblem: 'problem' in resolved ? resolved.problem : null,
+      layers: {},
+      recordCount: 0,
+      outOfRangeCount: 0,
+      restoreTrack: createTrackRestorer(table, this),
+    };
+    this.states.set(table, state);
+    return state;
+  }
+
+  private createLayer(table: SourceTable, firstRecord: SpooledRecord): CollectedLayer {
+    const layer: CollectedLayer = {
+      table,
+      geometryType: getGeometryType(firstRecord[0]),
+      hasMultiGeometry: false,
+      firstRecord,
+      records: this.spool.createSequence(),
+      sampler: new Sampler(),
+    };
+    assertWithinLimit('layerCount', this.layers.push(layer));
+    return layer;
+  }
+
+  private acceptAttachments(attachments: readonly SourceAttachment[]): SourceAttachment[] {
+    const accepted = attachments.filter(({ sizeBytes }) => sizeBytes <= MAX_ATTACHMENT_SIZE_BYTES);
+    this.skipRecords('attachmentTooLarge', attachments.length - accepted.length);
+    this.attachmentCount += accepted.length;
+    for (const { sizeBytes } of accepted) this.attachmentSizeBytes += sizeBytes;
+    return accepted;
+  }
+}

@@ -1,0 +1,180 @@
+import type { DataFieldType, DataValue } from '../dataset.ts';
+import { assertWithinLimit } from './limits.ts';
+import { QuestionError, type ReadAnswers } from './questions.ts';
+import { isUtcTimestamp, parseDateText, parseIsoDate, parseNumberText } from './value-text.ts';
+
+/** One way to read a column's text. `parse` returns null for text that does not fit. */
+interface Notation {
+  type: DataFieldType;
+  parse(text: string): DataValue;
+  /** The answer that selects this notation over its rival. */
+  answer?: Pick<ReadAnswers, 'dateOrder' | 'decimalSeparator'>;
+}
+
+const POINT_NUMBER: Notation = {
+  type: 'number',
+  parse: (text) => parseNumberText(text, '.'),
+  answer: { decimalSeparator: '.' },
+};
+const COMMA_NUMBER: Notation = {
+  type: 'number',
+  parse: (text) => parseNumberText(text, ','),
+  answer: { decimalSeparator: ',' },
+};
+const DAY_FIRST_DATE: Notation = {
+  type: 'date',
+  parse: (text) => parseDateText(text, 'dayFirst'),
+  answer: { dateOrder: 'dayFirst' },
+};
+const MONTH_FIRST_DATE: Notation = {
+  type: 'date',
+  parse: (text) => parseDateText(text, 'monthFirst'),
+  answer: { dateOrder: 'monthFirst' },
+};
+const UNGROUPED_NUMBER: Notation = {
+  type: 'number',
+  parse: (text) => (/[,\s]/.test(text) ? null : parseNumberText(text, '.')),
+};
+const DECLARED_NUMBER: Notation = {
+  type: 'number',
+  parse: (text) => (Number.isFinite(Number(text)) ? Number(text) : null),
+};
+const ISO_DATE: Notation = { type: 'date', parse: parseIsoDate };
+const TIMESTAMP: Notation = {
+  type: 'dateTime',
+  parse: (text) => (isUtcTimestamp(text) ? text : null),
+};
+
+/** What a column's text may turn out to be. Text that fits none of them makes it a text field. */
+const NOTATIONS = {
+  text: [],
+  number: [DECLARED_NUMBER],
+  date: [ISO_DATE],
+  dateTime: [TIMESTAMP],
+  /** A string in a format that has numbers but no dates. */
+  string: [ISO_DATE, TIMESTAMP],
+  /** Written by a program, without a declared type. */
+  untyped: [UNGROUPED_NUMBER, ISO_DATE, TIMESTAMP],
+  /** Typed by a person, or formatted for one. */
+  localized: [POINT_NUMBER, COMMA_NUMBER, DAY_FIRST_DATE, MONTH_FIRST_DATE, TIMESTAMP],
+} satisfies Record<string, Notation[]>;
+
+export type ColumnKind = keyof typeof NOTATIONS;
+
+export interface SourceColumn {
+  name: string;
+  kind: ColumnKind;
+  /** Those that fit all text so far. */
+  notations: readonly Notation[];
+  hasText: boolean;
+  hasNumbers: boolean;
+  /** The first text that two of the notations read differently. */
+  ambiguousText: string | null;
+}
+
+/** Both pairs of rival notations read this the same. */
+const UNAMBIGUOUS_TEXT = /^(?:-?[1-9]\d{0,14}|0)$/;
+
+function observeText(column: SourceColumn, text: string): void {
+  const { notations } = column;
+  const isKnownNumber = column.hasText && notations[0]?.type === 'number';
+  column.hasText = true;
+  if (isKnownNumber && UNAMBIGUOUS_TEXT.test(text)) return;
+  if (notations.length === 1) {
+    if (notations[0]?.parse(text) === null) column.notations = [];
+    return;
+  }
+  const values = notations.map(({ parse }) => parse(text));
+  const [first, second = first] = values.filter((value) => value !== null);
+  if (first !== second) column.ambiguousText ??= text;
+  column.notations = notations.filter((_, index) => values[index] !== null);
+}
+
+/** The columns of a table, with what their values have shown about their types. */
+export class SourceColumns {
+  readonly list: SourceColumn[] = [];
+  private readonly indexesByName = new Map<string, number>();
+
+  /** Appends a column, even when its name repeats, and returns its index. */
+  add(name: string, kind: ColumnKind): number {
+    const index = this.list.length;
+    assertWithinLimit('fieldCount', index + 1);
+    const notations = NOTATIONS[kind];
+    this.list.push({
+      name,
+      kind,
+      notations,
+      hasText: false,
+      hasNumbers: false,
+      ambiguousText: null,
+    });
+    this.indexesByName.set(name, index);
+    return index;
+  }
+
+  getOrAddIndex(name: string, kind: ColumnKind): number {
+    return this.indexesByName.get(name) ?? this.add(name, kind);
+  }
+
+  observe(values: readonly (DataValue | undefined)[]): void {
+    for (let index = 0; index < values.length; index++) {
+      const column = this.list[index];
+      const value = values[index];
+      if (column === undefined || value === null || value === undefined) continue;
+      if (typeof value === 'number') column.hasNumbers = true;
+      else if (column.notations.length === 0) column.hasText ||= value !== '';
+      else if (value.trim() !== '') observeText(column, value.trim());
+    }
+  }
+}
+
+/** Returns the conventions that the file's unambiguous columns show, where they all agree. */
+export function inferConventions(columns: readonly SourceColumn[]): ReadAnswers {
+  const conventions: ReadAnswers = {};
+  const shown = new Set(
+    columns.flatMap(({ notations }) => (notations.length === 1 ? notations : [])),
+  );
+  for (const rivals of [
+    [POINT_NUMBER, COMMA_NUMBER],
+    [DAY_FIRST_DATE, MONTH_FIRST_DATE],
+  ]) {
+    const [notation, rival] = rivals.filter((candidate) => shown.has(candidate));
+    if (rival === undefined) Object.assign(conventions, notation?.answer);
+  }
+  return conventions;
+}
+
+function chooseNotation(column: SourceColumn, answers: ReadAnswers): Notation | undefined {
+  const { name, notations, ambiguousText } = column;
+  if (notations.length < 2 || ambiguousText === null) return notations[0];
+  const kind = notations[0]?.type === 'date' ? 'dateOrder' : 'decimalSeparator';
+  const notation = notations.find(({ answer }) => answer?.[kind] === answers[kind]);
+  if (notation) return notation;
+  throw new QuestionError({ kind, columnName: name, sampleValue: ambiguousText });
+}
+
+export interface ColumnType {
+  type: DataFieldType;
+  convert(value: DataValue | undefined): DataValue;
+}
+
+const TEXT_TYPE: ColumnType = { type: 'text', convert: (value) => String(value ?? '') || null };
+
+/** Returns the narrowest type that holds every value, or asks when two notations differ. */
+export function resolveColumnType(column: SourceColumn, answers: ReadAnswers): ColumnType {
+  const { hasText, hasNumbers, notations } = column;
+  if (!hasText && hasNumbers) {
+    return { type: 'number', convert: (value) => (typeof value === 'number' ? value : null) };
+  }
+  if (!hasText && notations.length > 1) return TEXT_TYPE;
+  const notation = chooseNotation(column, answers);
+  if (notation === undefined || (hasNumbers && notation.type !== 'number')) return TEXT_TYPE;
+  return {
+    type: notation.type,
+    convert(value) {
+      if (typeof value !== 'string') return value ?? null;
+      const text = value.trim();
+      return text === '' ? null : notation.parse(text);
+    },
+  };
+}

@@ -1,0 +1,186 @@
+import { unwrapLongitude } from '../../geo/angles.ts';
+import type { Transform } from '../../geo/crs/datum-shift.ts';
+import { closeRing, isSamePosition } from '../../geo/planar.ts';
+import type { Geometry, Position } from '../../geo/types.ts';
+import { assertWithinLimit } from './limits.ts';
+import type { SkipReason } from './source.ts';
+
+/** Data in 0° to 360°, and shapes that continue past the antimeridian, are in range. */
+const MAX_LONGITUDE = 360;
+
+/** Rounding in other software leaves a pole slightly beyond 90°. */
+const MAX_LATITUDE = 90.000001;
+
+/** What a parser returns for a geometry that it recognizes but cannot represent. */
+export const UNSUPPORTED_GEOMETRY = { type: 'Unsupported' };
+
+/** What a parser returns for a geometry that it cannot decode. */
+export const MALFORMED_GEOMETRY = { type: 'Malformed' };
+
+export function isLongitudeLatitude(x: number, y: number): boolean {
+  return Math.abs(x) <= MAX_LONGITUDE && Math.abs(y) <= MAX_LATITUDE;
+}
+
+/** Leaves a ring around a pole, and an edge along the whole width of the map, as they are. */
+function unwrapPath(path: Position[], referenceLongitude: number): Position[] {
+  let previous = referenceLongitude;
+  const unwrapped = path.map((position): Position => {
+    const isNear = Math.abs(position[0] - previous) <= 180;
+    previous = isNear ? position[0] : unwrapLongitude(position[0], previous);
+    if (isNear) return position;
+    return position.length === 3 ? [previous, position[1], position[2]] : [previous, position[1]];
+  });
+  const isOpened = path[0]?.[0] === path.at(-1)?.[0] && unwrapped[0]?.[0] !== previous;
+  const spansMap = path.some(([x], index) => Math.abs(x - (path[index - 1]?.[0] ?? x)) === 360);
+  return isOpened || spansMap ? path : unwrapped;
+}
+
+/** Validates geometries that are shaped like GeoJSON, and converts them to WGS84. */
+export class GeometryConverter {
+  /** Of the last geometry. */
+  vertexCount = 0;
+  /** The first position that the source has, and the first beyond longitude and latitude. */
+  firstCoordinates: number[] | null = null;
+  outOfRangeCoordinates: number[] | null = null;
+
+  private readonly toWgs84: Transform | null;
+  private readonly hasShortestEdges: boolean;
+  private problem: SkipReason | null = null;
+  private isMulti = false;
+  private points: Position[] = [];
+  private lines: Position[][] = [];
+  private polygons: Position[][][] = [];
+
+  constructor(toWgs84: Transform | null, hasShortestEdges: boolean) {
+    this.toWgs84 = toWgs84;
+    this.hasShortestEdges = hasShortestEdges;
+  }
+
+  /** Returns one geometry for each type in `source`. Parts without extent are left out. */
+  convert(source: unknown): Geometry[] | SkipReason {
+    this.vertexCount = 0;
+    this.problem = null;
+    this.isMulti = false;
+    this.points = [];
+    this.lines = [];
+    this.polygons = [];
+    this.addGeometry(source, 0);
+    if (this.problem !== null) return this.problem;
+    const geometries = this.listGeometries();
+    if (geometries.length > 0) return geometries;
+    return this.vertexCount === 0 ? 'noGeometry' : 'invalidGeometry';
+  }
+
+  private listGeometries(): Geometry[] {
+    const { points, lines, polygons, isMulti } = this;
+    const geometries: Geometry[] = [];
+    if (points[0]) {
+      geometries.push(
+        isMulti || points.length > 1
+          ? { type: 'MultiPoint', coordinates: points }
+          : { type: 'Point', coordinates: points[0] },
+      );
+    }
+    if (lines[0]) {
+      geometries.push(
+        isMulti || lines.length > 1
+          ? { type: 'MultiLineString', coordinates: lines }
+          : { type: 'LineString', coordinates: lines[0] },
+      );
+    }
+    if (polygons[0]) {
+      geometries.push(
+        isMulti || polygons.length > 1
+          ? { type: 'MultiPolygon', coordinates: polygons }
+          : { type: 'Polygon', coordinates: polygons[0] },
+      );
+    }
+    return geometries;
+  }
+
+  private addGeometry(source: unknown, depth: number): void {
+    if (source === null || source === undefined) return;
+    const { type, coordinates, geometries } = source as Record<string, unknown>;
+    if (type === 'Point') return this.addPoint(coordinates);
+    if (type === 'LineString') return this.addLine(coordinates);
+    if (type === 'Polygon') return this.addPolygon(coordinates);
+    if (type === 'GeometryCollection') {
+      assertWithinLimit('nestingDepth', depth);
+      return this.toArray(geometries).forEach((member) => this.addGeometry(member, depth + 1));
+    }
+    if (typeof type === 'string' && type.startsWith('Multi')) {
+      this.isMulti = true;
+      const parts = this.toArray(coordinates);
+      if (type === 'MultiPoint') return parts.forEach((part) => this.addPoint(part));
+      if (type === 'MultiLineString') return parts.forEach((part) => this.addLine(part));
+      if (type === 'MultiPolygon') return parts.forEach((part) => this.addPolygon(part));
+    }
+    this.problem ??= source === UNSUPPORTED_GEOMETRY ? 'unsupportedGeometry' : 'invalidGeometry';
+  }
+
+  private addPoint(source: unknown): void {
+    if (this.toArray(source).length > 0) this.points.push(this.toPosition(source));
+  }
+
+  private addLine(source: unknown): void {
+    const path = this.toPath(source);
+    if (path.length >= 2) this.lines.push(path);
+  }
+
+  private addPolygon(source: unknown): void {
+    const rings: Position[][] = [];
+    for (const sourceRing of this.toArray(source)) {
+      const path = this.toPath(sourceRing, rings[0]?.[0]?.[0]);
+      const [first, last] = [path[0], path.at(-1)];
+      const ring = first && last && !isSamePosition(first, last) ? closeRing(path) : path;
+      if (ring.length >= 4) rings.push(ring);
+      else if (rings.length === 0) return;
+    }
+    if (rings.length > 0) this.polygons.push(rings);
+  }
+
+  private toArray(source: unknown): unknown[] {
+    if (Array.isArray(source)) return source;
+    this.problem ??= 'invalidGeometry';
+    return [];
+  }
+
+  private toPath(source: unknown, referenceLongitude?: number): Position[] {
+    const vertices = this.toArray(source);
+    assertWithinLimit('vertexCount', this.vertexCount + vertices.length);
+    const path = vertices.map((vertex) => this.toPosition(vertex));
+    return this.hasShortestEdges ? unwrapPath(path, referenceLongitude ?? path[0]?.[0] ?? 0) : path;
+  }
+
+  private toPosition(source: unknown): Position {
+    const vertex = this.toArray(source);
+    const sourceX = vertex[0];
+    const sourceY = vertex[1];
+    const z = vertex[2];
+    this.vertexCount++;
+    if (!isFiniteNumber(sourceX) || !isFiniteNumber(sourceY)) {
+      this.problem ??= 'invalidGeometry';
+      return [0, 0];
+    }
+    this.firstCoordinates ??= [sourceX, sourceY];
+    const coordinates = this.toWgs84 && transformSafely(this.toWgs84, sourceX, sourceY);
+    const x = coordinates ? (coordinates[0] ?? NaN) : sourceX;
+    const y = coordinates ? (coordinates[1] ?? NaN) : sourceY;
+    if (!isLongitudeLatitude(x, y)) {
+      this.outOfRangeCoordinates ??= [sourceX, sourceY];
+      this.problem ??= 'coordinatesOutOfRange';
+    }
+    return isFiniteNumber(z) ? [x, y, z] : [x, y];
+  }
+}
+
+const isFiniteNumber = Number.isFinite as (value: unknown) => value is number;
+
+/** proj4 throws for some coordinates that a projection does not define. */
+function transformSafely(transform: Transform, x: number, y: number): number[] {
+  try {
+    return transform([x, y]);
+  } catch {
+    return [];
+  }
+}

@@ -1,0 +1,134 @@
+import { createCorruptFileError } from '../mbtiles/errors.ts';
+import { ByteCursor, decodeAscii, readBytes, toDataView } from '../reading/bytes.ts';
+import { assertWithinLimit } from '../reading/limits.ts';
+import { LAYER_COLUMN_NAME, memoizeTables } from '../reading/named-tables.ts';
+import type { ReaderResult, RecordSink, Source, SourceTable } from '../reading/source.ts';
+import { createDecoder, type Decode } from '../reading/text.ts';
+import { listZipEntries, type ZipEntry } from '../reading/zip.ts';
+import { decodeDbfRecord, readDbfEncoding, readDbfLayout, toEncodingLabel } from './dbf-reader.ts';
+import type { DbfLayout } from './dbf-reader.ts';
+import { decodeShape } from './shp-reader.ts';
+
+const SHP_FILE_CODE = 9994;
+const SHP_HEADER_SIZE_BYTES = 100;
+const RECORD_HEADER_SIZE_BYTES = 8;
+const MAX_SIDECAR_SIZE_BYTES = 16 * 1024;
+const FLUSH_INTERVAL_BYTES = 32 * 1024;
+
+/** How our writer ends the name of a set. */
+const OWN_SET_NAME = /_(point|line|polygon)s$/;
+
+interface ShapefileSet {
+  name: string;
+  shp: ZipEntry;
+  dbf: ZipEntry | undefined;
+  crs: string | null;
+  declaredEncoding: string | undefined;
+}
+
+async function readSidecar(entry: ZipEntry | undefined): Promise<string | undefined> {
+  const text = entry && decodeAscii(await readBytes(entry, MAX_SIDECAR_SIZE_BYTES));
+  return text?.replace(/^\xef\xbb\xbf|\0/g, '').trim() || undefined;
+}
+
+async function listSets(entries: readonly ZipEntry[]): Promise<ShapefileSet[]> {
+  const entriesByName = new Map(entries.map((entry) => [entry.name.toLowerCase(), entry]));
+  const sets: ShapefileSet[] = [];
+  for (const shp of entries.filter(({ name }) => /\.shp$/i.test(name))) {
+    assertWithinLimit('layerCount', sets.length + 1);
+    const stem = shp.name.slice(0, -'.shp'.length);
+    const findEntry = (extension: string): ZipEntry | undefined =>
+      entriesByName.get(`${stem}.${extension}`.toLowerCase());
+    const dbf = findEntry('dbf');
+    const codePage = await readSidecar(findEntry('cpg'));
+    sets.push({
+      name: stem.slice(stem.lastIndexOf('/') + 1),
+      shp,
+      dbf,
+      crs: (await readSidecar(findEntry('prj'))) ?? null,
+      declaredEncoding: codePage
+        ? toEncodingLabel(codePage)
+        : dbf && readDbfEncoding(await readBytes(dbf, 32)),
+    });
+  }
+  return sets;
+}
+
+interface SetReader {
+  shp: ByteCursor;
+  /** Null for a set without a `.dbf`. */
+  dbf: ByteCursor | null;
+  decode: Decode;
+  sink: RecordSink;
+  flush(fraction: number): Promise<void>;
+}
+
+async function readShpSizeBytes(shp: ByteCursor): Promise<number> {
+  const header = toDataView(await shp.read(SHP_HEADER_SIZE_BYTES));
+  if (header.getInt32(0) !== SHP_FILE_CODE) throw createCorruptFileError('.shp has no file code');
+  // Lengths count 16-bit words.
+  return 2 * header.getUint32(24);
+}
+
+async function readSet(
+  set: ShapefileSet,
+  { shp, dbf, decode, sink, flush }: SetReader,
+): Promise<void> {
+  const shpSizeBytes = await readShpSizeBytes(shp);
+  const layout: DbfLayout | null = dbf && (await readDbfLayout(dbf, decode));
+  const { fields = [], recordSizeBytes = 0 } = layout ?? {};
+  const isOwnExport = OWN_SET_NAME.test(set.name) && fields[0]?.name === LAYER_COLUMN_NAME;
+  const getTable = memoizeTables((name): SourceTable => {
+    const table = sink.createTable({ name, crs: set.crs });
+    table.hasSharedColumns = isOwnExport;
+    for (const field of fields.slice(isOwnExport ? 1 : 0))
+      table.columns.add(field.name, field.kind);
+    return table;
+  });
+
+  let recordCount = 0;
+  let unflushedBytes = 0;
+  for (let offset = SHP_HEADER_SIZE_BYTES; offset < shpSizeBytes; recordCount++) {
+    if (!shp.has(RECORD_HEADER_SIZE_BYTES)) await shp.fill(RECORD_HEADER_SIZE_BYTES);
+    const contentSizeBytes = 2 * toDataView(shp.take(RECORD_HEADER_SIZE_BYTES)).getUint32(4);
+    assertWithinLimit('recordLength', contentSizeBytes);
+    if (!shp.has(contentSizeBytes)) await shp.fill(contentSizeBytes);
+    const geometry = decodeShape(shp.take(contentSizeBytes));
+    if (dbf && !dbf.has(recordSizeBytes)) await dbf.fill(recordSizeBytes);
+    const values = dbf ? decodeDbfRecord(dbf.take(recordSizeBytes), fields, decode) : [];
+    if (values) {
+      const layerName = isOwnExport ? values.shift() : null;
+      sink.addRecord(getTable(String(layerName || set.name)), { geometry, values });
+    }
+    offset += RECORD_HEADER_SIZE_BYTES + contentSizeBytes;
+    unflushedBytes += contentSizeBytes + recordSizeBytes;
+    if (unflushedBytes < FLUSH_INTERVAL_BYTES) continue;
+    unflushedBytes = 0;
+    await flush(offset / shpSizeBytes);
+  }
+  // Shapes and attributes are paired by position alone.
+  if (layout && layout.recordCount !== recordCount) {
+    throw createCorruptFileError(`.shp has ${recordCount} records, .dbf has ${layout.recordCount}`);
+  }
+}
+
+/** Reads every Shapefile in a ZIP archive, in any directory. */
+export async function readShapefile(source: Source, sink: RecordSink): Promise<ReaderResult> {
+  const sets = await listSets(await listZipEntries(source));
+  // An answer is about the sets that declare nothing. Only without those does it overrule.
+  const isAnswerOverruling = sets.every((set) => set.declaredEncoding !== undefined);
+  for (const [index, set] of sets.entries()) {
+    const { encoding } = source.answers;
+    const label = (isAnswerOverruling ? encoding : undefined) ?? set.declaredEncoding ?? encoding;
+    const shp = new ByteCursor(set.shp);
+    const dbf = set.dbf ? new ByteCursor(set.dbf) : null;
+    const flush = (fraction: number): Promise<void> => sink.flush((index + fraction) / sets.length);
+    try {
+      await readSet(set, { shp, dbf, decode: createDecoder(label ?? 'utf-8'), sink, flush });
+    } finally {
+      await shp.close();
+      await dbf?.close();
+    }
+  }
+  return {};
+}

@@ -1,0 +1,130 @@
+import { isInsideRing } from '../../geo/planar.ts';
+import type { Bounds, Position } from '../../geo/types.ts';
+import { calculateBounds } from '../../geo/bounds.ts';
+import { toDataView } from '../reading/bytes.ts';
+import { UNSUPPORTED_GEOMETRY } from '../reading/geometry.ts';
+import { assertWithinLimit } from '../reading/limits.ts';
+import { getWinding } from '../shapes.ts';
+
+// A shape type's last digit is its kind. Types 11 to 18 add Z, and 21 to 28 only M.
+const NULL_SHAPE = 0;
+const POINT = 1;
+const POLYLINE = 3;
+const POLYGON = 5;
+const MULTIPOINT = 8;
+const MULTIPATCH_TYPE = 31;
+
+/** The counts follow the shape type and the bounding box. */
+const COUNTS_OFFSET = 36;
+const POINT_SIZE_BYTES = 16;
+const Z_RANGE_SIZE_BYTES = 16;
+
+function readPositions(
+  view: DataView,
+  offset: number,
+  count: number,
+  zOffset: number | null,
+): Position[] {
+  assertWithinLimit('vertexCount', count);
+  const positions: Position[] = [];
+  for (let index = 0; index < count; index++) {
+    const x = view.getFloat64(offset + index * POINT_SIZE_BYTES, true);
+    const y = view.getFloat64(offset + index * POINT_SIZE_BYTES + 8, true);
+    positions.push(zOffset === null ? [x, y] : [x, y, view.getFloat64(zOffset + index * 8, true)]);
+  }
+  return positions;
+}
+
+function readVertices(view: DataView, offset: number, count: number, hasZ: boolean): Position[] {
+  const zOffset = offset + count * POINT_SIZE_BYTES + Z_RANGE_SIZE_BYTES;
+  return readPositions(view, offset, count, hasZ ? zOffset : null);
+}
+
+function readParts(view: DataView, hasZ: boolean): Position[][] {
+  const partCount = view.getUint32(COUNTS_OFFSET, true);
+  const vertexCount = view.getUint32(COUNTS_OFFSET + 4, true);
+  const partsOffset = COUNTS_OFFSET + 8;
+  const vertices = readVertices(view, partsOffset + 4 * partCount, vertexCount, hasZ);
+  const parts: Position[][] = [];
+  let startIndex = 0;
+  for (let index = 1; index <= Math.min(partCount, vertexCount); index++) {
+    const endIndex =
+      index < partCount ? view.getUint32(partsOffset + 4 * index, true) : vertexCount;
+    if (endIndex < startIndex) throw new RangeError(`part ${index} starts before the previous one`);
+    if (endIndex > startIndex) parts.push(vertices.slice(startIndex, endIndex));
+    startIndex = endIndex;
+  }
+  return parts.filter((part) => part.length > 0);
+}
+
+interface Shell {
+  rings: Position[][];
+  bounds: Bounds;
+}
+
+function getBoxArea({ bounds: [west, south, east, north] }: Shell): number {
+  return (east - west) * (north - south);
+}
+
+/** Returns the smallest shell around the hole. A hole can touch its shell, so vertices vote. */
+function findShell(shells: readonly Shell[], hole: readonly Position[]): Shell | undefined {
+  const [west, south, east, north] = calculateBounds(hole);
+  const candidates = shells
+    .filter(
+      ({ bounds }) =>
+        bounds[0] <= west && bounds[1] <= south && bounds[2] >= east && bounds[3] >= north,
+    )
+    .sort((first, second) => getBoxArea(first) - getBoxArea(second));
+  if (candidates.length < 2) return candidates[0];
+  const isAround = ({ rings: [ring = []] }: Shell): boolean =>
+    hole.slice(0, 3).filter((position) => isInsideRing(position, ring)).length >= 2;
+  return candidates.find(isAround);
+}
+
+/** Shells are clockwise. A counterclockwise ring outside every shell is a shell too. */
+function groupRings(rings: readonly Position[][]): Position[][][] {
+  if (rings.length === 1) return [[...rings]];
+  const toShell = (ring: Position[]): Shell => ({ rings: [ring], bounds: calculateBounds(ring) });
+  const shells = rings.filter((ring) => getWinding(ring) === 'clockwise').map(toShell);
+  for (const ring of rings.filter((candidate) => getWinding(candidate) !== 'clockwise')) {
+    const shell = findShell(shells, ring);
+    if (shell) shell.rings.push(ring);
+    else shells.push(toShell(ring));
+  }
+  return shells.map((shell) => shell.rings);
+}
+
+/** Decodes the content of a `.shp` record as a GeoJSON geometry, or null for a null shape. */
+export function decodeShape(bytes: Uint8Array): object | null {
+  const view = toDataView(bytes);
+  const shapeType = view.getUint32(0, true);
+  if (shapeType === MULTIPATCH_TYPE) return UNSUPPORTED_GEOMETRY;
+  const hasZ = shapeType > 10 && shapeType < 20;
+  switch (shapeType % 10) {
+    case NULL_SHAPE:
+      return null;
+    case POINT: {
+      const zOffset = hasZ ? 4 + POINT_SIZE_BYTES : null;
+      return { type: 'Point', coordinates: readPositions(view, 4, 1, zOffset)[0] };
+    }
+    case MULTIPOINT: {
+      const count = view.getUint32(COUNTS_OFFSET, true);
+      return {
+        type: 'MultiPoint',
+        coordinates: readVertices(view, COUNTS_OFFSET + 4, count, hasZ),
+      };
+    }
+    case POLYLINE: {
+      const parts = readParts(view, hasZ);
+      if (parts.length === 1) return { type: 'LineString', coordinates: parts[0] };
+      return { type: 'MultiLineString', coordinates: parts };
+    }
+    case POLYGON: {
+      const polygons = groupRings(readParts(view, hasZ));
+      if (polygons.length === 1) return { type: 'Polygon', coordinates: polygons[0] };
+      return { type: 'MultiPolygon', coordinates: polygons };
+    }
+    default:
+      return UNSUPPORTED_GEOMETRY;
+  }
+}

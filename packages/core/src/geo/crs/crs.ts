@@ -1,0 +1,92 @@
+import proj4 from 'proj4';
+import { createDatumShift, type Transform } from './datum-shift.ts';
+import { findDatum, findEpsgSystem, type Datum } from './registry.ts';
+
+export const WGS84_CODE = 'EPSG:4326';
+
+export type CrsProblem = 'unknownCrs' | 'unknownDatum';
+
+/** `toWgs84` is null when the coordinates are WGS84 already. */
+export type ResolvedCrs = { toWgs84: Transform | null } | { problem: CrsProblem };
+
+const GEOGRAPHIC_PROJECTION = '+proj=longlat';
+
+/** `4326`, `EPSG:4326`, or an OGC URN or URL. */
+const EPSG_CODE = /^(?:(?:urn:.*:|https?:.*\/)?EPSG[:/](?:[\d.]*[:/])?)?(\d+)$/i;
+const CRS84_NAME = /^(?:.*[:/])?CRS:?84$/i;
+
+/** The identifier of the outermost WKT node, which is the last one in the text. */
+const WKT_EPSG_CODE = /(?:AUTHORITY|ID)\["EPSG",\s*"?(\d+)"?\]\s*\]$/;
+const WKT_DATUM_NAME = /\b(DATUM|ENSEMBLE)\["([^"]*)"/;
+const WKT_ELLIPSOID = /(?:SPHEROID|ELLIPSOID)\["[^"]*",\s*([\d.]+),\s*([\d.]+)/;
+const WKT_SHIFT = /,\s*TOWGS84\[([^\]]*)\]/;
+const WKT_IDENTIFIERS = /,\s*(?:AUTHORITY|ID)\[[^\]]*\]/g;
+
+/** ArcGIS appends the vertical system after the horizontal one. */
+const ESRI_VERTICAL_SYSTEM = /,\s*VERTCS\[.*$/s;
+
+/** proj4 shifts no datum that it cannot name, so this only undoes the projection. */
+function createUnprojection(definition: string, isAxisEnforced: boolean): Transform {
+  const converter = proj4(definition, 'WGS84');
+  return (coordinates) => converter.forward(coordinates, isAxisEnforced);
+}
+
+function combineTransforms(unproject: Transform, datum: Omit<Datum, 'names'>): ResolvedCrs {
+  const shift = createDatumShift(datum);
+  return { toWgs84: shift ? (coordinates) => shift(unproject(coordinates)) : unproject };
+}
+
+function resolveEpsgCode(code: string): ResolvedCrs | null {
+  const system = findEpsgSystem(code);
+  if (system === null) return null;
+  const { projection, datum } = system;
+  if (projection === GEOGRAPHIC_PROJECTION) return { toWgs84: createDatumShift(datum) };
+  // A projection such as Web Mercator brings its own sphere.
+  const definition = /\+(a|R)=/.test(projection) ? projection : `${projection} ${datum.ellipsoid}`;
+  return combineTransforms(createUnprojection(definition, projection.includes('+axis')), datum);
+}
+
+function readWktDatum(wkt: string): Omit<Datum, 'names'> | null {
+  const registeredDatum = findDatum(WKT_DATUM_NAME.exec(wkt)?.[2] ?? '');
+  if (registeredDatum) return registeredDatum;
+  const [, parameters] = WKT_SHIFT.exec(wkt) ?? [];
+  const [, semiMajorAxisM, inverseFlattening] = WKT_ELLIPSOID.exec(wkt) ?? [];
+  if (parameters === undefined || semiMajorAxisM === undefined) return null;
+  return {
+    ellipsoid: `+a=${semiMajorAxisM} +rf=${inverseFlattening}`,
+    shifts: [[-180, -90, 180, 90, ...parameters.split(',').map(Number)]],
+  };
+}
+
+function resolveWkt(wkt: string): ResolvedCrs {
+  const datum = readWktDatum(wkt);
+  if (datum === null) return { problem: WKT_DATUM_NAME.test(wkt) ? 'unknownDatum' : 'unknownCrs' };
+  const definition = wkt
+    .replace(WKT_DATUM_NAME, '$1["unknown"')
+    .replace(WKT_SHIFT, '')
+    .replace(WKT_IDENTIFIERS, '');
+  const isInGreenwichDegrees = /^GEOGCS.*PRIMEM\["Greenwich".*UNIT\["degree/is.test(definition);
+  if (isInGreenwichDegrees) return { toWgs84: createDatumShift(datum) };
+  return combineTransforms(createUnprojection(definition, false), datum);
+}
+
+/**
+ * Resolves an EPSG code or WKT in the OGC or ESRI dialect. Coordinates are always easting or
+ * longitude first, as files store them. A datum whose shift is not known is a problem, never zero.
+ */
+export function resolveCrs(text: string): ResolvedCrs {
+  const definition = text.trim().replace(ESRI_VERTICAL_SYSTEM, '');
+  if (CRS84_NAME.test(definition)) return { toWgs84: null };
+  try {
+    const code = (EPSG_CODE.exec(definition) ?? WKT_EPSG_CODE.exec(definition))?.[1];
+    return (code === undefined ? null : resolveEpsgCode(code)) ?? resolveWkt(definition);
+  } catch {
+    // proj4 throws for a projection method that it lacks and for malformed WKT.
+    return { problem: 'unknownCrs' };
+  }
+}
+
+/** Returns the name that WKT gives to the system, or else the definition itself. */
+export function getCrsName(definition: string): string {
+  return /\["([^"]*)"/.exec(definition)?.[1] ?? definition.trim().slice(0, 80);
+}
