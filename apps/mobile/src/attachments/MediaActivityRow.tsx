@@ -1,0 +1,92 @@
+import { MAX_LEVEL_COUNT, MAX_VOICE_DURATION_S } from '@offline-mapper/core/model/attachment.ts';
+import Square from 'lucide-react-native/icons/square';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { formatDuration } from '../text/dates.ts';
+import { describeError } from '../text/errors.ts';
+import { Button } from '../ui/Button.tsx';
+import { ButtonRow } from '../ui/ButtonRow.tsx';
+import { Card } from '../ui/Card.tsx';
+import { IconButton } from '../ui/IconButton.tsx';
+import { Notice } from '../ui/Notice.tsx';
+import { ProgressBar } from '../ui/ProgressBar.tsx';
+import { Text } from '../ui/Text.tsx';
+import { SPACE } from '../ui/tokens.ts';
+import { ATTACHMENT_LABELS, getAttachmentNoun } from './attachment-text.ts';
+import type { DraftMediaStore } from './draft-media-store.ts';
+import { VoiceBar } from './VoiceBar.tsx';
+import { Waveform } from './Waveform.tsx';
+
+/** Returns the latest levels, after as much silence as fills the waveform. */
+function getRecentLevels(levels: readonly number[]): number[] {
+  return Array.from(
+    { length: MAX_LEVEL_COUNT },
+    (_, index) => levels[levels.length - MAX_LEVEL_COUNT + index] ?? 0,
+  );
+}
+
+/** Shows a recording, a copy or a failed copy, with the controls that end it. */
+export function MediaActivityRow({ mediaStore }: { mediaStore: DraftMediaStore }): ReactNode {
+  const { activity, stopRecording, cancelCopy, retryFailedFiles, discardFailedFiles } =
+    useStore(mediaStore);
+
+  switch (activity.name) {
+    case 'idle':
+    case 'waiting':
+      return null;
+    case 'recording':
+      return (
+        <VoiceBar
+          isRecording
+          button={{ icon: Square, label: 'Stop recording', onPress: stopRecording }}
+          timeText={`${formatDuration(activity.durationS)} / ${formatDuration(MAX_VOICE_DURATION_S)}`}
+        >
+          <Waveform levels={getRecentLevels(activity.levels)} fraction={1} color="danger" />
+        </VoiceBar>
+      );
+    case 'storing': {
+      const label = `Adding ${getAttachmentNoun(activity.source.kind)}…`;
+      return (
+        <Card style={styles.copy}>
+          <View style={styles.progress}>
+            <Text variant="captionStrong">{label}</Text>
+            <ProgressBar label={label} fraction={activity.fraction} />
+          </View>
+          <IconButton icon={X} label="Stop adding" variant="plain" onPress={cancelCopy} />
+        </Card>
+      );
+    }
+    case 'failed': {
+      const [file, ...otherFiles] = activity.files;
+      const subject =
+        file && otherFiles.length === 0 ? ATTACHMENT_LABELS[file.source.kind] : 'Files';
+      const { title, detail } = describeError(activity.error);
+      return (
+        <View style={styles.failure}>
+          <Notice tone="danger" title={`${subject} not added yet`} detail={`${title} ${detail}`} />
+          <ButtonRow>
+            <Button
+              label={`Discard ${subject.toLowerCase()}`}
+              onPress={() => void discardFailedFiles()}
+            />
+            <Button label="Try again" onPress={retryFailedFiles} />
+          </ButtonRow>
+        </View>
+      );
+    }
+  }
+}
+
+const styles = StyleSheet.create({
+  copy: {
+    padding: SPACE.xs,
+    paddingLeft: SPACE.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+  },
+  progress: { flex: 1, gap: SPACE.xs },
+  failure: { gap: SPACE.sm },
+});

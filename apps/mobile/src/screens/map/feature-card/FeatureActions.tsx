@@ -1,0 +1,100 @@
+import type { Position } from '@offline-mapper/core/geo/types.ts';
+import type { Feature } from '@offline-mapper/core/model/feature.ts';
+import type { Layer } from '@offline-mapper/core/model/layer.ts';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAction } from '../../../hooks/use-action.ts';
+import { useFeatureEditor } from '../../../hooks/use-feature-editor.ts';
+import { useLocationAccess } from '../../../location/use-location-access.tsx';
+import { ShareCoordinatesSheet } from '../../../sharing/ShareCoordinatesSheet.tsx';
+import { useMapModeActions, useSheets, useToasts } from '../../../state/app-context.ts';
+import { formatFeatureName } from '../../../text/features.ts';
+import { Button } from '../../../ui/Button.tsx';
+import { Icon, type IconComponent } from '../../../ui/Icon.tsx';
+import { MenuSheet } from '../../../ui/MenuSheet.tsx';
+import { useColors } from '../../../ui/theme.ts';
+import { RADIUS, SIZE, SPACE } from '../../../ui/tokens.ts';
+import { Touchable } from '../../../ui/Touchable.tsx';
+import { useFeatureMenuItems } from './use-feature-menu-items.ts';
+
+interface SquareButtonProps {
+  icon: IconComponent;
+  label: string;
+  onPress: () => void;
+}
+
+function SquareButton({ icon, label, onPress }: SquareButtonProps): ReactNode {
+  const backgroundColor = useColors().surfaceMuted;
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={[styles.square, { backgroundColor }]}>
+      <Icon icon={icon} size={20} />
+    </Touchable>
+  );
+}
+
+interface FeatureActionsProps {
+  feature: Feature;
+  layer: Layer;
+  /** The position that stands for the feature. */
+  position: Position;
+}
+
+export function FeatureActions({ feature, layer, position }: FeatureActionsProps): ReactNode {
+  const { showSheet } = useSheets();
+  const { showError } = useToasts();
+  const { setMode } = useMapModeActions();
+  const { editFeature } = useFeatureEditor();
+  const ensureLocationAccess = useLocationAccess();
+  const menuItems = useFeatureMenuItems(feature, layer);
+  const edit = useAction(() => editFeature(feature.id).catch(showError));
+  const name = formatFeatureName(layer, feature.attributes);
+
+  async function startNavigation(): Promise<void> {
+    if (!(await ensureLocationAccess())) return;
+    setMode({ name: 'navigate', destination: { kind: 'feature', featureId: feature.id } });
+  }
+
+  return (
+    <View style={styles.row}>
+      <Button
+        label="Navigate"
+        icon={Navigation}
+        variant="primary"
+        style={styles.primaryButton}
+        onPress={() => void startNavigation().catch(showError)}
+      />
+      <View style={styles.secondaryButtons}>
+        <Button label="Edit" icon={Pencil} style={styles.editButton} onPress={() => edit.run()} />
+        <SquareButton
+          icon={Share}
+          label="Share coordinates"
+          onPress={() => showSheet(<ShareCoordinatesSheet name={name} position={position} />)}
+        />
+        <SquareButton
+          icon={Ellipsis}
+          label="More actions"
+          onPress={() =>
+            showSheet(<MenuSheet title={name} subtitle={layer.name} items={menuItems} />)
+          }
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  primaryButton: { flexGrow: 3, paddingHorizontal: SPACE.md },
+  secondaryButtons: { flexGrow: 1, flexDirection: 'row', gap: SPACE.sm },
+  editButton: { flexGrow: 1, paddingHorizontal: SPACE.md },
+  square: {
+    width: SIZE.touchTarget,
+    borderRadius: RADIUS.button,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

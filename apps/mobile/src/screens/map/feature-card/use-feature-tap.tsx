@@ -1,0 +1,70 @@
+import { identifyFeatures } from '@offline-mapper/core/collection/identify.ts';
+import { getGeometryType } from '@offline-mapper/core/geo/geometry.ts';
+import type { Position } from '@offline-mapper/core/geo/types.ts';
+import type { Feature } from '@offline-mapper/core/model/feature.ts';
+import { listLayers } from '@offline-mapper/core/storage/layers.ts';
+import { useMapPress, useMapStore } from '../../../map/map-context.ts';
+import {
+  useAppContext,
+  useMapModeActions,
+  useSheets,
+  useToasts,
+} from '../../../state/app-context.ts';
+import { formatCount } from '../../../text/numbers.ts';
+import { Sheet } from '../../../ui/Sheet.tsx';
+import { useOpenProject } from '../project-context.ts';
+import { TappedFeatureList } from './TappedFeatureList.tsx';
+
+/** Makes a tap open the card of the feature there, list several, or close the card on none. */
+export function useFeatureTap(): void {
+  const { storage, mapModeStore } = useAppContext();
+  const mapStore = useMapStore();
+  const { projectId } = useOpenProject();
+  const { setMode, resetMode } = useMapModeActions();
+  const { showSheet, hideSheet } = useSheets();
+  const { showError } = useToasts();
+
+  function openCard({ id }: Feature): void {
+    hideSheet();
+    setMode({ name: 'feature', featureId: id });
+  }
+
+  function showFeatures(features: Feature[]): void {
+    const [firstFeature] = features;
+    if (firstFeature === undefined) {
+      if (mapModeStore.getState().mode.name === 'feature') resetMode();
+    } else if (features.length === 1) {
+      openCard(firstFeature);
+    } else {
+      showSheet(
+        <Sheet title={`${formatCount(features.length, 'feature')} here`} isScrollable={false}>
+          <TappedFeatureList features={features} onSelect={openCard} />
+        </Sheet>,
+      );
+    }
+  }
+
+  async function handleTap(position: Position): Promise<void> {
+    const { camera, requestedCamera } = mapStore.getState();
+    const { mode } = mapModeStore.getState();
+    // The other handlers run now. One that moves the camera has taken the tap, as a cluster does.
+    await Promise.resolve();
+    if (mapStore.getState().requestedCamera !== requestedCamera) return;
+
+    const layerIds = listLayers(storage, projectId).flatMap((layer) =>
+      layer.isVisible ? layer.id : [],
+    );
+    const features = await identifyFeatures(storage, { layerIds, position, camera });
+    const currentMode = mapModeStore.getState().mode;
+    // Points are collected along a track, and could otherwise never be selected.
+    const isPointOnTrack =
+      currentMode.name === 'track' &&
+      features.some(({ geometry }) => getGeometryType(geometry) === 'point');
+    if (currentMode === mode || isPointOnTrack) showFeatures(features);
+  }
+
+  useMapPress('tap', (position) => {
+    handleTap(position).catch(showError);
+    return false;
+  });
+}
