@@ -1,6 +1,7 @@
 import { openDraftForm, startDraft } from '@offline-mapper/core/collection/drafts.ts';
 import { createSketch, addVertex } from '@offline-mapper/core/geo/sketch.ts';
 import type { Position } from '@offline-mapper/core/geo/types.ts';
+import type { Draft } from '@offline-mapper/core/model/draft.ts';
 import type { Layer } from '@offline-mapper/core/model/layer.ts';
 import { useNavigation } from '@react-navigation/native';
 import { useAppContext } from '../state/app-context.ts';
@@ -11,6 +12,8 @@ export interface FeatureEditor {
   addFeature: (layer: Layer, position?: Position) => Promise<void>;
   /** Starts at the form. */
   editFeature: (featureId: string) => Promise<void>;
+  /** Opens a stored draft at the step where it was left. */
+  continueDraft: (draft: Draft) => Promise<void>;
   showForm: () => Promise<void>;
   showGeometry: () => void;
   /** Returns the map to the mode that it had before editing. Call it once the draft has ended. */
@@ -51,6 +54,11 @@ export function useFeatureEditor(): FeatureEditor {
     async editFeature(featureId) {
       openDraft(await startDraft(storage, { featureId }));
       await showForm();
+    },
+    async continueDraft(draft) {
+      openDraft(draft);
+      if (draft.step === 'form') await showForm();
+      else showGeometry();
     },
     leaveGeometry() {
       const { mode, setMode } = mapModeStore.getState();

@@ -9,8 +9,13 @@ export interface DraftState {
   draft: Draft | null;
   /** Set while the latest change exists only in memory, because storing it failed. */
   saveError: unknown;
+  /** Whether drawn vertices snap to stored features. It lasts from one drawing to the next. */
+  isSnapEnabled: boolean;
+  toggleSnap: () => void;
   /** Opens a draft that `startDraft` or `loadDraft` returned. */
   openDraft: (draft: Draft) => void;
+  /** Drops the draft from memory. Its stored copy remains, to be offered again. */
+  closeDraft: () => void;
   /** Applies a change at once, and stores it in the background. */
   updateDraft: (update: (draft: Draft) => Draft) => void;
   /** Saves the draft as a feature and returns the feature's id. After a failure it stays open. */
@@ -32,7 +37,10 @@ export function createDraftStore(storage: Storage): DraftStore {
     return {
       draft: null,
       saveError: null,
+      isSnapEnabled: true,
+      toggleSnap: () => set({ isSnapEnabled: !get().isSnapEnabled }),
       openDraft: (draft) => set({ draft, saveError: null }),
+      closeDraft: () => set({ draft: null, saveError: null }),
       updateDraft(update) {
         const { draft: previous } = get();
         // A fix or a gesture can arrive just after the draft has ended.
@@ -46,12 +54,12 @@ export function createDraftStore(storage: Storage): DraftStore {
       },
       async commitOpenDraft() {
         const featureId = await commitDraft(storage, getOpenDraft());
-        set({ draft: null, saveError: null });
+        get().closeDraft();
         return featureId;
       },
       async discardOpenDraft() {
         await discardDraft(storage, getOpenDraft());
-        set({ draft: null, saveError: null });
+        get().closeDraft();
       },
     };
   });

@@ -1,7 +1,12 @@
+import { generalizeForView } from '../geo/generalize-view.ts';
+import { listPaths } from '../geo/geometry.ts';
 import type { Bounds, Geometry } from '../geo/types.ts';
 import type { Storage } from '../storage/context.ts';
 import { listFeaturesInBounds } from '../storage/feature-queries.ts';
 import { FEATURE_BUDGET } from '../storage/viewport.ts';
+
+/** Indexing more would stall the drawing, and that many in view are too dense to aim at. */
+const MAX_TARGET_VERTEX_COUNT = 20_000;
 
 export interface SnapTargetQuery {
   layerIds: readonly string[];
@@ -11,7 +16,7 @@ export interface SnapTargetQuery {
   excludedFeatureId?: string | null;
 }
 
-/** Returns the geometries for `buildSnapIndex`, or none when the map shows clusters in their place. */
+/** Returns the geometries for `buildSnapIndex`, or none when `bounds` holds too many. */
 export async function loadSnapTargets(
   storage: Storage,
   { layerIds, bounds, excludedFeatureId }: SnapTargetQuery,
@@ -19,5 +24,9 @@ export async function loadSnapTargets(
   const limit = FEATURE_BUDGET + 1;
   const features = await listFeaturesInBounds(storage, { layerIds, bounds, limit });
   if (features.length > FEATURE_BUDGET) return [];
-  return features.filter(({ id }) => id !== excludedFeatureId).map(({ geometry }) => geometry);
+  const targets = features
+    .filter(({ id }) => id !== excludedFeatureId)
+    .map(({ geometry }) => generalizeForView(geometry, bounds, 0));
+  const vertexCount = targets.flatMap(listPaths).reduce((count, path) => count + path.length, 0);
+  return vertexCount > MAX_TARGET_VERTEX_COUNT ? [] : targets;
 }

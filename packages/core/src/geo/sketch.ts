@@ -2,8 +2,7 @@ import { unwrapLongitude, wrapLongitude } from './angles.ts';
 import { calculatePolygonAreaM2 } from './area.ts';
 import { calculatePathLengthM } from './distance.ts';
 import { getGeometryType, listPaths, listPolygons, MIN_VERTEX_COUNT } from './geometry.ts';
-import { projectToWorld, unprojectFromWorld } from './mercator.ts';
-import { closeRing, interpolatePoint, listSegments, openRing, type Segment } from './planar.ts';
+import { closeRing, openRing } from './planar.ts';
 import type { Geometry, GeometryType, Position } from './types.ts';
 
 /** In a polygon part, path 0 is the shell and the others are holes. Other parts have one path. */
@@ -26,19 +25,6 @@ export interface Sketch {
   currentPath: PathRef;
   /** The selected vertex of `currentPath`. */
   selectedIndex: number | null;
-}
-
-/** A vertex, or a midpoint whose `ref` is the index that an inserted vertex takes. */
-export interface SketchHandle {
-  ref: VertexRef;
-  position: Position;
-}
-
-export interface SketchMeasurements {
-  vertexCount: number;
-  /** The length of a line, or the perimeter of a polygon including its holes. */
-  lengthM: number;
-  areaM2: number;
 }
 
 const FIRST_PATH: PathRef = { partIndex: 0, pathIndex: 0 };
@@ -80,7 +66,7 @@ export function convertToGeometry({ geometryType, isMultipart, parts }: Sketch):
   }
 }
 
-function getPath(sketch: Sketch, { partIndex, pathIndex }: PathRef): Position[] {
+export function getPath(sketch: Sketch, { partIndex, pathIndex }: PathRef): Position[] {
   const path = sketch.parts[partIndex]?.[pathIndex];
   if (!path) throw new RangeError(`sketch has no path ${pathIndex} in part ${partIndex}`);
   return path;
@@ -94,6 +80,25 @@ export function getVertex(sketch: Sketch, ref: VertexRef): Position {
 
 export function getSelectedVertex({ currentPath, selectedIndex }: Sketch): VertexRef | null {
   return selectedIndex === null ? null : { ...currentPath, vertexIndex: selectedIndex };
+}
+
+/** Returns the vertex that the next one follows: the selected one, or else the path's last. */
+export function getActiveVertex(sketch: Sketch): VertexRef | null {
+  const vertexIndex = sketch.selectedIndex ?? getPath(sketch, sketch.currentPath).length - 1;
+  return vertexIndex < 0 ? null : { ...sketch.currentPath, vertexIndex };
+}
+
+export function getActivePosition(sketch: Sketch): Position | null {
+  const ref = getActiveVertex(sketch);
+  return ref && getVertex(sketch, ref);
+}
+
+export function isSameVertex(first: VertexRef, second: VertexRef | null): boolean {
+  return (
+    first.partIndex === second?.partIndex &&
+    first.pathIndex === second.pathIndex &&
+    first.vertexIndex === second.vertexIndex
+  );
 }
 
 /** Selects a vertex and makes its path current. Null clears the selection. */
@@ -184,58 +189,41 @@ export function startHole(sketch: Sketch): Sketch {
   };
 }
 
+/** Makes the shell current again, and removes the part's empty holes. */
+export function finishHole(sketch: Sketch): Sketch {
+  const { partIndex } = sketch.currentPath;
+  const rings = (sketch.parts[partIndex] ?? []).filter((ring) => ring.length > 0);
+  return {
+    ...sketch,
+    parts: spliceItems(sketch.parts, partIndex, 1, [rings]),
+    currentPath: { partIndex, pathIndex: 0 },
+    selectedIndex: null,
+  };
+}
+
 function isCompleteRing(ring: Position[]): boolean {
   return ring.length >= MIN_VERTEX_COUNT.polygon;
 }
 
 /** Returns the path as it is drawn: closed once it is a complete ring. */
-function getOutline({ geometryType }: Sketch, path: Position[]): Position[] {
+export function getOutline({ geometryType }: Sketch, path: Position[]): Position[] {
   return geometryType === 'polygon' && isCompleteRing(path) ? closeRing(path) : path;
 }
 
-function calculateMidpoint([start, end]: Segment): Position {
-  const center = interpolatePoint(projectToWorld(start), projectToWorld(end), 0.5);
-  const [longitude, latitude] = unprojectFromWorld(center);
-  if (start[2] === undefined || end[2] === undefined) return [longitude, latitude];
-  return [longitude, latitude, (start[2] + end[2]) / 2];
+export function countVertices({ parts }: Sketch): number {
+  return parts.flat().reduce((vertexCount, path) => vertexCount + path.length, 0);
 }
 
-function listHandles(
-  sketch: Sketch,
-  listPathPositions: (path: Position[]) => Position[],
-  firstIndex: number,
-): SketchHandle[] {
-  return sketch.parts.flatMap((paths, partIndex) =>
-    paths.flatMap((path, pathIndex) =>
-      listPathPositions(path).map((position, index) => ({
-        ref: { partIndex, pathIndex, vertexIndex: firstIndex + index },
-        position,
-      })),
-    ),
-  );
+/** Returns the length of a line, or the perimeter of a polygon including its holes. */
+export function calculateSketchLengthM(sketch: Sketch): number {
+  const outlines = sketch.parts.flat().map((path) => getOutline(sketch, path));
+  return outlines.reduce((lengthM, outline) => lengthM + calculatePathLengthM(outline), 0);
 }
 
-export function listVertices(sketch: Sketch): SketchHandle[] {
-  return listHandles(sketch, (path) => path, 0);
-}
-
-/** Returns the middle of each edge. Pass one's `ref` and `position` to `insertVertex`. */
-export function listMidpoints(sketch: Sketch): SketchHandle[] {
-  const listPathMidpoints = (path: Position[]): Position[] =>
-    listSegments(getOutline(sketch, path)).map(calculateMidpoint);
-  return listHandles(sketch, listPathMidpoints, 1);
-}
-
-export function measureSketch(sketch: Sketch): SketchMeasurements {
-  const measurements = { vertexCount: 0, lengthM: 0, areaM2: 0 };
-  for (const path of sketch.parts.flat()) {
-    measurements.vertexCount += path.length;
-    measurements.lengthM += calculatePathLengthM(getOutline(sketch, path));
-  }
-  for (const rings of sketch.geometryType === 'polygon' ? sketch.parts : []) {
-    measurements.areaM2 += Math.max(0, calculatePolygonAreaM2(rings.filter(isCompleteRing)));
-  }
-  return measurements;
+export function calculateSketchAreaM2({ geometryType, parts }: Sketch): number {
+  if (geometryType !== 'polygon') return 0;
+  const areasM2 = parts.map((rings) => calculatePolygonAreaM2(rings.filter(isCompleteRing)));
+  return areasM2.reduce((totalM2, areaM2) => totalM2 + Math.max(0, areaM2), 0);
 }
 
 function convertOpenPath(path: Position[]): Geometry[] {

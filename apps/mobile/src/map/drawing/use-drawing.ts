@@ -1,0 +1,67 @@
+import { listHandles, type SketchHandle } from '@offline-mapper/core/geo/sketch-handles.ts';
+import {
+  calculateSketchAreaM2,
+  calculateSketchLengthM,
+  convertToGeometry,
+  countVertices,
+  type Sketch,
+} from '@offline-mapper/core/geo/sketch.ts';
+import { findGeometryProblem, type GeometryProblem } from '@offline-mapper/core/geo/validity.ts';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useMapState } from '../map-context.ts';
+import { useViewportArea } from '../viewport-area.ts';
+import type { SketchStore } from './sketch-store.ts';
+
+/** A larger shape is measured and redrawn when a drag ends, not on each of its frames. */
+const MAX_LIVE_DRAG_VERTEX_COUNT = 300;
+
+/** The area and the validity of a larger shape take seconds, so they wait until it is saved. */
+const MAX_LIVE_CHECK_VERTEX_COUNT = 5000;
+
+/** What is derived from a sketch store for the map and the panel. */
+export interface Drawing {
+  store: SketchStore;
+  /** The sketch to show, which follows a drag unless it is too large. */
+  sketch: Sketch;
+  vertexCount: number;
+  lengthM: number;
+  /** Null for a shape that is too large to measure live, and for one whose edges cross. */
+  areaM2: number | null;
+  problem: GeometryProblem | null;
+  /** The handles of `sketch`. Null when too many vertices are in view. */
+  handles: SketchHandle[] | null;
+  /** The handles as they were before a drag, so that the touched view stays mounted. */
+  touchHandles: SketchHandle[] | null;
+}
+
+function analyzeSketch(
+  sketch: Sketch,
+): Pick<Drawing, 'vertexCount' | 'lengthM' | 'areaM2' | 'problem'> {
+  const size = { vertexCount: countVertices(sketch), lengthM: calculateSketchLengthM(sketch) };
+  if (size.vertexCount > MAX_LIVE_CHECK_VERTEX_COUNT)
+    return { ...size, areaM2: null, problem: null };
+  const problem = findGeometryProblem(convertToGeometry(sketch));
+  const hasArea = problem === null || problem.position === null;
+  return { ...size, problem, areaM2: hasArea ? calculateSketchAreaM2(sketch) : null };
+}
+
+export function useDrawing(store: SketchStore): Drawing {
+  const { bounds } = useViewportArea();
+  const zoom = useMapState((state) => state.settledCamera.zoom);
+  const restingSketch = useStore(store, (state) => state.current.sketch);
+  const draggedSketch = useStore(store, ({ drag }) =>
+    drag && countVertices(drag.sketch) <= MAX_LIVE_DRAG_VERTEX_COUNT ? drag.sketch : null,
+  );
+  const sketch = draggedSketch ?? restingSketch;
+  const analysis = useMemo(() => analyzeSketch(sketch), [sketch]);
+  const touchHandles = useMemo(
+    () => listHandles(restingSketch, bounds, zoom),
+    [restingSketch, bounds, zoom],
+  );
+  const handles = useMemo(
+    () => (draggedSketch ? listHandles(draggedSketch, bounds, zoom) : touchHandles),
+    [draggedSketch, bounds, zoom, touchHandles],
+  );
+  return { store, sketch, handles, touchHandles, ...analysis };
+}
