@@ -9,9 +9,11 @@ import { listLayers } from '@offline-mapper/core/storage/layers.ts';
 import { createProject, saveLastCamera } from '@offline-mapper/core/storage/projects.ts';
 import type { Services } from '@offline-mapper/mobile/services/services.ts';
 import { fetchSampleFile } from './device/samples.ts';
+import { addSampleTrack } from './sample-track.ts';
 
 interface SampleShapes {
   poles: Position[];
+  walk: Position[];
   fields: { name: string; crop: string; ring: Position[] }[];
 }
 
@@ -128,4 +130,5 @@ export async function loadSampleProject(
   for (const [index, position] of shapes.poles.entries()) {
     await addFeature('Poles', { type: 'Point', coordinates: position }, getPoleValues(index));
   }
+  await addSampleTrack(storage, projectId, shapes.walk);
 }

@@ -1,6 +1,7 @@
 import type { Storage } from '@offline-mapper/core/storage/storage.ts';
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
+import { createRecordingStore, type RecordingStore } from '../recording/recording-store.ts';
 import type { Services } from '../services/services.ts';
 import { createDraftStore, type DraftState, type DraftStore } from './draft-store.ts';
 import { createLocationStore, type LocationState, type LocationStore } from './location-store.ts';
@@ -14,6 +15,7 @@ export interface AppContextValue {
   draftStore: DraftStore;
   locationStore: LocationStore;
   mapModeStore: MapModeStore;
+  recordingStore: RecordingStore;
   sheetStore: SheetStore;
   toastStore: ToastStore;
 }
@@ -24,6 +26,7 @@ export function createAppContextValue(services: Services, storage: Storage): App
     draftStore: createDraftStore(storage),
     locationStore: createLocationStore(services),
     mapModeStore: createMapModeStore(),
+    recordingStore: createRecordingStore(),
     sheetStore: createSheetStore(),
     toastStore: createToastStore(),
   };

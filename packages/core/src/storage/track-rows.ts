@@ -26,6 +26,7 @@ export interface TrackRow {
   last_fix_at_ms: number | null;
   last_usable_fix_at_ms: number | null;
   filter_state: string | null;
+  recorder_id: string | null;
   created_at_ms: number;
   deleted_at_ms: number | null;
 }
@@ -56,6 +57,11 @@ export const TRACK_MIRROR: Mirror<'tracks', TrackRow> = {
     createdAtMs: row.created_at_ms,
   }),
 };
+
+/** Returns when the active track was last known to be in a running process. */
+export function getLastActivityMs(row: TrackRow): number {
+  return Math.max(row.last_fix_at_ms ?? 0, row.resumed_at_ms ?? row.created_at_ms);
+}
 
 export function selectTrackRow(sql: SqlExecutor, trackId: string): Promise<TrackRow> {
   return queryOne(sql, 'SELECT * FROM tracks WHERE id = ?', [trackId]);

@@ -1,8 +1,9 @@
 import { getBoundsCenter } from '../geo/bounds.ts';
-import { getMetersPerPixel } from '../geo/mercator.ts';
+import { fitCamera, getMetersPerPixel } from '../geo/mercator.ts';
 import type { Bounds, Position } from '../geo/types.ts';
 import type { Track } from '../model/track.ts';
 import type { Storage } from './context.ts';
+import { getEntity } from './entity-store.ts';
 import { listSearchBoxes } from './spatial-grid.ts';
 import { queryOne } from './sql.ts';
 import {
@@ -18,6 +19,8 @@ export const TRACK_VERTEX_BUDGET = 30_000;
 
 /** The tail keeps a full chunk for this many more points, while the map loads that chunk. */
 const TAIL_OVERLAP_POINT_COUNT = 8;
+
+const MAX_OUTLINE_ZOOM = 18;
 
 export interface TrackViewportQuery {
   trackIds: readonly string[];
@@ -73,6 +76,20 @@ export function loadTrackChunks(
       ...parameters,
     ]);
   });
+}
+
+/** Returns the track's stored chunks as lines, simplified for a picture of `sizePx` a side. */
+export async function loadTrackOutline(
+  storage: Storage,
+  trackId: string,
+  sizePx: number,
+): Promise<Position[][]> {
+  const bounds = getEntity(storage.store, 'tracks', trackId)?.bounds;
+  if (!bounds) return [];
+  const size = { width: sizePx, height: sizePx };
+  const { zoom } = fitCamera(bounds, { size, maxZoom: MAX_OUTLINE_ZOOM });
+  const chunks = await loadTrackChunks(storage, { trackIds: [trackId], bounds, zoom });
+  return chunks.flatMap(({ geometryJson }) => JSON.parse(geometryJson).coordinates);
 }
 
 /** Returns the lines of an active track that follow its full chunks. Load it for each new point. */

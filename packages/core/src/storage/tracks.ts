@@ -7,12 +7,16 @@ import { beginEdit, setRowDeleted, updateVersionedRow } from './revisions.ts';
 import { updateRow, type Columns } from './sql.ts';
 import { assertNoActiveTrack, selectTrackRow, TRACK_MIRROR } from './track-rows.ts';
 
-/** Returns the project's tracks, newest first. */
-export function listTracks({ store }: Storage, projectId: string): Track[] {
+/** Returns the tracks of `projectId`, newest first. */
+export function filterProjectTracks(tracks: readonly Track[], projectId: string): Track[] {
   const getTimeMs = (track: Track): number => track.startedAtMs ?? track.createdAtMs;
-  return listEntities(store, 'tracks')
+  return tracks
     .filter((track) => track.projectId === projectId)
     .sort((first, second) => getTimeMs(second) - getTimeMs(first));
+}
+
+export function listTracks({ store }: Storage, projectId: string): Track[] {
+  return filterProjectTracks(listEntities(store, 'tracks'), projectId);
 }
 
 /** Returns the one track that is recording or paused. */

@@ -4,7 +4,7 @@ import type { Storage } from '../storage/context.ts';
 import type { Transaction } from '../storage/database.ts';
 import { updateRow, type Columns } from '../storage/sql.ts';
 import { appendTrackPoints } from '../storage/track-append.ts';
-import { selectActiveTrackRow, type TrackRow } from '../storage/track-rows.ts';
+import { getLastActivityMs, selectActiveTrackRow, type TrackRow } from '../storage/track-rows.ts';
 import { filterFixes, type FilterState } from './fix-filter.ts';
 
 /** A retry filters the whole backlog again, so a long one is not retried with every batch. */
@@ -61,6 +61,20 @@ async function storeFixes(
   };
 }
 
+/**
+ * The system can restart the location task in a new process before any UI recovers the track.
+ * Returns the columns that take the time without a process out of the elapsed time.
+ */
+function excludeDowntime(storage: Storage, row: TrackRow, fixes: readonly Fix[]): Columns {
+  if (row.resumed_at_ms === null || row.recorder_id === storage.replicaId) return {};
+  const restartTimeMs = fixes.reduce(
+    (earliestMs, fix) => Math.min(earliestMs, fix.timestampMs),
+    storage.clock.now(),
+  );
+  const downtimeMs = Math.max(0, Math.round(restartTimeMs) - getLastActivityMs(row));
+  return { resumed_at_ms: row.resumed_at_ms + downtimeMs, recorder_id: storage.replicaId };
+}
+
 /** Hands the queued fixes to the track that is recording or paused, and returns its id. */
 export async function flushFixes(
   storage: Storage,
@@ -76,7 +90,11 @@ export async function flushFixes(
   if (row && fixes.length > 0) {
     const nowMs = storage.clock.now();
     const columns = await storeFixes(transaction, row, fixes, nowMs);
-    await updateRow(transaction, 'tracks', row.id, { ...columns, last_fix_at_ms: nowMs });
+    await updateRow(transaction, 'tracks', row.id, {
+      ...columns,
+      ...excludeDowntime(storage, row, fixes),
+      last_fix_at_ms: nowMs,
+    });
   }
   return row?.id ?? null;
 }

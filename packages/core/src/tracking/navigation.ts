@@ -38,7 +38,8 @@ export interface NearestFeature {
   distanceM: number;
 }
 
-function calculateArrow(
+/** `compassDeg` is the true heading, or null without a compass. */
+export function calculateArrow(
   bearingDeg: number,
   fix: Fix,
   compassDeg: number | null,

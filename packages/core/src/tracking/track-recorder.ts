@@ -12,6 +12,7 @@ import { storeLastChunk } from '../storage/track-chunks.ts';
 import { selectTrackPoints } from '../storage/track-points.ts';
 import {
   assertNoActiveTrack,
+  getLastActivityMs,
   selectTrackRow,
   TRACK_MIRROR,
   type TrackRow,
@@ -55,7 +56,16 @@ export async function recordFixes(
   }
 }
 
+/** Recording any track answers the offer to continue an interrupted one. */
+async function clearInterruptions(storage: Storage, transaction: Transaction): Promise<void> {
+  const rows = await transaction.query<{ id: string }>(
+    'UPDATE tracks SET is_interrupted = 0 WHERE is_interrupted = 1 RETURNING id',
+  );
+  for (const { id } of rows) await publishRow(storage, transaction, TRACK_MIRROR, id);
+}
+
 async function beginSegment(storage: Storage, transaction: Transaction, id: string): Promise<void> {
+  await clearInterruptions(storage, transaction);
   const row = await selectTrackRow(transaction, id);
   const [lastPoint] = await selectTrackPoints(transaction, row.key, row.point_count - 1, 1);
   const nowMs = storage.clock.now();
@@ -68,11 +78,11 @@ async function beginSegment(storage: Storage, transaction: Transaction, id: stri
   await updateRow(transaction, 'tracks', id, {
     status: 'recording',
     is_visible: 1,
-    is_interrupted: 0,
     ended_at_ms: null,
     resumed_at_ms: nowMs,
     last_usable_fix_at_ms: null,
     filter_state: JSON.stringify(filterState),
+    recorder_id: storage.replicaId,
   });
 }
 
@@ -175,10 +185,7 @@ export function recoverTrack(
   { hasBackgroundUpdates }: { hasBackgroundUpdates: boolean },
 ): Promise<Recovery | null> {
   return updateActiveTrack(storage, async (transaction, row): Promise<Recovery> => {
-    const lastActivityMs = Math.max(
-      row.last_fix_at_ms ?? 0,
-      row.resumed_at_ms ?? row.created_at_ms,
-    );
+    const lastActivityMs = getLastActivityMs(row);
     if (hasBackgroundUpdates && storage.clock.now() - lastActivityMs <= MAX_TASK_SILENCE_MS) {
       return { trackId: row.id, outcome: 'active' };
     }

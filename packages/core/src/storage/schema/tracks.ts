@@ -23,7 +23,9 @@ CREATE TABLE tracks (
   resumed_at_ms INTEGER,
   last_fix_at_ms INTEGER,
   last_usable_fix_at_ms INTEGER,
-  filter_state TEXT
+  filter_state TEXT,
+  -- The replica id of the process that last recorded.
+  recorder_id TEXT
 ) STRICT;
 
 CREATE INDEX tracks_by_project ON tracks (project_id);
@@ -62,4 +64,9 @@ CREATE TABLE track_chunks (
 -- Covers the search for a viewport, which then never reads geometry that it does not draw.
 CREATE INDEX track_chunks_by_bounds
   ON track_chunks (track_key, tolerance_m, west, south, east, north, vertex_count);
+
+-- The features that are pinned on this device.
+CREATE TABLE landmarks (
+  feature_key INTEGER PRIMARY KEY REFERENCES features (key) ON DELETE CASCADE
+) STRICT;
 `;

@@ -1,0 +1,83 @@
+import { recordFixes, recoverTrack } from '@offline-mapper/core/tracking/track-recorder.ts';
+import { useEffect, useRef } from 'react';
+import { useStore } from 'zustand';
+import { useServices } from '../services/context.ts';
+import { useAppContext, useLocation, useToasts } from '../state/app-context.ts';
+import { useActiveTrack } from './use-tracks.ts';
+
+const NOTIFICATION = {
+  notificationTitle: 'Recording your track',
+  notificationBody: 'Open Offline Mapper to pause or stop.',
+};
+
+/** Returns true once it is known whether a track from an earlier launch is still active. */
+function useLaunchRecovery(): boolean {
+  const { location } = useServices();
+  const { storage, recordingStore } = useAppContext();
+  const { showError } = useToasts();
+  useEffect(() => {
+    location
+      .hasBackgroundUpdates()
+      .then((hasBackgroundUpdates) => recoverTrack(storage, { hasBackgroundUpdates }))
+      .catch(showError)
+      .finally(() => recordingStore.setState({ isRecoveryDone: true }));
+  }, [location, storage, recordingStore, showError]);
+  return useStore(recordingStore, (state) => state.isRecoveryDone);
+}
+
+function useForegroundFixes(isRecording: boolean): void {
+  const { storage, locationStore } = useAppContext();
+  useEffect(() => {
+    if (!isRecording) return undefined;
+    const releaseSensors = locationStore.getState().retainSensors();
+    const unsubscribe = locationStore.subscribe(({ fix }, previous) => {
+      if (fix === null || fix === previous.fix) return;
+      // After a failed commit the recorder keeps the fix, and the banner shows `saveFailure`.
+      recordFixes(storage, [fix]).catch(() => undefined);
+    });
+    return () => {
+      unsubscribe();
+      releaseSensors();
+    };
+  }, [isRecording, storage, locationStore]);
+}
+
+/** Leaves the registration alone at unmount, because the task outlives the UI. */
+function useBackgroundUpdates(isRecoveryDone: boolean, shouldRun: boolean): void {
+  const { location, device } = useServices();
+  const { recordingStore } = useAppContext();
+  const { showError } = useToasts();
+  // Starting can wait for a system prompt, and a stop must not overtake it.
+  const queueRef = useRef(Promise.resolve());
+
+  useEffect(() => {
+    if (!isRecoveryDone) return undefined;
+
+    // Starts a registered task too: Android can restore one without its foreground service.
+    async function updateRegistration(): Promise<void> {
+      if (!shouldRun) await location.stopBackgroundUpdates();
+      const isRefused = shouldRun && !(await location.startBackgroundUpdates(NOTIFICATION));
+      recordingStore.setState({ isForegroundOnly: isRefused });
+    }
+
+    function enqueueUpdate(): void {
+      queueRef.current = queueRef.current.then(updateRegistration).catch(showError);
+    }
+
+    enqueueUpdate();
+    return device.watchForeground((isForeground) => {
+      // The user may have allowed background location in the system settings.
+      if (isForeground && recordingStore.getState().isForegroundOnly) enqueueUpdate();
+    });
+  }, [isRecoveryDone, shouldRun, location, device, recordingStore, showError]);
+}
+
+/** Runs the GPS for as long as a track records, whichever screen is open. Mount it once. */
+export function RecordingController(): null {
+  const isRecoveryDone = useLaunchRecovery();
+  const isRecording = useActiveTrack()?.status === 'recording';
+  const isAccessLost = useLocation(({ access }) => access !== null && access !== 'granted');
+  useForegroundFixes(isRecording);
+  useBackgroundUpdates(isRecoveryDone, isRecording && !isAccessLost);
+  return null;
+}

@@ -1,0 +1,92 @@
+import type { Track } from '@offline-mapper/core/model/track.ts';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useFormatter } from '../../../hooks/use-formatter.ts';
+import { formatDuration } from '../../../text/dates.ts';
+import type { Quantity } from '../../../text/quantities.ts';
+import { ErrorNotice } from '../../../ui/ErrorNotice.tsx';
+import { Measurement } from '../../../ui/Measurement.tsx';
+import { Notice } from '../../../ui/Notice.tsx';
+import { useColors } from '../../../ui/theme.ts';
+import { SPACE } from '../../../ui/tokens.ts';
+import { ElevationProfile } from './ElevationProfile.tsx';
+import { CHART_HEIGHT } from './profile-chart.ts';
+import { useTrackStatistics } from './use-track-statistics.ts';
+
+/** The height of the profile's distance axis. */
+const AXIS_HEIGHT = 22;
+
+function formatTime(durationMs: number): Quantity {
+  return { value: formatDuration(durationMs / 1000), unit: '' };
+}
+
+/** Lays `Measurement`s out three to a row. */
+export function FigureGrid({
+  figures,
+}: {
+  figures: readonly { label: string; quantity: Quantity }[];
+}): ReactNode {
+  return (
+    <View style={styles.grid}>
+      {figures.map(({ label, quantity }) => (
+        <View key={label} accessible style={styles.cell}>
+          <Measurement label={label} quantity={quantity} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function TrackFigures({ track }: { track: Track }): ReactNode {
+  const colors = useColors();
+  const { formatDistance, formatSpeed, formatHeight } = useFormatter();
+  const { value: statistics, error } = useTrackStatistics(track);
+  const rows = [
+    ['Distance', track.distanceM, formatDistance],
+    ['Time', statistics?.durationMs, formatTime],
+    ['Ascent', statistics?.ascentM, formatHeight],
+    ['Moving speed', statistics?.movingSpeedMps, formatSpeed],
+    ['Moving time', statistics?.movingMs, formatTime],
+    ['Descent', statistics?.descentM, formatHeight],
+  ] as const;
+  // A figure is undefined while it is calculated, and null when the track cannot have it.
+  const figures = rows.flatMap(([label, value, format]) =>
+    value === null
+      ? []
+      : { label, quantity: value === undefined ? { value: '–', unit: '' } : format(value) },
+  );
+
+  function renderProfile(): ReactNode {
+    if (error !== null) return <ErrorNotice error={error} />;
+    if (statistics === undefined) {
+      return (
+        <ActivityIndicator aria-label="Calculating" color={colors.text} style={styles.loading} />
+      );
+    }
+    if (statistics.profile.length > 1) return <ElevationProfile samples={statistics.profile} />;
+    return (
+      <Notice
+        tone="neutral"
+        title="No elevation profile"
+        detail={
+          track.pointCount < 2
+            ? 'This track has too few points.'
+            : `This track has no altitudes${statistics.durationMs === null ? ' and no times' : ''}.`
+        }
+      />
+    );
+  }
+
+  return (
+    <>
+      <FigureGrid figures={figures} />
+      {renderProfile()}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.sm },
+  cell: { minWidth: '33.3%', paddingRight: SPACE.xs },
+  loading: { height: CHART_HEIGHT + AXIS_HEIGHT },
+});
