@@ -3,6 +3,9 @@ import { version } from './package.json';
 
 const APPLICATION_ID = 'org.offlinemapper.app';
 
+/** Without a token the Android release has neither New Relic's instrumentation nor a network. */
+const hasAndroidToken = Boolean(process.env.EXPO_PUBLIC_NEW_RELIC_ANDROID_TOKEN);
+
 const LOCATION_USAGE =
   'Your location shows where you are on the map, places the points you collect and records your ' +
   'tracks, also with the screen off. It stays on this device.';
@@ -82,7 +85,8 @@ const config: ExpoConfig = {
       },
     ],
     './plugins/with-file-types.ts',
-    './plugins/with-on-device-data.ts',
+    ['./plugins/with-on-device-data.ts', { isNetworkAllowed: hasAndroidToken }],
+    ...(hasAndroidToken ? ['./plugins/with-diagnostics.ts'] : []),
   ],
 };
 

@@ -20,10 +20,12 @@ jest.mock('./src/adapters/map-view/MapView.tsx', () => ({}));
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.mock('expo-audio', () => ({}));
 jest.mock('expo-image-manipulator', () => ({}));
+jest.mock('expo-network', () => ({}));
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 jest.mock('expo-sqlite', () => ({}));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-video', () => ({}));
+jest.mock('newrelic-react-native-agent', () => ({}));
 jest.mock('react-native-quick-crypto', () => ({}));
 jest.mock(
   'react-native-safe-area-context',

@@ -1,4 +1,5 @@
 import type { Position } from '@offline-mapper/core/geo/types.ts';
+import type { DiagnosticEvent } from '@offline-mapper/core/model/diagnostic-event.ts';
 import type { Fix } from '@offline-mapper/core/model/fix.ts';
 import { expect } from '@playwright/test';
 import type { Page } from '@playwright/test';
@@ -54,6 +55,11 @@ export class DeviceDriver {
   async getEvents(kind: DeviceEvent['kind']): Promise<string[]> {
     const { events } = await this.getState();
     return events.filter((event) => event.kind === kind).map((event) => event.detail);
+  }
+
+  /** Returns what the monitoring agent has received. The app sends only while `isOnline` is set. */
+  async getDiagnosticEvents(): Promise<DiagnosticEvent[]> {
+    return (await this.getEvents('diagnostics')).map((detail) => JSON.parse(detail));
   }
 
   /** Returns the scheme that the app has set for the system's dialogs, or null before it has. */

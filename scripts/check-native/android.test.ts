@@ -8,6 +8,8 @@ function createElement(name, attributes = {}) {
 }
 
 function createProject({
+  hasToken = false,
+  buildScript = '',
   permissions = Object.keys(PERMISSION_REASONS),
   attributes = { 'android:allowBackup': 'false' },
   service = createElement(LOCATION_SERVICE, { 'android:foregroundServiceType': 'location' }),
@@ -15,6 +17,8 @@ function createProject({
   dataExtractionRules = { 'cloud-backup': EXCLUDE_FILES, 'device-transfer': EXCLUDE_FILES },
 } = {}) {
   return {
+    hasToken,
+    buildScript,
     appManifest: {
       'uses-permission': permissions.map((name) => createElement(name)),
       application: [{ $: attributes }],
@@ -103,5 +107,39 @@ test('reports both sections of a project without rules', () => {
   expect(checkAndroidProject(createProject({ dataExtractionRules: null }))).toEqual([
     expect.stringContaining('cloud-backup'),
     expect.stringContaining('device-transfer'),
+  ]);
+});
+
+describe('with a token', () => {
+  const APPLY_PLUGIN = "apply plugin: 'newrelic'\n";
+  const OPTIONS = 'newrelic { logInstrumentationEnabled.set(false) }\n';
+  const TOKEN_PROJECT = {
+    hasToken: true,
+    buildScript: APPLY_PLUGIN + OPTIONS,
+    otherManifests: [declarePermission('android.permission.INTERNET')],
+  };
+
+  test('accepts the network permission and the instrumentation', () => {
+    expect(checkAndroidProject(createProject(TOKEN_PROJECT))).toEqual([]);
+  });
+
+  test('reports a missing network permission', () => {
+    expect(checkAndroidProject(createProject({ ...TOKEN_PROJECT, otherManifests: [] }))).toEqual([
+      'Android manifest lacks android.permission.INTERNET (diagnostics)',
+    ]);
+  });
+
+  test('reports options that precede the Gradle plugin', () => {
+    const project = createProject({ ...TOKEN_PROJECT, buildScript: OPTIONS + APPLY_PLUGIN });
+
+    expect(checkAndroidProject(project)).toEqual([
+      'build.gradle must apply New Relic and then disable logInstrumentationEnabled',
+    ]);
+  });
+});
+
+test('reports the instrumentation in a build without a token', () => {
+  expect(checkAndroidProject(createProject({ buildScript: "apply plugin: 'newrelic'" }))).toEqual([
+    'build.gradle applies New Relic without a token',
   ]);
 });

@@ -17,6 +17,10 @@ export type DataExtractionRules = Partial<
 >;
 
 export interface AndroidProject {
+  /** Whether the project was generated with a New Relic token in the environment. */
+  hasToken: boolean;
+  /** The text of `app/build.gradle`. */
+  buildScript: string;
   appManifest: Manifest;
   /** The manifests that Gradle merges into a release: the libraries' and the release variant's. */
   mergedManifests: Manifest[];
@@ -24,10 +28,11 @@ export interface AndroidProject {
   dataExtractionRules: DataExtractionRules | null;
 }
 
-/** Every permission of a release build, with the reason for it. */
+/** Every permission of a release build without a token, with the reason for it. */
 export const PERMISSION_REASONS: Record<string, string> = {
   'android.permission.ACCESS_COARSE_LOCATION': 'Android requires it beside the fine permission',
   'android.permission.ACCESS_FINE_LOCATION': 'the position on the map',
+  'android.permission.ACCESS_NETWORK_STATE': 'MapLibre and diagnostics read whether it is online',
   'android.permission.CAMERA': 'photos and videos',
   'android.permission.FOREGROUND_SERVICE': 'track recording',
   'android.permission.FOREGROUND_SERVICE_LOCATION': 'track recording',
@@ -39,6 +44,8 @@ export const PERMISSION_REASONS: Record<string, string> = {
   'android.permission.WRITE_EXTERNAL_STORAGE': 'the camera up to Android 9',
 };
 
+const TOKEN_PERMISSION_REASONS = { 'android.permission.INTERNET': 'diagnostics' };
+
 export function getNames(elements: XmlElement[]): Set<string> {
   return new Set(elements.flatMap((element) => element.$?.['android:name'] ?? []));
 }
@@ -49,14 +56,18 @@ function getMergedNames(elements: XmlElement[]): Set<string> {
   return getNames(elements).difference(getNames(removals));
 }
 
-function checkPermissions(manifests: Manifest[]): string[] {
+function checkPermissions(manifests: Manifest[], hasToken: boolean): string[] {
+  const reasons: Record<string, string> = {
+    ...PERMISSION_REASONS,
+    ...(hasToken && TOKEN_PERMISSION_REASONS),
+  };
   const declared = getMergedNames(
     manifests.flatMap((manifest) => manifest['uses-permission'] ?? []),
   );
-  const expected = new Set(Object.keys(PERMISSION_REASONS));
+  const expected = new Set(Object.keys(reasons));
   return [
     ...[...expected.difference(declared)].map(
-      (name) => `Android manifest lacks ${name} (${PERMISSION_REASONS[name]})`,
+      (name) => `Android manifest lacks ${name} (${reasons[name]})`,
     ),
     ...[...declared.difference(expected)].map(
       (name) => `Android manifest has the unused permission ${name}`,
@@ -90,10 +101,22 @@ function checkBackup({ appManifest, dataExtractionRules }: AndroidProject): stri
   return problems;
 }
 
+function checkInstrumentation({ hasToken, buildScript }: AndroidProject): string[] {
+  if (!hasToken) {
+    return buildScript.includes('newrelic')
+      ? ['build.gradle applies New Relic without a token']
+      : [];
+  }
+  return /apply plugin: 'newrelic'.*logInstrumentationEnabled\.set\(false\)/s.test(buildScript)
+    ? []
+    : ['build.gradle must apply New Relic and then disable logInstrumentationEnabled'];
+}
+
 export function checkAndroidProject(project: AndroidProject): string[] {
   const manifests = [project.appManifest, ...project.mergedManifests];
   return [
-    ...checkPermissions(manifests),
+    ...checkPermissions(manifests, project.hasToken),
+    ...checkInstrumentation(project),
     ...checkLocationService(manifests),
     ...checkBackup(project),
   ];

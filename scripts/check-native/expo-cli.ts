@@ -14,10 +14,14 @@ const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'assets', 'plugins'];
 export const PLATFORMS = ['android', 'ios'] as const;
 
 /** Rejects with the command's output when it fails. */
-async function runExpo(projectDirectory: string, cliArguments: string[]): Promise<void> {
+async function runExpo(
+  projectDirectory: string,
+  cliArguments: string[],
+  environment: Record<string, string> = {},
+): Promise<void> {
   await promisify(execFile)(process.execPath, [EXPO_CLI_PATH, ...cliArguments], {
     cwd: projectDirectory,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...environment },
   });
 }
 
@@ -54,14 +58,16 @@ export async function readBundleSources(
  * Generates the native projects and returns their parent directory. Prebuild writes into the app
  * and rewrites its package.json, so it runs on a copy in `workspaceDirectory`.
  */
-export async function prebuildCopy(workspaceDirectory: string): Promise<string> {
+export async function prebuildCopy(workspaceDirectory: string, hasToken: boolean): Promise<string> {
   const copyDirectory = path.join(workspaceDirectory, 'mobile');
   for (const name of PREBUILD_INPUTS) {
     await cp(path.join(APP_DIRECTORY, name), path.join(copyDirectory, name), { recursive: true });
   }
   await linkNodeModules(REPOSITORY_DIRECTORY, workspaceDirectory);
   await linkNodeModules(APP_DIRECTORY, copyDirectory);
-  await runExpo(copyDirectory, ['prebuild', '--no-install']);
+  await runExpo(copyDirectory, ['prebuild', '--no-install'], {
+    EXPO_PUBLIC_NEW_RELIC_ANDROID_TOKEN: hasToken ? 'example-token' : '',
+  });
   return copyDirectory;
 }
 

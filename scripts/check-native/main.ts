@@ -31,25 +31,30 @@ async function checkBundles(outputDirectory: string): Promise<string[]> {
 async function checkProjects(
   workspaceDirectory: string,
   modules: NativeModule[],
+  hasToken: boolean,
 ): Promise<string[]> {
-  const appDirectory = await prebuildCopy(workspaceDirectory);
-  console.log(`Generated the Android and iOS projects: ${modules.length} native modules`);
-  const androidProject = await readAndroidProject(appDirectory, modules);
+  const appDirectory = await prebuildCopy(workspaceDirectory, hasToken);
+  const variant = `${hasToken ? 'with' : 'without'} a New Relic token`;
+  console.log(
+    `Generated the Android and iOS projects ${variant}: ${modules.length} native modules`,
+  );
+  const androidProject = await readAndroidProject(appDirectory, modules, hasToken);
   const infoPlist = await readInfoPlist(appDirectory);
   return [
     ...checkAndroidProject(androidProject),
     ...checkIntentFilters(androidProject.appManifest),
     ...checkInfoPlist(infoPlist),
     ...checkDocumentTypes(infoPlist),
-  ];
+  ].map((problem) => `${problem} (${variant})`);
 }
 
 async function collectProblems(temporaryDirectory: string): Promise<string[]> {
   const modules = findNativeModules(REPOSITORY_DIRECTORY);
-  // Both commands must have exited before their directory is deleted, even when one fails.
+  // Every command must have exited before their directory is deleted, even when one fails.
   const results = await Promise.allSettled([
     checkBundles(path.join(temporaryDirectory, 'bundles')),
-    checkProjects(path.join(temporaryDirectory, 'workspace'), modules),
+    checkProjects(path.join(temporaryDirectory, 'without-token'), modules, false),
+    checkProjects(path.join(temporaryDirectory, 'with-token'), modules, true),
   ]);
   return [
     ...checkNativeModules(modules),

@@ -16,6 +16,7 @@ async function readRootElement<Element>(xmlPath: string): Promise<Element> {
 export async function readAndroidProject(
   appDirectory: string,
   modules: readonly NativeModule[],
+  hasToken: boolean,
 ): Promise<AndroidProject> {
   const sourceDirectory = path.join(appDirectory, 'android/app/src');
   const appManifest = await readRootElement<Manifest>(
@@ -35,6 +36,8 @@ export async function readAndroidProject(
     rulesReference && path.join(sourceDirectory, `main/res/${rulesReference.slice(1)}.xml`);
 
   return {
+    hasToken,
+    buildScript: await readFile(path.join(appDirectory, 'android/app/build.gradle'), 'utf8'),
     appManifest,
     mergedManifests: await Promise.all(mergedManifestPaths.map(readRootElement<Manifest>)),
     dataExtractionRules: rulesPath ? await readRootElement<DataExtractionRules>(rulesPath) : null,

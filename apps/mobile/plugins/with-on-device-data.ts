@@ -22,20 +22,28 @@ const DATA_EXTRACTION_RULES = {
 };
 
 /** `blockedPermissions` would also apply to debug builds, which load their bundle from Metro. */
-const RELEASE_MANIFEST = {
-  manifest: {
-    $: {
-      'xmlns:android': 'http://schemas.android.com/apk/res/android',
-      'xmlns:tools': 'http://schemas.android.com/tools',
+function createReleaseManifest(isNetworkAllowed: boolean): XML.XMLObject {
+  return {
+    manifest: {
+      $: {
+        'xmlns:android': 'http://schemas.android.com/apk/res/android',
+        'xmlns:tools': 'http://schemas.android.com/tools',
+      },
+      'uses-permission': {
+        $: {
+          'android:name': 'android.permission.INTERNET',
+          'tools:node': isNetworkAllowed ? 'merge' : 'remove',
+        },
+      },
     },
-    'uses-permission': {
-      $: { 'android:name': 'android.permission.INTERNET', 'tools:node': 'remove' },
-    },
-  },
-};
+  };
+}
 
 /** Excludes the app's data from Android's backups, and its release build from the network. */
-const withOnDeviceData: ConfigPlugin = (config) => {
+const withOnDeviceData: ConfigPlugin<{ isNetworkAllowed: boolean }> = (
+  config,
+  { isNetworkAllowed },
+) => {
   const configWithFiles = withDangerousMod(config, [
     'android',
     async (modConfig) => {
@@ -46,7 +54,7 @@ const withOnDeviceData: ConfigPlugin = (config) => {
       });
       await XML.writeXMLAsync({
         path: path.join(sourceDirectory, 'release/AndroidManifest.xml'),
-        xml: RELEASE_MANIFEST,
+        xml: createReleaseManifest(isNetworkAllowed),
       });
       return modConfig;
     },

@@ -1,4 +1,5 @@
 import { createStorageProvider } from '@offline-mapper/core/storage/storage.ts';
+import { createFakeDiagnosticsService } from '@offline-mapper/core/testing/diagnostics.ts';
 import { createFix } from '@offline-mapper/core/testing/factories.ts';
 import { recordFixes } from '@offline-mapper/core/tracking/track-recorder.ts';
 import { useImperativeHandle } from 'react';
@@ -110,6 +111,7 @@ export function createFakeServices(platform) {
       watchForeground: foreground.subscribe,
       watchBackButton: backButton.subscribe,
     },
+    diagnostics: createFakeDiagnosticsService(),
     MapView: FakeMapView,
     VideoPlayer: (props) => <View testID="video-player" {...props} />,
     DatePicker: (props) => <View testID="date-picker" {...props} />,

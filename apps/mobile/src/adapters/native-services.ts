@@ -7,6 +7,7 @@ import { camera } from './camera.ts';
 import { crypto } from './crypto.ts';
 import { DatePicker } from './DatePicker.tsx';
 import { device } from './device.ts';
+import { createDiagnosticsService } from './diagnostics.ts';
 import { filePicker } from './file-picker.ts';
 import { fileSystem } from './file-system.ts';
 import { createHeadingService } from './heading.ts';
@@ -36,6 +37,7 @@ export function createNativeServices(): Services {
     incomingFiles: createIncomingFileService(),
     sharing,
     device,
+    diagnostics: createDiagnosticsService(version),
     MapView,
     VideoPlayer,
     DatePicker,

@@ -1,3 +1,4 @@
+import type { DiagnosticsService } from '@offline-mapper/core/diagnostics/service.ts';
 import type { Platform } from '@offline-mapper/core/io/platform.ts';
 import type { Storage } from '@offline-mapper/core/storage/storage.ts';
 import type { ComponentType } from 'react';
@@ -24,6 +25,8 @@ export interface Services extends Platform {
   incomingFiles: IncomingFileService;
   sharing: SharingService;
   device: DeviceService;
+  /** The monitoring agent. Screens report through `createDiagnostics`, never through this. */
+  diagnostics: DiagnosticsService;
   MapView: ComponentType<MapViewProps>;
   VideoPlayer: ComponentType<VideoPlayerProps>;
   DatePicker: ComponentType<DatePickerProps>;

@@ -1,5 +1,6 @@
 import BatteryFull from 'lucide-react-native/icons/battery-full';
 import Plane from 'lucide-react-native/icons/plane';
+import Wifi from 'lucide-react-native/icons/wifi';
 import { useMemo } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
@@ -16,6 +17,7 @@ export function PhoneScreen({ children }: { children: ReactNode }): ReactElement
   const { width, height } = useWindowDimensions();
   const frame = useMemo(() => ({ x: 0, y: 0, width, height }), [width, height]);
   const isForeground = useDeviceState((state) => state.isForeground);
+  const NetworkIcon = useDeviceState((state) => state.isOnline) ? Wifi : Plane;
   const isPortrait = height >= width;
 
   return (
@@ -31,7 +33,7 @@ export function PhoneScreen({ children }: { children: ReactNode }): ReactElement
           {isPortrait && (
             <div className="status-bar">
               <time />
-              <Plane size={17} color="currentColor" />
+              <NetworkIcon size={17} color="currentColor" />
               <BatteryFull size={22} color="currentColor" />
             </div>
           )}

@@ -10,6 +10,7 @@ import { createFakeCameraService, type FakeCameraService } from '../fakes/camera
 import { createFakeCrypto } from '../fakes/crypto.ts';
 import { DatePicker } from '../fakes/DatePicker.tsx';
 import { createFakeDeviceService, type FakeDeviceService } from '../fakes/device.ts';
+import { createFakeDiagnosticsService } from '../fakes/diagnostics.ts';
 import { createFakeFileSystem } from '../fakes/file-system.ts';
 import {
   createFakeFilePickerService,
@@ -61,6 +62,7 @@ export function createFakeServices(disk: Disk): FakeServices {
     incomingFiles: createFakeIncomingFileService(),
     sharing: createFakeSharingService(disk),
     device: createFakeDeviceService(),
+    diagnostics: createFakeDiagnosticsService(),
     MapView,
     VideoPlayer,
     DatePicker,

@@ -7,7 +7,16 @@ export const DEVICE_STATE_KEY = 'simulated-device';
 
 /** An effect of the app that a browser cannot show. */
 export interface DeviceEvent {
-  kind: 'haptic' | 'share' | 'save' | 'open' | 'clipboard' | 'notification' | 'screen';
+  kind:
+    | 'haptic'
+    | 'share'
+    | 'save'
+    | 'open'
+    | 'clipboard'
+    | 'notification'
+    | 'screen'
+    | 'agent'
+    | 'diagnostics';
   detail: string;
 }
 
@@ -32,6 +41,8 @@ export interface DeviceState {
   freeBytes: number;
   areWritesFailing: boolean;
   isForeground: boolean;
+  /** Only diagnostics use the network. */
+  isOnline: boolean;
   /** Added to the browser's time to give the device's time. */
   clockOffsetMs: number;
   /** Oldest first. */
@@ -56,6 +67,7 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
   freeBytes: 32e9,
   areWritesFailing: false,
   isForeground: true,
+  isOnline: false,
   clockOffsetMs: 0,
   events: [],
 };

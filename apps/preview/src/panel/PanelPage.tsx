@@ -21,6 +21,7 @@ import { LogSection, PositionSection, StorageSection } from './sections.tsx';
 export function PanelPage(): ReactElement {
   const iframeRef = useRef<HTMLIFrameElement>(null);
   const isForeground = useDeviceState((state) => state.isForeground);
+  const isOnline = useDeviceState((state) => state.isOnline);
   const [isLandscape, setIsLandscape] = useState(false);
   const [message, setMessage] = useState('Controls what the app’s phone senses and allows.');
   const [isWorking, startWork] = useTransition();
@@ -65,6 +66,11 @@ export function PanelPage(): ReactElement {
               label="App in the foreground"
               value={isForeground}
               onChange={(value) => updateDeviceState({ isForeground: value })}
+            />
+            <SwitchControl
+              label="Online, for diagnostics"
+              value={isOnline}
+              onChange={(value) => updateDeviceState({ isOnline: value })}
             />
             <SwitchControl label="Landscape" value={isLandscape} onChange={setIsLandscape} />
             <div className="button-grid">

@@ -79,7 +79,9 @@ export function LogSection(): ReactElement {
   return (
     <Section title="Log">
       <ol className="event-log" tabIndex={0}>
-        {events.length === 0 && <li>Haptics, shares and notifications appear here.</li>}
+        {events.length === 0 && (
+          <li>Haptics, shares, notifications and diagnostics appear here.</li>
+        )}
         {events.toReversed().map(({ kind, detail }, index) => (
           <li key={events.length - index}>
             <strong>{kind}</strong> {detail}

@@ -1,3 +1,5 @@
+import { DIAGNOSTICS_TABLES } from './diagnostics.ts';
+
 /**
  * The columns of every row that travels between devices. A revision is `replicaId:counter`.
  * `field_revisions` holds one for each field that changed after creation, deletion included.
@@ -55,4 +57,4 @@ CREATE TABLE tombstones (
   revision TEXT NOT NULL,
   PRIMARY KEY (project_id, id)
 ) STRICT, WITHOUT ROWID;
-`;
+${DIAGNOSTICS_TABLES}`;
