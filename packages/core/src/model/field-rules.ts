@@ -27,14 +27,19 @@ function createInputError(message: string): AppError {
 }
 
 /** A stored label passes unchecked, because imports and merges can bring any label. */
+export function isLabelStored(
+  item: Choice | Field,
+  storedItems: readonly (Choice | Field)[],
+): boolean {
+  return storedItems.some(({ id, label }) => id === item.id && label === item.label);
+}
+
 function parseLabel(
   item: Choice | Field,
   siblings: readonly (Choice | Field)[],
   storedItems: readonly (Choice | Field)[],
 ): string {
-  if (storedItems.some(({ id, label }) => id === item.id && label === item.label)) {
-    return item.label;
-  }
+  if (isLabelStored(item, storedItems)) return item.label;
   const problem = findLabelProblem(item, siblings);
   if (problem !== null) throw createInputError(`label of ${item.id} is invalid: ${problem}`);
   return item.label.trim();

@@ -1,5 +1,6 @@
 import type { GeometryType } from '../geo/types.ts';
 import type { Field } from './field.ts';
+import { createDistinctColors } from './palette.ts';
 
 /** What a project lead decides about a layer. */
 export interface LayerDefinition {
@@ -47,15 +48,39 @@ export const LAYER_COLORS = [
   '#5F6F7F',
 ] as const;
 
-/** Returns the colour of features that have `choiceId` in the layer's colour field. */
-export function getFeatureColor(layer: LayerDefinition, choiceId: unknown): string {
-  const field = layer.fields.find(({ id }) => id === layer.colorFieldId);
-  if (field === undefined) return layer.color;
-  const index = field.choices.findIndex(({ id }) => id === choiceId);
-  return index < 0 ? NO_CHOICE_COLOR : (LAYER_COLORS[index % LAYER_COLORS.length] ?? layer.color);
+export const NO_CHOICE_COLOR = '#A6AFB8';
+
+/** With `LAYER_COLORS`, this gives the first 200 choices of a field a colour each. */
+const EXTRA_COLOR_COUNT = 192;
+
+/** Computed on first use, since most fields have few choices. */
+let extraColors: string[] | undefined;
+
+function getChoiceColor(index: number): string {
+  const layerColor = LAYER_COLORS[index];
+  if (layerColor !== undefined) return layerColor;
+  extraColors ??= createDistinctColors([...LAYER_COLORS, NO_CHOICE_COLOR], EXTRA_COLOR_COUNT);
+  return extraColors[(index - LAYER_COLORS.length) % EXTRA_COLOR_COUNT] ?? NO_CHOICE_COLOR;
 }
 
-export const NO_CHOICE_COLOR = '#A6AFB8';
+export function findColorField(layer: LayerDefinition): Field | undefined {
+  return layer.fields.find(({ id }) => id === layer.colorFieldId);
+}
+
+/** Returns the colour of features that have `choiceId` in the layer's colour field. */
+export function getFeatureColor(layer: LayerDefinition, choiceId: unknown): string {
+  const field = findColorField(layer);
+  if (field === undefined) return layer.color;
+  const index = field.choices.findIndex(({ id }) => id === choiceId);
+  return index < 0 ? NO_CHOICE_COLOR : getChoiceColor(index);
+}
+
+/** Returns the first of `LAYER_COLORS` that the fewest of `layers` have. */
+export function suggestLayerColor(layers: readonly LayerDefinition[]): string {
+  const countUses = (color: string): number =>
+    layers.filter((layer) => layer.color === color).length;
+  return LAYER_COLORS.reduce((best, color) => (countUses(color) < countUses(best) ? color : best));
+}
 
 export function sumStatistics(layers: readonly Layer[]): LayerStatistics {
   const total = { featureCount: 0, completeCount: 0, lengthM: 0, areaM2: 0 };
@@ -82,5 +107,17 @@ export function findTargetLayer(
     candidates.find((layer) => layer.id === activeLayerId) ??
     candidates.find((layer) => layer.isVisible) ??
     candidates[0]
+  );
+}
+
+/** Returns the chosen layer or, when none is chosen or it was deleted, Quick Point's layer. */
+export function findActiveLayer(
+  layers: readonly Layer[],
+  activeLayerId: string | null,
+): Layer | undefined {
+  return (
+    layers.find(({ id }) => id === activeLayerId) ??
+    findTargetLayer(layers, null, 'point') ??
+    layers[0]
   );
 }

@@ -17,8 +17,9 @@ import { insertLayer } from './layers.ts';
 import { listLayerChanges } from './mergeable-fields.ts';
 import { publishRow } from './mirror.ts';
 import { publishOpenFeatures } from './open-features.ts';
+import { PROJECT_MIRROR } from './project-rows.ts';
 import { beginEdit, setRowDeleted, updateVersionedRow, type Edit } from './revisions.ts';
-import { queryOne } from './sql.ts';
+import { queryOne, updateRow } from './sql.ts';
 
 export type LayerChanges = Partial<Omit<LayerDefinition, 'geometryType' | 'fields'>>;
 
@@ -93,6 +94,17 @@ export function updateLayer(
   changes: LayerChanges,
 ): Promise<void> {
   return editLayer(storage, layerId, () => changes);
+}
+
+/** Also shows the layer, since new features would otherwise vanish as they are saved. */
+export function activateLayer(storage: Storage, layerId: string): Promise<void> {
+  return storage.database.write(async (transaction) => {
+    const { project_id: projectId } = await selectLayerRow(transaction, layerId);
+    await updateRow(transaction, 'layers', layerId, { is_visible: 1 });
+    await updateRow(transaction, 'projects', projectId, { active_layer_id: layerId });
+    await publishRow(storage, transaction, LAYER_MIRROR, layerId);
+    await publishRow(storage, transaction, PROJECT_MIRROR, projectId);
+  });
 }
 
 /** `layerIds` lists the project's layers from the top. Only those that move are stamped. */

@@ -1,0 +1,81 @@
+import type { Choice } from '@offline-mapper/core/model/field.ts';
+import { createChoice } from '@offline-mapper/core/model/layer-template.ts';
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStorage } from '../../state/app-context.ts';
+import { describeLabelProblem } from '../../text/layers.ts';
+import { Button } from '../../ui/Button.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { TextField } from '../../ui/TextField.tsx';
+import { SPACE } from '../../ui/tokens.ts';
+import type { FieldForm } from './use-field-form.ts';
+
+interface ChoiceEditorProps {
+  form: FieldForm;
+  /** These can be renamed but not removed, because features may have them as their value. */
+  storedChoices: readonly Choice[];
+}
+
+export function ChoiceEditor({ form, storedChoices }: ChoiceEditorProps): ReactNode {
+  const { crypto } = useStorage();
+  const [addedChoiceId, setAddedChoiceId] = useState<string | null>(null);
+  const { draft, result, isSubmitted, updateDraft } = form;
+  const { choices } = draft;
+
+  function addChoice(): void {
+    const choice = createChoice('', crypto);
+    setAddedChoiceId(choice.id);
+    updateDraft({ choices: [...choices, choice] });
+  }
+
+  function renameChoice(id: string, label: string): void {
+    updateDraft({ choices: choices.map((choice) => (choice.id === id ? { id, label } : choice)) });
+  }
+
+  return (
+    <View style={styles.list}>
+      {choices.map(({ id, label }, index) => {
+        const problem = isSubmitted ? result.choiceProblems[id] : undefined;
+        const isLast = index === choices.length - 1;
+        return (
+          <View key={id} style={styles.row}>
+            <View style={styles.input}>
+              <TextField
+                label={`Choice ${index + 1}`}
+                value={label}
+                error={problem && describeLabelProblem(problem, 'choice')}
+                autoFocus={id === addedChoiceId}
+                returnKeyType={isLast ? 'next' : 'done'}
+                onChangeText={(text) => renameChoice(id, text)}
+                onSubmitEditing={isLast && label.trim() !== '' ? addChoice : undefined}
+              />
+            </View>
+            {!storedChoices.some((choice) => choice.id === id) && (
+              <IconButton
+                icon={X}
+                label={`Remove choice ${index + 1}`}
+                variant="plain"
+                onPress={() => updateDraft({ choices: choices.filter((other) => other.id !== id) })}
+              />
+            )}
+          </View>
+        );
+      })}
+      {isSubmitted && result.isChoiceMissing && (
+        <Text role="alert" variant="caption" color="danger">
+          Add at least one choice.
+        </Text>
+      )}
+      <Button label="Add choice" icon={Plus} onPress={addChoice} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: SPACE.md },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.xs },
+  input: { flex: 1 },
+});

@@ -1,0 +1,125 @@
+import { RETENTION_DAYS, type DeletedItem } from '@offline-mapper/core/model/deleted-item.ts';
+import {
+  purgeDeletedItems,
+  purgeDeletedProjects,
+  purgeItem,
+} from '@offline-mapper/core/storage/purge.ts';
+import { restoreItem } from '@offline-mapper/core/storage/recently-deleted.ts';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Trash from 'lucide-react-native/icons/trash-2';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useEntity } from '../../hooks/use-entities.ts';
+import type { ScreenProps } from '../../navigation/routes.ts';
+import { useSheets, useStorage, useToasts } from '../../state/app-context.ts';
+import { describeError } from '../../text/errors.ts';
+import { formatCount } from '../../text/numbers.ts';
+import { Button } from '../../ui/Button.tsx';
+import { CardList } from '../../ui/CardList.tsx';
+import { ConfirmSheet } from '../../ui/ConfirmSheet.tsx';
+import { EmptyState } from '../../ui/EmptyState.tsx';
+import { Page } from '../../ui/Page.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { useColors } from '../../ui/theme.ts';
+import { describePurge, formatItemName } from './deleted-item-text.ts';
+import { DeletedItemCard } from './DeletedItemCard.tsx';
+import { useDeletedItems } from './use-deleted-items.ts';
+
+export function RecentlyDeletedScreen({ route }: ScreenProps<'RecentlyDeleted'>): ReactNode {
+  const { projectId } = route.params;
+  const storage = useStorage();
+  const colors = useColors();
+  const { showSheet } = useSheets();
+  const { showToast, showError } = useToasts();
+  const project = useEntity('projects', projectId ?? null);
+  const { value: items, error, reloadItems } = useDeletedItems(projectId);
+  const contents = project ? 'features, layers and tracks' : 'projects';
+  const retentionNote = `Deleted ${contents} stay here for ${RETENTION_DAYS} days.`;
+
+  async function restoreWithToast(item: DeletedItem): Promise<void> {
+    await restoreItem(storage, item);
+    showToast({ tone: 'success', title: `${formatItemName(item)} restored` });
+  }
+
+  function confirmPurge(title: string, message: string, purge: () => Promise<void>): void {
+    showSheet(
+      <ConfirmSheet
+        title={title}
+        message={message}
+        confirmLabel="Delete for good"
+        isDestructive
+        onConfirm={() => purge().finally(reloadItems)}
+      />,
+    );
+  }
+
+  function confirmItemPurge(item: DeletedItem): void {
+    confirmPurge(`Delete “${formatItemName(item)}” for good?`, describePurge(item), () =>
+      purgeItem(storage, item),
+    );
+  }
+
+  function confirmListPurge(itemCount: number): void {
+    confirmPurge(
+      `Delete ${formatCount(itemCount, project ? 'item' : 'project')} for good?`,
+      'Everything in this list will be removed from this device, with its attachments. This can’t be undone.',
+      () => (projectId ? purgeDeletedItems(storage, projectId) : purgeDeletedProjects(storage)),
+    );
+  }
+
+  function renderContent(): ReactNode {
+    if (error !== null) {
+      const { title, detail } = describeError(error);
+      return <EmptyState isFailure icon={CircleAlert} title={title} message={detail} />;
+    }
+    if (items === undefined) {
+      return <ActivityIndicator aria-label="Loading" color={colors.text} style={styles.spinner} />;
+    }
+    if (items.length === 0) {
+      return <EmptyState icon={Trash} title="Nothing here." message={retentionNote} />;
+    }
+    return (
+      <CardList
+        items={items}
+        header={
+          <Text variant="caption" color="textSecondary">
+            {retentionNote}
+          </Text>
+        }
+        renderItem={(item) => (
+          <DeletedItemCard
+            item={item}
+            onRestore={() => void restoreWithToast(item).catch(showError)}
+            onPurge={() => confirmItemPurge(item)}
+          />
+        )}
+      />
+    );
+  }
+
+  function renderFooter(): ReactNode {
+    if (error !== null) return <Button label="Try again" variant="primary" onPress={reloadItems} />;
+    if (items === undefined || items.length === 0) return null;
+    return (
+      <Button
+        label="Empty the list"
+        icon={Trash}
+        variant="danger"
+        onPress={() => confirmListPurge(items.length)}
+      />
+    );
+  }
+
+  return (
+    <Page
+      kind="section"
+      title="Recently deleted"
+      subtitle={project?.name ?? 'Projects'}
+      footer={renderFooter()}
+    >
+      {renderContent()}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ spinner: { flex: 1 } });

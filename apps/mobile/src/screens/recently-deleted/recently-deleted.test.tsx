@@ -1,0 +1,69 @@
+import { createFeature, setFeatureDeleted } from '@offline-mapper/core/storage/features.ts';
+import { listLayers } from '@offline-mapper/core/storage/layers.ts';
+import { listDeletedItems } from '@offline-mapper/core/storage/recently-deleted.ts';
+import { createFeatureContent } from '@offline-mapper/core/testing/factories.ts';
+import { screen, waitFor } from '@testing-library/react-native';
+import { createPhoneWithProject, openProject, press } from '../../../testing/render-app.tsx';
+
+const DAY_MS = 86_400_000;
+
+/** Opens the list with a deleted point for each of `names`, `ageDays` after their deletion. */
+async function openDeletedPoints(names, ageDays = 0) {
+  const phone = await createPhoneWithProject();
+  const [{ id: layerId, titleFieldId }] = phone.layers;
+  for (const name of names) {
+    const content = createFeatureContent({ attributes: { [titleFieldId]: name } });
+    const featureId = await createFeature(phone.storage, layerId, content);
+    await setFeatureDeleted(phone.storage, featureId, true);
+  }
+  phone.platform.clock.advance(ageDays * DAY_MS);
+  await openProject(phone);
+  await press('Project menu', 'Recently deleted');
+  return phone;
+}
+
+async function listDeletedTitles({ storage, projectId }) {
+  return (await listDeletedItems(storage, projectId)).map(({ title }) => title);
+}
+
+test('shows the days that are left', async () => {
+  await openDeletedPoints(['Gate'], 12);
+
+  expect(await screen.findByText('18 days left')).toBeOnTheScreen();
+});
+
+test('restores a feature into its layer', async () => {
+  const { storage, projectId } = await openDeletedPoints(['Gate']);
+
+  await press('Restore Gate');
+
+  await screen.findByText('Nothing here.');
+  expect(listLayers(storage, projectId)[0].statistics.featureCount).toBe(1);
+});
+
+test('deletes only the chosen item for good', async () => {
+  const phone = await openDeletedPoints(['Gate', 'Well']);
+
+  await press('Delete Gate for good', 'Delete for good');
+
+  await screen.findByRole('button', { name: 'Restore Well' });
+  await waitFor(() => expect(screen.queryByText('Gate')).toBeNull());
+  expect(await listDeletedTitles(phone)).toEqual(['Well']);
+});
+
+test('empties the list after confirmation', async () => {
+  const phone = await openDeletedPoints(['Gate', 'Well']);
+
+  await press('Empty the list', 'Delete for good');
+
+  await screen.findByText('Nothing here.');
+  expect(await listDeletedTitles(phone)).toEqual([]);
+});
+
+test('keeps the list when emptying is cancelled', async () => {
+  const phone = await openDeletedPoints(['Gate']);
+
+  await press('Empty the list', 'Cancel');
+
+  expect(await listDeletedTitles(phone)).toEqual(['Gate']);
+});
