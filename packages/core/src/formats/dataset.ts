@@ -1,5 +1,6 @@
 import type { Geometry, GeometryType, Position } from '../geo/types.ts';
 import type { FeatureStatus } from '../model/feature.ts';
+import type { MarkStyle } from '../model/mark.ts';
 
 /** A `date` value is `YYYY-MM-DD`, and a `dateTime` value is ISO 8601 in UTC. */
 export type DataFieldType = 'text' | 'number' | 'date' | 'dateTime';
@@ -35,6 +36,8 @@ export interface DataFeature {
   createdAtMs: number | null;
   updatedAtMs: number | null;
   attachments: readonly DataAttachment[];
+  /** Only on a mark, which has its own style rather than its layer's. */
+  markStyle?: MarkStyle;
 }
 
 export interface DataLayer {

@@ -1,5 +1,11 @@
 import { wrapLongitude } from './angles.ts';
+import { formatMgrs, parseMgrs } from './mgrs.ts';
 import type { Position } from './types.ts';
+import { formatUtm, parseUtm, projectToUtm } from './utm.ts';
+
+export const COORDINATE_FORMATS = ['decimal', 'dms', 'utm', 'mgrs'] as const;
+
+export type CoordinateFormat = (typeof COORDINATE_FORMATS)[number];
 
 export type Axis = 'latitude' | 'longitude';
 
@@ -56,6 +62,28 @@ function formatAngles([longitude, latitude]: Position): string[] {
 /** Returns "51.188956, 4.593808": latitude first, with a decimal point in every locale. */
 export function formatDecimalDegrees(position: Position): string {
   return formatAngles(position).join(', ');
+}
+
+function formatDmsAngle(angleDeg: number, [positive, negative]: [string, string]): string {
+  // Rounding before the split carries 59.999" into the minutes.
+  const centiseconds = Math.round(Math.abs(angleDeg) * 360_000);
+  const degrees = Math.floor(centiseconds / 360_000);
+  const minutes = String(Math.floor(centiseconds / 6000) % 60).padStart(2, '0');
+  const seconds = ((centiseconds % 6000) / 100).toFixed(2).padStart(5, '0');
+  const hemisphere = angleDeg < 0 && centiseconds > 0 ? negative : positive;
+  return `${degrees}°${minutes}'${seconds}"${hemisphere}`;
+}
+
+function formatDms([longitude, latitude]: Position): string {
+  return `${formatDmsAngle(latitude, ['N', 'S'])} ${formatDmsAngle(wrapLongitude(longitude), ['E', 'W'])}`;
+}
+
+/** UTM and MGRS fall back to decimal degrees from 84°N and beyond 80°S. */
+export function formatCoordinates(position: Position, format: CoordinateFormat): string {
+  if (format === 'dms') return formatDms(position);
+  const utm = format === 'decimal' ? null : projectToUtm(position);
+  if (utm === null) return formatDecimalDegrees(position);
+  return format === 'utm' ? formatUtm(utm) : formatMgrs(utm);
 }
 
 /** Returns the position as an RFC 5870 `geo:` URI. */
@@ -158,12 +186,17 @@ function listInterpretations(text: string): ParsedCoordinates[] {
   return [...interpretations.values()];
 }
 
-/** Parses a `geo:` URI or two angles. Latitude is first unless hemisphere letters say otherwise. */
+/**
+ * Parses a `geo:` URI, UTM, MGRS or two angles. Latitude is first unless hemisphere letters say
+ * otherwise.
+ */
 export function parseCoordinates(text: string): ParsedCoordinates {
   if (/^\s*geo:/i.test(text)) return parseGeoUri(text.trim());
   const normalizedText = normalizeSymbols(text).replace(/^\( ?(.*?) ?\)$/, '$1');
   if (normalizedText === '') return createFailure('empty');
   if (normalizedText.length > MAX_TEXT_LENGTH) return createFailure('unrecognized');
+  const gridPosition = parseUtm(normalizedText) ?? parseMgrs(normalizedText);
+  if (gridPosition !== null) return { isValid: true, position: gridPosition };
 
   const [interpretation, ...alternatives] = listInterpretations(normalizedText);
   if (interpretation === undefined) return createFailure('unrecognized');

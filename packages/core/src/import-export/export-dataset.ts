@@ -13,20 +13,67 @@ import { AppError } from '../model/errors.ts';
 import type { Feature } from '../model/feature.ts';
 import { getValueText } from '../model/field.ts';
 import type { Layer } from '../model/layer.ts';
+import type { Mark } from '../model/mark.ts';
 import type { Track, TrackPoint } from '../model/track.ts';
 import { listAttachmentsByFeature } from '../storage/attachments.ts';
 import { resolveDocumentPath, type Storage } from '../storage/context.ts';
 import { getEntity } from '../storage/entity-store.ts';
 import { listMultiGeometryLayerIds, sumAttachments } from '../storage/export-queries.ts';
+import { listKeysByIds, readRowBatches } from '../storage/feature-keys.ts';
 import { readFeatureBatches } from '../storage/feature-queries.ts';
+import { toFeature } from '../storage/feature-rows.ts';
 import { listLayers } from '../storage/layers.ts';
+import { listMarks } from '../storage/marks.ts';
 import { readTrackPointBatches } from '../storage/track-points.ts';
 import { listTracks } from '../storage/tracks.ts';
+import { toMarkLayers } from './export-marks.ts';
 
 export interface ExportSelection {
   projectId: string;
   layerIds: readonly string[];
   trackIds: readonly string[];
+  /** Limits the layers to these features. */
+  featureIds?: readonly string[];
+  /** Adds the project's marks, in the formats that hold them. */
+  hasMarks?: boolean;
+}
+
+const FORMATS_WITH_MARKS: readonly FileFormat[] = ['geopackage', 'kml', 'kmz'];
+
+/** The selected features of one layer. */
+interface FeatureSource {
+  featureCount: number;
+  readBatches(): AsyncIterable<Feature[]>;
+}
+
+export async function openFeatureSource(
+  storage: Storage,
+  { id, statistics }: Layer,
+  { featureIds }: ExportSelection,
+): Promise<FeatureSource> {
+  if (featureIds === undefined) {
+    return {
+      featureCount: statistics.featureCount,
+      readBatches: () => readFeatureBatches(storage, id),
+    };
+  }
+  const keys = await listKeysByIds(storage, id, featureIds);
+  return {
+    featureCount: keys.length,
+    async *readBatches() {
+      for await (const rows of readRowBatches(storage, keys)) yield rows.map(toFeature);
+    },
+  };
+}
+
+/** Returns the selected marks if `format` holds marks. */
+export function listSelectedMarks(
+  storage: Storage,
+  selection: ExportSelection,
+  format: FileFormat,
+): Mark[] {
+  const hasMarks = selection.hasMarks && FORMATS_WITH_MARKS.includes(format);
+  return hasMarks ? listMarks(storage, selection.projectId) : [];
 }
 
 export function listSelectedLayers(storage: Storage, selection: ExportSelection): Layer[] {
@@ -65,6 +112,7 @@ function toDataFeature(layer: Layer, feature: Feature, attachments: DataAttachme
 function toDataLayer(
   storage: Storage,
   layer: Layer,
+  source: FeatureSource,
   { hasMultiGeometry, hasAttachments }: { hasMultiGeometry: boolean; hasAttachments: boolean },
 ): DataLayer {
   const titleFieldIndex = layer.fields.findIndex(({ id }) => id === layer.titleFieldId);
@@ -79,9 +127,9 @@ function toDataLayer(
     })),
     titleFieldIndex: titleFieldIndex < 0 ? null : titleFieldIndex,
     hasMetadata: true,
-    featureCount: layer.statistics.featureCount,
+    featureCount: source.featureCount,
     async *readFeatures() {
-      for await (const features of readFeatureBatches(storage, layer.id)) {
+      for await (const features of source.readBatches()) {
         const attachmentsByFeature = hasAttachments
           ? await listAttachmentsByFeature(
               storage,
@@ -151,17 +199,24 @@ export async function openProjectDataset(
   const tracks = listSelectedTracks(storage, selection);
   const layerIds = layers.map(({ id }) => id);
   const multiGeometryLayerIds = await listMultiGeometryLayerIds(storage, layerIds);
-  const attachmentTotals = await sumAttachments(storage, hasAttachments ? layerIds : []);
-  const singleTrack = layers.length === 0 && tracks.length === 1 ? tracks[0] : undefined;
-  return {
-    name: singleTrack?.name ?? project.name,
-    description: project.description,
-    layers: layers.map((layer) =>
-      toDataLayer(storage, layer, {
+  const attachmentTotals = await sumAttachments(
+    storage,
+    hasAttachments ? layerIds : [],
+    selection.featureIds,
+  );
+  const dataLayers = await Promise.all(
+    layers.map(async (layer) =>
+      toDataLayer(storage, layer, await openFeatureSource(storage, layer, selection), {
         hasMultiGeometry: multiGeometryLayerIds.includes(layer.id),
         hasAttachments: attachmentTotals.count > 0,
       }),
     ),
+  );
+  const singleTrack = layers.length === 0 && tracks.length === 1 ? tracks[0] : undefined;
+  return {
+    name: singleTrack?.name ?? project.name,
+    description: project.description,
+    layers: [...dataLayers, ...toMarkLayers(listSelectedMarks(storage, selection, format))],
     tracks,
     attachmentSizeBytes: attachmentTotals.sizeBytes,
   };

@@ -2,11 +2,14 @@ import type { Dataset } from '../formats/dataset.ts';
 import { FILE_FORMATS } from '../formats/file-format.ts';
 import { createDbfColumns, MAX_TEXT_BYTES } from '../formats/shapefile/dbf-writer.ts';
 import { listShapefileSets } from '../formats/shapefile/sets.ts';
-import type { GeometryType } from '../geo/types.ts';
-import { sumStatistics, type Layer } from '../model/layer.ts';
 import type { Storage } from '../storage/context.ts';
 import { countLongValues, sumAttachments } from '../storage/export-queries.ts';
-import { listSelectedLayers, listSelectedTracks, openProjectDataset } from './export-dataset.ts';
+import {
+  listSelectedLayers,
+  listSelectedTracks,
+  openFeatureSource,
+  openProjectDataset,
+} from './export-dataset.ts';
 import type { ExportFormat, ExportSelection } from './export-project.ts';
 
 /** Something in the selection that the format leaves out or cuts. */
@@ -55,12 +58,13 @@ function listShapefileFieldNotices(dataset: Dataset): ExportNotice[] {
 
 async function listShapefileValueNotices(
   storage: Storage,
-  layers: readonly Layer[],
+  selection: ExportSelection,
 ): Promise<ExportNotice[]> {
   const fieldNames = new Set<string>();
   let totalCount = 0;
-  for (const layer of layers) {
-    for (const { fieldId, count } of await countLongValues(storage, layer.id, MAX_TEXT_BYTES)) {
+  for (const layer of listSelectedLayers(storage, selection)) {
+    const counts = await countLongValues(storage, layer.id, MAX_TEXT_BYTES, selection.featureIds);
+    for (const { fieldId, count } of counts) {
       const field = layer.fields.find(({ id }) => id === fieldId);
       if (field === undefined) continue;
       fieldNames.add(field.label);
@@ -79,14 +83,18 @@ export async function planExport(
 ): Promise<ExportPlan> {
   const { hasPolygons, hasAttachments, hasTrackTimes } = FILE_FORMATS[format];
   const layers = listSelectedLayers(storage, selection);
-  const countFeatures = (geometryType: GeometryType): number =>
-    sumStatistics(layers.filter((layer) => layer.geometryType === geometryType)).featureCount;
-  const polygonCount = countFeatures('polygon');
+  const featureCounts = { point: 0, line: 0, polygon: 0 };
+  for (const layer of layers) {
+    const { featureCount } = await openFeatureSource(storage, layer, selection);
+    featureCounts[layer.geometryType] += featureCount;
+  }
+  const polygonCount = featureCounts.polygon;
   const trackCount = listSelectedTracks(storage, selection).length;
   const attachmentCount = (
     await sumAttachments(
       storage,
       layers.map(({ id }) => id),
+      selection.featureIds,
     )
   ).count;
 
@@ -101,11 +109,11 @@ export async function planExport(
     notices.push(
       ...listShapefileFieldNotices(await openProjectDataset(storage, selection, format)),
     );
-    notices.push(...(await listShapefileValueNotices(storage, layers)));
+    notices.push(...(await listShapefileValueNotices(storage, selection)));
   }
   return {
-    pointCount: countFeatures('point'),
-    lineCount: countFeatures('line'),
+    pointCount: featureCounts.point,
+    lineCount: featureCounts.line,
     polygonCount: hasPolygons ? polygonCount : 0,
     trackCount,
     attachmentCount: hasAttachments ? attachmentCount : 0,

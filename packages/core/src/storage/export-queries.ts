@@ -2,7 +2,10 @@ import type { Storage } from './context.ts';
 import { FEATURES_WITH_LAYERS } from './feature-rows.ts';
 import { queryOne } from './sql.ts';
 
-const IN_LAYERS = `layers.id IN (SELECT value FROM json_each(?)) AND features.deleted_at_ms IS NULL`;
+const IN_LAYERS = `layers.id IN (SELECT value FROM json_each(?1)) AND features.deleted_at_ms IS NULL`;
+
+/** Takes a JSON array of ids, or JSON null for every feature. */
+const IN_FEATURES = `(?2 = 'null' OR features.id IN (SELECT value FROM json_each(?2)))`;
 
 export interface AttachmentTotals {
   count: number;
@@ -12,6 +15,7 @@ export interface AttachmentTotals {
 export function sumAttachments(
   storage: Storage,
   layerIds: readonly string[],
+  featureIds: readonly string[] | null = null,
 ): Promise<AttachmentTotals> {
   // CROSS JOIN makes SQLite walk the attachments, which are few, rather than the features.
   const statement = `
@@ -19,8 +23,9 @@ export function sumAttachments(
     FROM attachments
     CROSS JOIN features ON features.id = attachments.feature_id
     CROSS JOIN layers ON layers.key = features.layer_key
-    WHERE ${IN_LAYERS} AND attachments.deleted_at_ms IS NULL`;
-  return storage.database.read((sql) => queryOne(sql, statement, [JSON.stringify(layerIds)]));
+    WHERE ${IN_LAYERS} AND ${IN_FEATURES} AND attachments.deleted_at_ms IS NULL`;
+  const parameters = [JSON.stringify(layerIds), JSON.stringify(featureIds)];
+  return storage.database.read((sql) => queryOne(sql, statement, parameters));
 }
 
 /** Returns those of `layerIds` that have a MultiPoint, MultiLineString or MultiPolygon. */
@@ -44,14 +49,16 @@ export function countLongValues(
   storage: Storage,
   layerId: string,
   maxBytes: number,
+  featureIds: readonly string[] | null = null,
 ): Promise<{ fieldId: string; count: number }[]> {
   // The first test of length skips most rows without parsing their JSON.
   const statement = `
     SELECT attribute.key AS fieldId, count(*) AS count
     FROM ${FEATURES_WITH_LAYERS}, json_each(attributes) AS attribute
-    WHERE ${IN_LAYERS} AND octet_length(attributes) > ? AND octet_length(attribute.value) > ?
+    WHERE ${IN_LAYERS} AND ${IN_FEATURES}
+      AND octet_length(attributes) > ?3 AND octet_length(attribute.value) > ?3
     GROUP BY attribute.key`;
   return storage.database.read((sql) =>
-    sql.query(statement, [JSON.stringify([layerId]), maxBytes, maxBytes]),
+    sql.query(statement, [JSON.stringify([layerId]), JSON.stringify(featureIds), maxBytes]),
   );
 }

@@ -12,6 +12,7 @@ import {
   type FeatureStatus,
 } from '../model/feature.ts';
 import type { LayerDefinition } from '../model/layer.ts';
+import { normalizeAttributes } from '../model/search-text.ts';
 import { getGridCell } from './spatial-grid.ts';
 import type { Columns } from './sql.ts';
 
@@ -54,6 +55,16 @@ export function toFeature(row: FeatureRow): Feature {
   };
 }
 
+/** Returns the columns that change when a form is saved. */
+export function toAttributeColumns(content: FeatureContent, layer: LayerDefinition): Columns {
+  return {
+    attributes: JSON.stringify(content.attributes),
+    search_texts: JSON.stringify(normalizeAttributes(content.attributes)),
+    is_form_saved: Number(content.isFormSaved),
+    status: deriveStatus(content, layer.fields),
+  };
+}
+
 /** Returns the content's columns together with every column that is derived from it. */
 export function toFeatureColumns(content: FeatureContent, layer: LayerDefinition): Columns {
   const { geometry } = content;
@@ -64,12 +75,10 @@ export function toFeatureColumns(content: FeatureContent, layer: LayerDefinition
   const bounds = wrapBounds(calculateBounds(positions));
   const [west, south, east, north] = bounds;
   return {
+    ...toAttributeColumns(content, layer),
     geometry: JSON.stringify(geometry),
-    attributes: JSON.stringify(content.attributes),
-    is_form_saved: Number(content.isFormSaved),
     accuracy_m: content.accuracyM,
     heading_deg: content.headingDeg,
-    status: deriveStatus(content, layer.fields),
     grid_cell: getGridCell(bounds),
     west,
     south,

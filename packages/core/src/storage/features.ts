@@ -2,13 +2,14 @@ import type { Geometry } from '../geo/types.ts';
 import { findGeometryProblem } from '../geo/validity.ts';
 import type { SqlExecutor } from '../io/sqlite.ts';
 import { AppError } from '../model/errors.ts';
-import { deriveStatus, type Feature, type FeatureContent } from '../model/feature.ts';
+import type { Feature, FeatureContent } from '../model/feature.ts';
 import type { Storage } from './context.ts';
 import type { Transaction } from './database.ts';
 import {
   FEATURE_COLUMNS,
   FEATURES_WITH_LAYERS,
   IS_FEATURE_LIVE,
+  toAttributeColumns,
   toFeature,
   toFeatureColumns,
   type FeatureRow,
@@ -95,11 +96,7 @@ export async function applyFeatureChanges(
   const layer = toLayer(await selectLayerRow(transaction, previous.layerId));
   const columns = hasMoved
     ? toFeatureColumns({ ...next, accuracyM: changes.accuracyM ?? null }, layer)
-    : {
-        attributes: JSON.stringify(next.attributes),
-        is_form_saved: Number(next.isFormSaved),
-        status: deriveStatus(next, layer.fields),
-      };
+    : toAttributeColumns(next, layer);
   const edit = await beginEdit(storage, transaction, layer.projectId);
   await updateVersionedRow(edit, { table: 'features', id: previous.id, columns, changedFields });
   await publishLayer(edit, layer.id);

@@ -11,7 +11,7 @@ import { queryOne } from './sql.ts';
  * so that a restored feature fits its layer.
  */
 
-function getValuePath(fieldId: string): string {
+export function getValuePath(fieldId: string): string {
   return `$."${fieldId}"`;
 }
 

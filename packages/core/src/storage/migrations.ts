@@ -5,12 +5,18 @@ import { ANNOTATION_TABLES } from './schema/annotations.ts';
 import { COLLECTION_TABLES } from './schema/collection.ts';
 import { FEATURE_TABLES } from './schema/features.ts';
 import { PROJECT_TABLES } from './schema/projects.ts';
+import { SEARCH_TABLES } from './schema/search.ts';
 import { TRACK_TABLES } from './schema/tracks.ts';
 import { queryOne } from './sql.ts';
 
 /** The entry at index N takes the database from `user_version` N to N + 1. */
 const MIGRATIONS: readonly string[] = [
-  PROJECT_TABLES + FEATURE_TABLES + COLLECTION_TABLES + TRACK_TABLES + ANNOTATION_TABLES,
+  PROJECT_TABLES +
+    FEATURE_TABLES +
+    COLLECTION_TABLES +
+    TRACK_TABLES +
+    ANNOTATION_TABLES +
+    SEARCH_TABLES,
 ];
 
 /** Returns the schema version without writing. Throws when a newer app wrote the database. */

@@ -1,3 +1,4 @@
+import type { MarkStyle } from '../../model/mark.ts';
 import { buildRow, getTitle, listColumns, METADATA_COLUMNS } from '../columns.ts';
 import type { DataAttachment, DataFeature, DataLayer, Dataset } from '../dataset.ts';
 import { createNameAllocator } from '../names.ts';
@@ -74,6 +75,15 @@ function formatStyle({ layer: { color }, id }: KmlLayer): string {
   return `<Style id="${id}-style">${colorStyles}${balloonStyle}</Style>\n`;
 }
 
+/** An icon of scale 0 leaves only the label of a text mark. */
+function formatMarkStyle({ color, widthPx }: MarkStyle): string {
+  const colorElement = formatColor(color, OPAQUE_ALPHA);
+  return (
+    `<Style><IconStyle><scale>0</scale></IconStyle><LabelStyle>${colorElement}</LabelStyle>` +
+    `<LineStyle>${colorElement}<width>${widthPx}</width></LineStyle></Style>`
+  );
+}
+
 function formatSchema({ layer, id, columns }: KmlLayer): string {
   const fields = columns.map(
     ({ name, type }) => `<SimpleField name="${escapeXml(name)}" type="${type}"/>`,
@@ -107,7 +117,7 @@ function formatPlacemark(
   const extendedData = archive ? data : `<SchemaData schemaUrl="#${id}">${data}</SchemaData>`;
   return (
     `<Placemark>${formatElement('name', title)}<Snippet maxLines="0"/>${formatDescription(html)}` +
-    `<styleUrl>#${id}-style</styleUrl>` +
+    `<styleUrl>#${id}-style</styleUrl>${feature.markStyle ? formatMarkStyle(feature.markStyle) : ''}` +
     `<ExtendedData>${extendedData}</ExtendedData>` +
     `${formatGeometry(feature.geometry)}</Placemark>\n`
   );
