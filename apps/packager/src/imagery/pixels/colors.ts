@@ -1,0 +1,87 @@
+import { intersectWindows, type Patch, type Samples } from './patch.ts';
+
+export type ValueRange = [minimum: number, maximum: number];
+
+export interface ColorModel {
+  /** The indexes of the red, green and blue bands. A grey or palette image repeats one index. */
+  bands: [number, number, number];
+  /** `maximum` is the value that means opaque. */
+  alpha: { band: number; maximum: number; isPremultiplied: boolean } | null;
+  /** A pixel is transparent when all three colour bands have this value. */
+  noData: number | null;
+  /** RGB by value, with red in the lowest byte. */
+  palette: Int32Array | null;
+  /** For each colour band, the values that become 0 and 255. Null for 8-bit colour. */
+  stretch: [ValueRange, ValueRange, ValueRange] | null;
+}
+
+export const RGBA_COLORS: ColorModel = {
+  bands: [0, 1, 2],
+  alpha: { band: 3, maximum: 255, isPremultiplied: false },
+  noData: null,
+  palette: null,
+  stretch: null,
+};
+
+const OPAQUE = 0xff << 24;
+
+/** Multiplies all four channels by `weight` / 255, two at a time. */
+export function scalePixel(pixel: number, weight: number): number {
+  const factor = weight + (weight >> 7);
+  const redBlue = Math.imul(pixel & 0xff00ff, factor) + 0x800080;
+  const greenAlpha = Math.imul((pixel >>> 8) & 0xff00ff, factor) + 0x800080;
+  return ((redBlue >>> 8) & 0xff00ff) | (greenAlpha & 0xff00ff00);
+}
+
+/** Returns premultiplied `rgb`. */
+export function applyAlpha(rgb: number, alpha: number): number {
+  return (scalePixel(rgb, alpha) & 0xffffff) | (alpha << 24);
+}
+
+function stretchValue(value: number, range: ValueRange): number {
+  const fraction = (value - range[0]) / (range[1] - range[0]);
+  return Math.round(255 * Math.max(0, Math.min(1, fraction)));
+}
+
+function convertRow(samples: Samples, start: number, colors: ColorModel, row: Int32Array): void {
+  const { values, bandCount } = samples;
+  const { alpha, noData, palette, stretch } = colors;
+  const [redBand, greenBand, blueBand] = colors.bands;
+  for (let x = 0, index = start; x < row.length; x++, index += bandCount) {
+    const red = values[index + redBand] ?? 0;
+    const green = values[index + greenBand] ?? 0;
+    const blue = values[index + blueBand] ?? 0;
+    if (noData !== null && red === noData && green === noData && blue === noData) continue;
+    let rgb: number;
+    if (palette !== null) {
+      rgb = palette[red] ?? 0;
+    } else if (stretch !== null) {
+      if (Number.isNaN(red)) continue;
+      rgb =
+        stretchValue(red, stretch[0]) |
+        (stretchValue(green, stretch[1]) << 8) |
+        (stretchValue(blue, stretch[2]) << 16);
+    } else {
+      rgb = red | (green << 8) | (blue << 16);
+    }
+    const alphaValue = alpha === null ? 0 : (values[index + alpha.band] ?? 0);
+    if (alpha === null || alphaValue >= alpha.maximum) {
+      row[x] = rgb | OPAQUE;
+    } else if (alphaValue > 0) {
+      const opacity = Math.round((alphaValue * 255) / alpha.maximum);
+      row[x] = alpha.isPremultiplied ? rgb | (opacity << 24) : applyAlpha(rgb, opacity);
+    }
+  }
+}
+
+/** Converts the part of `samples` that lies in `patch`, which must be transparent there. */
+export function drawSamples(samples: Samples, colors: ColorModel, patch: Patch): void {
+  const overlap = intersectWindows(samples, patch);
+  if (overlap === null) return;
+  for (let y = overlap.top; y < overlap.top + overlap.height; y++) {
+    const sourceIndex = (y - samples.top) * samples.width + overlap.left - samples.left;
+    const targetIndex = (y - patch.top) * patch.width + overlap.left - patch.left;
+    const row = patch.pixels.subarray(targetIndex, targetIndex + overlap.width);
+    convertRow(samples, sourceIndex * samples.bandCount, colors, row);
+  }
+}
