@@ -1,6 +1,7 @@
 import type { Storage } from '@offline-mapper/core/storage/storage.ts';
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
+import { createDiagnostics, type Diagnostics } from '../diagnostics/create-diagnostics.ts';
 import { createRecordingStore, type RecordingStore } from '../recording/recording-store.ts';
 import type { Services } from '../services/services.ts';
 import { createDraftStore, type DraftState, type DraftStore } from './draft-store.ts';
@@ -12,6 +13,7 @@ import { createToastStore, type ToastActions, type ToastStore } from './toast-st
 /** The open storage and the stores of live UI state. One is created for each mounted `App`. */
 export interface AppContextValue {
   storage: Storage;
+  diagnostics: Diagnostics;
   draftStore: DraftStore;
   locationStore: LocationStore;
   mapModeStore: MapModeStore;
@@ -21,14 +23,16 @@ export interface AppContextValue {
 }
 
 export function createAppContextValue(services: Services, storage: Storage): AppContextValue {
+  const diagnostics = createDiagnostics(services, storage);
   return {
     storage,
+    diagnostics,
     draftStore: createDraftStore(storage),
     locationStore: createLocationStore(services),
     mapModeStore: createMapModeStore(),
     recordingStore: createRecordingStore(),
     sheetStore: createSheetStore(),
-    toastStore: createToastStore(),
+    toastStore: createToastStore(diagnostics),
   };
 }
 

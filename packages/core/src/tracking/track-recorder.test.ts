@@ -239,6 +239,25 @@ describe('recovery', () => {
     expect((await relaunch(hasBackgroundUpdates, delayMs)).outcome).toBe(expected);
   });
 
+  test('leaves out the time before the system restarted the task in a new process', async () => {
+    const recording = await createRecording(25);
+    recording.storage.clock.advance(600_000);
+    const storage = await reopenStorage(recording.storage);
+
+    await recordPoints(storage, 11);
+
+    // 24 intervals of 3 s before the restart, and 10 after it.
+    expect(getElapsedMs(getTrack(storage, recording.trackId), storage.clock.now())).toBe(102_000);
+  });
+
+  test('stops offering an interrupted track once another one starts', async () => {
+    const { storage, trackId } = await relaunch(false, 600_000);
+
+    await startTrack(storage, getTrack(storage, trackId).projectId, 'Afternoon');
+
+    expect(getTrack(storage, trackId).isInterrupted).toBe(false);
+  });
+
   test('saves an interrupted track as of its last fix', async () => {
     const { storage, trackId } = await relaunch(false, 600_000);
 

@@ -11,7 +11,7 @@ import { ButtonRow } from '../../../ui/ButtonRow.tsx';
 import { Notice } from '../../../ui/Notice.tsx';
 import { SheetPanel } from '../../../ui/SheetPanel.tsx';
 import { ModeLayout } from '../ModeLayout.tsx';
-import { CaptureChips } from './CaptureChips.tsx';
+import { CaptureBar } from './CaptureBar.tsx';
 import { GuidanceReadout } from './GuidanceReadout.tsx';
 import { useArrival } from './use-arrival.ts';
 import { useGuidanceCamera } from './use-guidance-camera.ts';
@@ -69,7 +69,7 @@ export function GuidancePanel({
       chips={
         <>
           <AccuracyChip />
-          <CaptureChips />
+          <CaptureBar />
         </>
       }
       sheet={
