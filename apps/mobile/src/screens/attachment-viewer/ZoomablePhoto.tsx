@@ -1,7 +1,7 @@
 import type { Size } from '@offline-mapper/core/geo/types.ts';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useCallback, useState, type ReactNode } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View, type ImageStyle } from 'react-native';
 import {
   GestureDetector,
   usePanGesture,
@@ -25,6 +25,21 @@ function readImageSize(uri: string): Promise<Size> {
   return new Promise((resolve, reject) => {
     Image.getSize(uri, (width, height) => resolve({ width, height }), reject);
   });
+}
+
+/**
+ * Both platforms decode a local photo at the size of its view, which blurs when zoomed. So the view
+ * is laid out larger than `frame`, and scaled down to it.
+ */
+function getOversizedStyle({ width, height }: Size): ImageStyle {
+  return {
+    position: 'absolute',
+    left: (width * (1 - DOUBLE_TAP_SCALE)) / 2,
+    top: (height * (1 - DOUBLE_TAP_SCALE)) / 2,
+    width: width * DOUBLE_TAP_SCALE,
+    height: height * DOUBLE_TAP_SCALE,
+    transform: [{ scale: 1 / DOUBLE_TAP_SCALE }],
+  };
 }
 
 function UnreadablePhoto(): ReactNode {
@@ -111,16 +126,13 @@ export function ZoomablePhoto({ filePath, label, onSwipe }: ZoomablePhotoProps):
         }}
       >
         <Animated.View style={[styles.photo, photoStyle]}>
-          {uri !== undefined && (
+          {uri !== undefined && photoSize !== undefined && (
             <Image
               accessible
               accessibilityLabel={label}
               source={{ uri }}
               resizeMode="contain"
-              // Android otherwise decodes it at the view's size, which blurs when zoomed.
-              resizeMethod="resize"
-              resizeMultiplier={DOUBLE_TAP_SCALE}
-              style={styles.photo}
+              style={getOversizedStyle(frame)}
             />
           )}
         </Animated.View>

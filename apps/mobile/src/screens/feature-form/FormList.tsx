@@ -45,9 +45,9 @@ export function FormList({ ref }: { ref: Ref<FormListHandle> }): ReactNode {
   // A new attachment appears at the very end, which can be below the viewport.
   useEffect(
     () =>
-      formStore.subscribe(({ draft, typingFieldId }, previous) => {
+      formStore.subscribe(({ draft }, previous) => {
         const isAdded = draft.addedAttachments !== previous.draft.addedAttachments;
-        if (isAdded && typingFieldId === null) listRef.current?.scrollToEnd({ animated: true });
+        if (isAdded && !Keyboard.isVisible()) listRef.current?.scrollToEnd({ animated: true });
       }),
     [formStore],
   );

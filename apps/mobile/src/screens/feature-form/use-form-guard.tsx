@@ -2,7 +2,7 @@ import { hasDraftWork } from '@offline-mapper/core/model/draft.ts';
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useAction } from '../../hooks/use-action.ts';
 import { useFeatureEditor } from '../../hooks/use-feature-editor.ts';
-import { useAppContext, useSheets, useToasts } from '../../state/app-context.ts';
+import { useAppContext, useSheets } from '../../state/app-context.ts';
 import { ConfirmSheet } from '../../ui/ConfirmSheet.tsx';
 import { useFormContext } from './form-context.ts';
 
@@ -16,13 +16,16 @@ export function useFormGuard(): boolean {
   const { layer, mediaStore } = useFormContext();
   const { leaveGeometry } = useFeatureEditor();
   const { showSheet } = useSheets();
-  const { showError } = useToasts();
+
+  function leaveForm(action: NavigationAction): void {
+    leaveGeometry();
+    navigation.dispatch(action);
+  }
 
   async function discardDraft(action: NavigationAction): Promise<void> {
     await mediaStore.getState().discardFailedFiles();
     await draftStore.getState().discardOpenDraft();
-    leaveGeometry();
-    navigation.dispatch(action);
+    leaveForm(action);
   }
 
   const close = useAction(async (action: NavigationAction) => {
@@ -30,7 +33,10 @@ export function useFormGuard(): boolean {
     const { draft } = draftStore.getState();
     if (draft === null) return;
     if (isStored && !hasDraftWork(draft)) {
-      await discardDraft(action).catch(showError);
+      // A full disk must not hold the user in a form that has nothing to lose.
+      const { discardOpenDraft, closeDraft } = draftStore.getState();
+      await discardOpenDraft().catch(closeDraft);
+      leaveForm(action);
       return;
     }
     const isNew = draft.featureId === null;

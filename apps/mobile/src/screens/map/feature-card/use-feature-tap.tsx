@@ -1,5 +1,4 @@
 import { identifyFeatures } from '@offline-mapper/core/collection/identify.ts';
-import { getGeometryType } from '@offline-mapper/core/geo/geometry.ts';
 import type { Position } from '@offline-mapper/core/geo/types.ts';
 import type { Feature } from '@offline-mapper/core/model/feature.ts';
 import { listLayers } from '@offline-mapper/core/storage/layers.ts';
@@ -55,12 +54,7 @@ export function useFeatureTap(): void {
       layer.isVisible ? layer.id : [],
     );
     const features = await identifyFeatures(storage, { layerIds, position, camera });
-    const currentMode = mapModeStore.getState().mode;
-    // Points are collected along a track, and could otherwise never be selected.
-    const isPointOnTrack =
-      currentMode.name === 'track' &&
-      features.some(({ geometry }) => getGeometryType(geometry) === 'point');
-    if (currentMode === mode || isPointOnTrack) showFeatures(features);
+    if (mapModeStore.getState().mode === mode) showFeatures(features);
   }
 
   useMapPress('tap', (position) => {

@@ -1,0 +1,235 @@
+import { beginCapture } from '@offline-mapper/core/collection/capture.ts';
+import { createFeature } from '@offline-mapper/core/storage/features.ts';
+import { createAttachmentSource } from '@offline-mapper/core/testing/collection.ts';
+import {
+  createFeatureContent,
+  createFix,
+  createRectangle,
+} from '@offline-mapper/core/testing/factories.ts';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { readFileSync } from 'node:fs';
+import {
+  createPhoneWithPole,
+  listPoleAttachments,
+  listPoles,
+  openMapAtPole,
+  openPoleCard,
+  POLE_POSITION,
+} from '../../../../testing/describe-features.tsx';
+import {
+  createPhoneWithProject,
+  emitFix,
+  getMapFeatures,
+  launchApp,
+  openProject,
+  press,
+  pressMap,
+  validateMapStyle,
+} from '../../../../testing/render-app.tsx';
+
+/** 0.002° square around the pole: 150.7 m by 222.4 m on the ellipsoid. */
+async function openPoleInField() {
+  const phone = await createPhoneWithPole();
+  const geometry = createRectangle([9.999, 47.499, 10.001, 47.501]);
+  await createFeature(phone.storage, phone.layers[1].id, createFeatureContent({ geometry }));
+  await openMapAtPole(phone);
+}
+
+describe('Feature Card', () => {
+  test('highlights the feature with a valid style', async () => {
+    await openPoleCard();
+
+    expect(getMapFeatures('selected-feature')).toMatchObject([
+      { geometry: { coordinates: POLE_POSITION } },
+    ]);
+    expect(validateMapStyle()).toEqual([]);
+  });
+
+  test('shows the distance from the user', async () => {
+    const phone = await openPoleCard();
+
+    await emitFix(phone, { longitude: 10, latitude: 47.501 });
+
+    expect(screen.getByText('Poles · 111 m from you')).toBeOnTheScreen();
+  });
+
+  test('shows the heading', async () => {
+    await openPoleCard(await createPhoneWithPole({ content: { headingDeg: 224.6 } }));
+
+    expect(screen.getByText('225° SW')).toBeOnTheScreen();
+  });
+
+  test('shows the area of a polygon', async () => {
+    await openPoleInField();
+
+    await pressMap([10.0008, 47.5008]);
+
+    expect(await screen.findByText('3.35 ha')).toBeOnTheScreen();
+  });
+
+  test('lists several features under a tap, and opens the chosen one', async () => {
+    await openPoleInField();
+    await pressMap(POLE_POSITION);
+    await screen.findByText('2 features here');
+
+    await press(/^Pole 17/);
+
+    expect(await screen.findByRole('heading', { name: 'Pole 17' })).toBeOnTheScreen();
+  });
+
+  test('closes after a tap on nothing', async () => {
+    await openPoleCard();
+
+    await pressMap([10.01, 47.51]);
+
+    expect(await screen.findByRole('button', { name: 'Project menu' })).toBeOnTheScreen();
+  });
+
+  test('needs location to navigate', async () => {
+    const phone = await openPoleCard();
+    phone.device.locationAccess = 'denied';
+
+    await press('Navigate');
+
+    expect(await screen.findByText('Location needed')).toBeOnTheScreen();
+  });
+
+  test('deletes the feature', async () => {
+    const phone = await openPoleCard();
+
+    await press('More actions', /^Delete/);
+
+    await screen.findByText('Pole 17 deleted');
+    expect(await listPoles(phone)).toEqual([]);
+  });
+
+  test('restores the feature on Undo', async () => {
+    const phone = await openPoleCard();
+
+    await press('More actions', /^Delete/, 'Undo');
+
+    await waitFor(async () => expect(await listPoles(phone)).toHaveLength(1));
+  });
+});
+
+describe('Share Coordinates', () => {
+  test('copies the coordinates', async () => {
+    const { services } = await openPoleCard();
+
+    await press(/^Copy coordinates/);
+
+    expect(services.sharing.copyText).toHaveBeenCalledWith('47.500000, 10.000000');
+  });
+
+  test('shares a geo: link with the coordinates as text', async () => {
+    const { services } = await openPoleCard();
+
+    await press('Share coordinates', /^Send a link/);
+
+    expect(services.sharing.shareText).toHaveBeenCalledWith(
+      'geo:47.500000,10.000000\n47.500000, 10.000000',
+    );
+  });
+
+  test('shares a GPX file with one waypoint', async () => {
+    const { shareFile } = (await openPoleCard()).services.sharing;
+
+    await press('Share coordinates', /^Send a GPX file/);
+
+    await waitFor(() => expect(shareFile).toHaveBeenCalled());
+    const gpx = readFileSync(shareFile.mock.calls[0][0].path, 'utf8');
+    expect(gpx.match(/<wpt [^>]*>/g)).toEqual(['<wpt lat="47.5" lon="10">']);
+  });
+});
+
+describe('Camera Point', () => {
+  async function openSurveyWithFix() {
+    const phone = await createPhoneWithProject();
+    await openProject(phone);
+    await emitFix(phone, { longitude: 4.5, latitude: 51.2 });
+    phone.services.camera.capture.mockResolvedValue(createAttachmentSource());
+    return phone;
+  }
+
+  async function capturePoint() {
+    await press('Camera');
+    await screen.findByText('Photo point saved');
+  }
+
+  test('stores the fix and the heading', async () => {
+    const phone = await openSurveyWithFix();
+    await act(async () => phone.device.emitHeading(135));
+
+    await capturePoint();
+
+    expect(await listPoles(phone)).toMatchObject([
+      { geometry: { coordinates: [4.5, 51.2] }, headingDeg: 135, status: 'needs_description' },
+    ]);
+  });
+
+  test('stores no heading without a compass', async () => {
+    const phone = await openSurveyWithFix();
+
+    await capturePoint();
+
+    expect(await listPoles(phone)).toMatchObject([{ headingDeg: null }]);
+  });
+
+  test('opens the form, with the photo, from its toast', async () => {
+    await openSurveyWithFix();
+    await capturePoint();
+
+    await press('Edit');
+
+    expect(await screen.findByRole('button', { name: 'Remove photo 1' })).toBeOnTheScreen();
+  });
+
+  test('creates nothing when the camera is cancelled', async () => {
+    const phone = await openSurveyWithFix();
+    phone.services.camera.capture.mockResolvedValue(null);
+
+    await press('Camera');
+
+    await waitFor(() => expect(phone.services.camera.capture).toHaveBeenCalled());
+    await screen.findByRole('button', { name: 'Camera', busy: false });
+    expect(await listPoles(phone)).toEqual([]);
+  });
+
+  test('explains a denied camera', async () => {
+    const phone = await openSurveyWithFix();
+    phone.services.camera.permission.status = 'denied';
+
+    await press('Camera');
+
+    expect(await screen.findByText('Camera needed')).toBeOnTheScreen();
+  });
+
+  test('keeps the photo for another attempt when the disk is full', async () => {
+    const phone = await openSurveyWithFix();
+    phone.services.camera.capture.mockImplementation(async () => {
+      phone.platform.faults.isDiskFull = true;
+      return createAttachmentSource();
+    });
+    await press('Camera');
+    await screen.findByText('Photo not saved');
+    phone.platform.faults.isDiskFull = false;
+
+    await press('Try again');
+
+    await screen.findByText('Photo point saved');
+    expect(await listPoleAttachments(phone)).toMatchObject([{ kind: 'photo' }]);
+  });
+
+  test('leads to the point that is recovered at launch', async () => {
+    const phone = await createPhoneWithProject();
+    const layerId = phone.layers[0].id;
+    const target = { kind: 'cameraPoint', layerId, fix: createFix(), headingDeg: null };
+    await beginCapture(phone.storage, target);
+    phone.services.camera.takePendingResults.mockResolvedValue([createAttachmentSource()]);
+    await launchApp(phone);
+
+    await press('Open project');
+
+    expect(await screen.findByRole('button', { name: 'Open photo 1' })).toBeOnTheScreen();
+  });
+});
