@@ -16,6 +16,7 @@ TRANSLATION_METHOD, POSITION_VECTOR_METHOD, COORDINATE_FRAME_METHOD = 9603, 9606
 MOLODENSKY_BADEKAS_METHOD, LONGITUDE_ROTATION_METHOD = 9636, 9601
 ARC_SECOND_RAD = math.radians(1 / 3600)
 GRS80_SEMI_MAJOR_AXIS_M = 6378137
+COMMON_PROJECTION = re.compile(r"\+proj=(tmerc|utm|lcc|aea) (?!.*\+axis)")
 
 database = sqlite3.connect(f"file:{sys.argv[1]}?mode=ro", uri=True)
 database.row_factory = sqlite3.Row
@@ -68,9 +69,11 @@ def select_shifts(source_code, target_condition):
 
 def list_shifts(code):
     """Without a direct shift, uses those to a datum that coincides with WGS84, such as ETRS89."""
+    if code == WGS84_CODE:
+        return []
     rotation = database.execute(
         "SELECT target_crs_code FROM other_transformation WHERE auth_name = 'EPSG'"
-        " AND source_crs_code = ? AND method_code = ? AND NOT deprecated",
+        " AND source_crs_code = ? AND method_code = ? AND NOT deprecated ORDER BY code",
         (code, LONGITUDE_ROTATION_METHOD),
     ).fetchone()
     greenwich_code = rotation[0] if rotation else code
@@ -103,7 +106,7 @@ def format_projection(system):
         definition = system.ExportToProj4()
     except RuntimeError:
         return None
-    definition = re.sub(r" \+(datum|ellps|towgs84|nadgrids|pm)=\S+| \+(no_defs|wktext|units=m\b|[xy]_0=0\b(?!\.))", "", definition)
+    definition = re.sub(r" \+((datum|ellps|towgs84|nadgrids|pm)=\S+|no_defs|wktext|units=m\b)", "", definition)
     meridian_deg = float(system.GetAttrValue("PRIMEM", 1))
     return definition + (f" +pm={meridian_deg}" if meridian_deg else "")
 
@@ -121,7 +124,7 @@ def build_registry():
             continue
         datums[row["code"]] = {
             "names": list_datum_names(row, system),
-            "ellipsoid": f"+a={system.GetSemiMajor():.3f} +b={system.GetSemiMinor():.4f}",
+            "ellipsoid": f"+a={system.GetSemiMajor():.12g} +rf={system.GetInvFlattening():.12g}",
             "shifts": shifts if any(any(shift[4:]) for shift in shifts) else [],
         }
         if system.GetAngularUnitsName().startswith("degree"):
@@ -130,8 +133,21 @@ def build_registry():
         projection = row["geodetic_crs_code"] in datums and format_projection(load_system(row["code"]))
         if projection:
             systems[row["code"]] = [row["name"], row["geodetic_crs_code"], projection]
+    esri_names = database.execute(
+        "SELECT alt_name, code FROM alias_name WHERE table_name = 'projected_crs' AND auth_name = 'EPSG'"
+        " AND source = 'ESRI'"
+    )
+    # The other projections are read from their parameters, so their names are not needed.
+    codes_by_esri_name = {
+        name: code for name, code in esri_names if code in systems and not COMMON_PROJECTION.match(systems[code][2])
+    }
     version = database.execute("SELECT value FROM metadata WHERE key = 'EPSG.VERSION'").fetchone()[0]
-    return {"source": f"EPSG Geodetic Parameter Dataset {version}, IOGP", "datums": datums, "systems": systems}
+    return {
+        "source": f"EPSG Geodetic Parameter Dataset {version}, IOGP",
+        "datums": datums,
+        "systems": systems,
+        "codesByEsriName": codes_by_esri_name,
+    }
 
 
 gdal.UseExceptions()

@@ -1,6 +1,6 @@
 import proj4 from 'proj4';
 import { createDatumShift, type Transform } from './datum-shift.ts';
-import { findDatum, findEpsgSystem, type Datum } from './registry.ts';
+import { findCodeByEsriName, findDatum, findEpsgSystem, type Datum } from './registry.ts';
 
 export const WGS84_CODE = 'EPSG:4326';
 
@@ -21,6 +21,17 @@ const WKT_DATUM_NAME = /\b(DATUM|ENSEMBLE)\["([^"]*)"/;
 const WKT_ELLIPSOID = /(?:SPHEROID|ELLIPSOID)\["[^"]*",\s*([\d.]+),\s*([\d.]+)/;
 const WKT_SHIFT = /,\s*TOWGS84\[([^\]]*)\]/;
 const WKT_IDENTIFIERS = /,\s*(?:AUTHORITY|ID)\[[^\]]*\]/g;
+
+const WKT_METHOD = /(?:PROJECTION|METHOD)\["([^"]*)"/;
+
+/**
+ * The methods whose WKT proj4 reads as GDAL does. It accepts others, such as the polar, New Zealand
+ * and south-oriented ones, and silently misplaces them by kilometres.
+ */
+const RELIABLE_METHOD =
+  /^(Transverse[_ ]Mercator|Gauss_Kruger|Lambert_Conformal_Conic(_[12]SP)?|Albers(_Conic_Equal_Area)?|(Double|Oblique)_Stereographic|Lambert_Azimuthal_Equal_Area|Hotine_Oblique_Mercator_Azimuth_Center|Cassini(_Soldner)?)$/i;
+
+const GREENWICH_DEGREES = /^GEOG(CS|CRS).*PRIMEM\["Greenwich".*UNIT\["degree/is;
 
 /** ArcGIS appends the vertical system after the horizontal one. */
 const ESRI_VERTICAL_SYSTEM = /,\s*VERTCS\[.*$/s;
@@ -61,12 +72,14 @@ function readWktDatum(wkt: string): Omit<Datum, 'names'> | null {
 function resolveWkt(wkt: string): ResolvedCrs {
   const datum = readWktDatum(wkt);
   if (datum === null) return { problem: WKT_DATUM_NAME.test(wkt) ? 'unknownDatum' : 'unknownCrs' };
+  if (GREENWICH_DEGREES.test(wkt)) return { toWgs84: createDatumShift(datum) };
+  if (!RELIABLE_METHOD.test(WKT_METHOD.exec(wkt)?.[1] ?? '')) {
+    return resolveEpsgCode(findCodeByEsriName(getCrsName(wkt))) ?? { problem: 'unknownCrs' };
+  }
   const definition = wkt
     .replace(WKT_DATUM_NAME, '$1["unknown"')
     .replace(WKT_SHIFT, '')
     .replace(WKT_IDENTIFIERS, '');
-  const isInGreenwichDegrees = /^GEOGCS.*PRIMEM\["Greenwich".*UNIT\["degree/is.test(definition);
-  if (isInGreenwichDegrees) return { toWgs84: createDatumShift(datum) };
   return combineTransforms(createUnprojection(definition, false), datum);
 }
 

@@ -1,23 +1,22 @@
 import proj4 from 'proj4';
+import { wrapLongitude } from '../angles.ts';
 import type { Datum } from './registry.ts';
 
 /** Maps `[x, y]` to a new pair. The result is not finite where the transformation is undefined. */
 export type Transform = (coordinates: number[]) => number[];
 
-function coversPosition(
-  shift: readonly number[],
-  [longitude = 0, latitude = 0]: number[],
-): boolean {
+/** Returns how far the position lies outside the shift's area, or 0 when it is inside. */
+function getDistanceDeg(shift: readonly number[], longitude: number, latitude: number): number {
   const [west = 0, south = 0, east = 0, north = 0] = shift;
-  const coversLongitude =
-    west <= east ? longitude >= west && longitude <= east : longitude >= west || longitude <= east;
-  return coversLongitude && latitude >= south && latitude <= north;
+  const halfWidthDeg = (east - west + (east < west ? 360 : 0)) / 2;
+  const offsetDeg = Math.abs(wrapLongitude(longitude - west - halfWidthDeg));
+  return Math.max(0, offsetDeg - halfWidthDeg, south - latitude, latitude - north);
 }
 
 /**
  * Returns the shift from the datum's longitude and latitude to WGS84, or null when there is none.
  * As in PROJ, each position takes the most accurate shift whose area covers it. A position outside
- * every area takes the most accurate one.
+ * every area takes the nearest one, where PROJ would apply no shift at all.
  */
 export function createDatumShift({ ellipsoid, shifts }: Omit<Datum, 'names'>): Transform | null {
   const areas = shifts.map((shift) => ({
@@ -27,7 +26,14 @@ export function createDatumShift({ ellipsoid, shifts }: Omit<Datum, 'names'>): T
   const [defaultArea] = areas;
   if (defaultArea === undefined) return null;
   return (coordinates) => {
-    const area = areas.find(({ shift }) => coversPosition(shift, coordinates)) ?? defaultArea;
-    return area.converter.forward(coordinates);
+    const [longitude = 0, latitude = 0] = coordinates;
+    let nearestArea = defaultArea;
+    let minDistanceDeg = Infinity;
+    for (const area of areas) {
+      const distanceDeg = getDistanceDeg(area.shift, longitude, latitude);
+      if (distanceDeg < minDistanceDeg) [nearestArea, minDistanceDeg] = [area, distanceDeg];
+      if (distanceDeg === 0) break;
+    }
+    return nearestArea.converter.forward(coordinates);
   };
 }
