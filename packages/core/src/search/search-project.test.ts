@@ -135,11 +135,8 @@ describe('matching', () => {
 
   test('finds the name of a track', async () => {
     const { storage, projectId, search } = await createSearchProject([]);
-    await renameTrack(
-      storage,
-      await importTrack(storage, projectId, [createTrackPoint()]),
-      'Ridge walk',
-    );
+    const track = await importTrack(storage, projectId, [createTrackPoint()]);
+    await renameTrack(storage, track.id, 'Ridge walk');
 
     expect(await search('walk')).toMatchObject([{ kind: 'track', title: 'Ridge walk' }]);
   });
