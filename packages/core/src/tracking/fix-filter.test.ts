@@ -217,6 +217,10 @@ describe.each([
     ['a walk', WALK],
     ['a walk through a tunnel', [...WALK, { durationS: 240, hasSignal: false }, ...WALK]],
     ['a walk with a stop', [...WALK, { durationS: 900, speedMps: 0 }, ...WALK]],
+    [
+      'a walk with a corner every 100 m',
+      Array.from({ length: 20 }, (_, index) => ({ durationS: 71, bearingDeg: 90 * (index % 2) })),
+    ],
     ['a slow walk', [{ durationS: 1800, speedMps: 0.6, turnDegPerS: 0.1 }]],
     ['a drive', WALK.map((leg) => ({ ...leg, speedMps: 20 }))],
   ])('measures %s with spikes within 3%%', (_, legs) => {

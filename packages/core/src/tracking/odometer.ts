@@ -13,8 +13,11 @@ import { getAccuracyM } from './jump-filter.ts';
 const SMOOTHING_TIME_CONSTANT_MS = 3000;
 
 /** Multiples of the fix's accuracy. */
-const CHORD_FACTOR = 2;
+const CHORD_FACTOR = 3;
 const STOP_RADIUS_FACTOR = 2.5;
+
+/** Chords and smoothing cut corners. Measured on simulated walks, this share of a bend restores them. */
+const CORNER_FACTOR = 0.5;
 
 /** A better accuracy is treated as this one, because receivers understate their slow drift. */
 const MIN_ACCURACY_M = 4;
@@ -81,8 +84,12 @@ function advanceChord(odometer: Odometer, fix: Fix, minChordM: number): void {
     startChord(odometer, position);
     return;
   }
-  if (calculateDistanceM(chordStart.position, position) >= minChordM)
-    startChord(odometer, position);
+  const chordM = calculateDistanceM(chordStart.position, position);
+  if (chordM < minChordM) return;
+  // Zero on a straight, and larger the more this chord turns away from the previous one.
+  const bendM = measureReachM(chordStart.position) + chordM - measureReachM(position);
+  startChord(odometer, position);
+  odometer.chordStart.distanceM += CORNER_FACTOR * Math.min(bendM, minChordM / 2);
 }
 
 export function advanceOdometer(odometer: Odometer, fix: Fix): void {

@@ -42,7 +42,7 @@ export function GuidancePanel({
   const guidance = useGuidance(target);
   const isArrived = useArrival(guidance);
   const line = guidance?.line;
-  const fitGuidance = useGuidanceCamera(target, line);
+  const fitGuidance = useGuidanceCamera(target, guidance);
 
   useMapLayerGroup(
     'tracks',

@@ -1,44 +1,41 @@
 import { calculateBounds } from '@offline-mapper/core/geo/bounds.ts';
 import { listPositions } from '@offline-mapper/core/geo/geometry.ts';
-import { calculateScreenDistancePx } from '@offline-mapper/core/geo/mercator.ts';
-import type { Camera, Geometry, Position } from '@offline-mapper/core/geo/types.ts';
+import type { Geometry } from '@offline-mapper/core/geo/types.ts';
+import type { Guidance } from '@offline-mapper/core/tracking/navigation.ts';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useMapStore } from '../../../map/map-context.ts';
 
-function isSameView(first: Camera, second: Camera): boolean {
-  return (
-    Math.abs(first.zoom - second.zoom) < 0.01 &&
-    calculateScreenDistancePx(first.center, second.center, first.zoom) < 2
-  );
-}
+/** The view is fitted again when the distance has shrunk or grown by this factor. */
+const REFIT_RATIO = 1.6;
+
+/** Below this distance GPS drift alone would pass `REFIT_RATIO`. */
+const MIN_REFIT_DISTANCE_M = 25;
 
 /**
- * Keeps the user and the target in view until the user moves the map or follows their position.
- * Returns the function to call when the uncovered area changes.
+ * Shows the user and the target together. It moves the map only now and then, so that it can be
+ * panned in between, and leaves follow mode alone. Call the result when the uncovered area changes.
  */
-export function useGuidanceCamera(target: Geometry, line: Position[] | undefined): () => void {
+export function useGuidanceCamera(target: Geometry, guidance: Guidance | null): () => void {
   const mapStore = useMapStore();
-  const hasUserMovedRef = useRef(false);
+  const fittedDistanceRef = useRef<number | null>(null);
+  const distanceM = guidance && Math.max(MIN_REFIT_DISTANCE_M, guidance.distanceM);
 
   function fitGuidance(): void {
-    if (hasUserMovedRef.current) return;
-    mapStore.getState().showBounds(calculateBounds(line ?? listPositions(target)));
+    const { isFollowing, showBounds } = mapStore.getState();
+    if (isFollowing && fittedDistanceRef.current !== null) return;
+    fittedDistanceRef.current = distanceM;
+    showBounds(calculateBounds(guidance?.line ?? listPositions(target)));
   }
 
-  const handleLineChange = useEffectEvent(fitGuidance);
-  const lineKey = line?.join();
-  useEffect(() => handleLineChange(), [lineKey]);
-
-  useEffect(() => {
-    let isAtRequest = false;
-    return mapStore.subscribe(({ camera, requestedCamera, isFollowing }, previous) => {
-      if (requestedCamera !== previous.requestedCamera) isAtRequest = false;
-      const isSame = requestedCamera !== null && isSameView(camera, requestedCamera);
-      // Only a gesture takes the camera away from a request that it has reached.
-      if (isFollowing || (isAtRequest && !isSame)) hasUserMovedRef.current = true;
-      isAtRequest = isSame;
-    });
-  }, [mapStore]);
+  const handleDistanceChange = useEffectEvent(() => {
+    const fittedM = fittedDistanceRef.current;
+    const isSimilar =
+      fittedM !== null &&
+      distanceM !== null &&
+      Math.max(distanceM / fittedM, fittedM / distanceM) < REFIT_RATIO;
+    if (!isSimilar) fitGuidance();
+  });
+  useEffect(() => handleDistanceChange(), [distanceM]);
 
   return fitGuidance;
 }
