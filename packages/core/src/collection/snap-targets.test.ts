@@ -1,4 +1,5 @@
 import { createPoint } from '../../testing/factories.ts';
+import { createLine } from '../../testing/shapes.ts';
 import { createFeatures, createTestProject } from '../../testing/storage.ts';
 import { loadSnapTargets } from './snap-targets.ts';
 
@@ -27,4 +28,13 @@ test('leaves out the feature being edited', async () => {
   });
 
   expect(targets).toEqual([createPoint(2, 2)]);
+});
+
+test('keeps only the part of a long line that is around the bounds', async () => {
+  const { storage, lineLayer } = await createTestProject();
+  await createFeatures(storage, lineLayer.id, [createLine('1 1, 6 1, 7 2, 8 1, 9 2')]);
+
+  const targets = await loadSnapTargets(storage, { layerIds: [lineLayer.id], bounds });
+
+  expect(targets).toEqual([createLine('1 1, 6 1, 9 2')]);
 });

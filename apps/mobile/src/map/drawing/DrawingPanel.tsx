@@ -16,6 +16,9 @@ import { useMapState } from '../map-context.ts';
 /** On a lower map, such as a phone on its side, the figures share the title's row. */
 const MIN_STACKED_MAP_HEIGHT = 480;
 
+/** On a narrower map, a larger main figure would push the others into a second row. */
+const MIN_MAIN_FIGURE_MAP_WIDTH = 360;
+
 export interface Figure {
   label: string;
   quantity: Quantity;
@@ -76,6 +79,7 @@ export function DrawingPanel({
 }: DrawingPanelProps): ReactNode {
   const styles = useStyles();
   const isStacked = useMapState((state) => state.size.height >= MIN_STACKED_MAP_HEIGHT);
+  const isWide = useMapState((state) => state.size.width >= MIN_MAIN_FIGURE_MAP_WIDTH);
   useBackButton(onClose);
 
   const figureViews = figures.map(({ label, quantity, isMain }) => (
@@ -88,7 +92,7 @@ export function DrawingPanel({
       <Measurement
         label={label}
         quantity={quantity}
-        size={isMain && isStacked ? 'medium' : 'small'}
+        size={isMain && isStacked && isWide ? 'medium' : 'small'}
       />
     </View>
   ));
@@ -130,7 +134,7 @@ const useStyles = createStylesHook((colors) =>
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'flex-end',
-      columnGap: SPACE.xl,
+      columnGap: SPACE.lg + SPACE.xs,
       marginTop: -SPACE.xs,
       paddingHorizontal: SPACE.sm,
       paddingBottom: SPACE.xs,

@@ -78,7 +78,7 @@ const LABEL_LAYERS: MapLayerGroup['layers'] = [
       'text-anchor': ['get', 'anchor'],
       'text-radial-offset': 0.85,
     },
-    paint: LABEL_PAINT,
+    paint: { ...LABEL_PAINT, 'text-color': selection, 'text-halo-width': 2 },
   },
 ];
 

@@ -14,10 +14,10 @@ import { useViewportArea } from '../viewport-area.ts';
 import type { SketchStore } from './sketch-store.ts';
 
 /** A larger shape is measured and redrawn when a drag ends, not on each of its frames. */
-const MAX_LIVE_DRAG_VERTEX_COUNT = 300;
+const MAX_LIVE_DRAG_VERTEX_COUNT = 150;
 
-/** The area and the validity of a larger shape take seconds, so they wait until it is saved. */
-const MAX_LIVE_CHECK_VERTEX_COUNT = 5000;
+/** The area and the validity of a larger shape would stall each edit, so they wait for the save. */
+const MAX_LIVE_CHECK_VERTEX_COUNT = 3000;
 
 /** What is derived from a sketch store for the map and the panel. */
 export interface Drawing {

@@ -1,5 +1,4 @@
 import {
-  formatDecimalDegrees,
   parseCoordinates,
   type CoordinateProblem,
 } from '@offline-mapper/core/geo/coordinate-text.ts';
@@ -32,7 +31,7 @@ interface CoordinatesSheetProps {
 export function CoordinatesSheet({ initialPosition, onSubmit }: CoordinatesSheetProps): ReactNode {
   const formatter = useFormatter();
   const { hideSheet } = useSheets();
-  const initialText = initialPosition ? formatDecimalDegrees(initialPosition) : '';
+  const initialText = initialPosition ? formatter.formatPosition(initialPosition) : '';
   const [text, setText] = useState(initialText);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const parsed = parseCoordinates(text);
@@ -58,7 +57,7 @@ export function CoordinatesSheet({ initialPosition, onSubmit }: CoordinatesSheet
       }
     >
       <TextField
-        label="Latitude, longitude"
+        label="Coordinates"
         value={text}
         placeholder={EXAMPLE}
         error={isSubmitted && !parsed.isValid ? PROBLEM_TEXTS[parsed.reason] : null}
@@ -75,7 +74,7 @@ export function CoordinatesSheet({ initialPosition, onSubmit }: CoordinatesSheet
       <Text variant="caption" color="textSecondary">
         {parsed.isValid && text !== initialText
           ? `Read as ${formatter.formatPosition(parsed.position)}`
-          : 'Decimal degrees, or degrees, minutes and seconds such as 47 30 04 N, 10 00 12 E.'}
+          : 'Latitude and longitude, in degrees or as 47 30 04 N, 10 00 12 E. UTM and MGRS work too.'}
       </Text>
     </Sheet>
   );

@@ -28,20 +28,20 @@ import type { GpsCapture } from './use-gps-capture.ts';
 
 const START_HINTS = {
   point: 'Tap the map to place the point.',
-  line: 'Tap the map to add points, or walk the line.',
-  polygon: 'Tap the map to add corners, or walk around it.',
-  hole: 'Tap inside the polygon to outline the hole.',
+  line: 'Tap to add points, or walk the line.',
+  polygon: 'Tap to add corners, or walk the edge.',
+  hole: 'Tap inside the polygon to draw the hole.',
 };
 
 const CAPTURE_NOTES = {
-  noSignal: { tone: 'warning', text: 'Waiting for GPS. Nothing is being added.' },
-  weakSignal: { tone: 'warning', text: 'GPS is too weak here. Nothing is being added.' },
+  noSignal: { tone: 'warning', text: 'Waiting for a GPS signal…' },
+  weakSignal: { tone: 'warning', text: 'GPS is too weak to add points here.' },
   walking: {
     tone: 'neutral',
     icon: Footprints,
-    text: 'Adding points as you walk. Keep the app open.',
+    text: 'Walk on, and keep the app open.',
   },
-  averaging: { tone: 'neutral', icon: Radar, text: 'Stand still. Stop when the spread settles.' },
+  averaging: { tone: 'neutral', icon: Radar, text: 'Stand still until the spread settles.' },
 } satisfies Record<string, PanelNote>;
 
 function getCaptureNote({ hasSignal, fix }: LocationState, isPoint: boolean): PanelNote {

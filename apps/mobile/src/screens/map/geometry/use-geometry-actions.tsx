@@ -2,6 +2,7 @@ import { calculateBounds } from '@offline-mapper/core/geo/bounds.ts';
 import { convertToGeometry, type Sketch } from '@offline-mapper/core/geo/sketch.ts';
 import { findGeometryProblem, type GeometryProblem } from '@offline-mapper/core/geo/validity.ts';
 import { hasDraftWork } from '@offline-mapper/core/model/draft.ts';
+import { getFailure } from '@offline-mapper/core/model/errors.ts';
 import { useState } from 'react';
 import { useAction } from '../../../hooks/use-action.ts';
 import { useFeatureEditor } from '../../../hooks/use-feature-editor.ts';
@@ -55,7 +56,13 @@ export function useGeometryActions(
   }
 
   async function saveShape(): Promise<void> {
-    await commitOpenDraft();
+    try {
+      await commitOpenDraft();
+    } catch (error) {
+      // The value to correct was typed before coming back to the map.
+      if (getFailure(error)?.code === 'invalidInput') await showForm();
+      throw error;
+    }
     device.playHaptic('success');
     showToast({
       tone: 'success',

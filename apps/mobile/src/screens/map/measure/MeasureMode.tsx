@@ -28,7 +28,7 @@ import { SketchCanvas } from '../../../map/drawing/SketchCanvas.tsx';
 import { RemoveItem, UndoItem } from '../../../map/drawing/SketchItems.tsx';
 import { SnapChip } from '../../../map/drawing/SnapChip.tsx';
 import { useDrawing, type Drawing } from '../../../map/drawing/use-drawing.ts';
-import { useMapModeActions } from '../../../state/app-context.ts';
+import { useMapModeActions, useToasts } from '../../../state/app-context.ts';
 import type { Formatter } from '../../../text/quantities.ts';
 import { Icon } from '../../../ui/Icon.tsx';
 import { ModeLayout } from '../ModeLayout.tsx';
@@ -39,7 +39,7 @@ const EMPTY_SKETCH = createSketch('line');
 const START_NOTE: PanelNote = {
   tone: 'neutral',
   icon: Pointer,
-  text: 'Tap the map to add points. Drag one to move it.',
+  text: 'Tap to add points. Drag to move them.',
 };
 
 function canCloseShape(sketch: Sketch): boolean {
@@ -67,6 +67,7 @@ export function MeasureMode(): ReactNode {
   const formatter = useFormatter();
   const { projectId } = useOpenProject();
   const { resetMode } = useMapModeActions();
+  const { showToast } = useToasts();
   const [store] = useState(() =>
     createSketchStore({ sketch: EMPTY_SKETCH, accuracyM: null, isEdited: false }),
   );
@@ -84,6 +85,11 @@ export function MeasureMode(): ReactNode {
     },
     [store],
   );
+
+  function toggleShape(): void {
+    if (isClosed || canCloseShape(drawing.sketch)) editSketch(toggleClosure);
+    else showToast({ tone: 'neutral', title: 'Add at least 3 points to measure an area' });
+  }
 
   return (
     <>
@@ -120,8 +126,7 @@ export function MeasureMode(): ReactNode {
               icon={isClosed ? Spline : Pentagon}
               label={isClosed ? 'Open shape' : 'Close shape'}
               variant="primary"
-              isDisabled={!isClosed && !canCloseShape(drawing.sketch)}
-              onPress={() => editSketch(toggleClosure)}
+              onPress={toggleShape}
             />
           </Toolbar>
         }
