@@ -62,7 +62,6 @@ export function FormFooter({ onProblem }: FormFooterProps): ReactNode {
   const { showToast } = useToasts();
   const commitOpenDraft = useDraft((state) => state.commitOpenDraft);
   const isOpen = useDraft((state) => state.draft !== null);
-  const isClosing = useFormGuard();
 
   const save = useAction(async () => {
     Keyboard.dismiss();
@@ -86,6 +85,7 @@ export function FormFooter({ onProblem }: FormFooterProps): ReactNode {
         listMissingFields(draft, layer).length > 0 ? 'It still needs a description.' : undefined,
     });
   });
+  const isClosing = useFormGuard(save.isRunning);
 
   return (
     // Once the draft has ended, the screen is only animating out.
@@ -104,6 +104,7 @@ export function FormFooter({ onProblem }: FormFooterProps): ReactNode {
           label="Save"
           variant="primary"
           isBusy={save.isRunning}
+          isDisabled={isClosing}
           style={styles.saveButton}
           onPress={() => save.run()}
         />

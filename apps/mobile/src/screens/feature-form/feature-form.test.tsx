@@ -30,6 +30,15 @@ async function pickDocument({ services }, overrides = {}) {
   await press('Document');
 }
 
+/** Picks a photo whose copy lasts until the returned function is called. */
+async function startSlowCopy({ services }) {
+  const thumbnail = Promise.withResolvers();
+  services.images.createThumbnail.mockReturnValue(thumbnail.promise);
+  services.camera.pickFromLibrary.mockResolvedValue([createAttachmentSource()]);
+  await press('Photo', 'Choose from library');
+  return () => act(async () => thumbnail.resolve());
+}
+
 async function failToStoreVoiceComment(phone) {
   await startVoiceComment(phone);
   phone.platform.faults.isDiskFull = true;
@@ -298,15 +307,23 @@ describe('attachments', () => {
 
   test('waits for a copy in progress before it saves', async () => {
     const phone = await openPoleForm();
-    const thumbnail = Promise.withResolvers();
-    phone.services.images.createThumbnail.mockReturnValue(thumbnail.promise);
-    phone.services.camera.pickFromLibrary.mockResolvedValue([createAttachmentSource()]);
-    await press('Photo', 'Choose from library', 'Save');
+    const finishCopy = await startSlowCopy(phone);
+    await press('Save');
 
-    await act(async () => thumbnail.resolve());
+    await finishCopy();
 
     await screen.findByText('Pole 17 saved');
     expect(await listPoleAttachments(phone)).toHaveLength(1);
+  });
+
+  test('does not offer to discard a form that is being saved', async () => {
+    const finishCopy = await startSlowCopy(await openPoleForm());
+    await press('Save', 'Close');
+
+    await finishCopy();
+
+    await screen.findByText('Pole 17 saved');
+    expect(screen.queryByText('Discard changes?')).toBeNull();
   });
 
   test('warns about low space before a video', async () => {

@@ -10,7 +10,7 @@ import { useFormContext } from './form-context.ts';
  * Ends the draft when the form closes without saving, and asks first if that loses work. Returns
  * true while it waits for an attachment to be stored.
  */
-export function useFormGuard(): boolean {
+export function useFormGuard(isSaving: boolean): boolean {
   const navigation = useNavigation();
   const { draftStore } = useAppContext();
   const { layer, mediaStore } = useFormContext();
@@ -59,7 +59,7 @@ export function useFormGuard(): boolean {
   usePreventRemove(true, ({ data: { action } }) => {
     // Saving has ended the draft, or the geometry step is taking it over.
     if (draftStore.getState().draft?.step !== 'form') navigation.dispatch(action);
-    else close.run(action);
+    else if (!isSaving) close.run(action);
   });
 
   return close.isRunning;
