@@ -106,6 +106,10 @@ export class DeviceDriver {
     return this.page.evaluate(() => window.previewControl.services.device.pressBackButton());
   }
 
+  async emitFatalError(): Promise<void> {
+    await this.page.evaluate(() => window.previewControl.services.device.emitFatalError());
+  }
+
   async receiveCall(): Promise<void> {
     await this.page.evaluate(() => window.previewControl.services.audio.interruptRecording());
   }

@@ -41,7 +41,10 @@ function FakeMapView({ ref, ...props }) {
  * only cause an effect or open a system dialog are Jest mocks.
  */
 export function createFakeServices(platform) {
-  const [fixes, headings, foreground, backButton] = Array.from({ length: 4 }, createEmitter);
+  const [fixes, headings, foreground, backButton, fatalErrors] = Array.from(
+    { length: 5 },
+    createEmitter,
+  );
   const getStorage = createStorageProvider(platform);
 
   const inbox = createFileInbox();
@@ -59,6 +62,7 @@ export function createFakeServices(platform) {
     /** Opens an `ExternalFile` from another app. Before the launch, it is the launching file. */
     openWith: inbox.addFile,
     emitHeading: headings.emit,
+    emitFatalError: fatalErrors.emit,
     setForeground: foreground.emit,
     pressBack: () => [...backButton.listeners].reverse().some((listener) => listener()),
   };
@@ -109,6 +113,7 @@ export function createFakeServices(platform) {
       openAppSettings: jest.fn(async () => undefined),
       keepScreenAwake: jest.fn(() => jest.fn()),
       watchForeground: foreground.subscribe,
+      watchFatalErrors: fatalErrors.subscribe,
       watchBackButton: backButton.subscribe,
     },
     diagnostics: createFakeDiagnosticsService(),

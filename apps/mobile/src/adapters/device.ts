@@ -2,6 +2,7 @@ import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'exp
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Appearance, AppState, BackHandler, Linking } from 'react-native';
 import type { DeviceService, HapticKind } from '../services/device.ts';
+import { watchFatalErrors } from './unhandled-errors.ts';
 
 const HAPTIC_PLAYERS: Record<HapticKind, () => Promise<void>> = {
   success: () => notificationAsync(NotificationFeedbackType.Success),
@@ -40,6 +41,8 @@ export const device: DeviceService = {
     });
     return () => subscription.remove();
   },
+
+  watchFatalErrors,
 
   watchBackButton(onPress) {
     const subscription = BackHandler.addEventListener('hardwareBackPress', onPress);

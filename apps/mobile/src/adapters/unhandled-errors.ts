@@ -1,6 +1,9 @@
 import { summarizeError } from '@offline-mapper/core/diagnostics/error-summary.ts';
 import type { ErrorSummary } from '@offline-mapper/core/model/diagnostic-event.ts';
 import { Platform } from 'react-native';
+import type { Unsubscribe } from '../services/subscription.ts';
+
+type ErrorListener = (error: unknown) => void;
 
 interface HermesGlobal {
   HermesInternal?: {
@@ -46,17 +49,44 @@ export function preserveGlobalHandlers(action: () => void): void {
   }
 }
 
-/** Passes non-fatal errors to `onError`, and removes users' data from fatal ones. */
-export function watchUnhandledErrors(onError: (error: unknown) => void, appVersion: string): void {
-  const handleByDefault = ErrorUtils.getGlobalHandler();
-  ErrorUtils.setGlobalHandler((error: unknown, isFatal) => {
-    if (!isFatal) onError(error);
+/** React Native has one global handler, so both watchers share `handleError` in any order. */
+let handleByDefault: ReturnType<typeof ErrorUtils.getGlobalHandler>;
+let monitor: { onError: ErrorListener; appVersion: string } | null = null;
+let fatalErrorListener: ErrorListener | null = null;
+
+function handleError(error: unknown, isFatal?: boolean): void {
+  if (!isFatal) {
+    monitor?.onError(error);
+    handleByDefault(error, isFatal);
+  } else if (fatalErrorListener !== null) {
+    fatalErrorListener(error);
+  } else {
     // React Native rethrows a fatal error natively, and the crash report quotes its message.
-    handleByDefault(
-      isFatal ? createReportableError(summarizeError(error), appVersion) : error,
-      isFatal,
-    );
-  });
+    const crashError = monitor
+      ? createReportableError(summarizeError(error), monitor.appVersion)
+      : error;
+    handleByDefault(crashError, isFatal);
+  }
+}
+
+function installErrorHandler(): void {
+  if (ErrorUtils.getGlobalHandler() === handleError) return;
+  handleByDefault = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler(handleError);
+}
+
+export function watchFatalErrors(onError: ErrorListener): Unsubscribe {
+  installErrorHandler();
+  fatalErrorListener = onError;
+  return () => {
+    if (fatalErrorListener === onError) fatalErrorListener = null;
+  };
+}
+
+/** Passes non-fatal errors to `onError`, and removes users' data from those that crash the app. */
+export function watchUnhandledErrors(onError: ErrorListener, appVersion: string): void {
+  installErrorHandler();
+  monitor = { onError, appVersion };
   (globalThis as HermesGlobal).HermesInternal?.enablePromiseRejectionTracker({
     allRejections: true,
     onUnhandled: (_id, reason) => onError(reason),

@@ -15,6 +15,8 @@ export interface DeviceService {
   keepScreenAwake(): Unsubscribe;
   /** Reports when the app enters or leaves the foreground. */
   watchForeground(onChange: (isForeground: boolean) => void): Unsubscribe;
+  /** Receives each uncaught error that would end the process, which then keeps running. */
+  watchFatalErrors(onError: (error: unknown) => void): Unsubscribe;
   /** Handles Android's back button. The newest handler runs first; true consumes the press. */
   watchBackButton(onPress: () => boolean): Unsubscribe;
 }

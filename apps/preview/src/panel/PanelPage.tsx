@@ -10,6 +10,7 @@ import {
   openFromOtherApp,
   pressBackButton,
   receiveCall,
+  throwFatalError,
 } from './panel-actions.ts';
 import type { PanelAction } from './panel-actions.ts';
 import './panel.css';
@@ -79,6 +80,7 @@ export function PanelPage(): ReactElement {
               <button onClick={relaunchApp}>Force-close</button>
               <button onClick={() => runAction(killBehindCamera)}>Kill in camera</button>
               <button onClick={() => runAction(openFromOtherApp)}>Open with…</button>
+              <button onClick={() => runAction(throwFatalError)}>Uncaught error</button>
               <button className="danger" onClick={() => runAction(eraseDevice)}>
                 Erase everything
               </button>

@@ -26,6 +26,11 @@ export const openFromOtherApp: PanelAction = async ({ services }) => {
   return 'Choose the file on the phone.';
 };
 
+export const throwFatalError: PanelAction = async ({ services }) => {
+  services.device.emitFatalError();
+  return 'Threw an error that nothing catches.';
+};
+
 export const killBehindCamera: PanelAction = async ({ services }, relaunchApp) => {
   if (!(await services.camera.capturePendingResult())) return 'Open the camera in the app first.';
   relaunchApp();
