@@ -49,7 +49,7 @@ export function estimateTiles({ layers, bounds }: Imagery, options: TileOptions)
     let layerArea = 0;
     let layerSizeBytes = 0;
     for (const { coverage, isPhotographic, nativeZoom } of layers) {
-      const format = selectFormat(options.tileFormat, isPhotographic, true);
+      const format = selectFormat(options.tileFormat, isPhotographic, false);
       const tileSizeBytes =
         getTileSizeBytes(format, isPhotographic, options.quality) *
         OVERZOOM_SIZE_FACTOR ** Math.max(0, zoom - nativeZoom);

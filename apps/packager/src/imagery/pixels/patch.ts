@@ -16,7 +16,7 @@ export interface Patch extends PixelWindow {
 
 /** The values of a window as a decoder returns them, with the bands of each pixel interleaved. */
 export interface Samples extends PixelWindow {
-  values: ArrayLike<number>;
+  values: ArrayLike<number> & ArrayBufferView;
   bandCount: number;
 }
 

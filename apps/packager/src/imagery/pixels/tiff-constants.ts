@@ -59,3 +59,6 @@ export const PHOTOMETRIC = {
 export const EXTRA_SAMPLE = { premultipliedAlpha: 1, alpha: 2 };
 
 export const UNSIGNED_SAMPLE_FORMAT = 1;
+
+/** A directory entry of a classic TIFF: tag, type, count and value. */
+export const ENTRY_SIZE_BYTES = 12;

@@ -1,10 +1,9 @@
 import { readSync } from 'node:fs';
 import type { PixelWindow } from './patch.ts';
 import type { TiffLayout } from './raster.ts';
-import { EXTRA_SAMPLE, PHOTOMETRIC, TAG } from './tiff-constants.ts';
+import { ENTRY_SIZE_BYTES, EXTRA_SAMPLE, PHOTOMETRIC, TAG } from './tiff-constants.ts';
 
 const HEADER_SIZE_BYTES = 8;
-const ENTRY_SIZE_BYTES = 12;
 const FIELD_TYPE = { long: 4, undefined: 7 };
 
 type Tags = Map<number, number[] | Uint8Array>;

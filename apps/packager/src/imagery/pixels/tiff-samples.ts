@@ -11,7 +11,7 @@ import {
 } from './tiff-excerpt.ts';
 
 /** Blocks are decoded in groups of about this size, which bounds a read's memory. */
-const GROUP_SIZE_BYTES = 8 * 2 ** 20;
+const GROUP_SIZE_BYTES = 4 * 2 ** 20;
 
 type Decoded = Pick<Samples, 'values' | 'bandCount'>;
 

@@ -1,5 +1,7 @@
 import sharp from 'sharp';
+import { replaceAlpha } from '../pixels/colors.ts';
 import { getBytes } from '../pixels/patch.ts';
+import { encodeJpegBatch, MAX_BATCH_QUALITY } from './jpeg.ts';
 import {
   type EncodedTile,
   type RenderedTile,
@@ -8,46 +10,60 @@ import {
   type TileOptions,
 } from './tile.ts';
 
-type Coverage = 'empty' | 'partial' | 'opaque';
+/** Larger batches are no faster, and leave more memory waiting for garbage collection. */
+const JPEG_BATCH_SIZE = 16;
 
-function getCoverage(pixels: Int32Array): Coverage {
-  let bitsInAll = -1;
-  let bitsInAny = 0;
+function isOpaque(pixels: Int32Array): boolean {
   for (let index = 0; index < pixels.length; index++) {
-    bitsInAll &= pixels[index] ?? 0;
-    bitsInAny |= pixels[index] ?? 0;
+    if ((pixels[index] ?? 0) >> 24 !== -1) return false;
   }
-  if (bitsInAny >>> 24 === 0) return 'empty';
-  return bitsInAll >>> 24 === 0xff ? 'opaque' : 'partial';
+  return true;
+}
+
+function isTransparent(pixels: Int32Array): boolean {
+  for (let index = 0; index < pixels.length; index++) {
+    if (pixels[index] !== 0) return false;
+  }
+  return true;
+}
+
+function unpremultiply(pixels: Int32Array): Int32Array {
+  const result = pixels.slice();
+  for (let index = 0; index < result.length; index++) {
+    const pixel = result[index] ?? 0;
+    const alpha = pixel >>> 24;
+    if (alpha === 0 || alpha === 0xff) continue;
+    result[index] = (replaceAlpha(pixel, 0xff) & 0xffffff) | (alpha << 24);
+  }
+  return result;
 }
 
 /** A photograph's edge tiles are WebP, which keeps their alpha at a tenth of PNG's size. */
 export function selectFormat(
   tileFormat: TileFormat,
   isPhotographic: boolean,
-  isOpaque: boolean,
+  hasTransparency: boolean,
 ): EncodedTile['format'] {
   if (tileFormat !== 'auto') return tileFormat;
   if (!isPhotographic) return 'png';
-  return isOpaque ? 'jpeg' : 'webp';
+  return hasTransparency ? 'webp' : 'jpeg';
 }
 
-async function encodeTile(tile: RenderedTile, options: TileOptions): Promise<EncodedTile[]> {
-  const { zoom, x, y, pixels } = tile;
-  const coverage = getCoverage(pixels);
-  if (coverage === 'empty') return [];
-  const isOpaque = coverage === 'opaque';
-  const format = selectFormat(options.tileFormat, tile.isPhotographic, isOpaque);
-  const image = sharp(getBytes(pixels), {
-    raw: { width: TILE_SIZE_PX, height: TILE_SIZE_PX, channels: 4, premultiplied: !isOpaque },
-  });
-  if (isOpaque) image.removeAlpha();
-  const { quality } = options;
-  if (format === 'jpeg')
-    image.flatten({ background: 'white' }).jpeg({ quality, optimiseCoding: false });
-  else if (format === 'webp') image.webp({ quality, effort: 0 });
+async function encodeTile(
+  { zoom, x, y, pixels }: RenderedTile,
+  format: EncodedTile['format'],
+  hasTransparency: boolean,
+  quality: number,
+): Promise<EncodedTile> {
+  const raw = { width: TILE_SIZE_PX, height: TILE_SIZE_PX, channels: 4 } as const;
+  const image = sharp(getBytes(hasTransparency ? unpremultiply(pixels) : pixels), { raw });
+  if (!hasTransparency) image.removeAlpha();
+  else if (format === 'jpeg') image.flatten({ background: 'white' });
+  // Optimized Huffman tables and a higher WebP effort cost much time to save a few percent.
+  if (format === 'jpeg') image.jpeg({ quality, optimiseCoding: false });
+  else if (format === 'webp') image.webp({ quality, effort: 2 });
   else image.png();
-  return [{ zoom, x, y, format, data: await image.toBuffer() }];
+  return { zoom, x, y, format, data: await image.toBuffer() };
 }
 
 /** Encodes the tiles that lie in the zoom range and are not wholly transparent. */
@@ -55,8 +71,18 @@ export async function encodeTiles(
   tiles: RenderedTile[],
   options: TileOptions,
 ): Promise<EncodedTile[]> {
-  const outputTiles = tiles.filter(
-    ({ zoom }) => zoom >= options.minZoom && zoom <= options.maxZoom,
-  );
-  return (await Promise.all(outputTiles.map((tile) => encodeTile(tile, options)))).flat();
+  const { minZoom, maxZoom, tileFormat, quality } = options;
+  const encodedTiles: EncodedTile[] = [];
+  const jpegBatch: RenderedTile[] = [];
+  for (const tile of tiles) {
+    if (tile.zoom < minZoom || tile.zoom > maxZoom || isTransparent(tile.pixels)) continue;
+    const hasTransparency = !isOpaque(tile.pixels);
+    const format = selectFormat(tileFormat, tile.isPhotographic, hasTransparency);
+    if (format === 'jpeg' && !hasTransparency && quality <= MAX_BATCH_QUALITY) jpegBatch.push(tile);
+    else encodedTiles.push(await encodeTile(tile, format, hasTransparency, quality));
+  }
+  while (jpegBatch.length > 0) {
+    encodedTiles.push(...(await encodeJpegBatch(jpegBatch.splice(0, JPEG_BATCH_SIZE), quality)));
+  }
+  return encodedTiles;
 }

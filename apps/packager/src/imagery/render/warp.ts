@@ -1,4 +1,4 @@
-import { scalePixel } from '../pixels/colors.ts';
+import { replaceAlpha, scalePixel } from '../pixels/colors.ts';
 import type { Patch } from '../pixels/patch.ts';
 import { TILE_SIZE_PX } from './tile.ts';
 
@@ -27,20 +27,36 @@ const FIXED_ONE = 0x10000;
 /** Slightly under half, so that rounding leaves no gap between images that share an edge. */
 const MIN_COVERAGE = 0.47;
 
-/** Blends all four channels, two at a time. `weight` is the share of `second`, of 256. */
-function blendPixels(first: number, second: number, weight: number): number {
-  const rest = 256 - weight;
-  const redBlue = Math.imul(first & 0xff00ff, rest) + Math.imul(second & 0xff00ff, weight);
+/**
+ * Interpolates the four pixels from `index` on, two channels at a time. The fractions, and the
+ * four weights together, are parts of 256.
+ */
+function interpolatePixel(
+  pixels: Int32Array,
+  index: number,
+  width: number,
+  fractionX: number,
+  fractionY: number,
+): number {
+  const a = pixels[index] ?? 0;
+  const b = pixels[index + 1] ?? 0;
+  const c = pixels[index + width] ?? 0;
+  const d = pixels[index + width + 1] ?? 0;
+  const weightD = (Math.imul(fractionX, fractionY) + 128) >> 8;
+  const weightC = (fractionY - weightD) | 0;
+  const weightB = (fractionX - weightD) | 0;
+  const weightA = (256 - fractionX - weightC) | 0;
+  const redBlue =
+    Math.imul(a & 0xff00ff, weightA) +
+    Math.imul(b & 0xff00ff, weightB) +
+    Math.imul(c & 0xff00ff, weightC) +
+    Math.imul(d & 0xff00ff, weightD);
   const greenAlpha =
-    Math.imul((first >>> 8) & 0xff00ff, rest) + Math.imul((second >>> 8) & 0xff00ff, weight);
-  return (((redBlue + 0x800080) >>> 8) & 0xff00ff) | ((greenAlpha + 0x800080) & 0xff00ff00);
-}
-
-function replaceAlpha(pixel: number, alpha: number): number {
-  const factor = alpha / (pixel >>> 24);
-  const scaleChannel = (shift: number): number =>
-    Math.min(alpha, Math.round(((pixel >>> shift) & 0xff) * factor)) << shift;
-  return scaleChannel(0) | scaleChannel(8) | scaleChannel(16) | (alpha << 24);
+    Math.imul((a >> 8) & 0xff00ff, weightA) +
+    Math.imul((b >> 8) & 0xff00ff, weightB) +
+    Math.imul((c >> 8) & 0xff00ff, weightC) +
+    Math.imul((d >> 8) & 0xff00ff, weightD);
+  return (((redBlue + 0x800080) >> 8) & 0xff00ff) | ((greenAlpha + 0x800080) & ~0xff00ff);
 }
 
 /**
@@ -64,20 +80,20 @@ function sharpenAlpha(pixel: number, patch: Patch, x: number, y: number): number
 /** Draws `row` from the line between `start` and `end`, the positions of its outer edges. */
 function warpRow(patch: Patch, start: PixelPoint, end: PixelPoint, row: Int32Array): void {
   const { pixels, width, height } = patch;
-  const stepX = Math.round(((end.x - start.x) / row.length) * FIXED_ONE) | 0;
-  const stepY = Math.round(((end.y - start.y) / row.length) * FIXED_ONE) | 0;
+  const { length } = row;
+  const stepX = Math.round(((end.x - start.x) / length) * FIXED_ONE) | 0;
+  const stepY = Math.round(((end.y - start.y) / length) * FIXED_ONE) | 0;
   let x = Math.round((start.x - patch.left - 0.5) * FIXED_ONE + stepX / 2) | 0;
   let y = Math.round((start.y - patch.top - 0.5) * FIXED_ONE + stepY / 2) | 0;
-  for (let index = 0; index < row.length; index++, x = (x + stepX) | 0, y = (y + stepY) | 0) {
+  for (let index = 0; index < length; index++, x = (x + stepX) | 0, y = (y + stepY) | 0) {
     const column = x >> 16;
     const line = y >> 16;
     if (column < 0 || line < 0 || column >= width - 1 || line >= height - 1) continue;
-    const upper = line * width + column;
-    const lower = upper + width;
-    const weightX = (x >> 8) & 0xff;
-    const pixel = blendPixels(
-      blendPixels(pixels[upper] ?? 0, pixels[upper + 1] ?? 0, weightX),
-      blendPixels(pixels[lower] ?? 0, pixels[lower + 1] ?? 0, weightX),
+    const pixel = interpolatePixel(
+      pixels,
+      Math.imul(line, width) + column,
+      width,
+      (x >> 8) & 0xff,
       (y >> 8) & 0xff,
     );
     if (pixel >>> 24 === 0xff) {

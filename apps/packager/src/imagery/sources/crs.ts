@@ -1,7 +1,11 @@
 import { wrapLongitude } from '@offline-mapper/core/geo/angles.ts';
 import { getCrsName, resolveCrs } from '@offline-mapper/core/geo/crs/crs.ts';
 import type { Transform } from '@offline-mapper/core/geo/crs/datum-shift.ts';
-import { findEpsgSystem, searchCrs } from '@offline-mapper/core/geo/crs/registry.ts';
+import {
+  findCodeByEsriName,
+  findEpsgSystem,
+  searchCrs,
+} from '@offline-mapper/core/geo/crs/registry.ts';
 import proj4 from 'proj4';
 import { createFileError, ImageryError } from '../errors.ts';
 import type { Point } from './pixel-transform.ts';
@@ -24,6 +28,7 @@ export interface DeclaredCrs {
 
 /** A code alone, or as the identifier that ends WKT. */
 const EPSG_CODE = /^(?:.*EPSG[:/](?:[\d.]*[:/])?)?(\d+)$|\["EPSG",\s*"?(\d+)"?\]\s*\]$/i;
+const ESRI_VERTICAL_SYSTEM = /,\s*VERTCS\[.*$/s;
 const GEOGRAPHIC_DEFINITION = /^(\+proj=longlat|GEO[GD]|.*CRS:?84$)/i;
 
 /** About 0.1 mm. */
@@ -79,9 +84,9 @@ export function createCrs(name: string, projection: string, toWgs84: Transform |
 
 /** `text` is an EPSG code or WKT. */
 export function parseCrs(text: string): DeclaredCrs {
-  const definition = text.trim();
+  const definition = text.trim().replace(ESRI_VERTICAL_SYSTEM, '');
   const [, bareCode, wktCode] = EPSG_CODE.exec(definition) ?? [];
-  const code = bareCode ?? wktCode ?? '';
+  const code = bareCode ?? wktCode ?? findCodeByEsriName(getCrsName(definition));
   const system = findEpsgSystem(code);
   const name = system ? `${searchCrs(code, 1)[0]?.name} (EPSG:${code})` : getCrsName(definition);
   const resolved = resolveCrs(definition);

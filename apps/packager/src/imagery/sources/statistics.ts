@@ -8,9 +8,9 @@ import type { Source } from './source.ts';
 
 const SAMPLE_SIZE_PX = 128;
 const STRETCH_GRID_SIZE = 7;
-const STRETCH_VALUE_COUNT = 400_000;
+const STRETCH_VALUE_COUNT = 100_000;
 /** The share of values that a stretch clips at each end. */
-const CLIPPED_FRACTION = 0.01;
+const CLIPPED_FRACTION = 0.02;
 
 /** In an aerial photograph under a third of neighbouring pixels are equal; in a drawn map, most. */
 const MAX_PHOTOGRAPH_FLATNESS = 0.6;
@@ -33,7 +33,10 @@ function listSampleWindows(area: PixelWindow, gridSize: number): PixelWindow[] {
 async function sampleColors(raster: TiffRaster, valueCount: number): Promise<number[][]> {
   const { path, width, height, layout } = raster;
   const { bands, alpha, noData } = raster.colors;
-  const windows = listSampleWindows({ left: 0, top: 0, width, height }, STRETCH_GRID_SIZE);
+  // Strips are decoded across their whole width, so one column of windows samples all of it.
+  const windows = listSampleWindows({ left: 0, top: 0, width, height }, STRETCH_GRID_SIZE).filter(
+    (_, index) => layout.isTiled || index % STRETCH_GRID_SIZE === 0,
+  );
   const colors: number[][] = [];
   for (const window of windows) {
     for await (const samples of readTiffSamples(path, layout, window)) {
