@@ -1,4 +1,5 @@
 import type { Field } from '@offline-mapper/core/model/field.ts';
+import { normalizeText } from '@offline-mapper/core/model/search-text.ts';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,18 +17,13 @@ interface ChoiceSheetProps {
   onSelect: (choiceId: string) => void;
 }
 
-/** Lower case, without accents. */
-function foldText(text: string): string {
-  return text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase().trim();
-}
-
 /** A searchable list of a field's choices. */
 export function ChoiceSheet({ field, selectedId, onSelect }: ChoiceSheetProps): ReactNode {
   const { hideSheet } = useSheets();
   const [query, setQuery] = useState('');
   const choices = useMemo(() => {
-    const foldedQuery = foldText(query);
-    return field.choices.filter(({ label }) => foldText(label).includes(foldedQuery));
+    const normalizedQuery = normalizeText(query);
+    return field.choices.filter(({ label }) => normalizeText(label).includes(normalizedQuery));
   }, [field, query]);
 
   return (

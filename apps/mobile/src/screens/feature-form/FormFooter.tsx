@@ -2,7 +2,7 @@ import type { Field } from '@offline-mapper/core/model/field.ts';
 import { useNavigation } from '@react-navigation/native';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import type { ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MediaActivityRow } from '../../attachments/MediaActivityRow.tsx';
 import { useAction } from '../../hooks/use-action.ts';
 import { useFeatureEditor } from '../../hooks/use-feature-editor.ts';
@@ -19,6 +19,10 @@ import { SPACE } from '../../ui/tokens.ts';
 import { useFormContext, useFormState } from './form-context.ts';
 import { findFieldProblem, getDraftTitle, listMissingFields } from './form-values.ts';
 import { useFormGuard } from './use-form-guard.tsx';
+import { useIsKeyboardVisible } from './use-is-keyboard-visible.ts';
+
+/** In a lower window, as in landscape, the footer and the keyboard leave no room for a field. */
+const MIN_HEIGHT_WITH_KEYBOARD = 500;
 
 function MissingFieldsHint(): ReactNode {
   const { layer } = useFormContext();
@@ -62,6 +66,8 @@ export function FormFooter({ onProblem }: FormFooterProps): ReactNode {
   const { showToast } = useToasts();
   const commitOpenDraft = useDraft((state) => state.commitOpenDraft);
   const isOpen = useDraft((state) => state.draft !== null);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const { height } = useWindowDimensions();
 
   const save = useAction(async () => {
     Keyboard.dismiss();
@@ -87,12 +93,13 @@ export function FormFooter({ onProblem }: FormFooterProps): ReactNode {
   });
   const isClosing = useFormGuard(save.isRunning);
 
+  if (isKeyboardVisible && height < MIN_HEIGHT_WITH_KEYBOARD) return null;
   return (
     // Once the draft has ended, the screen is only animating out.
     <View style={[styles.footer, !isOpen && styles.inert]}>
       <MediaActivityRow mediaStore={mediaStore} />
       <WriteFailureNotice commitError={save.error} />
-      <MissingFieldsHint />
+      {!isKeyboardVisible && <MissingFieldsHint />}
       <View style={styles.buttons}>
         <Button
           label="Cancel"

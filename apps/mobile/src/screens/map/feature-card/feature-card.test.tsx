@@ -1,11 +1,14 @@
 import { beginCapture } from '@offline-mapper/core/collection/capture.ts';
 import { createFeature } from '@offline-mapper/core/storage/features.ts';
+import { FEATURE_BUDGET } from '@offline-mapper/core/storage/viewport.ts';
 import { createAttachmentSource } from '@offline-mapper/core/testing/collection.ts';
 import {
   createFeatureContent,
   createFix,
+  createPoint,
   createRectangle,
 } from '@offline-mapper/core/testing/factories.ts';
+import { createFeatures } from '@offline-mapper/core/testing/storage.ts';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
 import {
@@ -83,6 +86,20 @@ describe('Feature Card', () => {
     await pressMap([10.01, 47.51]);
 
     expect(await screen.findByRole('button', { name: 'Project menu' })).toBeOnTheScreen();
+  });
+
+  test('leaves a tap on a cluster to the map', async () => {
+    const phone = await createPhoneWithPole();
+    const points = Array.from({ length: FEATURE_BUDGET }, () => createPoint(...POLE_POSITION));
+    await createFeatures(phone.storage, phone.layers[0].id, points);
+    await openMapAtPole(phone);
+    await waitFor(() => expect(getMapFeatures('clusters')).toHaveLength(1));
+
+    await pressMap(getMapFeatures('clusters')[0].geometry.coordinates);
+
+    // Reads are queued, so a query that the tap started has finished after this one.
+    await act(() => listPoles(phone));
+    expect(screen.queryByRole('heading', { name: /features here/ })).toBeNull();
   });
 
   test('needs location to navigate', async () => {
