@@ -11,12 +11,10 @@ import { useDiscardGuard } from '../../hooks/use-discard-guard.tsx';
 import { useEntity } from '../../hooks/use-entities.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { useSheets, useStorage, useToasts } from '../../state/app-context.ts';
-import { Button } from '../../ui/Button.tsx';
 import { ConfirmSheet } from '../../ui/ConfirmSheet.tsx';
-import { ErrorNotice } from '../../ui/ErrorNotice.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { Page, PageScrollView } from '../../ui/Page.tsx';
-import { Text } from '../../ui/Text.tsx';
+import { SubmitFooter } from '../../ui/SubmitFooter.tsx';
 import { DeleteFieldSheet } from './DeleteFieldSheet.tsx';
 import { FieldControls } from './FieldControls.tsx';
 import { PrefillOptions } from './PrefillOptions.tsx';
@@ -91,20 +89,11 @@ function FieldPage({ layer, field, isNew }: FieldPageProps): ReactNode {
         )
       }
       footer={
-        <>
-          <ErrorNotice error={save.error} />
-          {form.isSubmitted && !form.result.isValid && (
-            <Text variant="caption" color="danger" isCentered>
-              Correct what is marked in red, then save.
-            </Text>
-          )}
-          <Button
-            label="Save field"
-            variant="primary"
-            isBusy={save.isRunning}
-            onPress={() => save.run()}
-          />
-        </>
+        <SubmitFooter
+          label="Save field"
+          action={save}
+          hasInputError={form.isSubmitted && !form.result.isValid}
+        />
       }
     >
       <PageScrollView>

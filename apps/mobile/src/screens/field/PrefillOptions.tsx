@@ -5,12 +5,14 @@ import {
 import type { FieldType, Prefill } from '@offline-mapper/core/model/field.ts';
 import { PREFILL_KINDS } from '@offline-mapper/core/model/prefill.ts';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { describeFieldProblem } from '../../fields/field-text.ts';
 import { FieldInput } from '../../fields/FieldInput.tsx';
 import { PREFILL_LABELS } from '../../text/layers.ts';
 import { Labeled } from '../../ui/Labeled.tsx';
 import { RadioRow } from '../../ui/RadioRow.tsx';
 import { RowGroup } from '../../ui/RowGroup.tsx';
+import { SPACE } from '../../ui/tokens.ts';
 import type { FieldForm } from './use-field-form.ts';
 
 const GROUP_LABEL = 'A new form starts with';
@@ -35,34 +37,44 @@ function describeDefaultValueProblem(problem: DefaultValueProblem): string {
     : describeFieldProblem(problem);
 }
 
-export function PrefillOptions({ form }: { form: FieldForm }): ReactNode {
+function DefaultValueInput({ form }: { form: FieldForm }): ReactNode {
   const { draft, result, isSubmitted, updateDraft } = form;
   const { type, defaultTexts } = draft;
-  const selectedKind = getPrefillKind(draft);
   const problem = isSubmitted ? result.defaultValueProblem : null;
   return (
-    <>
-      <Labeled label={GROUP_LABEL}>
-        <RowGroup role="radiogroup" aria-label={GROUP_LABEL}>
-          {PREFILL_KINDS[type].map((kind) => (
+    <View style={styles.defaultValue}>
+      <FieldInput
+        field={{ ...result.field, label: 'Value', isRequired: false }}
+        text={defaultTexts[type] ?? ''}
+        error={problem && describeDefaultValueProblem(problem)}
+        onChangeText={(text) => updateDraft({ defaultTexts: { ...defaultTexts, [type]: text } })}
+      />
+    </View>
+  );
+}
+
+export function PrefillOptions({ form }: { form: FieldForm }): ReactNode {
+  const { draft, updateDraft } = form;
+  const selectedKind = getPrefillKind(draft);
+  return (
+    <Labeled label={GROUP_LABEL}>
+      <RowGroup role="radiogroup" aria-label={GROUP_LABEL}>
+        {PREFILL_KINDS[draft.type].map((kind) => (
+          <View key={kind}>
             <RadioRow
-              key={kind}
               title={PREFILL_LABELS[kind]}
-              subtitle={describePrefill(kind, type)}
+              subtitle={describePrefill(kind, draft.type)}
               isSelected={kind === selectedKind}
               onPress={() => updateDraft({ prefillKind: kind })}
             />
-          ))}
-        </RowGroup>
-      </Labeled>
-      {selectedKind === 'value' && (
-        <FieldInput
-          field={{ ...result.field, label: PREFILL_LABELS.value, isRequired: false }}
-          text={defaultTexts[type] ?? ''}
-          error={problem && describeDefaultValueProblem(problem)}
-          onChangeText={(text) => updateDraft({ defaultTexts: { ...defaultTexts, [type]: text } })}
-        />
-      )}
-    </>
+            {kind === 'value' && selectedKind === 'value' && <DefaultValueInput form={form} />}
+          </View>
+        ))}
+      </RowGroup>
+    </Labeled>
   );
 }
+
+const styles = StyleSheet.create({
+  defaultValue: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
+});

@@ -13,13 +13,12 @@ import type { ScreenProps } from '../../navigation/routes.ts';
 import { useSheets, useStorage, useToasts } from '../../state/app-context.ts';
 import { describeNameProblem } from '../../text/errors.ts';
 import { GEOMETRY_LABELS } from '../../text/features.ts';
-import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
-import { ErrorNotice } from '../../ui/ErrorNotice.tsx';
 import { Labeled } from '../../ui/Labeled.tsx';
 import { GEOMETRY_ICONS } from '../../ui/LayerTile.tsx';
 import { Page } from '../../ui/Page.tsx';
 import { sortByIds } from '../../ui/reorder/row-offsets.ts';
+import { SubmitFooter } from '../../ui/SubmitFooter.tsx';
 import { TextField } from '../../ui/TextField.tsx';
 import { TileOptions } from '../../ui/TileOptions.tsx';
 import { SPACE } from '../../ui/tokens.ts';
@@ -73,15 +72,11 @@ export function NewLayerScreen({ navigation, route }: ScreenProps<'NewLayer'>): 
       kind="form"
       title="New layer"
       footer={
-        <>
-          <ErrorNotice error={create.error} />
-          <Button
-            label="Create layer"
-            variant="primary"
-            isBusy={create.isRunning}
-            onPress={() => create.run()}
-          />
-        </>
+        <SubmitFooter
+          label="Create layer"
+          action={create}
+          hasInputError={isSubmitted && nameProblem !== null}
+        />
       }
     >
       <DragPageScrollView>

@@ -184,7 +184,7 @@ describe('field', () => {
     const phone = await openSurvey();
     await press('Layers', /^Poles/, /^Height/);
     await selectOption(/^Default value/);
-    await fireEvent.changeText(screen.getByDisplayValue(''), '11,5');
+    await typeText('Value', '11,5');
 
     await press('Save field');
 

@@ -23,10 +23,9 @@ export function findDropIndex({ fromIndex, offsetY, heights }: RowDrag): number 
   return index;
 }
 
-/** Returns how far the row at `index` is drawn from its place during `drag`. */
+/** Returns how far the row at `index` moves to make way for the dragged row. */
 export function getRowOffset(drag: RowDrag, index: number): number {
-  const { fromIndex, offsetY, heights } = drag;
-  if (index === fromIndex) return offsetY;
+  const { fromIndex, heights } = drag;
   const dropIndex = findDropIndex(drag);
   const draggedHeight = heights[fromIndex] ?? 0;
   if (index > fromIndex && index <= dropIndex) return -draggedHeight;
