@@ -1,8 +1,9 @@
 // Checks what can be checked of the phone builds without the Android SDK or Xcode.
 
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { checkLicenses, LICENSES_PATH, type LicenseEntry } from '../licenses/licenses.ts';
 import { checkAndroidProject } from './android.ts';
 import { checkBundle } from './bundle.ts';
 import {
@@ -19,13 +20,15 @@ import { readAndroidProject, readInfoPlist } from './native-projects.ts';
 
 async function checkBundles(outputDirectory: string): Promise<string[]> {
   await exportBundles(outputDirectory);
+  const licensesJson = await readFile(path.join(REPOSITORY_DIRECTORY, LICENSES_PATH), 'utf8');
+  const licenses = JSON.parse(licensesJson) as LicenseEntry[];
   const problems: string[] = [];
   for (const platform of PLATFORMS) {
     const sourcePaths = await readBundleSources(outputDirectory, platform);
     console.log(`Exported the ${platform} bundle: ${sourcePaths.length} modules`);
-    problems.push(...checkBundle(platform, sourcePaths));
+    problems.push(...checkBundle(platform, sourcePaths), ...checkLicenses(sourcePaths, licenses));
   }
-  return problems;
+  return [...new Set(problems)];
 }
 
 async function checkProjects(
