@@ -13,6 +13,7 @@ const UNCOMPILED_PACKAGES = [
   'arkregex',
   'arktype',
   'clipper2-ts',
+  'commander',
   'fast-check',
   'lucide-react-native',
   'p-limit',

@@ -1,6 +1,8 @@
 import { copyAttachment, type CreateThumbnail } from '../collection/store-attachment.ts';
 import type { DataAttachment, DataFeature, DataLayer } from '../formats/dataset.ts';
 import { writeChunks } from '../formats/output.ts';
+import type { Crypto } from '../io/crypto.ts';
+import { yieldToEventLoop } from '../io/task.ts';
 import { listAttachmentPaths } from '../model/attachment.ts';
 import type { AttachmentContent, AttachmentKind } from '../model/attachment.ts';
 import type { Attributes } from '../model/field.ts';
@@ -10,11 +12,12 @@ import {
   insertStagedFeatures,
   insertStagedLayer,
   toStagedEdit,
-  toStagedFeatureRows,
+  toStagedFeatureRow,
   type StagedFeature,
   type StagedImport,
   type StagedLayer,
 } from '../storage/import-staging.ts';
+import type { Columns } from '../storage/sql.ts';
 import { closeImportFile, createScratchDirectory } from './import-file.ts';
 
 const KINDS_BY_MEDIA_TYPE: Record<string, AttachmentKind> = {
@@ -22,6 +25,18 @@ const KINDS_BY_MEDIA_TYPE: Record<string, AttachmentKind> = {
   video: 'video',
   audio: 'voice',
 };
+
+/** A commit of this size spreads its cost well, and holds the database for about 50 ms. */
+const COMMIT_FEATURE_COUNT = 700;
+const COMMIT_VERTEX_COUNT = 10_000;
+
+const COUNTER_DIGIT_COUNT = 8;
+
+/** What the next commit stores. */
+interface PendingRows {
+  features: Columns[];
+  attachments: { featureId: string; content: AttachmentContent }[];
+}
 
 export interface LayerImport extends StagedImport {
   createThumbnail: CreateThumbnail | undefined;
@@ -48,6 +63,16 @@ async function storeDataAttachment(
   }
 }
 
+/**
+ * Returns UUIDs that share 90 random bits and end in a counter. Ascending ids append to the index,
+ * where random ones rewrite most of its pages in every commit.
+ */
+function createIdSequence(crypto: Crypto): () => string {
+  const prefix = crypto.createUuid().slice(0, -COUNTER_DIGIT_COUNT);
+  let counter = 0;
+  return () => prefix + (counter++).toString(16).padStart(COUNTER_DIGIT_COUNT, '0');
+}
+
 /** Takes a new id, so that the same file can be imported twice. */
 function toStagedFeature({ fields }: StagedLayer, feature: DataFeature, id: string): StagedFeature {
   const attributes: Attributes = {};
@@ -67,31 +92,56 @@ function toStagedFeature({ fields }: StagedLayer, feature: DataFeature, id: stri
   };
 }
 
-async function stageFeatures(
+async function commitRows(
   context: LayerImport,
   layer: StagedLayer,
-  dataFeatures: readonly DataFeature[],
+  pending: PendingRows,
 ): Promise<void> {
-  const { crypto, database } = context.storage;
-  const features: StagedFeature[] = [];
-  const attachments: { featureId: string; content: AttachmentContent }[] = [];
-  for (const feature of dataFeatures) {
-    const featureId = crypto.createUuid();
-    features.push(toStagedFeature(layer, feature, featureId));
-    for (const attachment of feature.attachments) {
-      attachments.push({ featureId, content: await storeDataAttachment(context, attachment) });
-    }
-  }
-  const rows = toStagedFeatureRows(layer, features);
-  await database.write(async (transaction) => {
+  if (pending.features.length === 0) return;
+  await context.storage.database.write(async (transaction) => {
     const edit = toStagedEdit(context, transaction);
-    await insertStagedFeatures(edit, layer, rows);
-    for (const { featureId, content } of attachments)
+    await insertStagedFeatures(edit, layer, pending.features);
+    for (const { featureId, content } of pending.attachments)
       await insertAttachment(edit, featureId, content);
   });
 }
 
-/** Stores the layer hidden, with one commit for each batch, and returns its id. */
+function isCommitDue({ features, attachments }: PendingRows): boolean {
+  const vertexCount = features.reduce((count, row) => count + Number(row.vertex_count), 0);
+  return (
+    features.length >= COMMIT_FEATURE_COUNT ||
+    vertexCount >= COMMIT_VERTEX_COUNT ||
+    attachments.length > 0
+  );
+}
+
+async function stageFeatures(
+  context: LayerImport,
+  layer: StagedLayer,
+  dataLayer: DataLayer,
+): Promise<void> {
+  const createId = createIdSequence(context.storage.crypto);
+  let pending: PendingRows = { features: [], attachments: [] };
+  for await (const features of dataLayer.readFeatures()) {
+    for (const feature of features) {
+      const featureId = createId();
+      pending.features.push(toStagedFeatureRow(layer, toStagedFeature(layer, feature, featureId)));
+      for (const attachment of feature.attachments) {
+        pending.attachments.push({
+          featureId,
+          content: await storeDataAttachment(context, attachment),
+        });
+      }
+    }
+    if (!isCommitDue(pending)) continue;
+    await yieldToEventLoop();
+    await commitRows(context, layer, pending);
+    pending = { features: [], attachments: [] };
+  }
+  await commitRows(context, layer, pending);
+}
+
+/** Stores the layer hidden, in many short commits, and returns its id. */
 export async function stageLayer(
   context: LayerImport,
   dataLayer: DataLayer & { color: string },
@@ -107,8 +157,6 @@ export async function stageLayer(
   );
   const titleFieldId = definition.fields[titleFieldIndex ?? 0]?.id ?? null;
   const layer = await insertStagedLayer(context, { ...definition, titleFieldId });
-  for await (const features of dataLayer.readFeatures()) {
-    if (features.length > 0) await stageFeatures(context, layer, features);
-  }
+  await stageFeatures(context, layer, dataLayer);
   return layer.id;
 }

@@ -106,21 +106,16 @@ export function insertStagedLayer(
   });
 }
 
-/** Derives the rows' columns, which is work to do before a transaction begins. */
-export function toStagedFeatureRows(
-  layer: StagedLayer,
-  features: readonly StagedFeature[],
-): Columns[] {
-  return features.map((feature) => {
-    const columns = toFeatureColumns(feature, layer);
-    columns.id = feature.id;
-    columns.created_at_ms = feature.createdAtMs;
-    columns.updated_at_ms = feature.updatedAtMs ?? feature.createdAtMs;
-    return columns;
-  });
+/** Derives the row's columns, which is work to do before a transaction begins. */
+export function toStagedFeatureRow(layer: StagedLayer, feature: StagedFeature): Columns {
+  const columns = toFeatureColumns(feature, layer);
+  columns.id = feature.id;
+  columns.created_at_ms = feature.createdAtMs;
+  columns.updated_at_ms = feature.updatedAtMs ?? feature.createdAtMs;
+  return columns;
 }
 
-/** Inserts rows from `toStagedFeatureRows` with one statement. Missing times are the edit's. */
+/** Inserts rows from `toStagedFeatureRow` with one statement. Missing times are the edit's. */
 export async function insertStagedFeatures(
   { transaction, revision, timeMs }: Edit,
   layer: StagedLayer,
@@ -130,9 +125,11 @@ export async function insertStagedFeatures(
   const expressions = names.map((name, index) =>
     name.endsWith('_at_ms') ? `coalesce(value ->> ${index}, ?3)` : `value ->> ${index}`,
   );
+  // As JSONB, a row is not parsed again for each of its columns.
   await transaction.query(
-    `INSERT INTO features (layer_key, created_revision, ${names.join(', ')})
-     SELECT ?1, ?2, ${expressions.join(', ')} FROM json_each(?4)`,
+    `WITH new_rows AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?4))
+     INSERT INTO features (layer_key, created_revision, ${names.join(', ')})
+     SELECT ?1, ?2, ${expressions.join(', ')} FROM new_rows`,
     [layer.key, revision, Math.round(timeMs), JSON.stringify(rows.map(Object.values))],
   );
 }

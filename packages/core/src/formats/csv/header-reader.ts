@@ -33,6 +33,9 @@ const AXIS_NAMES = [
   isGeographic,
 }));
 
+/** No heading of a coordinate is longer. */
+const MAX_HEADING_LENGTH = 60;
+
 const PAIR_NAME =
   /^(coordinates?|coords|location|position|gps|lat(itude)?(lng|lon|long|longitude))$/;
 
@@ -57,16 +60,18 @@ export interface CsvLayout {
 /** Lower case without accents, punctuation or a unit in brackets. */
 function normalizeName(name: string): string {
   return name
+    .slice(0, MAX_HEADING_LENGTH)
     .toLowerCase()
     .normalize('NFKD')
     .replace(/\([^()]*\)|\[[^[\]]*\]|[^\p{L}\p{N}]/gu, '');
 }
 
-function findIndexes(names: readonly string[], pattern: RegExp): number[] {
-  return names.flatMap((name, index) => (pattern.test(normalizeName(name)) ? [index] : []));
+function findIndexes(normalizedNames: readonly string[], pattern: RegExp): number[] {
+  return [...normalizedNames.keys()].filter((index) => pattern.test(normalizedNames[index] ?? ''));
 }
 
-export function findAxisColumns(names: readonly string[]): GeometryColumns | null {
+function findAxisColumns(headings: readonly string[]): GeometryColumns | null {
+  const names = headings.map(normalizeName);
   const [z = -1] = findIndexes(names, ALTITUDE_NAME);
   for (const { isGeographic, ...patterns } of AXIS_NAMES) {
     const [x, otherX] = findIndexes(names, patterns.x);
@@ -85,11 +90,13 @@ function findGeometryColumns(
     rows.find((row) => row[index]?.trim())?.[index] ?? '';
   // A value in the row is no heading, as when a title is followed by data.
   if (names.some(isWkt)) return null;
+  const normalizedNames = names.map(normalizeName);
   const wktIndexes = names.flatMap((_, index) => (isWkt(getSample(index)) ? [index] : []));
   const index =
-    findIndexes(names, /^wkt$/)[0] ?? (wktIndexes.length === 1 ? wktIndexes[0] : undefined);
+    findIndexes(normalizedNames, /^wkt$/)[0] ??
+    (wktIndexes.length === 1 ? wktIndexes[0] : undefined);
   if (index !== undefined) return { kind: 'wkt', index };
-  const pairIndex = findIndexes(names, PAIR_NAME).find(
+  const pairIndex = findIndexes(normalizedNames, PAIR_NAME).find(
     (candidate) => parseCoordinates(getSample(candidate)).isValid,
   );
   return (
@@ -145,7 +152,13 @@ function applyAnswer(names: readonly string[], answer: CoordinateColumns): Geome
   if (x < 0 || y < 0) return null;
   if (x === y) return { kind: 'pair', index: x };
   const isGeographic = new RegExp(LATITUDE).test(normalizeName(answer.y));
-  return { kind: 'axes', x, y, z: findIndexes(names, ALTITUDE_NAME)[0] ?? -1, isGeographic };
+  return {
+    kind: 'axes',
+    x,
+    y,
+    z: findIndexes(names.map(normalizeName), ALTITUDE_NAME)[0] ?? -1,
+    isGeographic,
+  };
 }
 
 /** Finds the delimiter, the header and the coordinates in the start of a file, or asks. */

@@ -57,7 +57,7 @@ export async function readCsv(source: Source, sink: RecordSink): Promise<ReaderR
     if (sourceRow.length > names.length && !isEmptyRow(sourceRow.slice(names.length))) {
       return sink.skipRecords('malformedRecord');
     }
-    const row = isOwnExport ? sourceRow.map(unescapeFormula) : sourceRow;
+    const row = isOwnExport ? sourceRow.map(unescapeFormula) : sourceRow.map((cell) => cell.trim());
     sink.addRecord(getTable((isOwnExport && row[0]) || source.name), {
       geometry: readRowGeometry(row, geometry, decimalSeparator ?? answers.decimalSeparator),
       values: fieldIndexes.map((index) => row[index]),

@@ -6,6 +6,7 @@ import { LAYER_COLUMN_NAME, memoizeTables } from '../reading/named-tables.ts';
 import { QuestionError, type ReadAnswers } from '../reading/questions.ts';
 import type { ReaderResult, RecordSink, Source, SourceRecord } from '../reading/source.ts';
 import { readText } from '../reading/text.ts';
+import { parseExactNumber } from '../reading/value-text.ts';
 import { FeatureSplitter } from './split-reader.ts';
 
 /** How our writer starts a feature. In other files `layer` is an ordinary property. */
@@ -50,13 +51,18 @@ function toValue(value: unknown): DataValue {
   return Number.isFinite(value) ? value : String(value);
 }
 
-/** Quotes the integers that a double would round, such as 64-bit ids, so that they stay exact. */
+const UNUSUAL_NUMBER = /[:,[]\s*-?(?:\d{16}|NaN|Infinity)/;
+const STRING_OR_UNUSUAL_NUMBER = /"[^"\\]*(?:\\.[^"\\]*)*"|-?(?:\d[\d.eE+-]{15,}|NaN|Infinity)/g;
+
+/** GDAL and Python write NaN for a missing number. An integer that a double would round is text. */
+function repairNumber(token: string): string {
+  if (token.startsWith('"') || parseExactNumber(token) !== null) return token;
+  return token.endsWith('NaN') ? 'null' : `"${token}"`;
+}
+
 function parseFeature(json: string): GeoJsonObject {
-  if (!/":\s*-?\d{16}/.test(json)) return JSON.parse(json);
-  const quoteUnsafeInteger = (token: string): string =>
-    /^-?\d+$/.test(token) && String(Number(token)) !== token ? `"${token}"` : token;
   return JSON.parse(
-    json.replace(/"[^"\\]*(?:\\.[^"\\]*)*"|-?\d[\d.eE+-]{15,}/g, quoteUnsafeInteger),
+    UNUSUAL_NUMBER.test(json) ? json.replace(STRING_OR_UNUSUAL_NUMBER, repairNumber) : json,
   );
 }
 
@@ -75,7 +81,7 @@ export async function readGeoJson(source: Source, sink: RecordSink): Promise<Rea
   }
 
   function addFeature(feature: GeoJsonObject, isOwnExport: boolean): void {
-    if (feature.type !== 'Feature') return sink.skipRecords('malformedRecord');
+    if (feature.type !== 'Feature' && !feature.geometry) return sink.skipRecords('malformedRecord');
     const properties = typeof feature.properties === 'object' ? (feature.properties ?? {}) : {};
     const table = getTable(isOwnExport ? String(properties.layer) : (name ?? source.name));
     const { columns } = table;

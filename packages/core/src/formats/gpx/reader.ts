@@ -39,7 +39,13 @@ function addValues(table: SourceTable, values: SourceRecord['values'], parent: X
       addValues(table, values, element);
       continue;
     }
-    const index = table.columns.getOrAddIndex(attributes.name ?? name, 'untyped');
+    // Our writer keeps a field's name in an attribute. A numbered element is a second column.
+    const isRepeated =
+      attributes.name !== undefined && name.replace(/_\d+$/, '') === attributes.name;
+    const index = table.columns.getOrAddIndex(
+      isRepeated ? name : (attributes.name ?? name),
+      'untyped',
+    );
     values[index] = values[index] === undefined ? text : `${values[index]}, ${text}`;
   }
 }

@@ -1,7 +1,13 @@
 import type { DataFieldType, DataValue } from '../dataset.ts';
 import { assertWithinLimit } from './limits.ts';
 import { QuestionError, type ReadAnswers } from './questions.ts';
-import { isUtcTimestamp, parseDateText, parseIsoDate, parseNumberText } from './value-text.ts';
+import {
+  isUtcTimestamp,
+  parseDateText,
+  parseExactNumber,
+  parseIsoDate,
+  parseNumberText,
+} from './value-text.ts';
 
 /** One way to read a column's text. `parse` returns null for text that does not fit. */
 interface Notation {
@@ -37,9 +43,13 @@ const UNGROUPED_NUMBER: Notation = {
 };
 const DECLARED_NUMBER: Notation = {
   type: 'number',
-  parse: (text) => (Number.isFinite(Number(text)) ? Number(text) : null),
+  parse: parseExactNumber,
 };
-const ISO_DATE: Notation = { type: 'date', parse: parseIsoDate };
+/** GDAL writes a date as 2024/03/15 in GPX and KML. */
+const ISO_DATE: Notation = {
+  type: 'date',
+  parse: (text) => parseIsoDate(text[4] === '/' ? text.replaceAll('/', '-') : text),
+};
 const TIMESTAMP: Notation = {
   type: 'dateTime',
   parse: (text) => (isUtcTimestamp(text) ? text : null),

@@ -4,6 +4,7 @@ import { closeRing, isSamePosition } from '../../geo/planar.ts';
 import type { Geometry, Position } from '../../geo/types.ts';
 import { assertWithinLimit } from './limits.ts';
 import type { SkipReason } from './source.ts';
+import { parseFloatStrictly } from './value-text.ts';
 
 /** Data in 0° to 360°, and shapes that continue past the antimeridian, are in range. */
 const MAX_LONGITUDE = 360;
@@ -154,11 +155,11 @@ export class GeometryConverter {
 
   private toPosition(source: unknown): Position {
     const vertex = this.toArray(source);
-    const sourceX = vertex[0];
-    const sourceY = vertex[1];
-    const z = vertex[2];
+    const sourceX = toOrdinate(vertex[0]);
+    const sourceY = toOrdinate(vertex[1]);
+    const z = toOrdinate(vertex[2]);
     this.vertexCount++;
-    if (!isFiniteNumber(sourceX) || !isFiniteNumber(sourceY)) {
+    if (!Number.isFinite(sourceX) || !Number.isFinite(sourceY)) {
       this.problem ??= 'invalidGeometry';
       return [0, 0];
     }
@@ -170,11 +171,15 @@ export class GeometryConverter {
       this.outOfRangeCoordinates ??= [sourceX, sourceY];
       this.problem ??= 'coordinatesOutOfRange';
     }
-    return isFiniteNumber(z) ? [x, y, z] : [x, y];
+    return Number.isFinite(z) ? [x, y, z] : [x, y];
   }
 }
 
-const isFiniteNumber = Number.isFinite as (value: unknown) => value is number;
+/** Returns NaN for anything but a number, which hand-made GeoJSON may have in quotes. */
+function toOrdinate(value: unknown): number {
+  if (typeof value === 'number') return value;
+  return typeof value === 'string' ? parseFloatStrictly(value) : NaN;
+}
 
 /** proj4 throws for some coordinates that a projection does not define. */
 function transformSafely(transform: Transform, x: number, y: number): number[] {

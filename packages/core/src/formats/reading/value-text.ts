@@ -22,6 +22,14 @@ export function parseNumberText(text: string, decimalSeparator: DecimalSeparator
   return Math.abs(value) <= maxValue ? value : null;
 }
 
+/** Parses a number that a program wrote. Returns null for an integer that a double would round. */
+export function parseExactNumber(text: string): number | null {
+  const value = Number(text);
+  if (Math.abs(value) <= Number.MAX_SAFE_INTEGER) return value;
+  const isRounded = /^-?\d+$/.test(text) && String(value) !== text;
+  return Number.isFinite(value) && !isRounded ? value : null;
+}
+
 const MONTH_NAMES = [
   'jan',
   'feb',

@@ -3,6 +3,7 @@ import { createCorruptFileError } from '../mbtiles/errors.ts';
 import { toDataView, type ByteCursor } from '../reading/bytes.ts';
 import type { ColumnKind } from '../reading/columns.ts';
 import type { Decode } from '../reading/text.ts';
+import { parseExactNumber } from '../reading/value-text.ts';
 
 const DESCRIPTOR_SIZE_BYTES = 32;
 const NAME_SIZE_BYTES = 11;
@@ -112,9 +113,7 @@ function parseCell(kind: ColumnKind, cell: string): DataValue {
   if (value === '' || value.startsWith('*') || (kind === 'date' && Number(value) === 0))
     return null;
   if (kind === 'date') return value.replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3');
-  const number = Number(value);
-  const isExact = Math.abs(number) <= Number.MAX_SAFE_INTEGER || String(number) === value;
-  return isExact ? number : value;
+  return parseExactNumber(value) ?? value;
 }
 
 /** Returns null for a deleted record. */

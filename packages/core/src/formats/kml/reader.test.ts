@@ -1,0 +1,107 @@
+import { createZip, loadContent, loadLayer, readContent } from '../../../testing/imports.ts';
+
+const POINT = '<Point><coordinates>4,51</coordinates></Point>';
+
+const createKml = (content) => `<kml><Document><name>Site</name>${content}</Document></kml>`;
+const createPlacemarkKml = (content) => createKml(`<Placemark>${content}</Placemark>`);
+
+test('makes a layer of each folder that has placemarks', async () => {
+  const placemark = `<Placemark>${POINT}</Placemark>`;
+
+  const { layers } = await loadContent(
+    createKml(
+      `${placemark}<Folder><Folder><name>Wells</name>${placemark}</Folder></Folder>${placemark}`,
+    ),
+  );
+
+  expect(layers).toMatchObject([
+    { name: 'Site', featureCount: 2 },
+    { name: 'Wells', featureCount: 1 },
+  ]);
+});
+
+test('infers the types of untyped data', async () => {
+  const data =
+    '<Data name="depth"><value>3.5</value></Data><Data name="code"><value>007</value></Data>' +
+    '<Data name="seen"><value>2024/03/15</value></Data>';
+
+  const layer = await loadLayer(createPlacemarkKml(`<ExtendedData>${data}</ExtendedData>${POINT}`));
+
+  expect(layer.records).toEqual([{ depth: 3.5, code: '007', seen: '2024-03-15' }]);
+});
+
+test('keeps the text of a description with unescaped markup', async () => {
+  const layer = await loadLayer(
+    createPlacemarkKml(`<description>A <b>dry</b> well<br></description>${POINT}`),
+  );
+
+  expect(layer.records).toEqual([{ Description: 'A dry well' }]);
+});
+
+test('accepts spaces beside the commas of coordinates', async () => {
+  const layer = await loadLayer(
+    createPlacemarkKml('<LineString><coordinates>1, 2, 3\n\t4 ,5,6</coordinates></LineString>'),
+  );
+
+  expect(layer.geometries[0].coordinates).toEqual([
+    [1, 2, 3],
+    [4, 5, 6],
+  ]);
+});
+
+test('splits a mixed MultiGeometry by type', async () => {
+  const line = '<LineString><coordinates>1,2 3,4</coordinates></LineString>';
+
+  const { layers } = await loadContent(
+    createPlacemarkKml(`<MultiGeometry>${POINT}${line}</MultiGeometry>`),
+  );
+
+  expect(layers.map(({ geometryType }) => geometryType)).toEqual(['point', 'line']);
+});
+
+test('reads a gx:MultiTrack as one track with segments', async () => {
+  const segment =
+    '<gx:Track><when>1970-01-01T00:00:01Z</when><gx:coord>4 51 9</gx:coord></gx:Track>';
+
+  const { tracks } = await loadContent(
+    createPlacemarkKml(`<gx:MultiTrack>${segment}${segment}</gx:MultiTrack>`),
+  );
+
+  expect(tracks[0].points).toEqual(
+    [0, 1].map((segmentIndex) => ({
+      position: [4, 51, 9],
+      timestampMs: 1000,
+      accuracyM: null,
+      segmentIndex,
+    })),
+  );
+});
+
+test('counts overlays, links and models as skipped', async () => {
+  const { skipped } = await loadContent(
+    createKml(
+      '<GroundOverlay/><NetworkLink><Link><href>other.kml</href></Link></NetworkLink><Placemark><Model/></Placemark>',
+    ),
+  );
+
+  expect(skipped.map(({ reason }) => reason)).toEqual([
+    'imagery',
+    'externalLink',
+    'unsupportedGeometry',
+  ]);
+});
+
+test('attaches only the images that the archive contains', async () => {
+  const html = '<![CDATA[<img src="images/well.jpg"><img src="../missing.jpg">]]>';
+  const document = createPlacemarkKml(`<description>${html}</description>${POINT}`);
+
+  const layer = await loadLayer(createZip({ 'images/well.jpg': 'JPEG', 'Site.KML': document }));
+
+  expect(layer.features[0].attachments).toMatchObject([{ name: 'well.jpg', mime: 'image/jpeg' }]);
+});
+
+test('refuses folders that nest too deeply', async () => {
+  await expect(readContent(createKml('<Folder>'.repeat(200)))).rejects.toMatchObject({
+    failure: { code: 'importLimitExceeded', limit: 'nestingDepth' },
+  });
+});

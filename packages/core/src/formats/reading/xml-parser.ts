@@ -1,0 +1,137 @@
+import { decodeXML } from 'entities';
+import { createCorruptFileError } from '../mbtiles/errors.ts';
+import { assertWithinLimit } from './limits.ts';
+
+export interface XmlElement {
+  /** Without a namespace prefix. */
+  name: string;
+  attributes: Readonly<Record<string, string>>;
+  /** Meaningful only without children. */
+  text: string;
+  children: XmlElement[];
+}
+
+export interface ElementHandler {
+  /** Inside an element with this name, tags are dropped and need not balance. */
+  textElementName: string;
+  openElement?(element: XmlElement): void;
+  /** Returns true to release the element, which otherwise joins its parent's children. */
+  closeElement(element: XmlElement, parent: XmlElement): boolean;
+}
+
+/** A name, its attributes, and the content when the end tag follows without other markup. */
+const START_TAG = String.raw`([^\s<>/!?]+)(?=[\s/>])([^<>"']*(?:(?:"[^"]*"|'[^']*')[^<>"']*)*)>(?:(?<!/>)([^<]*)</\2>)?`;
+const END_TAG = String.raw`/([^\s<>]+)\s*>`;
+const CDATA = String.raw`!\[CDATA\[([^]*?)\]\]>`;
+
+/** Comments, processing instructions and each declaration of a DTD. */
+const IGNORED_MARKUP = String.raw`!--[^]*?-->|\?[^]*?\?>|![A-Za-z][^<>]*(?:>|(?=<))`;
+
+/** The text before the next markup, and that markup. It fails while the markup is incomplete. */
+const TOKEN = new RegExp(`([^<]*)<(?:${START_TAG}|${END_TAG}|${CDATA}|${IGNORED_MARKUP})`, 'y');
+
+const ATTRIBUTE = /\s([^\s=]+)\s*=\s*(?:"([^"]*)"|'([^']*)')/g;
+
+const NO_ATTRIBUTES = {};
+
+/** Files repeat a few attribute lists, such as the names of fields, for every record. */
+const MAX_CACHED_ATTRIBUTE_LISTS = 2000;
+
+/** Decodes only XML's own entities and character references. */
+function decodeText(text: string): string {
+  return text.includes('&') ? decodeXML(text) : text;
+}
+
+/**
+ * A streaming parser that matches whole tags. Hermes has no JIT, and the libraries, which visit
+ * each character in JavaScript, are several times slower on it than its native regular expressions.
+ */
+export class XmlParser {
+  private readonly handler: ElementHandler;
+  private readonly root: XmlElement = { name: '', attributes: {}, text: '', children: [] };
+  private readonly ancestors: XmlElement[] = [];
+  private readonly attributesByText = new Map<string, XmlElement['attributes']>();
+  private current = this.root;
+  private pendingText = '';
+  private retryLength = 0;
+
+  constructor(handler: ElementHandler) {
+    this.handler = handler;
+  }
+
+  write(text: string): void {
+    this.pendingText += text;
+    // Waiting until an unfinished token has doubled keeps a very long one from costing n² time.
+    if (this.pendingText.length >= this.retryLength) this.parsePendingText();
+    assertWithinLimit('recordLength', this.current.text.length + this.pendingText.length);
+    // A KML track has a time and a position for each vertex.
+    assertWithinLimit('vertexCount', Math.floor(this.current.children.length / 2));
+  }
+
+  end(): void {
+    this.parsePendingText();
+    if (this.current !== this.root || this.pendingText.includes('<')) {
+      throw createCorruptFileError(`XML is malformed or ends inside <${this.current.name}>`);
+    }
+  }
+
+  private parsePendingText(): void {
+    const source = this.pendingText;
+    let index = 0;
+    for (;;) {
+      TOKEN.lastIndex = index;
+      const token = TOKEN.exec(source);
+      if (token === null) break;
+      index = TOKEN.lastIndex;
+      this.addToken(token);
+    }
+    this.pendingText = source.slice(index);
+    this.retryLength = 2 * this.pendingText.length;
+  }
+
+  private addToken(token: RegExpExecArray): void {
+    const { current } = this;
+    const text = token[1];
+    const tagName = token[2] ?? token[5];
+    if (current.children.length === 0 && (text || token[6])) {
+      current.text += decodeText(text ?? '') + (token[6] ?? '');
+    }
+    if (tagName === undefined) return;
+    const name = tagName.slice(tagName.indexOf(':') + 1);
+    const attributeText = token[3];
+    const content = token[4];
+    const isInText = current.name === this.handler.textElementName;
+    if (attributeText === undefined) {
+      if (name === current.name) this.closeElement(current, this.ancestors.pop() ?? this.root);
+      else if (!isInText) throw createCorruptFileError(`</${name}> closes <${current.name}>`);
+    } else if (isInText) {
+      current.text += decodeText(content ?? '');
+    } else {
+      const attributes = attributeText ? this.parseAttributes(attributeText) : NO_ATTRIBUTES;
+      const element = { name, attributes, text: content ? decodeText(content) : '', children: [] };
+      this.handler.openElement?.(element);
+      if (content !== undefined || attributeText.endsWith('/'))
+        return this.closeElement(element, current);
+      assertWithinLimit('nestingDepth', this.ancestors.push(current));
+      this.current = element;
+    }
+  }
+
+  private closeElement(element: XmlElement, parent: XmlElement): void {
+    this.current = parent;
+    if (this.handler.closeElement(element, parent)) parent.text = '';
+    else parent.children.push(element);
+  }
+
+  private parseAttributes(text: string): XmlElement['attributes'] {
+    const cachedAttributes = this.attributesByText.get(text);
+    if (cachedAttributes) return cachedAttributes;
+    const attributes: Record<string, string> = {};
+    for (let match = ATTRIBUTE.exec(text); match; match = ATTRIBUTE.exec(text)) {
+      attributes[match[1] ?? ''] = decodeText(match[2] ?? match[3] ?? '');
+    }
+    if (this.attributesByText.size >= MAX_CACHED_ATTRIBUTE_LISTS) this.attributesByText.clear();
+    this.attributesByText.set(text, attributes);
+    return attributes;
+  }
+}
