@@ -68,8 +68,9 @@ test('track detail', async ({ app, page, capture }) => {
   await app.press('Cancel', 'Track options');
   await capture('tracks-5-options');
 
-  await app.press('Hide from map');
+  await app.press('Hide from map', 'Close');
   await page.setViewportSize({ width: 320, height: 640 });
+  await app.press('Project menu', 'Tracks', /^North pasture loop/);
   await capture('tracks-6-narrow');
 
   await page.setViewportSize({ width: 390, height: 844 });
@@ -80,11 +81,11 @@ test('track detail', async ({ app, page, capture }) => {
 test('navigate', async ({ app, device, map, capture }) => {
   await app.startSampleProject({ position: [9.9997, 47.4988], headingDeg: 20 });
   await map.pressAt([10.0006826, 47.4995972]);
-  await app.press(/^More/, /^Pin as landmark/, 'Close');
+  await app.press(/^Pole 13/, /^More/, /^Pin as landmark/, 'Close');
   await capture('navigate-1-landmark');
 
   await map.pressAt([10.0012828, 47.4997149]);
-  await app.press('Navigate');
+  await app.press(/^Pole 14/, 'Navigate');
   await capture('navigate-2-guidance');
 
   await device.setState({ position: [10.00126, 47.49969] });

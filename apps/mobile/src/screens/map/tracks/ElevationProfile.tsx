@@ -47,6 +47,7 @@ export function ElevationProfile({ samples }: { samples: readonly ProfileSample[
     failOffsetY: [-12, 12],
     onBegin: ({ x }) => scheduleOnRN(moveMarker, x),
     onUpdate: ({ x }) => scheduleOnRN(moveMarker, x),
+    onDeactivate: ({ x }) => scheduleOnRN(moveMarker, x),
   });
 
   if (marker === undefined) return null;

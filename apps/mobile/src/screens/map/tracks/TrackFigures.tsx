@@ -7,6 +7,7 @@ import type { Quantity } from '../../../text/quantities.ts';
 import { ErrorNotice } from '../../../ui/ErrorNotice.tsx';
 import { Measurement } from '../../../ui/Measurement.tsx';
 import { Notice } from '../../../ui/Notice.tsx';
+import { Text } from '../../../ui/Text.tsx';
 import { useColors } from '../../../ui/theme.ts';
 import { SPACE } from '../../../ui/tokens.ts';
 import { ElevationProfile } from './ElevationProfile.tsx';
@@ -30,7 +31,10 @@ export function FigureGrid({
     <View style={styles.grid}>
       {figures.map(({ label, quantity }) => (
         <View key={label} accessible style={styles.cell}>
-          <Measurement label={label} quantity={quantity} />
+          <Measurement quantity={quantity} />
+          <Text variant="caption" color="textSecondary">
+            {label}
+          </Text>
         </View>
       ))}
     </View>
@@ -45,7 +49,7 @@ export function TrackFigures({ track }: { track: Track }): ReactNode {
     ['Distance', track.distanceM, formatDistance],
     ['Time', statistics?.durationMs, formatTime],
     ['Ascent', statistics?.ascentM, formatHeight],
-    ['Moving speed', statistics?.movingSpeedMps, formatSpeed],
+    ['Speed', statistics?.movingSpeedMps, formatSpeed],
     ['Moving time', statistics?.movingMs, formatTime],
     ['Descent', statistics?.descentM, formatHeight],
   ] as const;
@@ -87,6 +91,6 @@ export function TrackFigures({ track }: { track: Track }): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.sm },
-  cell: { minWidth: '33.3%', paddingRight: SPACE.xs },
+  cell: { minWidth: '33.3%', paddingRight: SPACE.xs, justifyContent: 'space-between' },
   loading: { height: CHART_HEIGHT + AXIS_HEIGHT },
 });
