@@ -7,13 +7,13 @@ import { getWorldBox } from './zoom.ts';
 export interface TileEstimate {
   /** Counts wholly transparent tiles too, which are never written. */
   tileCount: number;
-  /** Depends on the content: expect from half to twice this size. */
+  /** Depends on the content: for a photograph, expect from half to twice this size. */
   sizeBytes: number;
 }
 
 /** Typical sizes of a full tile at quality 80. */
-const PHOTOGRAPH_SIZE_BYTES = { jpeg: 14_000, webp: 12_000, png: 120_000 };
-const GRAPHIC_SIZE_BYTES = { jpeg: 12_000, webp: 9000, png: 30_000 };
+const PHOTOGRAPH_SIZE_BYTES = { jpeg: 12_000, webp: 10_000, png: 120_000 };
+const GRAPHIC_SIZE_BYTES = { jpeg: 12_000, webp: 9000, png: 20_000 };
 
 /** Each zoom above the source's resolution leaves a tile this share of its size. */
 const OVERZOOM_SIZE_FACTOR = 0.55;

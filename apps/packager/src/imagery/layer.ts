@@ -122,10 +122,13 @@ export function createLayer(source: Source, isPhotographic: boolean): Layer {
   const { raster, crs, transform } = source;
   const window = { left: 0, top: 0, width: raster.width, height: raster.height };
   const bounds = calculateWindowBounds(source, window, GRID_STEP_COUNT);
-  const measurements = listGridPixels(window, 4).flatMap(
+  const measurements = listGridPixels(window, 6).flatMap(
     (pixel) => measurePixel(source, pixel) ?? [],
   );
-  const [finest] = measurements.sort((first, second) => second.zoom - first.zoom);
+  // The finest quartile, because a world projection squeezes the pixels at its rim without limit.
+  const finest = measurements.sort((first, second) => second.zoom - first.zoom)[
+    measurements.length >> 2
+  ];
   if (bounds === null || finest === undefined) {
     const problem = `lies outside the world map when read as ${crs.name}. Check its coordinate system (--source-crs).`;
     throw createFileError('outOfBounds', raster.path, problem);

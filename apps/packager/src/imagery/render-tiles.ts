@@ -19,6 +19,8 @@ export interface RenderControls extends TaskOptions {
   onTiles(batch: EncodedTile[]): void | Promise<void>;
   /** Where large untiled inputs are staged, at 4 bytes a pixel. Defaults to the system's. */
   temporaryDirectory?: string;
+  /** A pool that was started while the inputs were opened. Rendering closes it. */
+  workerPool?: WorkerPool;
 }
 
 export interface RenderSummary {
@@ -78,20 +80,20 @@ async function* runTasks(
 export async function renderTiles(
   imagery: Imagery,
   options: TileOptions,
-  { signal, onProgress, onTiles, temporaryDirectory = tmpdir() }: RenderControls,
+  { signal, onProgress, onTiles, temporaryDirectory = tmpdir(), workerPool }: RenderControls,
 ): Promise<RenderSummary> {
   validateTileOptions(imagery, options);
   throwIfCancelled(signal);
   const summary = { tileCount: 0, sizeBytes: 0 };
   const directory = await mkdtemp(join(temporaryDirectory, '.map-packager-'));
-  let pool: WorkerPool | undefined;
+  let pool = workerPool;
   try {
     const { layers, stageTasks } = await prepareLayers(imagery.layers, directory);
     const metatiles = listMetatiles(layers, options.maxZoom);
     const totalWork =
       stageTasks.reduce((sum, task) => sum + getStageWork(task), 0) + metatiles.length;
     let completedWork = 0;
-    pool = createWorkerPool(metatiles.length);
+    pool ??= createWorkerPool(metatiles.length);
     for await (const { tiles, work } of runTasks(pool, stageTasks, metatiles, options)) {
       throwIfCancelled(signal);
       if (tiles.length > 0) await onTiles(tiles);

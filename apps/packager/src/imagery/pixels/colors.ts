@@ -1,6 +1,13 @@
-import { intersectWindows, type Patch, type Samples } from './patch.ts';
+import { intersectWindows, type Patch, type PixelWindow, type Samples } from './patch.ts';
 
 export type ValueRange = [minimum: number, maximum: number];
+
+export interface Stretch {
+  /** For each colour band, the values that become 0 and 255. */
+  ranges: [ValueRange, ValueRange, ValueRange];
+  /** The brightness at evenly spaced values of a range. */
+  curve: Uint8Array;
+}
 
 export interface ColorModel {
   /** The indexes of the red, green and blue bands. A grey or palette image repeats one index. */
@@ -11,8 +18,8 @@ export interface ColorModel {
   noData: number | null;
   /** RGB by value, with red in the lowest byte. */
   palette: Int32Array | null;
-  /** For each colour band, the values that become 0 and 255. Null for 8-bit colour. */
-  stretch: [ValueRange, ValueRange, ValueRange] | null;
+  /** Null for 8-bit colour. */
+  stretch: Stretch | null;
 }
 
 export const RGBA_COLORS: ColorModel = {
@@ -24,6 +31,7 @@ export const RGBA_COLORS: ColorModel = {
 };
 
 const OPAQUE = 0xff << 24;
+const CURVE_LENGTH = 4096;
 
 /** Multiplies all four channels by `weight` / 255, two at a time. */
 export function scalePixel(pixel: number, weight: number): number {
@@ -47,9 +55,17 @@ export function replaceAlpha(pixel: number, alpha: number): number {
   return red | (green << 8) | (blue << 16) | (alpha << 24);
 }
 
-function stretchValue(value: number, range: ValueRange): number {
-  const fraction = (value - range[0]) / (range[1] - range[0]);
-  return Math.round(255 * Math.max(0, Math.min(1, fraction)));
+/** A `gamma` below 1 brightens the dark values. */
+export function createStretch(ranges: Stretch['ranges'], gamma: number): Stretch {
+  const curve = Uint8Array.from({ length: CURVE_LENGTH }, (_, index) =>
+    Math.round(255 * (index / (CURVE_LENGTH - 1)) ** gamma),
+  );
+  return { ranges, curve };
+}
+
+function stretchValue(value: number, range: ValueRange, curve: Uint8Array): number {
+  const fraction = Math.max(0, Math.min(1, (value - range[0]) / (range[1] - range[0])));
+  return curve[Math.round(fraction * (CURVE_LENGTH - 1))] ?? 0;
 }
 
 function convertRow(samples: Samples, start: number, colors: ColorModel, row: Int32Array): void {
@@ -68,9 +84,9 @@ function convertRow(samples: Samples, start: number, colors: ColorModel, row: In
     } else if (stretch !== null) {
       if (Number.isNaN(red)) continue;
       rgb =
-        stretchValue(red, stretch[0]) |
-        (stretchValue(green, stretch[1]) << 8) |
-        (stretchValue(blue, stretch[2]) << 16);
+        stretchValue(red, stretch.ranges[0], stretch.curve) |
+        (stretchValue(green, stretch.ranges[1], stretch.curve) << 8) |
+        (stretchValue(blue, stretch.ranges[2], stretch.curve) << 16);
     } else {
       rgb = red | (green << 8) | (blue << 16);
     }
@@ -90,7 +106,7 @@ function isByteRgb({ bands, alpha, palette, stretch }: ColorModel): boolean {
   return palette === null && stretch === null && bands.join() === '0,1,2' && isAlphaFourth;
 }
 
-/** Gives the same result as `convertRow` for nearly all imagery, at a quarter of the cost. */
+/** Gives the same result as `convertRow` for nearly all imagery, at a third of the cost. */
 function convertByteRgbRow(
   view: DataView,
   start: number,
@@ -110,9 +126,14 @@ function convertByteRgbRow(
   }
 }
 
-/** Converts the part of `samples` that lies in `patch`, which must be transparent there. */
-export function drawSamples(samples: Samples, colors: ColorModel, patch: Patch): void {
-  const overlap = intersectWindows(samples, patch);
+/** Converts the part of `samples` in `window` into `patch`, which must be transparent there. */
+export function drawSamples(
+  samples: Samples,
+  colors: ColorModel,
+  window: PixelWindow,
+  patch: Patch,
+): void {
+  const overlap = intersectWindows(samples, window);
   if (overlap === null) return;
   const { values, bandCount } = samples;
   const view = isByteRgb(colors)

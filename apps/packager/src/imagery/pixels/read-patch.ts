@@ -11,12 +11,12 @@ const MASK_COLORS: ColorModel = { ...RGBA_COLORS, bands: [0, 0, 0], alpha: null,
 
 async function drawTiff(raster: TiffRaster, window: PixelWindow, patch: Patch): Promise<void> {
   for await (const samples of readTiffSamples(raster.path, raster.layout, window)) {
-    drawSamples(samples, raster.colors, patch);
+    drawSamples(samples, raster.colors, window, patch);
   }
   if (raster.maskLayout === null) return;
   const mask = createPatch(patch);
   for await (const samples of readTiffSamples(raster.path, raster.maskLayout, window)) {
-    drawSamples(samples, MASK_COLORS, mask);
+    drawSamples(samples, MASK_COLORS, window, mask);
   }
   for (let index = 0; index < mask.pixels.length; index++) {
     if (mask.pixels[index] === 0) patch.pixels[index] = 0;
@@ -29,7 +29,7 @@ async function drawSequential(
   patch: Patch,
 ): Promise<void> {
   const values = await (await openSequentialImage(raster)).extract(window).raw().toBuffer();
-  drawSamples({ ...window, values, bandCount: 4 }, raster.colors, patch);
+  drawSamples({ ...window, values, bandCount: 4 }, raster.colors, window, patch);
 }
 
 function drawStaged(raster: StagedRaster, window: PixelWindow, patch: Patch): void {
@@ -39,7 +39,12 @@ function drawStaged(raster: StagedRaster, window: PixelWindow, patch: Patch): vo
     for (let top = window.top; top < window.top + window.height; top++) {
       const position = raster.headerSizeBytes + 4 * (top * raster.width + window.left);
       readSync(fd, values, { position });
-      drawSamples({ ...window, top, height: 1, values, bandCount: 4 }, raster.colors, patch);
+      drawSamples(
+        { ...window, top, height: 1, values, bandCount: 4 },
+        raster.colors,
+        window,
+        patch,
+      );
     }
   } finally {
     closeSync(fd);

@@ -1,7 +1,7 @@
 import { readSync } from 'node:fs';
 import type { PixelWindow } from './patch.ts';
 import type { TiffLayout } from './raster.ts';
-import { ENTRY_SIZE_BYTES, EXTRA_SAMPLE, PHOTOMETRIC, TAG } from './tiff-constants.ts';
+import { COMPRESSION, ENTRY_SIZE_BYTES, EXTRA_SAMPLE, PHOTOMETRIC, TAG } from './tiff-constants.ts';
 
 const HEADER_SIZE_BYTES = 8;
 const FIELD_TYPE = { long: 4, undefined: 7 };
@@ -11,6 +11,11 @@ type Tags = Map<number, number[] | Uint8Array>;
 /** Whether decoding converts the stored values to RGB. All others are returned as stored. */
 export function isConvertedToRgb({ photometric }: TiffLayout): boolean {
   return [PHOTOMETRIC.cmyk, PHOTOMETRIC.yCbCr, PHOTOMETRIC.cieLab].includes(photometric);
+}
+
+/** libvips decodes JPEG with four bands only from strips, as which one column of tiles can pass. */
+export function requiresStrips({ compression, bandCount }: TiffLayout): boolean {
+  return compression === COMPRESSION.jpeg && bandCount === 4;
 }
 
 /** Returns the indexes of the blocks in `range`, in the order in which TIFF lists them. */
@@ -28,13 +33,15 @@ export function listBlockIndexes(layout: TiffLayout, range: PixelWindow): number
   return indexes;
 }
 
-/** Returns the pixels that the blocks in `range` hold. */
+/** Returns the pixels that the blocks in `range` hold. Tiles, unlike strips, pad the image's edges. */
 export function getBlockWindow(layout: TiffLayout, range: PixelWindow): PixelWindow {
   const left = range.left * layout.blockWidth;
   const top = range.top * layout.blockHeight;
-  const width = Math.min(range.width * layout.blockWidth, layout.width - left);
-  const height = Math.min(range.height * layout.blockHeight, layout.height - top);
-  return { left, top, width, height };
+  const height = Math.min(
+    range.height * layout.blockHeight,
+    layout.isTiled ? Infinity : layout.height - top,
+  );
+  return { left, top, width: range.width * layout.blockWidth, height };
 }
 
 /** Declares plain grey or RGB, so that no decoder applies a palette or divides by alpha. */
@@ -64,7 +71,7 @@ function createTags(
   if (layout.bandCount === 4 && !isConvertedToRgb(layout)) {
     tags.set(TAG.extraSamples, [EXTRA_SAMPLE.alpha]);
   }
-  if (layout.isTiled) {
+  if (layout.isTiled && !requiresStrips(layout)) {
     tags.set(TAG.tileWidth, [layout.blockWidth]).set(TAG.tileLength, [layout.blockHeight]);
     return tags.set(TAG.tileOffsets, offsets).set(TAG.tileByteCounts, sizes);
   }

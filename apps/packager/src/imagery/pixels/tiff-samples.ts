@@ -8,6 +8,7 @@ import {
   isConvertedToRgb,
   listBlockIndexes,
   readTiffExcerpt,
+  requiresStrips,
 } from './tiff-excerpt.ts';
 
 /** Blocks are decoded in groups of about this size, which bounds a read's memory. */
@@ -65,9 +66,10 @@ function groupBlocks(layout: TiffLayout, range: PixelWindow): PixelWindow[] {
   if (!hasData.includes(true)) return [];
   const blockCount = range.width * range.height;
   const isSmall = blockCount * getBlockSizeBytes(layout) <= GROUP_SIZE_BYTES;
-  if (blockCount === 1 || (isSmall && !hasData.includes(false))) return [range];
-  const [start, size] =
-    range.height > 1 ? (['top', 'height'] as const) : (['left', 'width'] as const);
+  const isTooWide = range.width > 1 && requiresStrips(layout);
+  if (blockCount === 1 || (isSmall && !isTooWide && !hasData.includes(false))) return [range];
+  const isSplitByRow = range.height > 1 && !isTooWide;
+  const [start, size] = isSplitByRow ? (['top', 'height'] as const) : (['left', 'width'] as const);
   const half = Math.floor(range[size] / 2);
   return [
     { ...range, [size]: half },

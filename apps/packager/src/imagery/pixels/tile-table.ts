@@ -45,7 +45,7 @@ export function drawTileTable(
           .toBuffer();
         const top = (Number(tile.tile_row) - firstRow) * rowStep * height;
         const samples = { left: column * width, top, width, height, values, bandCount: 4 };
-        drawSamples(samples, RGBA_COLORS, patch);
+        drawSamples(samples, RGBA_COLORS, window, patch);
       }
     }
   });

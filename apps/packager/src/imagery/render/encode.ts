@@ -61,7 +61,7 @@ async function encodeTile(
   else if (format === 'jpeg') image.flatten({ background: 'white' });
   // Optimized Huffman tables and a higher WebP effort cost much time to save a few percent.
   if (format === 'jpeg') image.jpeg({ quality, optimiseCoding: false });
-  else if (format === 'webp') image.webp({ quality, effort: 2 });
+  else if (format === 'webp') image.webp({ quality, effort: hasTransparency ? 0 : 2 });
   else image.png();
   return { zoom, x, y, format, data: await image.toBuffer() };
 }

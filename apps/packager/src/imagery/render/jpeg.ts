@@ -3,7 +3,7 @@ import { getBytes } from '../pixels/patch.ts';
 import { ENTRY_SIZE_BYTES, TAG } from '../pixels/tiff-constants.ts';
 import { type EncodedTile, type RenderedTile, TILE_PIXEL_COUNT, TILE_SIZE_PX } from './tile.ts';
 
-/** From quality 90 on, libvips writes a TIFF's tiles as RGB, at three times the size of YCbCr. */
+/** From quality 90 on, libvips writes a TIFF's JPEG as RGB, at three times the size of YCbCr. */
 export const MAX_BATCH_QUALITY = 89;
 
 /** Start of image, and the JFIF 1.01 segment that declares YCbCr with square pixels. */
@@ -38,7 +38,7 @@ function readTagBytes(tiff: Buffer, tag: number, valueSizeBytes: number): Buffer
 
 /**
  * Encodes opaque tiles as ordinary JPEG files. Starting a sharp pipeline costs more than encoding
- * a tile, so all are encoded as the tiles of one TIFF, and each is then given the shared tables.
+ * a tile, so all are encoded as the strips of one TIFF, and each is then given the shared tables.
  */
 export async function encodeJpegBatch(
   tiles: RenderedTile[],
@@ -48,20 +48,14 @@ export async function encodeJpegBatch(
   tiles.forEach(({ pixels }, index) => packRgb(pixels, rgb.subarray(index * RGB_WORD_COUNT)));
   const raw = { width: TILE_SIZE_PX, height: tiles.length * TILE_SIZE_PX, channels: 3 } as const;
   const tiff = await sharp(getBytes(rgb), { raw })
-    .tiff({
-      compression: 'jpeg',
-      quality,
-      tile: true,
-      tileWidth: TILE_SIZE_PX,
-      tileHeight: TILE_SIZE_PX,
-    })
+    .tiff({ compression: 'jpeg', quality, tileHeight: TILE_SIZE_PX })
     .toBuffer();
   const tables = readTagBytes(tiff, TAG.jpegTables, 1).subarray(
     MARKER_SIZE_BYTES,
     -MARKER_SIZE_BYTES,
   );
-  const offsets = readTagBytes(tiff, TAG.tileOffsets, 4);
-  const sizes = readTagBytes(tiff, TAG.tileByteCounts, 4);
+  const offsets = readTagBytes(tiff, TAG.stripOffsets, 4);
+  const sizes = readTagBytes(tiff, TAG.stripByteCounts, 4);
   return tiles.map(({ zoom, x, y }, index) => {
     const offset = offsets.readUInt32LE(4 * index);
     const frame = tiff.subarray(offset + MARKER_SIZE_BYTES, offset + sizes.readUInt32LE(4 * index));

@@ -20,7 +20,8 @@ export interface WorkerPool {
   close(): Promise<void>;
 }
 
-export function createWorkerPool(taskCount: number): WorkerPool {
+/** An idle pool does not keep the process alive. */
+export function createWorkerPool(taskCount = Infinity): WorkerPool {
   const workerCount = Math.max(1, Math.min(taskCount, MAX_WORKER_COUNT, availableParallelism()));
   const piscina = new Piscina({
     filename: new URL('./worker.ts', import.meta.url).href,
@@ -29,6 +30,8 @@ export function createWorkerPool(taskCount: number): WorkerPool {
     maxThreads: workerCount,
     // A worker that blocks between tasks runs no finalizers, so it would keep decoded pixels.
     atomics: 'disabled',
+    // geotiff.js imports the web-worker package, which throws in a worker without workerData.
+    workerData: {},
   });
 
   async function runTask<Result>(name: string, task: unknown): Promise<Result> {

@@ -1,5 +1,5 @@
 import { guardRead } from '../errors.ts';
-import type { ValueRange } from '../pixels/colors.ts';
+import { createStretch, type Stretch, type ValueRange } from '../pixels/colors.ts';
 import { createPatch, intersectWindows, type PixelWindow } from '../pixels/patch.ts';
 import type { Raster, TiffRaster } from '../pixels/raster.ts';
 import { readPatch } from '../pixels/read-patch.ts';
@@ -10,7 +10,10 @@ const SAMPLE_SIZE_PX = 128;
 const STRETCH_GRID_SIZE = 7;
 const STRETCH_VALUE_COUNT = 100_000;
 /** The share of values that a stretch clips at each end. */
-const CLIPPED_FRACTION = 0.02;
+const CLIPPED_FRACTION = 0.005;
+/** Sensors record linear light, which looks dark until its median is raised to about this. */
+const MEDIAN_BRIGHTNESS = 0.35;
+const MIN_GAMMA = 0.45;
 
 /** In an aerial photograph under a third of neighbouring pixels are equal; in a drawn map, most. */
 const MAX_PHOTOGRAPH_FLATNESS = 0.6;
@@ -55,12 +58,27 @@ async function sampleColors(raster: TiffRaster, valueCount: number): Promise<num
   return colors;
 }
 
-function calculateRange(colors: number[][], channel: number): ValueRange {
+function measureChannel(
+  colors: number[][],
+  channel: number,
+): { range: ValueRange; median: number } {
   const values = Float64Array.from(colors, (color) => color[channel] ?? 0).sort();
   const clippedCount = Math.floor(values.length * CLIPPED_FRACTION);
   const minimum = values[clippedCount] ?? 0;
   const maximum = values.at(-1 - clippedCount) ?? 0;
-  return maximum > minimum ? [minimum, maximum] : [minimum - 1, minimum + 1];
+  const range: ValueRange = maximum > minimum ? [minimum, maximum] : [minimum - 1, minimum + 1];
+  return { range, median: values[values.length >> 1] ?? 0 };
+}
+
+function calculateStretch(colors: number[][]): Stretch {
+  const { range, median } = measureChannel(colors, 1);
+  const medianFraction = (median - range[0]) / (range[1] - range[0]);
+  const gamma =
+    medianFraction < MEDIAN_BRIGHTNESS ? Math.log(MEDIAN_BRIGHTNESS) / Math.log(medianFraction) : 1;
+  return createStretch(
+    [measureChannel(colors, 0).range, range, measureChannel(colors, 2).range],
+    Math.max(MIN_GAMMA, gamma),
+  );
 }
 
 /** Rasters with the same kind of samples share one stretch, or a mosaic would show its seams. */
@@ -79,12 +97,8 @@ export async function fitStretch(rasters: Raster[]): Promise<void> {
     }
     const colors = samples.flat();
     if (colors.length === 0) continue;
-    const [red, green, blue] = [
-      calculateRange(colors, 0),
-      calculateRange(colors, 1),
-      calculateRange(colors, 2),
-    ];
-    for (const raster of group) raster.colors.stretch = [red, green, blue];
+    const stretch = calculateStretch(colors);
+    for (const raster of group) raster.colors.stretch = stretch;
   }
 }
 

@@ -1,5 +1,5 @@
 import type { GeoTIFFImage } from 'geotiff';
-import { type ColorModel, RGBA_COLORS, type ValueRange } from '../pixels/colors.ts';
+import { type ColorModel, createStretch, RGBA_COLORS, type ValueRange } from '../pixels/colors.ts';
 import type { TiffLayout } from '../pixels/raster.ts';
 import {
   EXTRA_SAMPLE,
@@ -78,6 +78,6 @@ export async function readTiffColors(image: GeoTIFFImage, layout: TiffLayout): P
     alpha,
     noData: noData !== null && isFloat32 ? Math.fround(noData) : noData,
     palette,
-    stretch: isByte || palette !== null ? null : [range, range, range],
+    stretch: isByte || palette !== null ? null : createStretch([range, range, range], 1),
   };
 }

@@ -3,6 +3,7 @@ import type { GeoTIFFImage } from 'geotiff';
 import { createFileError } from '../errors.ts';
 import type { TiffLayout } from '../pixels/raster.ts';
 import { COMPRESSION, PHOTOMETRIC, TAG } from '../pixels/tiff-constants.ts';
+import { isSharpDecodable } from '../pixels/tiff-samples.ts';
 
 const CODEC_TAGS = [
   TAG.fillOrder,
@@ -52,6 +53,21 @@ async function assertComplete(path: string, layout: TiffLayout): Promise<void> {
   }
 }
 
+/** geotiff.js undoes a predictor in the machine's byte order, which would garble these samples. */
+function assertByteOrderReadable(path: string, layout: TiffLayout): void {
+  const hasPredictor = (layout.codecTags.get(TAG.predictor)?.[0] ?? 1) > 1;
+  if (
+    layout.isLittleEndian ||
+    !hasPredictor ||
+    layout.bitsPerSample <= 8 ||
+    isSharpDecodable(layout)
+  )
+    return;
+  const problem =
+    "has big-endian samples with a predictor, which isn't supported. Save it again as a GeoTIFF, as with QGIS.";
+  throw createFileError('unsupportedFormat', path, problem);
+}
+
 export async function readTiffLayout(path: string, image: GeoTIFFImage): Promise<TiffLayout> {
   const [compression = COMPRESSION.none] = await readTag(image, TAG.compression);
   if (!Object.values(COMPRESSION).includes(compression)) {
@@ -88,6 +104,7 @@ export async function readTiffLayout(path: string, image: GeoTIFFImage): Promise
     ),
   };
   await assertComplete(path, layout);
+  assertByteOrderReadable(path, layout);
   const hasPlainRows =
     !isTiled && compression === COMPRESSION.none && layout.photometric !== PHOTOMETRIC.yCbCr;
   return hasPlainRows ? splitIntoRows(layout) : layout;

@@ -75,6 +75,8 @@ function limitBlockSize(raster: TiffRaster): Raster {
 
 export async function openTiff(path: string, options: SourceOptions): Promise<Source[]> {
   const tiff = await fromFile(path);
+  // Loaded on demand, the block offsets of a big-endian file come out with swapped bytes.
+  tiff.parser.eager = true;
   try {
     const image = await tiff.getImage();
     const layout = await readTiffLayout(path, image);
