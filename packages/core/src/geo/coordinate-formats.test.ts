@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { matchNumbers } from '../../testing/shapes.ts';
 import { COORDINATE_FORMATS, formatCoordinates, parseCoordinates } from './coordinate-text.ts';
 import { calculateDistanceM } from './distance.ts';
 
@@ -6,7 +7,7 @@ import { calculateDistanceM } from './distance.ts';
 const GRID_POSITIONS = [
   ['the Alps', [10, 47.5], '32T 575313 5261214', '32T NT 75313 61214'],
   ['Sydney', [151.2153, -33.8568], '56H 334901 6252289', '56H LH 34900 52288'],
-  ['Washington', [-77.0353, 38.8895], '18S 323478 4306483', '18S UJ 23478 06483'],
+  ['Washington, in band S', [-77.0353, 38.8895], '18N 323478 4306483', '18S UJ 23478 06483'],
   ['Bergen, in the widened zone 32', [5.32, 60.39], '32V 297230 6700510', '32V KN 97230 00510'],
   ['the sea west of that zone', [2.9, 60], '31V 494422 6651415', '31V DG 94422 51415'],
   ['the sea north of that zone', [5.32, 64], '31W 613457 7099079', '31W FL 13457 99079'],
@@ -51,6 +52,20 @@ test.each([
   ['32t nt 753 612', [10, 47.5], 71],
 ])('parses %s', (text, expected, toleranceM) => {
   expect(calculateDistanceM(parseCoordinates(text).position, expected)).toBeLessThan(toleranceM);
+});
+
+test('offers both readings of an S that can be a band or a hemisphere', () => {
+  // From gdaltransform, as EPSG:32618 and EPSG:32718.
+  const candidates = [
+    [-77.0353, 38.8895],
+    [-77.5358, -51.36544],
+  ].map((position) => matchNumbers(position, 4));
+
+  expect(parseCoordinates('18S 323478 4306483')).toEqual({
+    isValid: false,
+    reason: 'ambiguous',
+    candidates,
+  });
 });
 
 test.each([

@@ -20,6 +20,8 @@ export type CoordinateProblem =
 interface ParseFailure {
   isValid: false;
   reason: CoordinateProblem;
+  /** For UTM whose S is a band or a hemisphere: the northern position, then the southern. */
+  candidates?: Position[];
 }
 
 export type ParsedAngle = { isValid: true; angleDeg: number } | ParseFailure;
@@ -195,7 +197,9 @@ export function parseCoordinates(text: string): ParsedCoordinates {
   const normalizedText = normalizeSymbols(text).replace(/^\( ?(.*?) ?\)$/, '$1');
   if (normalizedText === '') return createFailure('empty');
   if (normalizedText.length > MAX_TEXT_LENGTH) return createFailure('unrecognized');
-  const gridPosition = parseUtm(normalizedText) ?? parseMgrs(normalizedText);
+  const candidates = parseUtm(normalizedText);
+  if (candidates.length > 1) return { ...createFailure('ambiguous'), candidates };
+  const gridPosition = candidates[0] ?? parseMgrs(normalizedText);
   if (gridPosition !== null) return { isValid: true, position: gridPosition };
 
   const [interpretation, ...alternatives] = listInterpretations(normalizedText);

@@ -84,25 +84,32 @@ export function unprojectInBand(coordinates: UtmCoordinates): Position | null {
   return isInBand ? position : null;
 }
 
-/** Returns "32T 575313 5261214", rounded to a metre. */
+/**
+ * Returns "32T 575313 5261214", rounded to a metre. Band S is written with its hemisphere, N,
+ * because an S is also read as "south".
+ */
 export function formatUtm({ zone, band, eastingM, northingM }: UtmCoordinates): string {
-  return `${zone}${band} ${Math.round(eastingM)} ${Math.round(northingM)}`;
+  return `${zone}${band === 'S' ? 'N' : band} ${Math.round(eastingM)} ${Math.round(northingM)}`;
 }
 
 /**
- * Parses upper-case text with single spaces. The letter is a band. Where the northing rules that
- * out, N and S are hemispheres, as in "UTM zone 33N".
+ * Parses upper-case text with single spaces, and returns every position that it can mean. The
+ * letter is a band, or a hemisphere as in "UTM zone 33N". Only an S can give two positions: band S
+ * (32°N to 40°N) first, then the southern hemisphere (50°S to 58°S).
  */
-export function parseUtm(text: string): Position | null {
+export function parseUtm(text: string): Position[] {
   const [, zone, band, easting, northing] = UTM_PATTERN.exec(text) ?? [];
-  if (band === undefined) return null;
+  if (band === undefined) return [];
   const coordinates = {
     zone: Number(zone),
     band,
     eastingM: Number(easting),
     northingM: Number(northing),
   };
-  const position = unprojectInBand(coordinates);
-  if (position !== null || (band !== 'N' && band !== 'S')) return position;
-  return unprojectFromUtm({ ...coordinates, band: band === 'N' ? 'N' : 'M' });
+  const positions = [
+    band === 'N' ? unprojectFromUtm(coordinates) : unprojectInBand(coordinates),
+    // M is the first band south of the equator.
+    band === 'S' ? unprojectFromUtm({ ...coordinates, band: 'M' }) : null,
+  ];
+  return positions.filter((position) => position !== null);
 }
