@@ -21,7 +21,8 @@ function ConnectedMapView({ initialCamera }: { initialCamera: Camera }): ReactNo
   const { MapView } = useServices();
   const { store, pressHandlers } = useMapContext();
   const handleRef = useRef<MapViewHandle>(null);
-  const durationMs = useReducedMotion() ? 0 : CAMERA_DURATION_MS;
+  const isRequestAnimated = useMapState((state) => state.isRequestAnimated);
+  const durationMs = useReducedMotion() || !isRequestAnimated ? 0 : CAMERA_DURATION_MS;
   const requestedCamera = useMapState((state) => state.requestedCamera);
   const groupEntries = useMapState((state) => state.groups);
   const groups = useMemo(

@@ -16,6 +16,7 @@ export const MAP_LEVELS = [
   'features',
   'tracks',
   'labels',
+  'marks',
   'location',
   'tool',
 ] as const;
@@ -38,6 +39,10 @@ export interface MapState {
   settledCamera: Camera;
   /** The latest camera that code asked for. `MapCanvas` moves the map to it. */
   requestedCamera: Camera | null;
+  /** False when the map is to jump to `requestedCamera`. */
+  isRequestAnimated: boolean;
+  /** True while an overlay's gesture moves the camera. The map's reports then lag behind it. */
+  isOverlayMovingCamera: boolean;
   isFollowing: boolean;
   /** False while an overlay handles one-finger drags. */
   isPanEnabled: boolean;
@@ -49,6 +54,8 @@ export interface MapState {
   handleCameraChange: (change: CameraChange) => void;
   /** Ends follow mode, as do `showPosition` and `showBounds`. */
   moveCamera: (camera: Camera) => void;
+  /** Like `moveCamera` without the animation, so `camera` changes at once. */
+  jumpCamera: (camera: Camera) => void;
   /** Centres `position` in the uncovered area, at the current zoom unless one is given. */
   showPosition: (position: Position, zoom?: number) => void;
   showBounds: (bounds: Bounds) => void;
@@ -101,24 +108,34 @@ export function createMapStore(initialCamera: Camera, size: Size): MapStore {
       camera: initialCamera,
       settledCamera: initialCamera,
       requestedCamera: null,
+      isRequestAnimated: true,
+      isOverlayMovingCamera: false,
       isFollowing: false,
       isPanEnabled: true,
       isDoubleTapZoomEnabled: true,
       hiddenFeatureId: null,
       groups: {},
       handleCameraChange: ({ camera, isUserGesture, isSettled }) =>
-        set((state) => ({
-          camera,
-          settledCamera: isSettled ? camera : state.settledCamera,
-          isFollowing: state.isFollowing && !isUserGesture,
-        })),
-      moveCamera: (camera) => set({ requestedCamera: camera, isFollowing: false }),
+        set((state) =>
+          state.isOverlayMovingCamera
+            ? state
+            : {
+                camera,
+                settledCamera: isSettled ? camera : state.settledCamera,
+                isFollowing: state.isFollowing && !isUserGesture,
+              },
+        ),
+      moveCamera: (camera) =>
+        set({ requestedCamera: camera, isRequestAnimated: true, isFollowing: false }),
+      jumpCamera: (camera) =>
+        set({ camera, requestedCamera: camera, isRequestAnimated: false, isFollowing: false }),
       showPosition: (position, zoom) => get().moveCamera(centerOn(position, zoom)),
       showBounds: (bounds) => get().moveCamera(fitBounds(bounds, MAX_FIT_ZOOM)),
       revealBounds(bounds) {
         if (!isUncovered(bounds, get())) get().moveCamera(fitBounds(bounds, get().camera.zoom));
       },
-      centerPosition: (position, zoom) => set({ requestedCamera: centerOn(position, zoom) }),
+      centerPosition: (position, zoom) =>
+        set({ requestedCamera: centerOn(position, zoom), isRequestAnimated: true }),
     };
   });
 }

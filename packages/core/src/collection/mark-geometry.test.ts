@@ -1,6 +1,7 @@
 import { createArrowMark, createTextMark } from '../../testing/marks.ts';
+import { calculateScreenDistancePx } from '../geo/mercator.ts';
 import { translatePosition } from '../geo/stroke.ts';
-import { findMarkAt, translateMark } from './mark-geometry.ts';
+import { dragMark, findMarkAt, listMarkPaths, translateMark } from './mark-geometry.ts';
 
 const ZOOM = 16;
 
@@ -28,4 +29,20 @@ test('moves both ends of an arrow', () => {
   expect(geometry.coordinates.flat()).toEqual(
     [100, 47.5, 100.01, 47.5].map((value) => expect.closeTo(value, 9)),
   );
+});
+
+test.each([
+  ['its tail moves only the tail', 0, [true, false]],
+  ['its shaft moves both ends', 400, [true, true]],
+])('dragging an arrow by %s', (_, x, expected) => {
+  const { geometry } = dragMark(createArrowMark(), getTap(x, 0), { x: 0, y: -50 }, ZOOM);
+
+  expect(geometry.coordinates.map(([, latitude]) => latitude > 47.5001)).toEqual(expected);
+});
+
+test('shrinks the head of an arrow to half its length', () => {
+  // 0.01° are 14.56 px at zoom 10.
+  const [, [barbEnd, tip]] = listMarkPaths(createArrowMark(), 10);
+
+  expect(calculateScreenDistancePx(barbEnd, tip, 10)).toBeCloseTo(7.28, 1);
 });

@@ -1,8 +1,10 @@
+import { calculateBounds } from '../geo/bounds.ts';
+import { listPositions } from '../geo/geometry.ts';
 import { calculateScreenDistancePx, projectToScreen } from '../geo/mercator.ts';
 import { findNearestPosition } from '../geo/nearest.ts';
-import { translatePosition, ZERO_SIZE } from '../geo/stroke.ts';
-import type { Position, ScreenPoint, Size } from '../geo/types.ts';
-import { getMarkFontSizePx, type Mark, type MarkShape } from '../model/mark.ts';
+import { buildArrowhead, translatePosition, ZERO_SIZE } from '../geo/stroke.ts';
+import type { Bounds, Position, ScreenPoint, Size } from '../geo/types.ts';
+import { getMarkFontSizePx, type Mark, type MarkContent, type MarkShape } from '../model/mark.ts';
 import { TAP_RADIUS_PX } from './identify.ts';
 
 /** The width at which a text mark wraps. */
@@ -65,4 +67,41 @@ export function translateMark<Shape extends MarkShape>(
       ? translate(geometry.coordinates)
       : geometry.coordinates.map(translate);
   return { ...mark, geometry: { ...geometry, coordinates } };
+}
+
+/** An arrow's end can be dragged alone only while this much of its shaft is left to move it by. */
+const MIN_SHAFT_GRIP_PX = 16;
+
+/** Like `translateMark`, except that a drag from an end of an arrow moves only that end. */
+export function dragMark(mark: Mark, start: Position, offset: ScreenPoint, zoom: number): Mark {
+  if (mark.kind !== 'arrow') return translateMark(mark, offset, zoom);
+  const ends = mark.geometry.coordinates;
+  const [tail = start, tip = start] = ends;
+  const hasGrip =
+    calculateScreenDistancePx(tail, tip, zoom) >= 2 * TAP_RADIUS_PX + MIN_SHAFT_GRIP_PX;
+  const draggedEnd = ends.find(
+    (end) => calculateScreenDistancePx(start, end, zoom) <= TAP_RADIUS_PX,
+  );
+  if (!hasGrip || draggedEnd === undefined) return translateMark(mark, offset, zoom);
+  const coordinates = ends.map((end) =>
+    end === draggedEnd ? translatePosition(end, offset, zoom) : end,
+  );
+  return { ...mark, geometry: { type: 'LineString', coordinates } };
+}
+
+export function calculateMarkBounds({ geometry }: MarkShape): Bounds {
+  return calculateBounds(listPositions(geometry));
+}
+
+/** Returns the lines that draw `mark` at `zoom`. An arrow's head is at most half its length. */
+export function listMarkPaths(mark: MarkContent, zoom: number): Position[][] {
+  if (mark.kind === 'text') return [];
+  const path = mark.geometry.coordinates;
+  const [tail, tip] = path;
+  if (mark.kind === 'freehand' || !tail || !tip) return [path];
+  const barbLengthPx = Math.min(
+    10 + 2.5 * mark.widthPx,
+    calculateScreenDistancePx(tail, tip, zoom) / 2,
+  );
+  return [path, buildArrowhead([tail, tip], barbLengthPx, zoom)];
 }

@@ -1,0 +1,127 @@
+import { identifyFeatures } from '@offline-mapper/core/collection/identify.ts';
+import { calculateBounds } from '@offline-mapper/core/geo/bounds.ts';
+import type { Camera, Position } from '@offline-mapper/core/geo/types.ts';
+import type { Feature } from '@offline-mapper/core/model/feature.ts';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import Pointer from 'lucide-react-native/icons/pointer';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useAsyncValue } from '../../../hooks/use-async-value.ts';
+import { useLayers } from '../../../hooks/use-entities.ts';
+import { useFormatter } from '../../../hooks/use-formatter.ts';
+import { useMapLayerGroup, useMapPress, useMapStore } from '../../../map/map-context.ts';
+import { buildSelectionGroup } from '../../../map/style/selection.ts';
+import { useMapModeActions, useStorage } from '../../../state/app-context.ts';
+import { formatCount } from '../../../text/numbers.ts';
+import { ErrorNotice } from '../../../ui/ErrorNotice.tsx';
+import { IconDisc } from '../../../ui/IconDisc.tsx';
+import { ListRow } from '../../../ui/ListRow.tsx';
+import { SheetPanel } from '../../../ui/SheetPanel.tsx';
+import { TappedFeatureList } from '../feature-card/TappedFeatureList.tsx';
+import { ModeLayout } from '../ModeLayout.tsx';
+import { useOpenProject } from '../project-context.ts';
+
+interface Tap {
+  position: Position;
+  camera: Camera;
+}
+
+interface IdentifyPanelProps {
+  /** Null before the first tap. */
+  result: { position: Position; features: Feature[] } | null;
+  error: unknown;
+  hasHiddenLayers: boolean;
+}
+
+function IdentifyPanel({ result, error, hasHiddenLayers }: IdentifyPanelProps): ReactNode {
+  const formatter = useFormatter();
+  const { setMode, resetMode } = useMapModeActions();
+  if (result === null || error !== null) {
+    return (
+      <SheetPanel title="Identify" onClose={resetMode}>
+        <ErrorNotice error={error} />
+        <ListRow
+          isFlush
+          title="Tap anywhere on the map"
+          subtitle="Every feature there is listed, even where they overlap."
+          leading={<IconDisc icon={Pointer} color="onAccent" background="accent" />}
+        />
+      </SheetPanel>
+    );
+  }
+
+  const { position, features } = result;
+  const isEmpty = features.length === 0;
+  return (
+    <SheetPanel
+      title={isEmpty ? 'Nothing here' : `${formatCount(features.length, 'feature')} here`}
+      subtitle={formatter.formatPosition(position)}
+      isScrollable={isEmpty}
+      onClose={resetMode}
+    >
+      {isEmpty ? (
+        <ListRow
+          isFlush
+          title="Tap another spot"
+          subtitle={
+            hasHiddenLayers
+              ? 'Hidden layers are left out. Show them in Layers to include them.'
+              : 'Tap on a point or a line, or inside a polygon.'
+          }
+          leading={<IconDisc icon={MapPinOff} />}
+        />
+      ) : (
+        <TappedFeatureList
+          features={features}
+          onSelect={({ id }) => setMode({ name: 'feature', featureId: id })}
+        />
+      )}
+    </SheetPanel>
+  );
+}
+
+/** Lists the features of the visible layers under each tap, and marks the spot. */
+export function IdentifyMode(): ReactNode {
+  const storage = useStorage();
+  const mapStore = useMapStore();
+  const layers = useLayers(useOpenProject().projectId);
+  const [tap, setTap] = useState<Tap | null>(null);
+  const { value: result = null, error } = useAsyncValue(
+    useCallback(async () => {
+      if (tap === null) return null;
+      const layerIds = layers.flatMap(({ id, isVisible }) => (isVisible ? id : []));
+      const features = await identifyFeatures(storage, { ...tap, layerIds });
+      return { position: tap.position, features };
+    }, [storage, layers, tap]),
+  );
+
+  useMapPress('tap', (position) => {
+    setTap({ position, camera: mapStore.getState().camera });
+    return true;
+  });
+  useMapLayerGroup(
+    'tool',
+    useMemo(
+      () =>
+        buildSelectionGroup(
+          'identified-spot',
+          tap ? [{ type: 'Point', coordinates: tap.position }] : [],
+        ),
+      [tap],
+    ),
+  );
+
+  return (
+    <ModeLayout
+      onFreeAreaChange={() =>
+        tap && mapStore.getState().revealBounds(calculateBounds([tap.position]))
+      }
+      sheet={
+        <IdentifyPanel
+          result={result}
+          error={error}
+          hasHiddenLayers={layers.some(({ isVisible }) => !isVisible)}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import { expect, test } from '../support/fixtures.ts';
+import { dragPointer } from '../support/marks.ts';
+
+const DEVICE_STATE = { position: [10.0008, 47.4988], accuracyM: 6 };
+
+test('marks', async ({ app, device, page, capture }) => {
+  const choose = (name) => page.getByRole('radio', { name }).click();
+  await app.startSampleProject(DEVICE_STATE);
+  await app.press('Tools', /^Marks/);
+  await dragPointer(
+    page,
+    '250 372, 285 366, 312 385, 314 418, 285 440, 248 436, 228 412, 236 382, 262 364',
+  );
+  await choose('White');
+  await app.press('Arrow');
+  await dragPointer(page, '140 310, 222 376');
+  await choose('Yellow');
+  await app.press('Text');
+  await page.mouse.click(120, 285);
+  await app.getTextField('Text on the map').fill('Branches on the line');
+  await capture('marks-1-text');
+  await app.press('Save');
+  await choose('Blue');
+  await page.mouse.click(110, 560);
+  await app.getTextField('Text on the map').fill('Брод · ممر');
+  await app.press('Save', 'Draw');
+  await capture('marks-2-draw');
+
+  await app.press('Select');
+  await page.mouse.click(180, 343);
+  await capture('marks-3-selected-arrow');
+  await page.mouse.click(110, 560);
+  await capture('marks-4-selected-text');
+
+  await app.press('Draw');
+  await device.setState({ areWritesFailing: true });
+  await dragPointer(page, '220 560, 260 530, 320 570');
+  await expect(app.getButton('Try again')).toBeVisible();
+  await page.setViewportSize({ width: 320, height: 568 });
+  await capture('marks-5-failed-write');
+});
+
+test('search', async ({ app, capture }) => {
+  await app.startSampleProject(DEVICE_STATE);
+  await app.press('Search');
+  await capture('search-1-start');
+  const field = app.getTextField('Search this project');
+  await field.fill('pole 1');
+  await app.press('Show on map');
+  await capture('search-2-results');
+  for (const [name, text, expected] of [
+    ['3-values', 'l', /results$/],
+    ['4-coordinates', '32T 575313 5261214', 'Go there'],
+    ['5-ambiguous', '18S 323478 4306483', 'Southern hemisphere'],
+    ['6-nothing', '95.5, 10', /^Nothing found/],
+  ]) {
+    await field.fill(text);
+    await expect(app.getText(expected)).toBeVisible();
+    await capture(`search-${name}`);
+  }
+});
+
+test('bookmarks and identify', async ({ app, map, capture }) => {
+  await app.startSampleProject(DEVICE_STATE);
+  await app.press('Tools', /^Bookmarks/);
+  await capture('tools-1-no-bookmarks');
+  await app.press('Add this view', 'Save');
+  await map.jumpCamera({ center: [10.003, 47.5], zoom: 14.5 });
+  await app.press('Add this view');
+  await app.getTextField('Name').fill('The whole line, from the substation to the river crossing');
+  await app.press('Save');
+  await expect(app.getText('2 saved views')).toBeVisible();
+  await capture('tools-2-bookmarks');
+
+  await app.press(/^View 1/, 'Tools', /^Identify/);
+  await capture('tools-3-identify');
+  await map.pressAt([10.0006826, 47.4995972]);
+  await expect(app.getText(/features here$/)).toBeVisible();
+  await capture('tools-4-identified');
+});
