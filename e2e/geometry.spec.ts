@@ -1,7 +1,7 @@
 import { calculateDistanceM } from '@offline-mapper/core/geo/distance.ts';
 import { listPositions } from '@offline-mapper/core/geo/geometry.ts';
 import { parseMetricPath } from '@offline-mapper/core/testing/shapes.ts';
-import { dragOnMap, getFigure, tapPath } from './support/drawing.ts';
+import { dragOnMap, getFigure, startDrawing, tapPath } from './support/drawing.ts';
 import { expect, test } from './support/fixtures.ts';
 
 /** A pixel is 0.81 m here. */
@@ -29,7 +29,7 @@ async function expectStoredShape(map, type, pathText) {
 }
 
 test('acceptance 7: a self-crossing polygon cannot be saved', async ({ app, map }) => {
-  await app.press('Add', /^Polygon/);
+  await startDrawing(app, /^Polygon/);
   await tapPath(map, '-80 60, 80 -60, 80 60, -80 -60');
 
   await app.press('Save');
@@ -52,13 +52,13 @@ test('acceptance 10: two taps 1 km apart measure 1.00 km', async ({ page, app, m
 });
 
 test('draws and edits a point and a line by touch', async ({ page, app, map }) => {
-  await app.press('Add', /^Point/);
+  await startDrawing(app, /^Point/);
   await tapPath(map, '0 40');
   await dragOnMap(page, map, '0 40, 90 -40');
   await app.press('Save');
   await expectStoredShape(map, 'Point', '90 -40');
 
-  await app.press('Add', /^Line/);
+  await startDrawing(app, /^Line/);
   await tapPath(map, '-100 60, 0 60, 60 20');
   await dragOnMap(page, map, '-50 60, -50 0');
   // The drag ends 8 m from the stored point, and snaps to it.
@@ -68,7 +68,7 @@ test('draws and edits a point and a line by touch', async ({ page, app, map }) =
 });
 
 test('draws and edits a polygon with a hole by touch', async ({ page, app, map }) => {
-  await app.press('Add', /^Polygon/);
+  await startDrawing(app, /^Polygon/);
   await tapPath(map, '-110 70, 110 70, 130 0, 110 -110, -60 -110');
   await dragOnMap(page, map, '-60 -110, -110 -110');
   await tapPath(map, '130 0');
@@ -82,7 +82,7 @@ test('draws and edits a polygon with a hole by touch', async ({ page, app, map }
 });
 
 test('offers a draft again after a force-close', async ({ app, device, map }) => {
-  await app.press('Add', /^Line/);
+  await startDrawing(app, /^Line/);
   await tapPath(map, '-80 0, 0 50, 80 0');
 
   await device.openApp();

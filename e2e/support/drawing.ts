@@ -1,6 +1,7 @@
 import type { Position } from '@offline-mapper/core/geo/types.ts';
 import { parseMetricPath } from '@offline-mapper/core/testing/shapes.ts';
 import type { Locator, Page } from '@playwright/test';
+import type { AppDriver } from './app-driver.ts';
 import type { MapDriver } from './map-driver.ts';
 
 /** Taps each offset of `pathText`, in metres east and north of the simulated device. */
@@ -22,4 +23,10 @@ export async function dragOnMap(page: Page, map: MapDriver, pathText: string): P
 /** Returns a figure of the drawing panel by its spoken text, such as "Corners: 4". */
 export function getFigure(page: Page, name: string | RegExp): Locator {
   return page.getByRole('group', { name, exact: true });
+}
+
+/** Waits for the editor, because a tap lands on the sheet until the draft is stored. */
+export async function startDrawing(app: AppDriver, rowName: RegExp): Promise<void> {
+  await app.press('Add', rowName);
+  await app.getButton('Next').waitFor();
 }
