@@ -107,6 +107,21 @@ describe.each(FORMATS)('%s', (format) => {
     ]);
   });
 
+  test('tells a track from a layer that is named tracks', async () => {
+    const features = [createTestFeature({ geometry: LINE, values: ['Farm lane'], ...METADATA })];
+    const layer = createRecordLayer(
+      { Name: '' },
+      { name: 'tracks', geometryType: 'line', features, hasMetadata: true },
+    );
+
+    const dataset = await writeAndLoad(format, { layers: [layer], tracks: [createDataTrack()] });
+
+    expect(dataset).toMatchObject({
+      layers: [{ records: [{ Name: 'Farm lane' }] }],
+      tracks: [{ name: 'Morning' }],
+    });
+  });
+
   test('restores a track with its segments, start and end', async () => {
     const dataset = await writeAndLoad(format, { tracks: [createDataTrack()] });
 

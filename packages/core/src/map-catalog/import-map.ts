@@ -2,11 +2,11 @@ import { createCorruptFileError } from '../formats/mbtiles/errors.ts';
 import { prepareMbtiles, type Tileset } from '../formats/mbtiles/prepare.ts';
 import { createSignatureCheck } from '../formats/mbtiles/sqlite-file.ts';
 import { copyFile } from '../io/copy-file.ts';
-import type { ExternalFile, FileSystem } from '../io/file-system.ts';
-import { checkFreeSpace } from '../io/free-space.ts';
+import type { ExternalFile } from '../io/file-system.ts';
+import { requireFreeSpace } from '../io/free-space.ts';
 import { throwIfCancelled, type TaskOptions } from '../io/task.ts';
 import type { BaseMap } from '../model/base-map.ts';
-import { AppError, getFailure } from '../model/errors.ts';
+import { getFailure } from '../model/errors.ts';
 import { resolveDocumentPath, type Storage } from '../storage/context.ts';
 import { insertMap } from '../storage/maps.ts';
 import { deleteMapFiles, importingMapIds, MAP_DIRECTORY } from './map-files.ts';
@@ -14,16 +14,6 @@ import { chooseMapName } from './map-name.ts';
 
 /** Progress up to this fraction is the copy; the rest is validation. */
 export const COPY_PROGRESS_FRACTION = 0.7;
-
-async function requireFreeSpace(fileSystem: FileSystem, requiredBytes: number): Promise<void> {
-  const { level, freeBytes } = await checkFreeSpace(fileSystem, requiredBytes);
-  if (level === 'insufficient') {
-    throw new AppError(
-      { code: 'insufficientSpace', requiredBytes, freeBytes },
-      `import requires ${requiredBytes} bytes, ${freeBytes} are free`,
-    );
-  }
-}
 
 async function copyTileset(
   storage: Storage,

@@ -69,6 +69,17 @@ test("keeps another program's layer, status and length_m as fields", async () =>
   ).toEqual([properties]);
 });
 
+test("keeps a database's status and times as fields", async () => {
+  const times = { created_at: '2024-01-01T00:00:00Z', updated_at: '2024-01-02T00:00:00Z' };
+  const records = ['complete', 'pending'].map((status) => ({ status, ...times }));
+
+  const layer = await loadLayer(
+    createFeatureCollection(records.map((properties) => ({ properties }))),
+  );
+
+  expect(layer.records).toEqual(records);
+});
+
 test('is not misled by braces and quotes in text that spans chunks', async () => {
   const properties = { note: '}"\\{ "features": [{'.repeat(100) };
 

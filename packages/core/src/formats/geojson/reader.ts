@@ -83,13 +83,17 @@ export async function readGeoJson(source: Source, sink: RecordSink): Promise<Rea
   function addFeature(feature: GeoJsonObject, isOwnExport: boolean): void {
     if (feature.type !== 'Feature' && !feature.geometry) return sink.skipRecords('malformedRecord');
     const properties = typeof feature.properties === 'object' ? (feature.properties ?? {}) : {};
-    const table = getTable(isOwnExport ? String(properties.layer) : (name ?? source.name));
+    const keys = Object.keys(properties);
+    // Our layers can share a name, but each writes all of its columns for every feature.
+    const table = isOwnExport
+      ? getTable(String(properties.layer), `${properties.layer},${keys.join()}`)
+      : getTable(name ?? source.name);
     const { columns } = table;
     const values: SourceRecord['values'] = [];
     if (!isOwnExport && feature.id !== undefined && !('id' in properties)) {
       values[columns.getOrAddIndex('id', 'string')] = toValue(feature.id);
     }
-    for (const key of Object.keys(properties)) {
+    for (const key of keys) {
       if (isOwnExport && key === LAYER_COLUMN_NAME) continue;
       values[columns.getOrAddIndex(key, 'string')] = toValue(properties[key]);
     }

@@ -119,7 +119,10 @@ async function* readRowBatches(
 function omitTrackLines(tables: readonly FeatureTable[]): readonly FeatureTable[] {
   const listNames = ({ columns }: FeatureTable): string[] => columns.map(({ name }) => name);
   if (!tables.some((table) => findTrackPointColumns(table.name, listNames(table)))) return tables;
-  return tables.filter((table) => !findTrackLineColumns(table.name, listNames(table)));
+  const isTrackLines = (table: FeatureTable): boolean =>
+    findTrackLineColumns(table.name, listNames(table)) !== null &&
+    !listNames(table).includes('status');
+  return tables.filter((table) => !isTrackLines(table));
 }
 
 async function readTable(

@@ -2,8 +2,14 @@ import { WGS84_CODE } from '../../geo/crs/crs.ts';
 import { openFileRange } from '../reading/bytes.ts';
 import { assertWithinLimit } from '../reading/limits.ts';
 import { memoizeTables } from '../reading/named-tables.ts';
-import type { ReaderResult, RecordSink, Source, SourceRecord } from '../reading/source.ts';
-import type { SourceTable, SourceTrack } from '../reading/source.ts';
+import type {
+  ReaderResult,
+  RecordSink,
+  Source,
+  SourceRecord,
+  SourceTable,
+  SourceTrack,
+} from '../reading/source.ts';
 import { readText } from '../reading/text.ts';
 import { parseFloatStrictly, parseTimestamp } from '../reading/value-text.ts';
 import { findChild, getChildText, readXml, type XmlElement } from '../reading/xml.ts';

@@ -10,12 +10,20 @@ import { assertWithinLimit } from './limits.ts';
 import { Overview, Sampler } from './overview.ts';
 import { createTrackRestorer, type TrackRestorer } from './own-tracks.ts';
 import { QuestionError, type ReadAnswers } from './questions.ts';
-import type { RecordSink, SkipReason, SourceAttachment, SourceRecord } from './source.ts';
-import type { SourceTable, SourceTrack, TableOptions } from './source.ts';
+import type {
+  RecordSink,
+  SkipReason,
+  SourceAttachment,
+  SourceRecord,
+  SourceTable,
+  SourceTrack,
+  TableOptions,
+} from './source.ts';
 import type { Sequence, Spool } from './spool.ts';
 
-/** The work of a record apart from its vertices and values, in the spool's unit of weight. */
-const RECORD_WEIGHT = 3;
+/** In the spool's unit of weight. Storing a vertex takes a geodesic distance and area. */
+const VERTEX_WEIGHT = 4;
+const VALUE_WEIGHT = 0.25;
 
 export type SpooledRecord = [Geometry, SourceRecord['values'], SourceAttachment[]?];
 
@@ -83,7 +91,8 @@ export class Collector implements RecordSink {
     if (typeof geometries === 'string') return this.skipRecords(geometries);
     if (state.crsProblem !== null || state.restoreTrack?.(geometries, record.values)) return;
     table.columns.observe(record.values);
-    const weight = RECORD_WEIGHT + state.converter.vertexCount + record.values.length / 4;
+    const weight =
+      VERTEX_WEIGHT * state.converter.vertexCount + VALUE_WEIGHT * record.values.length;
     for (const geometry of geometries) {
       const spooled: SpooledRecord = [geometry, record.values];
       if (record.attachments) spooled.push(this.acceptAttachments(record.attachments));
@@ -104,7 +113,7 @@ export class Collector implements RecordSink {
         const [x = NaN, y = NaN, z = NaN] = point.position;
         if (!isLongitudeLatitude(x, y)) return this.skipRecords('invalidTrackPoint');
         const position: Position = Number.isFinite(z) ? [x, y, z] : [x, y];
-        track.points.append({ ...point, position }, RECORD_WEIGHT);
+        track.points.append({ ...point, position }, VERTEX_WEIGHT);
         this.overview.addTrackPoint(track.sampler, position);
       },
     };

@@ -1,3 +1,4 @@
+import type { FeatureStatus } from '../../model/feature.ts';
 import type { DataFieldType, DataValue } from '../dataset.ts';
 import { assertWithinLimit } from './limits.ts';
 import { QuestionError, type ReadAnswers } from './questions.ts';
@@ -78,8 +79,14 @@ export interface SourceColumn {
   notations: readonly Notation[];
   hasText: boolean;
   hasNumbers: boolean;
+  /** True while every value is one of a feature's statuses. */
+  hasOnlyStatuses: boolean;
   /** The first text that two of the notations read differently. */
   ambiguousText: string | null;
+}
+
+export function toStatus(value: unknown): FeatureStatus | null {
+  return value === 'complete' || value === 'needs_description' ? value : null;
 }
 
 /** Both pairs of rival notations read this the same. */
@@ -116,6 +123,7 @@ export class SourceColumns {
       notations,
       hasText: false,
       hasNumbers: false,
+      hasOnlyStatuses: true,
       ambiguousText: null,
     });
     this.indexesByName.set(name, index);
@@ -131,6 +139,7 @@ export class SourceColumns {
       const column = this.list[index];
       const value = values[index];
       if (column === undefined || value === null || value === undefined) continue;
+      column.hasOnlyStatuses &&= value === '' || toStatus(value) !== null;
       if (typeof value === 'number') column.hasNumbers = true;
       else if (column.notations.length === 0) column.hasText ||= value !== '';
       else if (value.trim() !== '') observeText(column, value.trim());

@@ -4,16 +4,16 @@ import type { SourceTable } from './source.ts';
 /** The first column of our merged exports, which names the layer of each record. */
 export const LAYER_COLUMN_NAME = 'layer';
 
-/** Returns a function that creates the table for each name once. */
+/** Returns a function that creates one table for each `key`, which by default is its name. */
 export function memoizeTables(
   createTable: (name: string) => SourceTable,
-): (name: string) => SourceTable {
+): (name: string, key?: string) => SourceTable {
   const tables = new Map<string, SourceTable>();
-  return (name) => {
-    let table = tables.get(name);
+  return (name, key = name) => {
+    let table = tables.get(key);
     if (table === undefined) {
       table = createTable(name);
-      assertWithinLimit('layerCount', tables.set(name, table).size);
+      assertWithinLimit('layerCount', tables.set(key, table).size);
     }
     return table;
   };

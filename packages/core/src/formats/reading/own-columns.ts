@@ -1,8 +1,9 @@
 import { buildRow } from '../columns.ts';
 import { createDataFeature, type DataFeature } from '../dataset.ts';
 import type { CollectedLayer } from './collector.ts';
+import { toStatus } from './columns.ts';
 import type { SourceRecord } from './source.ts';
-import { parseTimestamp } from './value-text.ts';
+import { isUtcTimestamp, parseTimestamp } from './value-text.ts';
 
 /**
  * The columns of formats/columns.ts. A writer numbers one whose name a field has taken, and a
@@ -10,7 +11,7 @@ import { parseTimestamp } from './value-text.ts';
  */
 const NAME_PATTERNS = {
   status: /^status(_\d+)?$/,
-  accuracyM: /^accuracy(_m)?(_\d+)?$/,
+  accuracyM: /^accuracy_(m(_\d+)?|\d+)$/,
   headingDeg: /^heading_(deg?)?(_\d+)?$/,
   createdAt: /^created_(at)?(_\d+)?$/,
   updatedAt: /^updated_(at)?(_\d+)?$/,
@@ -28,17 +29,13 @@ export interface OwnColumns {
   readMetadata: ((values: SourceRecord['values']) => Metadata) | null;
 }
 
-function toStatus(value: unknown): DataFeature['status'] {
-  return value === 'complete' || value === 'needs_description' ? value : null;
-}
-
 function toNumber(value: unknown): number | null {
   const number = typeof value === 'string' ? Number.parseFloat(value) : value;
   return typeof number === 'number' && Number.isFinite(number) ? number : null;
 }
 
 /**
- * Finds the columns that our writers derive, by their names and by the first record's values, so
+ * Finds the columns that our writers derive, by their names and by their values, so
  * that another program's `status` or `length_m` stays a field.
  */
 export function findOwnColumns({ table, geometryType, firstRecord }: CollectedLayer): OwnColumns {
@@ -54,7 +51,11 @@ export function findOwnColumns({ table, geometryType, firstRecord }: CollectedLa
   const createdAt = findIndex('createdAt');
   const updatedAt = findIndex('updatedAt');
   const hasMetadata =
-    toStatus(firstValues[status]) !== null && Math.min(createdAt, updatedAt) > status;
+    table.columns.list[status]?.hasOnlyStatuses === true &&
+    toStatus(firstValues[status]) !== null &&
+    [createdAt, updatedAt].every(
+      (index) => index > status && isUtcTimestamp(String(firstValues[index])),
+    );
 
   const schema = { fields: [], geometryType, hasMetadata: false };
   const measures = buildRow(schema, createDataFeature(geometry, []));

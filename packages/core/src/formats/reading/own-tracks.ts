@@ -10,12 +10,12 @@ const TRACK_POINT_COLUMNS = ['track', 'track_number', 'segment_number', 'time', 
 /** Returns false when the record is an ordinary feature after all. */
 export type TrackRestorer = (geometries: Geometry[], values: SourceRecord['values']) => boolean;
 
-/** A merged table can hold a name twice, the second time numbered, and ours come last. */
+/** A merged table shares a column between names that differ in case, or numbers the later one. */
 function findColumnIndexes(
   columnNames: readonly string[],
   names: readonly string[],
 ): number[] | null {
-  const stems = columnNames.map((name) => name.replace(/_\d+$/, ''));
+  const stems = columnNames.map((name) => name.toLowerCase().replace(/_\d+$/, ''));
   const indexes = names.map((name) => stems.lastIndexOf(name));
   return indexes.includes(-1) ? null : indexes;
 }
@@ -84,7 +84,13 @@ function createPointRestorer(indexes: readonly number[], sink: RecordSink): Trac
 export function createTrackRestorer(table: SourceTable, sink: RecordSink): TrackRestorer | null {
   const columnNames = table.columns.list.map(({ name }) => name);
   const lineIndexes = findTrackLineColumns(table.name, columnNames);
-  if (lineIndexes) return createLineRestorer(lineIndexes, sink);
-  const pointIndexes = findTrackPointColumns(table.name, columnNames);
-  return pointIndexes && createPointRestorer(pointIndexes, sink);
+  const indexes = lineIndexes ?? findTrackPointColumns(table.name, columnNames);
+  if (indexes === null) return null;
+  const restoreTrack = (lineIndexes ? createLineRestorer : createPointRestorer)(indexes, sink);
+  // A record with other values is from a layer of the same name, and a track would lose them.
+  const otherIndexes = [...columnNames.keys()].filter(
+    (index) => !indexes.includes(index) && !columnNames[index]?.startsWith('length_m'),
+  );
+  return (geometries, values) =>
+    otherIndexes.every((index) => (values[index] ?? '') === '') && restoreTrack(geometries, values);
 }

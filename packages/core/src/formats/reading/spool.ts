@@ -8,7 +8,7 @@ const MAX_PENDING_WEIGHT = 40 * MAX_BATCH_WEIGHT;
 
 /** The records of one layer or track, in order. */
 export interface Sequence<Item> {
-  /** `weight` is about the number of vertices and values. */
+  /** `weight` stands for the memory and the work that the item will take. */
   append(item: Item, weight: number): void;
   /** Available once the spool is finished. */
   readBatches(): AsyncGenerator<Item[]>;
