@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, type IconComponent } from './Icon.tsx';
 import { Text } from './Text.tsx';
 import { createStylesHook } from './theme.ts';
 import { RADIUS, SPACE } from './tokens.ts';
 import { Touchable } from './Touchable.tsx';
+
+/** Four tiles fit a screen of 320 px. They wrap when the text is larger. */
+const MIN_TILE_WIDTH = 66;
 
 interface TileOptionsProps<Value extends string> {
   /** Names the group for screen readers. */
@@ -22,6 +25,7 @@ export function TileOptions<Value extends string>({
   onSelect,
 }: TileOptionsProps<Value>): ReactNode {
   const styles = useStyles();
+  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => {
@@ -33,7 +37,7 @@ export function TileOptions<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onSelect(option.value)}
-            style={[styles.tile, isSelected && styles.selectedTile]}
+            style={[styles.tile, { flexBasis }, isSelected && styles.selectedTile]}
           >
             <Icon icon={option.icon} color={color} />
             <Text variant="captionStrong" color={color}>
@@ -51,7 +55,6 @@ const useStyles = createStylesHook((colors) =>
     group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
     tile: {
       flexGrow: 1,
-      minWidth: 66,
       paddingHorizontal: SPACE.xs,
       paddingVertical: SPACE.md,
       alignItems: 'center',

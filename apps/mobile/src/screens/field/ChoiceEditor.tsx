@@ -10,7 +10,7 @@ import { Button } from '../../ui/Button.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { TextField } from '../../ui/TextField.tsx';
-import { SPACE } from '../../ui/tokens.ts';
+import { SPACE, TEXT_STYLES } from '../../ui/tokens.ts';
 import type { FieldForm } from './use-field-form.ts';
 
 interface ChoiceEditorProps {
@@ -54,12 +54,16 @@ export function ChoiceEditor({ form, storedChoices }: ChoiceEditorProps): ReactN
               />
             </View>
             {!storedChoices.some((choice) => choice.id === id) && (
-              <IconButton
-                icon={X}
-                label={`Remove choice ${index + 1}`}
-                variant="plain"
-                onPress={() => updateDraft({ choices: choices.filter((other) => other.id !== id) })}
-              />
+              <View style={styles.remove}>
+                <IconButton
+                  icon={X}
+                  label={`Remove choice ${index + 1}`}
+                  variant="plain"
+                  onPress={() =>
+                    updateDraft({ choices: choices.filter((other) => other.id !== id) })
+                  }
+                />
+              </View>
             )}
           </View>
         );
@@ -76,6 +80,8 @@ export function ChoiceEditor({ form, storedChoices }: ChoiceEditorProps): ReactN
 
 const styles = StyleSheet.create({
   list: { gap: SPACE.md },
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.xs },
+  row: { flexDirection: 'row', gap: SPACE.xs },
   input: { flex: 1 },
+  // Level with the input, which is below its label.
+  remove: { paddingTop: TEXT_STYLES.captionStrong.lineHeight + SPACE.sm },
 });

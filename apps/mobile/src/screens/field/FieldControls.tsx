@@ -51,7 +51,7 @@ export function FieldControls({
             {draft.type === 'text' && onConvertToChoice && (
               <LinkRow
                 title="Turn into a choice field"
-                subtitle="Each value entered so far becomes a choice."
+                subtitle="Existing values become the choices"
                 onPress={onConvertToChoice}
               />
             )}
@@ -64,7 +64,7 @@ export function FieldControls({
       <RowGroup>
         <SwitchRow
           title="Required"
-          subtitle="A feature without this value still saves, and is marked as needing a description."
+          subtitle="Without it, a feature is saved as needing a description"
           isOn={draft.isRequired}
           onChange={(isRequired) => updateDraft({ isRequired })}
         />
