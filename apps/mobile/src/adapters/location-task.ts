@@ -8,8 +8,8 @@ import { LOCATION_TASK_NAME, stopBackgroundUpdates } from './location.ts';
  * Defines the task that receives background updates. Call it at module scope: the task manager
  * unregisters a task that is undefined when a fix arrives.
  *
- * The system keeps the process alive until `storeFixes` settles. When it rejects, the task manager
- * logs the error and the updates go on.
+ * The system keeps the process alive until `storeFixes` settles. When it rejects the updates go on,
+ * because the recorder keeps those fixes and stores them with a later batch.
  */
 export function defineLocationTask(
   storeFixes: (fixes: Fix[]) => Promise<{ isRecording: boolean }>,
@@ -20,7 +20,10 @@ export function defineLocationTask(
 
     // Unlike a watch on iOS, the task reports ellipsoidal heights on both platforms.
     const fixes = data.locations.flatMap((location) => toFix(location, 'ellipsoid') ?? []);
-    const { isRecording } = await storeFixes(fixes);
+    const { isRecording } = await storeFixes(fixes).catch((storeError: unknown) => {
+      console.warn('storeFixes failed', storeError);
+      return { isRecording: true };
+    });
     if (!isRecording) await stopBackgroundUpdates();
   });
 }

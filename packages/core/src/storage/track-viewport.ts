@@ -78,18 +78,19 @@ export function loadTrackChunks(
   });
 }
 
-/** Returns the track's stored chunks as lines, simplified for a picture of `sizePx` a side. */
+/** Returns the track's lines, simplified for a picture of `sizePx` a side. */
 export async function loadTrackOutline(
   storage: Storage,
   trackId: string,
   sizePx: number,
 ): Promise<Position[][]> {
-  const bounds = getEntity(storage.store, 'tracks', trackId)?.bounds;
+  const { bounds, status } = getEntity(storage.store, 'tracks', trackId) ?? {};
   if (!bounds) return [];
   const size = { width: sizePx, height: sizePx };
   const { zoom } = fitCamera(bounds, { size, maxZoom: MAX_OUTLINE_ZOOM });
   const chunks = await loadTrackChunks(storage, { trackIds: [trackId], bounds, zoom });
-  return chunks.flatMap(({ geometryJson }) => JSON.parse(geometryJson).coordinates);
+  const tail = status === 'saved' ? [] : await loadTrackTail(storage, trackId);
+  return [...chunks.flatMap(({ geometryJson }) => JSON.parse(geometryJson).coordinates), ...tail];
 }
 
 /** Returns the lines of an active track that follow its full chunks. Load it for each new point. */

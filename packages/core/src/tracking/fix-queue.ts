@@ -1,7 +1,7 @@
 import type { Fix } from '../model/fix.ts';
-import { DEFAULT_SETTINGS } from '../model/settings.ts';
 import type { Storage } from '../storage/context.ts';
 import type { Transaction } from '../storage/database.ts';
+import { getSettings } from '../storage/settings.ts';
 import { updateRow, type Columns } from '../storage/sql.ts';
 import { appendTrackPoints } from '../storage/track-append.ts';
 import { getLastActivityMs, selectActiveTrackRow, type TrackRow } from '../storage/track-rows.ts';
@@ -45,6 +45,7 @@ export function throwUntilRetry(storage: Storage): void {
 
 /** Stores the points among `fixes`, and returns the track's columns that change with them. */
 async function storeFixes(
+  storage: Storage,
   transaction: Transaction,
   row: TrackRow,
   fixes: readonly Fix[],
@@ -52,7 +53,7 @@ async function storeFixes(
 ): Promise<Columns> {
   if (row.filter_state === null) return {};
   const state: FilterState = JSON.parse(row.filter_state);
-  const { points, hasUsableFix } = filterFixes(state, fixes, DEFAULT_SETTINGS);
+  const { points, hasUsableFix } = filterFixes(state, fixes, getSettings(storage));
   await appendTrackPoints(transaction, row, points);
   return {
     filter_state: JSON.stringify(state),
@@ -89,7 +90,7 @@ export async function flushFixes(
   const row = await selectActiveTrackRow(transaction);
   if (row && fixes.length > 0) {
     const nowMs = storage.clock.now();
-    const columns = await storeFixes(transaction, row, fixes, nowMs);
+    const columns = await storeFixes(storage, transaction, row, fixes, nowMs);
     await updateRow(transaction, 'tracks', row.id, {
       ...columns,
       ...excludeDowntime(storage, row, fixes),

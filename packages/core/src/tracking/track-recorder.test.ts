@@ -15,6 +15,7 @@ import {
   recordPoints,
 } from '../../testing/tracks.ts';
 import { getElapsedMs, getTrackSignal } from '../model/track.ts';
+import { updateSettings } from '../storage/settings.ts';
 import { setProjectDeleted } from '../storage/projects.ts';
 import { dismissInterruption, setTrackDeleted } from '../storage/tracks.ts';
 import {
@@ -46,6 +47,16 @@ describe('recording', () => {
       startPosition: [10, 47.5],
       altitudeReference: 'ellipsoid',
     });
+  });
+
+  test('applies the interval from the settings', async () => {
+    const { storage, trackId } = await createRecording();
+    await updateSettings(storage, { trackIntervalS: 9 });
+
+    await recordFixes(storage, FIXES);
+
+    // At 0, 9, 18 and 27 s.
+    expect(getTrack(storage, trackId).pointCount).toBe(4);
   });
 
   test('stores no fix twice when concurrent batches overlap', async () => {
