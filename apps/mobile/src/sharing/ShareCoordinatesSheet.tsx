@@ -40,13 +40,13 @@ export function ShareCoordinatesSheet({ name, position }: ShareCoordinatesSheetP
         {
           icon: Link,
           label: 'Send a link',
-          detail: 'Opens in a maps app, with the coordinates as text',
+          detail: 'Opens in the recipient’s maps app',
           onPress: () => void shareLink().catch(showError),
         },
         {
           icon: FileDown,
           label: 'Send a GPX file',
-          detail: 'One waypoint, for GPS devices and outdoor apps',
+          detail: 'For GPS devices and outdoor apps',
           onPress: () => void shareGpx().catch(showError),
         },
         {

@@ -70,7 +70,7 @@ export function ZoomablePhoto({ filePath, label, onSwipe }: ZoomablePhotoProps):
   const { value: photoSize, error: sizeError } = useAsyncValue(
     useCallback(async () => (uri === undefined ? undefined : readImageSize(uri)), [uri]),
   );
-  const [frame, setFrame] = useState<Size>({ width: 1, height: 1 });
+  const [frame, setFrame] = useState<Size>({ width: 0, height: 0 });
   const layout = { frame, aspectRatio: photoSize ? photoSize.width / photoSize.height : 1 };
   const transform = useSharedValue(FITTED_TRANSFORM);
   const canSwipe = useSharedValue(false);
@@ -126,7 +126,7 @@ export function ZoomablePhoto({ filePath, label, onSwipe }: ZoomablePhotoProps):
         }}
       >
         <Animated.View style={[styles.photo, photoStyle]}>
-          {uri !== undefined && photoSize !== undefined && (
+          {uri !== undefined && photoSize !== undefined && frame.width > 0 && (
             <Image
               accessible
               accessibilityLabel={label}
