@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { replaceAlpha } from '../pixels/colors.ts';
 import { getBytes } from '../pixels/patch.ts';
-import { encodeJpegBatch, MAX_BATCH_QUALITY } from './jpeg.ts';
+import { encodeJpegTiles, MAX_BATCH_QUALITY } from './jpeg.ts';
 import {
   type EncodedTile,
   type RenderedTile,
@@ -9,9 +9,6 @@ import {
   type TileFormat,
   type TileOptions,
 } from './tile.ts';
-
-/** Larger batches are no faster, and leave more memory waiting for garbage collection. */
-const JPEG_BATCH_SIZE = 16;
 
 function isOpaque(pixels: Int32Array): boolean {
   for (let index = 0; index < pixels.length; index++) {
@@ -81,8 +78,5 @@ export async function encodeTiles(
     if (format === 'jpeg' && !hasTransparency && quality <= MAX_BATCH_QUALITY) jpegBatch.push(tile);
     else encodedTiles.push(await encodeTile(tile, format, hasTransparency, quality));
   }
-  while (jpegBatch.length > 0) {
-    encodedTiles.push(...(await encodeJpegBatch(jpegBatch.splice(0, JPEG_BATCH_SIZE), quality)));
-  }
-  return encodedTiles;
+  return [...encodedTiles, ...(await encodeJpegTiles(jpegBatch, quality))];
 }

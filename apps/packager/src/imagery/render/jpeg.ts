@@ -10,6 +10,8 @@ export const MAX_BATCH_QUALITY = 89;
 const JFIF_HEADER = Buffer.from('ffd8ffe000104a46494600010100000100010000', 'hex');
 const MARKER_SIZE_BYTES = 2;
 
+/** Larger batches are no faster, and take more memory. */
+const BATCH_SIZE = 16;
 const RGB_WORD_COUNT = (3 * TILE_PIXEL_COUNT) / 4;
 
 /** Drops the alpha of each four pixels, which leaves three words. */
@@ -37,14 +39,15 @@ function readTagBytes(tiff: Buffer, tag: number, valueSizeBytes: number): Buffer
 }
 
 /**
- * Encodes opaque tiles as ordinary JPEG files. Starting a sharp pipeline costs more than encoding
- * a tile, so all are encoded as the strips of one TIFF, and each is then given the shared tables.
+ * Starting a sharp pipeline costs more than encoding a tile, so all are encoded as the strips of
+ * one TIFF, and each is then given the shared tables.
  */
-export async function encodeJpegBatch(
+async function encodeBatch(
   tiles: RenderedTile[],
   quality: number,
+  buffer: Int32Array,
 ): Promise<EncodedTile[]> {
-  const rgb = new Int32Array(tiles.length * RGB_WORD_COUNT);
+  const rgb = buffer.subarray(0, tiles.length * RGB_WORD_COUNT);
   tiles.forEach(({ pixels }, index) => packRgb(pixels, rgb.subarray(index * RGB_WORD_COUNT)));
   const raw = { width: TILE_SIZE_PX, height: tiles.length * TILE_SIZE_PX, channels: 3 } as const;
   const tiff = await sharp(getBytes(rgb), { raw })
@@ -63,4 +66,19 @@ export async function encodeJpegBatch(
     const data = new Uint8Array(Buffer.concat([JFIF_HEADER, tables, frame]));
     return { zoom, x, y, format: 'jpeg', data };
   });
+}
+
+/** Encodes opaque tiles as ordinary JPEG files. `quality` is at most `MAX_BATCH_QUALITY`. */
+export async function encodeJpegTiles(
+  tiles: RenderedTile[],
+  quality: number,
+): Promise<EncodedTile[]> {
+  const buffer = new Int32Array(Math.min(tiles.length, BATCH_SIZE) * RGB_WORD_COUNT);
+  const encodedTiles: EncodedTile[] = [];
+  for (let start = 0; start < tiles.length; start += BATCH_SIZE) {
+    encodedTiles.push(
+      ...(await encodeBatch(tiles.slice(start, start + BATCH_SIZE), quality, buffer)),
+    );
+  }
+  return encodedTiles;
 }

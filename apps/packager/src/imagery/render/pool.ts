@@ -32,6 +32,8 @@ export function createWorkerPool(taskCount = Infinity): WorkerPool {
     atomics: 'disabled',
     // geotiff.js imports the web-worker package, which throws in a worker without workerData.
     workerData: {},
+    // Pixels live outside the heap. A small heap is collected often, which frees them sooner.
+    resourceLimits: { maxYoungGenerationSizeMb: 4, maxOldGenerationSizeMb: 128 },
   });
 
   async function runTask<Result>(name: string, task: unknown): Promise<Result> {

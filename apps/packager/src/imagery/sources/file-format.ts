@@ -70,7 +70,7 @@ function createUnsupportedFormat(name: string): FileFormat {
 export async function detectFileFormat(path: string): Promise<FileFormat | null> {
   const signature = await readSignature(path);
   if (signature.startsWith('SQLite format 3\0')) return detectDatabaseFormat(path);
-  if (signature.startsWith('PK')) {
+  if (signature.startsWith('PK\x03\x04')) {
     // Imported on demand, because the ZIP and XML readers would slow every start.
     const { hasGroundOverlays, openKmz } = await import('./kmz.ts');
     return (await hasGroundOverlays(path)) ? { name: 'KMZ', open: openKmz } : null;
