@@ -78,10 +78,11 @@ test('dragging the elevation profile moves the marker along the track', async ({
   const profile = page.getByRole('slider', { name: 'Elevation profile' });
   await profile.hover();
   await map.waitUntilIdle();
+  const chartBox = await profile.evaluate((element) => element.getBoundingClientRect().toJSON());
 
   await profile.hover();
   await page.mouse.down();
-  await page.mouse.move(1, (await profile.boundingBox())!.y + 60, { steps: 5 });
+  await page.mouse.move(chartBox.x + 2, chartBox.y + chartBox.height / 2, { steps: 5 });
   await page.mouse.up();
 
   const [start] = await map.getFeatures('track-start');

@@ -26,7 +26,7 @@ export function CaptureBar(): ReactNode {
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
     bar: {
-      width: 164,
+      width: 152,
       minHeight: 56,
       flexShrink: 1,
       flexDirection: 'row',

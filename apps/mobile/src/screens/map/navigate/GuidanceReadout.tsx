@@ -20,7 +20,7 @@ function formatBearing(bearingDeg: number): string {
 function describeLimitation(guidance: Guidance | null, hasSignal: boolean): string | null {
   if (guidance === null) return 'Waiting for GPS. It works best under open sky.';
   if (!hasSignal) return 'No GPS signal. This is measured from your last position.';
-  if (guidance.arrow === null) return 'No compass, so north is up. Walk, and the arrow will turn.';
+  if (guidance.arrow === null) return 'No compass. North is up until you move.';
   if (guidance.arrow.source === 'course') return 'No compass. The arrow follows the way you move.';
   return null;
 }

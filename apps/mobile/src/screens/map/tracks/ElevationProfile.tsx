@@ -47,7 +47,6 @@ export function ElevationProfile({ samples }: { samples: readonly ProfileSample[
     failOffsetY: [-12, 12],
     onBegin: ({ x }) => scheduleOnRN(moveMarker, x),
     onUpdate: ({ x }) => scheduleOnRN(moveMarker, x),
-    onDeactivate: ({ x }) => scheduleOnRN(moveMarker, x),
   });
 
   if (marker === undefined) return null;
