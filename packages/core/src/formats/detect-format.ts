@@ -30,3 +30,8 @@ export async function detectContentType(
   if (/^[\s\x1e[]*\{/.test(text)) return 'geojson';
   return /^%PDF|\0/.test(text) || text.trim() === '' ? null : 'csv';
 }
+
+/** Returns whether the content belongs in the map catalog rather than in a project. */
+export async function isMapFile(fileSystem: FileSystem, pathOrUri: string): Promise<boolean> {
+  return (await detectContentType(fileSystem, pathOrUri)) === 'mbtiles';
+}
