@@ -24,6 +24,7 @@ const NATIVE_MODULES = [
   '!expo-status-bar',
   '@maplibre/maplibre-react-native',
   '@react-native-community/*',
+  'newrelic-react-native-agent',
   'react-native-quick-crypto',
   'react-native-share',
 ];

@@ -16,6 +16,7 @@ const UNCOMPILED_PACKAGES = [
   'commander',
   'fast-check',
   'lucide-react-native',
+  'newrelic-react-native-agent',
   'p-limit',
   'pure-rand',
   'robust-predicates',

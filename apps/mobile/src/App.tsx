@@ -1,20 +1,31 @@
-import { StatusBar } from 'expo-status-bar';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useAsyncValue } from './hooks/use-async-value.ts';
+import { useSettings } from './hooks/use-settings.ts';
 import { launchApp } from './launch.ts';
 import { Navigator } from './navigation/Navigator.tsx';
 import { LaunchFailureScreen } from './screens/launch/LaunchFailureScreen.tsx';
-import { ServicesContext } from './services/context.ts';
+import { ServicesContext, useServices } from './services/context.ts';
 import type { Services } from './services/services.ts';
 import { AppContext } from './state/app-context.ts';
 import { useAreFontsSettled } from './ui/fonts.ts';
-import { useColors } from './ui/theme.ts';
+import { ThemeProvider } from './ui/ThemeProvider.tsx';
 
 interface AppProps {
   services: Services;
   /** Called when the first screen can be shown, so that the splash screen can go. */
   onReady?: () => void;
+}
+
+function ThemedApp(): ReactNode {
+  const { device } = useServices();
+  const { theme } = useSettings();
+  useEffect(() => device.setColorScheme(theme), [device, theme]);
+  return (
+    <ThemeProvider theme={theme}>
+      <Navigator />
+    </ThemeProvider>
+  );
 }
 
 function Launcher({ services, onReady, onRetry }: AppProps & { onRetry: () => void }): ReactNode {
@@ -29,10 +40,16 @@ function Launcher({ services, onReady, onRetry }: AppProps & { onRetry: () => vo
   }, [isReady, onReady]);
 
   if (!isReady) return null;
-  if (context === undefined) return <LaunchFailureScreen error={error} onRetry={onRetry} />;
+  if (context === undefined) {
+    return (
+      <ThemeProvider theme="system">
+        <LaunchFailureScreen error={error} onRetry={onRetry} />
+      </ThemeProvider>
+    );
+  }
   return (
     <AppContext value={context}>
-      <Navigator />
+      <ThemedApp />
     </AppContext>
   );
 }
@@ -41,8 +58,7 @@ export function App({ services, onReady }: AppProps): ReactNode {
   const [attemptCount, setAttemptCount] = useState(0);
   return (
     <ServicesContext value={services}>
-      <GestureHandlerRootView style={{ flex: 1, backgroundColor: useColors().background }}>
-        <StatusBar style="auto" />
+      <GestureHandlerRootView style={{ flex: 1 }}>
         <Launcher
           key={attemptCount}
           services={services}

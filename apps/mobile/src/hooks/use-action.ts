@@ -18,6 +18,7 @@ export function useAction<Arguments extends unknown[]>(
     isRunning: false,
     error: null,
   });
+  const { diagnostics } = useAppContext();
   const isRunningRef = useRef(false);
 
   async function runOnce(actionArguments: Arguments): Promise<void> {
@@ -28,7 +29,9 @@ export function useAction<Arguments extends unknown[]>(
       await perform(...actionArguments);
       setStatus({ isRunning: false, error: null });
     } catch (error) {
-      setStatus({ isRunning: false, error: isCancellation(error) ? null : error });
+      const isFailure = !isCancellation(error);
+      if (isFailure) diagnostics.recordError(error);
+      setStatus({ isRunning: false, error: isFailure ? error : null });
     } finally {
       isRunningRef.current = false;
     }

@@ -1,3 +1,5 @@
+import type { ExternalFile } from '@offline-mapper/core/io/file-system.ts';
+import type { AttachmentContent } from '@offline-mapper/core/model/attachment.ts';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 // A type alias, because React Navigation needs an implicit index signature.
@@ -8,7 +10,30 @@ export type RouteParams = {
   NewProject: { mapId: string | null };
   EditProject: { projectId: string };
   Map: { projectId: string };
-  Export: { projectId: string };
+  /** The form step of the Feature Editor, on the open draft. Always directly above the map. */
+  FeatureForm: undefined;
+  AttachmentViewer: { attachments: AttachmentContent[]; initialIndex: number };
+  NewLayer: { projectId: string };
+  Layer: { layerId: string };
+  /** Without `fieldId` it adds a field. */
+  Field: { layerId: string; fieldId?: string };
+  /** Without `layerId` it starts on the active layer. */
+  Features: { projectId: string; layerId?: string };
+  LayerSummary: { layerId: string };
+  /** Without `projectId` the user chooses a project, or starts one on `mapId`. */
+  Import: { file: ExternalFile; projectId?: string; mapId?: string };
+  Settings: undefined;
+  About: undefined;
+  Licenses: undefined;
+  Tracks: { projectId: string };
+  /** Without `projectId` it lists deleted projects. */
+  RecentlyDeleted: { projectId?: string };
+  /** With `trackId` only that track is selected at first. With `features` nothing else can be. */
+  Export: {
+    projectId: string;
+    trackId?: string;
+    features?: { layerId: string; featureIds: string[] };
+  };
 };
 
 export type ScreenProps<Route extends keyof RouteParams> = NativeStackScreenProps<

@@ -15,7 +15,8 @@ export type MapMode =
   | { name: 'geometry'; previousMode: MapMode }
   | { name: 'navigate'; destination: Destination }
   /** Track Detail. */
-  | { name: 'track'; trackId: string };
+  | { name: 'track'; trackId: string }
+  | { name: 'measure' | 'marks' | 'bookmarks' | 'identify' | 'search' };
 
 export interface MapModeActions {
   setMode: (mode: MapMode) => void;

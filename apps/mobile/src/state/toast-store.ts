@@ -1,5 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
+import type { Diagnostics } from '../diagnostics/create-diagnostics.ts';
 import { describeError, isCancellation } from '../text/errors.ts';
 
 /** A toast that is younger than this belongs to the action that is changing the screen. */
@@ -30,7 +31,7 @@ interface ToastState extends ToastActions {
 
 export type ToastStore = StoreApi<ToastState>;
 
-export function createToastStore(): ToastStore {
+export function createToastStore(diagnostics: Diagnostics): ToastStore {
   let lastId = 0;
   let shownAtMs = 0;
   return createStore<ToastState>((set, get) => ({
@@ -49,7 +50,9 @@ export function createToastStore(): ToastStore {
       if (Date.now() - shownAtMs > SETTLE_DURATION_MS) set({ toast: null });
     },
     showError(error) {
-      if (!isCancellation(error)) get().showToast({ tone: 'danger', ...describeError(error) });
+      if (isCancellation(error)) return;
+      diagnostics.recordError(error);
+      get().showToast({ tone: 'danger', ...describeError(error) });
     },
   }));
 }

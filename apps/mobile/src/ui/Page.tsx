@@ -3,6 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { RecordingBanner } from '../recording/RecordingBanner.tsx';
 import { IconButton } from './IconButton.tsx';
 import { PageFrame } from './PageFrame.tsx';
 import { Text } from './Text.tsx';
@@ -63,16 +64,27 @@ function PageHeader({
 /** Every screen except the map. */
 export function Page({ footer, children, ...headerProps }: PageProps): ReactNode {
   return (
-    <PageFrame header={<PageHeader {...headerProps} />} overlay={<ScreenToast />} footer={footer}>
+    <PageFrame
+      header={
+        <>
+          <PageHeader {...headerProps} />
+          <RecordingBanner />
+        </>
+      }
+      overlay={<ScreenToast />}
+      footer={footer}
+    >
       {children}
     </PageFrame>
   );
 }
 
+export const PAGE_CONTENT_STYLE = { padding: SPACE.lg, paddingTop: SPACE.sm, gap: SPACE.lg };
+
 /** The scrolling content of a page that is not one long list. */
 export function PageScrollView({ children }: { children: ReactNode }): ReactNode {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={PAGE_CONTENT_STYLE}>
       {children}
     </ScrollView>
   );
@@ -84,5 +96,4 @@ const styles = StyleSheet.create({
   titleArea: { flex: 1 },
   action: { minWidth: SIZE.touchTarget },
   sectionTitle: { paddingTop: SPACE.md },
-  scrollContent: { padding: SPACE.lg, paddingTop: SPACE.sm, gap: SPACE.lg },
 });

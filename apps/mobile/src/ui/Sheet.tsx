@@ -7,7 +7,7 @@ import { useColors } from './theme.ts';
 import { Toast } from './Toast.tsx';
 import { SIZE, SPACE } from './tokens.ts';
 
-interface SheetProps extends Omit<SheetPanelProps, 'onClose' | 'aria-modal'> {
+interface SheetProps extends Omit<SheetPanelProps, 'onClose'> {
   /** Defaults to hiding the sheet. Null leaves only the sheet's own buttons. */
   onClose?: SheetPanelProps['onClose'];
   /** False for a sheet whose effect shows on the map behind it. */
@@ -35,7 +35,7 @@ export function Sheet({ onClose, isDimmed = true, ...panelProps }: SheetProps): 
         <View style={styles.toast}>
           <Toast />
         </View>
-        <SheetPanel {...panelProps} aria-modal onClose={close} />
+        <SheetPanel {...panelProps} onClose={close} />
       </KeyboardAvoidingView>
     </View>
   );

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
   FadeInDown,
@@ -19,7 +19,7 @@ import { FLOATING_SHADOW, RADIUS, SIZE, SPACE } from './tokens.ts';
 const CLOSE_DISTANCE_PX = 96;
 const CLOSE_VELOCITY_PX_PER_S = 900;
 
-export interface SheetPanelProps extends Pick<ViewProps, 'aria-modal'> {
+export interface SheetPanelProps {
   title: string;
   subtitle?: string;
   /** Called by the close button, a drag down and the back button. Null allows none of them. */
@@ -39,7 +39,6 @@ export function SheetPanel({
   footer,
   isScrollable = true,
   children,
-  ...viewProps
 }: SheetPanelProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -59,7 +58,6 @@ export function SheetPanel({
 
   return (
     <Animated.View
-      {...viewProps}
       role="dialog"
       aria-label={title}
       entering={FadeInDown.duration(200)}

@@ -1,8 +1,10 @@
-import { useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from './tokens.ts';
 
+export const IsDarkContext = createContext(false);
+
 export function useIsDark(): boolean {
-  return useColorScheme() === 'dark';
+  return use(IsDarkContext);
 }
 
 export function useColors(): Colors {

@@ -1,6 +1,6 @@
 import { copyFile } from '../io/copy-file.ts';
 import type { ExternalFile, FileSystem } from '../io/file-system.ts';
-import { checkFreeSpace } from '../io/free-space.ts';
+import { requireFreeSpace } from '../io/free-space.ts';
 import { throwIfCancelled, yieldToEventLoop, type TaskOptions } from '../io/task.ts';
 import {
   ATTACHMENT_DIRECTORY,
@@ -70,13 +70,7 @@ async function copyWithHash(
   const { fileSystem } = storage;
   const requiredBytes = file.sizeBytes ?? (await measureSizeBytes(fileSystem, file.uri, signal));
   assertSizeAllowed(requiredBytes);
-  const { level, freeBytes } = await checkFreeSpace(fileSystem, requiredBytes);
-  if (level === 'insufficient') {
-    throw new AppError(
-      { code: 'insufficientSpace', requiredBytes, freeBytes },
-      `attachment needs ${requiredBytes} bytes, and ${freeBytes} are free`,
-    );
-  }
+  await requireFreeSpace(fileSystem, requiredBytes);
   await fileSystem.createDirectory(resolveDocumentPath(storage, ATTACHMENT_DIRECTORY));
   const hash = storage.crypto.createSha256();
   let copiedBytes = 0;

@@ -71,12 +71,12 @@ test.each([
   expect(parseCoordinates(text)).toEqual({ isValid: false, reason });
 });
 
-test.each([formatDecimalDegrees, buildGeoUri])('parses whatever %p writes', (format) => {
+test.each([formatDecimalDegrees, buildGeoUri])('parses whatever %p writes', async (format) => {
   const positionArbitrary = fc
     .tuple(fc.integer({ min: -180e6, max: 180e6 - 1 }), fc.integer({ min: -90e6, max: 90e6 }))
     .map((microdegrees) => microdegrees.map((value) => value / 1e6));
 
-  fc.assert(
+  await fc.assert(
     fc.property(positionArbitrary, (position) => {
       expect(parseCoordinates(format(position))).toEqual({ isValid: true, position });
     }),

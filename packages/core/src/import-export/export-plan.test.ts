@@ -26,6 +26,7 @@ test('says that GPX skips polygons', async () => {
     lineCount: 1,
     polygonCount: 0,
     trackCount: 0,
+    markCount: 0,
     attachmentCount: 0,
     notices: [{ code: 'polygonsSkipped', count: 1 }],
   });

@@ -4,8 +4,10 @@ import { createDbfColumns, MAX_TEXT_BYTES } from '../formats/shapefile/dbf-write
 import { listShapefileSets } from '../formats/shapefile/sets.ts';
 import type { Storage } from '../storage/context.ts';
 import { countLongValues, sumAttachments } from '../storage/export-queries.ts';
+import { listMarks } from '../storage/marks.ts';
 import {
   listSelectedLayers,
+  listSelectedMarks,
   listSelectedTracks,
   openFeatureSource,
   openProjectDataset,
@@ -16,6 +18,7 @@ import type { ExportFormat, ExportSelection } from './export-project.ts';
 export type ExportNotice =
   | { code: 'polygonsSkipped'; count: number }
   | { code: 'attachmentsSkipped'; count: number }
+  | { code: 'marksSkipped'; count: number }
   /** The tracks keep their shape, start and end, but not the time and accuracy of each point. */
   | { code: 'trackTimesSkipped'; count: number }
   | { code: 'fieldsRenamed'; fields: { name: string; exportedName: string }[] }
@@ -30,6 +33,7 @@ export interface ExportPlan {
   lineCount: number;
   polygonCount: number;
   trackCount: number;
+  markCount: number;
   attachmentCount: number;
   notices: ExportNotice[];
 }
@@ -98,11 +102,15 @@ export async function planExport(
     )
   ).count;
 
+  const projectMarkCount = selection.hasMarks ? listMarks(storage, selection.projectId).length : 0;
+  const markCount = listSelectedMarks(storage, selection, format).length;
+
   const notices: ExportNotice[] = [];
   if (!hasPolygons && polygonCount > 0)
     notices.push({ code: 'polygonsSkipped', count: polygonCount });
   if (!hasAttachments && attachmentCount > 0)
     notices.push({ code: 'attachmentsSkipped', count: attachmentCount });
+  if (markCount < projectMarkCount) notices.push({ code: 'marksSkipped', count: projectMarkCount });
   if (!hasTrackTimes && trackCount > 0)
     notices.push({ code: 'trackTimesSkipped', count: trackCount });
   if (format === 'shapefile') {
@@ -116,6 +124,7 @@ export async function planExport(
     lineCount: featureCounts.line,
     polygonCount: hasPolygons ? polygonCount : 0,
     trackCount,
+    markCount,
     attachmentCount: hasAttachments ? attachmentCount : 0,
     notices,
   };

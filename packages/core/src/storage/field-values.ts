@@ -57,9 +57,10 @@ export async function removeFieldValues(
   const path = getValuePath(fieldId);
   await transaction.query(
     `UPDATE features
-     SET attributes = json_remove(attributes, ?), field_revisions = json_patch(field_revisions, ?)
+     SET attributes = json_remove(attributes, ?), search_texts = json_remove(search_texts, ?),
+       field_revisions = json_patch(field_revisions, ?)
      WHERE layer_key = ? AND attributes -> ? IS NOT NULL`,
-    [path, JSON.stringify({ [getAttributeKey(fieldId)]: revision }), layerKey, path],
+    [path, path, JSON.stringify({ [getAttributeKey(fieldId)]: revision }), layerKey, path],
   );
 }
 

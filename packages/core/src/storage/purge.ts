@@ -11,6 +11,8 @@ const PROJECT_ID_BY_TABLE = {
   features: '(SELECT project_id FROM layers WHERE layers.key = layer_key)',
   layers: 'project_id',
   tracks: 'project_id',
+  marks: 'project_id',
+  bookmarks: 'project_id',
 };
 
 type ChildTable = keyof typeof PROJECT_ID_BY_TABLE;

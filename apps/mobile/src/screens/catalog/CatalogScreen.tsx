@@ -1,7 +1,7 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Download from 'lucide-react-native/icons/download';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import MapIcon from 'lucide-react-native/icons/map';
+import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useEntities, useMaps } from '../../hooks/use-entities.ts';
@@ -11,9 +11,9 @@ import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
 import { CardList } from '../../ui/CardList.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
-import { Icon } from '../../ui/Icon.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
 import { IconDisc } from '../../ui/IconDisc.tsx';
-import { ListRow } from '../../ui/ListRow.tsx';
+import { LinkRow } from '../../ui/LinkRow.tsx';
 import { Page } from '../../ui/Page.tsx';
 import { SPACE } from '../../ui/tokens.ts';
 import { MapCard } from './MapCard.tsx';
@@ -26,11 +26,10 @@ export function CatalogScreen({ navigation }: ScreenProps<'Catalog'>): ReactNode
 
   const allProjectsCard = (
     <Card>
-      <ListRow
+      <LinkRow
         title="All projects"
         subtitle={projects.length === 0 ? 'None yet' : formatCount(projects.length, 'project')}
         leading={<IconDisc icon={FolderOpen} />}
-        trailing={<Icon icon={ChevronRight} color="textSecondary" />}
         onPress={() => navigation.navigate('Projects', {})}
       />
     </Card>
@@ -40,6 +39,13 @@ export function CatalogScreen({ navigation }: ScreenProps<'Catalog'>): ReactNode
     <Page
       kind="root"
       title="Maps"
+      action={
+        <IconButton
+          icon={Settings}
+          label="Settings"
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
       footer={
         <>
           <Button label="Import" icon={Download} variant="primary" onPress={pickMap} />

@@ -1,78 +1,96 @@
 import { planExport } from '@offline-mapper/core/import-export/export-plan.ts';
-import { exportProject } from '@offline-mapper/core/import-export/export-project.ts';
+import {
+  exportProject,
+  type ExportFormat,
+} from '@offline-mapper/core/import-export/export-project.ts';
+import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
-import { useCallback, useMemo, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useAction } from '../../hooks/use-action.ts';
 import { useAsyncValue } from '../../hooks/use-async-value.ts';
-import { useLayers } from '../../hooks/use-entities.ts';
 import { useProgressTask } from '../../hooks/use-progress-task.tsx';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { useServices } from '../../services/context.ts';
-import { useStorage } from '../../state/app-context.ts';
+import { useAppContext, useToasts } from '../../state/app-context.ts';
+import { formatFileSize } from '../../text/numbers.ts';
 import { Button } from '../../ui/Button.tsx';
 import { ErrorNotice } from '../../ui/ErrorNotice.tsx';
-import { Labeled } from '../../ui/Labeled.tsx';
-import { ListRow } from '../../ui/ListRow.tsx';
-import { Notice } from '../../ui/Notice.tsx';
 import { Page, PageScrollView } from '../../ui/Page.tsx';
-import { RowGroup } from '../../ui/RowGroup.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { describeNotice, FORMAT_TEXTS, summarizePlan } from './export-text.ts';
-
-const FORMAT = 'gpx';
+import { FORMAT_TEXTS, summarizePlan } from './export-text.ts';
+import { FormatPicker } from './FormatPicker.tsx';
+import { ScopePicker } from './ScopePicker.tsx';
+import { useExportSelection } from './use-export-selection.ts';
 
 export function ExportScreen({ route }: ScreenProps<'Export'>): ReactNode {
-  const { projectId } = route.params;
-  const storage = useStorage();
+  const { storage, diagnostics } = useAppContext();
   const { sharing } = useServices();
+  const { showToast } = useToasts();
   const runWithProgress = useProgressTask();
-  const layers = useLayers(projectId);
-  const selection = useMemo(
-    () => ({ projectId, layerIds: layers.map(({ id }) => id), trackIds: [] }),
-    [projectId, layers],
+  const selectionState = useExportSelection(route.params);
+  const { selection } = selectionState;
+  const [format, setFormat] = useState<ExportFormat>(
+    route.params.trackId === undefined ? 'geopackage' : 'gpx',
   );
-  const { value: plan, error: planError } = useAsyncValue(
-    useCallback(() => planExport(storage, selection, FORMAT), [storage, selection]),
-  );
-  const summary = plan && summarizePlan(plan, FORMAT);
 
-  const share = useAction(async () => {
-    const file = await runWithProgress({ title: 'Exporting' }, (options) =>
-      exportProject(storage, selection, FORMAT, options),
+  const { value: planned, error: planError } = useAsyncValue(
+    useCallback(
+      async () => ({ format, selection, plan: await planExport(storage, selection, format) }),
+      [storage, selection, format],
+    ),
+  );
+  // Nothing can be written until the notices for the current choice are on screen.
+  const plan =
+    planned?.format === format && planned.selection === selection ? planned.plan : undefined;
+  const summary = plan && summarizePlan(plan, format);
+
+  const exportFile = useAction(async (destination: 'share' | 'device') => {
+    const texts = { title: 'Exporting', subtitle: FORMAT_TEXTS[format].name };
+    const file = await runWithProgress(texts, (options) =>
+      exportProject(storage, selection, format, options),
     );
-    await sharing.shareFile(file);
+    diagnostics.recordExport({ format, featureCount: file.featureCount });
+    if (destination === 'share') {
+      await sharing.shareFile(file);
+    } else if (await sharing.saveFile(file)) {
+      showToast({
+        tone: 'success',
+        title: 'Saved to your device',
+        detail: `${texts.subtitle} · ${formatFileSize(file.sizeBytes)}`,
+      });
+    }
   });
 
   return (
     <Page
       kind="detail"
-      title="Export"
+      title={route.params.features ? 'Export selection' : 'Export'}
       footer={
         <>
-          <ErrorNotice error={share.error ?? planError} />
+          <ErrorNotice error={exportFile.error ?? planError} />
           <Text variant="caption" color="textSecondary" isCentered>
-            {summary === null ? 'Nothing to export yet.' : summary}
+            {plan === undefined ? 'Checking…' : (summary ?? 'Nothing to export in this format.')}
           </Text>
           <Button
             label="Export and share"
             icon={Share}
             variant="primary"
             isDisabled={!summary}
-            isBusy={share.isRunning}
-            onPress={() => share.run()}
+            isBusy={exportFile.isRunning}
+            onPress={() => exportFile.run('share')}
+          />
+          <Button
+            label="Save to device"
+            icon={Download}
+            isDisabled={!summary}
+            onPress={() => exportFile.run('device')}
           />
         </>
       }
     >
       <PageScrollView>
-        <Labeled label="Format">
-          <RowGroup>
-            <ListRow title={FORMAT_TEXTS[FORMAT].name} subtitle={FORMAT_TEXTS[FORMAT].purpose} />
-          </RowGroup>
-        </Labeled>
-        {plan?.notices.map((notice) => (
-          <Notice key={notice.code} tone="warning" {...describeNotice(notice, FORMAT)} />
-        ))}
+        {route.params.features === undefined && <ScopePicker {...selectionState} />}
+        <FormatPicker selectedFormat={format} notices={plan?.notices ?? []} onSelect={setFormat} />
       </PageScrollView>
     </Page>
   );

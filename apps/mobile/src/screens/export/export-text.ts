@@ -34,6 +34,11 @@ export function describeNotice(notice: ExportNotice, format: ExportFormat): Mess
         title: `${formatCount(notice.count, 'attachment')} will be left out`,
         detail: 'GeoPackage and KMZ keep them.',
       };
+    case 'marksSkipped':
+      return {
+        title: `${formatCount(notice.count, 'mark')} will be left out`,
+        detail: 'GeoPackage, KML and KMZ keep them.',
+      };
     case 'trackTimesSkipped':
       return {
         title: 'Tracks keep their shape, start and end',
@@ -64,6 +69,7 @@ export function summarizePlan(plan: ExportPlan, format: ExportFormat): string | 
     [plan.lineCount, format === 'gpx' ? 'route' : 'line'],
     [plan.polygonCount, 'polygon'],
     [plan.trackCount, 'track'],
+    [plan.markCount, 'mark'],
     [plan.attachmentCount, 'attachment'],
   ];
   const parts = counts

@@ -1,8 +1,17 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useAppContext } from '../../state/app-context.ts';
+import { BookmarksMode } from './bookmarks/BookmarksMode.tsx';
 import { BrowseMode } from './browse/BrowseMode.tsx';
+import { FeatureCardMode } from './feature-card/FeatureCardMode.tsx';
+import { GeometryMode } from './geometry/GeometryMode.tsx';
+import { IdentifyMode } from './identify/IdentifyMode.tsx';
+import { MarksMode } from './marks/MarksMode.tsx';
+import { MeasureMode } from './measure/MeasureMode.tsx';
+import { NavigateMode } from './navigate/NavigateMode.tsx';
 import { PositionMode } from './position/PositionMode.tsx';
+import { SearchMode } from './search/SearchMode.tsx';
+import { TrackMode } from './tracks/TrackMode.tsx';
 
 export function CurrentMode(): ReactNode {
   const mode = useStore(useAppContext().mapModeStore, (state) => state.mode);
@@ -11,5 +20,23 @@ export function CurrentMode(): ReactNode {
       return <BrowseMode />;
     case 'position':
       return <PositionMode position={mode.position} />;
+    case 'feature':
+      return <FeatureCardMode key={mode.featureId} featureId={mode.featureId} />;
+    case 'geometry':
+      return <GeometryMode />;
+    case 'navigate':
+      return <NavigateMode destination={mode.destination} />;
+    case 'track':
+      return <TrackMode key={mode.trackId} trackId={mode.trackId} />;
+    case 'measure':
+      return <MeasureMode />;
+    case 'marks':
+      return <MarksMode />;
+    case 'bookmarks':
+      return <BookmarksMode />;
+    case 'identify':
+      return <IdentifyMode />;
+    case 'search':
+      return <SearchMode />;
   }
 }

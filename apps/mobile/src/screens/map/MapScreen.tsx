@@ -17,7 +17,11 @@ import { Fade } from '../../ui/Fade.tsx';
 import { MAP_COLORS, SPACE } from '../../ui/tokens.ts';
 import { CameraMemory } from './CameraMemory.tsx';
 import { CurrentMode } from './CurrentMode.tsx';
+import { DraftRecovery } from './geometry/DraftRecovery.tsx';
+import { LandmarkLayer } from './landmarks/LandmarkLayer.tsx';
+import { MarkLayers } from './marks/MarkLayers.tsx';
 import { OpenProjectContext } from './project-context.ts';
+import { TrackLayers } from './tracks/TrackLayers.tsx';
 import { useMapSensors } from './use-map-sensors.ts';
 
 const WORLD_CAMERA: Camera = { center: [10, 30], zoom: 1 };
@@ -44,8 +48,12 @@ export function MapScreen({ route }: ScreenProps<'Map'>): ReactNode {
         <WorldLayer />
         {map && <BaseMapLayer map={map} />}
         <FeatureLayers projectId={projectId} />
+        <TrackLayers />
+        <LandmarkLayer />
+        <MarkLayers />
         <LocationLayer />
         <CameraMemory />
+        <DraftRecovery />
         <Fade color={MAP_COLORS.ink} edge="top" height={insets.top + SPACE.xxl} opacity={0.7} />
         <CurrentMode />
       </MapCanvas>

@@ -5,8 +5,10 @@ import { Attribution } from '../../map/controls/Attribution.tsx';
 import { FollowButton } from '../../map/controls/FollowButton.tsx';
 import { ScaleBar } from '../../map/controls/ScaleBar.tsx';
 import { useMapState, useMapStore } from '../../map/map-context.ts';
+import { RecordingBanner } from '../../recording/RecordingBanner.tsx';
 import { ScreenToast } from '../../ui/Toast.tsx';
 import { SPACE } from '../../ui/tokens.ts';
+import { LandmarkChips } from './landmarks/LandmarkChips.tsx';
 import { useOpenProject } from './project-context.ts';
 import { ZoomToMapChip } from './ZoomToMapChip.tsx';
 
@@ -62,7 +64,11 @@ export function ModeLayout({
       ]}
     >
       <View style={[styles.controls, controlsInsets]}>
-        <View style={styles.stack}>{top}</View>
+        <View style={styles.stack}>
+          {top}
+          <RecordingBanner isOverMap />
+          <LandmarkChips />
+        </View>
         <View
           style={styles.freeArea}
           onLayout={({ nativeEvent }) => updatePadding(nativeEvent.layout)}

@@ -1,12 +1,16 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useEntities, useEntity } from '../../hooks/use-entities.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { Button } from '../../ui/Button.tsx';
 import { CardList } from '../../ui/CardList.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
+import { IconButton } from '../../ui/IconButton.tsx';
 import { Page } from '../../ui/Page.tsx';
+import { SPACE } from '../../ui/tokens.ts';
 import { ProjectCard } from './ProjectCard.tsx';
 
 export function ProjectsScreen({ navigation, route }: ScreenProps<'Projects'>): ReactNode {
@@ -20,6 +24,15 @@ export function ProjectsScreen({ navigation, route }: ScreenProps<'Projects'>): 
       kind="section"
       title="Projects"
       subtitle={map?.name ?? 'All projects'}
+      action={
+        <View style={styles.actions}>
+          <IconButton
+            icon={Trash}
+            label="Recently deleted"
+            onPress={() => navigation.navigate('RecentlyDeleted', {})}
+          />
+        </View>
+      }
       footer={
         <Button
           label="New project"
@@ -41,3 +54,5 @@ export function ProjectsScreen({ navigation, route }: ScreenProps<'Projects'>): 
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ actions: { flexDirection: 'row', gap: SPACE.sm } });

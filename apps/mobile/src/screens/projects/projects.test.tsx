@@ -127,3 +127,12 @@ test('brings a deleted project back with Undo', async () => {
 
   expect(await screen.findByText('Survey')).toBeOnTheScreen();
 });
+
+test('restores a deleted project from Recently deleted', async () => {
+  await openProjectList(await createPhoneWithProject());
+  await press('Options for Survey', 'Delete', 'Delete project', 'Recently deleted');
+
+  await press(/^Restore/, 'Back');
+
+  expect(await screen.findByRole('button', { name: 'Options for Survey' })).toBeOnTheScreen();
+});

@@ -1,7 +1,11 @@
 import type { Project } from '@offline-mapper/core/model/project.ts';
 import { useNavigation } from '@react-navigation/native';
+import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
+import Route from 'lucide-react-native/icons/route';
+import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useSheets } from '../../../state/app-context.ts';
 import { MenuSheet } from '../../../ui/MenuSheet.tsx';
@@ -17,6 +21,16 @@ export function ProjectMenu({ project }: { project: Project }): ReactNode {
       subtitle={project.description || undefined}
       items={[
         {
+          icon: List,
+          label: 'Features',
+          onPress: () => navigation.navigate('Features', { projectId }),
+        },
+        {
+          icon: Route,
+          label: 'Tracks',
+          onPress: () => navigation.navigate('Tracks', { projectId }),
+        },
+        {
           icon: Share,
           label: 'Export',
           onPress: () => navigation.navigate('Export', { projectId }),
@@ -26,6 +40,12 @@ export function ProjectMenu({ project }: { project: Project }): ReactNode {
           label: 'Base map',
           onPress: () => showSheet(<BaseMapSheet project={project} />),
         },
+        {
+          icon: Trash,
+          label: 'Recently deleted',
+          onPress: () => navigation.navigate('RecentlyDeleted', { projectId }),
+        },
+        { icon: Settings, label: 'Settings', onPress: () => navigation.navigate('Settings') },
       ]}
     />
   );

@@ -13,6 +13,7 @@ import { DragScrollView } from '../../../ui/reorder/DragScrollView.tsx';
 import { ReorderableList } from '../../../ui/ReorderableList.tsx';
 import { Sheet } from '../../../ui/Sheet.tsx';
 import { SPACE } from '../../../ui/tokens.ts';
+import { MarksLayerRow } from '../marks/MarksLayerRow.tsx';
 import { LayerManagerFooter } from './LayerManagerFooter.tsx';
 import { LayerRow } from './LayerRow.tsx';
 import { TracksRow } from './TracksRow.tsx';
@@ -67,6 +68,7 @@ export function LayerManagerSheet({ projectId }: { projectId: string }): ReactNo
           )}
         />
         <TracksRow projectId={projectId} />
+        <MarksLayerRow projectId={projectId} />
       </DragScrollView>
     </Sheet>
   );
