@@ -4,7 +4,7 @@ import type { Platform } from '../io/platform.ts';
 import type { TaskOptions } from '../io/task.ts';
 import type { AttachmentContent } from '../model/attachment.ts';
 import { resolveDocumentPath } from '../storage/context.ts';
-import type { ExportedFile } from './export-file.ts';
+import { buildExportDirectory, type ExportedFile } from './export-file.ts';
 
 const EXTENSION_PATTERN = /\.[a-z0-9]{1,10}$/i;
 
@@ -23,8 +23,8 @@ export async function exportAttachment(
   { name, filePath, mime, sizeBytes }: AttachmentContent,
   options: TaskOptions = {},
 ): Promise<ExportedFile> {
-  const { fileSystem, clock, crypto } = platform;
-  const directory = `${fileSystem.cacheDirectory}/exports/${clock.now()}-${crypto.createUuid()}`;
+  const { fileSystem } = platform;
+  const directory = buildExportDirectory(platform);
   const path = `${directory}/${toFileName(name)}`;
   await fileSystem.createDirectory(directory);
   await copyFile(fileSystem, resolveDocumentPath(platform, filePath), path, {

@@ -20,6 +20,11 @@ function getExportsDirectory({ fileSystem }: Platform): string {
   return `${fileSystem.cacheDirectory}/exports`;
 }
 
+/** Returns a new directory's path. Its name starts with the time, which `removeOldExports` reads. */
+export function buildExportDirectory(platform: Platform): string {
+  return `${getExportsDirectory(platform)}/${platform.clock.now()}-${platform.crypto.createUuid()}`;
+}
+
 /** Deletes the exports that are over an hour old, complete or not. */
 export async function removeOldExports(platform: Platform): Promise<void> {
   const { fileSystem, clock } = platform;
@@ -30,17 +35,17 @@ export async function removeOldExports(platform: Platform): Promise<void> {
   }
 }
 
-/** Writes the dataset to a file with its name, in a directory that is named by the time. */
+/** Writes the dataset to a file with its name, in a directory of its own. */
 export async function exportDataset(
   platform: Platform,
   dataset: Dataset,
   format: FileFormat,
   options: TaskOptions = {},
 ): Promise<ExportedFile> {
-  const { fileSystem, clock, crypto } = platform;
+  const { fileSystem } = platform;
   const { extension, mime } = FILE_FORMATS[format];
   await requireFreeSpace(fileSystem, dataset.attachmentSizeBytes);
-  const directory = `${getExportsDirectory(platform)}/${clock.now()}-${crypto.createUuid()}`;
+  const directory = buildExportDirectory(platform);
   const path = `${directory}/${toFileStem(dataset.name, 'Export')}.${extension}`;
   try {
     await writeDataset(platform, dataset, { format, path }, options);

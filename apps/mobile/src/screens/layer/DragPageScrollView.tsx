@@ -1,13 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { PAGE_CONTENT_STYLE } from '../../ui/Page.tsx';
 import { DragScrollView } from '../../ui/reorder/DragScrollView.tsx';
-import { SPACE } from '../../ui/tokens.ts';
 
 /** The scrolling content of a page that holds a `ReorderableList`. */
 export function DragPageScrollView({ children }: { children: ReactNode }): ReactNode {
-  return <DragScrollView contentContainerStyle={styles.content}>{children}</DragScrollView>;
+  return <DragScrollView contentContainerStyle={PAGE_CONTENT_STYLE}>{children}</DragScrollView>;
 }
-
-const styles = StyleSheet.create({
-  content: { padding: SPACE.lg, paddingTop: SPACE.sm, gap: SPACE.lg },
-});

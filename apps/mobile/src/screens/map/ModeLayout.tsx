@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Attribution } from '../../map/controls/Attribution.tsx';
@@ -44,11 +44,21 @@ export function ModeLayout({
   const hasSideSheet = Boolean(sheet) && size.width > size.height;
   const hasBottomSheet = Boolean(sheet) && !hasSideSheet;
 
-  function updatePadding({ y, height }: LayoutRectangle): void {
-    if (height === 0) return;
-    const left = hasSideSheet ? insets.left + SIDE_SHEET_WIDTH : 0;
-    mapStore.setState({ padding: { top: y, right: 0, bottom: size.height - y - height, left } });
-    onFreeAreaChange?.();
+  const [freeArea, setFreeArea] = useState<LayoutRectangle | null>(null);
+  const left = hasSideSheet ? insets.left + SIDE_SHEET_WIDTH : 0;
+  const notifyChange = useEffectEvent(() => onFreeAreaChange?.());
+
+  // After a rotation the map's size and the free area are measured in either order.
+  useEffect(() => {
+    if (freeArea === null) return;
+    const bottom = size.height - freeArea.y - freeArea.height;
+    mapStore.setState({ padding: { top: freeArea.y, right: 0, bottom, left } });
+    notifyChange();
+  }, [mapStore, freeArea, size, left]);
+
+  function handleFreeAreaLayout(layout: LayoutRectangle): void {
+    // A covered screen can report an empty layout.
+    if (layout.height > 0) setFreeArea(layout);
   }
 
   const controlsInsets = {
@@ -71,7 +81,7 @@ export function ModeLayout({
         </View>
         <View
           style={styles.freeArea}
-          onLayout={({ nativeEvent }) => updatePadding(nativeEvent.layout)}
+          onLayout={({ nativeEvent }) => handleFreeAreaLayout(nativeEvent.layout)}
         >
           {map && <ZoomToMapChip map={map} />}
           <View style={styles.spacer} />

@@ -8,9 +8,9 @@ import { useMemo, type ReactNode } from 'react';
 import { useFormatter } from '../../../hooks/use-formatter.ts';
 import { useMapLayerGroup, useMapPress, useMapStore } from '../../../map/map-context.ts';
 import { buildSelectionGroup } from '../../../map/style/selection.ts';
-import { useServices } from '../../../services/context.ts';
 import { ShareCoordinatesSheet } from '../../../sharing/ShareCoordinatesSheet.tsx';
-import { useMapModeActions, useSheets, useToasts } from '../../../state/app-context.ts';
+import { useCopyCoordinates } from '../../../sharing/use-copy-coordinates.ts';
+import { useMapModeActions, useSheets } from '../../../state/app-context.ts';
 import { Button } from '../../../ui/Button.tsx';
 import { ButtonRow } from '../../../ui/ButtonRow.tsx';
 import { SheetPanel } from '../../../ui/SheetPanel.tsx';
@@ -20,11 +20,10 @@ import { usePositionActions } from './use-position-actions.ts';
 
 /** Shows the coordinates of a long press, and what can be done there. */
 export function PositionMode({ position }: { position: Position }): ReactNode {
-  const { sharing } = useServices();
   const mapStore = useMapStore();
   const { resetMode } = useMapModeActions();
   const { showSheet } = useSheets();
-  const { showToast, showError } = useToasts();
+  const copyCoordinates = useCopyCoordinates();
   const { navigateTo, addPointAt } = usePositionActions();
   const text = useFormatter().formatPosition(position);
 
@@ -41,11 +40,6 @@ export function PositionMode({ position }: { position: Position }): ReactNode {
     return true;
   });
 
-  async function copyCoordinates(): Promise<void> {
-    await sharing.copyText(text);
-    showToast({ tone: 'success', title: 'Coordinates copied' });
-  }
-
   return (
     <ModeLayout
       onFreeAreaChange={() => mapStore.getState().revealBounds(calculateBounds([position]))}
@@ -61,11 +55,7 @@ export function PositionMode({ position }: { position: Position }): ReactNode {
             <Button label="Add point" icon={MapPinPlus} onPress={() => addPointAt(position)} />
           </ButtonRow>
           <ButtonRow>
-            <Button
-              label="Copy"
-              icon={Copy}
-              onPress={() => void copyCoordinates().catch(showError)}
-            />
+            <Button label="Copy" icon={Copy} onPress={() => copyCoordinates(position)} />
             <Button
               label="Share"
               icon={Share}
