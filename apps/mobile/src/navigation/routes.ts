@@ -1,3 +1,4 @@
+import type { FeatureQuery } from '@offline-mapper/core/analysis/feature-query.ts';
 import type { ExternalFile } from '@offline-mapper/core/io/file-system.ts';
 import type { AttachmentContent } from '@offline-mapper/core/model/attachment.ts';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
@@ -17,8 +18,8 @@ export type RouteParams = {
   Layer: { layerId: string };
   /** Without `fieldId` it adds a field. */
   Field: { layerId: string; fieldId?: string };
-  /** Without `layerId` it starts on the active layer. */
-  Features: { projectId: string; layerId?: string };
+  /** Without `query` it resumes the suspended one, or starts on the active layer. */
+  Features: { projectId: string; query?: FeatureQuery };
   LayerSummary: { layerId: string };
   /** Without `projectId` the user chooses a project, or starts one on `mapId`. */
   Import: { file: ExternalFile; projectId?: string; mapId?: string };

@@ -1,4 +1,6 @@
-import type { Position } from '@offline-mapper/core/geo/types.ts';
+import type { FeatureQuery } from '@offline-mapper/core/analysis/feature-query.ts';
+import type { Bounds, Position } from '@offline-mapper/core/geo/types.ts';
+import type { FeatureFilter } from '@offline-mapper/core/storage/feature-list.ts';
 import { createStore, type StoreApi } from 'zustand';
 
 export type Destination =
@@ -14,6 +16,10 @@ export type MapMode =
   /** The geometry step of the Feature Editor, on the open draft. */
   | { name: 'geometry'; previousMode: MapMode }
   | { name: 'navigate'; destination: Destination }
+  /** Moves to a feature, and then opens its card. */
+  | { name: 'locate'; featureId: string; bounds: Bounds }
+  /** The features that match `filter`, which is `query` with its spatial condition resolved. */
+  | { name: 'result'; query: FeatureQuery; filter: FeatureFilter }
   /** Track Detail. */
   | { name: 'track'; trackId: string }
   | { name: 'measure' | 'marks' | 'bookmarks' | 'identify' | 'search' };
@@ -22,14 +28,23 @@ export interface MapModeActions {
   setMode: (mode: MapMode) => void;
   /** Returns to browsing. */
   resetMode: () => void;
+  setSuspendedQuery: (query: FeatureQuery | null) => void;
 }
 
-export type MapModeStore = StoreApi<MapModeActions & { mode: MapMode }>;
+interface MapModeState extends MapModeActions {
+  mode: MapMode;
+  /** Of the Features list that was left for a feature's card. The list reopens with it. */
+  suspendedQuery: FeatureQuery | null;
+}
+
+export type MapModeStore = StoreApi<MapModeState>;
 
 export function createMapModeStore(): MapModeStore {
   return createStore((set) => ({
     mode: { name: 'browse' },
+    suspendedQuery: null,
     setMode: (mode) => set({ mode }),
     resetMode: () => set({ mode: { name: 'browse' } }),
+    setSuspendedQuery: (suspendedQuery) => set({ suspendedQuery }),
   }));
 }

@@ -1,5 +1,5 @@
 import { toRadians } from '../geo/angles.ts';
-import type { Bounds, Position } from '../geo/types.ts';
+import type { Bounds, Geometry, Position } from '../geo/types.ts';
 import type { SqlValue } from '../io/sqlite.ts';
 import type { FeatureStatus } from '../model/feature.ts';
 import type { AttributeValue, Field } from '../model/field.ts';
@@ -164,6 +164,21 @@ export async function countFeatures(storage: Storage, filter: FeatureFilter): Pr
 
 export function listFeatureIds(storage: Storage, filter: FeatureFilter): Promise<string[]> {
   return aggregateFeatures(storage, filter, () => 'json_group_array(id)');
+}
+
+/** Returns null when the filtered features have more than `maxVertexCount` vertices in all. */
+export async function readFeatureGeometries(
+  storage: Storage,
+  filter: FeatureFilter,
+  maxVertexCount: number,
+): Promise<Geometry[] | null> {
+  const vertexCount = await aggregateFeatures<number>(
+    storage,
+    filter,
+    () => 'json_quote(total(vertex_count))',
+  );
+  if (vertexCount > maxVertexCount) return null;
+  return aggregateFeatures(storage, filter, () => 'json_group_array(json(geometry))');
 }
 
 /** Returns the box around the filtered features, across the antimeridian where that is narrower. */

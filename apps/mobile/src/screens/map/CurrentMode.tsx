@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useAppContext } from '../../state/app-context.ts';
+import { LocateMode } from '../analysis/LocateMode.tsx';
+import { ResultMode } from '../analysis/ResultMode.tsx';
 import { BookmarksMode } from './bookmarks/BookmarksMode.tsx';
 import { BrowseMode } from './browse/BrowseMode.tsx';
 import { FeatureCardMode } from './feature-card/FeatureCardMode.tsx';
@@ -26,6 +28,10 @@ export function CurrentMode(): ReactNode {
       return <GeometryMode />;
     case 'navigate':
       return <NavigateMode destination={mode.destination} />;
+    case 'locate':
+      return <LocateMode featureId={mode.featureId} bounds={mode.bounds} />;
+    case 'result':
+      return <ResultMode query={mode.query} filter={mode.filter} />;
     case 'track':
       return <TrackMode key={mode.trackId} trackId={mode.trackId} />;
     case 'measure':

@@ -1,0 +1,100 @@
+import { getFeatureColor, type Layer } from '@offline-mapper/core/model/layer.ts';
+import type { FeatureSort } from '@offline-mapper/core/storage/feature-list.ts';
+import type { FeaturePreview } from '@offline-mapper/core/storage/feature-previews.ts';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useFormatter } from '../../hooks/use-formatter.ts';
+import { formatFeatureName } from '../../text/features.ts';
+import { CheckboxMark } from '../../ui/CheckboxRow.tsx';
+import { IconDisc } from '../../ui/IconDisc.tsx';
+import { LayerTile } from '../../ui/LayerTile.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { createStylesHook } from '../../ui/theme.ts';
+import { RADIUS, SPACE } from '../../ui/tokens.ts';
+import { Touchable } from '../../ui/Touchable.tsx';
+import { STATUS_LABELS } from '../analysis/analysis-text.ts';
+import { DistanceLabel } from '../map/search/DistanceLabel.tsx';
+import { describeFeatureDetails } from './query-text.ts';
+
+interface FeatureRowProps {
+  layer: Layer;
+  feature: FeaturePreview;
+  sort: FeatureSort;
+  /** Undefined outside selection mode. */
+  isSelected: boolean | undefined;
+  isFirst: boolean;
+  isLast: boolean;
+  onPress: () => void;
+  onLongPress: () => void;
+}
+
+/** The rows of a list join into one card. */
+export function FeatureRow({
+  layer,
+  feature,
+  sort,
+  isSelected,
+  isFirst,
+  isLast,
+  onPress,
+  onLongPress,
+}: FeatureRowProps): ReactNode {
+  const styles = useStyles();
+  const formatter = useFormatter();
+  const isComplete = feature.status === 'complete';
+  const color = getFeatureColor(layer, feature.attributes[layer.colorFieldId ?? '']);
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
+      onPress={onPress}
+      onLongPress={onLongPress}
+      style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}
+    >
+      {isSelected !== undefined && <CheckboxMark isChecked={isSelected} />}
+      {isComplete ? (
+        <LayerTile layer={{ geometryType: layer.geometryType, color }} />
+      ) : (
+        <IconDisc icon={CircleDashed} color="warning" background="warningSurface" />
+      )}
+      <View style={styles.texts}>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {formatFeatureName(layer, feature.attributes)}
+        </Text>
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          {!isComplete && (
+            <Text variant="captionStrong" color="warning">
+              {STATUS_LABELS.needs_description}
+            </Text>
+          )}
+          {!isComplete && ' · '}
+          {describeFeatureDetails(layer, feature, sort, formatter)}
+        </Text>
+      </View>
+      <DistanceLabel position={feature.position} />
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook((colors) =>
+  StyleSheet.create({
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACE.md,
+      padding: SPACE.md,
+      borderWidth: 1,
+      borderTopWidth: 0,
+      borderColor: colors.border,
+      backgroundColor: colors.surface,
+    },
+    firstRow: {
+      borderTopWidth: 1,
+      borderTopLeftRadius: RADIUS.card,
+      borderTopRightRadius: RADIUS.card,
+    },
+    lastRow: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+    texts: { flex: 1 },
+  }),
+);

@@ -1,0 +1,307 @@
+import { listLayers } from '@offline-mapper/core/storage/layers.ts';
+import { updateSettings } from '@offline-mapper/core/storage/settings.ts';
+import { createPoint } from '@offline-mapper/core/testing/factories.ts';
+import { offsetPosition } from '@offline-mapper/core/testing/shapes.ts';
+import { createFeatures } from '@offline-mapper/core/testing/storage.ts';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import {
+  choose,
+  createPhoneWithSurvey,
+  expectPoleRows,
+  openFeatureList,
+  readFieldValues,
+  switchLayer,
+} from '../../../testing/analysis.ts';
+import {
+  emitFix,
+  getMapFeatures,
+  press,
+  typeText,
+  validateMapStyle,
+} from '../../../testing/render-app.tsx';
+
+const ALL_POLES = ['Unnamed point', 'Pole 3', 'Pole 2', 'Pole 10'];
+
+async function filterGoodPoles() {
+  await press('Filter', 'Condition');
+  await choose('Good');
+  await press('Apply');
+  await screen.findByText('2 of 4 points');
+}
+
+async function selectAll(count) {
+  await press('Select', 'All');
+  await screen.findByText(`${count} selected`);
+}
+
+describe('list', () => {
+  test('shows the active layer, newest first', async () => {
+    await openFeatureList();
+
+    await expectPoleRows(ALL_POLES);
+  });
+
+  test('shows a feature that is added while it is open', async () => {
+    const { storage, layers } = await openFeatureList();
+
+    await act(() => createFeatures(storage, layers[0].id, [createPoint()]));
+
+    await waitFor(() => expect(screen.getAllByText('Unnamed point')).toHaveLength(2));
+  });
+
+  test('explains an empty layer', async () => {
+    await openFeatureList();
+
+    await switchLayer(/^Spans/);
+
+    expect(await screen.findByText('Nothing in this layer yet.')).toBeOnTheScreen();
+  });
+
+  test('filters by status', async () => {
+    await openFeatureList();
+
+    await press('Filter');
+    await choose('Needs description');
+
+    await expectPoleRows(['Unnamed point']);
+  });
+
+  test('filters by a choice', async () => {
+    await openFeatureList();
+
+    await filterGoodPoles();
+
+    await expectPoleRows(['Pole 3', 'Pole 10']);
+  });
+
+  test('filters by a range of numbers', async () => {
+    await openFeatureList();
+
+    await press('Filter', 'Height');
+    await typeText('From', '10,5');
+    await press('Apply');
+
+    await expectPoleRows(['Pole 3', 'Pole 2']);
+  });
+
+  test('refuses a range that ends below its start', async () => {
+    await openFeatureList();
+
+    await press('Filter', 'Height');
+    await typeText('From', '10');
+    await typeText('To', '9');
+    await press('Apply');
+
+    expect(screen.getByText('“To” can’t be less than “From”.')).toBeOnTheScreen();
+  });
+
+  test('drops a filter on a field when the layer changes', async () => {
+    await openFeatureList();
+    await filterGoodPoles();
+
+    await switchLayer(/^Fields/);
+
+    expect(await screen.findByText('Home field')).toBeOnTheScreen();
+  });
+
+  test('sorts by a field', async () => {
+    await openFeatureList();
+
+    await press(/^Sort/);
+    await choose('Name');
+
+    await expectPoleRows(['Pole 2', 'Pole 3', 'Pole 10', 'Unnamed point']);
+  });
+
+  test('sorts by the distance from the user', async () => {
+    const phone = await openFeatureList();
+    const [longitude, latitude] = offsetPosition([180, 0]);
+    await emitFix(phone, { longitude, latitude });
+
+    await press(/^Sort/);
+    await choose('Distance from you');
+
+    await expectPoleRows(['Pole 2', 'Pole 3', 'Unnamed point', 'Pole 10']);
+  });
+
+  test('opens the card of a pressed row', async () => {
+    await openFeatureList();
+
+    await press(/^Pole 2/);
+
+    expect(await screen.findByRole('heading', { name: 'Pole 2' })).toBeOnTheScreen();
+  });
+
+  test('keeps its filter across a visit to a card', async () => {
+    await openFeatureList();
+    await filterGoodPoles();
+
+    await press(/^Pole 3/, 'Close', 'Project menu', /^Features/);
+
+    await expectPoleRows(['Pole 3', 'Pole 10']);
+  });
+
+  test('highlights the filtered features on the map', async () => {
+    await openFeatureList();
+    await filterGoodPoles();
+
+    await press('Show on map');
+
+    await waitFor(() => expect(getMapFeatures('search-results')).toHaveLength(2));
+    expect(validateMapStyle()).toEqual([]);
+  });
+});
+
+describe('selection', () => {
+  test('selects the features beyond the loaded page too', async () => {
+    const phone = await createPhoneWithSurvey();
+    await createFeatures(phone.storage, phone.layers[0].id, Array(150).fill(createPoint()));
+    await openFeatureList(phone);
+
+    await press('Select', 'All');
+
+    expect(await screen.findByText('154 selected')).toBeOnTheScreen();
+  });
+
+  test('ends when the filter changes', async () => {
+    await openFeatureList();
+    await selectAll(4);
+
+    await filterGoodPoles();
+
+    expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
+  });
+
+  test('sets a value on the filtered features only', async () => {
+    const phone = await openFeatureList();
+    const [poles] = phone.layers;
+    await filterGoodPoles();
+    await selectAll(2);
+
+    await press('Set value', 'Height');
+    await typeText('Height', '7');
+    await press('Set on 2 points');
+
+    await screen.findByText('2 points changed');
+    expect(await readFieldValues(phone, poles, poles.fields[1])).toEqual([undefined, 7, 12, 7]);
+  });
+
+  test('sets a choice from a long list', async () => {
+    await openFeatureList();
+    await switchLayer(/^Fields/);
+    await screen.findByText('Home field');
+    await selectAll(3);
+
+    await press('Set value', 'Crop', /^Crop/);
+    await choose('Maize');
+    await press('Set on 3 polygons');
+
+    expect(await screen.findByText('2 polygons changed')).toBeOnTheScreen();
+  });
+
+  test('deletes the selected features', async () => {
+    await openFeatureList();
+    await press('Select');
+    await choose(/^Pole 2/, 'checkbox');
+
+    await press('Delete');
+
+    await expectPoleRows(['Unnamed point', 'Pole 3', 'Pole 10']);
+  });
+
+  test('restores deleted features with Undo', async () => {
+    await openFeatureList();
+    await selectAll(4);
+    await press('Delete');
+    await screen.findByText('Nothing in this layer yet.');
+
+    await press('Undo');
+
+    await waitFor(() => expect(screen.getByText('4 points')).toBeOnTheScreen());
+  });
+});
+
+describe('summary', () => {
+  test('shows the progress', async () => {
+    await openFeatureList();
+
+    await press('Summary');
+
+    expect(await screen.findByText('3 of 4 complete')).toBeOnTheScreen();
+  });
+
+  test('shows the mean of a number field', async () => {
+    await openFeatureList();
+
+    await press('Summary');
+
+    expect(await screen.findByText('10.5')).toBeOnTheScreen();
+  });
+
+  test('totals the area by a choice', async () => {
+    await openFeatureList();
+    await switchLayer(/^Fields/);
+
+    await press('Summary');
+
+    expect(await screen.findByRole('button', { name: /^Wheat, 6.0\d ha, 75%/ })).toBeOnTheScreen();
+  });
+
+  test('lists the features of a pressed bar', async () => {
+    await openFeatureList();
+
+    await press('Summary', /^Leaning/);
+
+    await expectPoleRows(['Pole 2']);
+  });
+});
+
+describe('buffer', () => {
+  async function bufferPoles(distanceText) {
+    await press('Summary', 'Buffer this layer');
+    await typeText(/^Distance, /, distanceText);
+    await press('Create buffer');
+  }
+
+  test('ends on the map with a polygon for each feature', async () => {
+    await openFeatureList();
+
+    await bufferPoles('10');
+
+    await screen.findByRole('heading', { name: 'Poles, 10 m buffer' });
+    await waitFor(() => expect(getMapFeatures('result-shapes')).toHaveLength(4));
+  });
+
+  test('reads the distance in feet with imperial units', async () => {
+    const phone = await createPhoneWithSurvey();
+    await updateSettings(phone.storage, { units: 'imperial' });
+    await openFeatureList(phone);
+
+    await bufferPoles('100');
+
+    await screen.findByRole('heading', { name: 'Poles, 100 ft buffer' });
+    const buffers = listLayers(phone.storage, phone.projectId).find(({ name }) =>
+      name.endsWith('buffer'),
+    );
+    expect(buffers.statistics.areaM2 / (4 * Math.PI * 30.48 ** 2)).toBeCloseTo(1, 2);
+  });
+
+  test('refuses a distance of zero', async () => {
+    await openFeatureList();
+
+    await bufferPoles('0');
+
+    expect(screen.getByText('Enter a distance from 0.1 m to 100 km.')).toBeOnTheScreen();
+  });
+
+  test('keeps the distance when the buffer fails', async () => {
+    const phone = await createPhoneWithSurvey();
+    await createFeatures(phone.storage, phone.layers[0].id, [createPoint(0, 89.9999)]);
+    await openFeatureList(phone);
+
+    await bufferPoles('500');
+
+    await screen.findByText('This buffer can’t be drawn.');
+    expect(screen.getByLabelText('Distance, m')).toHaveDisplayValue('500');
+  });
+});

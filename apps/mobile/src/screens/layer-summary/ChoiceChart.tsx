@@ -1,0 +1,131 @@
+import { summarizeChoices } from '@offline-mapper/core/analysis/layer-summary.ts';
+import type { GeometryType } from '@offline-mapper/core/geo/types.ts';
+import type { Field } from '@offline-mapper/core/model/field.ts';
+import { getFeatureColor, type Layer } from '@offline-mapper/core/model/layer.ts';
+import type { ValueCondition } from '@offline-mapper/core/storage/feature-list.ts';
+import { useCallback, useState, type ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { useAsyncValue } from '../../hooks/use-async-value.ts';
+import { useFormatter } from '../../hooks/use-formatter.ts';
+import { useStorage } from '../../state/app-context.ts';
+import { formatNumber } from '../../text/numbers.ts';
+import { joinQuantity, type Formatter } from '../../text/quantities.ts';
+import { ErrorNotice } from '../../ui/ErrorNotice.tsx';
+import { Notice } from '../../ui/Notice.tsx';
+import { OptionButtons } from '../../ui/OptionButtons.tsx';
+import { useColors } from '../../ui/theme.ts';
+import { ChoiceBar } from './ChoiceBar.tsx';
+import { SummaryCard } from './SummaryCard.tsx';
+
+type Metric = 'featureCount' | 'lengthM' | 'areaM2';
+
+const METRIC_LABELS: Record<Metric, string> = {
+  featureCount: 'Count',
+  lengthM: 'Length',
+  areaM2: 'Area',
+};
+
+const DEFAULT_METRICS: Record<GeometryType, Metric> = {
+  point: 'featureCount',
+  line: 'lengthM',
+  polygon: 'areaM2',
+};
+
+function formatAmount(amount: number, metric: Metric, formatter: Formatter): string {
+  if (metric === 'featureCount') return formatNumber(amount);
+  return joinQuantity(
+    metric === 'areaM2' ? formatter.formatArea(amount) : formatter.formatDistance(amount),
+  );
+}
+
+interface ChoiceChartProps {
+  layer: Layer;
+  /** Called with the condition that selects the features of a pressed bar. */
+  onSelect: (condition: ValueCondition) => void;
+}
+
+function ChoiceBars({
+  layer,
+  field,
+  metric,
+  onSelect,
+}: ChoiceChartProps & { field: Field; metric: Metric }): ReactNode {
+  const storage = useStorage();
+  const formatter = useFormatter();
+  const colors = useColors();
+  const { value: rows, error } = useAsyncValue(
+    useCallback(() => summarizeChoices(storage, layer.id, field), [storage, layer, field]),
+  );
+  if (error !== null) return <ErrorNotice error={error} />;
+  if (rows === undefined) return <ActivityIndicator aria-label="Loading" color={colors.text} />;
+
+  const total = rows.reduce((sum, row) => sum + row[metric], 0);
+  const maxAmount = Math.max(...rows.map((row) => row[metric]));
+  // Largest first, and the features without a choice last.
+  const sortedRows = [...rows].sort(
+    (first, second) =>
+      Number(first.choice === null) - Number(second.choice === null) ||
+      second[metric] - first[metric],
+  );
+  return (
+    <View>
+      {sortedRows.map(({ choice, [metric]: amount }) => (
+        <ChoiceBar
+          key={choice?.id ?? ''}
+          label={choice?.label ?? 'No value'}
+          valueText={formatAmount(amount, metric, formatter)}
+          color={getFeatureColor({ ...layer, colorFieldId: field.id }, choice?.id)}
+          share={total > 0 ? amount / total : 0}
+          lengthFraction={total > 0 ? amount / maxAmount : 0}
+          onPress={() => onSelect({ kind: 'equals', fieldId: field.id, value: choice?.id ?? null })}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** A bar chart of the layer's count, length or area by one of its choice fields. */
+export function ChoiceChart({ layer, onSelect }: ChoiceChartProps): ReactNode {
+  const defaultMetric = DEFAULT_METRICS[layer.geometryType];
+  const [metric, setMetric] = useState(defaultMetric);
+  const [fieldId, setFieldId] = useState(layer.colorFieldId);
+  const choiceFields = layer.fields.filter(({ type }) => type === 'choice');
+  const field = choiceFields.find(({ id }) => id === fieldId) ?? choiceFields[0];
+
+  if (field === undefined) {
+    return (
+      <Notice
+        tone="neutral"
+        title="No chart for this layer"
+        detail="Add a choice field, such as a crop or a condition, to compare totals by it."
+      />
+    );
+  }
+  return (
+    <SummaryCard
+      title={`${METRIC_LABELS[metric]} by ${field.label}`}
+      subtitle="Tap a bar to list its features."
+    >
+      {choiceFields.length > 1 && (
+        <OptionButtons
+          label="Field"
+          options={choiceFields.map(({ id, label }) => ({ value: id, label }))}
+          selectedValue={field.id}
+          onSelect={setFieldId}
+        />
+      )}
+      {defaultMetric !== 'featureCount' && (
+        <OptionButtons
+          label="Total"
+          options={[defaultMetric, 'featureCount' as const].map((value) => ({
+            value,
+            label: METRIC_LABELS[value],
+          }))}
+          selectedValue={metric}
+          onSelect={setMetric}
+        />
+      )}
+      <ChoiceBars key={field.id} layer={layer} field={field} metric={metric} onSelect={onSelect} />
+    </SummaryCard>
+  );
+}

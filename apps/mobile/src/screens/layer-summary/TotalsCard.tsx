@@ -1,0 +1,51 @@
+import type { Layer } from '@offline-mapper/core/model/layer.ts';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useFormatter } from '../../hooks/use-formatter.ts';
+import { GEOMETRY_LABELS } from '../../text/features.ts';
+import { formatNumber, formatPercent } from '../../text/numbers.ts';
+import { LayerTile } from '../../ui/LayerTile.tsx';
+import { Measurement } from '../../ui/Measurement.tsx';
+import { ProgressBar } from '../../ui/ProgressBar.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { SPACE } from '../../ui/tokens.ts';
+import { FigureRow, SummaryCard } from './SummaryCard.tsx';
+
+export function TotalsCard({ layer }: { layer: Layer }): ReactNode {
+  const { formatArea, formatDistance } = useFormatter();
+  const { featureCount, completeCount, lengthM, areaM2 } = layer.statistics;
+  // Rounded down, so that 100% means that nothing is left.
+  const completeFraction = Math.floor((100 * completeCount) / featureCount) / 100;
+  return (
+    <SummaryCard title={layer.name} leading={<LayerTile layer={layer} />}>
+      <FigureRow>
+        <Measurement
+          size="medium"
+          quantity={{ value: formatNumber(featureCount), unit: '' }}
+          label={GEOMETRY_LABELS[layer.geometryType] + (featureCount === 1 ? '' : 's')}
+        />
+        {layer.geometryType === 'line' && (
+          <Measurement size="medium" quantity={formatDistance(lengthM)} label="Total length" />
+        )}
+        {layer.geometryType === 'polygon' && (
+          <Measurement size="medium" quantity={formatArea(areaM2)} label="Total area" />
+        )}
+      </FigureRow>
+      <View style={styles.progress}>
+        <View style={styles.progressTexts}>
+          <Text variant="bodyStrong" style={styles.progressLabel}>
+            {`${formatNumber(completeCount)} of ${formatNumber(featureCount)} complete`}
+          </Text>
+          <Text color="textSecondary">{formatPercent(completeFraction)}</Text>
+        </View>
+        <ProgressBar label="Complete features" fraction={completeFraction} color="success" />
+      </View>
+    </SummaryCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { gap: SPACE.sm },
+  progressTexts: { flexDirection: 'row', gap: SPACE.md },
+  progressLabel: { flex: 1 },
+});
