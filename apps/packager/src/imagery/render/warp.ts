@@ -77,30 +77,70 @@ function sharpenAlpha(pixel: number, patch: Patch, x: number, y: number): number
   return pixel >>> 24 >= MIN_COVERAGE * peakAlpha ? replaceAlpha(pixel, peakAlpha) : 0;
 }
 
-/** Draws `row` from the line between `start` and `end`, the positions of its outer edges. */
-function warpRow(patch: Patch, start: PixelPoint, end: PixelPoint, row: Int32Array): void {
-  const { pixels, width, height } = patch;
-  const { length } = row;
+/** Evenly spaced fixed-point positions, relative to the centre of a patch's first pixel. */
+interface Scanline {
+  x: number;
+  y: number;
+  stepX: number;
+  stepY: number;
+  length: number;
+}
+
+/** `start` and `end` are the positions of the outer edges of the first and last pixel. */
+function createScanline(
+  patch: Patch,
+  start: PixelPoint,
+  end: PixelPoint,
+  length: number,
+): Scanline {
   const stepX = Math.round(((end.x - start.x) / length) * FIXED_ONE) | 0;
   const stepY = Math.round(((end.y - start.y) / length) * FIXED_ONE) | 0;
-  let x = Math.round((start.x - patch.left - 0.5) * FIXED_ONE + stepX / 2) | 0;
-  let y = Math.round((start.y - patch.top - 0.5) * FIXED_ONE + stepY / 2) | 0;
+  const x = Math.round((start.x - patch.left - 0.5) * FIXED_ONE + stepX / 2) | 0;
+  const y = Math.round((start.y - patch.top - 0.5) * FIXED_ONE + stepY / 2) | 0;
+  return { x, y, stepX, stepY, length };
+}
+
+const sampledRow = new Int32Array(TILE_SIZE_PX);
+
+/** Fills `sampledRow`, and returns whether all of it is opaque. Most of the time is spent here. */
+function sampleRow({ pixels, width, height }: Patch, scanline: Scanline): boolean {
+  const { stepX, stepY, length } = scanline;
+  let { x, y } = scanline;
+  let commonBits = -1;
   for (let index = 0; index < length; index++, x = (x + stepX) | 0, y = (y + stepY) | 0) {
     const column = x >> 16;
-    const line = y >> 16;
-    if (column < 0 || line < 0 || column >= width - 1 || line >= height - 1) continue;
-    const pixel = interpolatePixel(
-      pixels,
-      Math.imul(line, width) + column,
-      width,
-      (x >> 8) & 0xff,
-      (y >> 8) & 0xff,
-    );
+    const row = y >> 16;
+    const isInside = column >= 0 && row >= 0 && column < width - 1 && row < height - 1;
+    const pixel = isInside
+      ? interpolatePixel(
+          pixels,
+          Math.imul(row, width) + column,
+          width,
+          (x >> 8) & 0xff,
+          (y >> 8) & 0xff,
+        )
+      : 0;
+    sampledRow[index] = pixel;
+    commonBits &= pixel;
+  }
+  return commonBits >>> 24 === 0xff;
+}
+
+function compositeRow(
+  patch: Patch,
+  scanline: Scanline,
+  tilePixels: Int32Array,
+  offset: number,
+): void {
+  const { x, y, stepX, stepY, length } = scanline;
+  for (let index = 0; index < length; index++) {
+    const pixel = sampledRow[index] ?? 0;
     if (pixel >>> 24 === 0xff) {
-      row[index] = pixel;
+      tilePixels[offset + index] = pixel;
     } else if (pixel >>> 24 > 0) {
-      const overlay = sharpenAlpha(pixel, patch, x, y);
-      row[index] = overlay + scalePixel(row[index] ?? 0, 0xff - (overlay >>> 24));
+      const overlay = sharpenAlpha(pixel, patch, x + index * stepX, y + index * stepY);
+      const background = tilePixels[offset + index] ?? 0;
+      tilePixels[offset + index] = overlay + scalePixel(background, 0xff - (overlay >>> 24));
     }
   }
 }
@@ -112,14 +152,14 @@ export function interpolatePoint(from: PixelPoint, to: PixelPoint, fraction: num
 /** Resamples `patch` bilinearly and draws it over what `cell` of the tile already shows. */
 export function warpCell(patch: Patch, cell: Cell, tilePixels: Int32Array): void {
   const [topLeft, topRight, bottomLeft, bottomRight] = cell.corners;
+  const cellRow = sampledRow.subarray(0, cell.size);
   for (let rowIndex = 0; rowIndex < cell.size; rowIndex++) {
     const fraction = (rowIndex + 0.5) / cell.size;
     const offset = (cell.top + rowIndex) * TILE_SIZE_PX + cell.left;
-    warpRow(
-      patch,
-      interpolatePoint(topLeft, bottomLeft, fraction),
-      interpolatePoint(topRight, bottomRight, fraction),
-      tilePixels.subarray(offset, offset + cell.size),
-    );
+    const start = interpolatePoint(topLeft, bottomLeft, fraction);
+    const end = interpolatePoint(topRight, bottomRight, fraction);
+    const scanline = createScanline(patch, start, end, cell.size);
+    if (sampleRow(patch, scanline)) tilePixels.set(cellRow, offset);
+    else compositeRow(patch, scanline, tilePixels, offset);
   }
 }
