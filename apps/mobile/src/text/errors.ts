@@ -61,6 +61,11 @@ function describeFailure(failure: Failure): Message {
         title: 'Only raster tile MBTILES are supported.',
         detail: 'Ask for this map with PNG, JPEG or WebP tiles.',
       };
+    case 'packageTooNew':
+      return {
+        title: 'Update the app to open this map.',
+        detail: 'It was made with a newer version of Map Packager.',
+      };
     case 'mapInUse':
       return {
         title: `This map is used by ${formatCount(failure.projectCount, 'project')}.`,

@@ -20,6 +20,7 @@ export type Failure =
   | { code: 'incompleteShapefile' }
   | { code: 'importLimitExceeded'; limit: ImportLimit; maxValue: number }
   | { code: 'unsupportedTileFormat' }
+  | { code: 'packageTooNew' }
   | { code: 'mapInUse'; projectCount: number }
   | { code: 'notFound' }
   | { code: 'invalidInput' }

@@ -1,13 +1,18 @@
 import type { Field } from '../model/field.ts';
 import type { Layer } from '../model/layer.ts';
+import { delimitValue, formatTokens } from '../model/search-index.ts';
 import { normalizeText } from '../model/search-text.ts';
-import { getTokenPrefix, VALUE_END, VALUE_START } from '../storage/schema/search.ts';
 import { matchesPhrase, type Precision, type Tier } from './query.ts';
 
-function formatPhrase(tokenPrefix: string, phrase: string, precision: Precision): string {
-  const text = precision === 'exact' ? `${VALUE_START} ${phrase} ${VALUE_END}` : phrase;
-  const tokens = text.split(' ').map((word) => tokenPrefix + word);
-  return `"${tokens.join(' ').replaceAll('"', '""')}"${precision === 'prefix' ? '*' : ''}`;
+function formatPhrase(
+  layerKey: number,
+  field: Field,
+  phrase: string,
+  precision: Precision,
+): string {
+  const words = precision === 'exact' ? delimitValue(phrase) : phrase;
+  const tokens = formatTokens(layerKey, field.id, words);
+  return `"${tokens.replaceAll('"', '""')}"${precision === 'prefix' ? '*' : ''}`;
 }
 
 /** A choice is indexed by its id, so labels are matched here and their ids looked up. */
@@ -17,11 +22,10 @@ function listFieldPhrases(
   phrase: string,
   precision: Precision,
 ): string[] {
-  const tokenPrefix = getTokenPrefix(layerKey, field.id);
-  if (field.type !== 'choice') return [formatPhrase(tokenPrefix, phrase, precision)];
+  if (field.type !== 'choice') return [formatPhrase(layerKey, field, phrase, precision)];
   return field.choices
     .filter(({ label }) => matchesPhrase(normalizeText(label), phrase, precision))
-    .map(({ id }) => formatPhrase(tokenPrefix, normalizeText(id), 'exact'));
+    .map(({ id }) => formatPhrase(layerKey, field, normalizeText(id), 'exact'));
 }
 
 export function listTierFields({ fields, titleFieldId }: Layer, { isTitleOnly }: Tier): Field[] {

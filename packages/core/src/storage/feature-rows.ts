@@ -1,10 +1,5 @@
-import { calculateBounds, wrapBounds } from '../geo/bounds.ts';
-import {
-  calculateAreaM2,
-  calculateLengthM,
-  getGeometryType,
-  listPositions,
-} from '../geo/geometry.ts';
+import { getGeometryType } from '../geo/geometry.ts';
+import { toGeometryColumns } from '../geo/geometry-columns.ts';
 import {
   deriveStatus,
   type Feature,
@@ -13,7 +8,6 @@ import {
 } from '../model/feature.ts';
 import type { LayerDefinition } from '../model/layer.ts';
 import { normalizeAttributes } from '../model/search-text.ts';
-import { getGridCell } from './spatial-grid.ts';
 import type { Columns } from './sql.ts';
 
 /** Selects a `FeatureRow` from `features` joined with `layers`. */
@@ -71,21 +65,10 @@ export function toFeatureColumns(content: FeatureContent, layer: LayerDefinition
   if (getGeometryType(geometry) !== layer.geometryType) {
     throw new TypeError(`geometry must be a ${layer.geometryType}, received ${geometry.type}`);
   }
-  const positions = listPositions(geometry);
-  const bounds = wrapBounds(calculateBounds(positions));
-  const [west, south, east, north] = bounds;
   return {
     ...toAttributeColumns(content, layer),
-    geometry: JSON.stringify(geometry),
+    ...toGeometryColumns(geometry),
     accuracy_m: content.accuracyM,
     heading_deg: content.headingDeg,
-    grid_cell: getGridCell(bounds),
-    west,
-    south,
-    east,
-    north,
-    vertex_count: positions.length,
-    length_m: calculateLengthM(geometry),
-    area_m2: calculateAreaM2(geometry),
   };
 }

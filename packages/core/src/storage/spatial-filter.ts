@@ -1,6 +1,6 @@
 import type { Bounds } from '../geo/types.ts';
 import type { SqlValue } from '../io/sqlite.ts';
-import { listCellRanges, listSearchBoxes, type CellRange } from './spatial-grid.ts';
+import { listCellRanges, listSearchBoxes, type CellRange } from '../geo/spatial-grid.ts';
 
 /** A `FROM … WHERE …` clause over `layers` and `features`, with its parameters. */
 export interface SpatialFilter {

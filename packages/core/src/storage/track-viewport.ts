@@ -4,7 +4,7 @@ import type { Bounds, Position } from '../geo/types.ts';
 import type { Track } from '../model/track.ts';
 import type { Storage } from './context.ts';
 import { getEntity } from './entity-store.ts';
-import { listSearchBoxes } from './spatial-grid.ts';
+import { listSearchBoxes } from '../geo/spatial-grid.ts';
 import { queryOne } from './sql.ts';
 import {
   CHUNK_POINT_COUNT,

@@ -1,15 +1,6 @@
-/*
- * The index holds the features that are not deleted. Each token is `layerKey_fieldId_word`, so a
- * query reads nothing of other projects, and no change to a layer's fields needs reindexing.
- */
+import { SEARCH_INDEX_TABLE, VALUE_END, VALUE_START } from '../../model/search-index.ts';
 
-/** Tokens before and after each value, by which a query matches a whole value. */
-export const VALUE_START = '^';
-export const VALUE_END = '$';
-
-export function getTokenPrefix(layerKey: number, fieldId: string): string {
-  return `${layerKey}_${fieldId}_`;
-}
+/* The index holds the features that are not deleted. The triggers do what `formatTokens` does. */
 
 /** Adds the trigger's `NEW` row to the index, or removes its `OLD` row. */
 function buildIndexUpdate(row: 'NEW' | 'OLD'): string {
@@ -24,9 +15,7 @@ function buildIndexUpdate(row: 'NEW' | 'OLD'): string {
 }
 
 export const SEARCH_TABLES = `
-CREATE VIRTUAL TABLE feature_search USING fts5 (
-  tokens, content = '', columnsize = 0, tokenize = "ascii tokenchars '_${VALUE_START}${VALUE_END}'"
-);
+${SEARCH_INDEX_TABLE}
 
 CREATE TRIGGER search_feature_inserted AFTER INSERT ON features BEGIN
   ${buildIndexUpdate('NEW')}

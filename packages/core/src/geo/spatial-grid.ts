@@ -1,5 +1,5 @@
-import { shiftBounds, wrapBounds } from '../geo/bounds.ts';
-import type { Bounds } from '../geo/types.ts';
+import { shiftBounds, wrapBounds } from './bounds.ts';
+import type { Bounds } from './types.ts';
 
 /*
  * The phone's SQLite has no R*Tree. Instead a feature is indexed by one grid cell: at the finest

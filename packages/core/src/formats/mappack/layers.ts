@@ -1,0 +1,57 @@
+import { type } from 'arktype';
+import type { GeometryType } from '../../geo/types.ts';
+import type { SqlExecutor } from '../../io/sqlite.ts';
+import type { DataFieldType } from '../dataset.ts';
+import { createCorruptFileError } from '../mbtiles/errors.ts';
+
+export interface PackageField {
+  id: string;
+  label: string;
+  type: DataFieldType;
+}
+
+export interface PackageLayer {
+  key: number;
+  id: string;
+  name: string;
+  geometryType: GeometryType;
+  /** `#RRGGBB`. */
+  color: string;
+  fields: PackageField[];
+  titleFieldId: string | null;
+  featureCount: number;
+}
+
+/** A field id becomes part of search tokens and JSON paths. */
+const FIELD_ID_PATTERN = /^[a-z\d]+$/;
+
+const layerSchema = type({
+  key: 'number.integer',
+  id: 'string.uuid',
+  name: 'string > 0',
+  geometryType: "'point' | 'line' | 'polygon'",
+  color: /^#[\dA-Fa-f]{6}$/,
+  fields: type('string.json.parse').to(
+    type({
+      id: FIELD_ID_PATTERN,
+      label: 'string',
+      type: "'text' | 'number' | 'date' | 'dateTime'",
+    }).array(),
+  ),
+  titleFieldId: type(FIELD_ID_PATTERN).or('null'),
+  featureCount: 'number.integer >= 0',
+});
+
+/** Returns the vector layers from the top down. Throws `corruptFile` for an invalid row. */
+export async function readPackageLayers(sql: SqlExecutor): Promise<PackageLayer[]> {
+  const rows = await sql.query<object>(
+    `SELECT key, id, name, geometry_type AS geometryType, color, fields,
+       title_field_id AS titleFieldId, feature_count AS featureCount
+     FROM layers ORDER BY key`,
+  );
+  return rows.map((row) => {
+    const layer = layerSchema({ ...row });
+    if (layer instanceof type.errors) throw createCorruptFileError(`layers: ${layer.summary}`);
+    return layer;
+  });
+}
