@@ -78,3 +78,14 @@ test('bookmarks and identify', async ({ app, map, capture }) => {
   await expect(app.getText(/features here$/)).toBeVisible();
   await capture('tools-4-identified');
 });
+
+test('map tools in landscape', async ({ app, page, capture }) => {
+  await app.startSampleProject(DEVICE_STATE);
+  await page.setViewportSize({ width: 844, height: 390 });
+  await app.press('Search');
+  await app.getTextField('Search this project').fill('field');
+  await app.press('Show on map');
+  await capture('wide-1-search');
+  await app.press('Close search', 'Tools', /^Marks/);
+  await capture('wide-2-marks');
+});

@@ -64,7 +64,7 @@ export function MarksPanel({
     if (failedCount > 0) {
       return {
         tone: 'danger',
-        text: `${formatCount(failedCount, 'mark')} not saved. Check your phone’s free space, then try again.`,
+        text: `${formatCount(failedCount, 'mark')} not saved. Storage may be full.`,
       };
     }
     if (!areMarksVisible)

@@ -1,5 +1,6 @@
 import { createBookmark, listBookmarks } from '@offline-mapper/core/storage/bookmarks.ts';
 import { getEntity } from '@offline-mapper/core/storage/entity-store.ts';
+import { listNewestFeatures } from '@offline-mapper/core/storage/feature-queries.ts';
 import { createFeature } from '@offline-mapper/core/storage/features.ts';
 import { createMark } from '@offline-mapper/core/storage/marks.ts';
 import { createFeatureContent, createPoint } from '@offline-mapper/core/testing/factories.ts';
@@ -167,6 +168,17 @@ describe('search', () => {
     await press('Go there');
 
     expect(await screen.findByRole('heading', { name: '51.500000, 4.250000' })).toBeOnTheScreen();
+  });
+
+  test('adds a point at typed coordinates', async () => {
+    const phone = await openSurvey();
+    await searchFor('51.5, 4.25');
+
+    await press('Add point', 'Save');
+
+    await screen.findByText(/ saved$/);
+    const features = await listNewestFeatures(phone.storage, getLayer(phone, 'point').id, 3);
+    expect(features.map(({ geometry }) => geometry)).toContainEqual(createPoint(4.25, 51.5));
   });
 
   test('lets the user choose what the S of a UTM text means', async () => {
