@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Quantity } from '../text/quantities.ts';
 import { Text } from './Text.tsx';
 import { FONT_FAMILY, type ColorName } from './tokens.ts';
@@ -9,6 +9,8 @@ const SIZES = {
   medium: { fontSize: 36, lineHeight: 40, unitFontSize: 16 },
   large: { fontSize: 52, lineHeight: 56, unitFontSize: 20 },
 };
+
+const MAX_FONT_SCALE = 1.4;
 
 interface MeasurementProps {
   quantity: Quantity;
@@ -25,16 +27,19 @@ export function Measurement({
   isOnToolbar,
 }: MeasurementProps): ReactNode {
   const { fontSize, lineHeight, unitFontSize } = SIZES[size];
+  const { fontScale } = useWindowDimensions();
   const secondaryColor: ColorName = isOnToolbar ? 'onToolbarSecondary' : 'textSecondary';
   return (
     <View>
       <Text
         color={isOnToolbar ? 'onToolbar' : 'text'}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={{
           fontFamily: FONT_FAMILY.bold,
           fontSize,
           lineHeight,
+          // The smaller unit shifts the line box, which would misalign figures with and without one.
+          height: lineHeight * Math.min(fontScale, MAX_FONT_SCALE),
           letterSpacing: -0.5,
           fontVariant: ['tabular-nums'],
         }}
@@ -44,7 +49,7 @@ export function Measurement({
           <Text
             variant="captionStrong"
             color={secondaryColor}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={{ fontSize: unitFontSize, lineHeight, letterSpacing: 0 }}
           >
             {` ${quantity.unit}`}

@@ -37,7 +37,7 @@ export function AccuracyChip(): ReactNode {
   if (!hasSignal)
     return (
       <MapChip
-        label="Finding GPS…"
+        label="No GPS"
         leading={<Icon icon={Satellite} color="textSecondary" size={18} />}
         onPress={onPress}
       />
