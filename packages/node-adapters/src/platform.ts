@@ -1,18 +1,9 @@
-import { createHash, randomUUID } from 'node:crypto';
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
-import type { Crypto } from '@offline-mapper/core/io/crypto.ts';
 import type { Platform } from '@offline-mapper/core/io/platform.ts';
+import { nodeCrypto } from './crypto.ts';
 import { createNodeFileSystem } from './file-system.ts';
 import { nodeSqlite } from './sqlite.ts';
-
-const nodeCrypto: Crypto = {
-  createUuid: () => randomUUID(),
-  createSha256() {
-    const hash = createHash('sha256');
-    return { update: (bytes) => void hash.update(bytes), digest: () => hash.digest('hex') };
-  },
-};
 
 /** Returns a platform whose document and cache directories are created in `rootDirectory`. */
 export function createNodePlatform(rootDirectory: string): Platform {

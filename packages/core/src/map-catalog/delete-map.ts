@@ -1,6 +1,7 @@
 import { resolveDocumentPath, type Storage } from '../storage/context.ts';
 import { deleteMapRow } from '../storage/maps.ts';
 import { queryOne } from '../storage/sql.ts';
+import { notifyMapClosing } from './map-closing.ts';
 import { deleteMapFiles, importingMapIds, MAP_DIRECTORY } from './map-files.ts';
 
 interface FilePathRow {
@@ -14,6 +15,7 @@ export async function deleteMap(storage: Storage, mapId: string): Promise<void> 
   );
   // The row goes first: an interruption then leaves an orphan file, never a map without a file.
   await deleteMapRow(storage, mapId);
+  await notifyMapClosing(storage, mapId);
   await deleteMapFiles(storage, row.file_path);
 }
 

@@ -67,6 +67,10 @@ export async function importMap(
       id,
       name: chooseMapName(declaredName, file.name),
       format: 'mbtiles',
+      hasTiles: true,
+      isProtected: false,
+      isLocked: false,
+      unlockedFile: null,
       filePath,
       // Measured now, because an added index enlarges the copy.
       sizeBytes: (await fileSystem.getSizeBytes(path)) ?? 0,

@@ -31,8 +31,15 @@ export function isMapInView(map: BaseMap, camera: Camera, size: Size): boolean {
   );
 }
 
-/** Returns null when the file is missing or cut short. MapLibre Native would abort the process. */
+/**
+ * Returns the path of the map's readable SQLite file. Returns null while the map is locked, and
+ * when the file is missing or cut short, on which MapLibre Native would abort the process.
+ */
 export async function findMapPath(platform: Platform, map: BaseMap): Promise<string | null> {
-  const path = resolveDocumentPath(platform, map.filePath);
-  return (await platform.fileSystem.getSizeBytes(path)) === map.sizeBytes ? path : null;
+  if (map.isLocked) return null;
+  const { path, sizeBytes } = map.unlockedFile ?? {
+    path: resolveDocumentPath(platform, map.filePath),
+    sizeBytes: map.sizeBytes,
+  };
+  return (await platform.fileSystem.getSizeBytes(path)) === sizeBytes ? path : null;
 }

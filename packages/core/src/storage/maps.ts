@@ -1,7 +1,8 @@
-import type { BaseMap } from '../model/base-map.ts';
+import { LOCKED_STATE, type BaseMap, type MapContent } from '../model/base-map.ts';
 import { AppError } from '../model/errors.ts';
 import { parseName } from '../model/name.ts';
 import type { Storage } from './context.ts';
+import { getEntity, setEntities } from './entity-store.ts';
 import { publishRow, type Mirror } from './mirror.ts';
 import { PROJECT_MIRROR } from './project-rows.ts';
 import { insertRow, updateRow } from './sql.ts';
@@ -12,11 +13,7 @@ interface MapRow {
   format: BaseMap['format'];
   file_path: string;
   size_bytes: number;
-  min_zoom: number;
-  max_zoom: number;
-  tile_size: number;
-  bounds: string;
-  attribution: string | null;
+  content: string | null;
   added_at_ms: number;
 }
 
@@ -29,14 +26,30 @@ export const MAP_MIRROR: Mirror<'maps', MapRow> = {
     format: row.format,
     filePath: row.file_path,
     sizeBytes: row.size_bytes,
-    minZoom: row.min_zoom,
-    maxZoom: row.max_zoom,
-    tileSize: row.tile_size,
-    bounds: JSON.parse(row.bounds),
-    attribution: row.attribution,
     addedAtMs: row.added_at_ms,
+    isProtected: row.content === null,
+    ...(row.content === null
+      ? LOCKED_STATE
+      : { ...(JSON.parse(row.content) as MapContent), isLocked: false, unlockedFile: null }),
   }),
 };
+
+function serializeContent(content: MapContent): string {
+  const { hasTiles, minZoom, maxZoom, tileSize, bounds, attribution } = content;
+  return JSON.stringify({ hasTiles, minZoom, maxZoom, tileSize, bounds, attribution });
+}
+
+/** Throws `notFound` unless the map is in the catalog. */
+export function getMap({ store }: Storage, mapId: string): BaseMap {
+  const map = getEntity(store, 'maps', mapId);
+  if (!map) throw new AppError({ code: 'notFound' }, `no map has the id ${mapId}`);
+  return map;
+}
+
+/** Changes the map in TinyBase alone, which is the only place where a map is ever unlocked. */
+export function updateMapEntity(storage: Storage, mapId: string, changes: Partial<BaseMap>): void {
+  setEntities(storage.store, 'maps', [{ ...getMap(storage, mapId), ...changes }]);
+}
 
 /** Adds a map to the catalog. Its file must already be complete at `map.filePath`. */
 export function insertMap(storage: Storage, map: BaseMap): Promise<void> {
@@ -47,11 +60,7 @@ export function insertMap(storage: Storage, map: BaseMap): Promise<void> {
       format: map.format,
       file_path: map.filePath,
       size_bytes: map.sizeBytes,
-      min_zoom: map.minZoom,
-      max_zoom: map.maxZoom,
-      tile_size: map.tileSize,
-      bounds: JSON.stringify(map.bounds),
-      attribution: map.attribution,
+      content: map.isProtected ? null : serializeContent(map),
       added_at_ms: map.addedAtMs,
     });
     await publishRow(storage, transaction, MAP_MIRROR, map.id);
@@ -60,7 +69,26 @@ export function insertMap(storage: Storage, map: BaseMap): Promise<void> {
 
 export function renameMap(storage: Storage, mapId: string, name: string): Promise<void> {
   return storage.database.write(async (transaction) => {
-    await updateRow(transaction, 'maps', mapId, { name: parseName(name) });
+    const changes = { name: parseName(name) };
+    await updateRow(transaction, 'maps', mapId, changes);
+    // Publishing the row would lock an unlocked map.
+    transaction.afterCommit(() => updateMapEntity(storage, mapId, changes));
+  });
+}
+
+/** Points the map at its encrypted file, which must be complete, and forgets its content. */
+export function setMapProtected(
+  storage: Storage,
+  mapId: string,
+  file: Pick<BaseMap, 'filePath' | 'sizeBytes'>,
+): Promise<void> {
+  return storage.database.write(async (transaction) => {
+    await updateRow(transaction, 'maps', mapId, {
+      format: 'packaged',
+      file_path: file.filePath,
+      size_bytes: file.sizeBytes,
+      content: null,
+    });
     await publishRow(storage, transaction, MAP_MIRROR, mapId);
   });
 }

@@ -23,11 +23,10 @@ CREATE TABLE maps (
   format TEXT NOT NULL,
   file_path TEXT NOT NULL,
   size_bytes INTEGER NOT NULL,
-  min_zoom INTEGER NOT NULL,
-  max_zoom INTEGER NOT NULL,
-  tile_size INTEGER NOT NULL,
-  bounds TEXT NOT NULL,
-  attribution TEXT,
+  -- MapContent as JSON. NULL for a protected map, whose content is never stored.
+  content TEXT,
+  failed_attempt_count INTEGER NOT NULL DEFAULT 0,
+  last_attempt_at_ms INTEGER NOT NULL DEFAULT 0,
   added_at_ms INTEGER NOT NULL
 ) STRICT;
 
