@@ -10,6 +10,7 @@ import { FeatureFormScreen } from '../screens/feature-form/FeatureFormScreen.tsx
 import { FeaturesScreen } from '../screens/features/FeaturesScreen.tsx';
 import { FieldScreen } from '../screens/field/FieldScreen.tsx';
 import { ImportScreen } from '../screens/import/ImportScreen.tsx';
+import { IncomingFiles } from '../screens/import/IncomingFiles.tsx';
 import { LayerSummaryScreen } from '../screens/layer-summary/LayerSummaryScreen.tsx';
 import { LayerScreen } from '../screens/layer/LayerScreen.tsx';
 import { NewLayerScreen } from '../screens/layer/NewLayerScreen.tsx';
@@ -77,6 +78,7 @@ export function Navigator(): ReactNode {
       </CrashGuard>
       <RecordingController />
       <CaptureRecovery />
+      <IncomingFiles />
     </NavigationContainer>
   );
 }

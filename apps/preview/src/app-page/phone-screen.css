@@ -21,6 +21,11 @@
   filter: drop-shadow(0 0 1px var(--background)) drop-shadow(0 0 1px var(--background))
     drop-shadow(0 0 3px var(--background));
 }
+/* The map screen asks for a light status bar. The stack hides covered screens with this style. */
+body:has(.maplibregl-map:not([style*='display: none'] *)) .status-bar {
+  color: #fff;
+  filter: none;
+}
 .status-bar time {
   flex: 1;
 }

@@ -1,3 +1,4 @@
+import FileInput from 'lucide-react-native/icons/file-input';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash-2';
@@ -11,10 +12,12 @@ import { EmptyState } from '../../ui/EmptyState.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { Page } from '../../ui/Page.tsx';
 import { SPACE } from '../../ui/tokens.ts';
+import { useDataImport } from '../import/use-data-import.ts';
 import { ProjectCard } from './ProjectCard.tsx';
 
 export function ProjectsScreen({ navigation, route }: ScreenProps<'Projects'>): ReactNode {
   const { mapId = null } = route.params;
+  const { pickData } = useDataImport();
   const map = useEntity('maps', mapId);
   const projects = useEntities('projects')
     .filter((project) => mapId === null || project.mapId === mapId)
@@ -31,6 +34,7 @@ export function ProjectsScreen({ navigation, route }: ScreenProps<'Projects'>): 
             label="Recently deleted"
             onPress={() => navigation.navigate('RecentlyDeleted', {})}
           />
+          <IconButton icon={FileInput} label="Import data" onPress={() => pickData(route.params)} />
         </View>
       }
       footer={

@@ -1,5 +1,6 @@
 import type { Project } from '@offline-mapper/core/model/project.ts';
 import { useNavigation } from '@react-navigation/native';
+import FileInput from 'lucide-react-native/icons/file-input';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import Route from 'lucide-react-native/icons/route';
@@ -9,11 +10,13 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useSheets } from '../../../state/app-context.ts';
 import { MenuSheet } from '../../../ui/MenuSheet.tsx';
+import { useDataImport } from '../../import/use-data-import.ts';
 import { BaseMapSheet } from '../../projects/BaseMapSheet.tsx';
 
 export function ProjectMenu({ project }: { project: Project }): ReactNode {
   const navigation = useNavigation();
   const { showSheet } = useSheets();
+  const { pickData } = useDataImport();
   const projectId = project.id;
   return (
     <MenuSheet
@@ -35,6 +38,7 @@ export function ProjectMenu({ project }: { project: Project }): ReactNode {
           label: 'Export',
           onPress: () => navigation.navigate('Export', { projectId }),
         },
+        { icon: FileInput, label: 'Import data', onPress: () => pickData({ projectId }) },
         {
           icon: MapIcon,
           label: 'Base map',

@@ -17,7 +17,7 @@ const EXAMPLE = '47.5012, 10.0034';
 const PROBLEM_TEXTS: Record<CoordinateProblem, string> = {
   empty: 'Enter a latitude and a longitude.',
   unrecognized: `These aren’t coordinates. Write them like ${EXAMPLE}.`,
-  ambiguous: `This can be read in two ways. Use decimal points, like ${EXAMPLE}.`,
+  ambiguous: `This can be read in two ways. Use decimal points, like ${EXAMPLE}. In UTM, write N for north, or the band letter for south.`,
   latitude_out_of_range: 'The latitude comes first, and must be between −90 and 90.',
   longitude_out_of_range: 'The longitude must be between −180 and 180.',
   minutes_or_seconds_out_of_range: 'Minutes and seconds must be less than 60.',
