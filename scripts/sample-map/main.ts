@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { gzipSync } from 'node:zlib';
 import { format } from 'prettier';
+import { writeDataFiles } from './data-files.ts';
 import { drawSheet } from './draw-sheet.ts';
 import { createLandscape } from './landscape.ts';
 import { writeMbtiles, type Tile } from './mbtiles.ts';
@@ -49,6 +50,7 @@ writeMbtiles(
 const project = createSampleProject(landscape.terrain, landscape.fields);
 const projectJson = await format(JSON.stringify(project), { parser: 'json', printWidth: 100 });
 await writeFile(join(OUTPUT_DIRECTORY, 'sample-project.json'), projectJson);
+await writeDataFiles(OUTPUT_DIRECTORY, project);
 
 // Two files that the app rejects. An empty message is a valid vector tile without layers.
 writeMbtiles(

@@ -1,5 +1,8 @@
 export const SAMPLE_FILES = [
   { name: 'sample-map.mbtiles', description: 'A topographic sheet' },
+  { name: 'poles.csv', description: 'A spreadsheet of poles, which asks how to read its dates' },
+  { name: 'walk.gpx', description: 'A track with two waypoints' },
+  { name: 'fields.geojson', description: 'Field boundaries' },
   { name: 'vector-tiles.mbtiles', description: 'Vector tiles, which the app rejects' },
   { name: 'damaged.mbtiles', description: 'A damaged file, which the app rejects' },
 ] as const;

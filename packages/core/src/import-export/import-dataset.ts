@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import type { CreateThumbnail } from '../collection/store-attachment.ts';
 import { createCheckpoint } from '../formats/checkpoint.ts';
-import type { Dataset, DataTrack } from '../formats/dataset.ts';
+import type { DataLayer, Dataset, DataTrack } from '../formats/dataset.ts';
 import { estimateWork, observeDataset } from '../formats/observe-dataset.ts';
 import { requireFreeSpace } from '../io/free-space.ts';
 import { throwIfCancelled, type TaskOptions } from '../io/task.ts';
@@ -53,12 +53,16 @@ function allocateLayerName(name: string, usedNames: Set<string>): string {
   return uniqueName;
 }
 
+/** Returns the file's own colour, else the palette's for the project's layer at `layerIndex`. */
+export function chooseLayerColor({ color }: DataLayer, layerIndex: number): string {
+  return color ?? LAYER_COLORS[layerIndex % LAYER_COLORS.length] ?? LAYER_COLORS[0];
+}
+
 async function stageLayers(context: LayerImport, dataset: Dataset): Promise<string[]> {
   const existingLayers = listLayers(context.storage, context.projectId);
   const usedNames = new Set(existingLayers.map(({ name }) => name.toLowerCase()));
   const layers = dataset.layers.map((layer, index) => {
-    const nextColor = LAYER_COLORS[(existingLayers.length + index) % LAYER_COLORS.length];
-    const color = layer.color ?? nextColor ?? LAYER_COLORS[0];
+    const color = chooseLayerColor(layer, existingLayers.length + index);
     return { ...layer, name: allocateLayerName(layer.name, usedNames), color };
   });
   const layerIds: string[] = [];

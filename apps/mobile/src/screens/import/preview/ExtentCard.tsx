@@ -1,0 +1,86 @@
+import type { ReadDataset } from '@offline-mapper/core/formats/read-dataset.ts';
+import { getBoundsCenter, wrapBounds } from '@offline-mapper/core/geo/bounds.ts';
+import { calculateDistanceM } from '@offline-mapper/core/geo/distance.ts';
+import type { Bounds } from '@offline-mapper/core/geo/types.ts';
+import { chooseLayerColor } from '@offline-mapper/core/import-export/import-dataset.ts';
+import type { BaseMap } from '@offline-mapper/core/model/base-map.ts';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useFormatter } from '../../../hooks/use-formatter.ts';
+import { MapThumbnail } from '../../../map/thumbnail/MapThumbnail.tsx';
+import type { ThumbnailShape } from '../../../map/thumbnail/ShapeOverlay.tsx';
+import { joinQuantity } from '../../../text/quantities.ts';
+import { Badge } from '../../../ui/Badge.tsx';
+import { Card } from '../../../ui/Card.tsx';
+import { Text } from '../../../ui/Text.tsx';
+import { MAP_COLORS, SPACE } from '../../../ui/tokens.ts';
+import { FORMAT_TEXTS } from '../../export/export-text.ts';
+import { describeContent } from '../import-text.ts';
+
+/** Each shape is a native view. */
+const MAX_SHAPE_COUNT = 300;
+
+function listShapes({ layers, tracks }: ReadDataset, firstLayerIndex: number): ThumbnailShape[] {
+  const shapes = [
+    ...layers.flatMap((layer, index) => {
+      const color = chooseLayerColor(layer, firstLayerIndex + index);
+      return layer.sampleGeometries.map((geometry): ThumbnailShape => ({ geometry, color }));
+    }),
+    ...tracks.map(({ samplePositions }): ThumbnailShape => ({
+      geometry: { type: 'LineString', coordinates: samplePositions },
+      color: MAP_COLORS.track,
+    })),
+  ];
+  const stride = Math.ceil(shapes.length / MAX_SHAPE_COUNT);
+  return shapes.filter((_, index) => index % stride === 0);
+}
+
+interface ExtentCardProps {
+  fileName: string;
+  dataset: ReadDataset;
+  bounds: Bounds;
+  map: BaseMap | undefined;
+  /** The target's layer count, which decides the colours. */
+  firstLayerIndex: number;
+}
+
+/** Shows what the file holds and where it lies. */
+export function ExtentCard({
+  fileName,
+  dataset,
+  bounds,
+  map,
+  firstLayerIndex,
+}: ExtentCardProps): ReactNode {
+  const formatter = useFormatter();
+  const shapes = useMemo(() => listShapes(dataset, firstLayerIndex), [dataset, firstLayerIndex]);
+  const [west, south, east, north] = bounds;
+  const diagonalM = calculateDistanceM([west, south], [east, north]);
+  const center = formatter.formatPosition(getBoundsCenter(wrapBounds(bounds)));
+  return (
+    <Card>
+      <MapThumbnail map={map} shapes={shapes} style={styles.thumbnail} />
+      <View style={styles.badge}>
+        <Badge label={FORMAT_TEXTS[dataset.format].name} tone="raised" />
+      </View>
+      <View style={styles.texts}>
+        <Text variant="heading" numberOfLines={2}>
+          {fileName}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {describeContent(dataset)}
+          {diagonalM > 0 && ` · ${joinQuantity(formatter.formatDistance(diagonalM))} across`}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {diagonalM > 0 ? 'Around' : 'At'} {center}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { height: 168 },
+  badge: { position: 'absolute', top: SPACE.md, right: SPACE.md },
+  texts: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, gap: 2 },
+});
