@@ -19,8 +19,8 @@ import type { Geometry, Position } from './types.ts';
 /** Clipper works on integers, so local coordinates are whole millimetres. */
 const MILLIMETERS_PER_METER = 1000;
 
-/** A circle gets about 70 vertices, and 0.13% less than its true area. */
-const ARC_TOLERANCE_RATIO = 0.001;
+/** A circle gets 41 vertices, and 0.4% less than its true area. Time grows with the vertex count. */
+const ARC_TOLERANCE_RATIO = 0.003;
 
 /** An edge of this length is straight to within a few centimetres in the projection too. */
 const MAX_EDGE_DEG = 0.01;
