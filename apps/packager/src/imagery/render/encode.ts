@@ -69,14 +69,14 @@ export async function encodeTiles(
   options: TileOptions,
 ): Promise<EncodedTile[]> {
   const { minZoom, maxZoom, tileFormat, quality } = options;
-  const encodedTiles: EncodedTile[] = [];
+  const encodings: Promise<EncodedTile>[] = [];
   const jpegBatch: RenderedTile[] = [];
   for (const tile of tiles) {
     if (tile.zoom < minZoom || tile.zoom > maxZoom || isTransparent(tile.pixels)) continue;
     const hasTransparency = !isOpaque(tile.pixels);
     const format = selectFormat(tileFormat, tile.isPhotographic, hasTransparency);
     if (format === 'jpeg' && !hasTransparency && quality <= MAX_BATCH_QUALITY) jpegBatch.push(tile);
-    else encodedTiles.push(await encodeTile(tile, format, hasTransparency, quality));
+    else encodings.push(encodeTile(tile, format, hasTransparency, quality));
   }
-  return [...encodedTiles, ...(await encodeJpegTiles(jpegBatch, quality))];
+  return (await Promise.all([...encodings, encodeJpegTiles(jpegBatch, quality)])).flat();
 }
