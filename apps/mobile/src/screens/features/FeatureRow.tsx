@@ -5,6 +5,7 @@ import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../hooks/use-formatter.ts';
+import { formatDateTime } from '../../text/dates.ts';
 import { formatFeatureName } from '../../text/features.ts';
 import { CheckboxMark } from '../../ui/CheckboxRow.tsx';
 import { IconDisc } from '../../ui/IconDisc.tsx';
@@ -29,6 +30,14 @@ interface FeatureRowProps {
   onLongPress: () => void;
 }
 
+function StatusTile({ layer, feature }: Pick<FeatureRowProps, 'layer' | 'feature'>): ReactNode {
+  if (feature.status !== 'complete') {
+    return <IconDisc icon={CircleDashed} color="warning" background="warningSurface" />;
+  }
+  const color = getFeatureColor(layer, feature.attributes[layer.colorFieldId ?? '']);
+  return <LayerTile layer={{ geometryType: layer.geometryType, color }} />;
+}
+
 /** The rows of a list join into one card. */
 export function FeatureRow({
   layer,
@@ -43,7 +52,7 @@ export function FeatureRow({
   const styles = useStyles();
   const formatter = useFormatter();
   const isComplete = feature.status === 'complete';
-  const color = getFeatureColor(layer, feature.attributes[layer.colorFieldId ?? '']);
+  const details = describeFeatureDetails(layer, feature, sort, formatter);
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'checkbox'}
@@ -52,11 +61,12 @@ export function FeatureRow({
       onLongPress={onLongPress}
       style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}
     >
-      {isSelected !== undefined && <CheckboxMark isChecked={isSelected} />}
-      {isComplete ? (
-        <LayerTile layer={{ geometryType: layer.geometryType, color }} />
+      {isSelected === undefined ? (
+        <StatusTile layer={layer} feature={feature} />
       ) : (
-        <IconDisc icon={CircleDashed} color="warning" background="warningSurface" />
+        <View style={styles.checkbox}>
+          <CheckboxMark isChecked={isSelected} />
+        </View>
       )}
       <View style={styles.texts}>
         <Text variant="bodyStrong" numberOfLines={2}>
@@ -68,8 +78,7 @@ export function FeatureRow({
               {STATUS_LABELS.needs_description}
             </Text>
           )}
-          {!isComplete && ' · '}
-          {describeFeatureDetails(layer, feature, sort, formatter)}
+          {isComplete ? details || formatDateTime(feature.createdAtMs) : details && ` · ${details}`}
         </Text>
       </View>
       <DistanceLabel position={feature.position} />
@@ -85,16 +94,18 @@ const useStyles = createStylesHook((colors) =>
       gap: SPACE.md,
       padding: SPACE.md,
       borderWidth: 1,
-      borderTopWidth: 0,
+      borderBottomWidth: 0,
       borderColor: colors.border,
       backgroundColor: colors.surface,
     },
-    firstRow: {
-      borderTopWidth: 1,
-      borderTopLeftRadius: RADIUS.card,
-      borderTopRightRadius: RADIUS.card,
+    firstRow: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+    lastRow: {
+      borderBottomWidth: 1,
+      borderBottomLeftRadius: RADIUS.card,
+      borderBottomRightRadius: RADIUS.card,
     },
-    lastRow: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+    // As large as the tile that it replaces.
+    checkbox: { width: 44, height: 44, alignItems: 'center', justifyContent: 'center' },
     texts: { flex: 1 },
   }),
 );

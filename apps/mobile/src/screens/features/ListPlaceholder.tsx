@@ -46,7 +46,7 @@ export function ListPlaceholder({
     <EmptyState
       icon={FunnelX}
       title="Nothing matches."
-      message="Remove a filter, or choose another layer above."
+      message="Remove a filter or choose another layer."
     />
   );
 }

@@ -16,7 +16,7 @@ interface RangeSheetProps {
 }
 
 function findRangeError({ min, max }: Attributes): string | null {
-  if (min === undefined && max === undefined) return 'Fill in one limit or both.';
+  if (min === undefined && max === undefined) return 'Fill in “From” or “To”.';
   const isReversed = min !== undefined && max !== undefined && min > max;
   return isReversed ? '“To” can’t be less than “From”.' : null;
 }
@@ -47,7 +47,7 @@ export function RangeSheet({ field, secondaryButton, onSubmit }: RangeSheetProps
   return (
     <Sheet
       title={field.label}
-      subtitle="Both limits are included. Either can stay empty."
+      subtitle="Fill in one limit or both."
       footer={
         <ButtonRow>
           {secondaryButton}

@@ -52,7 +52,7 @@ export function SetValueSheet({ layer, featureIds, onSaved }: SetValueSheetProps
     showSheet(
       <ValueSheet
         title="Set a value"
-        subtitle="Replaces the current values. It can’t be undone."
+        subtitle="Replaces their values, with no undo."
         field={field}
         submitLabel={`Set on ${countText}`}
         secondaryButton={<Button label="Clear field" onPress={() => confirmClearing(field)} />}

@@ -3,7 +3,7 @@ import { updateSettings } from '@offline-mapper/core/storage/settings.ts';
 import { createPoint } from '@offline-mapper/core/testing/factories.ts';
 import { offsetPosition } from '@offline-mapper/core/testing/shapes.ts';
 import { createFeatures } from '@offline-mapper/core/testing/storage.ts';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   choose,
   createPhoneWithSurvey,
@@ -21,6 +21,18 @@ import {
 } from '../../../testing/render-app.tsx';
 
 const ALL_POLES = ['Unnamed point', 'Pole 3', 'Pole 2', 'Pole 10'];
+
+/** FlashList's Jest set-up measures every row at this height. */
+const MOCK_ROW_HEIGHT_PX = 100;
+
+function scrollList(y) {
+  const nativeEvent = {
+    contentOffset: { x: 0, y },
+    contentSize: { width: 400, height: 100 * MOCK_ROW_HEIGHT_PX },
+    layoutMeasurement: { width: 400, height: 900 },
+  };
+  return fireEvent.scroll(screen.getByRole('button', { name: 'Filter' }), { nativeEvent });
+}
 
 async function filterGoodPoles() {
   await press('Filter', 'Condition');
@@ -47,6 +59,16 @@ describe('list', () => {
     await act(() => createFeatures(storage, layers[0].id, [createPoint()]));
 
     await waitFor(() => expect(screen.getAllByText('Unnamed point')).toHaveLength(2));
+  });
+
+  test('loads the next page near the end of the loaded rows', async () => {
+    const phone = await createPhoneWithSurvey();
+    await createFeatures(phone.storage, phone.layers[0].id, Array(100).fill(createPoint()));
+    await openFeatureList(phone);
+
+    await scrollList(100 * MOCK_ROW_HEIGHT_PX - 500);
+
+    expect(await screen.findByText('Pole 10')).toBeOnTheScreen();
   });
 
   test('explains an empty layer', async () => {
@@ -199,6 +221,17 @@ describe('selection', () => {
     expect(await screen.findByText('2 polygons changed')).toBeOnTheScreen();
   });
 
+  test('hands the selected features to the export screen', async () => {
+    await openFeatureList();
+    await filterGoodPoles();
+    await selectAll(2);
+
+    await press('Export');
+
+    await screen.findByRole('heading', { name: 'Export selection' });
+    expect(await screen.findByText(/^2 (points|features)/)).toBeOnTheScreen();
+  });
+
   test('deletes the selected features', async () => {
     await openFeatureList();
     await press('Select');
@@ -236,6 +269,15 @@ describe('summary', () => {
     await press('Summary');
 
     expect(await screen.findByText('10.5')).toBeOnTheScreen();
+  });
+
+  test('shows every area of a chart in one unit', async () => {
+    await openFeatureList();
+    await switchLayer(/^Fields/);
+
+    await press('Summary');
+
+    expect(await screen.findByRole('button', { name: /^Oats, 0.00 ha/ })).toBeOnTheScreen();
   });
 
   test('totals the area by a choice', async () => {

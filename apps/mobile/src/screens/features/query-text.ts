@@ -15,7 +15,7 @@ const SORT_DIRECTIONS: Record<FieldType, [ascending: string, descending: string]
 };
 
 /** The second line of a row has room for about this many. */
-const MAX_DETAIL_COUNT = 3;
+const MAX_DETAIL_COUNT = 2;
 
 export function describeDirection(sort: FeatureSort): string {
   switch (sort.by) {
@@ -87,7 +87,7 @@ function describeSortValue(layer: Layer, feature: FeaturePreview, sort: FeatureS
   return sort.by === 'updated' ? formatDateTime(feature.updatedAtMs) : '';
 }
 
-/** Returns what the list is sorted by, the feature's size and its values, or else its age. */
+/** Returns what the list is sorted by, the feature's size and its values. */
 export function describeFeatureDetails(
   layer: Layer,
   feature: FeaturePreview,
@@ -100,5 +100,5 @@ export function describeFeatureDetails(
     describeSize(layer, feature, formatter),
     ...otherFields.map((field) => describeValue(layer, field, feature)),
   ].filter((text) => text !== '');
-  return details.slice(0, MAX_DETAIL_COUNT).join(' · ') || formatDateTime(feature.createdAtMs);
+  return details.slice(0, MAX_DETAIL_COUNT).join(' · ');
 }

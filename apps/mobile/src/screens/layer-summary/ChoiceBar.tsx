@@ -2,11 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatPercent } from '../../text/numbers.ts';
 import { Text } from '../../ui/Text.tsx';
-import { useColors } from '../../ui/theme.ts';
 import { SIZE, SPACE } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 
-const BAR_HEIGHT = 12;
+const BAR_HEIGHT = 16;
 
 interface ChoiceBarProps {
   label: string;
@@ -27,7 +26,6 @@ export function ChoiceBar({
   lengthFraction,
   onPress,
 }: ChoiceBarProps): ReactNode {
-  const { surfaceMuted } = useColors();
   const shareText = formatPercent(share);
   return (
     <Touchable
@@ -46,13 +44,7 @@ export function ChoiceBar({
           {shareText}
         </Text>
       </View>
-      <View style={[styles.track, { backgroundColor: surfaceMuted }]}>
-        {lengthFraction > 0 && (
-          <View
-            style={[styles.bar, { width: `${lengthFraction * 100}%`, backgroundColor: color }]}
-          />
-        )}
-      </View>
+      <View style={[styles.bar, { width: `${lengthFraction * 100}%`, backgroundColor: color }]} />
     </Touchable>
   );
 }
@@ -63,7 +55,6 @@ const styles = StyleSheet.create({
   label: { flex: 1 },
   figure: { fontVariant: ['tabular-nums'] },
   share: { minWidth: 40, textAlign: 'right' },
-  track: { height: BAR_HEIGHT, borderRadius: SPACE.xs },
-  // The smallest value stays visible.
-  bar: { height: BAR_HEIGHT, minWidth: SPACE.xs, borderRadius: SPACE.xs },
+  // Even zero leaves a stub, which marks the axis.
+  bar: { height: BAR_HEIGHT, minWidth: 2, borderRadius: SPACE.xs },
 });

@@ -1,15 +1,19 @@
-import { summarizeChoices } from '@offline-mapper/core/analysis/layer-summary.ts';
+import {
+  summarizeChoices,
+  type ChoiceTotals,
+} from '@offline-mapper/core/analysis/layer-summary.ts';
 import type { GeometryType } from '@offline-mapper/core/geo/types.ts';
 import type { Field } from '@offline-mapper/core/model/field.ts';
 import { getFeatureColor, type Layer } from '@offline-mapper/core/model/layer.ts';
+import type { Settings } from '@offline-mapper/core/model/settings.ts';
 import type { ValueCondition } from '@offline-mapper/core/storage/feature-list.ts';
 import { useCallback, useState, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useAsyncValue } from '../../hooks/use-async-value.ts';
-import { useFormatter } from '../../hooks/use-formatter.ts';
+import { useSettings } from '../../hooks/use-settings.ts';
 import { useStorage } from '../../state/app-context.ts';
 import { formatNumber } from '../../text/numbers.ts';
-import { joinQuantity, type Formatter } from '../../text/quantities.ts';
+import { createFormatter, joinQuantity, type Formatter } from '../../text/quantities.ts';
 import { ErrorNotice } from '../../ui/ErrorNotice.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { OptionButtons } from '../../ui/OptionButtons.tsx';
@@ -31,6 +35,13 @@ const DEFAULT_METRICS: Record<GeometryType, Metric> = {
   polygon: 'areaM2',
 };
 
+/** Areas that would be shown in different units are all shown in hectares or acres. */
+function createChartFormatter(settings: Settings, rows: readonly ChoiceTotals[]): Formatter {
+  const formatter = createFormatter(settings);
+  const units = new Set(rows.map(({ areaM2 }) => formatter.formatArea(areaM2).unit));
+  return units.size > 1 ? createFormatter({ ...settings, isAreaUnitFixed: true }) : formatter;
+}
+
 function formatAmount(amount: number, metric: Metric, formatter: Formatter): string {
   if (metric === 'featureCount') return formatNumber(amount);
   return joinQuantity(
@@ -51,7 +62,7 @@ function ChoiceBars({
   onSelect,
 }: ChoiceChartProps & { field: Field; metric: Metric }): ReactNode {
   const storage = useStorage();
-  const formatter = useFormatter();
+  const settings = useSettings();
   const colors = useColors();
   const { value: rows, error } = useAsyncValue(
     useCallback(() => summarizeChoices(storage, layer.id, field), [storage, layer, field]),
@@ -59,6 +70,7 @@ function ChoiceBars({
   if (error !== null) return <ErrorNotice error={error} />;
   if (rows === undefined) return <ActivityIndicator aria-label="Loading" color={colors.text} />;
 
+  const formatter = createChartFormatter(settings, rows);
   const total = rows.reduce((sum, row) => sum + row[metric], 0);
   const maxAmount = Math.max(...rows.map((row) => row[metric]));
   // Largest first, and the features without a choice last.

@@ -14,6 +14,7 @@ import { FigureRow, SummaryCard } from './SummaryCard.tsx';
 export function TotalsCard({ layer }: { layer: Layer }): ReactNode {
   const { formatArea, formatDistance } = useFormatter();
   const { featureCount, completeCount, lengthM, areaM2 } = layer.statistics;
+  const noun = GEOMETRY_LABELS[layer.geometryType].toLowerCase();
   // Rounded down, so that 100% means that nothing is left.
   const completeFraction = Math.floor((100 * completeCount) / featureCount) / 100;
   return (
@@ -21,8 +22,11 @@ export function TotalsCard({ layer }: { layer: Layer }): ReactNode {
       <FigureRow>
         <Measurement
           size="medium"
-          quantity={{ value: formatNumber(featureCount), unit: '' }}
-          label={GEOMETRY_LABELS[layer.geometryType] + (featureCount === 1 ? '' : 's')}
+          quantity={{
+            value: formatNumber(featureCount),
+            unit: featureCount === 1 ? noun : `${noun}s`,
+          }}
+          label="In this layer"
         />
         {layer.geometryType === 'line' && (
           <Measurement size="medium" quantity={formatDistance(lengthM)} label="Total length" />
