@@ -3,6 +3,7 @@ import { listPaths } from '../geo/geometry.ts';
 import type { Bounds, Geometry } from '../geo/types.ts';
 import type { Storage } from '../storage/context.ts';
 import { listFeaturesInBounds } from '../storage/feature-queries.ts';
+import { listFeatureSources } from '../storage/feature-sources.ts';
 import { FEATURE_BUDGET } from '../storage/viewport.ts';
 
 /** Indexing more would stall the drawing, and that many in view are too dense to aim at. */
@@ -16,17 +17,31 @@ export interface SnapTargetQuery {
   excludedFeatureId?: string | null;
 }
 
-/** Returns the geometries for `buildSnapIndex`, or none when `bounds` holds too many. */
+function countVertices(geometries: readonly Geometry[]): number {
+  return geometries.flatMap(listPaths).reduce((count, path) => count + path.length, 0);
+}
+
+/**
+ * Returns the geometries for `buildSnapIndex`. When `bounds` holds too many, the packaged ones are
+ * left out first, and then all.
+ */
 export async function loadSnapTargets(
   storage: Storage,
   { layerIds, bounds, excludedFeatureId }: SnapTargetQuery,
 ): Promise<Geometry[]> {
-  const limit = FEATURE_BUDGET + 1;
-  const features = await listFeaturesInBounds(storage, { layerIds, bounds, limit });
-  if (features.length > FEATURE_BUDGET) return [];
-  const targets = features
-    .filter(({ id }) => id !== excludedFeatureId)
-    .map(({ geometry }) => generalizeForView(geometry, bounds, 0));
-  const vertexCount = targets.flatMap(listPaths).reduce((count, path) => count + path.length, 0);
-  return vertexCount > MAX_TARGET_VERTEX_COUNT ? [] : targets;
+  let targets: Geometry[] = [];
+  for (const source of listFeatureSources(storage, layerIds)) {
+    const limit = FEATURE_BUDGET - targets.length + 1;
+    const query = { layerIds: source.layerIds, bounds, limit };
+    const features = await listFeaturesInBounds(storage, query);
+    if (features.length === limit) break;
+    const allTargets = targets.concat(
+      features
+        .filter(({ id }) => id !== excludedFeatureId)
+        .map(({ geometry }) => generalizeForView(geometry, bounds, 0)),
+    );
+    if (countVertices(allTargets) > MAX_TARGET_VERTEX_COUNT) break;
+    targets = allTargets;
+  }
+  return targets;
 }

@@ -10,9 +10,13 @@ import type { Track } from '../model/track.ts';
 import { listBookmarks } from '../storage/bookmarks.ts';
 import type { Storage } from '../storage/context.ts';
 import { toFeaturePreview, type FeaturePreview } from '../storage/feature-previews.ts';
-import { listLayers } from '../storage/layers.ts';
 import { listMarks } from '../storage/marks.ts';
-import { readMatchingRows, readSearchableLayers } from '../storage/search-queries.ts';
+import { listMapLayers } from '../storage/packaged-layers.ts';
+import {
+  readMatchingRows,
+  readSearchSources,
+  type SearchSource,
+} from '../storage/search-queries.ts';
 import { listTracks } from '../storage/tracks.ts';
 import { highlightTerms, type HighlightedText } from './highlight.ts';
 import { buildMatchExpression, listTierFields } from './match-expression.ts';
@@ -59,7 +63,7 @@ function createNameCandidate(
 /** Names are few and already in memory, so they are matched without the index. */
 function listNameCandidates(storage: Storage, projectId: string): Candidate[] {
   return [
-    ...listLayers(storage, projectId).map((layer) =>
+    ...listMapLayers(storage, projectId).map((layer) =>
       createNameCandidate({ kind: 'layer', layer }, layer.id, layer.name, null),
     ),
     ...listBookmarks(storage, projectId).map((bookmark) => {
@@ -105,22 +109,21 @@ function findFeatureCandidate(feature: FeaturePreview, layer: Layer, tier: Tier)
 }
 
 async function listFeatureCandidates(
-  storage: Storage,
-  layersByKey: ReadonlyMap<number, Layer>,
+  { database, layersByKey }: SearchSource,
   tier: Tier,
   limit: number,
 ): Promise<Candidate[]> {
   const expression = buildMatchExpression(layersByKey, tier);
   if (expression === null) return [];
-  return (await readMatchingRows(storage, expression, limit)).flatMap((row) => {
+  return (await readMatchingRows(database, expression, limit)).flatMap((row) => {
     const layer = layersByKey.get(row.layer_key);
     return (layer && findFeatureCandidate(toFeaturePreview(row), layer, tier)) ?? [];
   });
 }
 
 /**
- * Returns the best `limit` matches of `text` among the project's values and names. Each tier is
- * one limited query, because scoring every match would take longer as a project grows.
+ * Returns the best `limit` matches of `text` among the values and names of the project and its base
+ * map. Each tier is one limited query of each, because scoring every match would not scale.
  */
 export async function searchProject(
   storage: Storage,
@@ -130,15 +133,19 @@ export async function searchProject(
 ): Promise<SearchResult[]> {
   const query = parseSearchQuery(text);
   if (query === null) return [];
-  const layersByKey = await readSearchableLayers(storage, projectId);
+  const sources = await readSearchSources(storage, projectId);
   const names = listNameCandidates(storage, projectId);
   const candidatesById = new Map<string, Candidate>();
   for (const tier of listTiers(query)) {
     if (candidatesById.size >= limit) break;
-    const features = await listFeatureCandidates(storage, layersByKey, tier, limit);
+    const features = await Promise.all(
+      sources.map((source) => listFeatureCandidates(source, tier, limit)),
+    );
     const candidates = [
       ...names.filter((name) => countMatches(name.normalizedText, tier) === tier.phrases.length),
-      ...features.sort((first, second) => first.text.length - second.text.length),
+      ...features.flatMap((matches) =>
+        matches.sort((first, second) => first.text.length - second.text.length),
+      ),
     ];
     for (const candidate of candidates) {
       if (!candidatesById.has(candidate.item.id)) candidatesById.set(candidate.item.id, candidate);

@@ -7,6 +7,7 @@ import {
   toFeature,
   type FeatureRow,
 } from './feature-rows.ts';
+import { listFeatureSources, type FeatureSource } from './feature-sources.ts';
 import { buildSpatialFilter } from './spatial-filter.ts';
 import type { SqlValue } from '../io/sqlite.ts';
 
@@ -16,7 +17,7 @@ const LAYER_FEATURES = `
   FROM ${FEATURES_WITH_LAYERS} WHERE layers.id = ? AND features.deleted_at_ms IS NULL`;
 
 function selectRows(
-  { database }: Storage,
+  { database }: Pick<FeatureSource, 'database'>,
   clause: string,
   parameters: readonly SqlValue[],
 ): Promise<FeatureRow[]> {
@@ -25,13 +26,13 @@ function selectRows(
 
 /** Yields the layer's features in creation order. Writes can run between two batches. */
 export async function* readFeatureBatches(
-  storage: Storage,
+  source: Pick<FeatureSource, 'database'>,
   layerId: string,
 ): AsyncGenerator<Feature[]> {
   let lastKey = 0;
   for (;;) {
     const rows = await selectRows(
-      storage,
+      source,
       `${LAYER_FEATURES} AND features.key > ? ORDER BY features.key LIMIT ${BATCH_SIZE}`,
       [layerId, lastKey],
     );
@@ -52,13 +53,19 @@ export async function listNewestFeatures(
   return (await selectRows(storage, clause, [layerId, limit])).map(toFeature);
 }
 
-/** Returns up to `limit` features of `layerIds` whose bounding boxes intersect `bounds`. */
+/**
+ * Returns up to `limit` features of `layerIds` whose bounding boxes intersect `bounds`. Those of a
+ * project come before packaged ones.
+ */
 export async function listFeaturesInBounds(
   storage: Storage,
   query: { layerIds: readonly string[]; bounds: Bounds; limit: number },
 ): Promise<Feature[]> {
-  const { clause, parameters } = buildSpatialFilter(query.layerIds, query.bounds);
-  return (await selectRows(storage, `${clause} LIMIT ?`, [...parameters, query.limit])).map(
-    toFeature,
+  const rowGroups = await Promise.all(
+    listFeatureSources(storage, query.layerIds).map((source) => {
+      const { clause, parameters } = buildSpatialFilter(source.layerIds, query.bounds);
+      return selectRows(source, `${clause} LIMIT ?`, [...parameters, query.limit]);
+    }),
   );
+  return rowGroups.flat().slice(0, query.limit).map(toFeature);
 }

@@ -1,4 +1,5 @@
 import type { SqlExecutor } from '../io/sqlite.ts';
+import { getPackagedLayerId } from '../model/packaged-layer.ts';
 import type { Storage } from './context.ts';
 import type { Transaction } from './database.ts';
 import { setEntities, type EntityStore } from './entity-store.ts';
@@ -9,6 +10,7 @@ import {
   toFeature,
   type FeatureRow,
 } from './feature-rows.ts';
+import { getLayerDatabase } from './feature-sources.ts';
 
 export interface FeatureHandle {
   /** Once this resolves, a feature that is absent from the store is deleted or unknown. */
@@ -45,7 +47,10 @@ function mirrorRows(store: EntityStore, ids: readonly string[], rows: readonly F
 }
 
 /** Keeps the feature current in the TinyBase `features` table until every handle is released. */
-export function openFeature({ database, store }: Storage, featureId: string): FeatureHandle {
+export function openFeature(storage: Storage, featureId: string): FeatureHandle {
+  const { store } = storage;
+  const layerId = getPackagedLayerId(featureId);
+  const database = layerId === null ? storage.database : getLayerDatabase(storage, layerId);
   const openIds = openIdsByStore.get(store) ?? new Map<FeatureHandle, string>();
   const handle: FeatureHandle = {
     loaded: database.read(async (sql) => {
@@ -65,7 +70,7 @@ export async function publishOpenFeatures(
   { store }: Storage,
   transaction: Transaction,
 ): Promise<void> {
-  const ids = [...getOpenIds(store)];
+  const ids = [...getOpenIds(store)].filter((id) => getPackagedLayerId(id) === null);
   if (ids.length === 0) return;
   const rows = await selectRows(transaction, ids);
   transaction.afterCommit(() => mirrorRows(store, ids, rows));

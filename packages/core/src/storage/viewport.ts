@@ -8,6 +8,7 @@ import type { SqlExecutor } from '../io/sqlite.ts';
 import type { FeatureStatus } from '../model/feature.ts';
 import type { AttributeValue } from '../model/field.ts';
 import type { Storage } from './context.ts';
+import { listFeatureSources, type FeatureSource } from './feature-sources.ts';
 import { buildSpatialFilter, type SpatialFilter } from './spatial-filter.ts';
 import { queryOne } from './sql.ts';
 
@@ -50,6 +51,29 @@ export interface ViewportContent {
   clusters: Cluster[];
 }
 
+/** An amount that is drawn, or that can still be drawn. */
+interface Load {
+  featureCount: number;
+  vertexCount: number;
+}
+
+interface SizeDeg {
+  width: number;
+  height: number;
+}
+
+interface LoadedFeatures {
+  features: ViewportFeature[];
+  vertexCount: number;
+}
+
+interface CellRow {
+  cell: string;
+  longitudeSum: number;
+  latitudeSum: number;
+  featureCount: number;
+}
+
 async function selectFeatures(
   sql: SqlExecutor,
   { clause, parameters }: SpatialFilter,
@@ -67,31 +91,54 @@ async function selectFeatures(
   );
 }
 
-async function selectClusters(
+function selectCells(
   sql: SqlExecutor,
   { clause, parameters }: SpatialFilter,
-  cellSizeDeg: { width: number; height: number },
-): Promise<Cluster[]> {
-  const rows = await sql.query<{ longitude: number; latitude: number; featureCount: number }>(
-    `SELECT avg(west + east) / 2 AS longitude, avg(south + north) / 2 AS latitude,
+  pixelSizeDeg: SizeDeg,
+): Promise<CellRow[]> {
+  return sql.query(
+    `SELECT x || ' ' || y AS cell, total(longitude) AS longitudeSum, total(latitude) AS latitudeSum,
        count(*) AS featureCount
-     ${clause}
-     GROUP BY CAST(((west + east) / 2 + 180) / ? AS INTEGER),
-       CAST(((south + north) / 2 + 90) / ? AS INTEGER)`,
-    [...parameters, cellSizeDeg.width, cellSizeDeg.height],
+     FROM (
+       SELECT (west + east) / 2 AS longitude, (south + north) / 2 AS latitude,
+         CAST(((west + east) / 2 + 180) / ? AS INTEGER) AS x,
+         CAST(((south + north) / 2 + 90) / ? AS INTEGER) AS y
+       ${clause})
+     GROUP BY x, y`,
+    [CLUSTER_SIZE_PX * pixelSizeDeg.width, CLUSTER_SIZE_PX * pixelSizeDeg.height, ...parameters],
   );
-  return rows.map((row) => ({
-    position: [row.longitude, row.latitude],
-    featureCount: row.featureCount,
+}
+
+/** Returns one cluster for each grid cell, over all of `sources`. */
+async function loadClusters(
+  sources: readonly FeatureSource[],
+  bounds: Bounds,
+  pixelSizeDeg: SizeDeg,
+): Promise<Cluster[]> {
+  const totalsByCell = new Map<string, CellRow>();
+  for (const { database, layerIds } of sources) {
+    const filter = buildSpatialFilter(layerIds, bounds);
+    for (const row of await database.read((sql) => selectCells(sql, filter, pixelSizeDeg))) {
+      const total = totalsByCell.get(row.cell);
+      totalsByCell.set(row.cell, {
+        cell: row.cell,
+        longitudeSum: row.longitudeSum + (total?.longitudeSum ?? 0),
+        latitudeSum: row.latitudeSum + (total?.latitudeSum ?? 0),
+        featureCount: row.featureCount + (total?.featureCount ?? 0),
+      });
+    }
+  }
+  return [...totalsByCell.values()].map(({ longitudeSum, latitudeSum, featureCount }) => ({
+    position: [longitudeSum / featureCount, latitudeSum / featureCount],
+    featureCount,
   }));
 }
 
-/** Returns the features with fewer vertices, or null when they still exceed the budget. */
 function generalizeFeatures(
   features: readonly ViewportFeature[],
   bounds: Bounds,
   toleranceDeg: number,
-): ViewportFeature[] | null {
+): LoadedFeatures {
   let vertexCount = 0;
   const generalizedFeatures = features.map((feature) => {
     const original: Geometry = JSON.parse(feature.geometryJson);
@@ -100,47 +147,55 @@ function generalizeFeatures(
     vertexCount += listPositions(geometry).length;
     return { ...feature, geometryJson: JSON.stringify(geometry) };
   });
-  return vertexCount <= VERTEX_BUDGET ? generalizedFeatures : null;
+  return { features: generalizedFeatures, vertexCount };
 }
 
-/** Returns what the map draws inside `query.bounds`, within the feature and vertex budgets. */
-export async function loadViewport(
-  { database }: Storage,
-  { layerIds, bounds, zoom }: ViewportQuery,
-): Promise<ViewportContent> {
+/** Returns null when the source's features exceed `budget`, even with fewer vertices. */
+async function loadFeatures(
+  { database, layerIds }: FeatureSource,
+  bounds: Bounds,
+  pixelSizeDeg: SizeDeg,
+  budget: Load,
+): Promise<LoadedFeatures | null> {
   const filter = buildSpatialFilter(layerIds, bounds);
-  const latitude = Math.min(MAX_LATITUDE, Math.abs(getBoundsCenter(bounds)[1]));
-  const pixelWidthDeg = getDegreesPerPixel(zoom);
-  const pixelHeightDeg = pixelWidthDeg * Math.cos(toRadians(latitude));
-
-  const { vertexCount, storedFeatures } = await database.read(async (sql) => {
-    const totals = await queryOne<{ featureCount: number; vertexCount: number }>(
+  const stored = await database.read(async (sql) => {
+    const { featureCount, vertexCount } = await queryOne<Load>(
       sql,
       `SELECT count(*) AS featureCount, total(vertex_count) AS vertexCount
        FROM (SELECT vertex_count ${filter.clause} LIMIT ${FEATURE_BUDGET + 1})`,
       filter.parameters,
     );
-    const isReadable =
-      totals.featureCount <= FEATURE_BUDGET && totals.vertexCount <= MAX_READ_VERTEX_COUNT;
-    return {
-      vertexCount: totals.vertexCount,
-      storedFeatures: isReadable
-        ? await selectFeatures(sql, filter, MIN_SHAPE_SIZE_PX * pixelWidthDeg)
-        : null,
-    };
+    if (featureCount > budget.featureCount || vertexCount > MAX_READ_VERTEX_COUNT) return null;
+    const features = await selectFeatures(sql, filter, MIN_SHAPE_SIZE_PX * pixelSizeDeg.width);
+    return { features, vertexCount };
   });
+  if (stored === null || stored.vertexCount <= budget.vertexCount) return stored;
+  const generalized = generalizeFeatures(stored.features, bounds, pixelSizeDeg.height);
+  return generalized.vertexCount <= budget.vertexCount ? generalized : null;
+}
 
-  const features =
-    storedFeatures && vertexCount > VERTEX_BUDGET
-      ? generalizeFeatures(storedFeatures, bounds, pixelHeightDeg)
-      : storedFeatures;
-  if (features) return { features, clusters: [] };
-
-  const clusters = await database.read((sql) =>
-    selectClusters(sql, filter, {
-      width: CLUSTER_SIZE_PX * pixelWidthDeg,
-      height: CLUSTER_SIZE_PX * pixelHeightDeg,
-    }),
-  );
-  return { features: [], clusters };
+/**
+ * Returns what the map draws inside `query.bounds`, within the feature and vertex budgets. A
+ * package gets what the project leaves, so a dense one never turns the user's features into counts.
+ */
+export async function loadViewport(
+  storage: Storage,
+  { layerIds, bounds, zoom }: ViewportQuery,
+): Promise<ViewportContent> {
+  const latitude = Math.min(MAX_LATITUDE, Math.abs(getBoundsCenter(bounds)[1]));
+  const width = getDegreesPerPixel(zoom);
+  const pixelSizeDeg = { width, height: width * Math.cos(toRadians(latitude)) };
+  const sources = listFeatureSources(storage, layerIds);
+  const budget = { featureCount: FEATURE_BUDGET, vertexCount: VERTEX_BUDGET };
+  const features: ViewportFeature[] = [];
+  for (const [index, source] of sources.entries()) {
+    const loaded = await loadFeatures(source, bounds, pixelSizeDeg, budget);
+    if (loaded === null) {
+      return { features, clusters: await loadClusters(sources.slice(index), bounds, pixelSizeDeg) };
+    }
+    features.push(...loaded.features);
+    budget.featureCount -= loaded.features.length;
+    budget.vertexCount -= loaded.vertexCount;
+  }
+  return { features, clusters: [] };
 }

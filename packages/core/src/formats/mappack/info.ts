@@ -1,6 +1,7 @@
 import type { Bounds } from '../../geo/types.ts';
 import type { SqlExecutor } from '../../io/sqlite.ts';
 import { AppError } from '../../model/errors.ts';
+import { FEATURE_ID_SEPARATOR } from '../../model/packaged-layer.ts';
 import { createCorruptFileError } from '../mbtiles/errors.ts';
 import { readMetadata } from '../mbtiles/metadata.ts';
 import { readPackageLayers, type PackageLayer } from './layers.ts';
@@ -24,7 +25,7 @@ type TileTotals = Pick<MapPackageInfo, 'minZoom' | 'maxZoom' | 'tileCount'>;
 const INVALID_FEATURE_SQL = `
   SELECT features.key FROM features LEFT JOIN layers ON layers.key = layer_key
   WHERE (
-    features.id = layers.id || ':' || features.key
+    features.id = layers.id || '${FEATURE_ID_SEPARATOR}' || features.key
     AND json_type(attributes) = 'object'
     AND geometry_type = CASE replace(geometry ->> 'type', 'Multi', '')
       WHEN 'Point' THEN 'point' WHEN 'LineString' THEN 'line' WHEN 'Polygon' THEN 'polygon' END
@@ -43,7 +44,7 @@ const MISCOUNTED_LAYER_SQL = `
   LIMIT 1`;
 
 /** Returns false for plain MBTiles. Throws unless this version can read the package. */
-async function checkVersion(sql: SqlExecutor): Promise<boolean> {
+export async function isMapPackage(sql: SqlExecutor): Promise<boolean> {
   const columns = await sql.query(
     "SELECT 1 FROM pragma_table_info('metadata') WHERE name IN ('name', 'value')",
   );
@@ -73,7 +74,7 @@ async function checkVectorTables(sql: SqlExecutor): Promise<void> {
 }
 
 async function readInfo(sql: SqlExecutor): Promise<MapPackageInfo | null> {
-  if (!(await checkVersion(sql))) return null;
+  if (!(await isMapPackage(sql))) return null;
   await checkVectorTables(sql);
   const { name, bounds, attribution } = await readMetadata(sql);
   const [tiles] = await sql.query<TileTotals>(

@@ -3,6 +3,7 @@ import { toGeometryColumns } from '../../geo/geometry-columns.ts';
 import type { Bounds } from '../../geo/types.ts';
 import type { SqlExecutor } from '../../io/sqlite.ts';
 import type { Attributes } from '../../model/field.ts';
+import { FEATURE_ID_SEPARATOR } from '../../model/packaged-layer.ts';
 import { delimitValue, formatTokens } from '../../model/search-index.ts';
 import { normalizeAttributes } from '../../model/search-text.ts';
 import type { DataFeature, DataLayer } from '../dataset.ts';
@@ -49,7 +50,7 @@ async function writeFeatures(
     const attributes = toAttributes(layer.fields, feature);
     const row = {
       key,
-      id: `${layer.id}:${key}`,
+      id: `${layer.id}${FEATURE_ID_SEPARATOR}${key}`,
       layer_key: layer.key,
       attributes: JSON.stringify(attributes),
       ...toGeometryColumns(feature.geometry),
@@ -75,20 +76,18 @@ export async function writeLayer(
     type,
   }));
   const titleFieldId = fields[layer.titleFieldIndex ?? 0]?.id ?? null;
-  await insertRows(
-    sql,
-    'layers (key, id, name, geometry_type, color, fields, title_field_id, feature_count)',
+  await sql.query(
+    `INSERT INTO layers (key, id, name, geometry_type, color, fields, title_field_id,
+       feature_count, length_m, area_m2, bounds)
+     VALUES (?, ?, ?, ?, ?, ?, ?, 0, 0, 0, 'null')`,
     [
-      [
-        layer.key,
-        layer.id,
-        layer.name,
-        layer.geometryType,
-        layer.color,
-        JSON.stringify(fields),
-        titleFieldId,
-        0,
-      ],
+      layer.key,
+      layer.id,
+      layer.name,
+      layer.geometryType,
+      layer.color,
+      JSON.stringify(fields),
+      titleFieldId,
     ],
   );
   let featureCount = 0;
@@ -99,6 +98,11 @@ export async function writeLayer(
     bounds = unionBounds(bounds ? [bounds, ...boxes] : boxes);
     featureCount += features.length;
   }
-  await sql.query('UPDATE layers SET feature_count = ? WHERE key = ?', [featureCount, layer.key]);
+  await sql.query(
+    `UPDATE layers SET bounds = ?, (feature_count, length_m, area_m2) = (
+       SELECT count(*), total(length_m), total(area_m2) FROM features WHERE layer_key = layers.key)
+     WHERE key = ?`,
+    [JSON.stringify(bounds), layer.key],
+  );
   return { featureCount, bounds };
 }

@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import type { GeometryType } from '../../geo/types.ts';
+import type { Bounds, GeometryType } from '../../geo/types.ts';
 import type { SqlExecutor } from '../../io/sqlite.ts';
 import type { DataFieldType } from '../dataset.ts';
 import { createCorruptFileError } from '../mbtiles/errors.ts';
@@ -20,6 +20,10 @@ export interface PackageLayer {
   fields: PackageField[];
   titleFieldId: string | null;
   featureCount: number;
+  lengthM: number;
+  areaM2: number;
+  /** Null for a layer without features. */
+  bounds: Bounds | null;
 }
 
 /** A field id becomes part of search tokens and JSON paths. */
@@ -40,13 +44,17 @@ const layerSchema = type({
   ),
   titleFieldId: type(FIELD_ID_PATTERN).or('null'),
   featureCount: 'number.integer >= 0',
+  lengthM: 'number',
+  areaM2: 'number',
+  bounds: type('string.json.parse').to(type(['number', 'number', 'number', 'number']).or('null')),
 });
 
 /** Returns the vector layers from the top down. Throws `corruptFile` for an invalid row. */
 export async function readPackageLayers(sql: SqlExecutor): Promise<PackageLayer[]> {
   const rows = await sql.query<object>(
     `SELECT key, id, name, geometry_type AS geometryType, color, fields,
-       title_field_id AS titleFieldId, feature_count AS featureCount
+       title_field_id AS titleFieldId, feature_count AS featureCount, length_m AS lengthM,
+       area_m2 AS areaM2, bounds
      FROM layers ORDER BY key`,
   );
   return rows.map((row) => {

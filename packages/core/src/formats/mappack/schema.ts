@@ -32,6 +32,10 @@ CREATE TABLE layers (
   fields TEXT NOT NULL,
   title_field_id TEXT,
   feature_count INTEGER NOT NULL,
+  length_m REAL NOT NULL,
+  area_m2 REAL NOT NULL,
+  -- JSON: [west, south, east, north], or null without features. Not part of the contract.
+  bounds TEXT NOT NULL,
   color_field_id TEXT DEFAULT NULL,
   deleted_at_ms INTEGER DEFAULT NULL
 ) STRICT;
@@ -69,12 +73,11 @@ ${SEARCH_INDEX_TABLE}`;
 
 export const PACKAGE_TABLES = MBTILES_TABLES + VECTOR_TABLES;
 
-/** Selects every column and index of the read contract, so it fails when one is missing. */
+/** Fails when a column or index of the contract is missing, other than those of `PackageLayer`. */
 export const CONTRACT_PROBE_SQL = `
   SELECT features.key, features.id, status, is_form_saved, accuracy_m, heading_deg, created_at_ms,
-    updated_at_ms, grid_cell, west, south, east, north, vertex_count, length_m, area_m2, attributes,
-    geometry, layers.id, name, geometry_type, color, fields, title_field_id, feature_count,
-    color_field_id, layers.deleted_at_ms,
+    updated_at_ms, grid_cell, west, south, east, north, vertex_count, features.length_m,
+    features.area_m2, attributes, geometry, color_field_id, layers.deleted_at_ms,
     (SELECT rowid FROM feature_search WHERE feature_search MATCH 'probe')
   FROM layers CROSS JOIN features INDEXED BY features_by_cell
   WHERE layer_key = layers.key AND features.deleted_at_ms IS NULL
