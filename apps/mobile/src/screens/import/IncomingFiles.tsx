@@ -79,7 +79,11 @@ export function IncomingFiles(): null {
       sheetStore.subscribe(handleChange),
       navigation?.addListener('state', handleChange),
     ];
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe?.());
+    return () => {
+      subscriptions.forEach((unsubscribe) => unsubscribe?.());
+      // Unmounting closes the draft, which must not start an import that has no screen.
+      queuedFilesRef.current = [];
+    };
   }, [incomingFiles, draftStore, sheetStore, navigation]);
 
   return null;

@@ -7,6 +7,7 @@ import {
   type ImportFile,
 } from '@offline-mapper/core/import-export/import-file.ts';
 import type { ExternalFile } from '@offline-mapper/core/io/file-system.ts';
+import type { TaskOptions } from '@offline-mapper/core/io/task.ts';
 import { createStore, type StoreApi } from 'zustand';
 import type { Diagnostics } from '../../diagnostics/create-diagnostics.ts';
 import type { Services } from '../../services/services.ts';
@@ -52,7 +53,7 @@ export function createImportSession(
 
   return createStore<ImportSessionState>((set, get) => {
     async function findNextStep(signal: AbortSignal): Promise<ImportStep> {
-      const createOptions = (kind: 'copying' | 'reading') => ({
+      const createOptions = (kind: 'copying' | 'reading'): Required<TaskOptions> => ({
         signal,
         onProgress(fraction: number): void {
           if (!signal.aborted) set({ step: { kind, fraction: Math.floor(fraction * 100) / 100 } });
@@ -61,11 +62,13 @@ export function createImportSession(
       const releaseScreen = services.device.keepScreenAwake();
       try {
         copy ??= await openImportFile(services, file, createOptions('copying'));
+        const readOptions = createOptions('reading');
+        readOptions.onProgress(0);
         const answers: ReadAnswers = Object.assign(
           {},
           ...get().answered.map(({ answer }) => answer),
         );
-        const result = await inspectImportFile(services, copy, answers, createOptions('reading'));
+        const result = await inspectImportFile(services, copy, answers, readOptions);
         if (result.kind === 'dataset') return result;
         return { ...result, previousAnswer: {}, isRepeated: result.question.kind in answers };
       } catch (error) {

@@ -60,13 +60,13 @@ export function ExtentCard({
   return (
     <Card>
       <MapThumbnail map={map} shapes={shapes} style={styles.thumbnail} />
-      <View style={styles.badge}>
-        <Badge label={FORMAT_TEXTS[dataset.format].name} tone="raised" />
-      </View>
       <View style={styles.texts}>
-        <Text variant="heading" numberOfLines={2}>
-          {fileName}
-        </Text>
+        <View style={styles.title}>
+          <Text variant="heading" numberOfLines={2} style={styles.name}>
+            {fileName}
+          </Text>
+          <Badge label={FORMAT_TEXTS[dataset.format].name} />
+        </View>
         <Text variant="caption" color="textSecondary">
           {describeContent(dataset)}
           {diagonalM > 0 && ` · ${joinQuantity(formatter.formatDistance(diagonalM))} across`}
@@ -81,6 +81,7 @@ export function ExtentCard({
 
 const styles = StyleSheet.create({
   thumbnail: { height: 168 },
-  badge: { position: 'absolute', top: SPACE.md, right: SPACE.md },
+  title: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  name: { flex: 1 },
   texts: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, gap: 2 },
 });

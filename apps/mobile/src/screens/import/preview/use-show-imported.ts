@@ -10,6 +10,9 @@ import { SIZE } from '../../../ui/tokens.ts';
 
 const MAX_ZOOM = 17;
 
+/** Of the height, for the toolbar, its chips and the toast. A fixed size would fill landscape. */
+const BOTTOM_CONTROLS_FRACTION = 0.25;
+
 const ROUTES_BELOW_MAP = ['Catalog', 'Projects'];
 
 /** Returns a function that leaves the import for a project's map, with `bounds` in view. */
@@ -22,7 +25,7 @@ export function useShowImported(): (projectId: string, bounds: Bounds) => Promis
     const padding = addSubjectMargin({
       ...insets,
       top: insets.top + SIZE.toolbar,
-      bottom: insets.bottom + SIZE.toolbar,
+      bottom: insets.bottom + size.height * BOTTOM_CONTROLS_FRACTION,
     });
     const camera = fitCamera(bounds, { size, padding, maxZoom: MAX_ZOOM });
     // The data is stored, so failing to store the view must not look like a failed import.

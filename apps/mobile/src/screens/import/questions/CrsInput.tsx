@@ -35,7 +35,7 @@ export function CrsInput({
     <>
       <Card>
         <ListRow
-          title={`X ${x} · Y ${y}`}
+          title={`X\u00a0${x} · Y\u00a0${y}`}
           subtitle="A position in the file"
           leading={<IconDisc icon={Crosshair} />}
         />

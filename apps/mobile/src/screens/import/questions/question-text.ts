@@ -67,7 +67,7 @@ export function describeQuestion(question: ReadQuestion): Message {
     case 'sourceCrs':
       return {
         title: 'Which coordinate system is this?',
-        detail: `${describeCrsProblem(question)} A wrong one puts the data in the wrong place, so ask whoever made the file if you aren’t sure.`,
+        detail: `${describeCrsProblem(question)} A wrong choice puts the data in the wrong place, so ask whoever made the file if you aren’t sure.`,
       };
     case 'coordinateColumns':
       return {

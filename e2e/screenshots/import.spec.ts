@@ -1,0 +1,73 @@
+import { expect, test } from '../support/fixtures.ts';
+
+function createCsv(name: string, text: string) {
+  return { name, mimeType: 'text/csv', buffer: Buffer.from(text, 'latin1') };
+}
+
+test('import', async ({ page, app, device, map, system, capture }) => {
+  await device.openApp({ locationAccess: 'granted' });
+  await app.press('Import');
+  await system.pickSample('sample-map.mbtiles');
+  await expect(app.getText('Map imported')).toBeVisible();
+
+  await app.press('Import');
+  await system.pickSample('walk.gpx');
+  await expect(app.getText('Valley walk')).toBeVisible();
+  await capture('import-1-track');
+
+  await app.press('Close', 'Import');
+  await system.pickSample('poles.csv');
+  await page.getByRole('radio', { name: /Day first/ }).click();
+  await capture('import-2-dates');
+
+  await app.press('Continue', /24 points/);
+  await capture('import-3-fields');
+
+  await app.press('Close');
+  await device.setState({ areWritesFailing: true });
+  await app.press('Import');
+  await expect(app.getText('Your device is full.')).toBeVisible();
+  await capture('import-4-failed-write');
+
+  await device.setState({ areWritesFailing: false });
+  await app.press('Try again');
+  await map.waitUntilIdle();
+  await capture('import-5-map');
+});
+
+test('import questions', async ({ page, app, device, system, capture }) => {
+  const selectOption = (name: RegExp) => page.getByRole('radio', { name }).click();
+  await device.openApp();
+  await app.press('Import');
+  await system.pickFile(createCsv('empty.geojson', '{"type":"FeatureCollection","features":[]}'));
+  await expect(app.getText('There’s nothing to import.')).toBeVisible();
+  await capture('questions-1-empty');
+
+  await app.press('Choose a file');
+  await system.pickFile(
+    createCsv(
+      'Bornes 2026.csv',
+      'Nom;Axe 1;Axe 2\nChâteau;652300;6862100\nPré Noël;653900;6861200\nForêt;;\n',
+    ),
+  );
+  await selectOption(/Western European$/);
+  await capture('questions-2-encoding');
+
+  await app.press('Continue', /^Longitude or easting/);
+  await selectOption(/^Axe 1/);
+  await app.press(/^Latitude or northing/);
+  await selectOption(/^Axe 2/);
+  await capture('questions-3-columns');
+
+  await app.press('Continue', 'Search coordinate systems');
+  await app.getTextField('Name or EPSG code').fill('Lambert-93');
+  await expect(app.getText('EPSG:2154')).toBeVisible();
+  await capture('questions-4-search');
+
+  await app.press(/EPSG:2154$/);
+  await capture('questions-5-system');
+
+  await app.press('Continue');
+  await expect(app.getText('1 record will be skipped')).toBeVisible();
+  await capture('questions-6-skipped');
+});
