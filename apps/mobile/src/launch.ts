@@ -1,6 +1,7 @@
 import { removeOldExports } from '@offline-mapper/core/import-export/export-project.ts';
 import { removeUnfinishedImports } from '@offline-mapper/core/import-export/import-dataset.ts';
 import { removeOrphanMapFiles } from '@offline-mapper/core/map-catalog/delete-map.ts';
+import { lockAllMaps } from '@offline-mapper/core/map-catalog/unlock-map.ts';
 import { deleteOrphanFiles } from '@offline-mapper/core/storage/attachment-files.ts';
 import { purgeExpiredItems } from '@offline-mapper/core/storage/purge.ts';
 import type { Storage } from '@offline-mapper/core/storage/storage.ts';
@@ -8,6 +9,7 @@ import type { Services } from './services/services.ts';
 import { createAppContextValue, type AppContextValue } from './state/app-context.ts';
 
 const CLEANUP_TASKS: readonly ((storage: Storage) => Promise<unknown>)[] = [
+  lockAllMaps,
   purgeExpiredItems,
   removeUnfinishedImports,
   deleteOrphanFiles,

@@ -66,6 +66,10 @@ function describeFailure(failure: Failure): Message {
         title: 'Update the app to open this map.',
         detail: 'It was made with a newer version of Map Packager.',
       };
+    case 'wrongPassword':
+      return { title: 'Wrong password.', detail: 'Check it and try again.' };
+    case 'tooManyAttempts':
+      return { title: 'Too many wrong passwords.', detail: 'Wait a minute, then try again.' };
     case 'mapInUse':
       return {
         title: `This map is used by ${formatCount(failure.projectCount, 'project')}.`,

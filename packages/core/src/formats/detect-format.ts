@@ -1,4 +1,5 @@
 import type { FileSystem } from '../io/file-system.ts';
+import { ENVELOPE_SIGNATURE } from './mappack/envelope-header.ts';
 import { decodeAscii, openFileRange, readBytes } from './reading/bytes.ts';
 import { HEAD_SIZE_BYTES, readByteOrderMark } from './reading/text.ts';
 
@@ -7,12 +8,11 @@ export type ContentType = 'mbtiles' | 'geopackage' | 'zip' | 'shp' | 'xml' | 'ge
 
 const SQLITE_APPLICATION_ID_OFFSET = 68;
 
-/** Returns null for content that is none of our formats. `pathOrUri` may be a pipe. */
-export async function detectContentType(
-  fileSystem: FileSystem,
-  pathOrUri: string,
-): Promise<ContentType | null> {
-  const head = await readBytes(openFileRange(fileSystem, pathOrUri, 0, HEAD_SIZE_BYTES));
+function readHead(fileSystem: FileSystem, pathOrUri: string): Promise<Uint8Array> {
+  return readBytes(openFileRange(fileSystem, pathOrUri, 0, HEAD_SIZE_BYTES));
+}
+
+function classifyHead(head: Uint8Array): ContentType | null {
   const signature = decodeAscii(head);
   if (signature.startsWith('SQLite format 3\0')) {
     // "GPKG", or "GP10" and "GP11" before version 1.2.
@@ -31,7 +31,17 @@ export async function detectContentType(
   return /^%PDF|\0/.test(text) || text.trim() === '' ? null : 'csv';
 }
 
+/** Returns null for content that is none of our formats. `pathOrUri` may be a pipe. */
+export async function detectContentType(
+  fileSystem: FileSystem,
+  pathOrUri: string,
+): Promise<ContentType | null> {
+  return classifyHead(await readHead(fileSystem, pathOrUri));
+}
+
 /** Returns whether the content belongs in the map catalog rather than in a project. */
 export async function isMapFile(fileSystem: FileSystem, pathOrUri: string): Promise<boolean> {
-  return (await detectContentType(fileSystem, pathOrUri)) === 'mbtiles';
+  const head = await readHead(fileSystem, pathOrUri);
+  // A plain map package is an MBTiles file.
+  return decodeAscii(head).startsWith(ENVELOPE_SIGNATURE) || classifyHead(head) === 'mbtiles';
 }

@@ -1,31 +1,31 @@
 import { resolveDocumentPath, type Storage } from '../storage/context.ts';
-import { deleteMapRow } from '../storage/maps.ts';
-import { queryOne } from '../storage/sql.ts';
+import { deleteMapRow, getMap } from '../storage/maps.ts';
+import { deleteMapExports } from './export-map.ts';
 import { notifyMapClosing } from './map-closing.ts';
-import { deleteMapFiles, importingMapIds, MAP_DIRECTORY } from './map-files.ts';
+import { deleteMapFiles, pendingMapIds, MAP_DIRECTORY } from './map-files.ts';
 
 interface FilePathRow {
   file_path: string;
 }
 
-/** Removes the map and its file. Throws `mapInUse` while projects use it. */
+/** Removes the map and every copy of its file. Throws `mapInUse` while projects use it. */
 export async function deleteMap(storage: Storage, mapId: string): Promise<void> {
-  const row = await storage.database.read((sql) =>
-    queryOne<FilePathRow>(sql, 'SELECT file_path FROM maps WHERE id = ?', [mapId]),
-  );
+  const { filePath, unlockedFile } = getMap(storage, mapId);
   // The row goes first: an interruption then leaves an orphan file, never a map without a file.
   await deleteMapRow(storage, mapId);
   await notifyMapClosing(storage, mapId);
-  await deleteMapFiles(storage, row.file_path);
+  if (unlockedFile) await storage.fileSystem.delete(unlockedFile.directory);
+  await deleteMapFiles(storage, filePath);
+  await deleteMapExports(storage, mapId);
 }
 
-/** Deletes the files of interrupted imports and deletions. A running import is unaffected. */
+/** Deletes the files of interrupted imports, protections and deletions, but not of running ones. */
 export async function removeOrphanMapFiles(storage: Storage): Promise<void> {
   const { fileSystem } = storage;
   const fileNames = await fileSystem.listDirectory(resolveDocumentPath(storage, MAP_DIRECTORY));
   // Filtered before the rows are read, so an import that finishes in between is seen in one of them.
   const filePaths = fileNames
-    .filter((fileName) => ![...importingMapIds].some((id) => fileName.startsWith(id)))
+    .filter((fileName) => ![...pendingMapIds].some((id) => fileName.startsWith(id)))
     .map((fileName) => `${MAP_DIRECTORY}/${fileName}`);
   const rows = await storage.database.read((sql) =>
     sql.query<FilePathRow>('SELECT file_path FROM maps'),

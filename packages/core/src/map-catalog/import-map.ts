@@ -1,51 +1,74 @@
-import { createCorruptFileError } from '../formats/mbtiles/errors.ts';
-import { prepareMbtiles, type Tileset } from '../formats/mbtiles/prepare.ts';
+import { ENVELOPE_SIGNATURE, readEnvelopeHeader } from '../formats/mappack/envelope-header.ts';
 import { createSignatureCheck } from '../formats/mbtiles/sqlite-file.ts';
 import { copyFile } from '../io/copy-file.ts';
 import type { ExternalFile } from '../io/file-system.ts';
 import { requireFreeSpace } from '../io/free-space.ts';
 import { throwIfCancelled, type TaskOptions } from '../io/task.ts';
-import type { BaseMap } from '../model/base-map.ts';
-import { getFailure } from '../model/errors.ts';
+import { LOCKED_STATE, type BaseMap } from '../model/base-map.ts';
 import { resolveDocumentPath, type Storage } from '../storage/context.ts';
 import { insertMap } from '../storage/maps.ts';
-import { deleteMapFiles, importingMapIds, MAP_DIRECTORY } from './map-files.ts';
+import {
+  buildPlainFilePath,
+  buildProtectedFilePath,
+  deleteMapFiles,
+  MAP_DIRECTORY,
+  pendingMapIds,
+} from './map-files.ts';
 import { chooseMapName } from './map-name.ts';
+import { prepareMapFile, rethrowAsFailure, splitProgress } from './prepare-map.ts';
 
-/** Progress up to this fraction is the copy; the rest is validation. */
-export const COPY_PROGRESS_FRACTION = 0.7;
+type CopiedMap = Omit<BaseMap, 'id' | 'sizeBytes' | 'addedAtMs'>;
 
-async function copyTileset(
+/** Stops the copy of a file that starts like neither a protected package nor SQLite. */
+function createMapSignatureCheck(): (chunk: Uint8Array) => void {
+  const checkSqliteSignature = createSignatureCheck();
+  let firstByte: number | undefined;
+  return (chunk) => {
+    firstByte ??= chunk[0];
+    if (firstByte !== ENVELOPE_SIGNATURE.charCodeAt(0)) checkSqliteSignature(chunk);
+  };
+}
+
+async function copyMap(
   storage: Storage,
   file: ExternalFile,
-  path: string,
-  { signal, onProgress }: TaskOptions,
-): Promise<Tileset> {
-  try {
-    const sizeBytes = await copyFile(storage.fileSystem, file.uri, path, {
-      signal,
-      sizeBytes: file.sizeBytes,
-      onChunk: createSignatureCheck(),
-      onProgress: (fraction) => onProgress?.(fraction * COPY_PROGRESS_FRACTION),
-    });
-    return await prepareMbtiles(
-      storage.sqlite,
-      { path, sizeBytes },
-      {
-        signal,
-        onProgress: (fraction) =>
-          onProgress?.(COPY_PROGRESS_FRACTION + fraction * (1 - COPY_PROGRESS_FRACTION)),
-      },
-    );
-  } catch (error) {
-    if (getFailure(error)) throw error;
-    throw createCorruptFileError(`${file.name} is not readable as MBTiles`, { cause: error });
+  mapId: string,
+  options: TaskOptions,
+): Promise<CopiedMap> {
+  const { fileSystem } = storage;
+  const { writing, preparing } = splitProgress(options);
+  const path = resolveDocumentPath(storage, buildPlainFilePath(mapId));
+  await copyFile(fileSystem, file.uri, path, {
+    ...writing,
+    sizeBytes: file.sizeBytes,
+    onChunk: createMapSignatureCheck(),
+  }).catch(rethrowAsFailure);
+
+  const header = await readEnvelopeHeader(fileSystem, path);
+  if (header) {
+    const filePath = buildProtectedFilePath(mapId);
+    await fileSystem.move(path, resolveDocumentPath(storage, filePath));
+    preparing.onProgress?.(1);
+    const name = chooseMapName(header.name, file.name);
+    return { ...LOCKED_STATE, name, format: 'packaged', filePath, isProtected: true };
   }
+
+  const { format, declaredName, content } = await prepareMapFile(storage, path, preparing);
+  return {
+    ...content,
+    name: chooseMapName(declaredName, file.name),
+    format,
+    filePath: buildPlainFilePath(mapId),
+    isProtected: false,
+    isLocked: false,
+    unlockedFile: null,
+  };
 }
 
 /**
- * Copies and validates a raster MBTiles file, adds it to the catalog and releases `file`. After a
- * failure the catalog is unchanged and no file remains. The caller warns about low space first.
+ * Copies and validates a raster MBTiles file or a map package, adds it to the catalog and releases
+ * `file`. The content of a protected package is validated when it is unlocked. After a failure the
+ * catalog is unchanged and no file remains. The caller warns about low space first.
  */
 export async function importMap(
   storage: Storage,
@@ -53,37 +76,29 @@ export async function importMap(
   options: TaskOptions = {},
 ): Promise<BaseMap> {
   const { fileSystem } = storage;
-  const id = storage.crypto.createUuid();
   // MapLibre Native caches open files by path until the process ends, so no path is ever reused.
-  const filePath = `${MAP_DIRECTORY}/${id}.mbtiles`;
-  const path = resolveDocumentPath(storage, filePath);
-  importingMapIds.add(id);
+  const id = storage.crypto.createUuid();
+  pendingMapIds.add(id);
   try {
     await requireFreeSpace(fileSystem, file.sizeBytes ?? 0);
     await fileSystem.createDirectory(resolveDocumentPath(storage, MAP_DIRECTORY));
-    const { declaredName, ...tileset } = await copyTileset(storage, file, path, options);
+    const copy = await copyMap(storage, file, id, options);
     const map: BaseMap = {
-      ...tileset,
+      ...copy,
       id,
-      name: chooseMapName(declaredName, file.name),
-      format: 'mbtiles',
-      hasTiles: true,
-      isProtected: false,
-      isLocked: false,
-      unlockedFile: null,
-      filePath,
       // Measured now, because an added index enlarges the copy.
-      sizeBytes: (await fileSystem.getSizeBytes(path)) ?? 0,
+      sizeBytes: (await fileSystem.getSizeBytes(resolveDocumentPath(storage, copy.filePath))) ?? 0,
       addedAtMs: storage.clock.now(),
     };
     throwIfCancelled(options.signal);
     await insertMap(storage, map);
     return map;
   } catch (error) {
-    await deleteMapFiles(storage, filePath);
+    await deleteMapFiles(storage, buildPlainFilePath(id));
+    await deleteMapFiles(storage, buildProtectedFilePath(id));
     throw error;
   } finally {
-    importingMapIds.delete(id);
+    pendingMapIds.delete(id);
     // The system evicts its temporary copy eventually, so a failure must not change the outcome.
     await fileSystem.releaseExternalFile(file.uri).catch(() => undefined);
   }

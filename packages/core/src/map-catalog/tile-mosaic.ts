@@ -4,7 +4,8 @@ import { getVisibleBounds, getWorldSizePx, projectToWorld } from '../geo/mercato
 import type { Bounds, Camera, Size } from '../geo/types.ts';
 import type { SqlExecutor } from '../io/sqlite.ts';
 import type { BaseMap } from '../model/base-map.ts';
-import { resolveDocumentPath, type Storage } from '../storage/context.ts';
+import type { Storage } from '../storage/context.ts';
+import { findMapPath } from './map-view.ts';
 
 const MAX_TILE_COUNT = 12;
 
@@ -117,16 +118,16 @@ async function readMosaic(sql: SqlExecutor, map: BaseMap, view: MosaicView): Pro
 
 /**
  * Returns the tiles that cover `view`, in drawing order: coarser tiles that fill holes come first.
- * The result is empty when the map's file is missing.
+ * The result is empty when the map is locked or its file is missing.
  */
 export async function loadTileMosaic(
   storage: Storage,
   map: BaseMap,
   view: MosaicView,
 ): Promise<MosaicTile[]> {
-  const path = resolveDocumentPath(storage, map.filePath);
+  const path = await findMapPath(storage, map);
   // Opening a missing file would create an empty one, on which MapLibre Native aborts.
-  if (!(await storage.fileSystem.getSizeBytes(path))) return [];
+  if (path === null) return [];
   const connection = await storage.sqlite.open(path);
   try {
     await connection.execute('PRAGMA query_only = ON');

@@ -21,6 +21,8 @@ export type Failure =
   | { code: 'importLimitExceeded'; limit: ImportLimit; maxValue: number }
   | { code: 'unsupportedTileFormat' }
   | { code: 'packageTooNew' }
+  | { code: 'wrongPassword' }
+  | { code: 'tooManyAttempts' }
   | { code: 'mapInUse'; projectCount: number }
   | { code: 'notFound' }
   | { code: 'invalidInput' }

@@ -8,6 +8,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { ContourArt } from '../../ui/ContourArt.tsx';
 import { useColors } from '../../ui/theme.ts';
+import { LockArt } from './LockArt.tsx';
 import { ShapeOverlay, type ThumbnailShape } from './ShapeOverlay.tsx';
 import { TileMosaic } from './TileMosaic.tsx';
 
@@ -55,6 +56,7 @@ export function MapThumbnail({
     () => size && (fixedCamera ?? findCamera(map, shapes, size)),
     [fixedCamera, map, shapes, size],
   );
+  if (map?.isLocked && shapes.length === 0) return <LockArt isLocked style={style} />;
   return (
     <View
       aria-hidden
@@ -65,7 +67,9 @@ export function MapThumbnail({
       }}
     >
       <ContourArt color={colors.inputBorder} fit="cover" />
-      {size && camera && map && <TileMosaic key={map.id} map={map} camera={camera} size={size} />}
+      {size && camera && map?.hasTiles && (
+        <TileMosaic key={map.id} map={map} camera={camera} size={size} />
+      )}
       {size && camera && <ShapeOverlay shapes={shapes} camera={camera} size={size} />}
     </View>
   );

@@ -64,7 +64,7 @@ export function CatalogScreen({ navigation }: ScreenProps<'Catalog'>): ReactNode
           <EmptyState
             icon={MapIcon}
             title={'No maps yet.\nImport a map file.'}
-            message="Choose an MBTiles file. It will work without a connection."
+            message="Choose a map package or an MBTiles file. It will work without a connection."
           />
         </>
       ) : (

@@ -3,7 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { LockArt } from '../../map/thumbnail/LockArt.tsx';
 import { MapThumbnail } from '../../map/thumbnail/MapThumbnail.tsx';
+import { UnlockSheet } from '../../protection/UnlockSheet.tsx';
 import { useServices } from '../../services/context.ts';
 import { useSheets } from '../../state/app-context.ts';
 import { formatRecentDay } from '../../text/dates.ts';
@@ -35,10 +37,21 @@ export function MapCard({ map, projectCount }: MapCardProps): ReactNode {
     formatFileSize(map.sizeBytes),
     `Added ${formatRecentDay(map.addedAtMs, clock.now())}`,
   ].join(' · ');
+
+  function openMap(): void {
+    const showProjects = (): void => navigation.navigate('Projects', { mapId: map.id });
+    if (map.isLocked) showSheet(<UnlockSheet map={map} onContinue={showProjects} />);
+    else showProjects();
+  }
+
   return (
     <Card>
-      <Touchable onPress={() => navigation.navigate('Projects', { mapId: map.id })}>
-        <MapThumbnail map={map} style={styles.thumbnail} />
+      <Touchable onPress={openMap}>
+        {map.isProtected ? (
+          <LockArt isLocked={map.isLocked} iconSize={34} style={styles.thumbnail} />
+        ) : (
+          <MapThumbnail map={map} style={styles.thumbnail} />
+        )}
         <View style={styles.texts}>
           <Text variant="heading" numberOfLines={2}>
             {map.name}
@@ -47,11 +60,12 @@ export function MapCard({ map, projectCount }: MapCardProps): ReactNode {
             {details}
           </Text>
         </View>
-        {projectCount > 0 && (
-          <View style={styles.badge}>
-            <Badge tone="raised" label={formatCount(projectCount, 'project')} />
-          </View>
-        )}
+        <View style={styles.badges}>
+          {projectCount > 0 && <Badge tone="raised" label={formatCount(projectCount, 'project')} />}
+          {map.isProtected && (
+            <Badge tone="raised" label={map.isLocked ? 'Protected' : 'Unlocked'} />
+          )}
+        </View>
       </Touchable>
       <View style={styles.menuButton}>
         <IconButton
@@ -73,6 +87,15 @@ const styles = StyleSheet.create({
     paddingLeft: SPACE.lg,
     paddingRight: SIZE.touchTarget + SPACE.xs,
   },
-  badge: { position: 'absolute', top: 10, right: 10 },
+  badges: {
+    position: 'absolute',
+    top: 10,
+    left: 10,
+    right: 10,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: SPACE.xs,
+  },
   menuButton: { position: 'absolute', right: SPACE.xs, bottom: 9 },
 });

@@ -1,21 +1,66 @@
+import { exportMap } from '@offline-mapper/core/map-catalog/export-map.ts';
+import { lockMap } from '@offline-mapper/core/map-catalog/unlock-map.ts';
 import type { BaseMap } from '@offline-mapper/core/model/base-map.ts';
 import { renameMap } from '@offline-mapper/core/storage/maps.ts';
+import Lock from 'lucide-react-native/icons/lock-keyhole';
+import LockOpen from 'lucide-react-native/icons/lock-keyhole-open';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
-import { useSheets, useStorage } from '../../state/app-context.ts';
-import { MenuSheet } from '../../ui/MenuSheet.tsx';
+import { useProgressTask } from '../../hooks/use-progress-task.tsx';
+import { ProtectSheet } from '../../protection/ProtectSheet.tsx';
+import { UnlockSheet } from '../../protection/UnlockSheet.tsx';
+import { useServices } from '../../services/context.ts';
+import { useSheets, useStorage, useToasts } from '../../state/app-context.ts';
+import { MenuSheet, type MenuItem } from '../../ui/MenuSheet.tsx';
 import { NameSheet } from '../../ui/NameSheet.tsx';
 import { DeleteMapSheet } from './DeleteMapSheet.tsx';
 
 export function MapMenu({ map, details }: { map: BaseMap; details: string }): ReactNode {
   const storage = useStorage();
+  const { sharing } = useServices();
   const { showSheet } = useSheets();
+  const { showToast, showError } = useToasts();
+  const runWithProgress = useProgressTask();
+
+  async function shareMap(): Promise<void> {
+    const file = await runWithProgress({ title: 'Preparing map', subtitle: map.name }, (options) =>
+      exportMap(storage, map, options),
+    );
+    await sharing.shareFile(file);
+  }
+
+  async function lockNow(): Promise<void> {
+    await lockMap(storage, map.id);
+    showToast({ tone: 'success', title: 'Map locked' });
+  }
+
+  function getProtectionItem(): MenuItem {
+    if (!map.isProtected) {
+      return {
+        icon: Lock,
+        label: 'Protect with a password',
+        onPress: () => showSheet(<ProtectSheet map={map} />),
+      };
+    }
+    return map.isLocked
+      ? { icon: LockOpen, label: 'Unlock', onPress: () => showSheet(<UnlockSheet map={map} />) }
+      : { icon: Lock, label: 'Lock now', onPress: () => void lockNow().catch(showError) };
+  }
+
   return (
     <MenuSheet
       title={map.name}
       subtitle={details}
       items={[
+        getProtectionItem(),
+        {
+          icon: Share,
+          label: 'Share',
+          detail: map.isProtected ? 'The copy opens only with the password' : undefined,
+          onPress: () => void shareMap().catch(showError),
+        },
         {
           icon: Pencil,
           label: 'Rename',

@@ -12,6 +12,7 @@ import { LocationLayer } from '../../map/LocationLayer.tsx';
 import { MapCanvas } from '../../map/MapCanvas.tsx';
 import { WorldLayer } from '../../map/WorldLayer.tsx';
 import type { ScreenProps } from '../../navigation/routes.ts';
+import { LockedBaseMap } from '../../protection/LockedBaseMap.tsx';
 import { useMapModeActions } from '../../state/app-context.ts';
 import { Fade } from '../../ui/Fade.tsx';
 import { MAP_COLORS, SPACE } from '../../ui/tokens.ts';
@@ -39,14 +40,15 @@ export function MapScreen({ route }: ScreenProps<'Map'>): ReactNode {
   useEffect(() => resetMode, [resetMode]);
 
   if (project === undefined) return null;
-  const initialCamera = project.lastCamera ?? (map ? fitCameraToMap(map, { size }) : WORLD_CAMERA);
+  const initialCamera =
+    project.lastCamera ?? (map && !map.isLocked ? fitCameraToMap(map, { size }) : WORLD_CAMERA);
   return (
     <OpenProjectContext value={openProject}>
       {isFocused && <StatusBar style="light" />}
       {/* Another base map starts from its own extent. */}
       <MapCanvas key={`${projectId} ${project.mapId}`} initialCamera={initialCamera}>
         <WorldLayer />
-        {map && <BaseMapLayer map={map} />}
+        {map && (map.isLocked ? <LockedBaseMap map={map} /> : <BaseMapLayer map={map} />)}
         <FeatureLayers projectId={projectId} />
         <TrackLayers />
         <LandmarkLayer />

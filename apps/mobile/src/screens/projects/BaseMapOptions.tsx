@@ -27,6 +27,7 @@ export function BaseMapOptions({
         <RadioRow
           key={map.id}
           title={map.name}
+          subtitle={map.isLocked ? 'Needs its password' : undefined}
           leading={<MapThumbnail map={map} style={styles.thumbnail} />}
           isSelected={map.id === selectedMapId}
           onPress={() => onSelect(map.id)}

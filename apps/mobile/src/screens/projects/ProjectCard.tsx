@@ -2,6 +2,7 @@ import { sumStatistics, type LayerStatistics } from '@offline-mapper/core/model/
 import type { Project } from '@offline-mapper/core/model/project.ts';
 import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Lock from 'lucide-react-native/icons/lock-keyhole';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useEntities, useEntity, useLayers } from '../../hooks/use-entities.ts';
@@ -11,6 +12,7 @@ import { formatRecentDay } from '../../text/dates.ts';
 import { formatCount, formatNumber } from '../../text/numbers.ts';
 import { Badge } from '../../ui/Badge.tsx';
 import { Card } from '../../ui/Card.tsx';
+import { Icon } from '../../ui/Icon.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { ProgressBar } from '../../ui/ProgressBar.tsx';
 import { Text } from '../../ui/Text.tsx';
@@ -70,9 +72,12 @@ export function ProjectCard({ project }: { project: Project }): ReactNode {
             <Text variant="heading" numberOfLines={2} style={styles.name}>
               {project.name}
             </Text>
-            <Text variant="caption" color="textSecondary" numberOfLines={1}>
-              {map?.name ?? 'No base map'}
-            </Text>
+            <View style={styles.mapName}>
+              {map?.isLocked && <Icon icon={Lock} color="textSecondary" size={14} />}
+              <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.texts}>
+                {map?.name ?? 'No base map'}
+              </Text>
+            </View>
             <Text variant="caption" color="textSecondary">
               {summary}
             </Text>
@@ -98,6 +103,7 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   texts: { flex: 1 },
   name: { paddingRight: SPACE.xl + SPACE.xs, paddingBottom: 2 },
+  mapName: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   progress: { gap: SPACE.sm },
   progressTexts: {
     flexDirection: 'row',
