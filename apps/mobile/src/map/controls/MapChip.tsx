@@ -7,6 +7,9 @@ import { Touchable } from '../../ui/Touchable.tsx';
 
 const CHIP_HEIGHT = 40;
 
+/** A long neighbour must leave room for an icon and a short label, such as "± 3 m". */
+const MIN_CHIP_WIDTH = 92;
+
 interface MapChipProps {
   label: string;
   /** Replaces `label` for screen readers. */
@@ -54,7 +57,12 @@ export function MapChip({
 
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
-    target: { flexShrink: 1, minHeight: SIZE.touchTarget, justifyContent: 'center' },
+    target: {
+      flexShrink: 1,
+      minWidth: MIN_CHIP_WIDTH,
+      minHeight: SIZE.touchTarget,
+      justifyContent: 'center',
+    },
     chip: {
       minHeight: CHIP_HEIGHT,
       paddingHorizontal: 14,

@@ -18,15 +18,18 @@ export function buildBaseMapGroup(map: BaseMap, path: string): MapLayerGroup {
 /** Marks where the map lies while the view is too far out for its tiles. */
 export function buildBaseMapLocatorGroup(map: BaseMap): MapLayerGroup {
   const id = 'base-map-locator';
+  const minVisibleZoom = getMinVisibleZoom(map);
+  // MapLibre reads a maxzoom of 0 as no limit.
+  const points = minVisibleZoom > 0 ? [createPointFeature(getBoundsCenter(map.bounds))] : [];
   return {
     id,
-    source: createGeoJsonSource([createPointFeature(getBoundsCenter(map.bounds))]),
+    source: createGeoJsonSource(points),
     layers: [
       {
         id,
         type: 'circle',
         source: id,
-        maxzoom: Math.max(0, getMinVisibleZoom(map)),
+        maxzoom: Math.max(0, minVisibleZoom),
         paint: {
           'circle-radius': 18,
           'circle-color': MAP_COLORS.paper,
