@@ -7,6 +7,7 @@ import {
   observeAltitude,
   type AltitudeState,
 } from './altitude.ts';
+import { createClockOffset, type ClockOffset } from './clock-offset.ts';
 import {
   calculateFixDistanceM,
   filterJumps,
@@ -30,6 +31,7 @@ const MAX_MEASURED_GAP_MS = 30 * 60_000;
 export interface FilterState {
   /** When recording started or resumed. */
   startTimeMs: number;
+  clockOffset: ClockOffset;
   nextSegment: number;
   distanceM: number;
   jumps: JumpState;
@@ -54,6 +56,7 @@ export interface FilterResult {
 export function createFilterState({ altitudeReference, ...start }: FilterStart): FilterState {
   return {
     ...start,
+    clockOffset: createClockOffset(),
     jumps: { trustedFix: null, speedMps: 0, candidates: [] },
     altitude: createAltitudeState(altitudeReference),
     segment: null,
@@ -116,8 +119,10 @@ export function filterFixes(
   settings: Settings,
 ): FilterResult {
   const result: FilterResult = { points: [], hasUsableFix: false };
+  // Only a device clock that is ahead makes live fixes look stale.
+  const startTimeMs = state.startTimeMs - Math.max(0, state.clockOffset.offsetMs ?? 0);
   const validFixes = fixes
-    .filter((fix) => isFixValid(fix, state.startTimeMs))
+    .filter((fix) => isFixValid(fix, startTimeMs))
     .sort((first, second) => first.timestampMs - second.timestampMs);
   for (const validFix of validFixes) {
     observeAltitude(state.altitude, validFix);

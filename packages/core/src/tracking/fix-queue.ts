@@ -5,6 +5,7 @@ import { getSettings } from '../storage/settings.ts';
 import { updateRow, type Columns } from '../storage/sql.ts';
 import { appendTrackPoints } from '../storage/track-append.ts';
 import { getLastActivityMs, selectActiveTrackRow, type TrackRow } from '../storage/track-rows.ts';
+import { observeFixArrival } from './clock-offset.ts';
 import { filterFixes, type FilterState } from './fix-filter.ts';
 
 /** A retry filters the whole backlog again, so a long one is not retried with every batch. */
@@ -53,6 +54,8 @@ async function storeFixes(
 ): Promise<Columns> {
   if (row.filter_state === null) return {};
   const state: FilterState = JSON.parse(row.filter_state);
+  const lastFix = fixes.at(-1);
+  if (lastFix) observeFixArrival(state.clockOffset, lastFix.timestampMs, nowMs);
   const { points, hasUsableFix } = filterFixes(state, fixes, getSettings(storage));
   await appendTrackPoints(transaction, row, points);
   return {

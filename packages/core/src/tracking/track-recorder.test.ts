@@ -17,12 +17,11 @@ import {
 import { getElapsedMs, getTrackSignal } from '../model/track.ts';
 import { updateSettings } from '../storage/settings.ts';
 import { setProjectDeleted } from '../storage/projects.ts';
-import { dismissInterruption, setTrackDeleted } from '../storage/tracks.ts';
+import { setTrackDeleted } from '../storage/tracks.ts';
 import {
   continueTrack,
   pauseTrack,
   recordFixes,
-  recoverTrack,
   resumeTrack,
   startTrack,
   stopTrack,
@@ -234,62 +233,14 @@ describe('a failed commit', () => {
   });
 });
 
-describe('recovery', () => {
-  async function relaunch(hasBackgroundUpdates, delayMs) {
-    const recording = await createRecording(25);
-    recording.storage.clock.advance(delayMs);
-    const storage = await reopenStorage(recording.storage);
-    return { storage, ...(await recoverTrack(storage, { hasBackgroundUpdates })) };
+test('records when the device clock is an hour ahead of GPS time', async () => {
+  const { storage, trackId } = await createRecording();
+
+  for (const fix of createPointFixes(10, { startTimeMs: START_TIME_MS - 3_600_000 })) {
+    await recordFixes(storage, [fix]);
+    storage.clock.advance(3000);
   }
 
-  test.each([
-    ['active', true, 2000],
-    ['interrupted', true, 600_000],
-    ['interrupted', false, 2000],
-  ])('is %s with registration %s after %i ms', async (expected, hasBackgroundUpdates, delayMs) => {
-    expect((await relaunch(hasBackgroundUpdates, delayMs)).outcome).toBe(expected);
-  });
-
-  test('leaves out the time before the system restarted the task in a new process', async () => {
-    const recording = await createRecording(25);
-    recording.storage.clock.advance(600_000);
-    const storage = await reopenStorage(recording.storage);
-
-    await recordPoints(storage, 11);
-
-    // 24 intervals of 3 s before the restart, and 10 after it.
-    expect(getElapsedMs(getTrack(storage, recording.trackId), storage.clock.now())).toBe(102_000);
-  });
-
-  test('stops offering an interrupted track once another one starts', async () => {
-    const { storage, trackId } = await relaunch(false, 600_000);
-
-    await startTrack(storage, getTrack(storage, trackId).projectId, 'Afternoon');
-
-    expect(getTrack(storage, trackId).isInterrupted).toBe(false);
-  });
-
-  test('saves an interrupted track as of its last fix', async () => {
-    const { storage, trackId } = await relaunch(false, 600_000);
-
-    expect(getTrack(storage, trackId)).toMatchObject({
-      status: 'saved',
-      pointCount: 25,
-      recordedMs: 72_000,
-    });
-  });
-
-  test('keeps the offer to continue over another restart', async () => {
-    const { storage, trackId } = await relaunch(false, 0);
-
-    expect(getTrack(await reopenStorage(storage), trackId).isInterrupted).toBe(true);
-  });
-
-  test.each([continueTrack, dismissInterruption])('ends the offer with %p', async (answer) => {
-    const { storage, trackId } = await relaunch(false, 0);
-
-    await answer(storage, trackId);
-
-    expect(getTrack(storage, trackId).isInterrupted).toBe(false);
-  });
+  // The first fix cannot be told from a cached one.
+  expect(getTrack(storage, trackId).pointCount).toBe(9);
 });

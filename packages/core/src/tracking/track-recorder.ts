@@ -176,20 +176,24 @@ export function stopTrack(storage: Storage): Promise<string | null> {
   });
 }
 
-/**
- * Call once when the UI mounts, before it watches fixes. A registration can outlive a force-stop,
- * so a track stays active only when fixes are also arriving. Returns null without such a track.
- */
+function hasOutlivedUi(storage: Storage, row: TrackRow, hasBackgroundUpdates: boolean): boolean {
+  // Android can destroy the UI and keep the process, whose track may be paused or without signal.
+  if (row.recorder_id === storage.replicaId) return hasBackgroundUpdates || row.status === 'paused';
+  // A registration can outlive a force-stop, so it counts only while fixes are arriving.
+  const silenceMs = storage.clock.now() - getLastActivityMs(row);
+  return hasBackgroundUpdates && silenceMs <= MAX_TASK_SILENCE_MS;
+}
+
+/** Call once when the UI mounts, before it watches fixes. Returns null without an active track. */
 export function recoverTrack(
   storage: Storage,
   { hasBackgroundUpdates }: { hasBackgroundUpdates: boolean },
 ): Promise<Recovery | null> {
   return updateActiveTrack(storage, async (transaction, row): Promise<Recovery> => {
-    const lastActivityMs = getLastActivityMs(row);
-    if (hasBackgroundUpdates && storage.clock.now() - lastActivityMs <= MAX_TASK_SILENCE_MS) {
+    if (hasOutlivedUi(storage, row, hasBackgroundUpdates)) {
       return { trackId: row.id, outcome: 'active' };
     }
-    await saveTrack(storage, transaction, row, lastActivityMs);
+    await saveTrack(storage, transaction, row, getLastActivityMs(row));
     await updateRow(transaction, 'tracks', row.id, { is_interrupted: 1 });
     return { trackId: row.id, outcome: 'interrupted' };
   });
