@@ -1,14 +1,20 @@
 import { recordFixes, recoverTrack } from '@offline-mapper/core/tracking/track-recorder.ts';
 import { useEffect, useRef } from 'react';
 import { useStore } from 'zustand';
+import { useEntities } from '../hooks/use-entities.ts';
 import { useServices } from '../services/context.ts';
 import { useAppContext, useLocation, useToasts } from '../state/app-context.ts';
-import { useActiveTrack } from './use-tracks.ts';
 
 const NOTIFICATION = {
   notificationTitle: 'Recording your track',
   notificationBody: 'Open Offline Mapper to pause or stop.',
 };
+
+/**
+ * Android can hold the task's fixes back until the app returns. A newer fix from the watch would
+ * put that backlog out of order, so for this long only the task records.
+ */
+const BACKLOG_TIMEOUT_MS = 10_000;
 
 /** Returns true once it is known whether a track from an earlier launch is still active. */
 function useLaunchRecovery(): boolean {
@@ -26,20 +32,32 @@ function useLaunchRecovery(): boolean {
 }
 
 function useForegroundFixes(isRecording: boolean): void {
-  const { storage, locationStore } = useAppContext();
+  const { device, clock } = useServices();
+  const { storage, locationStore, recordingStore } = useAppContext();
+  const foregroundAtMsRef = useRef(0);
+
+  useEffect(() => {
+    foregroundAtMsRef.current = clock.now();
+    return device.watchForeground((isForeground) => {
+      if (isForeground) foregroundAtMsRef.current = clock.now();
+    });
+  }, [device, clock]);
+
   useEffect(() => {
     if (!isRecording) return undefined;
     const releaseSensors = locationStore.getState().retainSensors();
-    const unsubscribe = locationStore.subscribe(({ fix }, previous) => {
-      if (fix === null || fix === previous.fix) return;
+    const unsubscribe = locationStore.subscribe(({ reportedFix }, previous) => {
+      if (reportedFix === null || reportedFix === previous.reportedFix) return;
+      const isBacklogDue = clock.now() - foregroundAtMsRef.current < BACKLOG_TIMEOUT_MS;
+      if (isBacklogDue && !recordingStore.getState().isForegroundOnly) return;
       // After a failed commit the recorder keeps the fix, and the banner shows `saveFailure`.
-      recordFixes(storage, [fix]).catch(() => undefined);
+      recordFixes(storage, [reportedFix]).catch(() => undefined);
     });
     return () => {
       unsubscribe();
       releaseSensors();
     };
-  }, [isRecording, storage, locationStore]);
+  }, [isRecording, clock, storage, locationStore, recordingStore]);
 }
 
 /** Leaves the registration alone at unmount, because the task outlives the UI. */
@@ -75,9 +93,13 @@ function useBackgroundUpdates(isRecoveryDone: boolean, shouldRun: boolean): void
 /** Runs the GPS for as long as a track records, whichever screen is open. Mount it once. */
 export function RecordingController(): null {
   const isRecoveryDone = useLaunchRecovery();
-  const isRecording = useActiveTrack()?.status === 'recording';
-  const isAccessLost = useLocation(({ access }) => access !== null && access !== 'granted');
+  const tracks = useEntities('tracks');
+  const isRecording = isRecoveryDone && tracks.some(({ status }) => status === 'recording');
+  // While location is only switched off the task stays, because it cannot start in the background.
+  const isPermitted = useLocation(
+    ({ access }) => access === null || access === 'granted' || access === 'switchedOff',
+  );
   useForegroundFixes(isRecording);
-  useBackgroundUpdates(isRecoveryDone, isRecording && !isAccessLost);
+  useBackgroundUpdates(isRecoveryDone, isRecording && isPermitted);
   return null;
 }

@@ -1,7 +1,8 @@
 import { createProject } from '@offline-mapper/core/storage/projects.ts';
 import { getActiveTrack, listTracks } from '@offline-mapper/core/storage/tracks.ts';
+import { createPointFixes } from '@offline-mapper/core/testing/simulated-route.ts';
 import { recordPoints } from '@offline-mapper/core/testing/tracks.ts';
-import { startTrack } from '@offline-mapper/core/tracking/track-recorder.ts';
+import { recordFixes, startTrack } from '@offline-mapper/core/tracking/track-recorder.ts';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   createPhoneWithProject,
@@ -92,6 +93,65 @@ describe('recording', () => {
       expect(getMapFeatures('track-tail')[0].geometry.coordinates).toHaveLength(46),
     );
     expect(findChunkGroup()).toBe(chunkGroup);
+  });
+});
+
+describe('in the background', () => {
+  test('leaves the screen unchanged', async () => {
+    const phone = await startRecording();
+    await emitPointFixes(phone, 3);
+    await act(async () => phone.device.setForeground(false));
+
+    await emitPointFixes(phone, 3, 3);
+
+    expect(screen.getByText('3 pts')).toBeVisible();
+  });
+
+  test('shows the new points on returning', async () => {
+    const phone = await startRecording();
+    await act(async () => phone.device.setForeground(false));
+    await emitPointFixes(phone, 6);
+
+    await act(async () => phone.device.setForeground(true));
+
+    expect(await screen.findByText('6 pts')).toBeVisible();
+  });
+
+  test('keeps a backlog that the task delivers after the watch has resumed', async () => {
+    const phone = await startRecording();
+    const backlog = createPointFixes(33, { startTimeMs: phone.platform.clock.now() + 3000 });
+    phone.platform.clock.advance(30 * 3000);
+    phone.device.hasBackgroundUpdates = false;
+    await act(async () => phone.device.setForeground(true));
+    await emitPointFixes(phone, 3, 30);
+
+    await act(() => recordFixes(phone.storage, backlog));
+
+    expect(getActiveTrack(phone.storage).pointCount).toBe(33);
+  });
+});
+
+describe('while location is switched off', () => {
+  async function switchLocationOff() {
+    const phone = await startRecording();
+    phone.device.locationAccess = 'switchedOff';
+    await act(async () => phone.device.setForeground(true));
+    await screen.findByText('No points are being added.');
+    return phone;
+  }
+
+  test('keeps the background updates', async () => {
+    const { device } = await switchLocationOff();
+
+    expect(device.hasBackgroundUpdates).toBe(true);
+  });
+
+  test('notices the switch without the app leaving the foreground', async () => {
+    const { device } = await switchLocationOff();
+
+    device.locationAccess = 'granted';
+
+    await waitFor(() => expect(device.isWatchingFixes()).toBe(true), { timeout: 10_000 });
   });
 });
 

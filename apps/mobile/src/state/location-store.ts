@@ -1,4 +1,8 @@
 import type { Fix } from '@offline-mapper/core/model/fix.ts';
+import {
+  createClockOffset,
+  observeFixArrival,
+} from '@offline-mapper/core/tracking/clock-offset.ts';
 import { createStore, type StoreApi } from 'zustand';
 import type { LocationAccess } from '../services/location.ts';
 import type { Services } from '../services/services.ts';
@@ -10,11 +14,16 @@ const SIGNAL_TIMEOUT_MS = 10_000;
 /** Smaller turns of the compass are not worth a redraw. */
 const MIN_HEADING_CHANGE_DEG = 2;
 
+/** Android's quick settings switch location on without the app leaving the foreground. */
+const ACCESS_POLL_INTERVAL_MS = 2000;
+
 export interface LocationState {
   /** Null until it has been read. */
   access: LocationAccess | null;
-  /** The latest fix, however old. */
+  /** The latest fix, however old, with its time on the device's clock. */
   fix: Fix | null;
+  /** The same fix with the time that the system gave it, which the location task reports too. */
+  reportedFix: Fix | null;
   hasSignal: boolean;
   headingDeg: number | null;
   /** Reads the access again, asking the user where the system allows it. */
@@ -33,10 +42,14 @@ function watchSensors(
   { location, heading, clock }: LocationServices,
 ): Unsubscribe {
   let signalTimer: ReturnType<typeof setTimeout> | undefined;
+  const clockOffset = createClockOffset();
 
-  function handleFix(fix: Fix): void {
+  function handleFix(reportedFix: Fix): void {
+    observeFixArrival(clockOffset, reportedFix.timestampMs, clock.now());
+    const timestampMs = reportedFix.timestampMs + (clockOffset.offsetMs ?? 0);
     // The first report can be a cached position from long ago.
-    store.setState({ fix, hasSignal: clock.now() - fix.timestampMs < SIGNAL_TIMEOUT_MS });
+    const hasSignal = clock.now() - timestampMs < SIGNAL_TIMEOUT_MS;
+    store.setState({ fix: { ...reportedFix, timestampMs }, reportedFix, hasSignal });
     clearTimeout(signalTimer);
     signalTimer = setTimeout(() => store.setState({ hasSignal: false }), SIGNAL_TIMEOUT_MS);
   }
@@ -66,10 +79,15 @@ export function createLocationStore(services: LocationServices): LocationStore {
   let retainCount = 0;
   let stopSensors: Unsubscribe | null = null;
   let stopForegroundWatch: Unsubscribe | null = null;
+  let accessTimer: ReturnType<typeof setTimeout> | undefined;
 
   function updateSensors(): void {
-    const shouldRun = retainCount > 0 && store.getState().access === 'granted';
-    if (shouldRun) {
+    const { access } = store.getState();
+    clearTimeout(accessTimer);
+    if (retainCount > 0 && access === 'switchedOff') {
+      accessTimer = setTimeout(refreshAccess, ACCESS_POLL_INTERVAL_MS);
+    }
+    if (retainCount > 0 && access === 'granted') {
       stopSensors ??= watchSensors(store, services);
     } else {
       stopSensors?.();
@@ -85,12 +103,14 @@ export function createLocationStore(services: LocationServices): LocationStore {
 
   /** The user may have changed the access in the system settings. */
   function refreshAccess(): void {
-    void location.getAccess().then(setAccess);
+    // After a failure the last known access still applies.
+    location.getAccess().then(setAccess, updateSensors);
   }
 
   const store: LocationStore = createStore<LocationState>(() => ({
     access: null,
     fix: null,
+    reportedFix: null,
     hasSignal: false,
     headingDeg: null,
     async requestAccess() {

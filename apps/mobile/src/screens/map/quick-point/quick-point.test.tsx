@@ -1,5 +1,5 @@
 import { listNewestFeatures } from '@offline-mapper/core/storage/feature-queries.ts';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   createPhoneWithProject,
   emitFix,
@@ -87,6 +87,50 @@ test('stores nothing after the wait is cancelled', async () => {
   await emitFix(phone);
 
   expect(await listPoints(phone)).toEqual([]);
+});
+
+test('goes on waiting when another toast appears', async () => {
+  const phone = await openSurvey();
+  await waitForFreshFix(phone);
+  await press('Track', 'Stop');
+  await screen.findByText('Track saved without points');
+
+  await emitFix(phone);
+
+  expect(await screen.findByText('Point saved')).toBeOnTheScreen();
+});
+
+test('stores nothing where the user has walked with the screen locked', async () => {
+  const phone = await openSurvey();
+  await waitForFreshFix(phone);
+
+  await act(async () => phone.device.setForeground(false));
+  await act(async () => phone.device.setForeground(true));
+  await emitFix(phone);
+
+  expect(await listPoints(phone)).toEqual([]);
+});
+
+test('stores one point for a double tap', async () => {
+  const phone = await openSurvey();
+  await emitFix(phone);
+
+  await press('Quick Point', 'Quick Point');
+
+  await screen.findByText('Point saved');
+  expect(await listPoints(phone)).toHaveLength(1);
+});
+
+test('uses live fixes when the device clock is a minute ahead of GPS time', async () => {
+  const phone = await openSurvey();
+  const { clock } = phone.platform;
+  await emitFix(phone, { timestampMs: clock.now() - 60_000 });
+  clock.advance(1000);
+  await emitFix(phone, { timestampMs: clock.now() - 60_000 });
+
+  await press('Quick Point');
+
+  expect(await screen.findByText('Point saved')).toBeOnTheScreen();
 });
 
 test('never reports success when the write fails', async () => {

@@ -7,8 +7,8 @@ import type { Track } from '@offline-mapper/core/model/track.ts';
 import { readTrackPath } from '@offline-mapper/core/tracking/track-path.ts';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useAction } from '../../../hooks/use-action.ts';
-import { useEntity } from '../../../hooks/use-entities.ts';
 import { useProgressTask } from '../../../hooks/use-progress-task.tsx';
+import { useTrack } from '../../../recording/use-tracks.ts';
 import { useMapLayerGroup } from '../../../map/map-context.ts';
 import { buildTrackStartGroup } from '../../../map/style/tracks.ts';
 import { useMapModeActions, useSheets, useStorage, useToasts } from '../../../state/app-context.ts';
@@ -38,7 +38,7 @@ export function TrackMode({ trackId }: { trackId: string }): ReactNode {
   const { showSheet } = useSheets();
   const { showError } = useToasts();
   const runWithProgress = useProgressTask();
-  const track = useEntity('tracks', trackId);
+  const track = useTrack(trackId);
   const [boundary, setBoundary] = useState<Boundary | null>(null);
 
   const isDeleted = track === undefined;
