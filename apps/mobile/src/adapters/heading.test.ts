@@ -1,5 +1,5 @@
 import { watchHeadingAsync } from 'expo-location';
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 import { createHeadingService } from './heading.ts';
 
 jest.mock('expo-location', () => ({ watchHeadingAsync: jest.fn() }));
@@ -27,6 +27,17 @@ test.each([
   emitHeading(trueHeading);
 
   expect(onHeading).toHaveBeenCalledWith(expectedHeadingDeg);
+});
+
+test('reports no heading while the screen is in landscape', async () => {
+  const getDimensions = jest.spyOn(Dimensions, 'get').mockReturnValue({ width: 844, height: 390 });
+  const onHeading = jest.fn();
+  await createHeadingService().watchHeading(onHeading);
+
+  emitHeading(45);
+  getDimensions.mockRestore();
+
+  expect(onHeading).toHaveBeenCalledWith(null);
 });
 
 test('serves several listeners from one watch', async () => {

@@ -1,5 +1,5 @@
 import { watchHeadingAsync, type LocationSubscription } from 'expo-location';
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 import type { HeadingService } from '../services/location.ts';
 
 type HeadingListener = (headingDeg: number | null) => void;
@@ -11,6 +11,15 @@ function normalizeHeading(trueHeadingDeg: number): number | null {
   return isUnknown ? null : (trueHeadingDeg + 360) % 360;
 }
 
+/**
+ * Both systems report where the top edge of the upright device points. On a turned screen that is
+ * 90° from where the user faces, to a side that React Native does not report.
+ */
+function isScreenUpright(): boolean {
+  const { width, height } = Dimensions.get('screen');
+  return height >= width;
+}
+
 /** Android serves only the newest heading watch, so all listeners share one. */
 export function createHeadingService(): HeadingService {
   const watchers = new Set<{ onHeading: HeadingListener }>();
@@ -19,7 +28,7 @@ export function createHeadingService(): HeadingService {
 
   function startWatch(): Promise<LocationSubscription> {
     return watchHeadingAsync(({ trueHeading }) => {
-      lastHeadingDeg = normalizeHeading(trueHeading);
+      lastHeadingDeg = isScreenUpright() ? normalizeHeading(trueHeading) : null;
       for (const { onHeading } of watchers) onHeading(lastHeadingDeg);
     });
   }
