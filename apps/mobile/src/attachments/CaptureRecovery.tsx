@@ -1,4 +1,8 @@
-import { recoverCapture, type CaptureResult } from '@offline-mapper/core/collection/capture.ts';
+import {
+  findUnansweredTarget,
+  recoverCapture,
+  type CaptureResult,
+} from '@offline-mapper/core/collection/capture.ts';
 import { addDraftAttachment } from '@offline-mapper/core/model/draft.ts';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
@@ -6,6 +10,7 @@ import { useServices } from '../services/context.ts';
 import { useAppContext, useMapModeActions, useSheets, useToasts } from '../state/app-context.ts';
 import { ConfirmSheet } from '../ui/ConfirmSheet.tsx';
 import { ATTACHMENT_LABELS } from './attachment-text.ts';
+import { LostCaptureSheet } from './LostCaptureSheet.tsx';
 import { useCaptureDelivery } from './use-capture-delivery.tsx';
 
 const OUTCOME_TEXTS: Record<CaptureResult['kind'], string> = {
@@ -48,6 +53,8 @@ export function CaptureRecovery(): null {
 
   const recoverAtLaunch = useEffectEvent(async () => {
     const [source = null] = await camera.takePendingResults();
+    const lostTarget = source === null ? await findUnansweredTarget(storage) : null;
+    if (lostTarget !== null) showSheet(<LostCaptureSheet target={lostTarget} />);
     await deliverCapture({
       source,
       storeCapture: (options) => recoverCapture(storage, source, options),

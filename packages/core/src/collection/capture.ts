@@ -94,6 +94,12 @@ export async function completeCapture(
   }
 }
 
+/** Returns the target of a pending capture whose result never reached the app, or null. */
+export async function findUnansweredTarget(storage: Storage): Promise<CaptureTarget | null> {
+  const pending = await storage.database.read(selectPendingCapture);
+  return pending?.source === null ? pending.target : null;
+}
+
 /**
  * Completes, at launch, a capture that was interrupted. `recoveredSource` is the result that the
  * system kept, if any. Returns null when nothing was pending or the user had cancelled.
