@@ -63,4 +63,14 @@ test('summary and buffer', async ({ app, page, capture }) => {
 
   await app.press('Summary');
   await capture('analysis-3-polygons');
+
+  await app.press('Back', /^Long acre/, 'More actions');
+  await capture('analysis-6-card-menu');
+
+  await app.press('Features inside');
+  await expect(app.getText(/of 24 points$/)).toBeVisible();
+  await capture('analysis-7-inside');
+
+  await page.setViewportSize({ width: 844, height: 390 });
+  await capture('analysis-8-landscape');
 });

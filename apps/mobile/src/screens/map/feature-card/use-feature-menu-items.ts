@@ -9,6 +9,7 @@ import { useUndoableDeletion } from '../../../hooks/use-undoable-deletion.ts';
 import { useAppContext, useToasts } from '../../../state/app-context.ts';
 import { formatFeatureName } from '../../../text/features.ts';
 import type { MenuItem } from '../../../ui/MenuSheet.tsx';
+import { useAnalysisItems } from '../../analysis/use-analysis-items.tsx';
 import { useLandmarkItem } from '../landmarks/use-landmark-item.ts';
 
 /** Returns the entries of the Feature Card's menu. */
@@ -18,6 +19,7 @@ export function useFeatureMenuItems(feature: Feature, layer: Layer): MenuItem[] 
   const { showGeometry } = useFeatureEditor();
   const deleteWithUndo = useUndoableDeletion();
   const landmarkItem = useLandmarkItem(feature.id);
+  const analysisItems = useAnalysisItems(feature, layer);
 
   async function editShape(): Promise<void> {
     draftStore.getState().openDraft(await startDraft(storage, { featureId: feature.id }));
@@ -37,6 +39,7 @@ export function useFeatureMenuItems(feature: Feature, layer: Layer): MenuItem[] 
       onPress: () => void editShape().catch(showError),
     },
     landmarkItem,
+    ...analysisItems,
     {
       icon: Trash,
       label: 'Delete',
