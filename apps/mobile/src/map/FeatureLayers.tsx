@@ -1,18 +1,26 @@
 import { projectToScreen } from '@offline-mapper/core/geo/mercator.ts';
+import { isPackagedLayer } from '@offline-mapper/core/model/packaged-layer.ts';
 import { loadViewport } from '@offline-mapper/core/storage/viewport.ts';
 import { useCallback, useEffect, useMemo } from 'react';
 import { useAsyncValue } from '../hooks/use-async-value.ts';
-import { useLayers } from '../hooks/use-entities.ts';
+import { useMapLayers, useOpenPackagedLayers } from '../hooks/use-packaged-layers.ts';
 import { useStorage, useToasts } from '../state/app-context.ts';
 import { useMapLayerGroup, useMapPress, useMapState, useMapStore } from './map-context.ts';
 import { buildClusterGroup, MAX_CLUSTER_RADIUS_PX } from './style/clusters.ts';
-import { buildFeatureGroup, type DrawnFeature } from './style/features.ts';
+import {
+  buildFeatureGroup,
+  buildPackagedFeatureGroup,
+  type DrawnFeature,
+} from './style/features.ts';
 import { buildLabelGroup } from './style/labels.ts';
 import { useViewportArea } from './viewport-area.ts';
 
 const CLUSTER_ZOOM_STEP = 2;
 
-/** Draws the visible layers' features in the viewport, or their counts where there are too many. */
+/**
+ * Draws the features in the viewport of the visible layers of the project and of its base map, or
+ * their counts where there are too many.
+ */
 export function FeatureLayers({ projectId }: { projectId: string }): null {
   const storage = useStorage();
   const mapStore = useMapStore();
@@ -20,7 +28,8 @@ export function FeatureLayers({ projectId }: { projectId: string }): null {
   const area = useViewportArea();
   const hiddenFeatureId = useMapState((state) => state.hiddenFeatureId);
   // A layer's entity changes with its contentVersion, so every edit of a feature reloads the view.
-  const layers = useLayers(projectId);
+  const layers = useMapLayers(projectId);
+  useOpenPackagedLayers(projectId);
 
   const { value: content, error } = useAsyncValue(
     useCallback(async () => {
@@ -47,17 +56,28 @@ export function FeatureLayers({ projectId }: { projectId: string }): null {
     () => content?.features.filter(({ id }) => id !== hiddenFeatureId) ?? [],
     [content, hiddenFeatureId],
   );
+  // Bottom first: the project's features lie above a package's features and counts.
   useMapLayerGroup(
     'features',
-    useMemo(() => buildFeatureGroup(features), [features]),
+    useMemo(
+      () => buildPackagedFeatureGroup(features.filter(({ layer }) => isPackagedLayer(layer))),
+      [features],
+    ),
+  );
+  useMapLayerGroup(
+    'features',
+    useMemo(() => buildClusterGroup(content?.clusters ?? []), [content]),
+  );
+  useMapLayerGroup(
+    'features',
+    useMemo(
+      () => buildFeatureGroup(features.filter(({ layer }) => !isPackagedLayer(layer))),
+      [features],
+    ),
   );
   useMapLayerGroup(
     'labels',
     useMemo(() => buildLabelGroup(features), [features]),
-  );
-  useMapLayerGroup(
-    'labels',
-    useMemo(() => buildClusterGroup(content?.clusters ?? []), [content]),
   );
 
   useMapPress('tap', (position) => {

@@ -11,7 +11,8 @@ import {
   ROUND_LINE_LAYOUT,
 } from './geojson.ts';
 
-const ID = 'features';
+const PROJECT_ID = 'features';
+const PACKAGED_ID = 'packaged-features';
 
 const COLOR: ExpressionSpecification = ['get', 'color'];
 const SORT_KEY: ExpressionSpecification = ['get', 'sortKey'];
@@ -24,105 +25,135 @@ function scaleWithZoom(sizePx: number): ExpressionSpecification {
 
 const LINE_LAYOUT = { ...ROUND_LINE_LAYOUT, 'line-sort-key': SORT_KEY };
 
+interface Appearance {
+  source: string;
+  layerIdPrefix: string;
+  /** Multiplies every width and radius. */
+  scale: number;
+  fillOpacity: number;
+}
+
 /** Polygons, then lines, then points, each with an outline that reads on any base map. */
-const STYLE_LAYERS: MapLayerGroup['layers'] = [
-  {
-    id: 'polygon-fill',
-    type: 'fill',
-    source: ID,
-    filter: IS_POLYGON,
-    layout: { 'fill-sort-key': SORT_KEY },
-    paint: { 'fill-color': COLOR, 'fill-opacity': 0.3 },
-  },
-  {
-    id: 'polygon-casing',
-    type: 'line',
-    source: ID,
-    filter: IS_POLYGON,
-    layout: LINE_LAYOUT,
-    paint: {
-      'line-color': MAP_COLORS.paper,
-      'line-opacity': 0.85,
-      'line-width': scaleWithZoom(4.5),
+function buildStyleLayers({
+  source,
+  layerIdPrefix,
+  scale,
+  fillOpacity,
+}: Appearance): MapLayerGroup['layers'] {
+  return [
+    {
+      id: `${layerIdPrefix}polygon-fill`,
+      type: 'fill',
+      source,
+      filter: IS_POLYGON,
+      layout: { 'fill-sort-key': SORT_KEY },
+      paint: { 'fill-color': COLOR, 'fill-opacity': fillOpacity },
     },
-  },
-  {
-    id: 'polygon-outline',
-    type: 'line',
-    source: ID,
-    filter: IS_POLYGON,
-    layout: LINE_LAYOUT,
-    paint: { 'line-color': COLOR, 'line-width': scaleWithZoom(2.5) },
-  },
-  {
-    id: 'line-casing',
-    type: 'line',
-    source: ID,
-    filter: IS_LINE,
-    layout: LINE_LAYOUT,
-    paint: { 'line-color': MAP_COLORS.paper, 'line-width': scaleWithZoom(6.5) },
-  },
-  {
-    id: 'line',
-    type: 'line',
-    source: ID,
-    filter: IS_LINE,
-    layout: LINE_LAYOUT,
-    paint: { 'line-color': COLOR, 'line-width': scaleWithZoom(3.5) },
-  },
-  {
-    id: 'unfinished-dashes',
-    type: 'line',
-    source: ID,
-    filter: IS_UNFINISHED,
-    paint: {
-      'line-color': MAP_COLORS.unfinished,
-      'line-width': scaleWithZoom(3.5),
-      'line-dasharray': [2, 2],
+    {
+      id: `${layerIdPrefix}polygon-casing`,
+      type: 'line',
+      source,
+      filter: IS_POLYGON,
+      layout: LINE_LAYOUT,
+      paint: {
+        'line-color': MAP_COLORS.paper,
+        'line-opacity': 0.85,
+        'line-width': scaleWithZoom(scale * 4.5),
+      },
     },
-  },
-  {
-    id: 'point-shadow',
-    type: 'circle',
-    source: ID,
-    filter: IS_POINT,
-    paint: {
-      'circle-radius': scaleWithZoom(12),
-      'circle-color': MAP_COLORS.ink,
-      'circle-opacity': 0.45,
-      'circle-blur': 0.4,
+    {
+      id: `${layerIdPrefix}polygon-outline`,
+      type: 'line',
+      source,
+      filter: IS_POLYGON,
+      layout: LINE_LAYOUT,
+      paint: { 'line-color': COLOR, 'line-width': scaleWithZoom(scale * 2.5) },
     },
-  },
-  {
-    id: 'point',
-    type: 'circle',
-    source: ID,
-    filter: IS_POINT,
-    layout: { 'circle-sort-key': SORT_KEY },
-    paint: {
-      'circle-radius': scaleWithZoom(6.5),
-      'circle-color': ['case', IS_UNFINISHED, MAP_COLORS.paper, COLOR],
-      'circle-stroke-color': ['case', IS_UNFINISHED, MAP_COLORS.unfinished, MAP_COLORS.paper],
-      'circle-stroke-width': [
-        'interpolate',
-        ['linear'],
-        ['zoom'],
-        11,
-        1.5,
-        16,
-        ['case', IS_UNFINISHED, 3.5, 2.5],
-      ],
+    {
+      id: `${layerIdPrefix}line-casing`,
+      type: 'line',
+      source,
+      filter: IS_LINE,
+      layout: LINE_LAYOUT,
+      paint: { 'line-color': MAP_COLORS.paper, 'line-width': scaleWithZoom(scale * 6.5) },
     },
-  },
-];
+    {
+      id: `${layerIdPrefix}line`,
+      type: 'line',
+      source,
+      filter: IS_LINE,
+      layout: LINE_LAYOUT,
+      paint: { 'line-color': COLOR, 'line-width': scaleWithZoom(scale * 3.5) },
+    },
+    {
+      id: `${layerIdPrefix}unfinished-dashes`,
+      type: 'line',
+      source,
+      filter: IS_UNFINISHED,
+      paint: {
+        'line-color': MAP_COLORS.unfinished,
+        'line-width': scaleWithZoom(scale * 3.5),
+        'line-dasharray': [2, 2],
+      },
+    },
+    {
+      id: `${layerIdPrefix}point-shadow`,
+      type: 'circle',
+      source,
+      filter: IS_POINT,
+      paint: {
+        'circle-radius': scaleWithZoom(scale * 12),
+        'circle-color': MAP_COLORS.ink,
+        'circle-opacity': 0.45,
+        'circle-blur': 0.4,
+      },
+    },
+    {
+      id: `${layerIdPrefix}point`,
+      type: 'circle',
+      source,
+      filter: IS_POINT,
+      layout: { 'circle-sort-key': SORT_KEY },
+      paint: {
+        'circle-radius': scaleWithZoom(scale * 6.5),
+        'circle-color': ['case', IS_UNFINISHED, MAP_COLORS.paper, COLOR],
+        'circle-stroke-color': ['case', IS_UNFINISHED, MAP_COLORS.unfinished, MAP_COLORS.paper],
+        'circle-stroke-width': [
+          'interpolate',
+          ['linear'],
+          ['zoom'],
+          11,
+          1.5,
+          16,
+          ['case', IS_UNFINISHED, 3.5, scale * 2.5],
+        ],
+      },
+    },
+  ];
+}
+
+const PROJECT_STYLE_LAYERS = buildStyleLayers({
+  source: PROJECT_ID,
+  layerIdPrefix: '',
+  scale: 1,
+  fillOpacity: 0.3,
+});
+
+/** Lighter, so that the user's own features stand out and the imagery shows through. */
+const PACKAGED_STYLE_LAYERS = buildStyleLayers({
+  source: PACKAGED_ID,
+  layerIdPrefix: 'packaged-',
+  scale: 0.7,
+  fillOpacity: 0.15,
+});
 
 /** A feature in view, with the layer that it belongs to. */
 export interface DrawnFeature extends ViewportFeature {
   layer: Layer;
 }
 
-export function buildFeatureGroup(features: readonly DrawnFeature[]): MapLayerGroup {
-  const source = createGeoJsonSource(
+function buildSource(features: readonly DrawnFeature[]): MapLayerGroup['source'] {
+  return createGeoJsonSource(
     features.map(({ geometryJson, layer, colorValue, status }) => ({
       geometry: geometryJson,
       properties: {
@@ -132,5 +163,12 @@ export function buildFeatureGroup(features: readonly DrawnFeature[]): MapLayerGr
       },
     })),
   );
-  return { id: ID, source, layers: STYLE_LAYERS };
+}
+
+export function buildFeatureGroup(features: readonly DrawnFeature[]): MapLayerGroup {
+  return { id: PROJECT_ID, source: buildSource(features), layers: PROJECT_STYLE_LAYERS };
+}
+
+export function buildPackagedFeatureGroup(features: readonly DrawnFeature[]): MapLayerGroup {
+  return { id: PACKAGED_ID, source: buildSource(features), layers: PACKAGED_STYLE_LAYERS };
 }

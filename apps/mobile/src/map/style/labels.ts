@@ -45,7 +45,10 @@ function shortenLabel(text: string): string {
     : text;
 }
 
-/** Labels have their own source, because a missing glyph blanks every layer of its source. */
+/**
+ * Labels have their own source, because a missing glyph blanks every layer of its source. Of two
+ * that collide, the earlier in `features` is shown.
+ */
 export function buildLabelGroup(features: readonly DrawnFeature[]): MapLayerGroup {
   const labels = features.flatMap(({ layer, titleValue, geometryJson }) => {
     const title = layer.hasLabels ? formatTitleValue(layer, titleValue) : null;

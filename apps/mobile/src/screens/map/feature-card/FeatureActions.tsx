@@ -1,6 +1,7 @@
 import type { Position } from '@offline-mapper/core/geo/types.ts';
 import type { Feature } from '@offline-mapper/core/model/feature.ts';
 import type { Layer } from '@offline-mapper/core/model/layer.ts';
+import type { PackagedLayer } from '@offline-mapper/core/model/packaged-layer.ts';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -8,6 +9,7 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../../hooks/use-action.ts';
+import { useEntity } from '../../../hooks/use-entities.ts';
 import { useFeatureEditor } from '../../../hooks/use-feature-editor.ts';
 import { useLocationAccess } from '../../../location/use-location-access.tsx';
 import { ShareCoordinatesSheet } from '../../../sharing/ShareCoordinatesSheet.tsx';
@@ -36,6 +38,38 @@ function SquareButton({ icon, label, onPress }: SquareButtonProps): ReactNode {
   );
 }
 
+function NavigateButton({ featureId }: { featureId: string }): ReactNode {
+  const { showError } = useToasts();
+  const { setMode } = useMapModeActions();
+  const ensureLocationAccess = useLocationAccess();
+
+  async function startNavigation(): Promise<void> {
+    if (!(await ensureLocationAccess())) return;
+    setMode({ name: 'navigate', destination: { kind: 'feature', featureId } });
+  }
+
+  return (
+    <Button
+      label="Navigate"
+      icon={Navigation}
+      variant="primary"
+      style={styles.primaryButton}
+      onPress={() => void startNavigation().catch(showError)}
+    />
+  );
+}
+
+function ShareButton({ name, position }: { name: string; position: Position }): ReactNode {
+  const { showSheet } = useSheets();
+  return (
+    <SquareButton
+      icon={Share}
+      label="Share coordinates"
+      onPress={() => showSheet(<ShareCoordinatesSheet name={name} position={position} />)}
+    />
+  );
+}
+
 interface FeatureActionsProps {
   feature: Feature;
   layer: Layer;
@@ -46,34 +80,17 @@ interface FeatureActionsProps {
 export function FeatureActions({ feature, layer, position }: FeatureActionsProps): ReactNode {
   const { showSheet } = useSheets();
   const { showError } = useToasts();
-  const { setMode } = useMapModeActions();
   const { editFeature } = useFeatureEditor();
-  const ensureLocationAccess = useLocationAccess();
   const menuItems = useFeatureMenuItems(feature, layer);
   const edit = useAction(() => editFeature(feature.id).catch(showError));
   const name = formatFeatureName(layer, feature.attributes);
 
-  async function startNavigation(): Promise<void> {
-    if (!(await ensureLocationAccess())) return;
-    setMode({ name: 'navigate', destination: { kind: 'feature', featureId: feature.id } });
-  }
-
   return (
     <View style={styles.row}>
-      <Button
-        label="Navigate"
-        icon={Navigation}
-        variant="primary"
-        style={styles.primaryButton}
-        onPress={() => void startNavigation().catch(showError)}
-      />
+      <NavigateButton featureId={feature.id} />
       <View style={styles.secondaryButtons}>
         <Button label="Edit" icon={Pencil} style={styles.editButton} onPress={() => edit.run()} />
-        <SquareButton
-          icon={Share}
-          label="Share coordinates"
-          onPress={() => showSheet(<ShareCoordinatesSheet name={name} position={position} />)}
-        />
+        <ShareButton name={name} position={position} />
         <SquareButton
           icon={Ellipsis}
           label="More actions"
@@ -82,6 +99,23 @@ export function FeatureActions({ feature, layer, position }: FeatureActionsProps
           }
         />
       </View>
+    </View>
+  );
+}
+
+/** Nothing here writes, and a feature of a protected map cannot be shared. */
+export function PackagedFeatureActions({
+  feature,
+  layer,
+  position,
+}: FeatureActionsProps & { layer: PackagedLayer }): ReactNode {
+  const map = useEntity('maps', layer.mapId);
+  return (
+    <View style={styles.row}>
+      <NavigateButton featureId={feature.id} />
+      {map?.isProtected === false && (
+        <ShareButton name={formatFeatureName(layer, feature.attributes)} position={position} />
+      )}
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { findNearestPosition } from '@offline-mapper/core/geo/nearest.ts';
 import type { Feature } from '@offline-mapper/core/model/feature.ts';
 import { getFixPosition } from '@offline-mapper/core/model/fix.ts';
 import type { Layer } from '@offline-mapper/core/model/layer.ts';
+import { isPackagedLayer } from '@offline-mapper/core/model/packaged-layer.ts';
 import { memo, useMemo, type ReactNode } from 'react';
 import { AttachmentGallery } from '../../../attachments/AttachmentGallery.tsx';
 import { useFormatter } from '../../../hooks/use-formatter.ts';
@@ -10,7 +11,7 @@ import { useLocation, useMapModeActions } from '../../../state/app-context.ts';
 import { formatFeatureName } from '../../../text/features.ts';
 import { joinQuantity } from '../../../text/quantities.ts';
 import { SheetPanel } from '../../../ui/SheetPanel.tsx';
-import { FeatureActions } from './FeatureActions.tsx';
+import { FeatureActions, PackagedFeatureActions } from './FeatureActions.tsx';
 import { FeatureDetails } from './FeatureDetails.tsx';
 
 interface FeatureCardProps {
@@ -52,8 +53,14 @@ export function FeatureCard({ feature, layer }: FeatureCardProps): ReactNode {
   const position = useMemo(() => findLabelPosition(feature.geometry), [feature.geometry]);
   return (
     <CardPanel feature={feature} layer={layer}>
-      <FeatureActions feature={feature} layer={layer} position={position} />
-      <AttachmentGallery feature={feature} />
+      {isPackagedLayer(layer) ? (
+        <PackagedFeatureActions feature={feature} layer={layer} position={position} />
+      ) : (
+        <>
+          <FeatureActions feature={feature} layer={layer} position={position} />
+          <AttachmentGallery feature={feature} />
+        </>
+      )}
       <FeatureDetails feature={feature} layer={layer} position={position} />
     </CardPanel>
   );

@@ -3,10 +3,12 @@ import type { Position } from '@offline-mapper/core/geo/types.ts';
 import type { Feature } from '@offline-mapper/core/model/feature.ts';
 import type { Field } from '@offline-mapper/core/model/field.ts';
 import type { Layer } from '@offline-mapper/core/model/layer.ts';
+import { isPackagedLayer } from '@offline-mapper/core/model/packaged-layer.ts';
 import Copy from 'lucide-react-native/icons/copy';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatFieldValue } from '../../../fields/field-text.ts';
+import { useEntity } from '../../../hooks/use-entities.ts';
 import { useFormatter } from '../../../hooks/use-formatter.ts';
 import { useCopyCoordinates } from '../../../sharing/use-copy-coordinates.ts';
 import { formatDateTime } from '../../../text/dates.ts';
@@ -18,6 +20,7 @@ import { Divider } from '../../../ui/RowGroup.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { SIZE, SPACE } from '../../../ui/tokens.ts';
 import { Touchable } from '../../../ui/Touchable.tsx';
+import { ReadOnlyBadge } from './ReadOnlyBadge.tsx';
 import { StatusBadge } from './StatusBadge.tsx';
 
 /** A longer value is set below its label, across the card. */
@@ -59,6 +62,7 @@ interface FeatureDetailsProps {
 export function FeatureDetails({ feature, layer, position }: FeatureDetailsProps): ReactNode {
   const { geometry, attributes, accuracyM, headingDeg } = feature;
   const formatter = useFormatter();
+  const map = useEntity('maps', isPackagedLayer(layer) ? layer.mapId : null);
   const copyCoordinates = useCopyCoordinates();
   const measurements = useMemo(() => listMeasurements(geometry, formatter), [geometry, formatter]);
   const positionText = formatter.formatPosition(position);
@@ -69,7 +73,7 @@ export function FeatureDetails({ feature, layer, position }: FeatureDetailsProps
   return (
     <View>
       <DetailRow label="Status">
-        <StatusBadge status={feature.status} />
+        {map ? <ReadOnlyBadge /> : <StatusBadge status={feature.status} />}
       </DetailRow>
       {measurements.map(({ label, text }) => (
         <DetailRow key={label} label={label} value={text} />
@@ -100,7 +104,11 @@ export function FeatureDetails({ feature, layer, position }: FeatureDetailsProps
         <DetailRow label="Accuracy" value={formatter.formatAccuracy(accuracyM)} />
       )}
       {headingDeg !== null && <DetailRow label="Heading" value={formatHeading(headingDeg)} />}
-      <DetailRow label="Added" value={formatDateTime(feature.createdAtMs)} isLast />
+      {map ? (
+        <DetailRow label="From the map" value={map.name} isLast />
+      ) : (
+        <DetailRow label="Added" value={formatDateTime(feature.createdAtMs)} isLast />
+      )}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { identifyFeatures } from '@offline-mapper/core/collection/identify.ts';
 import type { Position } from '@offline-mapper/core/geo/types.ts';
 import type { Feature } from '@offline-mapper/core/model/feature.ts';
-import { listLayers } from '@offline-mapper/core/storage/layers.ts';
+import { getVisibleLayerIds, listMapLayers } from '@offline-mapper/core/storage/packaged-layers.ts';
 import { useMapPress, useMapStore } from '../../../map/map-context.ts';
 import {
   useAppContext,
@@ -50,9 +50,7 @@ export function useFeatureTap(): void {
     await Promise.resolve();
     if (mapStore.getState().requestedCamera !== requestedCamera) return;
 
-    const layerIds = listLayers(storage, projectId).flatMap((layer) =>
-      layer.isVisible ? layer.id : [],
-    );
+    const layerIds = getVisibleLayerIds(listMapLayers(storage, projectId));
     const features = await identifyFeatures(storage, { layerIds, position, camera });
     if (mapModeStore.getState().mode === mode) showFeatures(features);
   }

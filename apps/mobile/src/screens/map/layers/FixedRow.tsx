@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ListRow } from '../../../ui/ListRow.tsx';
 import { Divider } from '../../../ui/RowGroup.tsx';
-import { SwitchRow } from '../../../ui/Switch.tsx';
+import { Switch, SwitchRow } from '../../../ui/Switch.tsx';
 import { SIZE, SPACE } from '../../../ui/tokens.ts';
 
 interface FixedRowProps {
@@ -10,22 +11,32 @@ interface FixedRowProps {
   tile: ReactNode;
   isVisible: boolean;
   onChange: (isVisible: boolean) => void;
+  /** Without it, the whole row is the switch. */
+  onPress?: () => void;
 }
 
 /** A row of the Layer Manager that can be hidden but not reordered. It aligns with the layers. */
-export function FixedRow({ title, subtitle, tile, isVisible, onChange }: FixedRowProps): ReactNode {
+export function FixedRow({
+  title,
+  subtitle,
+  tile,
+  isVisible,
+  onChange,
+  onPress,
+}: FixedRowProps): ReactNode {
+  const rowProps = { title, subtitle, leading: tile, isFlush: true };
   return (
     <View style={styles.frame}>
       <Divider />
       <View style={styles.content}>
-        <SwitchRow
-          isFlush
-          title={title}
-          subtitle={subtitle}
-          leading={tile}
-          isOn={isVisible}
-          onChange={onChange}
-        />
+        <View style={styles.summary}>
+          {onPress ? (
+            <ListRow {...rowProps} onPress={onPress} />
+          ) : (
+            <SwitchRow {...rowProps} isOn={isVisible} onChange={onChange} />
+          )}
+        </View>
+        {onPress && <Switch label={`Show ${title}`} isOn={isVisible} onChange={onChange} />}
       </View>
     </View>
   );
@@ -33,5 +44,12 @@ export function FixedRow({ title, subtitle, tile, isVisible, onChange }: FixedRo
 
 const styles = StyleSheet.create({
   frame: { paddingHorizontal: SPACE.lg },
-  content: { paddingLeft: SIZE.touchTarget - SPACE.lg, paddingVertical: 2 },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingLeft: SIZE.touchTarget - SPACE.lg,
+    paddingVertical: 2,
+  },
+  summary: { flex: 1 },
 });

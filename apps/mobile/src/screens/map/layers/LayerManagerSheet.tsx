@@ -16,6 +16,7 @@ import { SPACE } from '../../../ui/tokens.ts';
 import { MarksLayerRow } from '../marks/MarksLayerRow.tsx';
 import { LayerManagerFooter } from './LayerManagerFooter.tsx';
 import { LayerRow } from './LayerRow.tsx';
+import { PackagedLayerRows } from './PackagedLayerRows.tsx';
 import { TracksRow } from './TracksRow.tsx';
 
 /** A long list scrolls within this share of the window, so that part of the map stays in view. */
@@ -69,6 +70,7 @@ export function LayerManagerSheet({ projectId }: { projectId: string }): ReactNo
         />
         <TracksRow projectId={projectId} />
         <MarksLayerRow projectId={projectId} />
+        <PackagedLayerRows projectId={projectId} />
       </DragScrollView>
     </Sheet>
   );

@@ -1,16 +1,30 @@
 import type { Geometry, Position } from '@offline-mapper/core/geo/types.ts';
+import { getPackagedLayerId } from '@offline-mapper/core/model/packaged-layer.ts';
 import { useEffect, useMemo, type ReactNode } from 'react';
+import { useEntity } from '../../../hooks/use-entities.ts';
 import { useFormatter } from '../../../hooks/use-formatter.ts';
+import { useOpenFeature } from '../../../hooks/use-open-feature.ts';
 import { useServices } from '../../../services/context.ts';
 import { useMapModeActions } from '../../../state/app-context.ts';
 import type { Destination } from '../../../state/map-mode-store.ts';
+import { formatFeatureName } from '../../../text/features.ts';
 import { Button } from '../../../ui/Button.tsx';
+import { ModeLayout } from '../ModeLayout.tsx';
 import { FeatureGuidance } from './FeatureGuidance.tsx';
 import { GuidancePanel } from './GuidancePanel.tsx';
 import { useRound } from './use-round.tsx';
 
+function EndButton({ isArrived }: { isArrived: boolean }): ReactNode {
+  return (
+    <Button
+      label={isArrived ? 'Done' : 'Stop'}
+      variant={isArrived ? 'primary' : 'secondary'}
+      onPress={useMapModeActions().resetMode}
+    />
+  );
+}
+
 function PositionGuidance({ position, name }: { position: Position; name: string }): ReactNode {
-  const { resetMode } = useMapModeActions();
   const target = useMemo((): Geometry => ({ type: 'Point', coordinates: position }), [position]);
   return (
     <GuidancePanel
@@ -18,13 +32,28 @@ function PositionGuidance({ position, name }: { position: Position; name: string
       target={target}
       name={name}
       subtitle={useFormatter().formatPosition(position)}
-      renderFooter={(isArrived) => (
-        <Button
-          label={isArrived ? 'Done' : 'Stop'}
-          variant={isArrived ? 'primary' : 'secondary'}
-          onPress={resetMode}
-        />
-      )}
+      renderFooter={(isArrived) => <EndButton isArrived={isArrived} />}
+    />
+  );
+}
+
+/** A packaged feature has no form to fill in, and guidance to it ends when its map is locked. */
+function PackagedFeatureGuidance({ featureId }: { featureId: string }): ReactNode {
+  const { resetMode } = useMapModeActions();
+  const feature = useOpenFeature(featureId);
+  const layer = useEntity('layers', feature?.layerId ?? null);
+  useEffect(() => {
+    if (feature === null) resetMode();
+  }, [feature, resetMode]);
+
+  if (!feature || layer === undefined) return <ModeLayout />;
+  return (
+    <GuidancePanel
+      key={feature.id}
+      target={feature.geometry}
+      name={formatFeatureName(layer, feature.attributes)}
+      subtitle={layer.name}
+      renderFooter={(isArrived) => <EndButton isArrived={isArrived} />}
     />
   );
 }
@@ -33,9 +62,12 @@ export function NavigateMode({ destination }: { destination: Destination }): Rea
   const { device } = useServices();
   const round = useRound();
   useEffect(() => device.keepScreenAwake(), [device]);
-  return destination.kind === 'feature' ? (
+  if (destination.kind === 'position') {
+    return <PositionGuidance position={destination.position} name={destination.name} />;
+  }
+  return getPackagedLayerId(destination.featureId) === null ? (
     <FeatureGuidance featureId={destination.featureId} round={round} />
   ) : (
-    <PositionGuidance position={destination.position} name={destination.name} />
+    <PackagedFeatureGuidance featureId={destination.featureId} />
   );
 }
