@@ -2,10 +2,14 @@
 export interface CliContext {
   /** Relative paths start here. */
   workingDirectory: string;
-  /** Aborted by Ctrl-C. */
+  /** Aborted by Ctrl-C, by a closed terminal and by SIGTERM. */
   signal: AbortSignal;
   writeOutput(text: string): void;
   writeError(text: string): void;
+  /** The width of the terminal behind `writeError`, or null when that is a file or a pipe. */
+  terminalColumnCount: number | null;
+  /** Returns the first line of standard input. */
+  readPassword(): Promise<string>;
 }
 
 export const EXIT_CODES = {

@@ -2,6 +2,7 @@ import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { readWithGdal } from '@offline-mapper/core/testing/gdal.ts';
 import { createTemporaryDirectory } from '@offline-mapper/core/testing/platform.ts';
+import { addConvertCommand } from './convert.ts';
 import { runCli } from './program.ts';
 
 const WELLS = 'name,lat,lon\nОпора,51.25,4.5\n';
@@ -12,7 +13,7 @@ async function runConvert(files, args, signal = new AbortController().signal) {
   for (const [name, content] of Object.entries(files))
     writeFileSync(join(workingDirectory, name), content);
   let errorText = '';
-  const exitCode = await runCli(['convert', 'wells.csv', ...args], {
+  const exitCode = await runCli([addConvertCommand], ['convert', 'wells.csv', ...args], {
     workingDirectory,
     signal,
     writeOutput: () => undefined,

@@ -6,9 +6,11 @@ import { readDataset, type ReadDataset } from '@offline-mapper/core/formats/read
 import { writeDataset } from '@offline-mapper/core/formats/write-dataset.ts';
 import { createNodePlatform } from '@offline-mapper/node-adapters/platform.ts';
 import type { Command } from 'commander';
+import { formatCount, SKIP_REASONS } from '../messages.ts';
 import { UsageError, type CliContext } from './context.ts';
-import { describeQuestion, formatCount, SKIP_REASONS } from './messages.ts';
-import { addReadOptions, toReadAnswers, type ReadOptions } from './read-options.ts';
+import { describeQuestion } from './questions.ts';
+import { toReadAnswers } from './read-answers.ts';
+import { addReadOptions, type ReadOptions } from './read-options.ts';
 
 const FORMATS = Object.keys(FILE_FORMATS) as FileFormat[];
 const EXTENSIONS = FORMATS.map((format) => `.${FILE_FORMATS[format].extension}`).join(', ');

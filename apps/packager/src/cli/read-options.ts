@@ -1,13 +1,7 @@
-import { resolveCrs } from '@offline-mapper/core/geo/crs/crs.ts';
-import type {
-  CoordinateColumns,
-  ReadAnswers,
-} from '@offline-mapper/core/formats/reading/questions.ts';
 import { Option, type Command } from 'commander';
-import { UsageError } from './context.ts';
 
-const DATE_ORDERS = { 'day-first': 'dayFirst', 'month-first': 'monthFirst' } as const;
-const DECIMAL_SEPARATORS = { point: '.', comma: ',' } as const;
+export const DATE_ORDERS = { 'day-first': 'dayFirst', 'month-first': 'monthFirst' } as const;
+export const DECIMAL_SEPARATORS = { point: '.', comma: ',' } as const;
 
 export interface ReadOptions {
   sourceCrs?: string;
@@ -39,31 +33,4 @@ export function addReadOptions(command: Command): Command {
         Object.keys(DECIMAL_SEPARATORS),
       ),
     );
-}
-
-function toCoordinateColumns({
-  xColumn,
-  yColumn,
-  wktColumn,
-}: ReadOptions): CoordinateColumns | undefined {
-  if (wktColumn !== undefined) return { wkt: wktColumn };
-  if (xColumn !== undefined && yColumn !== undefined) return { x: xColumn, y: yColumn };
-  if (xColumn === undefined && yColumn === undefined) return undefined;
-  throw new UsageError('Give both --x-column and --y-column.');
-}
-
-export function toReadAnswers(options: ReadOptions): ReadAnswers {
-  const { sourceCrs, encoding, dateOrder, decimalSeparator } = options;
-  if (sourceCrs !== undefined && 'problem' in resolveCrs(sourceCrs)) {
-    throw new UsageError(
-      `--source-crs ${sourceCrs} is not a coordinate system with a known datum.`,
-    );
-  }
-  return {
-    sourceCrs,
-    encoding,
-    coordinateColumns: toCoordinateColumns(options),
-    dateOrder: dateOrder && DATE_ORDERS[dateOrder],
-    decimalSeparator: decimalSeparator && DECIMAL_SEPARATORS[decimalSeparator],
-  };
 }

@@ -1,0 +1,108 @@
+import { existsSync, statSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { basename, dirname, extname, parse, resolve } from 'node:path';
+import { MAP_PACKAGE_EXTENSION } from '@offline-mapper/core/formats/mappack/schema.ts';
+import type { ReadAnswers } from '@offline-mapper/core/formats/reading/questions.ts';
+import type { WorkerPool } from '../imagery/render/pool.ts';
+import type { TileOptions } from '../imagery/render/tile.ts';
+import { formatCount, formatMegabytes } from '../messages.ts';
+import { buildPackage, type BuildSummary } from '../package/build-package.ts';
+import { excludeSidecars } from '../package/file-kinds.ts';
+import { readInput, type Input } from '../package/read-input.ts';
+import { withTemporaryDirectory } from '../temporary-directory.ts';
+import { UsageError, type CliContext } from './context.ts';
+import { withProgressBar } from './progress-bar.ts';
+import { toReadAnswers } from './read-answers.ts';
+import type { ReadOptions } from './read-options.ts';
+
+export interface BuildOptions extends ReadOptions, Partial<TileOptions> {
+  output: string;
+  name?: string;
+  passwordStdin?: boolean;
+  overwrite?: boolean;
+}
+
+/** Also true through a link, or through another spelling on a case-insensitive file system. */
+function isSameFile(firstPath: string, secondPath: string): boolean {
+  const first = statSync(firstPath, { bigint: true });
+  const second = statSync(secondPath, { bigint: true });
+  return first.dev === second.dev && first.ino === second.ino;
+}
+
+function checkPaths(inputPaths: string[], outputPath: string, canOverwrite: boolean): void {
+  const missingPath = inputPaths.find((path) => !existsSync(path));
+  if (missingPath !== undefined) throw new UsageError(`There is no file at ${missingPath}.`);
+  if (extname(outputPath).toLowerCase() !== `.${MAP_PACKAGE_EXTENSION}`) {
+    throw new UsageError(`--output must end in .${MAP_PACKAGE_EXTENSION}.`);
+  }
+  if (!existsSync(dirname(outputPath))) {
+    throw new UsageError(`The folder ${dirname(outputPath)} does not exist.`);
+  }
+  if (!existsSync(outputPath)) return;
+  if (inputPaths.some((path) => isSameFile(path, outputPath))) {
+    throw new UsageError(`${outputPath} is one of the inputs. Choose another --output.`);
+  }
+  if (!canOverwrite) throw new UsageError(`${outputPath} exists. Add --overwrite to replace it.`);
+}
+
+async function readInputs(
+  context: CliContext,
+  paths: string[],
+  answers: ReadAnswers,
+  temporaryDirectory: string,
+): Promise<Input[]> {
+  const inputs: Input[] = [];
+  for (const path of paths) {
+    const input = await withProgressBar(context, (reportProgress) =>
+      readInput(
+        { path, answers, temporaryDirectory },
+        {
+          signal: context.signal,
+          onProgress: (fraction) => reportProgress(`Reading ${basename(path)}`, fraction),
+        },
+      ),
+    );
+    for (const notice of input.notices) context.writeError(`${basename(path)}: ${notice}\n`);
+    inputs.push(input);
+  }
+  return inputs;
+}
+
+function describeSummary({ tiles, featureCount, sizeBytes }: BuildSummary): string {
+  const parts = [formatMegabytes(sizeBytes)];
+  if (tiles) {
+    parts.push(`${formatCount(tiles.tileCount, 'tile')} at zoom ${tiles.minZoom}-${tiles.maxZoom}`);
+  }
+  if (featureCount > 0) parts.push(formatCount(featureCount, 'feature'));
+  return parts.join(', ');
+}
+
+export async function runBuild(
+  context: CliContext,
+  inputArgs: string[],
+  options: BuildOptions,
+  workerPool: WorkerPool | undefined,
+): Promise<void> {
+  const toPath = (arg: string): string => resolve(context.workingDirectory, arg);
+  const inputPaths = excludeSidecars([...new Set(inputArgs.map(toPath))]);
+  const outputPath = toPath(options.output);
+  const canOverwrite = options.overwrite ?? false;
+  checkPaths(inputPaths, outputPath, canOverwrite);
+  const name = (options.name ?? parse(outputPath).name).trim();
+  if (name === '') throw new UsageError('--name must not be empty.');
+  const answers = toReadAnswers(options);
+  const password = options.passwordStdin ? await context.readPassword() : null;
+
+  const summary = await withTemporaryDirectory(tmpdir(), async (temporaryDirectory) => {
+    const inputs = await readInputs(context, inputPaths, answers, temporaryDirectory);
+    const { sourceCrs } = answers;
+    return withProgressBar(context, (onProgress) =>
+      buildPackage(
+        { inputs, sourceCrs, name, tileOptions: options, password, outputPath, canOverwrite },
+        { signal: context.signal, onProgress, workerPool },
+      ),
+    );
+  });
+  const protection = password === null ? '' : ', protected';
+  context.writeOutput(`Wrote ${outputPath} (${describeSummary(summary)}${protection}).\n`);
+}
