@@ -32,6 +32,13 @@ async function createPhoneWithMap(file) {
   return { ...phone, mapId: map.id };
 }
 
+async function createPhoneWithOwnPoint() {
+  const phone = await createPhoneWithMap();
+  const pointLayer = phone.layers.find(({ geometryType }) => geometryType === 'point');
+  await createFeatures(phone.storage, pointLayer.id, [createPoint(10, 47)]);
+  return phone;
+}
+
 async function openUnlockSheet() {
   const phone = await createPhoneWithMap();
   await launchApp(phone);
@@ -223,15 +230,26 @@ describe('through a project', () => {
   });
 
   test("shows the user's own features while the map is locked", async () => {
-    const phone = await createPhoneWithMap();
-    const pointLayer = phone.layers.find(({ geometryType }) => geometryType === 'point');
-    await createFeatures(phone.storage, pointLayer.id, [createPoint(10, 47)]);
+    const phone = await createPhoneWithOwnPoint();
     await saveLastCamera(phone.storage, phone.projectId, { center: [10, 47], zoom: 15 });
     await openLockedProject(phone);
 
     await press('Not now');
 
     await waitFor(() => expect(getMapFeatures('features')).toHaveLength(1));
+  });
+
+  test("exports the user's own features while the map is locked", async () => {
+    const phone = await createPhoneWithOwnPoint();
+    await launchApp(phone);
+    await press(/^All projects/, 'Options for Survey', 'Export');
+    await waitFor(() =>
+      expect(screen.getByRole('button', { name: 'Export and share' })).toBeEnabled(),
+    );
+
+    await press('Export and share');
+
+    await waitFor(() => expect(phone.services.sharing.shareFile).toHaveBeenCalled());
   });
 
   test('unlocks from the map after "Not now"', async () => {

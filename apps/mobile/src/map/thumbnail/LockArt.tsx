@@ -33,7 +33,7 @@ const useStyles = createStylesHook((colors) =>
       alignItems: 'center',
       justifyContent: 'center',
       overflow: 'hidden',
-      backgroundColor: colors.toolbar,
+      backgroundColor: colors.toolbarMuted,
     },
   }),
 );
