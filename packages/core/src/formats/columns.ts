@@ -32,8 +32,13 @@ export function listColumns(layer: LayerSchema): DataField[] {
   return [...layer.fields, ...listDerivedColumns(layer)];
 }
 
+/** A geodesic area takes longer than the rest of a polygon's export, so a known one is reused. */
+export interface MeasuredFeature extends DataFeature {
+  areaM2?: number;
+}
+
 /** Returns the values of `listColumns`. Lengths are rounded to 1 mm and areas to 0.01 m². */
-export function buildRow(layer: LayerSchema, feature: DataFeature): DataValue[] {
+export function buildRow(layer: LayerSchema, feature: MeasuredFeature): DataValue[] {
   const row = feature.values.slice();
   if (layer.hasMetadata) {
     const createdAt = formatTimestamp(feature.createdAtMs);
@@ -45,7 +50,8 @@ export function buildRow(layer: LayerSchema, feature: DataFeature): DataValue[] 
     row.push(Number(calculateLengthM(feature.geometry).toFixed(3)));
   }
   if (layer.geometryType === 'polygon') {
-    row.push(Number((calculateAreaM2(feature.geometry) / SQUARE_METRES_PER_HECTARE).toFixed(6)));
+    const areaM2 = feature.areaM2 ?? calculateAreaM2(feature.geometry);
+    row.push(Number((areaM2 / SQUARE_METRES_PER_HECTARE).toFixed(6)));
   }
   return row;
 }

@@ -1,6 +1,6 @@
+import type { MeasuredFeature } from '../formats/columns.ts';
 import type {
   DataAttachment,
-  DataFeature,
   DataLayer,
   Dataset,
   DataTrack,
@@ -10,18 +10,20 @@ import { FILE_FORMATS, type FileFormat } from '../formats/file-format.ts';
 import { readChunks } from '../formats/output.ts';
 import type { Attachment } from '../model/attachment.ts';
 import { AppError } from '../model/errors.ts';
-import type { Feature } from '../model/feature.ts';
-import { getValueText } from '../model/field.ts';
+import { getValueText, type Attributes } from '../model/field.ts';
 import type { Layer } from '../model/layer.ts';
 import type { Mark } from '../model/mark.ts';
 import type { Track, TrackPoint } from '../model/track.ts';
 import { listAttachmentsByFeature } from '../storage/attachments.ts';
 import { resolveDocumentPath, type Storage } from '../storage/context.ts';
 import { getEntity } from '../storage/entity-store.ts';
-import { listMultiGeometryLayerIds, sumAttachments } from '../storage/export-queries.ts';
+import {
+  listLayerKeys,
+  listMultiGeometryLayerIds,
+  sumAttachments,
+} from '../storage/export-queries.ts';
 import { listKeysByIds, readRowBatches } from '../storage/feature-keys.ts';
-import { readFeatureBatches } from '../storage/feature-queries.ts';
-import { toFeature } from '../storage/feature-rows.ts';
+import type { FeatureRow } from '../storage/feature-rows.ts';
 import { listLayers } from '../storage/layers.ts';
 import { listMarks } from '../storage/marks.ts';
 import { readTrackPointBatches } from '../storage/track-points.ts';
@@ -43,7 +45,7 @@ const FORMATS_WITH_MARKS: readonly FileFormat[] = ['geopackage', 'kml', 'kmz'];
 /** The selected features of one layer. */
 interface FeatureSource {
   featureCount: number;
-  readBatches(): AsyncIterable<Feature[]>;
+  readBatches(): AsyncIterable<FeatureRow[]>;
 }
 
 export async function openFeatureSource(
@@ -54,16 +56,13 @@ export async function openFeatureSource(
   if (featureIds === undefined) {
     return {
       featureCount: statistics.featureCount,
-      readBatches: () => readFeatureBatches(storage, id),
+      async *readBatches() {
+        yield* readRowBatches(storage, await listLayerKeys(storage, id));
+      },
     };
   }
   const keys = await listKeysByIds(storage, id, featureIds);
-  return {
-    featureCount: keys.length,
-    async *readBatches() {
-      for await (const rows of readRowBatches(storage, keys)) yield rows.map(toFeature);
-    },
-  };
+  return { featureCount: keys.length, readBatches: () => readRowBatches(storage, keys) };
 }
 
 /** Returns the selected marks if `format` holds marks. */
@@ -90,21 +89,25 @@ function toDataAttachment(
   return { name, mime, sizeBytes, readBytes: () => readChunks(storage.fileSystem, path) };
 }
 
-function toDataFeature(layer: Layer, feature: Feature, attachments: DataAttachment[]): DataFeature {
-  const values = layer.fields.map((field) => {
-    const value = feature.attributes[field.id] ?? null;
-    return value !== null && field.type === 'choice' ? getValueText(field, value) : value;
-  });
-  const { id, geometry, status, accuracyM, headingDeg, createdAtMs, updatedAtMs } = feature;
+function toDataFeature(
+  layer: Layer,
+  row: FeatureRow,
+  attachments: DataAttachment[],
+): MeasuredFeature {
+  const attributes: Attributes = JSON.parse(row.attributes);
   return {
-    id,
-    geometry,
-    values,
-    status,
-    accuracyM,
-    headingDeg,
-    createdAtMs,
-    updatedAtMs,
+    id: row.id,
+    geometry: JSON.parse(row.geometry),
+    values: layer.fields.map((field) => {
+      const value = attributes[field.id] ?? null;
+      return value !== null && field.type === 'choice' ? getValueText(field, value) : value;
+    }),
+    status: row.status,
+    accuracyM: row.accuracy_m,
+    headingDeg: row.heading_deg,
+    areaM2: row.area_m2,
+    createdAtMs: row.created_at_ms,
+    updatedAtMs: row.updated_at_ms,
     attachments,
   };
 }
@@ -129,18 +132,18 @@ function toDataLayer(
     hasMetadata: true,
     featureCount: source.featureCount,
     async *readFeatures() {
-      for await (const features of source.readBatches()) {
+      for await (const rows of source.readBatches()) {
         const attachmentsByFeature = hasAttachments
           ? await listAttachmentsByFeature(
               storage,
-              features.map(({ id }) => id),
+              rows.map(({ id }) => id),
             )
           : null;
-        yield features.map((feature) => {
-          const attachments = attachmentsByFeature?.get(feature.id) ?? [];
+        yield rows.map((row) => {
+          const attachments = attachmentsByFeature?.get(row.id) ?? [];
           return toDataFeature(
             layer,
-            feature,
+            row,
             attachments.map((attachment) => toDataAttachment(storage, attachment)),
           );
         });

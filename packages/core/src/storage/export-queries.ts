@@ -7,6 +7,17 @@ const IN_LAYERS = `layers.id IN (SELECT value FROM json_each(?1)) AND features.d
 /** Takes a JSON array of ids, or JSON null for every feature. */
 const IN_FEATURES = `(?2 = 'null' OR features.id IN (SELECT value FROM json_each(?2)))`;
 
+/** Returns the ascending keys of the layer's features. Those of deleted ones are among them. */
+export async function listLayerKeys(storage: Storage, layerId: string): Promise<number[]> {
+  const statement = `
+    SELECT json_group_array(key) AS keys FROM (
+      SELECT key FROM features WHERE layer_key = (SELECT key FROM layers WHERE id = ?) ORDER BY key)`;
+  const { keys } = await storage.database.read((sql) =>
+    queryOne<{ keys: string }>(sql, statement, [layerId]),
+  );
+  return JSON.parse(keys);
+}
+
 export interface AttachmentTotals {
   count: number;
   sizeBytes: number;

@@ -13,7 +13,7 @@ import type { Columns } from './sql.ts';
 /** Selects a `FeatureRow` from `features` joined with `layers`. */
 export const FEATURE_COLUMNS = `
   features.key, features.id, layers.id AS layer_id, geometry, attributes, is_form_saved, status,
-  accuracy_m, heading_deg, features.created_at_ms, features.updated_at_ms`;
+  accuracy_m, heading_deg, features.area_m2, features.created_at_ms, features.updated_at_ms`;
 
 export const FEATURES_WITH_LAYERS = 'features JOIN layers ON layers.key = features.layer_key';
 
@@ -30,6 +30,7 @@ export interface FeatureRow {
   status: FeatureStatus;
   accuracy_m: number | null;
   heading_deg: number | null;
+  area_m2: number;
   created_at_ms: number;
   updated_at_ms: number;
 }

@@ -4,6 +4,7 @@ import { cutAtAntimeridian } from '../antimeridian.ts';
 import { ByteWriter } from '../byte-writer.ts';
 import { buildRow, listColumns } from '../columns.ts';
 import type { DataField, DataFieldType, DataLayer, Dataset } from '../dataset.ts';
+import { insertRows } from '../insert-rows.ts';
 import { createNameAllocator } from '../names.ts';
 import type { Output } from '../output.ts';
 import { createEmptyBounds, extendBounds, hasAltitude } from '../shapes.ts';
@@ -19,8 +20,6 @@ import {
   toTableName,
   WGS84_SRS_ID,
 } from './schema.ts';
-
-const MAX_PARAMETER_COUNT = 32_766;
 
 const COLUMN_TYPES: Record<DataFieldType, string> = {
   text: 'TEXT',
@@ -50,34 +49,29 @@ function getGeometryTypeName(layer: DataLayer): string {
   return (layer.hasMultiGeometry ? 'MULTI' : '') + GEOMETRY_TYPE_NAMES[layer.geometryType];
 }
 
+/** Returns the columns after `fid`, which counts from 1, with quoted names. */
+function listTableColumns(layer: DataLayer): { name: string; type: string }[] {
+  const allocateName = createNameAllocator(['fid', 'geom']);
+  const fields = [...listColumns(layer), ...(layer.hasMetadata ? [UUID_COLUMN] : [])];
+  return [
+    ...fields.map(({ name, type }) => ({
+      name: quoteIdentifier(allocateName(toColumnName(name))),
+      type: COLUMN_TYPES[type],
+    })),
+    { name: 'geom', type: getGeometryTypeName(layer) },
+  ];
+}
+
 async function createFeatureTable(
   sql: SqlExecutor,
   tableName: string,
   layer: DataLayer,
 ): Promise<void> {
-  const allocateName = createNameAllocator(['fid', 'geom']);
-  const columns = [...listColumns(layer), ...(layer.hasMetadata ? [UUID_COLUMN] : [])];
   const definitions = [
     'fid INTEGER PRIMARY KEY AUTOINCREMENT NOT NULL',
-    ...columns.map(
-      ({ name, type }) =>
-        `${quoteIdentifier(allocateName(toColumnName(name)))} ${COLUMN_TYPES[type]}`,
-    ),
-    `geom ${getGeometryTypeName(layer)}`,
+    ...listTableColumns(layer).map(({ name, type }) => `${name} ${type}`),
   ];
   await sql.execute(`CREATE TABLE ${quoteIdentifier(tableName)} (${definitions.join(', ')})`);
-}
-
-/** Each row has a value for every column after `fid`, which counts from 1. */
-async function insertRows(sql: SqlExecutor, tableName: string, rows: SqlValue[][]): Promise<void> {
-  const columnCount = rows[0]?.length ?? 1;
-  const maxRowCount = Math.floor(MAX_PARAMETER_COUNT / columnCount);
-  const placeholders = `(NULL${', ?'.repeat(columnCount)})`;
-  for (let startIndex = 0; startIndex < rows.length; startIndex += maxRowCount) {
-    const batch = rows.slice(startIndex, startIndex + maxRowCount);
-    const values = batch.map(() => placeholders).join(', ');
-    await sql.query(`INSERT INTO ${quoteIdentifier(tableName)} VALUES ${values}`, batch.flat());
-  }
 }
 
 /** Lines and polygons keep their continuous longitudes, so that they stay one editable shape. */
@@ -94,6 +88,8 @@ async function insertFeatures(
 ): Promise<TableSummary> {
   const summary = { bounds: createEmptyBounds(), rowCount: 0, zRowCount: 0 };
   const byteWriter = new ByteWriter();
+  const columnNames = listTableColumns(layer).map(({ name }) => name);
+  const target = `${quoteIdentifier(tableName)} (${columnNames.join(', ')})`;
   for await (const features of layer.readFeatures()) {
     const rows = features.map((feature) => {
       const geometry = prepareGeometry(layer, feature.geometry);
@@ -105,7 +101,7 @@ async function insertFeatures(
       row.push(encodeGeometry(byteWriter, geometry, hasZ));
       return row;
     });
-    await insertRows(sql, tableName, rows);
+    await insertRows(sql, target, rows);
     for (const { attachments } of features) {
       const fid = ++summary.rowCount;
       for (const attachment of attachments) await writeAttachment(tableName, fid, attachment);

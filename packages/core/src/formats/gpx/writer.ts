@@ -52,7 +52,7 @@ function formatDetails(layer: DataLayer, columns: ExtensionColumn[], feature: Da
   columns.forEach(({ label, startTag, endTag }, index) => {
     const value = row[index] ?? null;
     if (value === null) return;
-    const text = typeof value === 'string' ? escapeXml(value) : value;
+    const text = typeof value === 'string' ? escapeXml(value) : `${value}`;
     extensions += startTag + text + endTag;
     if (label !== null) description += (description && '\n') + label + text;
   });
@@ -72,7 +72,7 @@ function formatPoint(tagName: string, position: Position, content: string): stri
 }
 
 function formatTime(timestampMs: number | null): string {
-  return formatElement('time', formatTimestamp(timestampMs));
+  return timestampMs === null ? '' : `<time>${formatTimestamp(timestampMs)}</time>`;
 }
 
 /** GPX has no multi-part geometry, so each part becomes a waypoint or a route of its own. */

@@ -102,9 +102,10 @@ function formatPlacemark(
   columns.forEach(({ dataStartTag, dataEndTag, rowStartHtml }, index) => {
     const value = row[index] ?? null;
     if (value === null) return;
-    const isText = typeof value === 'string';
-    data += `${dataStartTag}${isText ? escapeXml(value) : value}${dataEndTag}`;
-    if (rowStartHtml) rowsHtml += `${rowStartHtml}${isText ? escapeHtml(value) : value}</td></tr>`;
+    // What is escaped for the balloon is also valid XML for the same text.
+    const text = typeof value === 'string' ? escapeHtml(value) : `${value}`;
+    data += dataStartTag + text + dataEndTag;
+    if (rowStartHtml) rowsHtml += rowStartHtml + text + '</td></tr>';
   });
   const title = getTitle(layer, feature);
   let html =
