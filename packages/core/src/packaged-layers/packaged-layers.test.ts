@@ -3,6 +3,7 @@ import { createFeatureContent, createPoint } from '../../testing/factories.ts';
 import { createPackageLayer, HYDRANT_POSITION, PACKAGE_BOUNDS } from '../../testing/map-package.ts';
 import { importTestPackage } from '../../testing/packaged-layers.ts';
 import { createFeatures, createTestStorage, reopenStorage } from '../../testing/storage.ts';
+import { createTrackPoint, importTrack } from '../../testing/tracks.ts';
 import { identifyFeatures } from '../collection/identify.ts';
 import { loadSnapTargets } from '../collection/snap-targets.ts';
 import { deleteMap } from '../map-catalog/delete-map.ts';
@@ -24,6 +25,7 @@ import { createProject } from '../storage/projects.ts';
 import { FEATURE_BUDGET, loadViewport } from '../storage/viewport.ts';
 import { copyPackagedLayer } from './copy-layer.ts';
 import { openPackagedLayers } from './open-packaged-layers.ts';
+import { findTappedFeatures } from './tapped-features.ts';
 
 const CAMERA = { center: HYDRANT_POSITION, zoom: 16 };
 const HYDRANT_GEOMETRY = createPoint(...HYDRANT_POSITION);
@@ -193,6 +195,37 @@ describe('identify and snapping', () => {
     await createFeatures(storage, pointLayer.id, [createPoint(10.001, 47.001)]);
 
     expect(await loadSnapTargets(storage, view)).toEqual([createPoint(10.001, 47.001)]);
+  });
+});
+
+describe('a tap on a packaged feature', () => {
+  const TAP = { position: HYDRANT_POSITION, camera: CAMERA };
+
+  test('selects it', async () => {
+    const { storage, projectId, packagedLayer } = await openTestPackage();
+
+    expect(await findTappedFeatures(storage, projectId, TAP)).toMatchObject([
+      { layerId: packagedLayer.id },
+    ]);
+  });
+
+  test('selects only the project’s feature above it', async () => {
+    const { storage, projectId, pointLayer } = await openTestPackage();
+    await createFeatures(storage, pointLayer.id, [HYDRANT_GEOMETRY]);
+
+    expect(await findTappedFeatures(storage, projectId, TAP)).toMatchObject([
+      { layerId: pointLayer.id },
+    ]);
+  });
+
+  test('is left to a track above it', async () => {
+    const { storage, projectId } = await openTestPackage();
+    const points = [10.004, 10.006].map((longitude) =>
+      createTrackPoint({ longitude, latitude: 47.005 }),
+    );
+    await importTrack(storage, projectId, points);
+
+    expect(await findTappedFeatures(storage, projectId, TAP)).toEqual([]);
   });
 });
 

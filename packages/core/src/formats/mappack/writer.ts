@@ -23,6 +23,9 @@ const BEGIN_SQL = 'PRAGMA journal_mode = OFF; PRAGMA synchronous = OFF; BEGIN;';
 /** About 100 m. Gives the extent of a single point an area. */
 const VECTOR_MARGIN_DEG = 0.001;
 
+/** Skips the colours of a new project's three layers. */
+const FIRST_COLOR_INDEX = 3;
+
 export interface PackageTile extends TileAddress {
   /** A PNG, JPEG or WebP image. */
   bytes: Uint8Array;
@@ -103,14 +106,14 @@ class Writer implements MapPackageWriter {
     const totalWork = estimateWork({ ...dataset, attachmentSizeBytes: 0 }, 1);
     const { layers, tracks } = observeDataset(dataset, createCheckpoint(totalWork, options));
     for (const layer of [...layers, ...toTrackLineLayers(tracks)]) {
-      const nextColor = LAYER_COLORS[this.layerCount % LAYER_COLORS.length] ?? LAYER_COLORS[0];
+      const colorIndex = (FIRST_COLOR_INDEX + this.layerCount) % LAYER_COLORS.length;
       this.layerCount += 1;
       const { featureCount, bounds } = await writeLayer(this.connection, {
         ...layer,
         key: this.layerCount,
         id: this.platform.crypto.createUuid(),
         name: this.allocateLayerName(layer.name.trim() || 'Layer'),
-        color: layer.color ?? nextColor,
+        color: layer.color ?? LAYER_COLORS[colorIndex] ?? LAYER_COLORS[0],
         firstFeatureKey: this.featureCount + 1,
       });
       this.featureCount += featureCount;

@@ -1,7 +1,6 @@
-import { identifyFeatures } from '@offline-mapper/core/collection/identify.ts';
 import type { Position } from '@offline-mapper/core/geo/types.ts';
 import type { Feature } from '@offline-mapper/core/model/feature.ts';
-import { getVisibleLayerIds, listMapLayers } from '@offline-mapper/core/storage/packaged-layers.ts';
+import { findTappedFeatures } from '@offline-mapper/core/packaged-layers/tapped-features.ts';
 import { useMapPress, useMapStore } from '../../../map/map-context.ts';
 import {
   useAppContext,
@@ -50,8 +49,7 @@ export function useFeatureTap(): void {
     await Promise.resolve();
     if (mapStore.getState().requestedCamera !== requestedCamera) return;
 
-    const layerIds = getVisibleLayerIds(listMapLayers(storage, projectId));
-    const features = await identifyFeatures(storage, { layerIds, position, camera });
+    const features = await findTappedFeatures(storage, projectId, { position, camera });
     if (mapModeStore.getState().mode === mode) showFeatures(features);
   }
 

@@ -38,7 +38,7 @@ export function PackagedLayerRows({ projectId }: { projectId: string }): ReactNo
           numberOfLines={2}
           style={styles.name}
         >
-          {`From the map ${map.name}`}
+          {`From the map “${map.name}”`}
         </Text>
         <ReadOnlyBadge />
       </View>
