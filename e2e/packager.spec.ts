@@ -12,7 +12,7 @@ const FIRST_LAYER_COLOR = [0x7c, 0x4d, 0xff];
 
 /** Returns the RGB that the window's map shows at an offset from its centre. */
 async function getMapColor(page: Page, offsetPx: number): Promise<number[]> {
-  const box = await page.getByRole('region', { name: 'Map' }).boundingBox();
+  const box = await page.getByRole('region', { name: 'Map' }).first().boundingBox();
   if (box === null) return [];
   const x = box.x + box.width / 2 + offsetPx;
   const y = box.y + box.height / 2 + offsetPx;

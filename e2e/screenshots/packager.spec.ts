@@ -42,9 +42,8 @@ windowTest('packager', async ({ app, page, capture, directory }) => {
     fraction: 0.42,
     elapsedMs: 90_000,
   };
-  await page.route('**/api/state', (route) =>
-    route.fulfill({ json: { inputs: [], detailLevels: [], build } }),
-  );
+  const state = await (await page.request.get('api/state')).json();
+  await page.route('**/api/state', (route) => route.fulfill({ json: { ...state, build } }));
   await app.press('Build map');
   await expect(app.getText('42%')).toBeVisible();
   await capture('packager-6-building');

@@ -5,6 +5,7 @@ import { test } from './fixtures.ts';
 /** Opens Map Packager's window, started in `directory`, in place of the preview. */
 export const windowTest = test.extend<{ directory: string }>({
   viewport: { width: 1280, height: 860 },
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
   directory: ({}, provide, testInfo) => {
     const directory = testInfo.outputPath('survey');
     mkdirSync(directory, { recursive: true });

@@ -38,6 +38,11 @@ export function describeError(error: unknown): string {
   return code === 'cancelled' || code === 'wrongPassword' ? message : `${message} (${detail})`;
 }
 
+/** Leaves out the technical reason, with which a message ends in parentheses. */
+export function describeErrorBriefly(error: unknown): string {
+  return describeError(error).replace(/ \([^()]*\)(?=\.?$)/, '');
+}
+
 export function formatMegabytes(sizeBytes: number): string {
   return `${Math.max(0.1, sizeBytes / 1e6).toLocaleString('en', { maximumFractionDigits: 1 })} MB`;
 }

@@ -15,6 +15,9 @@ import { withProgressBar } from './progress-bar.ts';
 import { toReadAnswers } from './read-answers.ts';
 import type { ReadOptions } from './read-options.ts';
 
+/** Fits the header of a protected map in any script. The app shortens a long name itself. */
+const MAX_NAME_LENGTH = 255;
+
 export interface BuildOptions extends ReadOptions, Partial<TileOptions> {
   output: string;
   name?: string;
@@ -68,6 +71,18 @@ async function readInputs(
   return inputs;
 }
 
+async function readNewPassword(context: CliContext): Promise<string> {
+  const password = await context.readPassword();
+  const { isPasswordLongEnough, MIN_PASSWORD_LENGTH } =
+    await import('@offline-mapper/core/map-catalog/protect-map.ts');
+  if (!isPasswordLongEnough(password)) {
+    context.writeError(
+      `Warning: a password of fewer than ${MIN_PASSWORD_LENGTH} characters is easy to guess.\n`,
+    );
+  }
+  return password;
+}
+
 function describeSummary({ tiles, featureCount, sizeBytes }: BuildSummary): string {
   const parts = [formatMegabytes(sizeBytes)];
   if (tiles) {
@@ -89,9 +104,11 @@ export async function runBuild(
   const canOverwrite = options.overwrite ?? false;
   checkPaths(inputPaths, outputPath, canOverwrite);
   const name = (options.name ?? parse(outputPath).name).trim();
-  if (name === '') throw new UsageError('--name must not be empty.');
+  if (name === '' || name.length > MAX_NAME_LENGTH) {
+    throw new UsageError(`--name must have 1 to ${MAX_NAME_LENGTH} characters.`);
+  }
   const answers = toReadAnswers(options);
-  const password = options.passwordStdin ? await context.readPassword() : null;
+  const password = options.passwordStdin ? await readNewPassword(context) : null;
 
   const summary = await withTemporaryDirectory(tmpdir(), async (temporaryDirectory) => {
     const inputs = await readInputs(context, inputPaths, answers, temporaryDirectory);

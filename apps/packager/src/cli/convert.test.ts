@@ -62,6 +62,16 @@ test('reports skipped records', async () => {
   expect(errorText).toBe('Skipped 1 record: no coordinates.\n');
 });
 
+test.each([
+  ['Renamed the field "inspection_note" to "inspection".', 'inspection_note,lat,lon\nA,51,4\n'],
+  ['Cut 1 value to 254 bytes.', `note,lat,lon\n${'я'.repeat(128)},51,4\n`],
+  ['Gave 1 feature the altitude 0', 'lat,lon,z\n51,4,12\n52,4,\n'],
+])('reports for a Shapefile: %s', async (expectedNotice, content) => {
+  const { errorText } = await runConvert({ 'wells.csv': content }, ['out.zip']);
+
+  expect(errorText).toContain(expectedNotice);
+});
+
 test('keeps an existing output', async () => {
   const { exitCode, readFile } = await runConvert({ 'wells.csv': WELLS, 'out.kml': 'old' }, [
     'out.kml',

@@ -8,6 +8,7 @@ import { createNodePlatform } from '@offline-mapper/node-adapters/platform.ts';
 import type { Command } from 'commander';
 import { formatCount, SKIP_REASONS } from '../messages.ts';
 import { UsageError, type CliContext } from './context.ts';
+import { listShapefileNotices } from './convert-shapefile-notices.ts';
 import { describeQuestion } from './questions.ts';
 import { toReadAnswers } from './read-answers.ts';
 import { addReadOptions, type ReadOptions } from './read-options.ts';
@@ -88,6 +89,7 @@ async function convertFile(
     );
     if (result.kind === 'question') throw new UsageError(describeQuestion(result.question));
     const { content, notices } = selectContent(result.dataset, format);
+    if (format === 'shapefile') notices.push(...(await listShapefileNotices(content)));
     for (const notice of notices) context.writeError(`${notice}\n`);
     if (content.layers.length + content.tracks.length === 0)
       throw new Error('There is nothing to convert.');

@@ -37,6 +37,6 @@ process.exitCode = await runCli(commands, [commandName, ...commandArgs], {
   signal: abortController.signal,
   writeOutput: (text) => process.stdout.write(text),
   writeError: (text) => process.stderr.write(text),
-  terminalColumnCount: process.stderr.isTTY ? process.stderr.columns : null,
+  terminalColumnCount: process.stderr.columns || null,
   readPassword: () => readPassword(abortController),
 });

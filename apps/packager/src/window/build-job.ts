@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { join } from 'node:path';
-import { describeError } from '../messages.ts';
+import { describeErrorBriefly } from '../messages.ts';
 import { buildPackage, type BuildRequest } from '../package/build-package.ts';
 import { withTemporaryDirectory } from '../temporary-directory.ts';
 import { openBuiltPackage, type BuiltPackage } from './built-package.ts';
@@ -37,7 +37,7 @@ export function startBuildJob(request: BuildJobRequest, parentDirectory: string)
     if (!signal.aborted) await once(signal, 'abort');
     await result.close();
   }).catch((error: unknown) => {
-    failureMessage = describeError(error);
+    failureMessage = describeErrorBriefly(error);
   });
 
   return {

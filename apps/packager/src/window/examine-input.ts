@@ -5,7 +5,8 @@ import { AmbiguousInputError } from '../errors.ts';
 import type { GeodataRequest } from '../geodata/read-geodata.ts';
 import { ImageryError } from '../imagery/errors.ts';
 import { openImagery, type Imagery } from '../imagery/open-imagery.ts';
-import { describeError } from '../messages.ts';
+import { parseCrs } from '../imagery/sources/crs.ts';
+import { describeErrorBriefly } from '../messages.ts';
 import { readInput, type Input } from '../package/read-input.ts';
 import type { InputProgress } from './protocol.ts';
 
@@ -61,7 +62,7 @@ async function examineImagery(
     const question: ReadQuestion = {
       kind: 'sourceCrs',
       reason: sourceCrs === undefined ? reason : 'unknownCrs',
-      crsName: sourceCrs ?? null,
+      crsName: sourceCrs === undefined ? null : parseCrs(sourceCrs).name,
       fitsWgs84: false,
       sampleCoordinates: [],
     };
@@ -87,6 +88,6 @@ export async function examineInput(
     if (error instanceof AmbiguousInputError) {
       return { progress: { status: 'question', question: error.question, isForImagery: false } };
     }
-    return { progress: { status: 'failed', message: describeError(error) } };
+    return { progress: { status: 'failed', message: describeErrorBriefly(error) } };
   }
 }

@@ -3,7 +3,7 @@ import { mkdir, rm } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import type { ReadAnswers } from '@offline-mapper/core/formats/reading/questions.ts';
 import { InputError } from '../errors.ts';
-import { describeError } from '../messages.ts';
+import { describeErrorBriefly } from '../messages.ts';
 import type { BuildRequest } from '../package/build-package.ts';
 import { listDetailLevels } from './detail-levels.ts';
 import { examineInput, type Examination } from './examine-input.ts';
@@ -15,6 +15,10 @@ interface Entry {
   answers: ReadAnswers;
   examination: Examination;
   abortController: AbortController;
+}
+
+function mayUseImageryCrs({ examination }: Entry): boolean {
+  return examination.needsImageryCrs === true || examination.progress.status === 'reading';
 }
 
 /** The files that the user chose. They are read in place, one at a time, in the background. */
@@ -37,8 +41,7 @@ export class InputList {
   remove(id: string): void {
     this.entriesById.get(id)?.abortController.abort();
     this.entriesById.delete(id);
-    const needsCrs = this.listEntries().some(({ examination }) => examination.needsImageryCrs);
-    if (!needsCrs) this.imageryCrs = undefined;
+    if (!this.listEntries().some(mayUseImageryCrs)) this.imageryCrs = undefined;
   }
 
   /** Adds `answers` to the earlier ones. Null forgets those, so that the questions return. */
@@ -50,10 +53,7 @@ export class InputList {
       return;
     }
     this.imageryCrs = answers?.sourceCrs;
-    for (const other of this.listEntries()) {
-      const { needsImageryCrs, progress } = other.examination;
-      if (needsImageryCrs || progress.status === 'reading') this.startReading(other);
-    }
+    for (const other of this.listEntries().filter(mayUseImageryCrs)) this.startReading(other);
   }
 
   getState(): Pick<WindowState, 'inputs' | 'detailLevels'> {
@@ -106,7 +106,9 @@ export class InputList {
     this.queue = this.queue
       .then(() => this.read(entry))
       .catch((error: unknown) => {
-        entry.examination = { progress: { status: 'failed', message: describeError(error) } };
+        entry.examination = {
+          progress: { status: 'failed', message: describeErrorBriefly(error) },
+        };
       });
   }
 

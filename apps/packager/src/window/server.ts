@@ -15,6 +15,7 @@ const TOKEN_SIZE_BYTES = 24;
 
 const CONTENT_SECURITY_POLICY = {
   defaultSrc: ["'self'"],
+  scriptSrc: ["'self'"],
   imgSrc: ["'self'", 'data:', 'blob:'],
   baseUri: ["'none'"],
   frameAncestors: ["'none'"],

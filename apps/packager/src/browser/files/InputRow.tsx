@@ -72,7 +72,7 @@ export function InputRow({
             <span className="caption warning-text">{QUESTION_TITLES[input.question.kind]}</span>
             <button
               type="button"
-              className="chip"
+              className="chip primary"
               aria-label={`Answer for ${name}`}
               onClick={() => setIsAnswering(true)}
             >

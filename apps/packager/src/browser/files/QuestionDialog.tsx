@@ -91,13 +91,17 @@ function CrsQuestion({
     caption: code,
     answers: { sourceCrs: code },
   }));
+  // A system without an EPSG code can be pasted as WKT.
+  if (query.includes('[')) {
+    matches.push({ title: 'Use this definition', caption: 'WKT', answers: { sourceCrs: query } });
+  }
   const suggestions = question.fitsWgs84 ? [WGS84_CHOICE] : [];
   return (
     <>
       <p className="secondary">
         {question.reason === 'missing'
-          ? `${fileName} doesn't say which one it uses.`
-          : `${fileName} can't be placed with ${question.crsName ?? 'the one that it names'}.`}{' '}
+          ? `${fileName} doesn’t say which one it uses.`
+          : `${fileName} can’t be placed with ${question.crsName ?? 'the one that it names'}.`}{' '}
         Whoever made the file can tell you.
         {isForImagery && ' Your choice applies to every image that lacks one.'}
       </p>

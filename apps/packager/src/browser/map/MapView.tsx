@@ -2,10 +2,11 @@ import { unionBounds } from '@offline-mapper/core/geo/bounds.ts';
 import type { Bounds } from '@offline-mapper/core/geo/types.ts';
 import { buildWorldGroup, buildWorldLabelGroup } from '@offline-mapper/mobile/map/style/world.ts';
 import type { Colors } from '@offline-mapper/mobile/ui/tokens.ts';
-import { Earth, Maximize, Minus, Plus } from 'lucide-react';
+import { Maximize, Minus, Plus } from 'lucide-react';
 import type { Map as MapLibreMap } from 'maplibre-gl';
 import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import type { BuiltMap, InputState } from '../../window/protocol.ts';
+import { LocatorMap } from './LocatorMap.tsx';
 import {
   buildExtentGroup,
   buildFeatureGroups,
@@ -16,8 +17,7 @@ import {
 import { useMap, useWorldOverview } from './use-map.ts';
 import { useViewportContent } from './use-viewport-content.ts';
 
-/** Shows enough countries to recognize the place. */
-const LOCATOR_ZOOM = 4.5;
+const WORLD_BOUNDS: Bounds = [-130, -45, 150, 70];
 const FIT_OPTIONS = { padding: 64, maxZoom: 19, animate: false };
 
 interface MapViewProps {
@@ -39,18 +39,11 @@ function MapControls({ map, bounds }: { map: MapLibreMap; bounds: Bounds | null 
     { label: 'Zoom out', icon: Minus, onClick: () => map.zoomOut() },
   ];
   if (bounds !== null) {
-    controls.push(
-      {
-        label: 'Show the whole map',
-        icon: Maximize,
-        onClick: () => map.fitBounds(bounds, FIT_OPTIONS),
-      },
-      {
-        label: 'Show where in the world it lies',
-        icon: Earth,
-        onClick: () => map.fitBounds(bounds, { ...FIT_OPTIONS, maxZoom: LOCATOR_ZOOM }),
-      },
-    );
+    controls.push({
+      label: 'Show the whole map',
+      icon: Maximize,
+      onClick: () => map.fitBounds(bounds, FIT_OPTIONS),
+    });
   }
   return (
     <div className="map-controls">
@@ -67,7 +60,7 @@ function MapControls({ map, bounds }: { map: MapLibreMap; bounds: Bounds | null 
 export function MapView(props: MapViewProps): ReactNode {
   const { colors, inputs, hiddenLayerIds } = props;
   const container = useRef<HTMLDivElement>(null);
-  const { map, isUnavailable } = useMap(container);
+  const { map, isUnavailable } = useMap(container, true);
   const world = useWorldOverview();
   const builtMap = useStableValue(props.builtMap);
   const extents = useStableValue(
@@ -91,17 +84,20 @@ export function MapView(props: MapViewProps): ReactNode {
   useEffect(() => {
     const imageryGroups =
       builtMap && !hiddenLayerIds.includes(builtMap.id) ? buildImageryGroups(builtMap) : [];
-    const groups = builtMap ? buildFeatureGroups(builtMap, content) : [buildExtentGroup(extents)];
+    const groups = builtMap
+      ? buildFeatureGroups(builtMap, content)
+      : [buildExtentGroup(extents, colors)];
     map?.setStyle(buildStyle(colors.sea, [...worldGroups, ...imageryGroups, ...groups]));
   }, [map, colors, worldGroups, builtMap, extents, content, hiddenLayerIds]);
 
   useEffect(() => {
-    if (bounds !== null) map?.fitBounds(bounds, FIT_OPTIONS);
+    map?.fitBounds(bounds ?? WORLD_BOUNDS, FIT_OPTIONS);
   }, [map, bounds]);
 
   return (
     <div className="map">
       <div ref={container} className="map-canvas" />
+      {map && bounds && <LocatorMap bounds={bounds} colors={colors} worldGroups={worldGroups} />}
       {map && <MapControls map={map} bounds={bounds} />}
       {isUnavailable && (
         <p className="map-message">

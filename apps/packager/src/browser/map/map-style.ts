@@ -5,9 +5,9 @@ import {
   createGeoJsonSource,
   createPointFeature,
 } from '@offline-mapper/mobile/map/style/geojson.ts';
-import { buildLabelGroup, LABEL_PAINT } from '@offline-mapper/mobile/map/style/labels.ts';
+import { buildLabelGroup } from '@offline-mapper/mobile/map/style/labels.ts';
 import { MAP_FONT_STACK, type MapLayerGroup } from '@offline-mapper/mobile/services/map-view.ts';
-import { MAP_COLORS } from '@offline-mapper/mobile/ui/tokens.ts';
+import { MAP_COLORS, type Colors } from '@offline-mapper/mobile/ui/tokens.ts';
 import type { Bounds } from '@offline-mapper/core/geo/types.ts';
 import type { LayerSpecification, SourceSpecification, StyleSpecification } from 'maplibre-gl';
 import type { BuiltMap } from '../../window/protocol.ts';
@@ -35,7 +35,7 @@ export function toStyleGroup({ id, source, layers }: MapLayerGroup): StyleGroup 
   };
 }
 
-export function buildExtentGroup(extents: Extent[]): StyleGroup {
+export function buildExtentGroup(extents: Extent[], colors: Colors): StyleGroup {
   const id = 'extents';
   const features = extents.flatMap(({ name, bounds: [west, south, east, north] }) => [
     {
@@ -62,13 +62,13 @@ export function buildExtentGroup(extents: Extent[]): StyleGroup {
         id: 'extent-fill',
         type: 'fill',
         source: id,
-        paint: { 'fill-color': MAP_COLORS.selection, 'fill-opacity': 0.2 },
+        paint: { 'fill-color': MAP_COLORS.selection, 'fill-opacity': 0.14 },
       },
       {
         id: 'extent-casing',
         type: 'line',
         source: id,
-        paint: { 'line-color': MAP_COLORS.ink, 'line-width': 5 },
+        paint: { 'line-color': MAP_COLORS.ink, 'line-width': 4.5, 'line-opacity': 0.55 },
       },
       {
         id: 'extent-outline',
@@ -101,7 +101,11 @@ export function buildExtentGroup(extents: Extent[]): StyleGroup {
           'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
           'text-radial-offset': 0.9,
         },
-        paint: LABEL_PAINT,
+        paint: {
+          'text-color': colors.text,
+          'text-halo-color': colors.land,
+          'text-halo-width': 1.5,
+        },
       },
     ],
   });

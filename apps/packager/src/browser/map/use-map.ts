@@ -9,7 +9,7 @@ interface MapState {
   isUnavailable: boolean;
 }
 
-export function useMap(container: RefObject<HTMLElement | null>): MapState {
+export function useMap(container: RefObject<HTMLElement | null>, isInteractive: boolean): MapState {
   const [state, setState] = useState<MapState>({ map: null, isUnavailable: false });
   useEffect(() => {
     let map: MapLibreMap | undefined;
@@ -18,19 +18,18 @@ export function useMap(container: RefObject<HTMLElement | null>): MapState {
       map = new MapLibreMap({
         container: element,
         style: { version: 8, sources: {}, layers: [] },
-        center: [10, 25],
-        zoom: 1,
         attributionControl: false,
         dragRotate: false,
+        interactive: isInteractive,
       });
-      map.addControl(new ScaleControl());
+      if (isInteractive) map.addControl(new ScaleControl());
       await map.once('load');
       setState({ map, isUnavailable: false });
     }
     if (container.current === null) return;
     createMap(container.current).catch(() => setState({ map: null, isUnavailable: true }));
     return () => map?.remove();
-  }, [container]);
+  }, [container, isInteractive]);
   return state;
 }
 

@@ -1,3 +1,7 @@
+import {
+  isPasswordLongEnough,
+  MIN_PASSWORD_LENGTH,
+} from '@offline-mapper/core/map-catalog/protect-map.ts';
 import { findNameProblem, MAX_NAME_LENGTH } from '@offline-mapper/core/model/name.ts';
 
 /** The settings as the user has entered them so far. */
@@ -39,7 +43,8 @@ export function findDraftErrors(name: string, draft: SettingsDraft): DraftErrors
   const nameProblem = findNameProblem(name);
   if (nameProblem !== null) errors.name = NAME_ERRORS[nameProblem];
   if (!draft.isProtected) return errors;
-  if (draft.password === '') errors.password = 'Enter a password.';
+  if (!isPasswordLongEnough(draft.password))
+    errors.password = `Use at least ${MIN_PASSWORD_LENGTH} characters.`;
   else if (draft.repeatedPassword !== draft.password)
     errors.repeatedPassword = 'The passwords differ.';
   return errors;

@@ -17,7 +17,8 @@
   padding: 0 24px;
   border-radius: 16px;
 }
-.button.primary:not(:disabled) {
+:is(.button, .chip).primary:not(:disabled) {
+  border-color: transparent;
   background: var(--accent);
   color: var(--onAccent);
 }

@@ -12,7 +12,8 @@
   display: flex;
   align-items: center;
   gap: 8px;
-  padding: 20px 24px 12px;
+  padding: 16px 24px;
+  border-bottom: 1px solid var(--border);
 }
 .brand img {
   width: 32px;
@@ -25,7 +26,7 @@
   flex: 1;
   flex-direction: column;
   gap: 20px;
-  padding: 12px 24px 16px;
+  padding: 16px 24px;
   overflow-y: auto;
 }
 .panel-footer {
@@ -105,7 +106,7 @@
     transparent 14.5px
   );
   content: '';
-  mask-image: radial-gradient(closest-side, #000 25%, transparent);
+  mask-image: radial-gradient(closest-side, transparent 33%, #000 38%, transparent);
   rotate: -14deg;
 }
 .emblem.accent {
@@ -128,6 +129,18 @@
 .map-canvas {
   height: 100%;
   font: inherit;
+}
+.locator {
+  position: absolute;
+  top: 16px;
+  right: 16px;
+  width: 13rem;
+  height: 9rem;
+  overflow: hidden;
+  border: 3px solid var(--surface);
+  border-radius: 20px;
+  box-shadow: 0 2px 10px rgb(8 11 14 / 28%);
+  pointer-events: none;
 }
 .map-message {
   position: absolute;
