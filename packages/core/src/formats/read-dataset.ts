@@ -20,6 +20,7 @@ import { QuestionError, type ReadAnswers, type ReadQuestion } from './reading/qu
 import type { Reader, SkipReason, Source } from './reading/source.ts';
 import { Spool } from './reading/spool.ts';
 import { readText } from './reading/text.ts';
+import { findRootName } from './reading/xml-parser.ts';
 import { listZipEntries } from './reading/zip.ts';
 import { readShapefile } from './shapefile/reader.ts';
 
@@ -77,7 +78,7 @@ async function detectXmlFormat({
 }: Source): Promise<FileFormat> {
   const bytes = openFileRange(platform.fileSystem, path, 0, sizeBytes);
   for await (const { text } of readText(bytes, answers.encoding)) {
-    const rootName = /<(?:[\w.-]+:)?([a-z][\w.-]*)/i.exec(text.replace(/<!--.*?-->/gs, ''))?.[1];
+    const rootName = findRootName(text);
     if (rootName === 'gpx') return 'gpx';
     if (/^(kml|Document|Folder|Placemark)$/.test(rootName ?? '')) return 'kml';
     break;

@@ -1,8 +1,9 @@
 import { parseAngle, parseCoordinates, type Axis } from '../../geo/coordinate-text.ts';
 import { parseNumber } from '../../model/number-text.ts';
-import type { DecimalSeparator } from '../reading/questions.ts';
+import { QuestionError, type DecimalSeparator, type ReadQuestion } from '../reading/questions.ts';
 import { parseNumberText } from '../reading/value-text.ts';
-import type { GeometryColumns } from './header-reader.ts';
+import type { CsvLayout, GeometryColumns } from './header-reader.ts';
+import type { Hemispheres } from './hemispheres.ts';
 import { parseWkt } from './wkt-reader.ts';
 
 const PLAIN_DECIMAL = /^-?\d+(?:\.\d+)?$/;
@@ -10,18 +11,37 @@ const PLAIN_DECIMAL = /^-?\d+(?:\.\d+)?$/;
 /** Degrees, minutes and seconds without separators, as in 391837N. */
 const PACKED_ANGLE = /^(\d{2,3})(\d\d)(\d\d(?:\.\d+)?)([NSEW])$/;
 
-/** Returns the separator that the coordinates use, unless a value such as 1.500 could be grouped. */
+/** Has one separator, which can mark thousands as well as decimals. */
+const AMBIGUOUS_NUMBER = /^-?[1-9]\d{0,2}[.,]\d{3}$/;
+
+/** Repeats a separator, which therefore marks thousands. */
+const GROUPED_NUMBER = /^-?\d{1,3}([.,])\d{3}(?:\1\d{3})+$/;
+
+function readDecimalSeparator(cell: string, isGeographic: boolean): DecimalSeparator | undefined {
+  const groupSeparator = GROUPED_NUMBER.exec(cell)?.[1];
+  if (groupSeparator && !isGeographic) return groupSeparator === ',' ? '.' : ',';
+  if (!isGeographic && AMBIGUOUS_NUMBER.test(cell)) return undefined;
+  return /\d([.,])\d+\D*$/.exec(cell)?.[1] as DecimalSeparator | undefined;
+}
+
+/** Returns the separator that the coordinates show, or asks when 530,123 could be metres. */
 export function findDecimalSeparator(
-  geometry: GeometryColumns,
-  rows: readonly string[][],
+  { geometry, names, sampleRows }: CsvLayout & { geometry: GeometryColumns },
+  answer: DecimalSeparator | undefined,
 ): DecimalSeparator | undefined {
   if (geometry.kind !== 'axes') return undefined;
-  for (const cell of rows.flatMap((row) => [row[geometry.x], row[geometry.y]])) {
-    const [, separator, fraction] = /\d([.,])(\d+)\D*$/.exec(cell ?? '') ?? [];
-    if (fraction && (geometry.isGeographic || fraction.length !== 3))
-      return separator === ',' ? ',' : '.';
+  let question: ReadQuestion | undefined;
+  for (const row of sampleRows) {
+    for (const index of [geometry.x, geometry.y]) {
+      const cell = row[index]?.trim() ?? '';
+      const separator = readDecimalSeparator(cell, geometry.isGeographic);
+      if (separator) return separator;
+      if (!AMBIGUOUS_NUMBER.test(cell)) continue;
+      question ??= { kind: 'decimalSeparator', columnName: names[index] ?? '', sampleValue: cell };
+    }
   }
-  return undefined;
+  if (question && answer === undefined) throw new QuestionError(question);
+  return answer;
 }
 
 /** Returns NaN for text that is neither a number nor an angle. */
@@ -29,20 +49,29 @@ function parseOrdinate(
   cell: string,
   axis: Axis | null,
   separator: DecimalSeparator | undefined,
+  isGeographic: boolean,
 ): number {
   if (separator !== ',' && PLAIN_DECIMAL.test(cell)) return Number(cell);
   const text = cell.trim();
+  // An angle is never grouped, so 52.123 in a file with decimal commas is not 52,123.
+  const groupedValue = isGeographic || !separator ? null : parseNumberText(text, separator);
+  if (groupedValue !== null) return groupedValue;
   const result = parseNumber(text, separator ?? (text.includes(',') ? ',' : '.'));
   if ('value' in result) return result.value;
   const angle = axis && parseAngle(text.replace(PACKED_ANGLE, '$1 $2 $3$4'), axis);
   return angle?.isValid ? angle.angleDeg : (parseNumberText(text, separator ?? '.') ?? NaN);
 }
 
+export interface CoordinateNotation {
+  separator: DecimalSeparator | undefined;
+  hemispheres: Hemispheres;
+}
+
 /** Returns the row's GeoJSON geometry, yet to be validated, or null when its cells are empty. */
 export function readRowGeometry(
   row: readonly string[],
   columns: GeometryColumns,
-  separator: DecimalSeparator | undefined,
+  { separator, hemispheres }: CoordinateNotation,
 ): object | null {
   if (columns.kind !== 'axes') {
     const text = row[columns.index] ?? '';
@@ -54,10 +83,12 @@ export function readRowGeometry(
   const y = row[columns.y] ?? '';
   const z = row[columns.z];
   if (x.trim() === '' && y.trim() === '') return null;
+  const longitude = parseOrdinate(x, 'longitude', separator, columns.isGeographic);
+  const latitude = parseOrdinate(y, 'latitude', separator, columns.isGeographic);
   const coordinates = [
-    parseOrdinate(x, 'longitude', separator),
-    parseOrdinate(y, 'latitude', separator),
+    hemispheres.isWest(row) ? -Math.abs(longitude) : longitude,
+    hemispheres.isSouth(row) ? -Math.abs(latitude) : latitude,
   ];
-  if (z) coordinates.push(parseOrdinate(z, null, separator));
+  if (z) coordinates.push(parseOrdinate(z, null, separator, columns.isGeographic));
   return { type: 'Point', coordinates };
 }

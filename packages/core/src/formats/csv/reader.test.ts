@@ -163,3 +163,41 @@ test.each([
 
   expect(layer.geometries).toEqual([geometry]);
 });
+
+test('asks whether the comma of a projected coordinate marks thousands', async () => {
+  const question = await readQuestion('Easting,Northing\n"530,123","180,456"\n');
+
+  expect(question).toEqual({
+    kind: 'decimalSeparator',
+    columnName: 'Easting',
+    sampleValue: '530,123',
+  });
+});
+
+test.each([
+  ['Easting,Northing\n"530,123","180,456"\n', '.', [530123, 180456]],
+  ['Easting,Northing\n"530,123","5,800,456"\n', undefined, [530123, 5800456]],
+  ['Rechtswert;Hochwert\n530.123;5.800.456\n', undefined, [530123, 5800456]],
+  ['x,y\n530123.456,180456.789\n', undefined, [530123.456, 180456.789]],
+])('reads the digit groups of %j', async (content, decimalSeparator, expectedCoordinates) => {
+  const question = await readQuestion(content, { decimalSeparator });
+
+  expect(question.sampleCoordinates).toEqual(expectedCoordinates);
+});
+
+test.each([
+  ['columns of their own', 'lat,NS,lon,EW\n33.5,S,70.5,W\n'],
+  ['the headings', 'Latitude (°S),Longitude (W)\n33.5,70.5\n'],
+])('takes the hemispheres from %s', async (_, content) => {
+  expect((await loadLayer(content)).geometries).toEqual([
+    { type: 'Point', coordinates: [-70.5, -33.5] },
+  ]);
+});
+
+test('does not take a column of compass directions for the hemisphere', async () => {
+  expect((await loadLayer('lat,lon,aspect\n51.25,4.5,W\n')).geometries).toEqual([POINT]);
+});
+
+test('keeps the text of a column named Z', async () => {
+  expect((await loadLayer('lat,lon,Z\n51,4,12 ft\n')).records).toEqual([{ Z: '12 ft' }]);
+});

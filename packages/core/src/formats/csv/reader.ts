@@ -6,6 +6,7 @@ import { readText, type TextChunk } from '../reading/text.ts';
 import { findDecimalSeparator, readRowGeometry } from './coordinate-reader.ts';
 import { unescapeFormula } from './formula.ts';
 import { detectLayout, type GeometryColumns } from './header-reader.ts';
+import { findHemispheres } from './hemispheres.ts';
 import { getNewline, isEmptyRow, readRows } from './row-reader.ts';
 
 /** The columns that end the header of our writer. */
@@ -20,8 +21,9 @@ function isOwnHeader(names: readonly string[]): boolean {
   return names[0] === LAYER_COLUMN_NAME && /^(altitude_m|WKT)$/.test(names.at(-1) ?? '');
 }
 
+/** The Z column is also a field, which keeps a value that is no altitude. */
 function listGeometryIndexes(geometry: GeometryColumns): number[] {
-  return geometry.kind === 'axes' ? [geometry.x, geometry.y, geometry.z] : [geometry.index];
+  return geometry.kind === 'axes' ? [geometry.x, geometry.y] : [geometry.index];
 }
 
 /** Reads a table of points or WKT, as spreadsheets and people save it. */
@@ -33,7 +35,11 @@ export async function readCsv(source: Source, sink: RecordSink): Promise<ReaderR
   const { names, geometry, delimiter } = layout;
   const isOwnExport = isOwnHeader(names);
   const decimalSeparator =
-    findDecimalSeparator(geometry, layout.sampleRows) ?? (isOwnExport ? '.' : undefined);
+    findDecimalSeparator(layout, answers.decimalSeparator) ?? (isOwnExport ? '.' : undefined);
+  const notation = {
+    separator: decimalSeparator ?? answers.decimalSeparator,
+    hemispheres: findHemispheres(layout),
+  };
   const otherIndexes = isOwnExport
     ? [0, ...OWN_GEOMETRY_NAMES.map((name) => names.indexOf(name))]
     : listGeometryIndexes(geometry);
@@ -59,7 +65,7 @@ export async function readCsv(source: Source, sink: RecordSink): Promise<ReaderR
     }
     const row = isOwnExport ? sourceRow.map(unescapeFormula) : sourceRow.map((cell) => cell.trim());
     sink.addRecord(getTable((isOwnExport && row[0]) || source.name), {
-      geometry: readRowGeometry(row, geometry, decimalSeparator ?? answers.decimalSeparator),
+      geometry: readRowGeometry(row, geometry, notation),
       values: fieldIndexes.map((index) => row[index]),
     });
   }

@@ -65,3 +65,11 @@ test('leaves a declared entity unexpanded', async () => {
 
   expect((await loadLayer(text)).records).toEqual([{ Name: '&e;&' }]);
 });
+
+test('keeps every link of a waypoint', async () => {
+  const waypoint = '<wpt lat="52" lon="4"><link href="a.jpg"/><link href="b.jpg"/></wpt>';
+
+  const { layers } = await loadContent(`<gpx>${waypoint}</gpx>`);
+
+  expect(layers[0].records).toEqual([{ Link: 'a.jpg, b.jpg' }]);
+});

@@ -37,6 +37,11 @@ function readPosition(point: XmlElement): number[] {
   return [parseFloatStrictly(lon), parseFloatStrictly(lat), parseFloatStrictly(elevation)];
 }
 
+/** Joins the values of an element that repeats. */
+function appendValue(values: SourceRecord['values'], index: number, text: string): void {
+  values[index] = values[index] === undefined ? text : `${values[index]}, ${text}`;
+}
+
 /** Stores the text of each innermost element, which also flattens Garmin's extensions. */
 function addValues(table: SourceTable, values: SourceRecord['values'], parent: XmlElement): void {
   for (const element of parent.children) {
@@ -52,7 +57,7 @@ function addValues(table: SourceTable, values: SourceRecord['values'], parent: X
       isRepeated ? name : (attributes.name ?? name),
       'untyped',
     );
-    values[index] = values[index] === undefined ? text : `${values[index]}, ${text}`;
+    appendValue(values, index, text);
   }
 }
 
@@ -62,7 +67,8 @@ function readStandardValues(table: SourceTable, element: XmlElement): SourceReco
     if (name === 'extensions' || GEOMETRY_NAMES.includes(name)) continue;
     const fieldName = name === 'link' ? 'Link' : TEXT_FIELD_NAMES.get(name);
     const kind = name === 'time' ? 'string' : fieldName ? 'text' : 'untyped';
-    values[table.columns.getOrAddIndex(fieldName ?? name, kind)] = attributes.href ?? text.trim();
+    const index = table.columns.getOrAddIndex(fieldName ?? name, kind);
+    appendValue(values, index, attributes.href ?? text.trim());
   }
   return values;
 }

@@ -16,6 +16,13 @@ const STANDARD_FIELDS = [
   ['address', 'Address'],
 ] as const;
 
+/** The placemark's times, as the parent element, the element and the field's name. */
+const TIME_FIELDS = [
+  ['TimeStamp', 'when', 'Time'],
+  ['TimeSpan', 'begin', 'Begin'],
+  ['TimeSpan', 'end', 'End'],
+] as const;
+
 /** Converts KML's `aabbggrr` to `#RRGGBB`. */
 function readLineColor(style: XmlElement): string | null {
   const color = getChildText(findChild(style, 'LineStyle'), 'color') ?? '';
@@ -150,8 +157,10 @@ function readStandardValues(
     const text = getChildText(placemark, elementName);
     if (text) values[columns.getOrAddIndex(fieldName, 'text')] = text;
   }
-  const time = getChildText(findChild(placemark, 'TimeStamp'), 'when');
-  if (time) values[columns.getOrAddIndex('Time', 'string')] = time;
+  for (const [parentName, elementName, fieldName] of TIME_FIELDS) {
+    const time = getChildText(findChild(placemark, parentName), elementName);
+    if (time) values[columns.getOrAddIndex(fieldName, 'string')] = time;
+  }
   return values;
 }
 

@@ -3,6 +3,12 @@ import type { RecordSink } from '../reading/source.ts';
 import { parseFloatStrictly, parseTimestamp } from '../reading/value-text.ts';
 import { findChild, type XmlElement } from '../reading/xml.ts';
 
+/** A tuple of more than three numbers has run into the next one, so it is no position. */
+function parseTuple(tuple: string): number[] {
+  const ordinates = tuple.split(',').map(parseFloatStrictly);
+  return ordinates.length > 3 && Number.isFinite(ordinates[3]) ? [NaN, NaN] : ordinates;
+}
+
 /** Google Earth also accepts spaces beside the commas of a tuple. */
 function readCoordinates(element: XmlElement): number[][] {
   const text = findChild(element, 'coordinates')?.text.trim() ?? '';
@@ -10,7 +16,7 @@ function readCoordinates(element: XmlElement): number[][] {
   const tuples = (
     /\s,|,\s/.test(text) ? text.replace(/\s+/g, ' ').replace(/ ?, ?/g, ',') : text
   ).split(/\s+/);
-  return tuples.map((tuple) => tuple.split(',').map(parseFloatStrictly));
+  return tuples.map(parseTuple);
 }
 
 function readRings(polygon: XmlElement, boundaryName: string): number[][][] {

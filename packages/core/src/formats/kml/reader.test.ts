@@ -105,3 +105,29 @@ test('refuses folders that nest too deeply', async () => {
     failure: { code: 'importLimitExceeded', limit: 'nestingDepth' },
   });
 });
+
+test('counts a line whose tuples run together instead of dropping its vertices', async () => {
+  const line = '<LineString><coordinates>4,52,0, 5,53,0 6,54,0</coordinates></LineString>';
+
+  const { skipped } = await loadContent(`<kml><Placemark>${line}</Placemark></kml>`);
+
+  expect(skipped).toEqual([{ reason: 'invalidGeometry', count: 1 }]);
+});
+
+test('keeps the time span of a placemark', async () => {
+  const span = '<TimeSpan><begin>2020-01-02</begin><end>2021-03-04</end></TimeSpan>';
+  const point = '<Point><coordinates>4,52</coordinates></Point>';
+
+  const { layers } = await loadContent(`<kml><Placemark>${span}${point}</Placemark></kml>`);
+
+  expect(layers[0].records).toEqual([{ Begin: '2020-01-02', End: '2021-03-04' }]);
+});
+
+test('skips a DOCTYPE whose entity values hold markup', async () => {
+  const doctype = '<!DOCTYPE kml [<!ENTITY e "a > <b> c">]>';
+  const placemark = '<Placemark><Point><coordinates>4,52</coordinates></Point></Placemark>';
+
+  const { layers } = await loadContent(`${doctype}<kml>${placemark}</kml>`);
+
+  expect(layers[0].geometries).toEqual([{ type: 'Point', coordinates: [4, 52] }]);
+});

@@ -1,12 +1,14 @@
 import { TextDecoder as LegacyTextDecoder } from '@kayahr/text-encoding';
 import { decodeAscii, readBytes, type ByteSource } from './bytes.ts';
+import { createDosDecoder } from './dos-code-pages.ts';
 import { QuestionError, type EncodingOption } from './questions.ts';
 
 /** What the user chooses from when the declared encoding, or UTF-8, fails. */
 const OFFERED_ENCODINGS = [
   ...['utf-8', 'windows-1252', 'windows-1250', 'windows-1251', 'windows-1253', 'windows-1254'],
   ...['windows-1255', 'windows-1256', 'windows-1257', 'windows-1258', 'windows-874'],
-  ...['iso-8859-2', 'koi8-r', 'ibm866', 'macintosh', 'gb18030', 'big5', 'shift_jis', 'euc-kr'],
+  ...['iso-8859-2', 'koi8-r', 'ibm866', 'ibm850', 'ibm852', 'macintosh'],
+  ...['gb18030', 'big5', 'shift_jis', 'euc-kr'],
 ];
 
 const SAMPLE_VALUE_COUNT = 3;
@@ -21,11 +23,21 @@ export const HEAD_SIZE_BYTES = 4096;
 /** With `isPartial`, a character that `bytes` cuts short is kept for the next call. */
 export type Decode = (bytes: Uint8Array, isPartial?: boolean) => string;
 
+interface Decoder {
+  decode(bytes: Uint8Array, options: { stream: boolean }): string;
+}
+
+function createTextDecoder(encoding: string, options: { fatal: boolean }): Decoder {
+  // The host's decoder is native, but on Hermes it lacks the East Asian encodings.
+  if (/^utf-?8$/i.test(encoding)) return new TextDecoder('utf-8', options);
+  return createDosDecoder(encoding) ?? new LegacyTextDecoder(encoding, options);
+}
+
 function listEncodingOptions(bytes: Uint8Array): EncodingOption[] {
   const startIndex = Math.max(0, bytes.findIndex((byte) => byte > 0x7f) - MAX_SAMPLE_LENGTH);
   const sample = bytes.subarray(startIndex, startIndex + HEAD_SIZE_BYTES);
   return OFFERED_ENCODINGS.map((encoding) => {
-    const values = new LegacyTextDecoder(encoding)
+    const values = createTextDecoder(encoding, { fatal: false })
       .decode(sample, { stream: true })
       .split(VALUE_DELIMITER)
       .filter((value) => NON_ASCII_CHARACTER.test(value))
@@ -36,15 +48,15 @@ function listEncodingOptions(bytes: Uint8Array): EncodingOption[] {
 
 /** Returns a decoder that asks for the encoding when `encoding` is unknown or does not fit. */
 export function createDecoder(encoding: string): Decode {
-  let decoder: InstanceType<typeof TextDecoder> | undefined;
+  let decoder: Decoder | undefined;
   return (bytes, isPartial = false) => {
     try {
-      // The host's decoder is native, but on Hermes it lacks most other encodings.
-      decoder ??= /^utf-?8$/i.test(encoding)
-        ? new TextDecoder('utf-8', { fatal: true })
-        : new LegacyTextDecoder(encoding, { fatal: true });
+      decoder ??= createTextDecoder(encoding, { fatal: true });
       return decoder.decode(bytes, { stream: isPartial });
     } catch {
+      // ASCII reads the same in every offered encoding, so it gives the user nothing to choose by.
+      if (decoder === undefined && bytes.every((byte) => byte < 0x80))
+        return new TextDecoder().decode(bytes);
       throw new QuestionError({ kind: 'encoding', options: listEncodingOptions(bytes) });
     }
   };

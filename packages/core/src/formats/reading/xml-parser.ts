@@ -25,7 +25,7 @@ const END_TAG = String.raw`/([^\s<>]+)\s*>`;
 const CDATA = String.raw`!\[CDATA\[([^]*?)\]\]>`;
 
 /** Comments, processing instructions and each declaration of a DTD. */
-const IGNORED_MARKUP = String.raw`!--[^]*?-->|\?[^]*?\?>|![A-Za-z][^<>]*(?:>|(?=<))`;
+const IGNORED_MARKUP = String.raw`!--[^]*?-->|\?[^]*?\?>|![A-Za-z][^<>"']*(?:(?:"[^"]*"|'[^']*')[^<>"']*)*(?:>|(?=<))`;
 
 /** The text before the next markup, and that markup. It fails while the markup is incomplete. */
 const TOKEN = new RegExp(`([^<]*)<(?:${START_TAG}|${END_TAG}|${CDATA}|${IGNORED_MARKUP})`, 'y');
@@ -36,6 +36,12 @@ const NO_ATTRIBUTES = {};
 
 /** Files repeat a few attribute lists, such as the names of fields, for every record. */
 const MAX_CACHED_ATTRIBUTE_LISTS = 2000;
+
+/** Returns the name, without a prefix, of the first element in the start of a document. */
+export function findRootName(head: string): string | undefined {
+  const body = head.replace(new RegExp(`<(?:${IGNORED_MARKUP})`, 'g'), '');
+  return /<(?:[\w.-]+:)?([a-z][\w.-]*)/i.exec(body)?.[1];
+}
 
 /** Decodes only XML's own entities and character references. */
 function decodeText(text: string): string {

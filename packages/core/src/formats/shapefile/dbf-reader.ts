@@ -10,35 +10,33 @@ const NAME_SIZE_BYTES = 11;
 const HEADER_TERMINATOR = 0x0d;
 const LANGUAGE_DRIVER_OFFSET = 29;
 const DELETED_MARK = 0x2a;
+const SPACE = 0x20;
 
-/** The code pages of dBASE language driver ids. The DOS pages that no decoder has are absent. */
-const LANGUAGE_DRIVER_CODE_PAGES: Record<number, number> = {
-  0x03: 1252,
-  0x13: 932,
-  0x26: 866,
-  0x4d: 936,
-  0x4e: 949,
-  0x4f: 950,
-  0x50: 874,
-  0x57: 1252,
-  0x58: 1252,
-  0x59: 1252,
-  0x65: 866,
-  0x78: 950,
-  0x79: 949,
-  0x7a: 936,
-  0x7b: 932,
-  0x7c: 874,
-  0x7d: 1255,
-  0x7e: 1256,
-  0xc8: 1250,
-  0xc9: 1251,
-  0xca: 1254,
-  0xcb: 1253,
-  0xcc: 1257,
+/** The dBASE language driver ids of each code page that has a decoder. */
+const LANGUAGE_DRIVER_IDS: Record<string, number[]> = {
+  437: [0x01, 0x09, 0x0b, 0x0d, 0x0f, 0x11, 0x15, 0x18, 0x19, 0x1b],
+  850: [0x02, 0x0a, 0x0e, 0x10, 0x12, 0x14, 0x16, 0x1a, 0x1d, 0x25, 0x37],
+  852: [0x1f, 0x22, 0x23, 0x40, 0x64, 0x87],
+  866: [0x26, 0x65],
+  874: [0x50, 0x7c],
+  932: [0x13, 0x7b],
+  936: [0x4d, 0x7a],
+  949: [0x4e, 0x79],
+  950: [0x4f, 0x78],
+  1250: [0xc8],
+  1251: [0xc9],
+  1252: [0x03, 0x57, 0x58, 0x59],
+  1253: [0xcb],
+  1254: [0xca],
+  1255: [0x7d],
+  1256: [0x7e],
+  1257: [0xcc],
 };
 
 const CODE_PAGE_LABELS: Record<string, string> = {
+  437: 'ibm437',
+  850: 'ibm850',
+  852: 'ibm852',
   866: 'ibm866',
   932: 'shift_jis',
   936: 'gbk',
@@ -51,13 +49,15 @@ const CODE_PAGE_LABELS: Record<string, string> = {
 export function toEncodingLabel(codePage: string): string {
   const [, isoPart] = /^(?:ISO)?[ _-]?8859[ _-]?(\d+)$/i.exec(codePage) ?? [];
   if (isoPart) return `iso-8859-${isoPart}`;
-  const [, number] = /^(?:ANSI|OEM|CP|windows)?[ _-]?(\d+)$/i.exec(codePage) ?? [];
+  const [, number] = /^(?:ANSI|OEM|CP|IBM|windows)?[ _-]?(\d+)$/i.exec(codePage) ?? [];
   return number ? (CODE_PAGE_LABELS[number] ?? `windows-${number}`) : codePage;
 }
 
 export function readDbfEncoding(header: Uint8Array): string | undefined {
-  const codePage = LANGUAGE_DRIVER_CODE_PAGES[header[LANGUAGE_DRIVER_OFFSET] ?? 0];
-  return codePage === undefined ? undefined : toEncodingLabel(String(codePage));
+  const driverId = header[LANGUAGE_DRIVER_OFFSET] ?? 0;
+  const [codePage] =
+    Object.entries(LANGUAGE_DRIVER_IDS).find(([, ids]) => ids.includes(driverId)) ?? [];
+  return codePage && toEncodingLabel(codePage);
 }
 
 export interface DbfField {
@@ -75,7 +75,26 @@ export interface DbfLayout {
 
 const KINDS_BY_TYPE_CODE: Record<string, ColumnKind> = { N: 'number', F: 'number', D: 'date' };
 
-export async function readDbfLayout(cursor: ByteCursor, decode: Decode): Promise<DbfLayout> {
+export interface DbfText {
+  decode: Decode;
+  /** True when the file says that it is UTF-8, so that an unfinished character is a cut one. */
+  isDeclaredUtf8: boolean;
+}
+
+/** Blanks a UTF-8 character that the writer cut off at `endOffset`, the end of a name or a cell. */
+function eraseCutCharacter(bytes: Uint8Array, startOffset: number, endOffset: number): void {
+  let offset = endOffset - 1;
+  while (offset > startOffset && (bytes[offset] ?? 0) >> 6 === 0b10) offset--;
+  // The first byte of a character starts with a 1 bit for each of its bytes.
+  const characterSizeBytes = Math.clz32(~((bytes[offset] ?? 0) << 24));
+  if (offset >= startOffset && offset + characterSizeBytes > endOffset)
+    bytes.fill(SPACE, offset, endOffset);
+}
+
+export async function readDbfLayout(
+  cursor: ByteCursor,
+  { decode, isDeclaredUtf8 }: DbfText,
+): Promise<DbfLayout> {
   const header = toDataView(await cursor.read(DESCRIPTOR_SIZE_BYTES));
   const descriptors = await cursor.read(header.getUint16(8, true) - DESCRIPTOR_SIZE_BYTES);
   const recordSizeBytes = header.getUint16(10, true);
@@ -90,6 +109,7 @@ export async function readDbfLayout(cursor: ByteCursor, decode: Decode): Promise
     const descriptor = descriptors.subarray(offset, offset + DESCRIPTOR_SIZE_BYTES);
     if (descriptor[0] === HEADER_TERMINATOR) break;
     const nameLength = [...descriptor.subarray(0, NAME_SIZE_BYTES), 0].indexOf(0);
+    if (isDeclaredUtf8) eraseCutCharacter(descriptor, 0, nameLength);
     const kind = KINDS_BY_TYPE_CODE[String.fromCharCode(descriptor[11] ?? 0)] ?? 'text';
     const endOffset = startOffset + (descriptor[16] ?? 0);
     fields.push({ name: decode(descriptor.subarray(0, nameLength)), kind, startOffset, endOffset });
@@ -120,9 +140,13 @@ function parseCell(kind: ColumnKind, cell: string): DataValue {
 export function decodeDbfRecord(
   bytes: Uint8Array,
   fields: readonly DbfField[],
-  decode: Decode,
+  { decode, isDeclaredUtf8 }: DbfText,
 ): DataValue[] | null {
   if (bytes[0] === DELETED_MARK) return null;
+  if (isDeclaredUtf8) {
+    for (const { startOffset, endOffset } of fields)
+      eraseCutCharacter(bytes, startOffset, endOffset);
+  }
   // Where each byte is one character, one decoding serves all cells.
   const text = decode(bytes);
   const isSingleByte = text.length === bytes.length;

@@ -115,3 +115,54 @@ test('does not take the measure of a PointM for an altitude', () => {
 
   expect(decodeShape(record)).toEqual({ type: 'Point', coordinates: [4, 51] });
 });
+
+/** Returns parts whose one value is the three bytes. */
+async function createPartsWithBytes(bytes) {
+  const parts = await createParts();
+  const dbf = Buffer.from(parts.dbf);
+  dbf.set(bytes, dbf.indexOf('xyz'));
+  return { ...parts, dbf };
+}
+
+test.each([
+  ['437', 'ü¥ß'],
+  ['CP850', 'üØß'],
+  ['OEM 852', 'üŁß'],
+])('decodes the DOS code page %s', async (cpg, expectedName) => {
+  const parts = await createPartsWithBytes([0x81, 0x9d, 0xe1]);
+
+  expect((await loadLayer(zipShapefile({ ...parts, cpg }))).records).toMatchObject([
+    { Name: expectedName },
+  ]);
+});
+
+test('decodes with a DOS language driver', async () => {
+  const parts = { ...(await createPartsWithBytes([0x81, 0x9d, 0xe1])), cpg: undefined };
+  parts.dbf[LANGUAGE_DRIVER_OFFSET] = 0x02;
+
+  expect((await loadLayer(zipShapefile(parts))).records).toMatchObject([{ Name: 'üØß' }]);
+});
+
+test('shows sample values when the .cpg names an unknown encoding', async () => {
+  const { options } = await readQuestion(
+    zipShapefile({ ...(await createCyrillicParts()), cpg: 'System' }),
+  );
+
+  expect(options).toContainEqual({
+    encoding: 'windows-1251',
+    sampleValues: [expect.stringContaining('Дом')],
+  });
+});
+
+test('drops a UTF-8 character that the width of its field cuts', async () => {
+  const parts = await createPartsWithBytes(Buffer.from('Дом').subarray(0, 3));
+
+  expect((await loadLayer(zipShapefile(parts))).records).toMatchObject([{ Name: 'Д' }]);
+});
+
+test('drops a UTF-8 character that the end of a field name cuts', async () => {
+  const parts = await createPartsWithBytes([]);
+  parts.dbf.set(Buffer.from('名前').subarray(0, 4), parts.dbf.indexOf('Name'));
+
+  expect((await loadLayer(zipShapefile(parts))).records).toMatchObject([{ 名: 'xyz' }]);
+});

@@ -3,10 +3,10 @@ import { ByteCursor, decodeAscii, readBytes, toDataView } from '../reading/bytes
 import { assertWithinLimit } from '../reading/limits.ts';
 import { LAYER_COLUMN_NAME, memoizeTables } from '../reading/named-tables.ts';
 import type { ReaderResult, RecordSink, Source, SourceTable } from '../reading/source.ts';
-import { createDecoder, type Decode } from '../reading/text.ts';
+import { createDecoder } from '../reading/text.ts';
 import { listZipEntries, type ZipEntry } from '../reading/zip.ts';
 import { decodeDbfRecord, readDbfEncoding, readDbfLayout, toEncodingLabel } from './dbf-reader.ts';
-import type { DbfLayout } from './dbf-reader.ts';
+import type { DbfLayout, DbfText } from './dbf-reader.ts';
 import { decodeShape } from './shp-reader.ts';
 
 const SHP_FILE_CODE = 9994;
@@ -58,7 +58,7 @@ interface SetReader {
   shp: ByteCursor;
   /** Null for a set without a `.dbf`. */
   dbf: ByteCursor | null;
-  decode: Decode;
+  text: DbfText;
   sink: RecordSink;
   flush(fraction: number): Promise<void>;
 }
@@ -72,10 +72,10 @@ async function readShpSizeBytes(shp: ByteCursor): Promise<number> {
 
 async function readSet(
   set: ShapefileSet,
-  { shp, dbf, decode, sink, flush }: SetReader,
+  { shp, dbf, text, sink, flush }: SetReader,
 ): Promise<void> {
   const shpSizeBytes = await readShpSizeBytes(shp);
-  const layout: DbfLayout | null = dbf && (await readDbfLayout(dbf, decode));
+  const layout: DbfLayout | null = dbf && (await readDbfLayout(dbf, text));
   const { fields = [], recordSizeBytes = 0 } = layout ?? {};
   const isOwnExport = OWN_SET_NAME.test(set.name) && fields[0]?.name === LAYER_COLUMN_NAME;
   const getTable = memoizeTables((name): SourceTable => {
@@ -95,7 +95,7 @@ async function readSet(
     if (!shp.has(contentSizeBytes)) await shp.fill(contentSizeBytes);
     const geometry = decodeShape(shp.take(contentSizeBytes));
     if (dbf && !dbf.has(recordSizeBytes)) await dbf.fill(recordSizeBytes);
-    const values = dbf ? decodeDbfRecord(dbf.take(recordSizeBytes), fields, decode) : [];
+    const values = dbf ? decodeDbfRecord(dbf.take(recordSizeBytes), fields, text) : [];
     if (values) {
       const layerName = isOwnExport ? values.shift() : null;
       sink.addRecord(getTable(String(layerName || set.name)), { geometry, values });
@@ -120,11 +120,15 @@ export async function readShapefile(source: Source, sink: RecordSink): Promise<R
   for (const [index, set] of sets.entries()) {
     const { encoding } = source.answers;
     const label = (isAnswerOverruling ? encoding : undefined) ?? set.declaredEncoding ?? encoding;
+    const text = {
+      decode: createDecoder(label ?? 'utf-8'),
+      isDeclaredUtf8: /^utf-?8$/i.test(label ?? ''),
+    };
     const shp = new ByteCursor(set.shp);
     const dbf = set.dbf ? new ByteCursor(set.dbf) : null;
     const flush = (fraction: number): Promise<void> => sink.flush((index + fraction) / sets.length);
     try {
-      await readSet(set, { shp, dbf, decode: createDecoder(label ?? 'utf-8'), sink, flush });
+      await readSet(set, { shp, dbf, text, sink, flush });
     } finally {
       await shp.close();
       await dbf?.close();

@@ -17,6 +17,8 @@ const ENCODING_NAMES: Record<string, string> = {
   'iso-8859-2': 'Central European (ISO)',
   'koi8-r': 'Cyrillic (KOI8)',
   ibm866: 'Cyrillic (DOS)',
+  ibm850: 'Western European (DOS)',
+  ibm852: 'Central European (DOS)',
   macintosh: 'Western European (Mac)',
   gb18030: 'Simplified Chinese',
   big5: 'Traditional Chinese',
