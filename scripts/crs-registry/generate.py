@@ -76,7 +76,9 @@ def list_shifts(code):
         " AND source_crs_code = ? AND method_code = ? AND NOT deprecated ORDER BY code",
         (code, LONGITUDE_ROTATION_METHOD),
     ).fetchone()
-    greenwich_code = rotation[0] if rotation else code
+    # Only a rotation that is the prime meridian gets applied, which excludes that of Tokyo 1892.
+    has_own_meridian = float(load_system(code).GetAttrValue("PRIMEM", 1)) != 0
+    greenwich_code = rotation[0] if rotation and has_own_meridian else code
     return select_shifts(greenwich_code, f"= {WGS84_CODE}") or select_shifts(
         greenwich_code,
         f"""IN (SELECT source_crs_code FROM helmert_transformation_table

@@ -64,3 +64,12 @@ test.each(['27700', 'osgb36 british'])('finds a system by %j', (query) => {
     { code: 'EPSG:27700', name: 'OSGB36 / British National Grid' },
   ]);
 });
+
+test('does not place a position far from every area that its datum has a shift for', () => {
+  // Beijing 1954 has no published shift for Manchuria.
+  expect(resolveCrs('EPSG:4214').toWgs84([129, 47])).toEqual([NaN, NaN]);
+});
+
+test('does not take Tokyo 1892 for Tokyo, whose longitudes differ by 10 seconds', () => {
+  expect(resolveCrs('EPSG:5171')).toEqual({ problem: 'unknownCrs' });
+});

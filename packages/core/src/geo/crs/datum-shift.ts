@@ -5,6 +5,9 @@ import type { Datum } from './registry.ts';
 /** Maps `[x, y]` to a new pair. The result is not finite where the transformation is undefined. */
 export type Transform = (coordinates: number[]) => number[];
 
+/** Published areas cut off coasts, islands and border strips, where the same shift still holds. */
+const AREA_MARGIN_DEG = 1;
+
 /** Returns how far the position lies outside the shift's area, or 0 when it is inside. */
 function getDistanceDeg(shift: readonly number[], longitude: number, latitude: number): number {
   const [west = 0, south = 0, east = 0, north = 0] = shift;
@@ -16,7 +19,8 @@ function getDistanceDeg(shift: readonly number[], longitude: number, latitude: n
 /**
  * Returns the shift from the datum's longitude and latitude to WGS84, or null when there is none.
  * As in PROJ, each position takes the most accurate shift whose area covers it. A position outside
- * every area takes the nearest one, where PROJ would apply no shift at all.
+ * every area, where PROJ would apply no shift at all, takes the nearest one within
+ * `AREA_MARGIN_DEG`, and is otherwise undefined.
  */
 export function createDatumShift({ ellipsoid, shifts }: Omit<Datum, 'names'>): Transform | null {
   const areas = shifts.map((shift) => ({
@@ -34,6 +38,7 @@ export function createDatumShift({ ellipsoid, shifts }: Omit<Datum, 'names'>): T
       if (distanceDeg < minDistanceDeg) [nearestArea, minDistanceDeg] = [area, distanceDeg];
       if (distanceDeg === 0) break;
     }
+    if (minDistanceDeg > AREA_MARGIN_DEG) return [NaN, NaN];
     return nearestArea.converter.forward(coordinates);
   };
 }
