@@ -18,6 +18,7 @@ const CREDITS = [
   { title: 'Natural Earth', subtitle: 'Country outlines' },
   { title: 'MapLibre', subtitle: 'Map drawing' },
   { title: 'GeographicLib and Proj4js', subtitle: 'Areas and coordinate systems' },
+  { title: 'EPSG Dataset, by IOGP', subtitle: 'Definitions of coordinate systems' },
   { title: 'Inter and Lucide', subtitle: 'Typeface and icons' },
 ];
 

@@ -78,6 +78,14 @@ test('shows the storage that features and tracks use', async () => {
   expect(await screen.findByText('Features and tracks')).toBeOnTheScreen();
 });
 
+test('credits the EPSG Dataset to IOGP', async () => {
+  await openSettingsOverMap();
+
+  await press(/^About/);
+
+  expect(await screen.findByText('EPSG Dataset, by IOGP')).toBeOnTheScreen();
+});
+
 test('shows the text of a licence', async () => {
   await openSettingsOverMap();
   await press(/^About/, 'Open-source licences');
