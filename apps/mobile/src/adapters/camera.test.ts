@@ -1,5 +1,7 @@
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
+import { readFileSync } from 'node:fs';
+import { PICKER_DIRECTORY_NAME } from './camera-output.ts';
 import { camera } from './camera.ts';
 
 jest.mock('expo-image-picker');
@@ -96,4 +98,58 @@ test('rejects when the pending result is an error', async () => {
   ImagePicker.getPendingResultAsync.mockResolvedValue({ code: 'E_READ', message: 'unreadable' });
 
   await expect(camera.takePendingResults()).rejects.toThrow('E_READ: unreadable');
+});
+
+describe('when the picker loses its result to a killed process', () => {
+  const directory = new Directory(Paths.cache, PICKER_DIRECTORY_NAME);
+  const writePickerFile = (name, sizeBytes) =>
+    new File(directory, name).write(new Uint8Array(sizeBytes));
+
+  /** Opens a camera that writes `sizeBytes` and never returns. */
+  function openCameraUntilKilled(name, sizeBytes) {
+    return new Promise((resolve) => {
+      ImagePicker.launchCameraAsync.mockImplementationOnce(() => {
+        resolve(writePickerFile(name, sizeBytes));
+        return new Promise(() => {});
+      });
+      camera.capture('photo');
+    });
+  }
+
+  beforeEach(() => {
+    if (directory.exists) directory.delete();
+    directory.create();
+    ImagePicker.getPendingResultAsync.mockResolvedValue(null);
+  });
+
+  test('recovers the new photo and no older one', async () => {
+    await writePickerFile('older.jpeg', 5);
+    await openCameraUntilKilled('new.jpeg', 7);
+
+    expect(await camera.takePendingResults()).toMatchObject([
+      { kind: 'photo', name: 'new.jpeg', sizeBytes: 7 },
+    ]);
+  });
+
+  test('recovers the photo only once', async () => {
+    await openCameraUntilKilled('new.jpeg', 7);
+    await camera.takePendingResults();
+
+    expect(await camera.takePendingResults()).toEqual([]);
+  });
+
+  test('recovers nothing from a cancelled camera', async () => {
+    await openCameraUntilKilled('new.jpeg', 0);
+
+    expect(await camera.takePendingResults()).toEqual([]);
+  });
+
+  test("looks in the directory that the library's Android source names", () => {
+    const sourceDirectory =
+      'node_modules/expo-image-picker/android/src/main/java/expo/modules/imagepicker';
+
+    const source = readFileSync(`${sourceDirectory}/ImagePickerConstants.kt`, 'utf8');
+
+    expect(source).toContain(`CACHE_DIR_NAME = "${PICKER_DIRECTORY_NAME}"`);
+  });
 });

@@ -1,6 +1,7 @@
 import { File } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import type { CameraService, VisualMedia, VisualMediaKind } from '../services/media.ts';
+import { takeUnclaimedOutput, trackCameraOutput } from './camera-output.ts';
 import { createPermission } from './permission.ts';
 
 function getPickerOptions(kind: VisualMediaKind): ImagePicker.ImagePickerOptions {
@@ -33,8 +34,10 @@ export const camera: CameraService = {
   ),
 
   async capture(kind) {
-    const [media] = getMedia(await ImagePicker.launchCameraAsync(getPickerOptions(kind)));
-    return media ?? null;
+    const result = await trackCameraOutput(() =>
+      ImagePicker.launchCameraAsync(getPickerOptions(kind)),
+    );
+    return getMedia(result)[0] ?? null;
   },
 
   async pickFromLibrary(kind) {
@@ -50,7 +53,8 @@ export const camera: CameraService = {
 
   async takePendingResults() {
     const result = await ImagePicker.getPendingResultAsync();
-    if (result === null) return [];
+    const unclaimedMedia = await takeUnclaimedOutput();
+    if (result === null) return unclaimedMedia;
     if ('code' in result) {
       throw new Error(`getPendingResultAsync failed with ${result.code}: ${result.message}`);
     }

@@ -1,0 +1,53 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import type { VisualMedia } from '../services/media.ts';
+
+/*
+ * When Android kills the process behind the camera, expo-image-picker usually loses the result.
+ * The camera app has still written its file into the picker's directory. A note of what that
+ * directory held when the camera opened tells the new file from older ones.
+ */
+
+export const PICKER_DIRECTORY_NAME = 'ImagePicker';
+
+const MEDIA_BY_EXTENSION: Record<string, Pick<VisualMedia, 'kind' | 'mime'>> = {
+  '.jpeg': { kind: 'photo', mime: 'image/jpeg' },
+  '.mp4': { kind: 'video', mime: 'video/mp4' },
+};
+
+function getNoteFile(): File {
+  return new File(Paths.cache, 'open-camera.json');
+}
+
+function listPickerFiles(): File[] {
+  const directory = new Directory(Paths.cache, PICKER_DIRECTORY_NAME);
+  return directory.exists ? directory.list().filter((entry) => entry instanceof File) : [];
+}
+
+function deleteNote(): void {
+  if (getNoteFile().exists) getNoteFile().delete();
+}
+
+/** Runs `openCamera`, leaving the note behind only if it never returns. */
+export async function trackCameraOutput<Result>(
+  openCamera: () => Promise<Result>,
+): Promise<Result> {
+  await getNoteFile().write(JSON.stringify(listPickerFiles().map(({ name }) => name)));
+  try {
+    return await openCamera();
+  } finally {
+    deleteNote();
+  }
+}
+
+/** Returns, once, what a camera that never returned has written. A cancelled one leaves 0 bytes. */
+export async function takeUnclaimedOutput(): Promise<VisualMedia[]> {
+  if (!getNoteFile().exists) return [];
+  const noteText = await getNoteFile().text();
+  deleteNote();
+  const olderNames: string[] = JSON.parse(noteText);
+  return listPickerFiles().flatMap(({ uri, name, extension, size }) => {
+    const media = MEDIA_BY_EXTENSION[extension];
+    if (media === undefined || size === 0 || olderNames.includes(name)) return [];
+    return { ...media, uri, name, sizeBytes: size, durationS: null };
+  });
+}
