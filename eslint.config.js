@@ -1,6 +1,6 @@
 import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
-import typescript from 'typescript-eslint';
+import { parser } from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 
@@ -14,7 +14,7 @@ const CORE_USE_CASES = [
   'search',
   'analysis',
   'diagnostics',
-  'merge',
+  'packaged-layers',
 ];
 const toCorePaths = (directories) => directories.map((directory) => `${CORE}/${directory}`);
 
@@ -48,7 +48,7 @@ export default defineConfig(
   {
     files: ['{apps,packages}/*/src/**/*.{ts,tsx}', 'scripts/**/*.ts', 'bench/**/*.ts'],
     ignores: TEST_FILES,
-    languageOptions: { parser: typescript.parser, parserOptions: { projectService: true } },
+    languageOptions: { parser, parserOptions: { projectService: true } },
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-floating-promises': 'error',

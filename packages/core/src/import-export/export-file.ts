@@ -16,7 +16,7 @@ export interface ExportedFile {
 }
 
 /** Android's share provider exposes only the cache. */
-function getExportsDirectory({ fileSystem }: Platform): string {
+export function getExportsDirectory({ fileSystem }: Platform): string {
   return `${fileSystem.cacheDirectory}/exports`;
 }
 

@@ -1,5 +1,5 @@
 import type { FileReader, FileSystem } from './file-system.ts';
-import { throwIfCancelled, yieldToEventLoop, type TaskOptions } from './task.ts';
+import { throwIfCancelled, type TaskOptions } from './task.ts';
 
 const CHUNK_SIZE_BYTES = 1024 * 1024;
 
@@ -27,7 +27,6 @@ async function writeChunks(
       await writer.write(chunk);
       copiedBytes += chunk.length;
       if (sizeBytes) onProgress?.(Math.min(1, copiedBytes / sizeBytes));
-      await yieldToEventLoop();
     }
   } finally {
     await writer.close();
@@ -36,7 +35,8 @@ async function writeChunks(
 
 /**
  * Copies sequentially in constant memory and returns the number of bytes. The directory of
- * `destinationPath` must exist. A cancelled or failed copy leaves no file.
+ * `destinationPath` must exist. A cancelled or failed copy leaves no file. It waits on no timer,
+ * because Android pauses timers in the background, where a voice comment can end.
  */
 export async function copyFile(
   fileSystem: FileSystem,

@@ -1,6 +1,10 @@
 import { MAP_PACKAGE_EXTENSION } from '../formats/mappack/schema.ts';
 import { toFileStem } from '../formats/names.ts';
-import { buildExportDirectory, type ExportedFile } from '../import-export/export-file.ts';
+import {
+  buildExportDirectory,
+  getExportsDirectory,
+  type ExportedFile,
+} from '../import-export/export-file.ts';
 import { copyFile } from '../io/copy-file.ts';
 import { requireFreeSpace } from '../io/free-space.ts';
 import type { Platform } from '../io/platform.ts';
@@ -35,8 +39,9 @@ export async function exportMap(
 }
 
 /** Deletes the copies that `exportMap` made of one map. */
-export async function deleteMapExports({ fileSystem }: Platform, mapId: string): Promise<void> {
-  const directory = `${fileSystem.cacheDirectory}/exports`;
+export async function deleteMapExports(platform: Platform, mapId: string): Promise<void> {
+  const { fileSystem } = platform;
+  const directory = getExportsDirectory(platform);
   for (const name of await fileSystem.listDirectory(directory)) {
     if (name.endsWith(mapId)) await fileSystem.delete(`${directory}/${name}`);
   }

@@ -1,6 +1,6 @@
 import { readMapPackageInfo, type MapPackageInfo } from '../formats/mappack/info.ts';
 import { createCorruptFileError } from '../formats/mbtiles/errors.ts';
-import { prepareMbtiles } from '../formats/mbtiles/prepare.ts';
+import { CONNECTION_PRAGMAS, prepareMbtiles } from '../formats/mbtiles/prepare.ts';
 import { checkIntegrity } from '../formats/mbtiles/sqlite-file.ts';
 import type { Platform } from '../io/platform.ts';
 import type { SqliteDriver } from '../io/sqlite.ts';
@@ -48,9 +48,7 @@ async function readPackage(
   const connection = await sqlite.open(file.path);
   try {
     // A package without tiles skips `prepareMbtiles`, but must leave WAL mode and be sound too.
-    await connection.execute(
-      'PRAGMA trusted_schema = OFF; PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = DELETE',
-    );
+    await connection.execute(CONNECTION_PRAGMAS);
     const info = await readMapPackageInfo(connection);
     if (info?.tileCount === 0) await checkIntegrity(connection, file.sizeBytes);
     return info;

@@ -19,7 +19,7 @@ export interface Tileset extends Pick<
 
 // Exclusive locking lets SQLite leave WAL mode without a shared-memory file. Sorting for an index
 // stays in memory because Android gives SQLite no temporary directory.
-const CONNECTION_PRAGMAS = `
+export const CONNECTION_PRAGMAS = `
   PRAGMA trusted_schema = OFF;
   PRAGMA locking_mode = EXCLUSIVE;
   PRAGMA journal_mode = DELETE;

@@ -1,7 +1,7 @@
 import type { Draft } from '@offline-mapper/core/model/draft.ts';
 import { loadDraft } from '@offline-mapper/core/storage/drafts.ts';
 import { getEntity } from '@offline-mapper/core/storage/entity-store.ts';
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 import { useFeatureEditor } from '../../../hooks/use-feature-editor.ts';
@@ -14,7 +14,8 @@ export function DraftRecovery(): null {
   const { storage, draftStore, sheetStore } = useAppContext();
   const { projectId, map } = useOpenProject();
   const { continueDraft } = useFeatureEditor();
-  const { showSheet } = useSheets();
+  const navigation = useNavigation();
+  const { showSheet, hideSheet } = useSheets();
   const { showError } = useToasts();
   const isFocused = useIsFocused();
   const hasOpenDraft = useDraft((state) => state.draft !== null);
@@ -31,11 +32,22 @@ export function DraftRecovery(): null {
     };
   }, [draftStore, projectId]);
 
+  function leaveProject(): void {
+    navigation.goBack();
+    hideSheet();
+  }
+
   const offerDraft = useEffectEvent((draft: Draft) => {
     const layer = getEntity(storage.store, 'layers', draft.layerId);
     if (layer === undefined || sheetStore.getState().sheet !== null) return;
     showSheet(
-      <DraftRecoverySheet draft={draft} layer={layer} map={map} onContinue={continueDraft} />,
+      <DraftRecoverySheet
+        draft={draft}
+        layer={layer}
+        map={map}
+        onContinue={continueDraft}
+        onLeave={leaveProject}
+      />,
     );
   });
 

@@ -37,6 +37,8 @@ interface DraftRecoverySheetProps {
   layer: Layer;
   map: BaseMap | undefined;
   onContinue: (draft: Draft) => Promise<void>;
+  /** Leaves the project, keeping the draft. */
+  onLeave: () => void;
 }
 
 export function DraftRecoverySheet({
@@ -44,6 +46,7 @@ export function DraftRecoverySheet({
   layer,
   map,
   onContinue,
+  onLeave,
 }: DraftRecoverySheetProps): ReactNode {
   const storage = useStorage();
   const shapes = useMemo(
@@ -67,7 +70,8 @@ export function DraftRecoverySheet({
     <Sheet
       title="Continue your unsaved work?"
       subtitle="It was kept just as you left it."
-      onClose={null}
+      // Without a way out, a full device could not be cleared of other maps and projects.
+      onClose={resolveDraft.error === null ? null : onLeave}
       footer={
         <ButtonRow>
           <Button

@@ -163,6 +163,16 @@ describe('the draft', () => {
     await waitFor(async () => expect(await loadDraft(phone.storage, phone.projectId)).toBeNull());
   });
 
+  test('lets the user leave the project when it cannot be discarded', async () => {
+    const phone = await createPhoneWithDraft();
+    await offerDraft(phone);
+    phone.platform.faults.isDiskFull = true;
+
+    await press('Discard', 'Close');
+
+    expect(await screen.findByRole('heading', { name: 'Projects' })).toBeOnTheScreen();
+  });
+
   test('is not offered in another project', async () => {
     const phone = await createPhoneWithDraft();
     await createProject(phone.storage, { name: 'Orchard', description: '', mapId: null });
