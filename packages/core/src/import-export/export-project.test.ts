@@ -50,6 +50,15 @@ test('returns a GPX with one waypoint and one route for a point, a line and a po
   ]);
 });
 
+test('exports the geodesic area that is stored with a polygon', async () => {
+  const { path } = await exportAll(await createMixedProject(), 'geojson');
+
+  // GeographicLib gives 12,308,778,361 m² for the square degree north-east of 0°N 0°E.
+  const { features } = JSON.parse(readFileSync(path, 'utf8'));
+  const polygon = features.find(({ geometry }) => geometry.type === 'Polygon');
+  expect(polygon.properties.area_ha).toBeCloseTo(1_230_877.836, 2);
+});
+
 test('describes the file for the share sheet', async () => {
   const { path, mime, sizeBytes } = await exportAll(
     await createTestProject({ name: '../Линия 4/5' }),
