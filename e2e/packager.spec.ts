@@ -8,8 +8,6 @@ import { writeRaster, writeWells } from '../apps/packager/testing/survey-files.t
 import { expect, test } from './support/fixtures.ts';
 import { windowTest } from './support/packager.ts';
 
-const FIRST_LAYER_COLOR = [0x7c, 0x4d, 0xff];
-
 /** Returns the RGB that the window's map shows at an offset from its centre. */
 async function getMapColor(page: Page, offsetPx: number): Promise<number[]> {
   const box = await page.getByRole('region', { name: 'Map' }).first().boundingBox();
@@ -38,7 +36,14 @@ windowTest(
 
     await expect(app.getText('Ready')).toBeVisible({ timeout: 45_000 });
     await expect.poll(() => getMapColor(page, -120)).toEqual(RED.slice(0, 3));
-    await expect.poll(() => getMapColor(page, 0)).toEqual(FIRST_LAYER_COLOR);
+    // A well lies at the centre, and has the colour of its layer's row.
+    const wellColor = await page
+      .locator('label', { hasText: 'wells' })
+      .locator('.tile')
+      .evaluate((tile) => tile.style.backgroundColor);
+    await expect
+      .poll(async () => `rgb(${(await getMapColor(page, 0)).join(', ')})`)
+      .toBe(wellColor);
 
     const downloading = page.waitForEvent('download');
     await page.getByRole('link', { name: 'Save map' }).click();
