@@ -2,12 +2,13 @@ import { identifyFeatures } from '@offline-mapper/core/collection/identify.ts';
 import { calculateBounds } from '@offline-mapper/core/geo/bounds.ts';
 import type { Camera, Position } from '@offline-mapper/core/geo/types.ts';
 import type { Feature } from '@offline-mapper/core/model/feature.ts';
+import { getVisibleLayerIds } from '@offline-mapper/core/storage/packaged-layers.ts';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Pointer from 'lucide-react-native/icons/pointer';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useAsyncValue } from '../../../hooks/use-async-value.ts';
-import { useLayers } from '../../../hooks/use-entities.ts';
 import { useFormatter } from '../../../hooks/use-formatter.ts';
+import { useMapLayers } from '../../../hooks/use-packaged-layers.ts';
 import { useMapLayerGroup, useMapPress, useMapStore } from '../../../map/map-context.ts';
 import { buildSelectionGroup } from '../../../map/style/selection.ts';
 import { useMapModeActions, useStorage } from '../../../state/app-context.ts';
@@ -83,12 +84,12 @@ function IdentifyPanel({ result, error, hasHiddenLayers }: IdentifyPanelProps): 
 export function IdentifyMode(): ReactNode {
   const storage = useStorage();
   const mapStore = useMapStore();
-  const layers = useLayers(useOpenProject().projectId);
+  const layers = useMapLayers(useOpenProject().projectId);
   const [tap, setTap] = useState<Tap | null>(null);
   const { value: result = null, error } = useAsyncValue(
     useCallback(async () => {
       if (tap === null) return null;
-      const layerIds = layers.flatMap(({ id, isVisible }) => (isVisible ? id : []));
+      const layerIds = getVisibleLayerIds(layers);
       const features = await identifyFeatures(storage, { ...tap, layerIds });
       return { position: tap.position, features };
     }, [storage, layers, tap]),

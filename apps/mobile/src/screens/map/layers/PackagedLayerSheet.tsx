@@ -67,7 +67,11 @@ export function PackagedLayerSheet({ layerId, projectId }: PackagedLayerSheetPro
     >
       <View>
         <DetailRow label="From the map" value={map.name} />
-        <DetailRow label="Form" value={formatCount(layer.fields.length, 'field')} isLast />
+        <DetailRow
+          label="Form"
+          value={layer.fields.length > 0 ? formatCount(layer.fields.length, 'field') : 'No fields'}
+          isLast
+        />
       </View>
       {map.isProtected ? (
         <Notice

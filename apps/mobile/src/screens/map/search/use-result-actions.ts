@@ -2,6 +2,7 @@ import { calculateMarkBounds } from '@offline-mapper/core/collection/mark-geomet
 import { calculateBounds } from '@offline-mapper/core/geo/bounds.ts';
 import { fitCamera, NO_PADDING } from '@offline-mapper/core/geo/mercator.ts';
 import type { Bounds, Position } from '@offline-mapper/core/geo/types.ts';
+import { isPackagedLayer } from '@offline-mapper/core/model/packaged-layer.ts';
 import type { SearchResult } from '@offline-mapper/core/search/search-project.ts';
 import { readFeatureBounds } from '@offline-mapper/core/storage/feature-list.ts';
 import { useNavigation } from '@react-navigation/native';
@@ -52,6 +53,10 @@ export function useResultActions(): ResultActions {
         setMode({ name: 'marks' });
         return markEditorStore.getState().showMarks();
       case 'layer': {
+        if (isPackagedLayer(result.layer)) {
+          if (result.layer.bounds) jumpToBounds(result.layer.bounds);
+          return resetMode();
+        }
         const bounds = await readFeatureBounds(storage, { layerId: result.id });
         if (bounds) jumpToBounds(bounds);
         resetMode();

@@ -7,6 +7,7 @@ import { searchProject, type SearchResult } from '@offline-mapper/core/search/se
 import { useCallback, useMemo, useState } from 'react';
 import { createStore, useStore } from 'zustand';
 import { useAsyncValue } from '../../../hooks/use-async-value.ts';
+import { usePackagedLayers } from '../../../hooks/use-packaged-layers.ts';
 import { createMapScopedHook } from '../../../map/map-scoped-value.ts';
 import { useStorage } from '../../../state/app-context.ts';
 import { useOpenProject } from '../project-context.ts';
@@ -39,8 +40,12 @@ export function useSearch(): Search {
   const queryStore = useQueryStore();
   const text = useStore(queryStore, (state) => state.text);
   const [attemptIndex, setAttemptIndex] = useState(0);
-  // A retry makes a new request for the same text.
-  const request = useMemo(() => ({ text: text.trim(), attemptIndex }), [text, attemptIndex]);
+  const packagedLayerCount = usePackagedLayers(projectId).length;
+  // A retry makes a new request for the same text, and so does locking or unlocking the base map.
+  const request = useMemo(
+    () => ({ text: text.trim(), attemptIndex, packagedLayerCount }),
+    [text, attemptIndex, packagedLayerCount],
+  );
   const { value: outcome, error } = useAsyncValue(
     useCallback(async (): Promise<SearchOutcome> => {
       const coordinates = parseCoordinates(request.text);
