@@ -71,6 +71,15 @@ describe('with more features than the budget', () => {
     );
   });
 
+  test.each([3, 4, 5, 6, 7, 8])(
+    'draws them as one cluster at zoom %d, where they fit under one',
+    async (zoom) => {
+      const query = { layerIds: [project.pointLayer.id], bounds: BOUNDS, zoom };
+
+      expect((await loadViewport(project.storage, query)).clusters).toHaveLength(1);
+    },
+  );
+
   test('returns the features themselves in a small viewport', async () => {
     const query = {
       layerIds: [project.pointLayer.id],

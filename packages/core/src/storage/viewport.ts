@@ -23,6 +23,7 @@ const MAX_READ_VERTEX_COUNT = 1_000_000;
 const MIN_SHAPE_SIZE_PX = 2;
 
 const CLUSTER_SIZE_PX = 72;
+const MIN_CLUSTER_SPACING_PX = 50;
 
 export interface ViewportQuery {
   layerIds: readonly string[];
@@ -128,10 +129,30 @@ async function loadClusters(
       });
     }
   }
-  return [...totalsByCell.values()].map(({ longitudeSum, latitudeSum, featureCount }) => ({
-    position: [longitudeSum / featureCount, latitudeSum / featureCount],
-    featureCount,
-  }));
+  const clusters = [...totalsByCell.values()].map(
+    ({ longitudeSum, latitudeSum, featureCount }): Cluster => ({
+      position: [longitudeSum / featureCount, latitudeSum / featureCount],
+      featureCount,
+    }),
+  );
+  return mergeOverlappingClusters(clusters, pixelSizeDeg);
+}
+
+/** Adds each cluster's count to a larger one that would cover it, as happens at a cell's edge. */
+function mergeOverlappingClusters(clusters: Cluster[], pixelSizeDeg: SizeDeg): Cluster[] {
+  const keptClusters: Cluster[] = [];
+  for (const cluster of clusters.sort(
+    (first, second) => second.featureCount - first.featureCount,
+  )) {
+    const coveringCluster = keptClusters.find(({ position }) => {
+      const x = (position[0] - cluster.position[0]) / pixelSizeDeg.width;
+      const y = (position[1] - cluster.position[1]) / pixelSizeDeg.height;
+      return Math.hypot(x, y) < MIN_CLUSTER_SPACING_PX;
+    });
+    if (coveringCluster) coveringCluster.featureCount += cluster.featureCount;
+    else keptClusters.push(cluster);
+  }
+  return keptClusters;
 }
 
 function generalizeFeatures(

@@ -63,6 +63,13 @@ test('counts the rows of a table without geometry as skipped', async () => {
   expect((await loadContent(content)).skipped).toEqual([{ reason: 'noGeometry', count: 2 }]);
 });
 
+test('reports the imagery of a GeoPackage that holds only tiles', async () => {
+  const content = await createGeoPackage(`DROP TABLE gpkg_geometry_columns;
+    UPDATE gpkg_contents SET data_type = 'tiles'`);
+
+  expect((await loadContent(content)).skipped).toEqual([{ reason: 'imagery', count: 1 }]);
+});
+
 test('asks for the CRS of a table whose system is undefined', async () => {
   const content = await createGeoPackage('UPDATE gpkg_geometry_columns SET srs_id = 0');
 

@@ -43,6 +43,17 @@ const CONTENTS_QUERY = `
   LEFT JOIN gpkg_spatial_ref_sys AS crs ON crs.srs_id = geometry.srs_id
   ORDER BY gpkg_contents.rowid`;
 
+/** A GeoPackage without features may lack `gpkg_geometry_columns`. */
+const CONTENTS_WITHOUT_GEOMETRY_QUERY = `
+  SELECT table_name AS name, data_type AS dataType, NULL AS geometryColumn, NULL AS definition,
+    NULL AS epsgCode
+  FROM gpkg_contents`;
+
+async function listContents(sql: SqlExecutor): Promise<Content[]> {
+  const hasGeometry = (await listColumns(sql, 'gpkg_geometry_columns')).length > 0;
+  return sql.query(hasGeometry ? CONTENTS_QUERY : CONTENTS_WITHOUT_GEOMETRY_QUERY);
+}
+
 function getColumnKind(type: string): ColumnKind {
   if (type === 'DATE') return 'date';
   if (type === 'DATETIME') return 'dateTime';
@@ -163,7 +174,7 @@ export async function readGeoPackage(source: Source, sink: RecordSink): Promise<
       relation.mapping_table_name,
     ]);
     const tables: FeatureTable[] = [];
-    for (const content of await sql.query<Content>(CONTENTS_QUERY)) {
+    for (const content of await listContents(sql)) {
       // QGIS keeps its styles in layer_styles.
       if ([...mediaTableNames, ATTACHMENT_CHUNK_TABLE, 'layer_styles'].includes(content.name))
         continue;
