@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 // Dependencies that are published only as ES modules, Flow or JSX, and need Babel under Jest.
 const UNCOMPILED_PACKAGES = [
   '(jest-)?react-native[^/]*',
@@ -51,6 +53,8 @@ function createPhoneProject(platform) {
 
 export default {
   testTimeout: 60_000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: Math.min(4, availableParallelism()),
   projects: [
     {
       ...sharedOptions,
