@@ -24,6 +24,7 @@ const FAILURE_MESSAGES: Partial<Record<Failure['code'], string>> = {
   unsupportedArchive: 'Zip the files again, with ordinary compression and without a password.',
   incompleteShapefile: 'Put the .shp, .dbf and .prj files in one zip file, and use that.',
   importLimitExceeded: 'This file is too big.',
+  shapefileTooLarge: 'This is too much for a Shapefile. Convert it to a GeoPackage instead.',
 };
 
 export function formatCount(count: number, noun: string): string {

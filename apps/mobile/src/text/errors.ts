@@ -95,6 +95,16 @@ function describeFailure(failure: Failure): Message {
         title: `This file is ${formatFileSize(failure.sizeBytes)}.`,
         detail: 'An attachment can be up to 500 MB. Choose a smaller file.',
       };
+    case 'attachmentMissing':
+      return {
+        title: `The file of the attachment “${failure.name}” is missing.`,
+        detail: 'Remove it from its feature, or choose a format without attachments.',
+      };
+    case 'shapefileTooLarge':
+      return {
+        title: 'This is too much for a Shapefile.',
+        detail: 'Export it as a GeoPackage instead.',
+      };
     case 'invalidGeometry':
       return {
         title: 'This shape can’t be saved.',

@@ -86,7 +86,17 @@ function toDataAttachment(
   { name, mime, sizeBytes, filePath }: Attachment,
 ): DataAttachment {
   const path = resolveDocumentPath(storage, filePath);
-  return { name, mime, sizeBytes, readBytes: () => readChunks(storage.fileSystem, path) };
+  return {
+    name,
+    mime,
+    sizeBytes,
+    async *readBytes() {
+      if ((await storage.fileSystem.getSizeBytes(path)) === null) {
+        throw new AppError({ code: 'attachmentMissing', name }, `no file exists at ${filePath}`);
+      }
+      yield* readChunks(storage.fileSystem, path);
+    },
+  };
 }
 
 function toDataFeature(

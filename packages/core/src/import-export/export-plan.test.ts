@@ -94,3 +94,40 @@ test('counts the values over 254 bytes that a Shapefile cuts', async () => {
     { code: 'valuesTruncated', count: 2, fieldNames: ['Name'] },
   ]);
 });
+
+test.each([
+  [
+    'some',
+    [
+      [1, 2, 30],
+      [3, 4],
+    ],
+    [{ code: 'altitudesFilled' }],
+  ],
+  [
+    'all',
+    [
+      [1, 2, 30],
+      [3, 4, 40],
+    ],
+    [],
+  ],
+  [
+    'none',
+    [
+      [1, 2],
+      [3, 4],
+    ],
+    [],
+  ],
+])(
+  'says whether a Shapefile fills altitudes when %s of the vertices have one',
+  async (_, coordinates, expectedNotices) => {
+    const project = await createTestProject();
+    await createFeatures(project.storage, project.lineLayer.id, [
+      { type: 'LineString', coordinates },
+    ]);
+
+    expect((await planAll(project, 'shapefile')).notices).toEqual(expectedNotices);
+  },
+);

@@ -3,7 +3,7 @@ import { FILE_FORMATS } from '../formats/file-format.ts';
 import { createDbfColumns, MAX_TEXT_BYTES } from '../formats/shapefile/dbf-writer.ts';
 import { listShapefileSets } from '../formats/shapefile/sets.ts';
 import type { Storage } from '../storage/context.ts';
-import { countLongValues, sumAttachments } from '../storage/export-queries.ts';
+import { countAltitudes, countLongValues, sumAttachments } from '../storage/export-queries.ts';
 import { listMarks } from '../storage/marks.ts';
 import {
   listSelectedLayers,
@@ -21,6 +21,8 @@ export type ExportNotice =
   | { code: 'marksSkipped'; count: number }
   /** The tracks keep their shape, start and end, but not the time and accuracy of each point. */
   | { code: 'trackTimesSkipped'; count: number }
+  /** A Shapefile has an altitude for every vertex of one geometry type, or for none. */
+  | { code: 'altitudesFilled' }
   | { code: 'fieldsRenamed'; fields: { name: string; exportedName: string }[] }
   /** Beyond the 255 columns of a Shapefile. */
   | { code: 'fieldsSkipped'; fieldNames: string[] }
@@ -79,6 +81,24 @@ async function listShapefileValueNotices(
   return [{ code: 'valuesTruncated', count: totalCount, fieldNames: [...fieldNames] }];
 }
 
+async function hasMixedAltitudes(storage: Storage, selection: ExportSelection): Promise<boolean> {
+  const layers = listSelectedLayers(storage, selection);
+  const hasTrackAltitudes = listSelectedTracks(storage, selection).some(
+    ({ altitudeReference }) => altitudeReference !== null,
+  );
+  for (const type of ['point', 'line', 'polygon']) {
+    const layerIds = layers.filter(({ geometryType }) => geometryType === type).map(({ id }) => id);
+    const { vertexCount, altitudeCount } = await countAltitudes(
+      storage,
+      layerIds,
+      selection.featureIds,
+    );
+    const hasAltitudes = altitudeCount > 0 || (type === 'line' && hasTrackAltitudes);
+    if (hasAltitudes && altitudeCount < vertexCount) return true;
+  }
+  return false;
+}
+
 /** Describes the file that `exportProject` would write, without loading any feature. */
 export async function planExport(
   storage: Storage,
@@ -118,6 +138,7 @@ export async function planExport(
       ...listShapefileFieldNotices(await openProjectDataset(storage, selection, format)),
     );
     notices.push(...(await listShapefileValueNotices(storage, selection)));
+    if (await hasMixedAltitudes(storage, selection)) notices.push({ code: 'altitudesFilled' });
   }
   return {
     pointCount: featureCounts.point,

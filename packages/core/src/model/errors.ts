@@ -29,6 +29,8 @@ export type Failure =
   | { code: 'databaseUnreadable' }
   | { code: 'databaseTooNew' }
   | { code: 'attachmentTooLarge'; sizeBytes: number }
+  | { code: 'attachmentMissing'; name: string }
+  | { code: 'shapefileTooLarge' }
   | { code: 'invalidGeometry' }
   | { code: 'tooManyChoices'; valueCount: number }
   | { code: 'draftExists' }

@@ -73,3 +73,18 @@ export function countLongValues(
     sql.query(statement, [JSON.stringify([layerId]), JSON.stringify(featureIds), maxBytes]),
   );
 }
+
+/** Counts the vertices of the layers' features, and those among them that have an altitude. */
+export function countAltitudes(
+  storage: Storage,
+  layerIds: readonly string[],
+  featureIds: readonly string[] | null = null,
+): Promise<{ vertexCount: number; altitudeCount: number }> {
+  // A geometry's JSON has one comma for each coordinate: one after its type, and one between each two.
+  const statement = `
+    SELECT total(vertex_count) AS vertexCount,
+      total(length(geometry) - length(replace(geometry, ',', '')) - 2 * vertex_count) AS altitudeCount
+    FROM ${FEATURES_WITH_LAYERS} WHERE ${IN_LAYERS} AND ${IN_FEATURES}`;
+  const parameters = [JSON.stringify(layerIds), JSON.stringify(featureIds)];
+  return storage.database.read((sql) => queryOne(sql, statement, parameters));
+}

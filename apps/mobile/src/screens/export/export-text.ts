@@ -44,6 +44,11 @@ export function describeNotice(notice: ExportNotice, format: ExportFormat): Mess
         title: 'Tracks keep their shape, start and end',
         detail: 'For the time of each point, use GPX or GeoPackage.',
       };
+    case 'altitudesFilled':
+      return {
+        title: 'Missing heights will be written as 0',
+        detail: `Only some of your positions have a height, which a ${name} can’t show. GeoJSON can.`,
+      };
     case 'fieldsRenamed':
       return {
         title: `${formatCount(notice.fields.length, 'field name')} will change`,

@@ -1,5 +1,6 @@
 import { listPaths } from '../../geo/geometry.ts';
 import type { Geometry, Position } from '../../geo/types.ts';
+import { AppError } from '../../model/errors.ts';
 import { ByteWriter } from '../byte-writer.ts';
 import { createEmptyBounds, extendBounds, orientPolygons } from '../shapes.ts';
 
@@ -55,7 +56,8 @@ export class ShapeEncoder {
 
   encodeHeaders(): ShapeBytes {
     if (this.sizeBytes > MAX_FILE_SIZE_BYTES) {
-      throw new RangeError(
+      throw new AppError(
+        { code: 'shapefileTooLarge' },
         `.shp must have at most ${MAX_FILE_SIZE_BYTES} bytes, has ${this.sizeBytes}`,
       );
     }
