@@ -7,6 +7,8 @@ import { createTrackPoint, importTrack } from '../../testing/tracks.ts';
 import { identifyFeatures } from '../collection/identify.ts';
 import { loadSnapTargets } from '../collection/snap-targets.ts';
 import { deleteMap } from '../map-catalog/delete-map.ts';
+import { exportMap } from '../map-catalog/export-map.ts';
+import { importMap } from '../map-catalog/import-map.ts';
 import { lockMap } from '../map-catalog/unlock-map.ts';
 import { getFeatureTitle } from '../model/feature.ts';
 import { searchProject } from '../search/search-project.ts';
@@ -14,6 +16,7 @@ import { getEntity } from '../storage/entity-store.ts';
 import { listNewestFeatures } from '../storage/feature-queries.ts';
 import { createFeature } from '../storage/features.ts';
 import { listLayers } from '../storage/layers.ts';
+import { getMap } from '../storage/maps.ts';
 import { openFeature } from '../storage/open-features.ts';
 import {
   getVisibleLayerIds,
@@ -126,6 +129,34 @@ describe('an open package', () => {
     expect(getEntity(context.storage.store, 'features', featureId).geometry).toEqual(
       HYDRANT_GEOMETRY,
     );
+  });
+});
+
+describe('a second import of an open package, which has the same layer ids', () => {
+  async function openSecondImport() {
+    const context = await openTestPackage();
+    const { storage, mapId } = context;
+    const { path, sizeBytes } = await exportMap(storage, getMap(storage, mapId));
+    const secondMap = await importMap(storage, { uri: path, name: 'map.mappack', sizeBytes });
+    const secondHandle = openPackagedLayers(storage, secondMap.id);
+    await secondHandle.loaded;
+    return { ...context, secondHandle };
+  }
+
+  test('leaves the first one searchable once it is released', async () => {
+    const { storage, projectId, secondHandle } = await openSecondImport();
+
+    await secondHandle.release();
+
+    expect(await searchProject(storage, projectId, 'mill lane')).toHaveLength(1);
+  });
+
+  test('keeps its layers when the first one is released', async () => {
+    const { storage, handle, view } = await openSecondImport();
+
+    await handle.release();
+
+    expect(storage.store.getRowIds('layers')).toEqual(expect.arrayContaining(view.layerIds));
   });
 });
 
