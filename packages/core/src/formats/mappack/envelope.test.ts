@@ -68,6 +68,16 @@ test.each([1, 1024, 2048, 3500])('restores a payload of %i bytes', async (sizeBy
   expect(await decrypt(await encrypt({}, payload))).toEqual(payload);
 });
 
+test('waits on no timer, which Android pauses in the background', async () => {
+  const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
+
+  await decrypt(await encrypt());
+
+  const timerCount = setTimeoutSpy.mock.calls.length;
+  setTimeoutSpy.mockRestore();
+  expect(timerCount).toBe(0);
+});
+
 test('follows the documented layout, with scrypt N = 2^17, r = 8, p = 1 by default', async () => {
   const bytes = await encrypt({ scrypt: undefined });
 

@@ -6,7 +6,7 @@ import {
 } from '../../io/crypto.ts';
 import type { FileReader, FileSystem } from '../../io/file-system.ts';
 import type { Platform } from '../../io/platform.ts';
-import { throwIfCancelled, yieldToEventLoop, type TaskOptions } from '../../io/task.ts';
+import { throwIfCancelled, type TaskOptions } from '../../io/task.ts';
 import { AppError } from '../../model/errors.ts';
 import { createCorruptFileError } from '../mbtiles/errors.ts';
 import { concatenateBytes, writeChunks } from '../output.ts';
@@ -83,16 +83,18 @@ async function readExactly(reader: FileReader, sizeBytes: number): Promise<Uint8
   return concatenateBytes([bytes, await readExactly(reader, sizeBytes - bytes.length)]);
 }
 
-/** Yields each chunk's index and plaintext size, with cancellation and progress in between. */
-async function* iterateChunks(
+/**
+ * Yields each chunk's index and plaintext size, with cancellation and progress in between. Reading
+ * and writing let the event loop run; a timer would stall while an Android app is in the background.
+ */
+function* iterateChunks(
   { chunkCount, chunkSizeBytes, payloadSizeBytes }: EnvelopeHeader,
   { signal, onProgress }: TaskOptions,
-): AsyncGenerator<{ index: number; sizeBytes: number }> {
+): Generator<{ index: number; sizeBytes: number }> {
   for (let index = 0; index < chunkCount; index++) {
     throwIfCancelled(signal);
     yield { index, sizeBytes: Math.min(chunkSizeBytes, payloadSizeBytes - index * chunkSizeBytes) };
     onProgress?.((index + 1) / chunkCount);
-    await yieldToEventLoop();
   }
 }
 
@@ -139,7 +141,7 @@ export async function encryptMapPackage(
   });
   await transformFile(fileSystem, request, async function* (reader) {
     yield header.bytes;
-    for await (const { index, sizeBytes } of iterateChunks(header, options)) {
+    for (const { index, sizeBytes } of iterateChunks(header, options)) {
       const plaintext = await readExactly(reader, sizeBytes);
       yield await crypto.encryptAesGcm(plaintext, getChunkParameters(header, key, index));
     }
@@ -166,7 +168,7 @@ export async function decryptMapPackage(
   await options.onPasswordVerified?.();
   await transformFile(fileSystem, request, async function* (reader) {
     await reader.seek(header.bytes.length);
-    for await (const { index, sizeBytes } of iterateChunks(header, options)) {
+    for (const { index, sizeBytes } of iterateChunks(header, options)) {
       const ciphertext = await readExactly(reader, sizeBytes + AES_GCM_TAG_SIZE_BYTES);
       yield await crypto
         .decryptAesGcm(ciphertext, getChunkParameters(header, key, index))
