@@ -3,7 +3,7 @@ import type { BuiltPackage } from './built-package.ts';
 import { InputList } from './input-list.ts';
 import type { WindowState } from './protocol.ts';
 
-/** All that the window shows. It lives in the server, so reloading the page loses nothing. */
+/** The files and the build. They live in the server, so reloading the page resets only the form. */
 export class Session {
   readonly inputs: InputList;
   private readonly temporaryDirectory: string;
