@@ -17,8 +17,15 @@ import { escapeXml } from '../xml.ts';
 import { writeLayer } from './layer-writer.ts';
 import { FORMAT_VERSION, PACKAGE_TABLES, VERSION_KEY } from './schema.ts';
 
+/** A tile wastes about a fifth of a page: 10% of the file with SQLite's default of 4,096 bytes. */
+const PAGE_SIZE_BYTES = 2048;
+
 /** An unfinished package is discarded, so it needs no journal and no sync. */
-const BEGIN_SQL = 'PRAGMA journal_mode = OFF; PRAGMA synchronous = OFF; BEGIN;';
+const BEGIN_SQL = `
+  PRAGMA page_size = ${PAGE_SIZE_BYTES};
+  PRAGMA journal_mode = OFF;
+  PRAGMA synchronous = OFF;
+  BEGIN;`;
 
 /** About 100 m. Gives the extent of a single point an area. */
 const VECTOR_MARGIN_DEG = 0.001;
