@@ -118,10 +118,16 @@ function convertByteRgbRow(
   const hasAlpha = colors.alpha !== null;
   const isPremultiplied = colors.alpha?.isPremultiplied === true;
   const { length } = row;
+  const lastWordIndex = view.byteLength - 4;
   for (let x = 0, index = start; x < length; x++, index += bandCount) {
-    const rgb = view.getUint16(index, true) | (view.getUint8(index + 2) << 16);
+    // One read gets all bands, except at the last of three-band samples, where it would overrun.
+    const word =
+      index <= lastWordIndex
+        ? view.getInt32(index, true)
+        : view.getUint16(index, true) | (view.getUint8(index + 2) << 16);
+    const rgb = word & 0xffffff;
     if (rgb === noDataRgb) continue;
-    const alpha = hasAlpha ? view.getUint8(index + 3) : 0xff;
+    const alpha = hasAlpha ? word >>> 24 : 0xff;
     row[x] = alpha === 0xff || isPremultiplied ? rgb | (alpha << 24) : applyAlpha(rgb, alpha);
   }
 }

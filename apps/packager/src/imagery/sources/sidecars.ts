@@ -4,7 +4,6 @@ import { extname } from 'node:path';
 import { createFileError } from '../errors.ts';
 import { type DeclaredCrs, parseCrs } from './crs.ts';
 import { createAffineTransform, type PixelTransform } from './pixel-transform.ts';
-import { findElements } from './xml.ts';
 
 /** Returns the text of the first file that is `stem` with one of `extensions`, in either case. */
 async function readSidecar(stem: string, extensions: string[]): Promise<string | null> {
@@ -21,7 +20,10 @@ function removeExtension(path: string): string {
 /** GDAL and ArcGIS keep what a format cannot hold in `<file>.aux.xml`. */
 async function readAuxiliaryText(path: string, elementName: string): Promise<string | null> {
   const xml = await readSidecar(path, ['.aux.xml']);
-  return xml === null ? null : ((await findElements(xml, elementName))[0]?.text ?? null);
+  if (xml === null) return null;
+  // Imported on demand, because the XML reader would slow every start.
+  const { findElements } = await import('./xml.ts');
+  return (await findElements(xml, elementName))[0]?.text ?? null;
 }
 
 export async function readSidecarCrs(path: string): Promise<DeclaredCrs | null> {

@@ -1,4 +1,5 @@
-import { fromFile, type GeoTIFF, type GeoTIFFImage } from 'geotiff';
+import { createRequire } from 'node:module';
+import type * as geotiff from 'geotiff';
 import { createFileError } from '../errors.ts';
 import { RGBA_COLORS } from '../pixels/colors.ts';
 import type { Raster, TiffLayout, TiffRaster } from '../pixels/raster.ts';
@@ -12,6 +13,9 @@ import type { Source, SourceOptions } from './source.ts';
 import { readTiffColors } from './tiff-colors.ts';
 import { readTag, readTiffLayout } from './tiff-layout.ts';
 
+// The ES module build imports node:http, whose exports then load all of undici: 0.1 s of start-up.
+const { fromFile }: typeof geotiff = createRequire(import.meta.url)('geotiff');
+
 const FULL_SIZE_MASK_SUBFILE_TYPE = 4;
 const PIXEL_IS_POINT = 2;
 const TIEPOINT_LENGTH = 6;
@@ -19,7 +23,7 @@ const TIEPOINT_LENGTH = 6;
 /** Every worker may hold a block of this size, compressed and decoded, at the same time. */
 const MAX_BLOCK_SIZE_BYTES = 32 * 2 ** 20;
 
-async function readTransform(path: string, image: GeoTIFFImage): Promise<PixelTransform> {
+async function readTransform(path: string, image: geotiff.GeoTIFFImage): Promise<PixelTransform> {
   // Coordinates then refer to the centres of pixels, not to their corners.
   const offset = image.getGeoKeys()?.GTRasterTypeGeoKey === PIXEL_IS_POINT ? 0.5 : 0;
   const tiepoints = await readTag(image, TAG.modelTiepoint);
@@ -45,7 +49,7 @@ async function readTransform(path: string, image: GeoTIFFImage): Promise<PixelTr
   return readSidecarTransform(path);
 }
 
-async function readMaskLayout(path: string, tiff: GeoTIFF): Promise<TiffLayout | null> {
+async function readMaskLayout(path: string, tiff: geotiff.GeoTIFF): Promise<TiffLayout | null> {
   const imageCount = await tiff.getImageCount();
   for (let index = 1; index < imageCount; index++) {
     const image = await tiff.getImage(index);
