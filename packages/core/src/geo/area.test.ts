@@ -1,5 +1,7 @@
+import * as fc from 'fast-check';
+import geographiclib from 'geographiclib-geodesic';
 import { createPolygon } from '../../testing/shapes.ts';
-import { calculatePolygonAreaM2 } from './area.ts';
+import { calculatePolygonAreaM2, calculateRingAreaM2 } from './area.ts';
 
 // Expected values are from GDAL 3.13's `OGRGeometry::GeodesicArea`, which uses GeographicLib in C.
 test.each([
@@ -18,4 +20,28 @@ test.each([
   const areaM2 = calculatePolygonAreaM2(createPolygon(...ringTexts).coordinates);
 
   expect(Math.abs(areaM2 / expectedM2 - 1)).toBeLessThan(1e-5);
+});
+
+test('agrees with GeographicLib within 0.001% on rings with short edges, anywhere', async () => {
+  const property = fc.property(
+    fc.integer({ min: -180, max: 180 }),
+    fc.integer({ min: -88, max: 88 }),
+    fc.array(fc.integer({ min: 100, max: 1000 }), { minLength: 3, maxLength: 40 }),
+    (longitude, latitude, radiiMicrodeg) => {
+      const ring = radiiMicrodeg.map((radius, index) => {
+        const angle = (2 * Math.PI * index) / radiiMicrodeg.length;
+        return [
+          longitude + (radius * Math.cos(angle)) / 1e6,
+          latitude + (radius * Math.sin(angle)) / 1e6,
+        ];
+      });
+      const polygon = geographiclib.Geodesic.WGS84.Polygon(false);
+      for (const [x, y] of ring) polygon.AddPoint(y, x);
+      const expectedAreaM2 = polygon.Compute(false, true).area;
+
+      expect(Math.abs(calculateRingAreaM2(ring) / expectedAreaM2 - 1)).toBeLessThan(1e-5);
+    },
+  );
+
+  await fc.assert(property, { seed: 1, numRuns: 2000 });
 });
