@@ -22,7 +22,7 @@ test('acceptance 11: a GPX export has one waypoint and one route, and says that 
   await app.press('Save', 'Project menu', 'Export');
 
   await page.getByRole('radio', { name: /^GPX/ }).click();
-  await expect(app.getText('1 polygon will be skipped')).toBeVisible();
+  await expect(app.getText('1 polygon will be skipped')).toBeInViewport({ ratio: 1 });
   await app.press('Export and share');
 
   const { name, bytes } = await system.receiveSharedFile();

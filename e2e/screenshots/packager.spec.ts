@@ -43,7 +43,11 @@ windowTest('packager', async ({ app, page, capture, directory }) => {
     elapsedMs: 90_000,
   };
   const state = await (await page.request.get('api/state')).json();
-  await page.route('**/api/state', (route) => route.fulfill({ json: { ...state, build } }));
+  let hasStarted = false;
+  page.on('request', (request) => (hasStarted ||= request.method() === 'POST'));
+  await page.route('**/api/state', (route) =>
+    route.fulfill({ json: hasStarted ? { ...state, build } : state }),
+  );
   await app.press('Build map');
   await expect(app.getText('42%')).toBeVisible();
   await capture('packager-6-building');

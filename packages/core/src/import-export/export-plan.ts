@@ -5,6 +5,7 @@ import { listShapefileSets } from '../formats/shapefile/sets.ts';
 import type { Storage } from '../storage/context.ts';
 import { countAltitudes, countLongValues, sumAttachments } from '../storage/export-queries.ts';
 import { listMarks } from '../storage/marks.ts';
+import { listTracks } from '../storage/tracks.ts';
 import {
   listSelectedLayers,
   listSelectedMarks,
@@ -83,8 +84,8 @@ async function listShapefileValueNotices(
 
 async function hasMixedAltitudes(storage: Storage, selection: ExportSelection): Promise<boolean> {
   const layers = listSelectedLayers(storage, selection);
-  const hasTrackAltitudes = listSelectedTracks(storage, selection).some(
-    ({ altitudeReference }) => altitudeReference !== null,
+  const hasTrackAltitudes = listTracks(storage, selection.projectId).some(
+    ({ id, altitudeReference }) => selection.trackIds.includes(id) && altitudeReference !== null,
   );
   for (const type of ['point', 'line', 'polygon']) {
     const layerIds = layers.filter(({ geometryType }) => geometryType === type).map(({ id }) => id);

@@ -1,7 +1,9 @@
-import { AppError } from '../model/errors.ts';
+import { readEnvelopeHeader } from '../formats/mappack/envelope-header.ts';
 import type { SqlExecutor } from '../io/sqlite.ts';
+import { AppError } from '../model/errors.ts';
 import type { Storage } from '../storage/context.ts';
-import { queryOne, updateRow } from '../storage/sql.ts';
+import { getMap } from '../storage/maps.ts';
+import { requireMapFile } from './map-files.ts';
 
 export const MAX_ATTEMPT_COUNT = 5;
 export const LOCKOUT_DURATION_MS = 60_000;
@@ -13,31 +15,46 @@ export interface AttemptStatus {
   lockoutEndsAtMs: number | null;
 }
 
+const FRESH_STATUS: AttemptStatus = {
+  remainingAttemptCount: MAX_ATTEMPT_COUNT,
+  lockoutEndsAtMs: null,
+};
+
+/** Runs `task` in a transaction, with the salt that identifies the map's file among its copies. */
+async function writeAttempts<Result>(
+  storage: Storage,
+  mapId: string,
+  task: (sql: SqlExecutor, salt: Uint8Array) => Promise<Result>,
+): Promise<Result> {
+  const path = await requireMapFile(storage, getMap(storage, mapId));
+  const header = await readEnvelopeHeader(storage.fileSystem, path);
+  if (header === null) throw new AppError({ code: 'corruptFile' }, `map ${mapId} has no envelope`);
+  // Copied, because the salt is a view into the header's buffer.
+  return storage.database.write((sql) => task(sql, Uint8Array.from(header.salt)));
+}
+
 async function refreshStatus(
   sql: SqlExecutor,
-  mapId: string,
+  salt: Uint8Array,
   nowMs: number,
 ): Promise<AttemptStatus> {
-  // Without this correction, setting the clock back would lengthen the lockout by as much.
-  await sql.query(
-    'UPDATE maps SET last_attempt_at_ms = ? WHERE id = ? AND last_attempt_at_ms > ?',
-    [nowMs, mapId, nowMs],
+  // Without `min`, setting the clock back would lengthen the lockout by as much.
+  const [row] = await sql.query<{ failed_count: number; last_attempt_at_ms: number }>(
+    `UPDATE password_attempts SET last_attempt_at_ms = min(last_attempt_at_ms, ?) WHERE salt = ?
+     RETURNING failed_count, last_attempt_at_ms`,
+    [nowMs, salt],
   );
-  const row = await queryOne<{ failed_attempt_count: number; last_attempt_at_ms: number }>(
-    sql,
-    'SELECT failed_attempt_count, last_attempt_at_ms FROM maps WHERE id = ?',
-    [mapId],
-  );
-  const remainingAttemptCount = MAX_ATTEMPT_COUNT - row.failed_attempt_count;
+  if (row === undefined) return FRESH_STATUS;
+  const remainingAttemptCount = MAX_ATTEMPT_COUNT - row.failed_count;
   if (remainingAttemptCount > 0) return { remainingAttemptCount, lockoutEndsAtMs: null };
   const lockoutEndsAtMs = row.last_attempt_at_ms + LOCKOUT_DURATION_MS;
-  return nowMs < lockoutEndsAtMs
-    ? { remainingAttemptCount: 0, lockoutEndsAtMs }
-    : { remainingAttemptCount: MAX_ATTEMPT_COUNT, lockoutEndsAtMs: null };
+  return nowMs < lockoutEndsAtMs ? { remainingAttemptCount: 0, lockoutEndsAtMs } : FRESH_STATUS;
 }
 
 export function loadAttemptStatus(storage: Storage, mapId: string): Promise<AttemptStatus> {
-  return storage.database.write((sql) => refreshStatus(sql, mapId, storage.clock.now()));
+  return writeAttempts(storage, mapId, (sql, salt) =>
+    refreshStatus(sql, salt, storage.clock.now()),
+  );
 }
 
 /**
@@ -45,31 +62,34 @@ export function loadAttemptStatus(storage: Storage, mapId: string): Promise<Atte
  * sign of failure gains nothing. Throws `tooManyAttempts` during a lockout.
  */
 export function beginAttempt(storage: Storage, mapId: string): Promise<void> {
-  return storage.database.write(async (sql) => {
+  return writeAttempts(storage, mapId, async (sql, salt) => {
     const nowMs = storage.clock.now();
-    const { remainingAttemptCount, lockoutEndsAtMs } = await refreshStatus(sql, mapId, nowMs);
+    const { remainingAttemptCount, lockoutEndsAtMs } = await refreshStatus(sql, salt, nowMs);
     if (lockoutEndsAtMs !== null) {
       throw new AppError(
         { code: 'tooManyAttempts' },
         `lockout ends in ${lockoutEndsAtMs - nowMs} ms`,
       );
     }
-    await updateRow(sql, 'maps', mapId, {
-      failed_attempt_count: MAX_ATTEMPT_COUNT - remainingAttemptCount + 1,
-      last_attempt_at_ms: nowMs,
-    });
+    await sql.query(
+      'REPLACE INTO password_attempts (salt, failed_count, last_attempt_at_ms) VALUES (?, ?, ?)',
+      [salt, MAX_ATTEMPT_COUNT - remainingAttemptCount + 1, nowMs],
+    );
   });
 }
 
 /** Dates the attempt from its failure, so that deriving the key does not shorten a lockout. */
-export function failAttempt(storage: Storage, mapId: string): Promise<void> {
-  return storage.database.write((sql) =>
-    updateRow(sql, 'maps', mapId, { last_attempt_at_ms: storage.clock.now() }),
+export async function failAttempt(storage: Storage, mapId: string): Promise<void> {
+  await writeAttempts(storage, mapId, (sql, salt) =>
+    sql.query('UPDATE password_attempts SET last_attempt_at_ms = ? WHERE salt = ?', [
+      storage.clock.now(),
+      salt,
+    ]),
   );
 }
 
-export function resetAttempts(storage: Storage, mapId: string): Promise<void> {
-  return storage.database.write((sql) =>
-    updateRow(sql, 'maps', mapId, { failed_attempt_count: 0 }),
+export async function resetAttempts(storage: Storage, mapId: string): Promise<void> {
+  await writeAttempts(storage, mapId, (sql, salt) =>
+    sql.query('DELETE FROM password_attempts WHERE salt = ?', [salt]),
   );
 }

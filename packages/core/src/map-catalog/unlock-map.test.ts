@@ -157,6 +157,16 @@ describe('lockout', () => {
     expect(await tryPassword(context)).toBe('tooManyAttempts');
   });
 
+  test('also holds for the same file imported again', async () => {
+    const { storage } = await createTestStorage();
+    const file = await createProtectedPackageFile();
+    await failAttempts({ storage, mapId: (await importMap(storage, file)).id }, 5);
+
+    const { id: mapId } = await importMap(storage, file);
+
+    expect(await tryPassword({ storage, mapId })).toBe('tooManyAttempts');
+  });
+
   test('counts an attempt during which the app was closed', async () => {
     const context = await createLockedMap();
     const { storage, mapId } = context;

@@ -5,7 +5,8 @@ import {
 } from '@offline-mapper/core/import-export/export-project.ts';
 import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/use-action.ts';
 import { useAsyncValue } from '../../hooks/use-async-value.ts';
 import { useProgressTask } from '../../hooks/use-progress-task.tsx';
@@ -15,9 +16,11 @@ import { useAppContext, useToasts } from '../../state/app-context.ts';
 import { formatFileSize } from '../../text/numbers.ts';
 import { Button } from '../../ui/Button.tsx';
 import { ErrorNotice } from '../../ui/ErrorNotice.tsx';
-import { Page, PageScrollView } from '../../ui/Page.tsx';
+import { Notice } from '../../ui/Notice.tsx';
+import { Page, PAGE_CONTENT_STYLE } from '../../ui/Page.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { FORMAT_TEXTS, summarizePlan } from './export-text.ts';
+import { SPACE } from '../../ui/tokens.ts';
+import { describeNotice, FORMAT_TEXTS, summarizePlan } from './export-text.ts';
 import { FormatPicker } from './FormatPicker.tsx';
 import { ScopePicker } from './ScopePicker.tsx';
 import { useExportSelection } from './use-export-selection.ts';
@@ -43,6 +46,15 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactNode {
   const plan =
     planned?.format === format && planned.selection === selection ? planned.plan : undefined;
   const summary = plan && summarizePlan(plan, format);
+
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const revealedFormatRef = useRef<ExportFormat | null>(null);
+
+  /** Scrolls once for each format, so that it does not interrupt checking layers above. */
+  function revealNotices(): void {
+    if (revealedFormatRef.current !== format) scrollRef.current?.scrollToEnd();
+    revealedFormatRef.current = format;
+  }
 
   const exportFile = useAction(async (destination: 'share' | 'device') => {
     const texts = { title: 'Exporting', subtitle: FORMAT_TEXTS[format].name };
@@ -88,10 +100,19 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactNode {
         </>
       }
     >
-      <PageScrollView>
+      <ScrollView ref={scrollRef} contentContainerStyle={PAGE_CONTENT_STYLE}>
         {route.params.features === undefined && <ScopePicker {...selectionState} />}
-        <FormatPicker selectedFormat={format} notices={plan?.notices ?? []} onSelect={setFormat} />
-      </PageScrollView>
+        <FormatPicker selectedFormat={format} onSelect={setFormat} />
+        {plan && plan.notices.length > 0 && (
+          <View style={styles.notices} onLayout={revealNotices}>
+            {plan.notices.map((notice) => (
+              <Notice key={notice.code} tone="warning" {...describeNotice(notice, format)} />
+            ))}
+          </View>
+        )}
+      </ScrollView>
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ notices: { gap: SPACE.sm } });

@@ -41,8 +41,8 @@ export function describeNotice(notice: ExportNotice, format: ExportFormat): Mess
       };
     case 'trackTimesSkipped':
       return {
-        title: 'Tracks keep their shape, start and end',
-        detail: 'For the time of each point, use GPX or GeoPackage.',
+        title: 'Track point times will be left out',
+        detail: 'GPX and GeoPackage keep them.',
       };
     case 'altitudesFilled':
       return {

@@ -37,7 +37,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactNode {
             Offline Mapper
           </Text>
           <Text color="textSecondary" isCentered>
-            {`Version ${appVersion}\nNo account, no purchases, no connection needed.`}
+            {`Version ${appVersion}\nNo account or connection needed.`}
           </Text>
         </View>
         <Labeled label="Made with">

@@ -21,20 +21,28 @@ export interface MapPackageInfo {
 
 type TileTotals = Pick<MapPackageInfo, 'minZoom' | 'maxZoom' | 'tileCount'>;
 
-/** Geometries reach MapLibre Native unparsed. The JSON functions throw on malformed text. */
+/** How many levels of arrays lie below a `json_tree` node: 0 for a number, 1 for a position. */
+const NODE_HEIGHT_SQL = `
+  CASE geometry ->> 'type'
+    WHEN 'Point' THEN 1 WHEN 'MultiPoint' THEN 2 WHEN 'LineString' THEN 2
+    WHEN 'MultiPolygon' THEN 4 ELSE 3 END
+  - (length(node.fullkey) - length(replace(node.fullkey, '[', '')))`;
+
+/** Geometries reach MapLibre Native unparsed. Only `json_valid` rejects JSON5, as JSON.parse does. */
 const INVALID_FEATURE_SQL = `
   SELECT features.key FROM features LEFT JOIN layers ON layers.key = layer_key
   WHERE (
     features.id = layers.id || '${FEATURE_ID_SEPARATOR}' || features.key
-    AND json_type(attributes) = 'object'
+    AND json_valid(attributes) AND json_type(attributes) = 'object'
+    AND json_valid(geometry) AND json_type(geometry, '$.coordinates') = 'array'
     AND geometry_type = CASE replace(geometry ->> 'type', 'Multi', '')
       WHEN 'Point' THEN 'point' WHEN 'LineString' THEN 'line' WHEN 'Polygon' THEN 'polygon' END
-    AND json_type(geometry, '$.coordinates' || CASE geometry ->> 'type'
-      WHEN 'Point' THEN '[1]'
-      WHEN 'MultiPoint' THEN '[0][1]'
-      WHEN 'LineString' THEN '[0][1]'
-      WHEN 'MultiPolygon' THEN '[0][0][0][1]'
-      ELSE '[0][0][1]' END) IN ('integer', 'real')
+    AND NOT EXISTS (
+      SELECT 1 FROM json_tree(geometry, '$.coordinates') AS node
+      WHERE CASE ${NODE_HEIGHT_SQL}
+        WHEN 0 THEN node.type NOT IN ('integer', 'real')
+        WHEN 1 THEN node.type != 'array' OR json_array_length(node.value) < 2
+        ELSE node.type != 'array' OR json_array_length(node.value) = 0 END)
   ) IS NOT TRUE
   LIMIT 1`;
 

@@ -185,6 +185,11 @@ describe('readMapPackageInfo', () => {
       'a geometry without coordinates',
       "UPDATE features SET geometry = json_remove(geometry, '$.coordinates')",
     ],
+    ['a geometry in JSON5', `UPDATE features SET geometry = replace(geometry, '"type"', 'type')`],
+    [
+      'a null position after the first',
+      "UPDATE features SET geometry = json_replace(geometry, '$.coordinates[0][1]', NULL)",
+    ],
     ['a geometry of another type than its layer', "UPDATE layers SET geometry_type = 'line'"],
     ['a missing feature', 'DELETE FROM features WHERE key = 1'],
   ])('rejects a package with %s', async (_, sql) => {

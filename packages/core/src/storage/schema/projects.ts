@@ -25,10 +25,15 @@ CREATE TABLE maps (
   size_bytes INTEGER NOT NULL,
   -- MapContent as JSON. NULL for a protected map, whose content is never stored.
   content TEXT,
-  failed_attempt_count INTEGER NOT NULL DEFAULT 0,
-  last_attempt_at_ms INTEGER NOT NULL DEFAULT 0,
   added_at_ms INTEGER NOT NULL
 ) STRICT;
+
+-- Keyed by the protected file's salt, so that importing it again does not end a lockout.
+CREATE TABLE password_attempts (
+  salt BLOB PRIMARY KEY,
+  failed_count INTEGER NOT NULL,
+  last_attempt_at_ms INTEGER NOT NULL
+) STRICT, WITHOUT ROWID;
 
 CREATE TABLE projects (
   ${VERSIONED_COLUMNS},
