@@ -11,8 +11,8 @@ import {
   requiresStrips,
 } from './tiff-excerpt.ts';
 
-/** Blocks are decoded in groups of about this size, which bounds a read's memory. */
-const GROUP_SIZE_BYTES = 4 * 2 ** 20;
+/** Bounds a read's memory. One group holds the RGB source of a metatile, which saves sharp calls. */
+const GROUP_SIZE_BYTES = 16 * 2 ** 20;
 
 type Decoded = Pick<Samples, 'values' | 'bandCount'>;
 
