@@ -200,6 +200,12 @@ describe('a protected map', () => {
     ]);
   });
 
+  test('takes the password from a file with a byte order mark', async () => {
+    const { inspect } = await createProtectedMap();
+
+    expect((await inspect(['--password-stdin'], `\uFEFF${PASSWORD}\r\n`)).layers).toHaveLength(1);
+  });
+
   test('refuses a wrong password', async () => {
     const { run } = await createProtectedMap();
 

@@ -10,7 +10,9 @@ export async function readPassword(abortController: AbortController): Promise<st
   // In a terminal's raw mode, Ctrl-C arrives as a key rather than a signal.
   lines.on('SIGINT', () => abortController.abort());
   if (stdin.isTTY) stderr.write('Password: ');
-  const { value: password } = await lines[Symbol.asyncIterator]().next();
+  const { value: line = '' } = await lines[Symbol.asyncIterator]().next();
+  // Windows editors and PowerShell start a text file with a byte order mark.
+  const password: string = line.replace(/^\uFEFF/, '');
   lines.close();
   if (stdin.isTTY) stderr.write('\n');
   throwIfCancelled(signal);
