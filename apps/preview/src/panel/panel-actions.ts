@@ -37,9 +37,8 @@ export const killBehindCamera: PanelAction = async ({ services }, relaunchApp) =
   return 'Android killed the app while the picture was taken.';
 };
 
-export const loadSampleProject: PanelAction = async (control, relaunchApp) => {
+export const loadSampleProject: PanelAction = async (control) => {
   await control.loadSampleProject();
-  relaunchApp();
   return 'Loaded the sample map and project.';
 };
 

@@ -17,7 +17,7 @@ const MAX_LISTED_NAME_COUNT = 4;
 
 function listNames(names: readonly string[]): string {
   const otherCount = names.length - MAX_LISTED_NAME_COUNT;
-  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
+  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join('; ');
   return otherCount > 0 ? `${listedNames} and ${formatCount(otherCount, 'other')}` : listedNames;
 }
 
