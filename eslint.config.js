@@ -8,6 +8,7 @@ const CORE = './packages/core/src';
 const CORE_FOUNDATION = ['model', 'geo', 'io'];
 const CORE_USE_CASES = [
   'import-export',
+  'merge',
   'map-catalog',
   'tracking',
   'collection',

@@ -117,6 +117,28 @@ function describeFailure(failure: Failure): Message {
       };
     case 'draftExists':
       return { title: 'You have unsaved work.', detail: 'Save or discard it first.' };
+    case 'projectFileTooNew':
+      return {
+        title: 'This project was sent from a newer version of the app.',
+        detail: 'Update the app, then open the file again.',
+      };
+    case 'projectFileReprojected':
+      return {
+        title: `The layer “${failure.tableName}” was moved to another coordinate system.`,
+        detail: 'Save it in WGS 84 (EPSG:4326) again, so that its edits can be merged.',
+      };
+    case 'invalidExternalEdit':
+      return {
+        title: 'An edit from another program doesn’t fit the project.',
+        detail: `In “${failure.tableName}”, correct “${failure.columnName}” in the row with fid ${failure.fid}, then open the file again.`,
+      };
+    case 'projectChanged':
+      return { title: 'The project changed in the meantime.', detail: 'Please try again.' };
+    case 'mergeNotUndoable':
+      return {
+        title: 'This merge can no longer be undone.',
+        detail: 'The project was edited or sent after it.',
+      };
     case 'trackRecording':
       return { title: 'A track is recording.', detail: 'Stop the track first, then try again.' };
   }

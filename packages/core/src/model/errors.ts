@@ -34,6 +34,11 @@ export type Failure =
   | { code: 'invalidGeometry' }
   | { code: 'tooManyChoices'; valueCount: number }
   | { code: 'draftExists' }
+  | { code: 'projectFileTooNew' }
+  | { code: 'projectFileReprojected'; tableName: string }
+  | { code: 'invalidExternalEdit'; tableName: string; fid: number; columnName: string }
+  | { code: 'projectChanged' }
+  | { code: 'mergeNotUndoable' }
   | { code: 'trackRecording' };
 
 export class AppError extends Error {

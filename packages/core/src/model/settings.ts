@@ -1,4 +1,5 @@
 import { type } from 'arktype';
+import { MAX_NAME_LENGTH } from './name.ts';
 
 export const TRACK_INTERVAL_RANGE_S = { min: 1, max: 60 } as const;
 export const TRACK_MIN_DISTANCE_RANGE_M = { min: 0, max: 500 } as const;
@@ -15,6 +16,8 @@ export const settingsSchema = type({
   trackIntervalS: defineInteger(TRACK_INTERVAL_RANGE_S).default(3),
   trackMinDistanceM: defineInteger(TRACK_MIN_DISTANCE_RANGE_M).default(5),
   theme: "'system' | 'light' | 'dark' = 'system'",
+  /** Labels this device's changes. It may be empty, and never goes to diagnostics. */
+  authorName: type.string.atMostLength(MAX_NAME_LENGTH).default(''),
   diagnosticsEnabled: 'boolean = true',
 });
 

@@ -99,11 +99,10 @@ export async function removeAttachments(
 ): Promise<string[]> {
   for (const { id } of attachments) {
     await transaction.query('DELETE FROM attachments WHERE id = ?', [id]);
-    await transaction.query('REPLACE INTO tombstones (project_id, id, revision) VALUES (?, ?, ?)', [
-      projectId,
-      id,
-      revision,
-    ]);
+    await transaction.query(
+      `REPLACE INTO tombstones (project_id, id, table_name, revision) VALUES (?, ?, 'attachments', ?)`,
+      [projectId, id, revision],
+    );
   }
   return attachments.flatMap(listAttachmentPaths);
 }

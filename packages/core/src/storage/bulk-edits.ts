@@ -3,6 +3,7 @@ import { AppError } from '../model/errors.ts';
 import type { AttributeValue, Field } from '../model/field.ts';
 import { formatFieldText, parseFieldText } from '../model/form.ts';
 import { normalizeText } from '../model/search-text.ts';
+import { DELETION_FIELD } from '../model/shared-row.ts';
 import type { Storage } from './context.ts';
 import type { Transaction } from './database.ts';
 import { FROM_SELECTED_FEATURES } from './feature-keys.ts';
@@ -10,7 +11,7 @@ import { getValuePath } from './field-values.ts';
 import { publishLayer } from './layer-edits.ts';
 import { selectLayerRow, toLayer } from './layer-rows.ts';
 import { getAttributeKey } from './mergeable-fields.ts';
-import { beginEdit, DELETION_FIELD, type Edit } from './revisions.ts';
+import { beginEdit, type Edit } from './revisions.ts';
 import { queryOne } from './sql.ts';
 
 /** Features of one layer. Ids of other features are ignored. */

@@ -9,6 +9,7 @@ import { toFeatureColumns } from './feature-rows.ts';
 import { LAYER_MIRROR, toLayerColumns } from './layer-rows.ts';
 import { publishRow } from './mirror.ts';
 import { beginEdit, insertVersionedRow, type Edit } from './revisions.ts';
+import { getAuthor } from './settings.ts';
 import { queryOne, type Columns } from './sql.ts';
 import { deleteStagedTracks, publishStagedTrack } from './track-import.ts';
 
@@ -48,6 +49,7 @@ export function toStagedEdit(
     projectId,
     revision: `${replicaId}:1`,
     timeMs: storage.clock.now(),
+    author: getAuthor(storage),
   };
 }
 

@@ -6,11 +6,11 @@ import { publishRow } from './mirror.ts';
 import { insertVersionedRow, type Edit } from './revisions.ts';
 import { updateRow } from './sql.ts';
 
-/** Returns the layers of `projectId` in list order. */
+/** Returns the layers of `projectId` in list order. A merge can give two the same `order`. */
 export function filterProjectLayers(layers: readonly Layer[], projectId: string): Layer[] {
   return layers
     .filter((layer) => layer.projectId === projectId)
-    .sort((first, second) => first.order - second.order);
+    .sort((first, second) => first.order - second.order || (first.id < second.id ? -1 : 1));
 }
 
 export function listLayers(storage: Storage, projectId: string): Layer[] {

@@ -4,6 +4,7 @@ import type { Database } from './database.ts';
 import { ANNOTATION_TABLES } from './schema/annotations.ts';
 import { COLLECTION_TABLES } from './schema/collection.ts';
 import { FEATURE_TABLES } from './schema/features.ts';
+import { MERGE_TABLES } from './schema/merges.ts';
 import { PACKAGED_LAYER_TABLES } from './schema/packaged-layers.ts';
 import { PROJECT_TABLES } from './schema/projects.ts';
 import { SEARCH_TABLES } from './schema/search.ts';
@@ -18,6 +19,7 @@ const MIGRATIONS: readonly string[] = [
     TRACK_TABLES +
     ANNOTATION_TABLES +
     PACKAGED_LAYER_TABLES +
+    MERGE_TABLES +
     SEARCH_TABLES,
 ];
 

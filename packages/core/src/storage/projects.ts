@@ -81,7 +81,12 @@ export function setProjectMap(
   projectId: string,
   mapId: string | null,
 ): Promise<void> {
-  return updateLocalColumns(storage, projectId, { map_id: mapId, last_camera: null });
+  return updateLocalColumns(storage, projectId, {
+    map_id: mapId,
+    missing_map_name: null,
+    missing_map_size_bytes: null,
+    last_camera: null,
+  });
 }
 
 export function setActiveLayer(

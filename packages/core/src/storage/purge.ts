@@ -1,23 +1,18 @@
-import type { SqlExecutor, SqlValue } from '../io/sqlite.ts';
+import type { SqlValue } from '../io/sqlite.ts';
 import { RETENTION_MS, type DeletedItem, type DeletedItemKind } from '../model/deleted-item.ts';
+import { DELETION_FIELD } from '../model/shared-row.ts';
 import { deleteFiles, selectReferencedPaths } from './attachment-files.ts';
 import type { Storage } from './context.ts';
 import type { Transaction } from './database.ts';
 import { listEntities, type EntityStore, type EntityTable } from './entity-store.ts';
-import { DELETION_FIELD } from './revisions.ts';
+import { publishRow } from './mirror.ts';
+import { PROJECT_MIRROR } from './project-rows.ts';
+import { PROJECT_ID_BY_TABLE } from './shared-tables.ts';
 
-/** The versioned tables inside a project, children first, each with its rows' project id in SQL. */
-const PROJECT_ID_BY_TABLE = {
-  features: '(SELECT project_id FROM layers WHERE layers.key = layer_key)',
-  layers: 'project_id',
-  tracks: 'project_id',
-  marks: 'project_id',
-  bookmarks: 'project_id',
-};
+/** The versioned tables inside a project, children first. Only a merge keeps deleted attachments. */
+const CHILD_TABLES = ['attachments', 'features', 'layers', 'tracks', 'marks', 'bookmarks'] as const;
 
-type ChildTable = keyof typeof PROJECT_ID_BY_TABLE;
-
-const CHILD_TABLES = Object.keys(PROJECT_ID_BY_TABLE) as ChildTable[];
+type ChildTable = (typeof CHILD_TABLES)[number];
 
 const TABLE_BY_KIND: Record<Exclude<DeletedItemKind, 'project'>, ChildTable> = {
   feature: 'features',
@@ -27,18 +22,28 @@ const TABLE_BY_KIND: Record<Exclude<DeletedItemKind, 'project'>, ChildTable> = {
 
 /** Replaces the deleted rows that meet `condition` with tombstones. Their children cascade. */
 async function purgeRows(
-  sql: SqlExecutor,
+  storage: Storage,
+  transaction: Transaction,
   table: ChildTable,
   condition: string,
   parameter: SqlValue,
 ): Promise<void> {
   const rows = `FROM ${table} WHERE deleted_at_ms IS NOT NULL AND ${condition}`;
-  await sql.query(
-    `REPLACE INTO tombstones (project_id, id, revision)
-     SELECT ${PROJECT_ID_BY_TABLE[table]}, id, field_revisions ->> '${DELETION_FIELD}' ${rows}`,
+  await transaction.query(
+    `REPLACE INTO tombstones (project_id, id, table_name, revision)
+     SELECT ${PROJECT_ID_BY_TABLE[table]}, id, '${table}', field_revisions ->> '${DELETION_FIELD}'
+     ${rows}`,
     [parameter],
   );
-  await sql.query(`DELETE ${rows}`, [parameter]);
+  // Undoing a merge needs the rows that it deleted.
+  const projects = await transaction.query<{ id: string }>(
+    `UPDATE projects SET undoable_merge_key = NULL
+     WHERE undoable_merge_key IS NOT NULL AND id IN (SELECT ${PROJECT_ID_BY_TABLE[table]} ${rows})
+     RETURNING id`,
+    [parameter],
+  );
+  for (const { id } of projects) await publishRow(storage, transaction, PROJECT_MIRROR, id);
+  await transaction.query(`DELETE ${rows}`, [parameter]);
 }
 
 /** A project leaves no tombstones: without it, there is nothing to merge a file into. */
@@ -93,9 +98,9 @@ export function purgeItem(
       // A feature that was deleted on its own must stay deleted if a merge keeps its layer.
       const isInLayer = `layer_key = (
         SELECT key FROM layers WHERE layers.id = ? AND layers.deleted_at_ms IS NOT NULL)`;
-      await purgeRows(transaction, 'features', isInLayer, id);
+      await purgeRows(storage, transaction, 'features', isInLayer, id);
     }
-    await purgeRows(transaction, TABLE_BY_KIND[kind], 'id = ?', id);
+    await purgeRows(storage, transaction, TABLE_BY_KIND[kind], 'id = ?', id);
   });
 }
 
@@ -103,7 +108,7 @@ export function purgeItem(
 export function purgeDeletedItems(storage: Storage, projectId: string): Promise<void> {
   return purgeWithFiles(storage, async (transaction) => {
     for (const table of CHILD_TABLES) {
-      await purgeRows(transaction, table, `${PROJECT_ID_BY_TABLE[table]} = ?`, projectId);
+      await purgeRows(storage, transaction, table, `${PROJECT_ID_BY_TABLE[table]} = ?`, projectId);
     }
   });
 }
@@ -117,7 +122,7 @@ export function purgeExpiredItems(storage: Storage): Promise<void> {
   const cutoffMs = storage.clock.now() - RETENTION_MS;
   return purgeWithFiles(storage, async (transaction) => {
     for (const table of CHILD_TABLES) {
-      await purgeRows(transaction, table, 'deleted_at_ms <= ?', cutoffMs);
+      await purgeRows(storage, transaction, table, 'deleted_at_ms <= ?', cutoffMs);
     }
     await purgeProjects(storage, transaction, 'deleted_at_ms <= ?', [cutoffMs]);
   });

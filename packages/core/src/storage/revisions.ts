@@ -1,7 +1,10 @@
+import { DELETION_FIELD } from '../model/shared-row.ts';
 import type { Storage } from './context.ts';
 import type { Transaction } from './database.ts';
+import type { EntityStore } from './entity-store.ts';
 import { publishRow } from './mirror.ts';
 import { PROJECT_MIRROR } from './project-rows.ts';
+import { getAuthor } from './settings.ts';
 import { insertRow, queryOne, toAssignments, type Columns } from './sql.ts';
 
 /** One change to a project. Every row and field that it touches is stamped with `revision`. */
@@ -12,10 +15,17 @@ export interface Edit {
   /** `replicaId:counter`. */
   revision: string;
   timeMs: number;
+  author: string | null;
 }
 
-/** The key in `field_revisions` that records a deletion or a restoration. */
-export const DELETION_FIELD = 'isDeleted';
+/** Replica ids by project id, where they differ from the process's. */
+const renewedReplicaIds = new WeakMap<EntityStore, Map<string, string>>();
+
+/** A project that is recreated from a file may lack revisions that this process has given out. */
+export function renewReplicaId({ store, crypto }: Storage, projectId: string): void {
+  const replicaIds = renewedReplicaIds.get(store) ?? new Map<string, string>();
+  renewedReplicaIds.set(store, replicaIds.set(projectId, crypto.createUuid()));
+}
 
 /** Takes the project's next revision and marks the project as changed. */
 export async function beginEdit(
@@ -23,23 +33,27 @@ export async function beginEdit(
   transaction: Transaction,
   projectId: string,
 ): Promise<Edit> {
+  const replicaId = renewedReplicaIds.get(storage.store)?.get(projectId) ?? storage.replicaId;
   const { counter } = await queryOne<{ counter: number }>(
     transaction,
     `INSERT INTO project_versions (project_id, replica_id, counter) VALUES (?, ?, 1)
      ON CONFLICT DO UPDATE SET counter = counter + 1 RETURNING counter`,
-    [projectId, storage.replicaId],
+    [projectId, replicaId],
   );
   const timeMs = storage.clock.now();
-  await transaction.query('UPDATE projects SET updated_at_ms = ? WHERE id = ?', [
-    timeMs,
-    projectId,
-  ]);
+  await transaction.query(
+    `UPDATE projects
+     SET updated_at_ms = ?, unsent_change_count = unsent_change_count + 1, undoable_merge_key = NULL
+     WHERE id = ?`,
+    [timeMs, projectId],
+  );
   await publishRow(storage, transaction, PROJECT_MIRROR, projectId);
-  return { storage, transaction, projectId, revision: `${storage.replicaId}:${counter}`, timeMs };
+  const revision = `${replicaId}:${counter}`;
+  return { storage, transaction, projectId, revision, timeMs, author: getAuthor(storage) };
 }
 
 export async function insertVersionedRow(
-  { transaction, revision, timeMs }: Edit,
+  { transaction, revision, timeMs, author }: Edit,
   table: string,
   columns: Columns,
 ): Promise<void> {
@@ -47,6 +61,8 @@ export async function insertVersionedRow(
     created_revision: revision,
     created_at_ms: timeMs,
     updated_at_ms: timeMs,
+    created_by: author,
+    updated_by: author,
     ...columns,
   });
 }
@@ -60,10 +76,10 @@ export interface VersionedUpdate {
 }
 
 export async function updateVersionedRow(
-  { transaction, revision, timeMs }: Edit,
+  { transaction, revision, timeMs, author }: Edit,
   { table, id, columns, changedFields }: VersionedUpdate,
 ): Promise<void> {
-  const allColumns = { ...columns, updated_at_ms: timeMs };
+  const allColumns = { ...columns, updated_at_ms: timeMs, updated_by: author };
   const fieldRevisions = Object.fromEntries(changedFields.map((field) => [field, revision]));
   await queryOne(
     transaction,

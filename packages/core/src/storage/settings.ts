@@ -24,6 +24,11 @@ export function getSettings({ store }: Storage): Settings {
   return store.getValue(SETTINGS_VALUE) as Settings;
 }
 
+/** Returns the name that labels this device's changes, if the user gave one. */
+export function getAuthor(storage: Storage): string | null {
+  return getSettings(storage).authorName.trim() || null;
+}
+
 export function updateSettings(storage: Storage, changes: Partial<Settings>): Promise<void> {
   return storage.database.write(async (transaction) => {
     const settings = settingsSchema({ ...getSettings(storage), ...changes });

@@ -3,6 +3,7 @@ import { DIAGNOSTICS_TABLES } from './diagnostics.ts';
 /**
  * The columns of every row that travels between devices. A revision is `replicaId:counter`.
  * `field_revisions` holds one for each field that changed after creation, deletion included.
+ * Where devices wrote the same value independently, it holds their revisions, separated by spaces.
  */
 export const VERSIONED_COLUMNS = `
   key INTEGER PRIMARY KEY,
@@ -11,6 +12,8 @@ export const VERSIONED_COLUMNS = `
   field_revisions TEXT NOT NULL DEFAULT '{}',
   created_at_ms INTEGER NOT NULL,
   updated_at_ms INTEGER NOT NULL,
+  created_by TEXT,
+  updated_by TEXT,
   deleted_at_ms INTEGER`;
 
 export const PROJECT_TABLES = `
@@ -42,6 +45,12 @@ CREATE TABLE projects (
   map_id TEXT REFERENCES maps (id) ON DELETE SET NULL,
   active_layer_id TEXT,
   last_camera TEXT,
+  -- The base map that a project file named, while the catalog does not have it.
+  missing_map_name TEXT,
+  missing_map_size_bytes INTEGER,
+  sent_at_ms INTEGER,
+  unsent_change_count INTEGER NOT NULL DEFAULT 0,
+  undoable_merge_key INTEGER,
   -- A staged project belongs to an import that has not finished.
   is_staged INTEGER NOT NULL DEFAULT 0
 ) STRICT;
@@ -51,6 +60,8 @@ CREATE TABLE project_versions (
   project_id TEXT NOT NULL REFERENCES projects (id) ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
   replica_id TEXT NOT NULL,
   counter INTEGER NOT NULL,
+  -- The highest counter seen in a template, which holds forms but no data.
+  form_counter INTEGER NOT NULL DEFAULT 0,
   PRIMARY KEY (project_id, replica_id)
 ) STRICT, WITHOUT ROWID;
 
@@ -58,6 +69,7 @@ CREATE TABLE project_versions (
 CREATE TABLE tombstones (
   project_id TEXT NOT NULL REFERENCES projects (id) ON DELETE CASCADE,
   id TEXT NOT NULL,
+  table_name TEXT NOT NULL,
   revision TEXT NOT NULL,
   PRIMARY KEY (project_id, id)
 ) STRICT, WITHOUT ROWID;

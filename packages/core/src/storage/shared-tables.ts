@@ -1,0 +1,14 @@
+import type { SharedTable } from '../model/shared-row.ts';
+
+/** The project id of a row of each table, in SQL. */
+export const PROJECT_ID_BY_TABLE: Record<SharedTable, string> = {
+  projects: 'id',
+  layers: 'project_id',
+  features: '(SELECT project_id FROM layers WHERE layers.key = layer_key)',
+  attachments: `(
+    SELECT project_id FROM features JOIN layers ON layers.key = layer_key
+    WHERE features.id = feature_id)`,
+  tracks: 'project_id',
+  marks: 'project_id',
+  bookmarks: 'project_id',
+};
