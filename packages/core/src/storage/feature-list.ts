@@ -15,13 +15,18 @@ import { getValuePath } from './field-values.ts';
 import { selectLayerRow } from './layer-rows.ts';
 import { queryOne } from './sql.ts';
 
+/** The `fieldId` of a condition on the author, a value that every feature has beside its fields. */
+export const AUTHOR_FIELD_ID = 'author';
+
 export type ValueCondition =
   /** `value` is null for an empty field, and an id for a choice. */
   | { kind: 'equals'; fieldId: string; value: AttributeValue | null }
   /** For a text field. Ignores case, accents and punctuation. */
   | { kind: 'contains'; fieldId: string; text: string }
   /** For a number or date field. Both limits are inclusive, and null is no limit. */
-  | { kind: 'range'; fieldId: string; min: AttributeValue | null; max: AttributeValue | null };
+  | { kind: 'range'; fieldId: string; min: AttributeValue | null; max: AttributeValue | null }
+  /** Created or last updated by `author`, which is null for changes without a name. */
+  | { kind: 'author'; fieldId: typeof AUTHOR_FIELD_ID; author: string | null };
 
 /** Selects the features of a layer that meet every given condition. */
 export interface FeatureFilter {
@@ -54,6 +59,10 @@ function createBinder(): { parameters: SqlValue[]; bind: Bind } {
 type Bind = (value: SqlValue) => string;
 
 function buildValueCondition(condition: ValueCondition, bind: Bind): string {
+  if (condition.kind === 'author') {
+    const author = bind(condition.author);
+    return `(created_by IS ${author} OR updated_by IS ${author})`;
+  }
   const path = bind(getValuePath(condition.fieldId));
   const value = `attributes ->> ${path}`;
   switch (condition.kind) {

@@ -1,13 +1,17 @@
 import { setValueCondition } from '@offline-mapper/core/analysis/feature-query.ts';
 import type { Field } from '@offline-mapper/core/model/field.ts';
-import type { ValueCondition } from '@offline-mapper/core/storage/feature-list.ts';
+import { AUTHOR_FIELD_ID, type ValueCondition } from '@offline-mapper/core/storage/feature-list.ts';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useSheets } from '../../state/app-context.ts';
 import { Button } from '../../ui/Button.tsx';
+import { IconDisc } from '../../ui/IconDisc.tsx';
 import { Labeled } from '../../ui/Labeled.tsx';
+import { LinkRow } from '../../ui/LinkRow.tsx';
 import { OptionButtons } from '../../ui/OptionButtons.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
 import { STATUS_LABELS } from '../analysis/analysis-text.ts';
+import { AuthorSheet } from './AuthorSheet.tsx';
 import { FieldRows } from './FieldRows.tsx';
 import type { QueryProps } from './query-props.ts';
 import { RangeSheet } from './RangeSheet.tsx';
@@ -61,6 +65,15 @@ export function FilterSheet({ layer, query, onChange }: QueryProps): ReactNode {
     );
   }
 
+  function requestAuthor(): void {
+    showSheet(
+      <AuthorSheet
+        layer={layer}
+        onSelect={(author) => applyCondition({ kind: 'author', fieldId: AUTHOR_FIELD_ID, author })}
+      />,
+    );
+  }
+
   return (
     <Sheet title="Filter" subtitle={layer.name}>
       <Labeled label="Status">
@@ -72,6 +85,14 @@ export function FilterSheet({ layer, query, onChange }: QueryProps): ReactNode {
             hideSheet();
             onChange({ ...query, status: value === 'all' ? undefined : value });
           }}
+        />
+      </Labeled>
+      <Labeled label="Person">
+        <LinkRow
+          isFlush
+          title="Added or last changed by"
+          leading={<IconDisc icon={UserRound} size={40} />}
+          onPress={requestAuthor}
         />
       </Labeled>
       <Labeled label="Value of a field">

@@ -35,7 +35,10 @@ export function describeSort(sort: FeatureSort): string {
   return sort.by === 'updated' ? `Edited · ${direction}` : direction;
 }
 
-function describeExpectedValue(field: Field, condition: ValueCondition): string {
+function describeExpectedValue(
+  field: Field,
+  condition: Exclude<ValueCondition, { kind: 'author' }>,
+): string {
   switch (condition.kind) {
     case 'equals':
       return condition.value === null ? 'No value' : formatFieldValue(field, condition.value);
@@ -51,8 +54,13 @@ function describeExpectedValue(field: Field, condition: ValueCondition): string 
   }
 }
 
-/** Returns "Crop: Wheat" or "Height: 9 to 12". */
+export function describeAuthor(author: string | null): string {
+  return author ?? 'No name';
+}
+
+/** Returns "Crop: Wheat", "Height: 9 to 12" or "Person: Crew B". */
 export function describeValueCondition(layer: Layer, condition: ValueCondition): string {
+  if (condition.kind === 'author') return `Person: ${describeAuthor(condition.author)}`;
   const field = layer.fields.find(({ id }) => id === condition.fieldId);
   return field ? `${field.label}: ${describeExpectedValue(field, condition)}` : 'Deleted field';
 }

@@ -1,13 +1,15 @@
 import type { Position } from '@offline-mapper/core/geo/types.ts';
 import type { Settings } from '@offline-mapper/core/model/settings.ts';
 import { updateSettings } from '@offline-mapper/core/storage/settings.ts';
+import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useFormatter } from '../../hooks/use-formatter.ts';
 import { useSettings } from '../../hooks/use-settings.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
-import { useStorage, useToasts } from '../../state/app-context.ts';
+import { useSheets, useStorage, useToasts } from '../../state/app-context.ts';
 import { formatNumber } from '../../text/numbers.ts';
 import { createFormatter, joinQuantity } from '../../text/quantities.ts';
+import { IconDisc } from '../../ui/IconDisc.tsx';
 import { Labeled } from '../../ui/Labeled.tsx';
 import { LinkRow } from '../../ui/LinkRow.tsx';
 import { OptionButtons } from '../../ui/OptionButtons.tsx';
@@ -16,6 +18,7 @@ import { RadioRow } from '../../ui/RadioRow.tsx';
 import { RowGroup } from '../../ui/RowGroup.tsx';
 import { StepperRow } from '../../ui/StepperRow.tsx';
 import { SwitchRow } from '../../ui/Switch.tsx';
+import { AuthorNameSheet } from './AuthorNameSheet.tsx';
 import { StorageUsageCard } from './StorageUsageCard.tsx';
 
 const COORDINATE_OPTIONS = [
@@ -46,6 +49,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
   const storage = useStorage();
   const settings = useSettings();
   const formatter = useFormatter();
+  const { showSheet } = useSheets();
   const { showError } = useToasts();
 
   function changeSettings(changes: Partial<Settings>): void {
@@ -55,6 +59,17 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
   return (
     <Page kind="detail" title="Settings">
       <PageScrollView>
+        <Labeled label="Your name">
+          <RowGroup>
+            <LinkRow
+              title={settings.authorName || 'Add your name'}
+              subtitle="Shows colleagues what you added or changed"
+              leading={<IconDisc icon={UserRound} />}
+              onPress={() => showSheet(<AuthorNameSheet />)}
+            />
+          </RowGroup>
+        </Labeled>
+
         <Labeled label="Units">
           <OptionButtons
             label="Units"
@@ -124,7 +139,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
         <RowGroup>
           <SwitchRow
             title="Send diagnostics"
-            subtitle="Crashes and errors, never your maps, positions or what you type"
+            subtitle="Crashes and errors, never your name, maps, positions or what you type"
             isOn={settings.diagnosticsEnabled}
             onChange={(diagnosticsEnabled) => changeSettings({ diagnosticsEnabled })}
           />

@@ -11,7 +11,6 @@ import { formatFieldValue } from '../../../fields/field-text.ts';
 import { useEntity } from '../../../hooks/use-entities.ts';
 import { useFormatter } from '../../../hooks/use-formatter.ts';
 import { useCopyCoordinates } from '../../../sharing/use-copy-coordinates.ts';
-import { formatDateTime } from '../../../text/dates.ts';
 import { listMeasurements } from '../../../text/measurements.ts';
 import { joinQuantity } from '../../../text/quantities.ts';
 import { DetailRow } from '../../../ui/DetailRow.tsx';
@@ -20,6 +19,7 @@ import { Divider } from '../../../ui/RowGroup.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { SIZE, SPACE } from '../../../ui/tokens.ts';
 import { Touchable } from '../../../ui/Touchable.tsx';
+import { HistoryRows } from './HistoryRows.tsx';
 import { ReadOnlyBadge } from './ReadOnlyBadge.tsx';
 import { StatusBadge } from './StatusBadge.tsx';
 
@@ -107,7 +107,7 @@ export function FeatureDetails({ feature, layer, position }: FeatureDetailsProps
       {map ? (
         <DetailRow label="From the map" value={map.name} isLast />
       ) : (
-        <DetailRow label="Added" value={formatDateTime(feature.createdAtMs)} isLast />
+        <HistoryRows key={feature.id} feature={feature} />
       )}
     </View>
   );
