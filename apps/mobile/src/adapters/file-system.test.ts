@@ -3,6 +3,7 @@ import { File, FileMode } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { fileSystem } from './file-system.ts';
 
+jest.mock('./device-support.ts', () => ({ getDeviceSupport: () => ({ flushToDisk() {} }) }));
 jest.mock('react-native-quick-crypto', () => jest.requireActual('node:crypto'));
 
 const DIRECTORY = '/mock/document/test';

@@ -3,6 +3,7 @@ import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-sys
 import { Platform } from 'react-native';
 import { crypto } from './crypto.ts';
 import { toFileUri, toPath } from './file-uri.ts';
+import { moveFile } from './move-file.ts';
 
 function createReader(handle: FileHandle): FileReader {
   return {
@@ -93,9 +94,7 @@ export const fileSystem: FileSystem = {
     return { write: (bytes) => handle.writeBytes(bytes), close: async () => handle.close() };
   },
 
-  async move(sourcePath, destinationPath) {
-    await new File(toFileUri(sourcePath)).move(new File(toFileUri(destinationPath)));
-  },
+  move: moveFile,
 
   delete: async (path) => deleteEntry(toFileUri(path)),
 

@@ -1,36 +1,66 @@
-import { watchHeadingAsync, type LocationSubscription } from 'expo-location';
+import { watchHeadingAsync } from 'expo-location';
 import { Dimensions, Platform } from 'react-native';
 import type { HeadingService } from '../services/location.ts';
+import type { Unsubscribe } from '../services/subscription.ts';
+import { getDeviceSupport } from './device-support.ts';
+import { startRestartingWatch } from './restarting-watch.ts';
 
 type HeadingListener = (headingDeg: number | null) => void;
 
-function normalizeHeading(trueHeadingDeg: number): number | null {
+function isHeadingKnown(trueHeadingDeg: number): boolean {
   // Android marks "unknown" with exactly -1. It adds the declination without wrapping, so its other
   // negative values are valid.
-  const isUnknown = Platform.OS === 'android' ? trueHeadingDeg === -1 : trueHeadingDeg < 0;
-  return isUnknown ? null : (trueHeadingDeg + 360) % 360;
+  return Platform.OS === 'android' ? trueHeadingDeg !== -1 : trueHeadingDeg >= 0;
 }
 
 /**
- * Both systems report where the top edge of the upright device points. On a turned screen that is
- * 90° from where the user faces, to a side that React Native does not report.
+ * Both systems report the direction of the device's top edge in its natural orientation, which on
+ * many tablets is landscape. Adding the screen's rotation gives the direction that the user faces.
  */
-function isScreenUpright(): boolean {
-  const { width, height } = Dimensions.get('screen');
-  return height >= width;
+async function watchScreenHeading(onHeading: HeadingListener): Promise<Unsubscribe> {
+  let deviceHeadingDeg: number | null = null;
+  let isStopped = false;
+
+  // The rotation is read each time, because a half turn changes no dimensions and has no event.
+  async function reportHeading(): Promise<void> {
+    const rotationDeg = await getDeviceSupport().getScreenRotationDeg();
+    if (isStopped) return;
+    onHeading(deviceHeadingDeg === null ? null : (deviceHeadingDeg + rotationDeg + 360) % 360);
+  }
+
+  function setDeviceHeading(headingDeg: number | null): void {
+    deviceHeadingDeg = headingDeg;
+    void reportHeading();
+  }
+
+  const stopCompass = await startRestartingWatch((onError) =>
+    watchHeadingAsync(
+      ({ trueHeading }) => setDeviceHeading(isHeadingKnown(trueHeading) ? trueHeading : null),
+      () => {
+        setDeviceHeading(null);
+        onError();
+      },
+    ),
+  );
+  // The screen turns after the device has come to rest, when the compass has nothing to report.
+  const dimensionsSubscription = Dimensions.addEventListener('change', () => void reportHeading());
+
+  return () => {
+    isStopped = true;
+    dimensionsSubscription.remove();
+    stopCompass();
+  };
 }
 
 /** Android serves only the newest heading watch, so all listeners share one. */
 export function createHeadingService(): HeadingService {
   const watchers = new Set<{ onHeading: HeadingListener }>();
-  let sharedWatch: Promise<LocationSubscription> | null = null;
+  let sharedWatch: Promise<Unsubscribe> | null = null;
   let lastHeadingDeg: number | null = null;
 
-  function startWatch(): Promise<LocationSubscription> {
-    return watchHeadingAsync(({ trueHeading }) => {
-      lastHeadingDeg = isScreenUpright() ? normalizeHeading(trueHeading) : null;
-      for (const { onHeading } of watchers) onHeading(lastHeadingDeg);
-    });
+  function notifyWatchers(headingDeg: number | null): void {
+    lastHeadingDeg = headingDeg;
+    for (const { onHeading } of watchers) onHeading(headingDeg);
   }
 
   return {
@@ -41,11 +71,11 @@ export function createHeadingService(): HeadingService {
       if (lastHeadingDeg !== null) onHeading(lastHeadingDeg);
 
       try {
-        sharedWatch ??= startWatch();
-        const subscription = await sharedWatch;
+        sharedWatch ??= watchScreenHeading(notifyWatchers);
+        const stopWatch = await sharedWatch;
         return () => {
           if (!watchers.delete(watcher) || watchers.size > 0) return;
-          subscription.remove();
+          stopWatch();
           sharedWatch = null;
           lastHeadingDeg = null;
         };

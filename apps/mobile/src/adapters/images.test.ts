@@ -3,6 +3,7 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import { createVideoPlayer } from 'expo-video';
 import { images, VIDEO_LOAD_TIMEOUT_MS } from './images.ts';
 
+jest.mock('./device-support.ts', () => ({ getDeviceSupport: () => ({ flushToDisk() {} }) }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },

@@ -1,8 +1,8 @@
-import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { createVideoPlayer, type VideoPlayer, type VideoThumbnail } from 'expo-video';
 import type { ImageService } from '../services/media.ts';
-import { toFileUri } from './file-uri.ts';
+import { toFileUri, toPath } from './file-uri.ts';
+import { moveFile } from './move-file.ts';
 
 const JPEG_QUALITY = 0.8;
 
@@ -51,7 +51,7 @@ async function writeJpeg(
     const { uri } = await image
       .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
       .finally(() => image.release());
-    await new File(uri).move(new File(toFileUri(outputPath)), { overwrite: true });
+    await moveFile(toPath(uri), outputPath, { overwrite: true });
   } finally {
     context.release();
   }

@@ -2,6 +2,7 @@ import * as Location from 'expo-location';
 import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import { createNativeLocation } from '../../testing/native-location.ts';
 import { createLocationService } from './location.ts';
+import { RESTART_DELAY_MS } from './restarting-watch.ts';
 
 jest.mock('expo-location');
 
@@ -83,6 +84,18 @@ describe('watchFixes', () => {
     Location.watchPositionAsync.mock.lastCall[1](createNativeLocation());
 
     expect(onFix.mock.lastCall[0].altitude.reference).toBe(IS_ANDROID ? 'ellipsoid' : 'seaLevel');
+  });
+
+  test('starts again after an error has ended the watch', async () => {
+    jest.useFakeTimers();
+    Location.watchPositionAsync.mockResolvedValue({ remove() {} });
+    await createLocationService().watchFixes(jest.fn());
+
+    Location.watchPositionAsync.mock.lastCall[2]('Cannot obtain current location');
+    jest.advanceTimersByTime(RESTART_DELAY_MS);
+    jest.useRealTimers();
+
+    expect(Location.watchPositionAsync).toHaveBeenCalledTimes(2);
   });
 
   test('removes the watch when unsubscribed', async () => {

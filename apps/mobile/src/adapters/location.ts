@@ -2,6 +2,7 @@ import * as Location from 'expo-location';
 import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import type { LocationAccess, LocationService } from '../services/location.ts';
 import { toFix } from './location-fix.ts';
+import { startRestartingWatch } from './restarting-watch.ts';
 
 /** The system stores this name with the registration, so it must not change between releases. */
 export const LOCATION_TASK_NAME = 'track-recording';
@@ -63,17 +64,19 @@ export function createLocationService(): LocationService {
         : Linking.openSettings();
     },
 
-    async watchFixes(onFix) {
+    watchFixes(onFix) {
       const altitudeReference = Platform.OS === 'ios' ? 'seaLevel' : 'ellipsoid';
-      const subscription = await Location.watchPositionAsync(
-        // Android's dialog asks for network location, and declining it would fail the watch.
-        { ...UPDATE_OPTIONS, mayShowUserSettingsDialog: false },
-        (location) => {
-          const fix = toFix(location, altitudeReference);
-          if (fix !== null) onFix(fix);
-        },
+      return startRestartingWatch((onError) =>
+        Location.watchPositionAsync(
+          // Android's dialog asks for network location, and declining it would fail the watch.
+          { ...UPDATE_OPTIONS, mayShowUserSettingsDialog: false },
+          (location) => {
+            const fix = toFix(location, altitudeReference);
+            if (fix !== null) onFix(fix);
+          },
+          onError,
+        ),
       );
-      return () => subscription.remove();
     },
 
     async startBackgroundUpdates({ notificationTitle, notificationBody }) {

@@ -21,14 +21,17 @@ export interface LocalFile {
 }
 
 export interface SharingService {
-  /** Shows the share sheet for a file in the cache directory. Resolves to false when dismissed. */
+  /**
+   * Shows the share sheet for a file in the cache directory. Resolves to false when dismissed, and
+   * on Android also when the receiving app returns no result.
+   */
   shareFile(file: LocalFile): Promise<boolean>;
   /**
    * Copies a file to where the user chooses in the system's dialog. Resolves to false when the user
    * cancels. Replaces no file without asking, and leaves none when it rejects.
    */
   saveFile(file: LocalFile): Promise<boolean>;
-  /** Shows the share sheet for plain text. Resolves to false when dismissed. */
+  /** Shows the share sheet for plain text. Resolves as `shareFile` does. */
   shareText(text: string): Promise<boolean>;
   /** Opens a file in the cache directory in a viewer. Resolves to false when there is none. */
   openFile(file: LocalFile): Promise<boolean>;

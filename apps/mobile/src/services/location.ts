@@ -38,7 +38,7 @@ export interface LocationService {
 
 export interface HeadingService {
   /**
-   * Reports the direction of the device's top edge in [0, 360) degrees from true north, or null
+   * Reports the direction of the screen's top edge in [0, 360) degrees from true north, or null
    * while it is unknown. Never reports on a device without a compass.
    */
   watchHeading(onHeading: (headingDeg: number | null) => void): Promise<Unsubscribe>;

@@ -1,14 +1,17 @@
 import { Asset } from 'expo-asset';
 import { Directory, File } from 'expo-file-system';
 import { readFileSync } from 'node:fs';
+import { getDeviceSupport } from '../device-support.ts';
 import { getGlyphsUrl, installGlyphs } from './glyphs.ts';
 
 jest.mock('../../../assets/glyphs.zip', () => 1);
+jest.mock('../device-support.ts');
 jest.mock('expo-asset', () => ({ Asset: { fromModule: jest.fn() } }));
 
 const ARCHIVE_URI = 'file:///mock/cache/glyphs.zip';
 const rootDirectory = new Directory('file:///mock/document/glyphs');
 const downloadAsync = jest.fn(async () => ({ localUri: ARCHIVE_URI }));
+const flushToDisk = jest.fn();
 
 function bundleArchive(hash) {
   Asset.fromModule.mockReturnValue({ hash, downloadAsync });
@@ -29,6 +32,7 @@ beforeAll(() => {
 beforeEach(() => {
   jest.restoreAllMocks();
   downloadAsync.mockClear();
+  getDeviceSupport.mockReturnValue({ flushToDisk: flushToDisk.mockClear() });
   if (rootDirectory.exists) rootDirectory.delete();
   bundleArchive('first');
 });
@@ -41,6 +45,14 @@ test('installs every range of the bundled archive', async () => {
   await installGlyphs();
 
   expect(countInstalledRanges()).toBe(256);
+});
+
+test('flushes the ranges while they are still staged', async () => {
+  await installGlyphs();
+
+  expect(flushToDisk).toHaveBeenCalledWith(
+    '/mock/document/glyphs/staging/Inter-SemiBold/0-255.pbf',
+  );
 });
 
 test('extracts once for concurrent and later calls', async () => {

@@ -3,6 +3,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { unzipSync } from 'fflate';
 import glyphArchiveId from '../../../assets/glyphs.zip';
 import { MAP_FONT_STACK } from '../../services/map-view.ts';
+import { getDeviceSupport } from '../device-support.ts';
+import { toPath } from '../file-uri.ts';
 
 // Not in the cache, from which the system evicts single files. One missing range blanks every label
 // in its tile.
@@ -35,7 +37,10 @@ async function extractArchive(): Promise<void> {
   for (const [name, bytes] of rangeFiles) {
     const file = new File(fontDirectory, name);
     file.create();
-    if (bytes.length > 0) await file.write(bytes);
+    if (bytes.length === 0) continue;
+    await file.write(bytes);
+    // A range that a power cut has emptied would be valid, and so never be installed again.
+    await getDeviceSupport().flushToDisk(toPath(file.uri));
   }
   // The install directory appears in one step, so its existence proves that it is complete.
   stagingDirectory.rename(getInstallDirectory().name);
