@@ -39,15 +39,24 @@ export async function trackCameraOutput<Result>(
   }
 }
 
+/** Returns the files that appeared after a camera that never returned was opened. */
+async function listUnclaimedFiles(): Promise<File[]> {
+  if (!getNoteFile().exists) return [];
+  const olderNames: string[] = JSON.parse(await getNoteFile().text());
+  return listPickerFiles().filter(({ name }) => !olderNames.includes(name));
+}
+
+/** Renames the camera's file, which the picker deletes when a reload cancels its call. */
+export async function preserveUnclaimedOutput(): Promise<void> {
+  for (const file of await listUnclaimedFiles()) file.rename(`recovered-${file.name}`);
+}
+
 /** Returns, once, what a camera that never returned has written. A cancelled one leaves 0 bytes. */
 export async function takeUnclaimedOutput(): Promise<VisualMedia[]> {
-  if (!getNoteFile().exists) return [];
-  const noteText = await getNoteFile().text();
-  deleteNote();
-  const olderNames: string[] = JSON.parse(noteText);
-  return listPickerFiles().flatMap(({ uri, name, extension, size }) => {
+  const files = await listUnclaimedFiles().finally(deleteNote);
+  return files.flatMap(({ uri, name, extension, size }) => {
     const media = MEDIA_BY_EXTENSION[extension];
-    if (media === undefined || size === 0 || olderNames.includes(name)) return [];
+    if (media === undefined || size === 0) return [];
     return { ...media, uri, name, sizeBytes: size, durationS: null };
   });
 }

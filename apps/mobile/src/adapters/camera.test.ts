@@ -5,6 +5,11 @@ import { PICKER_DIRECTORY_NAME } from './camera-output.ts';
 import { camera } from './camera.ts';
 
 jest.mock('expo-image-picker');
+// The killed process that these tests simulate has no pending calls left.
+jest.mock('./picker-calls.ts', () => ({
+  trackPickerCall: (openPicker) => openPicker(),
+  reloadIfPickerIsBlocked() {},
+}));
 
 const URI = 'file:///mock/cache/1f2e.jpg';
 const CANCELLED = { canceled: true, assets: null };

@@ -3,6 +3,7 @@ import * as ImagePicker from 'expo-image-picker';
 import type { CameraService, VisualMedia, VisualMediaKind } from '../services/media.ts';
 import { takeUnclaimedOutput, trackCameraOutput } from './camera-output.ts';
 import { createPermission } from './permission.ts';
+import { reloadIfPickerIsBlocked, trackPickerCall } from './picker-calls.ts';
 
 function getPickerOptions(kind: VisualMediaKind): ImagePicker.ImagePickerOptions {
   // Below a quality of 1 Android decodes and re-encodes the whole photo in memory.
@@ -35,23 +36,24 @@ export const camera: CameraService = {
 
   async capture(kind) {
     const result = await trackCameraOutput(() =>
-      ImagePicker.launchCameraAsync(getPickerOptions(kind)),
+      trackPickerCall(() => ImagePicker.launchCameraAsync(getPickerOptions(kind))),
     );
     return getMedia(result)[0] ?? null;
   },
 
   async pickFromLibrary(kind) {
-    const result = await ImagePicker.launchImageLibraryAsync({
+    const options = {
       ...getPickerOptions(kind),
       allowsMultipleSelection: true,
       // Makes iOS convert HEIC, which few of the programs that receive an export can open.
       preferredAssetRepresentationMode:
         ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
-    });
-    return getMedia(result);
+    };
+    return getMedia(await trackPickerCall(() => ImagePicker.launchImageLibraryAsync(options)));
   },
 
   async takePendingResults() {
+    await reloadIfPickerIsBlocked();
     const result = await ImagePicker.getPendingResultAsync();
     const unclaimedMedia = await takeUnclaimedOutput();
     if (result === null) return unclaimedMedia;

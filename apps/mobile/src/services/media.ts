@@ -21,7 +21,10 @@ export interface CameraService {
   capture(kind: VisualMediaKind): Promise<VisualMedia | null>;
   /** Opens the system photo library. Resolves to an empty array when the user cancels. */
   pickFromLibrary(kind: VisualMediaKind): Promise<VisualMedia[]>;
-  /** Returns, once, the results that arrived after Android destroyed the app behind the camera. */
+  /**
+   * Returns, once, the results that arrived after Android destroyed the app behind the camera. Call
+   * it only when the UI mounts: it reloads the app if an earlier UI's picker never answered.
+   */
   takePendingResults(): Promise<VisualMedia[]>;
 }
 
