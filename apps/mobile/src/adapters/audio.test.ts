@@ -82,21 +82,27 @@ test('stays in the recording mode when a player opens during a recording', async
 
 test('returns to the playback mode after a recording', async () => {
   startVoiceRecorder.mockResolvedValue({ result: Promise.resolve({}), stop() {} });
-  const service = createAudioService();
-  const recorder = await service.startRecording(REQUEST);
-  await recorder.result;
 
-  await createPlayer(service);
+  const recorder = await createAudioService().startRecording(REQUEST);
+  await recorder.result;
 
   expect(ExpoAudio.setAudioModeAsync).toHaveBeenLastCalledWith(PLAYBACK_MODE);
 });
 
 test('returns to the playback mode after a recording fails to start', async () => {
   startVoiceRecorder.mockRejectedValue(new Error('permission denied'));
-  const service = createAudioService();
-  await expect(service.startRecording(REQUEST)).rejects.toThrow('permission denied');
 
-  await createPlayer(service);
+  await expect(createAudioService().startRecording(REQUEST)).rejects.toThrow('permission denied');
 
   expect(ExpoAudio.setAudioModeAsync).toHaveBeenLastCalledWith(PLAYBACK_MODE);
+});
+
+test('keeps the recording when the playback mode is refused', async () => {
+  jest.spyOn(console, 'warn').mockReturnValue();
+  ExpoAudio.setAudioModeAsync.mockResolvedValueOnce().mockRejectedValueOnce(new Error('in a call'));
+  startVoiceRecorder.mockResolvedValue({ result: Promise.resolve({ durationS: 3 }), stop() {} });
+
+  const recorder = await createAudioService().startRecording(REQUEST);
+
+  expect(await recorder.result).toEqual({ durationS: 3 });
 });

@@ -48,6 +48,17 @@ function openPlayer(path: string, onStatus: (status: PlaybackStatus) => void): A
 export function createAudioService(): AudioService {
   let isRecording = false;
 
+  /** In the recording mode iOS keeps Bluetooth headphones at telephone quality. */
+  async function leaveRecordingMode(): Promise<void> {
+    isRecording = false;
+    try {
+      await setAudioMode(false);
+    } catch (error) {
+      // The recording's own outcome matters more, and the next player sets the mode again.
+      console.warn('setAudioModeAsync failed', error);
+    }
+  }
+
   return {
     microphonePermission: createPermission(
       getRecordingPermissionsAsync,
@@ -59,14 +70,9 @@ export function createAudioService(): AudioService {
       try {
         await setAudioMode(true);
         const { result, stop } = await startVoiceRecorder(request);
-        return {
-          result: result.finally(() => {
-            isRecording = false;
-          }),
-          stop,
-        };
+        return { result: result.finally(leaveRecordingMode), stop };
       } catch (error) {
-        isRecording = false;
+        await leaveRecordingMode();
         throw error;
       }
     },

@@ -26,7 +26,10 @@ function mockNativeRecorder() {
     record: jest.fn(),
     getStatus: jest.fn(),
     addListener: jest.fn(() => ({ remove() {} })),
-    stop: jest.fn(() => new File(URI).write(new Uint8Array(8))),
+    stop: jest.fn(async () => {
+      await new File(URI).write(new Uint8Array(8));
+      native.addListener.mock.lastCall[1]({ isFinished: true, hasError: false });
+    }),
     release: jest.fn(),
   };
   AudioModule.AudioRecorder.mockImplementation(() => native);
@@ -130,6 +133,19 @@ test('rejects when the encoder fails', async () => {
   emitStatus({ isFinished: true, hasError: true, error: 'The media server has crashed' });
 
   await expect(recorder.result).rejects.toThrow('media server');
+});
+
+test('rejects when Android reports a failure after the stop has resolved', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const { emitStatus, recorder, native } = await startRecording();
+  native.stop.mockResolvedValue();
+  recorder.stop();
+  await jest.advanceTimersByTimeAsync(0);
+  platform.restore();
+
+  emitStatus({ isFinished: true, hasError: true, error: 'stop failed.' });
+
+  await expect(recorder.result).rejects.toThrow('stop failed.');
 });
 
 test('releases the recorder, the screen and its timer at the end', async () => {

@@ -49,9 +49,13 @@ function monitorRecording(recorder: AudioRecorder, request: RecordingRequest): V
   }
 
   const pollTimer = setInterval(pollStatus, POLL_INTERVAL_MS);
+  let reportFinish = (): void => {};
+  const finishReport = new Promise<void>((resolve) => {
+    reportFinish = resolve;
+  });
   const statusSubscription = recorder.addListener('recordingStatusUpdate', (status) => {
     if (status.hasError) failureMessage = status.error ?? 'unknown error';
-    if (status.isFinished) stop();
+    if (status.isFinished) reportFinish();
   });
   // The system pauses the recorder in the background, where it may end the process and leave a
   // file that cannot be played. So leaving the app stops the recording, and the screen stays on.
@@ -61,12 +65,14 @@ function monitorRecording(recorder: AudioRecorder, request: RecordingRequest): V
   const allowScreenSleep = device.keepScreenAwake();
 
   async function finishRecording(): Promise<VoiceRecording> {
-    await stopRequest;
+    await Promise.race([stopRequest, finishReport]);
     clearInterval(pollTimer);
     unwatchForeground();
     allowScreenSleep();
     try {
       await recorder.stop();
+      // On Android `stop` resolves even when the file is unplayable, and a later event says so.
+      if (Platform.OS === 'android') await finishReport;
     } finally {
       statusSubscription.remove();
       recorder.release();
