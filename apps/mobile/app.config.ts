@@ -30,7 +30,6 @@ const config: ExpoConfig = {
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: '#14191F',
     },
-    // WRITE_EXTERNAL_STORAGE stays: expo-image-picker requires it for the camera up to Android 9.
     blockedPermissions: [
       'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -48,6 +47,7 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
+    './plugins/with-minimal-permissions.ts',
     '@maplibre/maplibre-react-native',
     'react-native-quick-crypto',
     ['expo-audio', { microphonePermission: MICROPHONE_USAGE, enableBackgroundPlayback: false }],
@@ -85,6 +85,7 @@ const config: ExpoConfig = {
       },
     ],
     './plugins/with-file-types.ts',
+    './plugins/with-left-to-right-layout.ts',
     ['./plugins/with-on-device-data.ts', { isNetworkAllowed: hasAndroidToken }],
     ...(hasAndroidToken ? ['./plugins/with-diagnostics.ts'] : []),
   ],

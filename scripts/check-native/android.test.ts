@@ -11,7 +11,8 @@ function createProject({
   hasToken = false,
   buildScript = '',
   permissions = Object.keys(PERMISSION_REASONS),
-  attributes = { 'android:allowBackup': 'false' },
+  maxSdkVersion = '28',
+  attributes = {},
   service = createElement(LOCATION_SERVICE, { 'android:foregroundServiceType': 'location' }),
   otherManifests = [],
   dataExtractionRules = { 'cloud-backup': EXCLUDE_FILES, 'device-transfer': EXCLUDE_FILES },
@@ -20,8 +21,15 @@ function createProject({
     hasToken,
     buildScript,
     appManifest: {
-      'uses-permission': permissions.map((name) => createElement(name)),
-      application: [{ $: attributes }],
+      'uses-permission': permissions.map((name) =>
+        createElement(
+          name,
+          name.endsWith('STORAGE') ? { 'android:maxSdkVersion': maxSdkVersion } : {},
+        ),
+      ),
+      application: [
+        { $: { 'android:allowBackup': 'false', 'android:supportsRtl': 'false', ...attributes } },
+      ],
     },
     mergedManifests: [{ application: [{ service: [service] }] }, ...otherManifests],
     dataExtractionRules,
@@ -66,6 +74,20 @@ test("accepts a library's permission that is blocked", () => {
   const otherManifests = [declarePermission(name), removePermission(name)];
 
   expect(checkAndroidProject(createProject({ otherManifests }))).toEqual([]);
+});
+
+test('reports a storage permission that applies after Android 9', () => {
+  expect(checkAndroidProject(createProject({ maxSdkVersion: '32' }))).toEqual([
+    'WRITE_EXTERNAL_STORAGE must have android:maxSdkVersion "28", received 32',
+  ]);
+});
+
+test('reports a layout that mirrors in right-to-left languages', () => {
+  const attributes = { 'android:supportsRtl': 'true' };
+
+  expect(checkAndroidProject(createProject({ attributes }))).toEqual([
+    'android:supportsRtl must be "false", received true',
+  ]);
 });
 
 test.each([

@@ -75,6 +75,23 @@ function checkPermissions(manifests: Manifest[], hasToken: boolean): string[] {
   ];
 }
 
+/** The app's own declaration replaces the limits that libraries declare. */
+function checkStoragePermissionLimit(appManifest: Manifest): string[] {
+  const maxSdkVersion = appManifest['uses-permission']?.find(
+    ({ $ }) => $?.['android:name'] === 'android.permission.WRITE_EXTERNAL_STORAGE',
+  )?.$?.['android:maxSdkVersion'];
+  return maxSdkVersion === '28'
+    ? []
+    : [`WRITE_EXTERNAL_STORAGE must have android:maxSdkVersion "28", received ${maxSdkVersion}`];
+}
+
+function checkLayoutDirection(appManifest: Manifest): string[] {
+  const supportsRtl = appManifest.application?.[0]?.$?.['android:supportsRtl'];
+  return supportsRtl === 'false'
+    ? []
+    : [`android:supportsRtl must be "false", received ${supportsRtl}`];
+}
+
 function checkLocationService(manifests: Manifest[]): string[] {
   const services = manifests
     .flatMap((manifest) => manifest.application?.[0]?.service ?? [])
@@ -116,6 +133,8 @@ export function checkAndroidProject(project: AndroidProject): string[] {
   const manifests = [project.appManifest, ...project.mergedManifests];
   return [
     ...checkPermissions(manifests, project.hasToken),
+    ...checkStoragePermissionLimit(project.appManifest),
+    ...checkLayoutDirection(project.appManifest),
     ...checkInstrumentation(project),
     ...checkLocationService(manifests),
     ...checkBackup(project),

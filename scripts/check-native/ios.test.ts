@@ -17,8 +17,14 @@ test.each([
     { NSMotionUsageDescription: 'Allow $(PRODUCT_NAME) to detect your motion' },
     "Info.plist has a library's default text for NSMotionUsageDescription",
   ],
-  [{ UIBackgroundModes: ['fetch'] }, 'Info.plist lacks "location" in UIBackgroundModes'],
-  [{ UIBackgroundModes: undefined }, 'Info.plist lacks "location" in UIBackgroundModes'],
+  [
+    { UIBackgroundModes: ['fetch', 'location'] },
+    'UIBackgroundModes must be only "location", received fetch,location',
+  ],
+  [
+    { UIBackgroundModes: undefined },
+    'UIBackgroundModes must be only "location", received undefined',
+  ],
   [
     { MLNTileServerBaseURL: undefined },
     'MLNTileServerBaseURL must be a file: URL, received undefined',

@@ -24,8 +24,8 @@ export function checkInfoPlist(infoPlist: InfoPlist): string[] {
   }
 
   const { UIBackgroundModes: backgroundModes, MLNTileServerBaseURL: tileServerUrl } = infoPlist;
-  if (!Array.isArray(backgroundModes) || !backgroundModes.includes('location')) {
-    problems.push('Info.plist lacks "location" in UIBackgroundModes');
+  if (String(backgroundModes) !== 'location') {
+    problems.push(`UIBackgroundModes must be only "location", received ${backgroundModes}`);
   }
   if (typeof tileServerUrl !== 'string' || !tileServerUrl.startsWith('file:')) {
     problems.push(`MLNTileServerBaseURL must be a file: URL, received ${tileServerUrl}`);
