@@ -13,8 +13,13 @@ import { ShapeOverlay, type ThumbnailShape } from './ShapeOverlay.tsx';
 import { TileMosaic } from './TileMosaic.tsx';
 
 const NO_SHAPES: readonly ThumbnailShape[] = [];
-const SHAPE_PADDING = { top: 10, right: 10, bottom: 10, left: 10 };
-const MAX_SHAPE_ZOOM = 16;
+
+const SHAPE_FITS = {
+  overview: { padding: { top: 10, right: 10, bottom: 10, left: 10 }, maxZoom: 16 },
+  detail: { padding: { top: 22, right: 22, bottom: 22, left: 22 }, maxZoom: 18 },
+};
+
+type ShapeFit = keyof typeof SHAPE_FITS;
 
 /** Crops the map's rim, which is often transparent or a margin. */
 const MAP_CROP_ZOOM = 0.25;
@@ -23,11 +28,12 @@ function findCamera(
   map: BaseMap | undefined,
   shapes: readonly ThumbnailShape[],
   size: Size,
+  fit: ShapeFit,
 ): Camera | null {
   const bounds = unionBounds(
     shapes.map(({ geometry }) => calculateBounds(listPositions(geometry))),
   );
-  if (bounds) return fitCamera(bounds, { size, padding: SHAPE_PADDING, maxZoom: MAX_SHAPE_ZOOM });
+  if (bounds) return fitCamera(bounds, { size, ...SHAPE_FITS[fit] });
   if (map === undefined) return null;
   const camera = fitCameraToMap(map, { size, mode: 'cover' });
   return { ...camera, zoom: camera.zoom + MAP_CROP_ZOOM };
@@ -37,6 +43,8 @@ interface MapThumbnailProps {
   map: BaseMap | undefined;
   /** Memoized. The view fits them, or the map when there are none. */
   shapes?: readonly ThumbnailShape[];
+  /** `detail` zooms in far enough to separate shapes that lie a few metres apart. */
+  fit?: ShapeFit;
   /** Replaces the fitted view. Memoized. */
   camera?: Camera;
   /** Sets the size and the corners. */
@@ -47,14 +55,15 @@ interface MapThumbnailProps {
 export function MapThumbnail({
   map,
   shapes = NO_SHAPES,
+  fit = 'overview',
   camera: fixedCamera,
   style,
 }: MapThumbnailProps): ReactNode {
   const colors = useColors();
   const [size, setSize] = useState<Size | null>(null);
   const camera = useMemo(
-    () => size && (fixedCamera ?? findCamera(map, shapes, size)),
-    [fixedCamera, map, shapes, size],
+    () => size && (fixedCamera ?? findCamera(map, shapes, size, fit)),
+    [fixedCamera, map, shapes, size, fit],
   );
   if (map?.isLocked && shapes.length === 0) return <LockArt isLocked style={style} />;
   return (

@@ -9,6 +9,9 @@ import { MAP_COLORS } from '../../ui/tokens.ts';
 /** A thumbnail is too small to show more of one line or ring. */
 const MAX_PATH_VERTEX_COUNT = 200;
 
+/** Each shape is a native view. */
+const MAX_SHAPE_COUNT = 300;
+
 const DRAWING_ORDER = ['polygon', 'line', 'point'];
 
 export interface ThumbnailShape {
@@ -19,6 +22,9 @@ export interface ThumbnailShape {
   outlineColor?: string;
   /** The size of a point. */
   radius?: number;
+  /** Of a line, or of a polygon's edge. */
+  lineWidth?: number;
+  isDashed?: boolean;
 }
 
 interface ShapeOverlayProps {
@@ -27,13 +33,26 @@ interface ShapeOverlayProps {
   size: Size;
 }
 
+/** Returns an even sample that is small enough to draw. */
+export function sampleShapes<Shape>(shapes: readonly Shape[]): Shape[] {
+  const stride = Math.ceil(shapes.length / MAX_SHAPE_COUNT);
+  return shapes.filter((_, index) => index % stride === 0);
+}
+
 function samplePath(path: readonly Position[]): Position[] {
   const step = Math.ceil(path.length / MAX_PATH_VERTEX_COUNT);
   return path.filter((_, index) => index % step === 0 || index === path.length - 1);
 }
 
 function renderShape(
-  { geometry, color, outlineColor = MAP_COLORS.paper, radius = 3.5 }: ThumbnailShape,
+  {
+    geometry,
+    color,
+    outlineColor = MAP_COLORS.paper,
+    radius = 3.5,
+    lineWidth = 1.8,
+    isDashed,
+  }: ThumbnailShape,
   camera: Camera,
   size: Size,
 ): ReactNode {
@@ -67,10 +86,17 @@ function renderShape(
         fillOpacity={0.35}
         fillRule="evenodd"
         stroke={outlineColor}
-        strokeWidth={3.2}
+        strokeWidth={lineWidth + 1.4}
         strokeLinejoin="round"
       />
-      <Path d={data} fill="none" stroke={color} strokeWidth={1.8} strokeLinejoin="round" />
+      <Path
+        d={data}
+        fill="none"
+        stroke={color}
+        strokeWidth={lineWidth}
+        strokeDasharray={isDashed ? [lineWidth * 2, lineWidth * 1.5] : undefined}
+        strokeLinejoin="round"
+      />
     </>
   );
 }

@@ -8,7 +8,7 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../hooks/use-formatter.ts';
 import { MapThumbnail } from '../../../map/thumbnail/MapThumbnail.tsx';
-import type { ThumbnailShape } from '../../../map/thumbnail/ShapeOverlay.tsx';
+import { sampleShapes, type ThumbnailShape } from '../../../map/thumbnail/ShapeOverlay.tsx';
 import { joinQuantity } from '../../../text/quantities.ts';
 import { Badge } from '../../../ui/Badge.tsx';
 import { Card } from '../../../ui/Card.tsx';
@@ -17,11 +17,8 @@ import { MAP_COLORS, SPACE } from '../../../ui/tokens.ts';
 import { FORMAT_TEXTS } from '../../export/export-text.ts';
 import { describeContent } from '../import-text.ts';
 
-/** Each shape is a native view. */
-const MAX_SHAPE_COUNT = 300;
-
 function listShapes({ layers, tracks }: ReadDataset, firstLayerIndex: number): ThumbnailShape[] {
-  const shapes = [
+  return sampleShapes([
     ...layers.flatMap((layer, index) => {
       const color = chooseLayerColor(layer, firstLayerIndex + index);
       return layer.sampleGeometries.map((geometry): ThumbnailShape => ({ geometry, color }));
@@ -30,9 +27,7 @@ function listShapes({ layers, tracks }: ReadDataset, firstLayerIndex: number): T
       geometry: { type: 'LineString', coordinates: samplePositions },
       color: MAP_COLORS.track,
     })),
-  ];
-  const stride = Math.ceil(shapes.length / MAX_SHAPE_COUNT);
-  return shapes.filter((_, index) => index % stride === 0);
+  ]);
 }
 
 interface ExtentCardProps {

@@ -15,13 +15,14 @@ const BOTTOM_CONTROLS_FRACTION = 0.25;
 
 const ROUTES_BELOW_MAP = ['Catalog', 'Projects'];
 
-/** Returns a function that leaves the import for a project's map, with `bounds` in view. */
-export function useShowImported(): (projectId: string, bounds: Bounds) => Promise<void> {
+/** Returns a function that leaves the import for a project's map, with any `bounds` in view. */
+export function useShowImported(): (projectId: string, bounds: Bounds | null) => Promise<void> {
   const navigation = useNavigation();
   const storage = useStorage();
   const size = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  return async (projectId, bounds) => {
+
+  async function saveView(projectId: string, bounds: Bounds): Promise<void> {
     const padding = addSubjectMargin({
       ...insets,
       top: insets.top + SIZE.toolbar,
@@ -30,6 +31,10 @@ export function useShowImported(): (projectId: string, bounds: Bounds) => Promis
     const camera = fitCamera(bounds, { size, padding, maxZoom: MAX_ZOOM });
     // The data is stored, so failing to store the view must not look like a failed import.
     await saveLastCamera(storage, projectId, camera).catch(() => undefined);
+  }
+
+  return async (projectId, bounds) => {
+    if (bounds) await saveView(projectId, bounds);
     // A map reads the stored view only when it mounts, so one that is open is replaced.
     navigation.dispatch((state) => {
       const routes = state.routes.filter(({ name }) => ROUTES_BELOW_MAP.includes(name));
