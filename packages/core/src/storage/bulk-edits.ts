@@ -8,11 +8,15 @@ import type { Storage } from './context.ts';
 import type { Transaction } from './database.ts';
 import { FROM_SELECTED_FEATURES } from './feature-keys.ts';
 import { getValuePath } from './field-values.ts';
-import { publishLayer } from './layer-edits.ts';
-import { selectLayerRow, toLayer } from './layer-rows.ts';
+import { LAYER_MIRROR, selectLayerRow, toLayer } from './layer-rows.ts';
 import { getAttributeKey } from './mergeable-fields.ts';
+import { publishRow } from './mirror.ts';
+import { publishOpenFeatures } from './open-features.ts';
 import { beginEdit, type Edit } from './revisions.ts';
 import { queryOne } from './sql.ts';
+
+/** A track point waits for at most one transaction of this many features. */
+export const BULK_BATCH_SIZE = 2000;
 
 /** Features of one layer. Ids of other features are ignored. */
 export interface FeatureSelection {
@@ -25,15 +29,24 @@ interface SqlFragment {
   parameters: SqlValue[];
 }
 
-/** Updates the selected features that meet `condition` with one statement, and counts them. */
-async function updateSelection(
+interface Update {
+  /** False for a feature that the update would not change, so that it can be repeated. */
+  condition: SqlFragment;
+  buildAssignments: (edit: Edit) => SqlFragment;
+}
+
+/** Receives the layer's fields as they are at the start of each transaction. */
+type BuildUpdate = (fields: readonly Field[]) => Update;
+
+/** Updates the features with one statement, and counts those that changed. */
+async function updateBatch(
   storage: Storage,
   transaction: Transaction,
   { layerId, featureIds }: FeatureSelection,
-  condition: SqlFragment,
-  buildAssignments: (edit: Edit) => SqlFragment,
+  buildUpdate: BuildUpdate,
 ): Promise<number> {
-  const layerRow = await selectLayerRow(transaction, layerId);
+  const layer = toLayer(await selectLayerRow(transaction, layerId));
+  const { condition, buildAssignments } = buildUpdate(layer.fields);
   const { keys, count } = await queryOne<{ keys: string; count: number }>(
     transaction,
     `SELECT json_group_array(features.key) AS keys, count(DISTINCT features.key) AS count
@@ -41,16 +54,48 @@ async function updateSelection(
     [JSON.stringify(featureIds), layerId, ...condition.parameters],
   );
   if (count === 0) return 0;
-  const edit = await beginEdit(storage, transaction, layerRow.project_id);
+  const edit = await beginEdit(storage, transaction, layer.projectId);
   const assignments = buildAssignments(edit);
   // By key, because the search index writes a segment each time that row numbers decrease.
   await transaction.query(
-    `UPDATE features SET updated_at_ms = ?, ${assignments.text}
+    `UPDATE features SET updated_at_ms = ?, updated_by = ?, ${assignments.text}
      WHERE key IN (SELECT value FROM json_each(?))`,
-    [edit.timeMs, ...assignments.parameters, keys],
+    [edit.timeMs, edit.author, ...assignments.parameters, keys],
   );
-  await publishLayer(edit, layerId);
   return count;
+}
+
+/** Needs no commit of its own, so it succeeds on a full disk too. */
+function publishCommittedLayer(storage: Storage, layerId: string): Promise<void> {
+  return storage.database.read(async (sql) => {
+    const committed: Transaction = { ...sql, afterCommit: (callback) => callback() };
+    await publishRow(storage, committed, LAYER_MIRROR, layerId);
+    await publishOpenFeatures(storage, committed);
+  });
+}
+
+/**
+ * Commits `BULK_BATCH_SIZE` features at a time, and returns how many changed. After a failure the
+ * earlier batches stay, and the same call completes the rest.
+ */
+async function updateSelection(
+  storage: Storage,
+  { layerId, featureIds }: FeatureSelection,
+  buildUpdate: BuildUpdate,
+): Promise<number> {
+  let changedCount = 0;
+  try {
+    for (let index = 0; index < featureIds.length; index += BULK_BATCH_SIZE) {
+      const batch = { layerId, featureIds: featureIds.slice(index, index + BULK_BATCH_SIZE) };
+      changedCount += await storage.database.write((transaction) =>
+        updateBatch(storage, transaction, batch, buildUpdate),
+      );
+    }
+    return changedCount;
+  } finally {
+    // Only once, because each publication makes the map and the lists query the layer again.
+    if (changedCount > 0) await publishCommittedLayer(storage, layerId);
+  }
 }
 
 /** Returns `value` as a form would store it, or throws `invalidInput`. */
@@ -109,8 +154,7 @@ export function setFeatureValues(
   fieldId: string,
   input: AttributeValue | null,
 ): Promise<number> {
-  return storage.database.write(async (transaction) => {
-    const { fields } = toLayer(await selectLayerRow(transaction, selection.layerId));
+  return updateSelection(storage, selection, (fields) => {
     const field = fields.find(({ id }) => id === fieldId);
     if (field === undefined) throw new AppError({ code: 'notFound' }, `no field ${fieldId}`);
     const value = parseValue(field, input);
@@ -118,9 +162,10 @@ export function setFeatureValues(
       text: 'deleted_at_ms IS NULL AND attributes ->> ? IS NOT ?',
       parameters: [getValuePath(fieldId), value],
     };
-    return updateSelection(storage, transaction, selection, condition, (edit) =>
-      buildValueAssignments(edit, fields, field, value),
-    );
+    return {
+      condition,
+      buildAssignments: (edit) => buildValueAssignments(edit, fields, field, value),
+    };
   });
 }
 
@@ -131,10 +176,11 @@ export function setFeaturesDeleted(
   isDeleted: boolean,
 ): Promise<number> {
   const condition = { text: `deleted_at_ms IS ${isDeleted ? '' : 'NOT'} NULL`, parameters: [] };
-  return storage.database.write((transaction) =>
-    updateSelection(storage, transaction, selection, condition, ({ revision, timeMs }) => ({
+  return updateSelection(storage, selection, () => ({
+    condition,
+    buildAssignments: ({ revision, timeMs }) => ({
       text: 'deleted_at_ms = ?, field_revisions = json_patch(field_revisions, ?)',
       parameters: [isDeleted ? timeMs : null, JSON.stringify({ [DELETION_FIELD]: revision })],
-    })),
-  );
+    }),
+  }));
 }

@@ -7,34 +7,58 @@ import { setFeatureDeleted } from './features.ts';
 import { setLayerDeleted } from './layer-edits.ts';
 import { toLayer, type LayerRow } from './layer-rows.ts';
 import { setProjectDeleted } from './projects.ts';
+import { queryOne } from './sql.ts';
 import { setTrackDeleted } from './tracks.ts';
+
+export const DELETED_PAGE_SIZE = 100;
 
 type UndatedItem = Omit<DeletedItem, 'daysLeft'>;
 
-/** Returns the deleted features of a layer, and the layer itself if it is deleted. */
-async function selectLayerItems(
+type DeletableLayerRow = LayerRow & { deleted_at_ms: number | null };
+
+interface DeletedFeatureRow {
+  id: string;
+  layerKey: number;
+  deletedAtMs: number;
+  titleValue: AttributeValue | null;
+}
+
+/** Follows `SELECT` with the deleted features of the project with an id. */
+const FROM_DELETED_FEATURES = `
+  FROM features INDEXED BY deleted_features CROSS JOIN layers ON layers.key = layer_key
+  WHERE features.deleted_at_ms IS NOT NULL AND project_id = ?`;
+
+function selectDeletedFeatures(
   sql: SqlExecutor,
-  row: LayerRow & { deleted_at_ms: number | null },
-): Promise<UndatedItem[]> {
+  projectId: string,
+  limit: number,
+): Promise<DeletedFeatureRow[]> {
+  return sql.query(
+    `SELECT features.id, layer_key AS layerKey, features.deleted_at_ms AS deletedAtMs,
+       attributes ->> ('$."' || title_field_id || '"') AS titleValue
+     ${FROM_DELETED_FEATURES} ORDER BY features.deleted_at_ms DESC LIMIT ?`,
+    [projectId, limit],
+  );
+}
+
+/** Returns those of `features` that are in the layer, and the layer itself if it is deleted. */
+function listLayerItems(
+  row: DeletableLayerRow,
+  features: readonly DeletedFeatureRow[],
+): UndatedItem[] {
   const definition = toLayer(row);
   const { id, name, color, geometryType, statistics } = definition;
   const layer = { name, color, geometryType, isDeleted: row.deleted_at_ms !== null };
-  const features = await sql.query<{
-    id: string;
-    deletedAtMs: number;
-    titleValue: AttributeValue | null;
-  }>(
-    `SELECT id, deleted_at_ms AS deletedAtMs, attributes ->> ('$."' || ? || '"') AS titleValue
-     FROM features INDEXED BY deleted_features WHERE deleted_at_ms IS NOT NULL AND layer_key = ?`,
-    [row.title_field_id, row.key],
-  );
-  const items = features.map(({ titleValue, ...feature }): UndatedItem => ({
-    ...feature,
-    kind: 'feature',
-    title: formatTitleValue(definition, titleValue),
-    layer,
-    featureCount: null,
-  }));
+  const items = features
+    .filter(({ layerKey }) => layerKey === row.key)
+    .map((feature): UndatedItem => ({
+      kind: 'feature',
+      id: feature.id,
+      title: formatTitleValue(definition, feature.titleValue),
+      deletedAtMs: feature.deletedAtMs,
+      layer,
+      featureCount: null,
+    }));
   if (row.deleted_at_ms === null) return items;
   const { featureCount } = statistics;
   return [
@@ -49,8 +73,12 @@ function toDeletedItems({ clock }: Storage, items: readonly UndatedItem[]): Dele
     .sort((first, second) => second.deletedAtMs - first.deletedAtMs);
 }
 
-/** Returns the project's deleted features, layers and tracks, latest first. */
-export function listDeletedItems(storage: Storage, projectId: string): Promise<DeletedItem[]> {
+/** Returns the latest `limit` of the project's deleted features, layers and tracks, latest first. */
+export function listDeletedItems(
+  storage: Storage,
+  projectId: string,
+  limit = DELETED_PAGE_SIZE,
+): Promise<DeletedItem[]> {
   return storage.database.read(async (sql) => {
     const tracks = await sql.query<UndatedItem>(
       `SELECT 'track' AS kind, id, name AS title, deleted_at_ms AS deletedAtMs, NULL AS layer,
@@ -58,14 +86,28 @@ export function listDeletedItems(storage: Storage, projectId: string): Promise<D
        FROM tracks WHERE project_id = ? AND deleted_at_ms IS NOT NULL`,
       [projectId],
     );
-    const layerRows = await sql.query<LayerRow & { deleted_at_ms: number | null }>(
+    const layerRows = await sql.query<DeletableLayerRow>(
       'SELECT * FROM layers WHERE project_id = ?',
       [projectId],
     );
-    const groups = [tracks];
-    for (const row of layerRows) groups.push(await selectLayerItems(sql, row));
-    return toDeletedItems(storage, groups.flat());
+    const features = await selectDeletedFeatures(sql, projectId, limit);
+    const layerItems = layerRows.flatMap((row) => listLayerItems(row, features));
+    return toDeletedItems(storage, [...tracks, ...layerItems]).slice(0, limit);
   });
+}
+
+/** Counts what `listDeletedItems` would return without a limit. */
+export async function countDeletedItems(storage: Storage, projectId: string): Promise<number> {
+  const { count } = await storage.database.read((sql) =>
+    queryOne<{ count: number }>(
+      sql,
+      `SELECT (SELECT count(*) ${FROM_DELETED_FEATURES})
+         + (SELECT count(deleted_at_ms) FROM layers WHERE project_id = ?)
+         + (SELECT count(deleted_at_ms) FROM tracks WHERE project_id = ?) AS count`,
+      [projectId, projectId, projectId],
+    ),
+  );
+  return count;
 }
 
 /** Returns the deleted projects, latest first. */

@@ -4,11 +4,12 @@ import {
   purgeDeletedProjects,
   purgeItem,
 } from '@offline-mapper/core/storage/purge.ts';
-import { restoreItem } from '@offline-mapper/core/storage/recently-deleted.ts';
+import { countDeletedItems, restoreItem } from '@offline-mapper/core/storage/recently-deleted.ts';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useAction } from '../../hooks/use-action.ts';
 import { useEntity } from '../../hooks/use-entities.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { useSheets, useStorage, useToasts } from '../../state/app-context.ts';
@@ -23,6 +24,7 @@ import { Text } from '../../ui/Text.tsx';
 import { useColors } from '../../ui/theme.ts';
 import { describePurge, formatItemName } from './deleted-item-text.ts';
 import { DeletedItemCard } from './DeletedItemCard.tsx';
+import { NextPageLoader } from './NextPageLoader.tsx';
 import { useDeletedItems } from './use-deleted-items.ts';
 
 export function RecentlyDeletedScreen({ route }: ScreenProps<'RecentlyDeleted'>): ReactNode {
@@ -32,7 +34,8 @@ export function RecentlyDeletedScreen({ route }: ScreenProps<'RecentlyDeleted'>)
   const { showSheet } = useSheets();
   const { showToast, showError } = useToasts();
   const project = useEntity('projects', projectId ?? null);
-  const { value: items, error, reloadItems } = useDeletedItems(projectId);
+  const { value: list, error, reloadItems, loadNextPage } = useDeletedItems(projectId);
+  const items = list?.items;
   const contents = project ? 'features, layers and tracks' : 'projects';
   const retentionNote = `Deleted ${contents} stay here for ${RETENTION_DAYS} days.`;
 
@@ -59,13 +62,18 @@ export function RecentlyDeletedScreen({ route }: ScreenProps<'RecentlyDeleted'>)
     );
   }
 
-  function confirmListPurge(itemCount: number): void {
+  async function confirmListPurge(loadedCount: number): Promise<void> {
+    const itemCount = projectId ? await countDeletedItems(storage, projectId) : loadedCount;
     confirmPurge(
       `Delete ${formatCount(itemCount, project ? 'item' : 'project')} for good?`,
       'Everything in this list will be removed from this device, with its attachments. This can’t be undone.',
       () => (projectId ? purgeDeletedItems(storage, projectId) : purgeDeletedProjects(storage)),
     );
   }
+
+  const listPurge = useAction((loadedCount: number) =>
+    confirmListPurge(loadedCount).catch(showError),
+  );
 
   function renderContent(): ReactNode {
     if (error !== null) {
@@ -87,11 +95,16 @@ export function RecentlyDeletedScreen({ route }: ScreenProps<'RecentlyDeleted'>)
           </Text>
         }
         renderItem={(item) => (
-          <DeletedItemCard
-            item={item}
-            onRestore={() => void restoreWithToast(item).catch(showError)}
-            onPurge={() => confirmItemPurge(item)}
-          />
+          <>
+            <DeletedItemCard
+              item={item}
+              onRestore={() => void restoreWithToast(item).catch(showError)}
+              onPurge={() => confirmItemPurge(item)}
+            />
+            {list?.hasNextPage && item === items.at(-1) && (
+              <NextPageLoader key={item.id} onLoad={loadNextPage} />
+            )}
+          </>
         )}
       />
     );
@@ -105,7 +118,8 @@ export function RecentlyDeletedScreen({ route }: ScreenProps<'RecentlyDeleted'>)
         label="Empty the list"
         icon={Trash}
         variant="danger"
-        onPress={() => confirmListPurge(items.length)}
+        isBusy={listPurge.isRunning}
+        onPress={() => listPurge.run(items.length)}
       />
     );
   }

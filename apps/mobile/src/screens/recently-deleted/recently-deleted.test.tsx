@@ -1,7 +1,12 @@
+import { setFeaturesDeleted } from '@offline-mapper/core/storage/bulk-edits.ts';
 import { createFeature, setFeatureDeleted } from '@offline-mapper/core/storage/features.ts';
 import { listLayers } from '@offline-mapper/core/storage/layers.ts';
-import { listDeletedItems } from '@offline-mapper/core/storage/recently-deleted.ts';
-import { createFeatureContent } from '@offline-mapper/core/testing/factories.ts';
+import {
+  DELETED_PAGE_SIZE,
+  listDeletedItems,
+} from '@offline-mapper/core/storage/recently-deleted.ts';
+import { createFeatureContent, createPoint } from '@offline-mapper/core/testing/factories.ts';
+import { createFeatures } from '@offline-mapper/core/testing/storage.ts';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createPhoneWithProject, openProject, press } from '../../../testing/render-app.tsx';
 
@@ -66,4 +71,17 @@ test('keeps the list when emptying is cancelled', async () => {
   await press('Empty the list', 'Cancel');
 
   expect(await listDeletedTitles(phone)).toEqual(['Gate']);
+});
+
+test('counts the items that are not loaded yet before emptying the list', async () => {
+  const phone = await createPhoneWithProject();
+  const layerId = phone.layers[0].id;
+  const points = Array(DELETED_PAGE_SIZE + 20).fill(createPoint());
+  const featureIds = await createFeatures(phone.storage, layerId, points);
+  await setFeaturesDeleted(phone.storage, { layerId, featureIds }, true);
+  await openProject(phone);
+
+  await press('Project menu', 'Recently deleted', 'Empty the list');
+
+  expect(await screen.findByText('Delete 120 items for good?')).toBeOnTheScreen();
 });
