@@ -7,8 +7,8 @@ function buildFromMeters(text) {
   return buildBoundary(parseMetricPath(text));
 }
 
-test('closes and simplifies a clean walk without repairing it', () => {
-  const boundary = buildFromMeters('0 0, 50 0.5, 100 0, 100 100, 0 100, 0 5');
+test('closes and simplifies a clean walk without repairing it', async () => {
+  const boundary = await buildFromMeters('0 0, 50 0.5, 100 0, 100 100, 0 100, 0 5');
 
   expect(boundary).toMatchObject({
     geometry: { coordinates: [parseMetricPath('0 0, 100 0, 100 100, 0 100, 0 0')] },
@@ -22,29 +22,29 @@ test.each([
   ['0 0, 50 0.5, 100 0', 'no_area'],
   ['0 0, 0 0, 0 0', 'no_area'],
   ['0 0, 50 0, 50 50, 50 0, 0 0', 'no_area'],
-])('refuses the path %s as %s', (pathText, reason) => {
-  expect(buildFromMeters(pathText)).toEqual({ isValid: false, reason });
+])('refuses the path %s as %s', async (pathText, reason) => {
+  expect(await buildFromMeters(pathText)).toEqual({ isValid: false, reason });
 });
 
-test('repairs an overshoot past the start', () => {
-  expect(buildFromMeters('-5 0, 100 0, 100 100, 0 100, 0 -5')).toMatchObject({
+test('repairs an overshoot past the start', async () => {
+  expect(await buildFromMeters('-5 0, 100 0, 100 100, 0 100, 0 -5')).toMatchObject({
     isRepaired: true,
     areaM2: expect.closeTo(10_000, -2),
     droppedAreaM2: expect.closeTo(12.5, 0),
   });
 });
 
-test('keeps the larger loop of a figure of eight and reports the other', () => {
-  expect(buildFromMeters('-50 -50, 100 100, 100 -100, -50 50')).toMatchObject({
+test('keeps the larger loop of a figure of eight and reports the other', async () => {
+  expect(await buildFromMeters('-50 -50, 100 100, 100 -100, -50 50')).toMatchObject({
     areaM2: expect.closeTo(10_000, -2),
     droppedAreaM2: expect.closeTo(2500, -2),
   });
 });
 
-test('counts the area once when the boundary was walked twice', () => {
+test('counts the area once when the boundary was walked twice', async () => {
   const lap = '0 0, 100 0, 100 100, 0 100';
 
-  expect(buildFromMeters(`${lap}, ${lap}`).areaM2).toBeCloseTo(10_000, -2);
+  expect((await buildFromMeters(`${lap}, ${lap}`)).areaM2).toBeCloseTo(10_000, -2);
 });
 
 test.each([
@@ -52,15 +52,15 @@ test.each([
   ['a whole side short', '0 0, 100 0, 100 100, 0 100', 100, true],
   ['a side short on a small plot', '0 0, 15 0, 15 15, 0 15', 15, true],
   ['far past the start', '0 0, 100 0, 100 100, 0 100, 0 2, 60 2', 2, false],
-])('measures the gap of a walk that ends %s', (_, pathText, gapM, isClosingGapLarge) => {
-  expect(buildFromMeters(pathText)).toMatchObject({
+])('measures the gap of a walk that ends %s', async (_, pathText, gapM, isClosingGapLarge) => {
+  expect(await buildFromMeters(pathText)).toMatchObject({
     closingGapM: expect.closeTo(gapM, 1),
     isClosingGapLarge,
   });
 });
 
-test('makes a walk across 180° continuous', () => {
-  const { geometry } = buildBoundary(parsePath('179.5 0, -179.5 0, -179.5 1'));
+test('makes a walk across 180° continuous', async () => {
+  const { geometry } = await buildBoundary(parsePath('179.5 0, -179.5 0, -179.5 1'));
 
   expect(geometry.coordinates).toEqual([parsePath('179.5 0, 180.5 0, 180.5 1, 179.5 0')]);
 });
@@ -75,7 +75,7 @@ test('a noisy walk around a circle gives a valid polygon within 3% of its area',
   });
 
   await fc.assert(
-    fc.property(walkArbitrary, ({ origin, radiusM, turnCount, noises }) => {
+    fc.asyncProperty(walkArbitrary, async ({ origin, radiusM, turnCount, noises }) => {
       const path = noises.map(([eastM, northM], index) => {
         const angleRad = (2 * Math.PI * turnCount * index) / noises.length;
         return offsetPosition(
@@ -84,7 +84,7 @@ test('a noisy walk around a circle gives a valid polygon within 3% of its area',
         );
       });
 
-      const { geometry, areaM2 } = buildBoundary(path);
+      const { geometry, areaM2 } = await buildBoundary(path);
 
       expect(findGeometryProblem(geometry)).toBeNull();
       expect(Math.abs(areaM2 / (Math.PI * radiusM ** 2) - 1)).toBeLessThan(0.03);
@@ -97,14 +97,31 @@ test('a scribble never gives an invalid polygon', async () => {
   const offsetM = fc.integer({ min: 0, max: 5 }).map((step) => step * 10);
 
   await fc.assert(
-    fc.property(
+    fc.asyncProperty(
       fc.array(fc.tuple(offsetM, offsetM), { minLength: 3, maxLength: 30, size: 'max' }),
-      (offsets) => {
-        const boundary = buildBoundary(offsets.map((offset) => offsetPosition(offset)));
+      async (offsets) => {
+        const boundary = await buildBoundary(offsets.map((offset) => offsetPosition(offset)));
         fc.pre(boundary.isValid);
         expect(findGeometryProblem(boundary.geometry)).toBeNull();
       },
     ),
     { seed: 5, numRuns: 500 },
   );
+});
+
+test('keeps the corners and the area of a walk that is simplified in batches', async () => {
+  const sideOffsetsM = Array.from({ length: 2500 }, (_, index) => index / 2.5);
+  const offsets = [
+    ...sideOffsetsM.map((offsetM) => [offsetM, 0]),
+    ...sideOffsetsM.map((offsetM) => [1000, offsetM]),
+    ...sideOffsetsM.map((offsetM) => [1000 - offsetM, 1000]),
+    ...sideOffsetsM.map((offsetM) => [0, 1000 - offsetM]),
+  ];
+  const path = offsets.map((offset) => offsetPosition(offset));
+  const corners = [0, 2500, 5000, 7500].map((index) => path[index]);
+
+  const { geometry, areaM2 } = await buildBoundary(path);
+
+  expect(geometry.coordinates[0]).toEqual(expect.arrayContaining(corners));
+  expect(areaM2 / 1e6).toBeCloseTo(1, 1);
 });

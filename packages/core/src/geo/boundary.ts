@@ -1,10 +1,12 @@
 import { area, EndType, FillRule, inflatePaths, isPositive, JoinType, union } from 'clipper2-ts';
+import { throwIfCancelled, yieldToEventLoop } from '../io/task.ts';
 import { unwrapLongitude, wrapLongitude } from './angles.ts';
 import { calculateRingAreaM2 } from './area.ts';
 import { calculateDistanceM, calculatePathLengthM } from './distance.ts';
 import { calculateAreaM2, MIN_VERTEX_COUNT } from './geometry.ts';
 import { projectToLocal, unprojectFromLocal } from './local-plane.ts';
 import { findNearestPosition } from './nearest.ts';
+import { splitPath } from './path-sections.ts';
 import { closeRing, openRing, removeRepeatedPositions, type PlanePoint } from './planar.ts';
 import { simplifyPath } from './simplify.ts';
 import type { Geometry, Position } from './types.ts';
@@ -29,6 +31,9 @@ export type BoundaryProblem = 'too_few_points' | 'no_area';
 export type BoundaryResult = Boundary | { isValid: false; reason: BoundaryProblem };
 
 const SIMPLIFY_TOLERANCE_M = 1;
+
+/** About 30 ms of work on an interpreter. */
+const SIMPLIFY_BATCH_EDGE_COUNT = 4000;
 
 /** A gap is large above this length, or above this share of a short path. */
 const LARGE_GAP_M = 25;
@@ -97,8 +102,25 @@ function repairRing(
   return null;
 }
 
+/** Lets the UI run between the batches of a long ring. */
+async function simplifyRing(
+  ring: Position[],
+  signal: AbortSignal | undefined,
+): Promise<Position[]> {
+  const simplifiedRing = ring.slice(0, 1);
+  for (const [index, batch] of splitPath(ring, SIMPLIFY_BATCH_EDGE_COUNT).entries()) {
+    if (index > 0) await yieldToEventLoop();
+    throwIfCancelled(signal);
+    simplifiedRing.push(...simplifyPath(batch, SIMPLIFY_TOLERANCE_M).slice(1));
+  }
+  return simplifiedRing;
+}
+
 /** Closes and simplifies a walked path, repairing it if needed. The geometry is always valid. */
-export function buildBoundary(walkedPath: readonly Position[]): BoundaryResult {
+export async function buildBoundary(
+  walkedPath: readonly Position[],
+  signal?: AbortSignal,
+): Promise<BoundaryResult> {
   const [first] = walkedPath;
   const end = walkedPath.at(-1);
   if (!first || !end || walkedPath.length < MIN_VERTEX_COUNT.polygon) {
@@ -106,7 +128,7 @@ export function buildBoundary(walkedPath: readonly Position[]): BoundaryResult {
   }
   const origin: Position = [wrapLongitude(first[0]), first[1]];
   const path = normalizePath(walkedPath, origin);
-  const ring = simplifyPath(closeRing(openRing(path)), SIMPLIFY_TOLERANCE_M);
+  const ring = await simplifyRing(closeRing(openRing(path)), signal);
 
   const problem = findGeometryProblem(createPolygon(ring));
   const isRepaired = problem?.kind === 'self_intersection';

@@ -11,7 +11,10 @@ export interface Intersection {
   position: Position;
 }
 
-export function getSegmentBounds([start, end]: Segment): Bounds {
+export function getSegmentBounds(segment: Segment): Bounds {
+  // An interpreter destructures an array through its iterator, and this runs for every edge.
+  const start = segment[0];
+  const end = segment[1];
   return [
     Math.min(start[0], end[0]),
     Math.min(start[1], end[1]),

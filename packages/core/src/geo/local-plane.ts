@@ -3,9 +3,9 @@ import { EARTH_RADIUS_M } from './distance.ts';
 import type { PlanePoint } from './planar.ts';
 import type { Position } from './types.ts';
 
-const METERS_PER_DEGREE = toRadians(1) * EARTH_RADIUS_M;
+export const METERS_PER_DEGREE = toRadians(1) * EARTH_RADIUS_M;
 
-function getMetersPerLongitudeDegree(origin: Position): number {
+export function getMetersPerLongitudeDegree(origin: Position): number {
   return METERS_PER_DEGREE * Math.cos(toRadians(origin[1]));
 }
 

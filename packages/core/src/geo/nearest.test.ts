@@ -46,3 +46,22 @@ test('reaches a line that crosses 180°', () => {
     matchNumbers([181, 0]),
   );
 });
+
+describe('a ring of several sections', () => {
+  const VERTEX_COUNT = 3600;
+  const toPosition = (radiusM, angleDeg) =>
+    offsetPosition([
+      radiusM * Math.cos((angleDeg * Math.PI) / 180),
+      radiusM * Math.sin((angleDeg * Math.PI) / 180),
+    ]);
+  const vertices = Array.from({ length: VERTEX_COUNT }, (_, index) => toPosition(1000, index / 10));
+  const circle = { type: 'Polygon', coordinates: [[...vertices, vertices[0]]] };
+
+  test.each([0, 25.6, 100, 200, 359.95])('is reached along the radius at %d°', (angleDeg) => {
+    expect(findNearestPosition(circle, toPosition(1200, angleDeg)).distanceM).toBeCloseTo(200, 1);
+  });
+
+  test.each([0, 25.6, 100, 200])('contains a position just inside it at %d°', (angleDeg) => {
+    expect(findNearestPosition(circle, toPosition(999, angleDeg)).distanceM).toBe(0);
+  });
+});

@@ -1,12 +1,13 @@
 import { unwrapLongitude } from './angles.ts';
 import { calculateBounds, getBoundsCenter } from './bounds.ts';
-import { calculateDistanceM } from './distance.ts';
+import { calculateDistanceM, calculateMinDistanceM } from './distance.ts';
 import { listPaths, listPolygons } from './geometry.ts';
 import { projectToWorld, unprojectFromWorld } from './mercator.ts';
+import { listPathSections } from './path-sections.ts';
 import {
+  countEastwardCrossings,
   getNearestFraction,
   interpolatePoint,
-  isInsideRing,
   listSegments,
   type Segment,
 } from './planar.ts';
@@ -28,11 +29,25 @@ export function findNearestOnSegment([start, end]: Segment, origin: Position): P
   return unprojectFromWorld(interpolatePoint(startPoint, endPoint, fraction));
 }
 
+/** Like `isInsideRing`, but reads only the sections at the position's latitude. */
+function isInsideSections(position: Position, ring: readonly Position[]): boolean {
+  const crossingCount = listPathSections(ring)
+    .filter(({ bounds }) => bounds[1] <= position[1] && bounds[3] >= position[1])
+    .reduce((count, { positions }) => count + countEastwardCrossings(position, positions), 0);
+  return crossingCount % 2 === 1;
+}
+
 function isInsidePolygon(position: Position, [shell, ...holes]: Position[][]): boolean {
   if (shell === undefined) return false;
-  const [centerLongitude] = getBoundsCenter(calculateBounds(shell));
+  const corners = listPathSections(shell).flatMap(({ bounds }): Position[] => [
+    [bounds[0], bounds[1]],
+    [bounds[2], bounds[3]],
+  ]);
+  const [centerLongitude] = getBoundsCenter(calculateBounds(corners));
   const unwrapped: Position = [unwrapLongitude(position[0], centerLongitude), position[1]];
-  return isInsideRing(unwrapped, shell) && !holes.some((hole) => isInsideRing(unwrapped, hole));
+  return (
+    isInsideSections(unwrapped, shell) && !holes.some((hole) => isInsideSections(unwrapped, hole))
+  );
 }
 
 /** Returns the position on `geometry` nearest to `origin`, which is `origin` inside a polygon. */
@@ -40,12 +55,20 @@ export function findNearestPosition(geometry: Geometry, origin: Position): Neare
   if (listPolygons(geometry).some((rings) => isInsidePolygon(origin, rings))) {
     return { position: origin, distanceM: 0 };
   }
+  const sections = listPaths(geometry)
+    .flatMap(listPathSections)
+    .map(({ positions, bounds }) => ({
+      positions,
+      minDistanceM: calculateMinDistanceM(origin, bounds),
+    }))
+    .sort((first, second) => first.minDistanceM - second.minDistanceM);
   let nearest: NearestPosition | undefined;
-  for (const path of listPaths(geometry)) {
+  for (const { positions, minDistanceM } of sections) {
+    if (nearest !== undefined && minDistanceM > nearest.distanceM) break;
     const candidates =
-      path.length === 1
-        ? path
-        : listSegments(path).map((segment) => findNearestOnSegment(segment, origin));
+      positions.length === 1
+        ? positions
+        : listSegments(positions).map((segment) => findNearestOnSegment(segment, origin));
     for (const position of candidates) {
       const distanceM = calculateDistanceM(origin, position);
       if (nearest === undefined || distanceM < nearest.distanceM) nearest = { position, distanceM };

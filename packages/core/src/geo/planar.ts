@@ -56,10 +56,13 @@ export function crossesEastwardRay([start, end]: Segment, origin: Position): boo
   return getOrientation(start, end, origin) === (isEndAbove ? 1 : -1);
 }
 
+export function countEastwardCrossings(position: Position, path: readonly Position[]): number {
+  return listSegments(path).filter((segment) => crossesEastwardRay(segment, position)).length;
+}
+
 /** `ring` must be closed. A position on the ring gives either result. */
 export function isInsideRing(position: Position, ring: readonly Position[]): boolean {
-  const crossings = listSegments(ring).filter((segment) => crossesEastwardRay(segment, position));
-  return crossings.length % 2 === 1;
+  return countEastwardCrossings(position, ring) % 2 === 1;
 }
 
 /** Returns how far along the segment, from 0 to 1, its nearest point to `point` lies. */

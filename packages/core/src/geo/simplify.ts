@@ -1,8 +1,6 @@
-import { projectToLocal } from './local-plane.ts';
-import { calculatePlaneDistance, getNearestFraction, interpolatePoint } from './planar.ts';
+import { unwrapLongitude } from './angles.ts';
+import { getMetersPerLongitudeDegree, METERS_PER_DEGREE, projectToLocal } from './local-plane.ts';
 import type { Position } from './types.ts';
-
-const SEGMENT_START = { x: 0, y: 0 };
 
 /** Returns the index of the position farthest from the range's chord, if beyond `toleranceM`. */
 function findSplitIndex(
@@ -14,19 +12,27 @@ function findSplitIndex(
   const end = path[endIndex];
   if (start === undefined || end === undefined) return null;
   // Each chord has its own plane, so the scale stays right on a path that spans many latitudes.
-  const segmentEnd = projectToLocal(end, start);
+  const chord = projectToLocal(end, start);
+  const squaredChordM2 = chord.x * chord.x + chord.y * chord.y;
+  const metersPerLongitudeDegree = getMetersPerLongitudeDegree(start);
   let splitIndex: number | null = null;
-  let maxDistanceM = toleranceM;
-  path.slice(startIndex + 1, endIndex).forEach((position, offset) => {
-    const point = projectToLocal(position, start);
-    const fraction = getNearestFraction(point, SEGMENT_START, segmentEnd);
-    const nearest = interpolatePoint(SEGMENT_START, segmentEnd, fraction);
-    const distanceM = calculatePlaneDistance(point, nearest);
-    if (distanceM > maxDistanceM) {
-      maxDistanceM = distanceM;
-      splitIndex = startIndex + 1 + offset;
+  let maxSquaredDistanceM2 = toleranceM * toleranceM;
+  // This loop visits each position many times, so it allocates nothing.
+  for (let index = startIndex + 1; index < endIndex; index++) {
+    const position = path[index] ?? start;
+    const x = (unwrapLongitude(position[0], start[0]) - start[0]) * metersPerLongitudeDegree;
+    const y = (position[1] - start[1]) * METERS_PER_DEGREE;
+    const projection = x * chord.x + y * chord.y;
+    const fraction =
+      projection <= 0 ? 0 : projection >= squaredChordM2 ? 1 : projection / squaredChordM2;
+    const offsetX = x - fraction * chord.x;
+    const offsetY = y - fraction * chord.y;
+    const squaredDistanceM2 = offsetX * offsetX + offsetY * offsetY;
+    if (squaredDistanceM2 > maxSquaredDistanceM2) {
+      maxSquaredDistanceM2 = squaredDistanceM2;
+      splitIndex = index;
     }
-  });
+  }
   return splitIndex;
 }
 

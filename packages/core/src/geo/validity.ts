@@ -61,12 +61,18 @@ function hasDistinctPositions(path: readonly Position[], minCount: number): bool
 
 function isCollinear({ vertices }: Ring): boolean {
   const [originX = 0, originY = 0] = vertices[0] ?? [];
-  const offsets = vertices.map(([x, y]) => ({ x: x - originX, y: y - originY }));
-  const axis = offsets.reduce((longest, offset) =>
-    offset.x ** 2 + offset.y ** 2 > longest.x ** 2 + longest.y ** 2 ? offset : longest,
+  let axis = { x: 0, y: 0, squaredLength: 0 };
+  for (const vertex of vertices) {
+    const x = vertex[0] - originX;
+    const y = vertex[1] - originY;
+    const squaredLength = x * x + y * y;
+    if (squaredLength > axis.squaredLength) axis = { x, y, squaredLength };
+  }
+  const maxCrossProduct = COLLINEAR_TOLERANCE_DEG * Math.sqrt(axis.squaredLength);
+  return vertices.every(
+    (vertex) =>
+      Math.abs((vertex[0] - originX) * axis.y - (vertex[1] - originY) * axis.x) <= maxCrossProduct,
   );
-  const maxCrossProduct = COLLINEAR_TOLERANCE_DEG * Math.hypot(axis.x, axis.y);
-  return offsets.every(({ x, y }) => Math.abs(x * axis.y - y * axis.x) <= maxCrossProduct);
 }
 
 function listRings(geometry: Geometry): Ring[] {
@@ -85,17 +91,31 @@ function listEdges(ring: Ring): Edge[] {
   return listSegments(closeRing(ring.vertices)).map((segment, index) => ({ ring, index, segment }));
 }
 
+function areAdjacent(first: Edge, second: Edge): boolean {
+  if (first.ring !== second.ring) return false;
+  const indexDelta = second.index - first.index;
+  return indexDelta === 1 || indexDelta === first.ring.vertices.length - 1;
+}
+
+/** Takes consecutive edges. Rounding keeps each difference's sign, so a reversal is never missed. */
+function formsAcuteAngle(first: Segment, second: Segment): boolean {
+  const productX = (first[1][0] - first[0][0]) * (second[1][0] - second[0][0]);
+  const productY = (first[1][1] - first[0][1]) * (second[1][1] - second[0][1]);
+  return productX + productY <= 0;
+}
+
 function findIntersectionProblem(edgeTree: BoundsTree<Edge>): GeometryProblem | null {
   const touchByRingPair = new Map<string, Position>();
 
   return findInOverlappingPairs(edgeTree, (first, second): GeometryProblem | null => {
+    const isAdjacent = areAdjacent(first, second);
+    // Most pairs are neighbours, which meet elsewhere than at their vertex only by turning back.
+    if (isAdjacent && !formsAcuteAngle(first.segment, second.segment)) return null;
     const intersection = findIntersection(first.segment, second.segment);
     if (intersection === null) return null;
     const { kind, position } = intersection;
 
     if (first.ring === second.ring) {
-      const indexDelta = second.index - first.index;
-      const isAdjacent = indexDelta === 1 || indexDelta === first.ring.vertices.length - 1;
       return isAdjacent && kind === 'touch' ? null : { kind: 'self_intersection', position };
     }
     // Imported parts often share a border, which leaves their area correct.

@@ -61,9 +61,9 @@ export function TrackMode({ trackId }: { trackId: string }): ReactNode {
   async function previewBoundary(source: Track): Promise<void> {
     const result =
       source.pointCount < MIN_PROGRESS_POINT_COUNT
-        ? buildBoundary(await readTrackPath(storage, source))
+        ? await buildBoundary(await readTrackPath(storage, source))
         : await runWithProgress({ title: 'Tracing the outline' }, async (options) =>
-            buildBoundary(await readTrackPath(storage, source, options)),
+            buildBoundary(await readTrackPath(storage, source, options), options.signal),
           );
     if (result.isValid) {
       setBoundary(result);

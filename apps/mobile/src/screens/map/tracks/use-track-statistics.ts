@@ -10,6 +10,10 @@ import { useStorage } from '../../../state/app-context.ts';
 /** A calculation reads every point, so while recording it is repeated only after this many more. */
 const REFRESH_POINT_COUNT = 20;
 
+/** From this size a calculation takes too long to repeat that often. */
+const LONG_TRACK_POINT_COUNT = 10_000;
+const LONG_TRACK_REFRESH_POINT_COUNT = 500;
+
 export function useTrackStatistics(track: Track): AsyncValue<TrackStatistics> {
   const storage = useStorage();
   const [state, setState] = useState<AsyncValue<TrackStatistics>>({
@@ -19,7 +23,11 @@ export function useTrackStatistics(track: Track): AsyncValue<TrackStatistics> {
   const calculateStatistics = useEffectEvent((signal: AbortSignal) =>
     calculateTrackStatistics(storage, track, { signal }),
   );
-  const refreshIndex = Math.floor(track.pointCount / REFRESH_POINT_COUNT);
+  const refreshPointCount =
+    track.pointCount < LONG_TRACK_POINT_COUNT
+      ? REFRESH_POINT_COUNT
+      : LONG_TRACK_REFRESH_POINT_COUNT;
+  const refreshIndex = Math.floor(track.pointCount / refreshPointCount);
   useEffect(() => {
     const controller = new AbortController();
     const { signal } = controller;
