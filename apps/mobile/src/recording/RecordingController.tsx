@@ -45,7 +45,7 @@ function useForegroundFixes(isRecording: boolean): void {
 
   useEffect(() => {
     if (!isRecording) return undefined;
-    const releaseSensors = locationStore.getState().retainSensors();
+    const releaseGps = locationStore.getState().retainGps();
     const unsubscribe = locationStore.subscribe(({ reportedFix }, previous) => {
       if (reportedFix === null || reportedFix === previous.reportedFix) return;
       const isBacklogDue = clock.now() - foregroundAtMsRef.current < BACKLOG_TIMEOUT_MS;
@@ -55,7 +55,7 @@ function useForegroundFixes(isRecording: boolean): void {
     });
     return () => {
       unsubscribe();
-      releaseSensors();
+      releaseGps();
     };
   }, [isRecording, clock, storage, locationStore, recordingStore]);
 }

@@ -30,17 +30,22 @@ export interface LocationState {
   requestAccess: () => Promise<LocationAccess>;
   /** Runs the GPS and the compass until every returned function has been called. */
   retainSensors: () => Unsubscribe;
+  /** Like `retainSensors`, without the compass. */
+  retainGps: () => Unsubscribe;
 }
 
 export type LocationStore = StoreApi<LocationState>;
 
 type LocationServices = Pick<Services, 'location' | 'heading' | 'device' | 'clock'>;
 
-/** Feeds the store from the GPS and the compass until the returned function is called. */
-function watchSensors(
-  store: LocationStore,
-  { location, heading, clock }: LocationServices,
-): Unsubscribe {
+/** A sensor that fails to start reports nothing, which the screens show as no signal. */
+function toUnsubscribe(watch: Promise<Unsubscribe>): Unsubscribe {
+  const startedWatch = watch.catch(() => null);
+  return () => void startedWatch.then((unsubscribe) => unsubscribe?.());
+}
+
+/** Feeds the store from the GPS until the returned function is called. */
+function watchGps(store: LocationStore, { location, clock }: LocationServices): Unsubscribe {
   let signalTimer: ReturnType<typeof setTimeout> | undefined;
   const clockOffset = createClockOffset();
 
@@ -54,6 +59,16 @@ function watchSensors(
     signalTimer = setTimeout(() => store.setState({ hasSignal: false }), SIGNAL_TIMEOUT_MS);
   }
 
+  const stopWatch = toUnsubscribe(location.watchFixes(handleFix));
+  return () => {
+    stopWatch();
+    clearTimeout(signalTimer);
+    store.setState({ hasSignal: false });
+  };
+}
+
+/** Feeds the store from the compass until the returned function is called. */
+function watchCompass(store: LocationStore, { heading }: LocationServices): Unsubscribe {
   function handleHeading(headingDeg: number | null): void {
     const previousDeg = store.getState().headingDeg;
     const isSmallChange =
@@ -63,21 +78,19 @@ function watchSensors(
     if (!isSmallChange) store.setState({ headingDeg });
   }
 
-  // A sensor that fails to start reports nothing, which the screens show as no signal.
-  const watches = [location.watchFixes(handleFix), heading.watchHeading(handleHeading)].map(
-    (watch) => watch.catch(() => null),
-  );
+  const stopWatch = toUnsubscribe(heading.watchHeading(handleHeading));
   return () => {
-    for (const watch of watches) void watch.then((unsubscribe) => unsubscribe?.());
-    clearTimeout(signalTimer);
-    store.setState({ hasSignal: false, headingDeg: null });
+    stopWatch();
+    store.setState({ headingDeg: null });
   };
 }
 
 export function createLocationStore(services: LocationServices): LocationStore {
   const { location, device } = services;
   let retainCount = 0;
-  let stopSensors: Unsubscribe | null = null;
+  let compassRetainCount = 0;
+  let stopGps: Unsubscribe | null = null;
+  let stopCompass: Unsubscribe | null = null;
   let stopForegroundWatch: Unsubscribe | null = null;
   let accessTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -88,10 +101,16 @@ export function createLocationStore(services: LocationServices): LocationStore {
       accessTimer = setTimeout(refreshAccess, ACCESS_POLL_INTERVAL_MS);
     }
     if (retainCount > 0 && access === 'granted') {
-      stopSensors ??= watchSensors(store, services);
+      stopGps ??= watchGps(store, services);
     } else {
-      stopSensors?.();
-      stopSensors = null;
+      stopGps?.();
+      stopGps = null;
+    }
+    if (compassRetainCount > 0 && access === 'granted') {
+      stopCompass ??= watchCompass(store, services);
+    } else {
+      stopCompass?.();
+      stopCompass = null;
     }
   }
 
@@ -118,6 +137,14 @@ export function createLocationStore(services: LocationServices): LocationStore {
       return setAccess(access === 'granted' ? access : await location.requestAccess());
     },
     retainSensors() {
+      compassRetainCount++;
+      const releaseGps = store.getState().retainGps();
+      return () => {
+        compassRetainCount--;
+        releaseGps();
+      };
+    },
+    retainGps() {
       retainCount++;
       stopForegroundWatch ??= device.watchForeground((isForeground) => {
         if (isForeground) refreshAccess();

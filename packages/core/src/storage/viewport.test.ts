@@ -19,6 +19,10 @@ function createCircle(vertexCount) {
   return { type: 'LineString', coordinates };
 }
 
+function countClusteredFeatures(clusters) {
+  return clusters.reduce((sum, cluster) => sum + cluster.featureCount, 0);
+}
+
 test('returns a feature with its title and status', async () => {
   const { storage, pointLayer } = await createTestProject();
   const attributes = { [pointLayer.titleFieldId]: 'Pole 17' };
@@ -66,9 +70,7 @@ describe('with more features than the budget', () => {
     const { features, clusters } = await loadViewport(project.storage, query);
 
     expect(features).toEqual([]);
-    expect(clusters.reduce((sum, cluster) => sum + cluster.featureCount, 0)).toBe(
-      FEATURE_BUDGET + 1,
-    );
+    expect(countClusteredFeatures(clusters)).toBe(FEATURE_BUDGET + 1);
   });
 
   test.each([3, 4, 5, 6, 7, 8])(
@@ -79,6 +81,14 @@ describe('with more features than the budget', () => {
       expect((await loadViewport(project.storage, query)).clusters).toHaveLength(1);
     },
   );
+
+  test.each([0, 6, 12])('counts every feature in the world at zoom %d', async (zoom) => {
+    const query = { layerIds: [project.pointLayer.id], bounds: [-180, -85, 180, 85], zoom };
+
+    const { clusters } = await loadViewport(project.storage, query);
+
+    expect(countClusteredFeatures(clusters)).toBe(FEATURE_BUDGET + 1);
+  });
 
   test('returns the features themselves in a small viewport', async () => {
     const query = {
@@ -101,4 +111,21 @@ test.each([
   const { features } = await loadViewport(storage, { layerIds: [lineLayer.id], bounds, zoom });
 
   expect(JSON.parse(features[0].geometryJson).coordinates.length).toBeLessThan(VERTEX_BUDGET);
+});
+
+test('counts the shapes whose vertices exceed the budget even when generalized', async () => {
+  const { storage, lineLayer } = await createTestProject();
+  const coordinates = Array.from({ length: VERTEX_BUDGET / 2 + 1 }, (_, index) => [
+    9.95 + (index % 2) / 10,
+    47.5,
+  ]);
+  await createFeatures(storage, lineLayer.id, Array(2).fill({ type: 'LineString', coordinates }));
+
+  const content = await loadViewport(storage, {
+    layerIds: [lineLayer.id],
+    bounds: BOUNDS,
+    zoom: 11,
+  });
+
+  expect(content).toMatchObject({ features: [], clusters: [{ featureCount: 2 }] });
 });
