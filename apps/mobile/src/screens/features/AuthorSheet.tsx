@@ -1,6 +1,6 @@
 import type { Layer } from '@offline-mapper/core/model/layer.ts';
 import { listLayerAuthors } from '@offline-mapper/core/storage/feature-authors.ts';
-import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useCallback, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -53,7 +53,7 @@ export function AuthorSheet({ layer, onSelect }: AuthorSheetProps): ReactNode {
             isFlush
             title={describeAuthor(author)}
             subtitle={formatFeatureCount(layer, featureCount)}
-            leading={<IconDisc icon={author === null ? CircleDashed : UserRound} />}
+            leading={<IconDisc icon={author === null ? CircleQuestionMark : UserRound} />}
             onPress={() => onSelect(author)}
           />
         ))}

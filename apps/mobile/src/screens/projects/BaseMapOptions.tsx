@@ -9,7 +9,8 @@ import { RowGroup } from '../../ui/RowGroup.tsx';
 import { SPACE } from '../../ui/tokens.ts';
 
 interface BaseMapOptionsProps {
-  selectedMapId: string | null;
+  /** Null selects "No base map", and undefined selects nothing. */
+  selectedMapId: string | null | undefined;
   excludedMapId?: string;
   onSelect: (mapId: string | null) => void;
 }

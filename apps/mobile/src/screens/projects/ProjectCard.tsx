@@ -1,8 +1,11 @@
 import { sumStatistics, type LayerStatistics } from '@offline-mapper/core/model/layer.ts';
 import type { Project } from '@offline-mapper/core/model/project.ts';
 import { useNavigation } from '@react-navigation/native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Lock from 'lucide-react-native/icons/lock-keyhole';
+import Send from 'lucide-react-native/icons/send';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useEntities, useEntity, useLayers } from '../../hooks/use-entities.ts';
@@ -10,11 +13,13 @@ import { useServices } from '../../services/context.ts';
 import { useSheets } from '../../state/app-context.ts';
 import { formatRecentDay } from '../../text/dates.ts';
 import { formatCount, formatNumber } from '../../text/numbers.ts';
+import { describeMissingMap, describeSendState } from '../../text/projects.ts';
 import { Badge } from '../../ui/Badge.tsx';
 import { Card } from '../../ui/Card.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { ProgressBar } from '../../ui/ProgressBar.tsx';
+import { Divider } from '../../ui/RowGroup.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { SPACE } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
@@ -44,6 +49,23 @@ function ProjectProgress({ featureCount, completeCount }: LayerStatistics): Reac
   );
 }
 
+function SendState({ project }: { project: Project }): ReactNode {
+  const { clock } = useServices();
+  const isUpToDate = project.sentAtMs !== null && project.unsentChangeCount === 0;
+  return (
+    <View style={styles.sendState}>
+      <Icon
+        icon={isUpToDate ? CircleCheck : Send}
+        color={isUpToDate ? 'success' : 'textSecondary'}
+        size={14}
+      />
+      <Text variant="caption" color="textSecondary" style={styles.texts}>
+        {describeSendState(project, clock.now())}
+      </Text>
+    </View>
+  );
+}
+
 export function ProjectCard({ project }: { project: Project }): ReactNode {
   const navigation = useNavigation();
   const { clock } = useServices();
@@ -54,6 +76,7 @@ export function ProjectCard({ project }: { project: Project }): ReactNode {
     ({ projectId }) => projectId === project.id,
   ).length;
   const statistics = sumStatistics(layers);
+  const missingMapText = describeMissingMap(project);
   const summary = [
     formatCount(statistics.featureCount, 'feature'),
     trackCount > 0
@@ -74,8 +97,14 @@ export function ProjectCard({ project }: { project: Project }): ReactNode {
             </Text>
             <View style={styles.mapName}>
               {map?.isLocked && <Icon icon={Lock} color="textSecondary" size={14} />}
-              <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.texts}>
-                {map?.name ?? 'No base map'}
+              {missingMapText && <Icon icon={TriangleAlert} color="warning" size={14} />}
+              <Text
+                variant="caption"
+                color={missingMapText ? 'warning' : 'textSecondary'}
+                numberOfLines={missingMapText ? 2 : 1}
+                style={styles.texts}
+              >
+                {missingMapText ?? map?.name ?? 'No base map'}
               </Text>
             </View>
             <Text variant="caption" color="textSecondary">
@@ -84,6 +113,8 @@ export function ProjectCard({ project }: { project: Project }): ReactNode {
           </View>
         </View>
         {statistics.completeCount < statistics.featureCount && <ProjectProgress {...statistics} />}
+        <Divider />
+        <SendState project={project} />
       </Touchable>
       <View style={styles.menuButton}>
         <IconButton
@@ -112,5 +143,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACE.xs,
   },
+  sendState: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   menuButton: { position: 'absolute', top: 0, right: 0 },
 });

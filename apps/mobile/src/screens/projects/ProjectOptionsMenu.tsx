@@ -8,6 +8,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useUndoableDeletion } from '../../hooks/use-undoable-deletion.ts';
 import { useSheets, useStorage } from '../../state/app-context.ts';
+import { describeMissingMap } from '../../text/projects.ts';
 import { ConfirmSheet } from '../../ui/ConfirmSheet.tsx';
 import { MenuSheet } from '../../ui/MenuSheet.tsx';
 import { BaseMapSheet } from './BaseMapSheet.tsx';
@@ -48,6 +49,7 @@ export function ProjectOptionsMenu({ project }: { project: Project }): ReactNode
         {
           icon: MapIcon,
           label: 'Change base map',
+          detail: describeMissingMap(project),
           onPress: () => showSheet(<BaseMapSheet project={project} />),
         },
         {

@@ -1,6 +1,9 @@
 import { getEntity } from '@offline-mapper/core/storage/entity-store.ts';
 import { insertMap } from '@offline-mapper/core/storage/maps.ts';
+import { publishRow } from '@offline-mapper/core/storage/mirror.ts';
+import { PROJECT_MIRROR } from '@offline-mapper/core/storage/project-rows.ts';
 import { createProject } from '@offline-mapper/core/storage/projects.ts';
+import { updateRow } from '@offline-mapper/core/storage/sql.ts';
 import { createBaseMap, createPoint } from '@offline-mapper/core/testing/factories.ts';
 import { createFeatures } from '@offline-mapper/core/testing/storage.ts';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -8,6 +11,7 @@ import {
   createPhone,
   createPhoneWithProject,
   launchApp,
+  openProject,
   press,
   typeText,
 } from '../../../testing/render-app.tsx';
@@ -109,6 +113,42 @@ test('changes the base map', async () => {
   await waitFor(() =>
     expect(getEntity(phone.storage.store, 'projects', phone.projectId).mapId).toBe('map'),
   );
+});
+
+describe('a missing base map', () => {
+  async function createPhoneWithMissingMap() {
+    const phone = await createPhoneWithProject();
+    const { storage, projectId } = phone;
+    await storage.database.write(async (transaction) => {
+      await updateRow(transaction, 'projects', projectId, { missing_map_name: 'Orthophoto' });
+      await publishRow(storage, transaction, PROJECT_MIRROR, projectId);
+    });
+    return phone;
+  }
+
+  test('is named on the card', async () => {
+    await openProjectList(await createPhoneWithMissingMap());
+
+    expect(await screen.findByText('Waiting for “Orthophoto”')).toBeOnTheScreen();
+  });
+
+  test('can be imported from the map', async () => {
+    const phone = await createPhoneWithMissingMap();
+    await openProject(phone);
+
+    await press('Base map missing', 'Import map');
+
+    expect(phone.services.filePicker.pickFile).toHaveBeenCalled();
+  });
+
+  test('is forgotten after choosing no base map', async () => {
+    await openProjectList(await createPhoneWithMissingMap());
+    await press('Options for Survey', /^Change base map/);
+
+    await fireEvent.press(await screen.findByRole('radio', { name: /^No base map/ }));
+
+    await waitFor(() => expect(screen.queryAllByText(/^Waiting for/)).toEqual([]));
+  });
 });
 
 test('deletes a project after confirmation', async () => {

@@ -5,14 +5,14 @@ import { TextField } from '../../ui/TextField.tsx';
 
 type AuthorNameFieldProps = Pick<
   TextInputProps,
-  'value' | 'autoFocus' | 'onChangeText' | 'onSubmitEditing'
+  'value' | 'placeholder' | 'autoFocus' | 'onChangeText' | 'onSubmitEditing'
 >;
 
 export function AuthorNameField(props: AuthorNameFieldProps): ReactNode {
   return (
     <TextField
       label="Your name · Optional"
-      placeholder="Labels your changes from now on"
+      placeholder="A person or a crew"
       maxLength={MAX_NAME_LENGTH}
       autoCapitalize="words"
       autoComplete="name"

@@ -14,6 +14,7 @@ import { ModeLayout } from '../ModeLayout.tsx';
 import { useLongPressPosition } from '../position/use-long-press-position.ts';
 import { QuickPointItem } from '../quick-point/QuickPointItem.tsx';
 import { TrackItem } from '../tracks/TrackItem.tsx';
+import { MissingMapChip } from './MissingMapChip.tsx';
 import { ProjectBar } from './ProjectBar.tsx';
 import { ToolsItem } from './ToolsItem.tsx';
 
@@ -34,6 +35,7 @@ export function BrowseMode(): ReactNode {
             />
             <LayersButton />
           </ProjectBar>
+          <MissingMapChip />
           <Legend />
         </>
       }

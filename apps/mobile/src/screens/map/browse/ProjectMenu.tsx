@@ -9,6 +9,7 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useSheets } from '../../../state/app-context.ts';
+import { describeMissingMap } from '../../../text/projects.ts';
 import { MenuSheet } from '../../../ui/MenuSheet.tsx';
 import { useDataImport } from '../../import/use-data-import.ts';
 import { BaseMapSheet } from '../../projects/BaseMapSheet.tsx';
@@ -42,6 +43,7 @@ export function ProjectMenu({ project }: { project: Project }): ReactNode {
         {
           icon: MapIcon,
           label: 'Base map',
+          detail: describeMissingMap(project),
           onPress: () => showSheet(<BaseMapSheet project={project} />),
         },
         {
