@@ -13,6 +13,7 @@ import {
   beginStagedImport,
   deleteStagedRows,
   publishStagedImport,
+  withImportCache,
   type ImportTarget,
   type StagedImport,
 } from '../storage/import-staging.ts';
@@ -97,7 +98,9 @@ async function stageAndPublish(
     dataset,
     createCheckpoint(estimateWork(dataset, 1), options),
   );
-  const layerIds = await stageLayers(context, observedDataset);
+  const layerIds = await withImportCache(context.storage, () =>
+    stageLayers(context, observedDataset),
+  );
   const trackIds: string[] = [];
   for (const track of observedDataset.tracks) trackIds.push(await stageTrack(context, track));
   throwIfCancelled(options.signal);

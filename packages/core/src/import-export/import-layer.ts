@@ -9,15 +9,17 @@ import type { Attributes } from '../model/field.ts';
 import { instantiateLayer } from '../model/layer-template.ts';
 import { insertAttachment } from '../storage/attachments.ts';
 import {
-  insertStagedFeatures,
+  createRowEncoder,
+  insertEncodedRows,
+  type EncodedRows,
+  type ImportedFeature,
+} from '../storage/import-rows.ts';
+import {
   insertStagedLayer,
   toStagedEdit,
-  toStagedFeatureRow,
-  type StagedFeature,
   type StagedImport,
   type StagedLayer,
 } from '../storage/import-staging.ts';
-import type { Columns } from '../storage/sql.ts';
 import { closeImportFile, createScratchDirectory } from './import-file.ts';
 
 const KINDS_BY_MEDIA_TYPE: Record<string, AttachmentKind> = {
@@ -26,15 +28,15 @@ const KINDS_BY_MEDIA_TYPE: Record<string, AttachmentKind> = {
   audio: 'voice',
 };
 
-/** A commit of this size spreads its cost well, and holds the database for about 50 ms. */
-const COMMIT_FEATURE_COUNT = 700;
-const COMMIT_VERTEX_COUNT = 10_000;
+/** A commit of this size spreads its cost well, and holds the database for 50 to 100 ms. */
+const COMMIT_FEATURE_COUNT = 2000;
+const COMMIT_JSON_LENGTH = 1_500_000;
 
 const COUNTER_DIGIT_COUNT = 8;
 
 /** What the next commit stores. */
 interface PendingRows {
-  features: Columns[];
+  batches: EncodedRows[];
   attachments: { featureId: string; content: AttachmentContent }[];
 }
 
@@ -74,12 +76,17 @@ function createIdSequence(crypto: Crypto): () => string {
 }
 
 /** Takes a new id, so that the same file can be imported twice. */
-function toStagedFeature({ fields }: StagedLayer, feature: DataFeature, id: string): StagedFeature {
+function toImportedFeature(
+  { fields }: StagedLayer,
+  feature: DataFeature,
+  id: string,
+): ImportedFeature {
   const attributes: Attributes = {};
-  fields.forEach((field, index) => {
-    const value = feature.values[index] ?? null;
+  let index = 0;
+  for (const field of fields) {
+    const value = feature.values[index++] ?? null;
     if (value !== null) attributes[field.id] = value;
-  });
+  }
   return {
     id,
     geometry: feature.geometry,
@@ -97,20 +104,19 @@ async function commitRows(
   layer: StagedLayer,
   pending: PendingRows,
 ): Promise<void> {
-  if (pending.features.length === 0) return;
+  if (pending.batches.length === 0) return;
   await context.storage.database.write(async (transaction) => {
     const edit = toStagedEdit(context, transaction);
-    await insertStagedFeatures(edit, layer, pending.features);
+    await insertEncodedRows(edit, layer.key, pending.batches);
     for (const { featureId, content } of pending.attachments)
       await insertAttachment(edit, featureId, content);
   });
 }
 
-function isCommitDue({ features, attachments }: PendingRows): boolean {
-  const vertexCount = features.reduce((count, row) => count + Number(row.vertex_count), 0);
+function isCommitDue({ batches, attachments }: PendingRows): boolean {
   return (
-    features.length >= COMMIT_FEATURE_COUNT ||
-    vertexCount >= COMMIT_VERTEX_COUNT ||
+    batches.reduce((count, { rowCount }) => count + rowCount, 0) >= COMMIT_FEATURE_COUNT ||
+    batches.reduce((length, { json }) => length + json.length, 0) >= COMMIT_JSON_LENGTH ||
     attachments.length > 0
   );
 }
@@ -121,11 +127,14 @@ async function stageFeatures(
   dataLayer: DataLayer,
 ): Promise<void> {
   const createId = createIdSequence(context.storage.crypto);
-  let pending: PendingRows = { features: [], attachments: [] };
+  const encodeRows = createRowEncoder(layer);
+  let pending: PendingRows = { batches: [], attachments: [] };
   for await (const features of dataLayer.readFeatures()) {
+    if (features.length === 0) continue;
+    const importedFeatures: ImportedFeature[] = [];
     for (const feature of features) {
       const featureId = createId();
-      pending.features.push(toStagedFeatureRow(layer, toStagedFeature(layer, feature, featureId)));
+      importedFeatures.push(toImportedFeature(layer, feature, featureId));
       for (const attachment of feature.attachments) {
         pending.attachments.push({
           featureId,
@@ -133,10 +142,11 @@ async function stageFeatures(
         });
       }
     }
+    pending.batches.push(encodeRows(importedFeatures));
     if (!isCommitDue(pending)) continue;
     await yieldToEventLoop();
     await commitRows(context, layer, pending);
-    pending = { features: [], attachments: [] };
+    pending = { batches: [], attachments: [] };
   }
   await commitRows(context, layer, pending);
 }

@@ -1,6 +1,11 @@
-import type { Attributes } from './field.ts';
+import type { Attributes, AttributeValue } from './field.ts';
 
-const ASCII_PATTERN = /^[\0-\x7F]*$/;
+const LETTERS_AND_SPACES_PATTERN = /^[a-z\d ]*$/;
+const ASCII_SEPARATOR_PATTERN = /[^a-z\d\x80-\uFFFF]+/g;
+
+/** From the first character beyond ASCII to the last. */
+const NON_ASCII_SPAN_PATTERN = /[\x80-\uFFFF](?:.*[\x80-\uFFFF])?/s;
+
 const MARK_PATTERN = /\p{M}/gu;
 const SEPARATOR_PATTERN = /[^\p{L}\p{N}]+/gu;
 
@@ -25,13 +30,10 @@ const BASE_LETTERS: Record<string, string> = {
 
 const BASE_LETTER_PATTERN = new RegExp(`[${Object.keys(BASE_LETTERS).join('')}]`, 'g');
 
-/**
- * Returns the words of `text` in lower case and without accents, with spaces in place of all else.
- * Each character of an unspaced script is a word. No character depends on its neighbours.
- */
-export function foldText(text: string): string {
-  // Most text is ASCII, and on Android `normalize` is a call into Java.
-  if (ASCII_PATTERN.test(text)) return text.toLowerCase().replace(/[^a-z\d]+/g, ' ');
+const MAX_CACHED_VALUE_COUNT = 20_000;
+const MAX_CACHED_LENGTH = 100;
+
+function foldUnicodeText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
@@ -41,14 +43,50 @@ export function foldText(text: string): string {
     .replace(SEPARATOR_PATTERN, ' ');
 }
 
+/**
+ * Returns the words of `text` in lower case and without accents, with spaces in place of all else.
+ * Each character of an unspaced script is a word. No character depends on its neighbours.
+ */
+export function foldText(text: string): string {
+  const lowerCaseText = text.toLowerCase();
+  if (LETTERS_AND_SPACES_PATTERN.test(lowerCaseText) && !text.includes('  ')) return lowerCaseText;
+  // Unicode classes are slow to match, and on Android `normalize` is a call into Java.
+  return lowerCaseText
+    .replace(NON_ASCII_SPAN_PATTERN, foldUnicodeText)
+    .replace(ASCII_SEPARATOR_PATTERN, ' ');
+}
+
 /** Returns the form in which stored text and queries are compared: words and single spaces. */
 export function normalizeText(text: string): string {
   return foldText(text).trim();
 }
 
+function normalizeValue(value: AttributeValue | undefined): string {
+  return normalizeText(String(value));
+}
+
 /** Returns the normalized values by field id. A choice keeps its id, so its label can change. */
-export function normalizeAttributes(attributes: Attributes): Record<string, string> {
+export function normalizeAttributes(
+  attributes: Attributes,
+  normalize = normalizeValue,
+): Record<string, string> {
   const texts: Record<string, string> = {};
-  for (const fieldId in attributes) texts[fieldId] = normalizeText(String(attributes[fieldId]));
+  for (const fieldId in attributes) texts[fieldId] = normalize(attributes[fieldId]);
   return texts;
+}
+
+export type ValueNormalizer = typeof normalizeValue;
+
+/** Returns a normalizer for the features of a layer, which repeat most of their short values. */
+export function createCachingNormalizer(): ValueNormalizer {
+  const textsByValue = new Map<AttributeValue | undefined, string>();
+  return (value) => {
+    let text = textsByValue.get(value);
+    if (text !== undefined) return text;
+    text = normalizeValue(value);
+    if (textsByValue.size < MAX_CACHED_VALUE_COUNT && String(value).length <= MAX_CACHED_LENGTH) {
+      textsByValue.set(value, text);
+    }
+    return text;
+  };
 }

@@ -1,20 +1,21 @@
 import type { SqlExecutor } from '../io/sqlite.ts';
 import { yieldToEventLoop } from '../io/task.ts';
-import type { FeatureContent } from '../model/feature.ts';
 import type { LayerDefinition } from '../model/layer.ts';
 import { parseName } from '../model/name.ts';
 import type { Storage } from './context.ts';
 import type { Transaction } from './database.ts';
-import { toFeatureColumns } from './feature-rows.ts';
 import { LAYER_MIRROR, toLayerColumns } from './layer-rows.ts';
 import { publishRow } from './mirror.ts';
 import { beginEdit, insertVersionedRow, type Edit } from './revisions.ts';
 import { getAuthor } from './settings.ts';
-import { queryOne, type Columns } from './sql.ts';
+import { queryOne } from './sql.ts';
 import { deleteStagedTracks, publishStagedTrack } from './track-import.ts';
 
 /** Deleting this many features holds the database for a few tens of milliseconds. */
 const DELETE_BATCH_SIZE = 1000;
+
+/** Nearly every row of a commit can change another page of the spatial index. */
+const IMPORT_CACHE_SIZE_KIB = 16 * 1024;
 
 export type ImportTarget = { projectId: string } | { name: string; mapId: string | null };
 
@@ -31,12 +32,6 @@ export interface StagedImport {
 export interface StagedLayer extends LayerDefinition {
   id: string;
   key: number;
-}
-
-export interface StagedFeature extends FeatureContent {
-  id: string;
-  createdAtMs: number | null;
-  updatedAtMs: number | null;
 }
 
 export function toStagedEdit(
@@ -108,32 +103,23 @@ export function insertStagedLayer(
   });
 }
 
-/** Derives the row's columns, which is work to do before a transaction begins. */
-export function toStagedFeatureRow(layer: StagedLayer, feature: StagedFeature): Columns {
-  const columns = toFeatureColumns(feature, layer);
-  columns.id = feature.id;
-  columns.created_at_ms = feature.createdAtMs;
-  columns.updated_at_ms = feature.updatedAtMs ?? feature.createdAtMs;
-  return columns;
-}
-
-/** Inserts rows from `toStagedFeatureRow` with one statement. Missing times are the edit's. */
-export async function insertStagedFeatures(
-  { transaction, revision, timeMs }: Edit,
-  layer: StagedLayer,
-  rows: readonly Columns[],
-): Promise<void> {
-  const names = Object.keys(rows[0] ?? {});
-  const expressions = names.map((name, index) =>
-    name.endsWith('_at_ms') ? `coalesce(value ->> ${index}, ?3)` : `value ->> ${index}`,
+/** Runs `task` with a page cache that holds what a commit of imported features changes. */
+export async function withImportCache<Result>(
+  { database }: Storage,
+  task: () => Promise<Result>,
+): Promise<Result> {
+  const setCacheSize = (size: number): Promise<void> =>
+    database.read((sql) => sql.execute(`PRAGMA cache_size = ${size}`));
+  const previous = await database.read((sql) =>
+    queryOne<{ cache_size: number }>(sql, 'PRAGMA cache_size'),
   );
-  // As JSONB, a row is not parsed again for each of its columns.
-  await transaction.query(
-    `WITH new_rows AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?4))
-     INSERT INTO features (layer_key, created_revision, ${names.join(', ')})
-     SELECT ?1, ?2, ${expressions.join(', ')} FROM new_rows`,
-    [layer.key, revision, Math.round(timeMs), JSON.stringify(rows.map(Object.values))],
-  );
+  // A negative size counts kibibytes.
+  await setCacheSize(-IMPORT_CACHE_SIZE_KIB);
+  try {
+    return await task();
+  } finally {
+    await setCacheSize(previous.cache_size);
+  }
 }
 
 /** Reveals the project, its staged layers and the tracks in one commit. */

@@ -13,6 +13,15 @@ function buildStatisticsUpdate(row: 'NEW' | 'OLD'): string {
   WHERE key = ${row}.layer_key AND ${row}.deleted_at_ms IS NULL;`;
 }
 
+/** What `feature_inserted` does, for the new features after key `?1`, which are of layer `?2`. */
+export const ADD_STATISTICS_AFTER_KEY = `
+UPDATE layers SET (feature_count, complete_count, length_m, area_m2, content_version) = (
+  SELECT feature_count + count(*), complete_count + sum(status = 'complete'),
+    layers.length_m + sum(features.length_m), layers.area_m2 + sum(features.area_m2),
+    content_version + count(*)
+  FROM features WHERE features.key > ?1
+) WHERE key = ?2`;
+
 export const FEATURE_TABLES = `
 CREATE TABLE layers (
   ${VERSIONED_COLUMNS},

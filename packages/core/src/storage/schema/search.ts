@@ -2,17 +2,26 @@ import { SEARCH_INDEX_TABLE, VALUE_END, VALUE_START } from '../../model/search-i
 
 /* The index holds the features that are not deleted. The triggers do what `formatTokens` does. */
 
+function buildTokens(row: string): string {
+  return `(
+    SELECT group_concat(replace(
+      ' ${VALUE_START} ' || value || ' ${VALUE_END}', ' ', ' ' || ${row}.layer_key || '_' || key || '_'
+    ), '')
+    FROM json_each(${row}.search_texts))`;
+}
+
 /** Adds the trigger's `NEW` row to the index, or removes its `OLD` row. */
 function buildIndexUpdate(row: 'NEW' | 'OLD'): string {
   return `
   INSERT INTO feature_search (feature_search, rowid, tokens)
-  SELECT ${row === 'OLD' ? `'delete'` : 'NULL'}, ${row}.key, (
-    SELECT group_concat(replace(
-      ' ${VALUE_START} ' || value || ' ${VALUE_END}', ' ', ' ' || ${row}.layer_key || '_' || key || '_'
-    ), '')
-    FROM json_each(${row}.search_texts))
+  SELECT ${row === 'OLD' ? `'delete'` : 'NULL'}, ${row}.key, ${buildTokens(row)}
   WHERE ${row}.deleted_at_ms IS NULL;`;
 }
+
+/** What `search_feature_inserted` does, for the new features after key `?`. */
+export const INDEX_FEATURES_AFTER_KEY = `
+INSERT INTO feature_search (rowid, tokens)
+SELECT key, ${buildTokens('features')} FROM features WHERE key > ?`;
 
 export const SEARCH_TABLES = `
 ${SEARCH_INDEX_TABLE}
