@@ -106,3 +106,13 @@ test.each(FORMATS)('ends a mutated %s with a result or a typed error', async (fo
     { seed: 5, numRuns: 30 },
   );
 });
+
+test('keeps a batch of features with long texts small', async () => {
+  const row = `4.6,51.2,${'x'.repeat(100_000)}\n`;
+  const { dataset } = await readContent(`longitude,latitude,notes\n${row.repeat(12)}`);
+
+  const batchSizes = [];
+  for await (const features of dataset.layers[0].readFeatures()) batchSizes.push(features.length);
+
+  expect(Math.max(...batchSizes)).toBeLessThan(5);
+});

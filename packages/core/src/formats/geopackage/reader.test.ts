@@ -22,6 +22,9 @@ const createWithGeometry = (wkb) => createGeoPackage(`UPDATE Poles SET geom = x'
 test.each([
   ['INTEGER', '9007199254740993', '9007199254740993'],
   ['MEDIUMINT', '12', 12],
+  ['REAL', '0.30000000000000004', 0.30000000000000004],
+  ['REAL', '9e999', 'Inf'],
+  ['TEXT', `'["a"]'`, '["a"]'],
   ['BOOLEAN', '0', 'false'],
   ['BLOB', "x'CAFE'", 'CAFE'],
 ])('reads the %s %s', async (type, literal, expectedValue) => {
@@ -54,6 +57,33 @@ test.each([
   expect((await loadContent(await createWithGeometry(wkb))).skipped).toEqual([
     { reason, count: 1 },
   ]);
+});
+
+test('pairs each geometry with its row around a null and a text geometry', async () => {
+  const content = await createGeoPackage(`DELETE FROM Poles;
+    INSERT INTO Poles (geom, Name) VALUES (x'${HEADER}0101000000${ONE}${TWO}', 'Ash'), (NULL, 'Elm'),
+      ('POINT', 'Fir'), (x'${HEADER}0101000000${TWO}${ONE}', 'Yew')`);
+
+  expect(await loadLayer(content)).toMatchObject({
+    records: [{ Name: 'Ash' }, { Name: 'Yew' }],
+    geometries: [{ coordinates: [1, 2] }, { coordinates: [2, 1] }],
+  });
+});
+
+test('reads each row once when the keys are beyond the precision of a double', async () => {
+  const content = await createGeoPackage(`UPDATE Poles SET rowid = 9007199254740993;
+    INSERT INTO Poles (geom, Name) SELECT geom, value FROM Poles, json_each('[1,2,3,4,5,6,7,8,9]')`);
+
+  expect((await loadLayer(content)).records).toHaveLength(10);
+});
+
+test('reads a view in several batches', async () => {
+  const content = await createGeoPackage(`ALTER TABLE Poles RENAME TO source;
+    CREATE VIEW Poles AS SELECT geom, value FROM source, json_each('[1,2,3,4,5,6,7,8,9]')`);
+
+  const { records } = await loadLayer(content);
+
+  expect(records.map(({ value }) => value)).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 9]);
 });
 
 test('counts the rows of a table without geometry as skipped', async () => {

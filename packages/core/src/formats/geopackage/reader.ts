@@ -1,6 +1,5 @@
 import { resolveCrs } from '../../geo/crs/crs.ts';
-import type { SqlExecutor, SqlValue } from '../../io/sqlite.ts';
-import type { DataValue } from '../dataset.ts';
+import type { SqlExecutor } from '../../io/sqlite.ts';
 import type { ColumnKind } from '../reading/columns.ts';
 import { findTrackLineColumns, findTrackPointColumns } from '../reading/own-tracks.ts';
 import type { ReaderResult, RecordSink, Source, SourceAttachment } from '../reading/source.ts';
@@ -12,12 +11,8 @@ import {
   readAttachment,
 } from './attachment-reader.ts';
 import { decodeGeometry } from './geometry-reader.ts';
+import { readRowBatches, type TableLayout } from './row-reader.ts';
 import { ATTACHMENT_CHUNK_TABLE, quoteIdentifier } from './schema.ts';
-
-/** The number of rows in a query adapts, so that their geometries have about this size. */
-const TARGET_BATCH_BYTES = 64 * 1024;
-const FIRST_BATCH_SIZE = 8;
-const MAX_BATCH_SIZE = 500;
 
 interface Content {
   name: string;
@@ -28,10 +23,7 @@ interface Content {
   definition: string | null;
 }
 
-interface FeatureTable extends Content {
-  columns: { name: string; type: string }[];
-  /** Null for a view. */
-  keyColumn: string | null;
+interface FeatureTable extends Content, TableLayout {
   rowCount: number;
 }
 
@@ -60,18 +52,6 @@ function getColumnKind(type: string): ColumnKind {
   return /INT|REAL|DOUBLE|FLOAT/.test(type) ? 'number' : 'text';
 }
 
-/** An integer that a double would round is selected as text, and a BLOB as hexadecimal. */
-function buildValueExpression({ name, type }: FeatureTable['columns'][number]): string {
-  const column = quoteIdentifier(name);
-  if (type === 'BOOLEAN')
-    return `CASE WHEN ${column} THEN 'true' WHEN NOT ${column} THEN 'false' END`;
-  return `CASE typeof(${column})
-    WHEN 'blob' THEN hex(${column})
-    WHEN 'integer' THEN iif(${column} BETWEEN ${Number.MIN_SAFE_INTEGER} AND ${Number.MAX_SAFE_INTEGER}, ${column}, CAST(${column} AS TEXT))
-    WHEN 'real' THEN iif(abs(${column}) < 9e999, ${column}, CAST(${column} AS TEXT))
-    ELSE ${column} END`;
-}
-
 /** GDAL names its placeholder for a missing system "Undefined SRS". */
 function getCrs({ epsgCode, definition }: Content): string | null {
   const wkt = definition && !/^(\w+\[")?undefined/i.test(definition) ? definition : null;
@@ -93,37 +73,6 @@ async function describeTable(sql: SqlExecutor, content: Content): Promise<Featur
       name !== keyColumn && name.toLowerCase() !== content.geometryColumn?.toLowerCase(),
   );
   return { ...content, columns, keyColumn, rowCount: await countRows(sql, content.name) };
-}
-
-/** Each row has the key, the geometry and then the values. */
-async function* readRowBatches(
-  sql: SqlExecutor,
-  table: FeatureTable,
-): AsyncGenerator<SqlValue[][]> {
-  const key = table.keyColumn && quoteIdentifier(table.keyColumn);
-  const expressions = [
-    key ?? 'NULL',
-    quoteIdentifier(table.geometryColumn ?? ''),
-    ...table.columns.map(buildValueExpression),
-  ];
-  const names = expressions.map((_, index) => `c${index}`);
-  const selection = expressions.map((expression, index) => `${expression} AS ${names[index]}`);
-  const paging = key ? `WHERE ${key} > ?2 ORDER BY ${key} LIMIT ?1` : 'LIMIT ?1 OFFSET ?2';
-  const statement = `SELECT ${selection.join(', ')} FROM ${quoteIdentifier(table.name)} ${paging}`;
-  let cursor = key ? Number.MIN_SAFE_INTEGER : 0;
-  let batchSize = FIRST_BATCH_SIZE;
-  for (;;) {
-    const objects = await sql.query<Record<string, SqlValue>>(statement, [batchSize, cursor]);
-    if (objects.length === 0) return;
-    const rows = objects.map((row) => names.map((name) => row[name] ?? null));
-    const sizeBytes = rows.reduce(
-      (total, row) => total + (typeof row[1] === 'object' ? (row[1]?.length ?? 0) : 0),
-      1,
-    );
-    batchSize = Math.min(MAX_BATCH_SIZE, Math.ceil((rows.length * TARGET_BATCH_BYTES) / sizeBytes));
-    cursor = key ? Number(rows.at(-1)?.[0]) : cursor + rows.length;
-    yield rows;
-  }
 }
 
 /** Our `tracks` table only draws the tracks that `track_points` holds in full. */
@@ -153,11 +102,10 @@ async function readTable(
   for (const { name, type } of featureTable.columns) table.columns.add(name, getColumnKind(type));
   for await (const rows of readRowBatches(sql, featureTable)) {
     for (const row of rows) {
-      const values = row.slice(2) as DataValue[];
       sink.addRecord(table, {
-        geometry: decodeGeometry(row[1]),
-        values,
-        attachments: attachmentsById.get(row[0]),
+        geometry: decodeGeometry(row.geometry),
+        values: row.values,
+        attachments: attachmentsById.get(row.key),
       });
     }
     await flush(rows.length);

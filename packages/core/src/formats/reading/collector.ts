@@ -24,6 +24,7 @@ import type { Sequence, Spool } from './spool.ts';
 /** In the spool's unit of weight. Storing a vertex takes a geodesic distance and area. */
 const VERTEX_WEIGHT = 4;
 const VALUE_WEIGHT = 0.25;
+const CHARACTER_WEIGHT = 0.01;
 
 export type SpooledRecord = [Geometry, SourceRecord['values'], SourceAttachment[]?];
 
@@ -90,9 +91,11 @@ export class Collector implements RecordSink {
     }
     if (typeof geometries === 'string') return this.skipRecords(geometries);
     if (state.crsProblem !== null || state.restoreTrack?.(geometries, record.values)) return;
-    table.columns.observe(record.values);
+    const textLength = table.columns.observe(record.values);
     const weight =
-      VERTEX_WEIGHT * state.converter.vertexCount + VALUE_WEIGHT * record.values.length;
+      VERTEX_WEIGHT * state.converter.vertexCount +
+      VALUE_WEIGHT * record.values.length +
+      CHARACTER_WEIGHT * textLength;
     for (const geometry of geometries) {
       const spooled: SpooledRecord = [geometry, record.values];
       if (record.attachments) spooled.push(this.acceptAttachments(record.attachments));

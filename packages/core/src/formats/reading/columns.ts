@@ -6,7 +6,7 @@ import {
   isUtcTimestamp,
   parseDateText,
   parseExactNumber,
-  parseIsoDate,
+  parseMachineDate,
   parseNumberText,
 } from './value-text.ts';
 
@@ -46,11 +46,7 @@ const DECLARED_NUMBER: Notation = {
   type: 'number',
   parse: parseExactNumber,
 };
-/** GDAL writes a date as 2024/03/15 in GPX and KML. */
-const ISO_DATE: Notation = {
-  type: 'date',
-  parse: (text) => parseIsoDate(text[4] === '/' ? text.replaceAll('/', '-') : text),
-};
+const ISO_DATE: Notation = { type: 'date', parse: parseMachineDate };
 const TIMESTAMP: Notation = {
   type: 'dateTime',
   parse: (text) => (isUtcTimestamp(text) ? text : null),
@@ -89,18 +85,20 @@ export function toStatus(value: unknown): FeatureStatus | null {
   return value === 'complete' || value === 'needs_description' ? value : null;
 }
 
-/** Both pairs of rival notations read this the same. */
-const UNAMBIGUOUS_TEXT = /^(?:-?[1-9]\d{0,14}|0)$/;
+/** Both number notations read this the same. */
+const UNAMBIGUOUS_NUMBER = /^(?:-?[1-9]\d{0,14}|0)$/;
+
+/** Tells cheaply that `text` teaches nothing about a column that has text and these notations. */
+function fitsAllNotations(notations: readonly Notation[], text: string): boolean {
+  const first = notations[0];
+  if (notations.length === 1) return first?.parse(text) !== null;
+  return first?.type === 'date' ? parseMachineDate(text) !== null : UNAMBIGUOUS_NUMBER.test(text);
+}
 
 function observeText(column: SourceColumn, text: string): void {
   const { notations } = column;
-  const isKnownNumber = column.hasText && notations[0]?.type === 'number';
+  if (text === '' || (column.hasText && fitsAllNotations(notations, text))) return;
   column.hasText = true;
-  if (isKnownNumber && UNAMBIGUOUS_TEXT.test(text)) return;
-  if (notations.length === 1) {
-    if (notations[0]?.parse(text) === null) column.notations = [];
-    return;
-  }
   const values = notations.map(({ parse }) => parse(text));
   const [first, second = first] = values.filter((value) => value !== null);
   if (first !== second) column.ambiguousText ??= text;
@@ -134,16 +132,23 @@ export class SourceColumns {
     return this.indexesByName.get(name) ?? this.add(name, kind);
   }
 
-  observe(values: readonly (DataValue | undefined)[]): void {
+  /** Returns the total length of the record's text. */
+  observe(values: readonly (DataValue | undefined)[]): number {
+    let textLength = 0;
     for (let index = 0; index < values.length; index++) {
       const column = this.list[index];
       const value = values[index];
       if (column === undefined || value === null || value === undefined) continue;
       column.hasOnlyStatuses &&= value === '' || toStatus(value) !== null;
-      if (typeof value === 'number') column.hasNumbers = true;
-      else if (column.notations.length === 0) column.hasText ||= value !== '';
-      else if (value.trim() !== '') observeText(column, value.trim());
+      if (typeof value === 'number') {
+        column.hasNumbers = true;
+        continue;
+      }
+      textLength += value.length;
+      if (column.notations.length === 0) column.hasText ||= value !== '';
+      else observeText(column, value.trim());
     }
+    return textLength;
   }
 }
 
@@ -177,7 +182,10 @@ export interface ColumnType {
   convert(value: DataValue | undefined): DataValue;
 }
 
-const TEXT_TYPE: ColumnType = { type: 'text', convert: (value) => String(value ?? '') || null };
+const TEXT_TYPE: ColumnType = {
+  type: 'text',
+  convert: (value) => (typeof value === 'number' ? String(value) : value || null),
+};
 
 /** Returns the narrowest type that holds every value, or asks when two notations differ. */
 export function resolveColumnType(column: SourceColumn, answers: ReadAnswers): ColumnType {

@@ -61,6 +61,11 @@ export class GeometryConverter {
   convert(source: unknown): Geometry[] | SkipReason {
     this.vertexCount = 0;
     this.problem = null;
+    if (isPoint(source)) {
+      // Most features are points, which need none of the lists.
+      const coordinates = this.toPosition(source.coordinates);
+      return this.problem ?? [{ type: 'Point', coordinates }];
+    }
     this.isMulti = false;
     this.points = [];
     this.lines = [];
@@ -173,6 +178,11 @@ export class GeometryConverter {
     }
     return Number.isFinite(z) ? [x, y, z] : [x, y];
   }
+}
+
+function isPoint(source: unknown): source is { coordinates: unknown[] } {
+  const { type, coordinates } = (source ?? {}) as Record<string, unknown>;
+  return type === 'Point' && Array.isArray(coordinates) && coordinates.length > 0;
 }
 
 /** Returns NaN for anything but a number, which hand-made GeoJSON may have in quotes. */

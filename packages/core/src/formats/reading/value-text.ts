@@ -45,19 +45,25 @@ const MONTH_NAMES = [
   'dec',
 ];
 
-const ISO_DATE = /^\d{4}-\d{2}-\d{2}$/;
 const YEAR_FIRST_DATE = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})$/;
 const DOTTED_DATE = /^(\d{1,2})\. ?(\d{1,2})\. ?(\d{4})$/;
 const YEAR_LAST_DATE = /^(\d{1,2})[-/](\d{1,2})[-/](\d{4})$/;
 const DAY_AND_MONTH_NAME = /^(\d{1,2})[- ]([a-z]{3})[a-z]{0,6}\.?[- ](\d{4})$/i;
 const MONTH_NAME_AND_DAY = /^([a-z]{3})[a-z]{0,6}\.? (\d{1,2}),? (\d{4})$/i;
 
-/** Every month has these days, so they need no calendar. */
-const ALWAYS_VALID_DATE = /-(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])$/;
+/** Every year has these days, so they need no calendar. */
+const COMMON_YEAR_DATE =
+  /^\d{4}-(?:(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])|(?:0[13-9]|1[0-2])-(?:29|30)|(?:0[13578]|1[02])-31)$/;
 
-export function parseIsoDate(text: string): string | null {
-  const isValid = ISO_DATE.test(text) && (ALWAYS_VALID_DATE.test(text) || dateSchema.allows(text));
+function parseIsoDate(text: string): string | null {
+  const isValid =
+    COMMON_YEAR_DATE.test(text) || (text.endsWith('-02-29') && dateSchema.allows(text));
   return isValid ? text : null;
+}
+
+/** GDAL writes a date as 2024/03/15 in CSV, GPX and KML. */
+export function parseMachineDate(text: string): string | null {
+  return parseIsoDate(text[4] === '/' ? text.replaceAll('/', '-') : text);
 }
 
 function buildDate(year = '', month = '', day = ''): string | null {
@@ -69,7 +75,8 @@ function buildDate(year = '', month = '', day = ''): string | null {
 
 /** Returns `YYYY-MM-DD`, or null. `order` decides only a date such as 01/02/2024. */
 export function parseDateText(text: string, order: DateOrder): string | null {
-  if (ISO_DATE.test(text)) return parseIsoDate(text);
+  const machineDate = parseMachineDate(text);
+  if (machineDate !== null) return machineDate;
   const yearLast = YEAR_LAST_DATE.exec(text);
   const dayFirst =
     (order === 'dayFirst' ? yearLast : null) ??

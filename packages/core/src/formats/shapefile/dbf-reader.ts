@@ -132,8 +132,9 @@ function parseCell(kind: ColumnKind, cell: string): DataValue {
   // Asterisks mark a null or overflowed number, and zeros a null date.
   if (value === '' || value.startsWith('*') || (kind === 'date' && Number(value) === 0))
     return null;
-  if (kind === 'date') return value.replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3');
-  return parseExactNumber(value) ?? value;
+  if (kind !== 'date') return parseExactNumber(value) ?? value;
+  if (!/^\d{8}$/.test(value)) return value;
+  return `${value.slice(0, 4)}-${value.slice(4, 6)}-${value.slice(6)}`;
 }
 
 /** Returns null for a deleted record. */
@@ -144,8 +145,10 @@ export function decodeDbfRecord(
 ): DataValue[] | null {
   if (bytes[0] === DELETED_MARK) return null;
   if (isDeclaredUtf8) {
-    for (const { startOffset, endOffset } of fields)
-      eraseCutCharacter(bytes, startOffset, endOffset);
+    for (const { startOffset, endOffset } of fields) {
+      const endsInAscii = (bytes[endOffset - 1] ?? 0) < 0x80;
+      if (!endsInAscii) eraseCutCharacter(bytes, startOffset, endOffset);
+    }
   }
   // Where each byte is one character, one decoding serves all cells.
   const text = decode(bytes);
