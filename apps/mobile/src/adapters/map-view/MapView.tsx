@@ -18,6 +18,7 @@ import {
 } from '../../services/map-view.ts';
 import { getGlyphsUrl, installGlyphs } from './glyphs.ts';
 import { LayerGroup } from './LayerGroup.tsx';
+import { useCameraReporter } from './use-camera-reporter.ts';
 
 const BACKGROUND_LAYER_ID = 'background';
 
@@ -78,6 +79,7 @@ export function MapView({
   const [mapStyle] = useState(() => createStyle(backgroundColor));
   const [initialViewState] = useState(() => toViewState(initialCamera));
   const [isStyleLoaded, setIsStyleLoaded] = useState(false);
+  const reportCamera = useCameraReporter(onCameraChange);
   const cameraRef = useRef<CameraRef>(null);
   // The native camera drops or rejects a move until the style has loaded.
   const deferredCameraRef = useRef<Camera | null>(null);
@@ -96,11 +98,9 @@ export function MapView({
     deferredCameraRef.current = null;
   }, [isStyleLoaded]);
 
-  function reportCamera(viewState: ViewStateChangeEvent, isSettled: boolean): void {
+  function handleViewState(viewState: ViewStateChangeEvent, isSettled: boolean): void {
     // Until then the reports can describe the default view of the whole world.
-    if (!isStyleLoaded) return;
-    const { center, zoom, userInteraction } = viewState;
-    onCameraChange({ camera: { center, zoom }, isUserGesture: userInteraction, isSettled });
+    if (isStyleLoaded) reportCamera(viewState, isSettled);
   }
 
   if (!hasGlyphInstallationEnded) return null;
@@ -118,8 +118,8 @@ export function MapView({
       compass={false}
       scaleBar={false}
       onDidFinishLoadingStyle={() => setIsStyleLoaded(true)}
-      onRegionIsChanging={(event) => reportCamera(event.nativeEvent, false)}
-      onRegionDidChange={(event) => reportCamera(event.nativeEvent, true)}
+      onRegionIsChanging={(event) => handleViewState(event.nativeEvent, false)}
+      onRegionDidChange={(event) => handleViewState(event.nativeEvent, true)}
       onPress={(event) => onPress(event.nativeEvent.lngLat)}
       onLongPress={(event) => onLongPress(event.nativeEvent.lngLat)}
     >
