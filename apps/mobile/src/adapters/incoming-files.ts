@@ -12,12 +12,13 @@ const UNKNOWN_FILE_NAME = 'File';
 async function describeFile(uri: string): Promise<ExternalFile> {
   try {
     const file = new File(uri);
-    // `file.name` is the URI's last segment, which for a content URI is often only an id.
-    const name = uri.startsWith('content:')
-      ? await getAndroidDocuments().getDisplayName(uri)
-      : null;
-    // Android reports an unknown size as 0.
-    return { uri, name: name ?? file.name, mime: file.type || null, sizeBytes: file.size || null };
+    if (!uri.startsWith('content:')) {
+      return { uri, name: file.name, mime: file.type || null, sizeBytes: file.size };
+    }
+    // For a content URI `file.name` is often only an id, and when the provider reports no size,
+    // `file.size` blocks the JavaScript thread while it reads the whole file.
+    const description = await getAndroidDocuments().describeDocument(uri);
+    return { ...description, uri, name: description.name ?? file.name };
   } catch {
     return { uri, name: UNKNOWN_FILE_NAME, mime: null, sizeBytes: null };
   }
