@@ -66,3 +66,14 @@ test('calls new callbacks without reopening the calendar', async () => {
   expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(IS_ANDROID ? 1 : 0);
   expect(newProps.onSelect).toHaveBeenCalled();
 });
+
+if (IS_ANDROID) {
+  test('is dismissed when the dialog fails to open', async () => {
+    const props = createProps();
+    await render(<DatePicker {...props} />);
+
+    getCalendarProps().onError(new Error('not attached to an Activity'));
+
+    expect(props.onDismiss).toHaveBeenCalledTimes(1);
+  });
+}

@@ -25,6 +25,8 @@ function AndroidDatePicker({ initialDate, onSelect, onDismiss }: DatePickerProps
       value: toLocalNoon(initialDate),
       onValueChange: (_event, date) => handleSelect(date),
       onDismiss: () => handleDismiss(),
+      // Without it a dialog that fails to open would leave the field waiting for an answer.
+      onError: () => handleDismiss(),
     });
     return () => void DateTimePickerAndroid.dismiss('date');
   }, [initialDate]);
