@@ -5,7 +5,7 @@ import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 
 /** Tests run in the repository's root. */
-const MAIN_PATH = 'apps/packager/src/cli/main.ts';
+const MAIN_PATH = 'apps/packager/src/cli/main.js';
 
 /** Starts the packager as `npm run` does when it is typed in `directory`. */
 export function spawnPackager(args, { directory, temporaryDirectory }) {

@@ -106,29 +106,34 @@ function isByteRgb({ bands, alpha, palette, stretch }: ColorModel): boolean {
   return palette === null && stretch === null && bands.join() === '0,1,2' && isAlphaFourth;
 }
 
-/** Gives the same result as `convertRow` for nearly all imagery, at a third of the cost. */
-function convertByteRgbRow(
+/** Copies each pixel's first four bytes, or its three with an opaque alpha, in one read. */
+function copyWords(
   view: DataView,
   start: number,
   bandCount: number,
-  colors: ColorModel,
+  hasAlpha: boolean,
   row: Int32Array,
 ): void {
-  const noDataRgb = colors.noData === null ? -1 : colors.noData * 0x010101;
-  const hasAlpha = colors.alpha !== null;
-  const isPremultiplied = colors.alpha?.isPremultiplied === true;
-  const { length } = row;
-  const lastWordIndex = view.byteLength - 4;
-  for (let x = 0, index = start; x < length; x++, index += bandCount) {
-    // One read gets all bands, except at the last of three-band samples, where it would overrun.
-    const word =
-      index <= lastWordIndex
-        ? view.getInt32(index, true)
-        : view.getUint16(index, true) | (view.getUint8(index + 2) << 16);
-    const rgb = word & 0xffffff;
-    if (rgb === noDataRgb) continue;
-    const alpha = hasAlpha ? word >>> 24 : 0xff;
-    row[x] = alpha === 0xff || isPremultiplied ? rgb | (alpha << 24) : applyAlpha(rgb, alpha);
+  const alphaBits = hasAlpha ? 0 : OPAQUE;
+  const lastX = row.length - 1;
+  let index = start;
+  for (let x = 0; x < lastX; x++, index += bandCount) {
+    row[x] = view.getInt32(index, true) | alphaBits;
+  }
+  // A word at the last of three-band samples would overrun them.
+  const alpha = hasAlpha ? view.getUint8(index + 3) : 0xff;
+  row[lastX] = view.getUint16(index, true) | (view.getUint8(index + 2) << 16) | (alpha << 24);
+}
+
+/** Clears the nodata pixels of `row`, and premultiplies the others. */
+function applyTransparency({ noData, alpha }: ColorModel, row: Int32Array): void {
+  const noDataRgb = noData === null ? -1 : noData * 0x010101;
+  const isPremultiplied = alpha?.isPremultiplied === true;
+  for (let x = 0; x < row.length; x++) {
+    const pixel = row[x] ?? 0;
+    const rgb = pixel & 0xffffff;
+    if (rgb === noDataRgb) row[x] = 0;
+    else if (pixel >>> 24 < 0xff && !isPremultiplied) row[x] = applyAlpha(rgb, pixel >>> 24);
   }
 }
 
@@ -142,6 +147,7 @@ export function drawSamples(
   const overlap = intersectWindows(samples, window);
   if (overlap === null) return;
   const { values, bandCount } = samples;
+  // Nearly all imagery is byte RGB, which converts to the same result at a fraction of the cost.
   const view = isByteRgb(colors)
     ? new DataView(values.buffer, values.byteOffset, values.byteLength)
     : null;
@@ -149,7 +155,11 @@ export function drawSamples(
     const sourceIndex = (y - samples.top) * samples.width + overlap.left - samples.left;
     const targetIndex = (y - patch.top) * patch.width + overlap.left - patch.left;
     const row = patch.pixels.subarray(targetIndex, targetIndex + overlap.width);
-    if (view === null) convertRow(samples, sourceIndex * bandCount, colors, row);
-    else convertByteRgbRow(view, sourceIndex * bandCount, bandCount, colors, row);
+    if (view === null) {
+      convertRow(samples, sourceIndex * bandCount, colors, row);
+    } else {
+      copyWords(view, sourceIndex * bandCount, bandCount, colors.alpha !== null, row);
+      if (colors.alpha !== null || colors.noData !== null) applyTransparency(colors, row);
+    }
   }
 }

@@ -48,3 +48,11 @@ export function getBlockRange(
 export function getBytes({ buffer, byteOffset, byteLength }: Int32Array): Uint8Array {
   return new Uint8Array(buffer, byteOffset, byteLength);
 }
+
+/**
+ * Frees the memory of `view` now, and leaves it empty. Left to the garbage collector, large buffers
+ * cause frequent full collections, and each new one has to be paged in.
+ */
+export function releaseMemory(view: ArrayBufferView): void {
+  (view.buffer as ArrayBuffer).transfer(0);
+}

@@ -1,6 +1,6 @@
 import { closeSync, openSync } from 'node:fs';
 import sharp from 'sharp';
-import { getBlockRange, type PixelWindow, type Samples } from './patch.ts';
+import { getBlockRange, type PixelWindow, releaseMemory, type Samples } from './patch.ts';
 import type { TiffLayout } from './raster.ts';
 import { COMPRESSION, UNSIGNED_SAMPLE_FORMAT } from './tiff-constants.ts';
 import {
@@ -11,8 +11,8 @@ import {
   requiresStrips,
 } from './tiff-excerpt.ts';
 
-/** Bounds a read's memory. One group holds the RGB source of a metatile, which saves sharp calls. */
-const GROUP_SIZE_BYTES = 16 * 2 ** 20;
+/** Bounds a read's memory. Larger groups save sharp calls, but take longer to page in. */
+const GROUP_SIZE_BYTES = 6 * 2 ** 20;
 
 type Decoded = Pick<Samples, 'values' | 'bandCount'>;
 
@@ -40,7 +40,7 @@ async function decodeWithSharp(file: Uint8Array, layout: TiffLayout): Promise<De
   const { data, info } = await sharp(file, { failOn: 'error', limitInputPixels: false })
     .toColourspace(layout.bandCount === 1 ? greySpace : colorSpace)
     .raw({ depth: is16Bit ? 'ushort' : 'uchar' })
-    .toBuffer({ resolveWithObject: true });
+    .toUint8Array();
   const bandCount = info.channels;
   if (is16Bit) {
     return { values: new Uint16Array(data.buffer, data.byteOffset, data.length / 2), bandCount };
@@ -77,7 +77,10 @@ function groupBlocks(layout: TiffLayout, range: PixelWindow): PixelWindow[] {
   ].flatMap((part) => groupBlocks(layout, part));
 }
 
-/** Yields the samples of all blocks that `window` touches, so they reach beyond it. */
+/**
+ * Yields the samples of all blocks that `window` touches, so they reach beyond it. Their values
+ * last until the next ones are requested.
+ */
 export async function* readTiffSamples(
   path: string,
   layout: TiffLayout,
@@ -88,8 +91,11 @@ export async function* readTiffSamples(
   const fd = openSync(path, 'r');
   try {
     for (const group of groupBlocks(layout, range)) {
-      const decoded = await decode(readTiffExcerpt(fd, layout, group), layout);
+      const file = readTiffExcerpt(fd, layout, group);
+      const decoded = await decode(file, layout);
       yield { ...getBlockWindow(layout, group), ...decoded };
+      releaseMemory(file);
+      releaseMemory(decoded.values);
     }
   } finally {
     closeSync(fd);

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { replaceAlpha } from '../pixels/colors.ts';
 import { getBytes } from '../pixels/patch.ts';
-import { encodeJpegTiles, MAX_BATCH_QUALITY } from './jpeg.ts';
+import { createJpegEncoder, MAX_BATCH_QUALITY } from './jpeg.ts';
 import {
   type EncodedTile,
   type RenderedTile,
@@ -11,8 +11,13 @@ import {
 } from './tile.ts';
 
 function isOpaque(pixels: Int32Array): boolean {
-  for (let index = 0; index < pixels.length; index++) {
-    if ((pixels[index] ?? 0) >> 24 !== -1) return false;
+  for (let index = 0; index < pixels.length; index += 4) {
+    const commonBits =
+      (pixels[index] ?? 0) &
+      (pixels[index + 1] ?? 0) &
+      (pixels[index + 2] ?? 0) &
+      (pixels[index + 3] ?? 0);
+    if (commonBits >>> 24 !== 0xff) return false;
   }
   return true;
 }
@@ -63,20 +68,35 @@ async function encodeTile(
   return { zoom, x, y, format, data: await image.toBuffer() };
 }
 
+export interface TileEncoder {
+  /** Starts encoding in the background. The pixels must not change until `finish` resolves. */
+  addTiles(tiles: RenderedTile[]): void;
+  finish(): Promise<EncodedTile[]>;
+}
+
 /** Encodes the tiles that lie in the zoom range and are not wholly transparent. */
-export async function encodeTiles(
-  tiles: RenderedTile[],
-  options: TileOptions,
-): Promise<EncodedTile[]> {
+export function createTileEncoder(options: TileOptions): TileEncoder {
   const { minZoom, maxZoom, tileFormat, quality } = options;
   const encodings: Promise<EncodedTile>[] = [];
-  const jpegBatch: RenderedTile[] = [];
-  for (const tile of tiles) {
-    if (tile.zoom < minZoom || tile.zoom > maxZoom || isTransparent(tile.pixels)) continue;
+  const jpegEncoder = createJpegEncoder(quality);
+
+  function addTile(tile: RenderedTile): void {
+    if (tile.zoom < minZoom || tile.zoom > maxZoom || isTransparent(tile.pixels)) return;
     const hasTransparency = !isOpaque(tile.pixels);
     const format = selectFormat(tileFormat, tile.isPhotographic, hasTransparency);
-    if (format === 'jpeg' && !hasTransparency && quality <= MAX_BATCH_QUALITY) jpegBatch.push(tile);
+    const isBatchable = format === 'jpeg' && !hasTransparency && quality <= MAX_BATCH_QUALITY;
+    if (isBatchable) jpegEncoder.addTile(tile);
     else encodings.push(encodeTile(tile, format, hasTransparency, quality));
   }
-  return (await Promise.all([...encodings, encodeJpegTiles(jpegBatch, quality)])).flat();
+
+  return {
+    addTiles: (tiles) => tiles.forEach(addTile),
+    finish: async () => (await Promise.all([...encodings, jpegEncoder.finish()])).flat(),
+  };
+}
+
+export function encodeTiles(tiles: RenderedTile[], options: TileOptions): Promise<EncodedTile[]> {
+  const encoder = createTileEncoder(options);
+  encoder.addTiles(tiles);
+  return encoder.finish();
 }

@@ -1,7 +1,13 @@
 import sharp from 'sharp';
-import { getBytes } from '../pixels/patch.ts';
+import { getBytes, releaseMemory } from '../pixels/patch.ts';
 import { ENTRY_SIZE_BYTES, TAG } from '../pixels/tiff-constants.ts';
-import { type EncodedTile, type RenderedTile, TILE_PIXEL_COUNT, TILE_SIZE_PX } from './tile.ts';
+import {
+  type EncodedTile,
+  type RenderedTile,
+  TILE_PIXEL_COUNT,
+  TILE_SIZE_PX,
+  type TileAddress,
+} from './tile.ts';
 
 /** From quality 90 on, libvips writes a TIFF's JPEG as RGB, at three times the size of YCbCr. */
 export const MAX_BATCH_QUALITY = 89;
@@ -13,6 +19,18 @@ const MARKER_SIZE_BYTES = 2;
 /** Larger batches are no faster, and take more memory. */
 const BATCH_SIZE = 16;
 const RGB_WORD_COUNT = (3 * TILE_PIXEL_COUNT) / 4;
+
+interface Batch {
+  tiles: TileAddress[];
+  /** The RGB bytes of `tiles`, with room for `BATCH_SIZE` of them. */
+  buffer: Int32Array;
+}
+
+export interface JpegEncoder {
+  /** Copies the pixels, and starts encoding once a batch is full. */
+  addTile(tile: RenderedTile): void;
+  finish(): Promise<EncodedTile[]>;
+}
 
 /** Drops the alpha of each four pixels, which leaves three words. */
 function packRgb(pixels: Int32Array, target: Int32Array): void {
@@ -42,17 +60,13 @@ function readTagBytes(tiff: Buffer, tag: number, valueSizeBytes: number): Buffer
  * Starting a sharp pipeline costs more than encoding a tile, so all are encoded as the strips of
  * one TIFF, and each is then given the shared tables.
  */
-async function encodeBatch(
-  tiles: RenderedTile[],
-  quality: number,
-  buffer: Int32Array,
-): Promise<EncodedTile[]> {
+async function encodeBatch({ tiles, buffer }: Batch, quality: number): Promise<EncodedTile[]> {
   const rgb = buffer.subarray(0, tiles.length * RGB_WORD_COUNT);
-  tiles.forEach(({ pixels }, index) => packRgb(pixels, rgb.subarray(index * RGB_WORD_COUNT)));
   const raw = { width: TILE_SIZE_PX, height: tiles.length * TILE_SIZE_PX, channels: 3 } as const;
   const tiff = await sharp(getBytes(rgb), { raw })
     .tiff({ compression: 'jpeg', quality, tileHeight: TILE_SIZE_PX })
     .toBuffer();
+  releaseMemory(buffer);
   const tables = readTagBytes(tiff, TAG.jpegTables, 1).subarray(
     MARKER_SIZE_BYTES,
     -MARKER_SIZE_BYTES,
@@ -69,16 +83,25 @@ async function encodeBatch(
 }
 
 /** Encodes opaque tiles as ordinary JPEG files. `quality` is at most `MAX_BATCH_QUALITY`. */
-export async function encodeJpegTiles(
-  tiles: RenderedTile[],
-  quality: number,
-): Promise<EncodedTile[]> {
-  const buffer = new Int32Array(Math.min(tiles.length, BATCH_SIZE) * RGB_WORD_COUNT);
-  const encodedTiles: EncodedTile[] = [];
-  for (let start = 0; start < tiles.length; start += BATCH_SIZE) {
-    encodedTiles.push(
-      ...(await encodeBatch(tiles.slice(start, start + BATCH_SIZE), quality, buffer)),
-    );
+export function createJpegEncoder(quality: number): JpegEncoder {
+  const encodings: Promise<EncodedTile[]>[] = [];
+  let batch: Batch | null = null;
+
+  function flushBatch(): void {
+    if (batch !== null) encodings.push(encodeBatch(batch, quality));
+    batch = null;
   }
-  return encodedTiles;
+
+  return {
+    addTile(tile) {
+      batch ??= { tiles: [], buffer: new Int32Array(BATCH_SIZE * RGB_WORD_COUNT) };
+      packRgb(tile.pixels, batch.buffer.subarray(batch.tiles.length * RGB_WORD_COUNT));
+      batch.tiles.push(tile);
+      if (batch.tiles.length === BATCH_SIZE) flushBatch();
+    },
+    async finish() {
+      flushBatch();
+      return (await Promise.all(encodings)).flat();
+    },
+  };
 }

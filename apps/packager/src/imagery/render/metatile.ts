@@ -1,7 +1,7 @@
 import { intersectWindows, type PixelWindow } from '../pixels/patch.ts';
 import type { Raster } from '../pixels/raster.ts';
 import { readPatch } from '../pixels/read-patch.ts';
-import { encodeTiles } from './encode.ts';
+import { createTileEncoder } from './encode.ts';
 import { createPyramid } from './pyramid.ts';
 import {
   type EncodedTile,
@@ -91,11 +91,14 @@ export async function renderMetatile(task: MetatileTask): Promise<MetatileResult
   for (const layer of task.layers) await drawLayer(layer, baseTiles);
 
   const pyramid = createPyramid(task.root.zoom, allocatePixels);
-  const overviews = baseTiles.flatMap((tile) => pyramid.addTile(tile));
-  const tiles = [...baseTiles, ...overviews, ...pyramid.finish()];
-  const root = tiles.at(-1);
+  const encoder = createTileEncoder(task.options);
+  // Each tile is averaged and packed at once, while it is in the processor's cache.
+  for (const tile of baseTiles) encoder.addTiles([tile, ...pyramid.addTile(tile)]);
+  const lastOverviews = pyramid.finish();
+  encoder.addTiles(lastOverviews);
+  const root = lastOverviews.at(-1) ?? baseTiles.at(-1);
   return {
-    tiles: await encodeTiles(tiles, task.options),
+    tiles: await encoder.finish(),
     root: root === undefined ? null : { ...root, pixels: root.pixels.slice() },
   };
 }

@@ -102,28 +102,32 @@ function createScanline(
 
 const sampledRow = new Int32Array(TILE_SIZE_PX);
 
+/** Whether all four pixels around a position of `scanline` lie in `patch`. */
+function isInside({ width, height }: Patch, scanline: Scanline, index: number): boolean {
+  const column = (scanline.x + Math.imul(index, scanline.stepX)) >> 16;
+  const row = (scanline.y + Math.imul(index, scanline.stepY)) >> 16;
+  return column >= 0 && row >= 0 && column < width - 1 && row < height - 1;
+}
+
 /** Fills `sampledRow`, and returns whether all of it is opaque. Most of the time is spent here. */
-function sampleRow({ pixels, width, height }: Patch, scanline: Scanline): boolean {
+function sampleRow(patch: Patch, scanline: Scanline): boolean {
+  const { pixels, width } = patch;
   const { stepX, stepY, length } = scanline;
-  let { x, y } = scanline;
+  // A line crosses the patch once, so trimming its ends saves a test for each pixel.
+  let start = 0;
+  let end = length;
+  while (start < end && !isInside(patch, scanline, start)) sampledRow[start++] = 0;
+  while (start < end && !isInside(patch, scanline, end - 1)) sampledRow[--end] = 0;
+  let x = (scanline.x + Math.imul(start, stepX)) | 0;
+  let y = (scanline.y + Math.imul(start, stepY)) | 0;
   let commonBits = -1;
-  for (let index = 0; index < length; index++, x = (x + stepX) | 0, y = (y + stepY) | 0) {
-    const column = x >> 16;
-    const row = y >> 16;
-    const isInside = column >= 0 && row >= 0 && column < width - 1 && row < height - 1;
-    const pixel = isInside
-      ? interpolatePixel(
-          pixels,
-          Math.imul(row, width) + column,
-          width,
-          (x >> 8) & 0xff,
-          (y >> 8) & 0xff,
-        )
-      : 0;
+  for (let index = start; index < end; index++, x = (x + stepX) | 0, y = (y + stepY) | 0) {
+    const sourceIndex = (Math.imul(y >> 16, width) + (x >> 16)) | 0;
+    const pixel = interpolatePixel(pixels, sourceIndex, width, (x >> 8) & 0xff, (y >> 8) & 0xff);
     sampledRow[index] = pixel;
     commonBits &= pixel;
   }
-  return commonBits >>> 24 === 0xff;
+  return end - start === length && commonBits >>> 24 === 0xff;
 }
 
 function compositeRow(

@@ -113,12 +113,11 @@ function listFlatnessWindows({ raster, coverage }: Source): PixelWindow[] {
 
 /** Tells a photograph from line work and flat colours. A single colour, such as a collar, tells nothing. */
 export async function detectPhotograph(source: Source): Promise<boolean> {
+  const patches = listFlatnessWindows(source).map(createPatch);
+  await Promise.all(patches.map((patch) => readPatch(source.raster, patch)));
   let pairCount = 0;
   let equalPairCount = 0;
-  for (const window of listFlatnessWindows(source)) {
-    const patch = createPatch(window);
-    await readPatch(source.raster, patch);
-    const { pixels } = patch;
+  for (const { pixels } of patches) {
     if (pixels.every((pixel) => pixel === pixels[0])) continue;
     for (let index = 1; index < pixels.length; index++) {
       if (pixels[index] === 0) continue;

@@ -1,3 +1,4 @@
+// JavaScript, because the entry is never cached: stripping its types would cost every start 75 ms.
 import { enableCompileCache } from 'node:module';
 import { join } from 'node:path';
 
