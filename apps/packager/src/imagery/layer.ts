@@ -16,6 +16,7 @@ import { TILE_SIZE_PX } from './render/tile.ts';
 import type { PixelPoint } from './render/warp.ts';
 import { applyTransform, invertTransform, type Point } from './sources/pixel-transform.ts';
 import type { Source } from './sources/source.ts';
+import { getWorldBox } from './zoom.ts';
 
 /** A source as it lies on the Web Mercator square. */
 export interface Layer {
@@ -34,6 +35,10 @@ export interface Layer {
 const GRID_STEP_COUNT = 16;
 /** Tile pixels that are 11% coarser than the source's lose no visible detail, and do not alias. */
 const ZOOM_TOLERANCE = 0.15;
+/** Its pixels measure about 0.1 mm. The tile numbers of higher zooms overflow bit shifts. */
+const MAX_NATIVE_ZOOM = 30;
+/** How many tile pixels a source pixel may span on average. Far above any projection's distortion. */
+const MAX_STRETCH_FACTOR = 50;
 
 function convertToPixel({ crs, transform }: Source, position: Point): Point {
   return applyTransform(invertTransform(transform), crs.fromWgs84(position));
@@ -118,6 +123,17 @@ function measurePixel(source: Source, [x, y]: Point): { zoom: number; sizeM: num
     : null;
 }
 
+/** A damaged georeference can stretch a small image over millions of tiles, or shrink it to nothing. */
+function assertPlausibleScale({ raster, crs }: Source, bounds: Bounds, nativeZoom: number): void {
+  const { left, top, right, bottom } = getWorldBox(bounds);
+  const sizePx = Math.max(right - left, bottom - top) * TILE_SIZE_PX * 2 ** nativeZoom;
+  const isStretched = sizePx > MAX_STRETCH_FACTOR * Math.max(raster.width, raster.height);
+  if (!isStretched && nativeZoom <= MAX_NATIVE_ZOOM) return;
+  const symptom = isStretched ? 'is stretched out of shape' : 'has pixels of under 0.1 mm';
+  const problem = `${symptom} when read as ${crs.name}. Check its position and its coordinate system (--source-crs).`;
+  throw createFileError('outOfBounds', raster.path, problem);
+}
+
 export function createLayer(source: Source, isPhotographic: boolean): Layer {
   const { raster, crs, transform } = source;
   const window = { left: 0, top: 0, width: raster.width, height: raster.height };
@@ -133,6 +149,8 @@ export function createLayer(source: Source, isPhotographic: boolean): Layer {
     const problem = `lies outside the world map when read as ${crs.name}. Check its coordinate system (--source-crs).`;
     throw createFileError('outOfBounds', raster.path, problem);
   }
+  const nativeZoom = Math.max(0, Math.ceil(finest.zoom - ZOOM_TOLERANCE));
+  assertPlausibleScale(source, bounds, nativeZoom);
   const inverse = invertTransform(transform);
   const [centerX] = applyTransform(transform, [raster.width / 2, raster.height / 2]);
   return {
@@ -143,7 +161,7 @@ export function createLayer(source: Source, isPhotographic: boolean): Layer {
       ?.map((part) => calculateWindowBounds(source, part, 4))
       .filter((part) => part !== null) ?? [bounds],
     resolutionM: finest.sizeM,
-    nativeZoom: Math.max(0, Math.ceil(finest.zoom - ZOOM_TOLERANCE)),
+    nativeZoom,
     projectToPixel(point) {
       const [longitude, latitude] = unprojectFromWorld(point);
       // A geographic raster may count its longitudes from 0 to 360.

@@ -15,6 +15,11 @@ const CODEC_TAGS = [
   TAG.lercParameters,
 ];
 
+/** Far above any real image. These bound the tables that are built from a damaged header. */
+const MAX_SIDE_PX = 4_000_000;
+const MAX_BAND_COUNT = 1000;
+const MAX_BITS_PER_SAMPLE = 64;
+
 /** Returns a numeric tag's values, or none when the tag is absent. */
 export async function readTag(image: GeoTIFFImage, tag: number): Promise<number[]> {
   const value: number | ArrayLike<number> | undefined = await image.fileDirectory.loadValue(tag);
@@ -43,6 +48,28 @@ function splitIntoRows(layout: TiffLayout): TiffLayout {
   }
   const [blockOffsets, blockSizes] = [createSharedArray(offsets), createSharedArray(sizes)];
   return { ...layout, blockHeight: 1, blockOffsets, blockSizes };
+}
+
+/** Throws a `RangeError`, which `guardRead` reports as a damaged file. */
+function assertConsistent(layout: TiffLayout): void {
+  for (const [name, maximum] of [
+    ['width', MAX_SIDE_PX],
+    ['height', MAX_SIDE_PX],
+    ['blockWidth', MAX_SIDE_PX],
+    ['blockHeight', MAX_SIDE_PX],
+    ['bandCount', MAX_BAND_COUNT],
+    ['bitsPerSample', MAX_BITS_PER_SAMPLE],
+  ] as const) {
+    const value = layout[name];
+    if (Number.isInteger(value) && value >= 1 && value <= maximum) continue;
+    throw new RangeError(`${name} must be from 1 to ${maximum}, received ${value}`);
+  }
+  const { width, height, blockWidth, blockHeight, planeCount, blockOffsets, blockSizes } = layout;
+  const expected = Math.ceil(width / blockWidth) * Math.ceil(height / blockHeight) * planeCount;
+  const blockCount = Math.min(blockOffsets.length, blockSizes.length);
+  if (blockCount < expected) {
+    throw new RangeError(`the image needs ${expected} blocks, received ${blockCount}`);
+  }
 }
 
 async function assertComplete(path: string, layout: TiffLayout): Promise<void> {
@@ -103,6 +130,7 @@ export async function readTiffLayout(path: string, image: GeoTIFFImage): Promise
       await readTag(image, isTiled ? TAG.tileByteCounts : TAG.stripByteCounts),
     ),
   };
+  assertConsistent(layout);
   await assertComplete(path, layout);
   assertByteOrderReadable(path, layout);
   const hasPlainRows =

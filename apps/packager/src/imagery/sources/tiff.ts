@@ -1,4 +1,3 @@
-import { createRequire } from 'node:module';
 import type * as geotiff from 'geotiff';
 import { createFileError } from '../errors.ts';
 import { RGBA_COLORS } from '../pixels/colors.ts';
@@ -11,12 +10,12 @@ import { createAffineTransform, type PixelTransform } from './pixel-transform.ts
 import { readSidecarCrs, readSidecarTransform } from './sidecars.ts';
 import type { Source, SourceOptions } from './source.ts';
 import { readTiffColors } from './tiff-colors.ts';
+import { withTiff } from './tiff-file.ts';
 import { readTag, readTiffLayout } from './tiff-layout.ts';
 
-// The ES module build imports node:http, whose exports then load all of undici: 0.1 s of start-up.
-const { fromFile }: typeof geotiff = createRequire(import.meta.url)('geotiff');
-
 const FULL_SIZE_MASK_SUBFILE_TYPE = 4;
+/** The mask follows the image, or else its overviews. */
+const MAX_IMAGE_COUNT = 64;
 const PIXEL_IS_POINT = 2;
 const TIEPOINT_LENGTH = 6;
 
@@ -50,8 +49,9 @@ async function readTransform(path: string, image: geotiff.GeoTIFFImage): Promise
 }
 
 async function readMaskLayout(path: string, tiff: geotiff.GeoTIFF): Promise<TiffLayout | null> {
-  const imageCount = await tiff.getImageCount();
-  for (let index = 1; index < imageCount; index++) {
+  // Counting the images would never end in a file whose directories form a cycle.
+  for (let index = 1; index < MAX_IMAGE_COUNT; index++) {
+    if ((await tiff.requestIFD(index - 1)).nextIFDByteOffset === 0) break;
     const image = await tiff.getImage(index);
     const [subfileType] = await readTag(image, TAG.newSubfileType);
     if (subfileType === FULL_SIZE_MASK_SUBFILE_TYPE) return readTiffLayout(path, image);
@@ -77,11 +77,8 @@ function limitBlockSize(raster: TiffRaster): Raster {
   return { kind: 'sequential', path, width, height, entryName: null, colors: decodedColors };
 }
 
-export async function openTiff(path: string, options: SourceOptions): Promise<Source[]> {
-  const tiff = await fromFile(path);
-  // Loaded on demand, the block offsets of a big-endian file come out with swapped bytes.
-  tiff.parser.eager = true;
-  try {
+export function openTiff(path: string, options: SourceOptions): Promise<Source[]> {
+  return withTiff(path, async (tiff) => {
     const image = await tiff.getImage();
     const layout = await readTiffLayout(path, image);
     const colors = await readTiffColors(image, layout);
@@ -100,7 +97,5 @@ export async function openTiff(path: string, options: SourceOptions): Promise<So
         isPhotographic: isJpeg ? true : null,
       },
     ];
-  } finally {
-    await tiff.close();
-  }
+  });
 }
