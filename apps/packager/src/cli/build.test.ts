@@ -3,14 +3,15 @@ import { globSync, readdirSync, readFileSync, rmSync, symlinkSync, writeFileSync
 import { join } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
 import { setTimeout } from 'node:timers/promises';
+import { createTileGrid, writeMbtiles } from '@offline-mapper/core/testing/mbtiles.ts';
 import { createTemporaryDirectory } from '@offline-mapper/core/testing/platform.ts';
+import { createProtectedFile, PASSWORD } from '@offline-mapper/core/testing/protected-map.ts';
 import { strToU8, zipSync } from 'fflate';
 import { BOUNDS, drawQuarters } from '../../testing/imagery-fixtures.ts';
 import { runPackager, spawnPackager } from '../../testing/packager-process.ts';
 import { WELL_POSITION, writeRaster, writeWells } from '../../testing/survey-files.ts';
 
 const WELLS_CSV = 'name,lat,lon\nOld mill well,50.005,10.005\n';
-const PASSWORD = 'correct horse';
 
 function createWorkspace(files = {}) {
   const directories = {
@@ -198,6 +199,24 @@ describe('a protected map', () => {
     expect((await inspect(['--password-stdin'], PASSWORD)).layers).toMatchObject([
       { name: 'wells' },
     ]);
+  });
+
+  test('shows the tiles of MBTiles that were protected on a phone', async () => {
+    const { toPath, run } = createWorkspace();
+    const tiles = [...createTileGrid(1, [1, 1], [0, 0]), ...createTileGrid(2, [2, 3], [0, 1])];
+    await createProtectedFile(writeMbtiles(toPath('plan.mbtiles'), { tiles }));
+
+    const args = ['inspect', 'Substation.mappack', '--json', '--password-stdin'];
+    const { output } = await run(args, PASSWORD);
+
+    expect(JSON.parse(output)).toMatchObject({
+      name: 'Substation plan',
+      bounds: [0, 0, 180, 85.0511].map((value) => expect.closeTo(value, 4)),
+      minZoom: 1,
+      maxZoom: 2,
+      tileCount: 5,
+      layers: [],
+    });
   });
 
   test('takes the password from a file with a byte order mark', async () => {
