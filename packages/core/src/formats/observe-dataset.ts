@@ -2,7 +2,7 @@ import type { Checkpoint } from './checkpoint.ts';
 import type { DataAttachment, DataFeature, Dataset } from './dataset.ts';
 
 /** Copying this much of an attachment takes about as long as writing one feature. */
-const BYTES_PER_WORK_UNIT = 2048;
+export const BYTES_PER_WORK_UNIT = 2048;
 
 /** Returns the work, in features, of reading each record `passCount` times and each attachment once. */
 export function estimateWork(dataset: Dataset, passCount: number): number {

@@ -22,6 +22,10 @@ function getImportsDirectory({ fileSystem }: Platform): string {
   return `${fileSystem.cacheDirectory}/imports`;
 }
 
+export function getImportFilePath(platform: Platform, { id }: ImportFile): string {
+  return `${getImportsDirectory(platform)}/${id}/input`;
+}
+
 /** Creates a directory in the cache, which `closeImportFile` deletes. */
 export async function createScratchDirectory(
   platform: Platform,
@@ -81,7 +85,12 @@ export async function inspectImportFile(
 ): Promise<ReadResult> {
   const directory = `${getImportsDirectory(platform)}/${file.id}`;
   const spoolPath = `${directory}/${platform.crypto.createUuid()}.sqlite`;
-  const request = { path: `${directory}/input`, fileName: file.name, spoolPath, answers };
+  const request = {
+    path: getImportFilePath(platform, file),
+    fileName: file.name,
+    spoolPath,
+    answers,
+  };
   const result = await readDataset(platform, request, options);
   if (result.kind === 'question') await platform.fileSystem.delete(spoolPath);
   return result;

@@ -15,3 +15,13 @@ export function throwIfCancelled(signal: AbortSignal | undefined): void {
 export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
+
+/** Returns the options for a step that takes the progress from `startFraction` to `endFraction`. */
+export function toSubtask(
+  { signal, onProgress }: TaskOptions,
+  startFraction: number,
+  endFraction: number,
+): TaskOptions {
+  const scale = endFraction - startFraction;
+  return { signal, onProgress: (fraction) => onProgress?.(startFraction + scale * fraction) };
+}

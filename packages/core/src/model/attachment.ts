@@ -44,6 +44,16 @@ export interface Attachment extends AttachmentContent {
   createdAtMs: number;
 }
 
+const KINDS_BY_MEDIA_TYPE: Record<string, AttachmentKind> = {
+  image: 'photo',
+  video: 'video',
+  audio: 'voice',
+};
+
+export function getAttachmentKind(mime: string): AttachmentKind {
+  return KINDS_BY_MEDIA_TYPE[/^(image|video|audio)\//.exec(mime)?.[1] ?? ''] ?? 'document';
+}
+
 /** Keeps the extension of `name`, by which players and other apps recognize the format. */
 export function buildAttachmentPath(id: string, name: string): string {
   const extension = /\.[a-z0-9]{1,10}$/.exec(name.toLowerCase())?.[0] ?? '';

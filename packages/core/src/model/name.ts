@@ -24,3 +24,9 @@ export function parseName(text: string): string {
   }
   return name;
 }
+
+/** Cuts a name from a file to `maxLength` without splitting a surrogate pair. */
+export function toImportedName(name: string, maxLength = MAX_NAME_LENGTH): string {
+  const words = name.replace(/\s+/g, ' ').trim();
+  return words.slice(0, maxLength).replace(/[\ud800-\udbff ]$/, '') || 'Imported';
+}

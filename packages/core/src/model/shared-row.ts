@@ -40,6 +40,12 @@ export interface Deletion {
   revision: string;
 }
 
+/** What one copy of a project has of a row. Each property is null where it has nothing. */
+export interface RowState {
+  row: SharedRow | null;
+  deletionRevision: string | null;
+}
+
 /** The highest counter seen from each replica. */
 export type VersionVector = Record<string, number>;
 

@@ -5,6 +5,7 @@ import {
   type AttachmentContent,
   type AttachmentKind,
 } from '../model/attachment.ts';
+import { groupBy } from '../model/group-by.ts';
 import type { Storage } from './context.ts';
 import { insertVersionedRow, type Edit } from './revisions.ts';
 
@@ -63,12 +64,7 @@ export async function listAttachmentsByFeature(
   featureIds: readonly string[],
 ): Promise<Map<string, Attachment[]>> {
   const attachments = await storage.database.read((sql) => selectAttachments(sql, featureIds));
-  const attachmentsByFeature = new Map<string, Attachment[]>();
-  for (const attachment of attachments) {
-    const siblings = attachmentsByFeature.get(attachment.featureId) ?? [];
-    attachmentsByFeature.set(attachment.featureId, [...siblings, attachment]);
-  }
-  return attachmentsByFeature;
+  return groupBy(attachments, ({ featureId }) => featureId);
 }
 
 /** The files of `content` must be stored already. */

@@ -3,6 +3,7 @@ import { findGeometryProblem } from '../geo/validity.ts';
 import type { SqlExecutor } from '../io/sqlite.ts';
 import { AppError } from '../model/errors.ts';
 import type { Feature, FeatureContent } from '../model/feature.ts';
+import { listFeatureChanges } from '../model/row-values.ts';
 import type { Storage } from './context.ts';
 import type { Transaction } from './database.ts';
 import {
@@ -16,7 +17,6 @@ import {
 } from './feature-rows.ts';
 import { publishLayer } from './layer-edits.ts';
 import { LAYER_MIRROR, selectLayerRow, toLayer } from './layer-rows.ts';
-import { listFeatureChanges } from './mergeable-fields.ts';
 import { publishRow } from './mirror.ts';
 import { beginEdit, insertVersionedRow, setRowDeleted, updateVersionedRow } from './revisions.ts';
 import { queryOne } from './sql.ts';

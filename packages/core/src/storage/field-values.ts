@@ -1,8 +1,8 @@
 import type { SqlExecutor } from '../io/sqlite.ts';
 import type { Field } from '../model/field.ts';
+import { getAttributeKey } from '../model/row-values.ts';
 import type { Storage } from './context.ts';
 import { FEATURES_WITH_LAYERS } from './feature-rows.ts';
-import { getAttributeKey } from './mergeable-fields.ts';
 import type { Edit } from './revisions.ts';
 import { queryOne } from './sql.ts';
 

@@ -3,6 +3,7 @@ import type { Field } from '../model/field.ts';
 import { instantiateLayer, type LayerTemplate } from '../model/layer-template.ts';
 import type { LayerDefinition } from '../model/layer.ts';
 import { parseName } from '../model/name.ts';
+import { listLayerChanges } from '../model/row-values.ts';
 import type { Storage } from './context.ts';
 import type { Transaction } from './database.ts';
 import { refreshStatuses, removeFieldValues } from './field-values.ts';
@@ -14,7 +15,6 @@ import {
   type LayerRow,
 } from './layer-rows.ts';
 import { insertLayer } from './layers.ts';
-import { listLayerChanges } from './mergeable-fields.ts';
 import { publishRow } from './mirror.ts';
 import { publishOpenFeatures } from './open-features.ts';
 import { PROJECT_MIRROR } from './project-rows.ts';

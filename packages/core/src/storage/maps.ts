@@ -1,6 +1,7 @@
 import { LOCKED_STATE, type BaseMap, type MapContent } from '../model/base-map.ts';
 import { AppError } from '../model/errors.ts';
 import { parseName } from '../model/name.ts';
+import { linkMissingMaps } from './base-map-links.ts';
 import type { Storage } from './context.ts';
 import { getEntity, setEntities } from './entity-store.ts';
 import { publishRow, type Mirror } from './mirror.ts';
@@ -64,6 +65,7 @@ export function insertMap(storage: Storage, map: BaseMap): Promise<void> {
       added_at_ms: map.addedAtMs,
     });
     await publishRow(storage, transaction, MAP_MIRROR, map.id);
+    await linkMissingMaps(storage, transaction);
   });
 }
 

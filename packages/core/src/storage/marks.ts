@@ -1,4 +1,5 @@
 import { parseMarkContent, type Mark, type MarkContent, type MarkStyle } from '../model/mark.ts';
+import { listChangedKeys } from '../model/row-values.ts';
 import {
   createAnnotation,
   MARK_LAYER_MIRROR,
@@ -9,7 +10,7 @@ import {
 import type { Storage } from './context.ts';
 import { getEntity, listEntities } from './entity-store.ts';
 import { publishRow } from './mirror.ts';
-import { beginEdit, listChangedFields, updateVersionedRow } from './revisions.ts';
+import { beginEdit, updateVersionedRow } from './revisions.ts';
 import { queryOne, type Columns } from './sql.ts';
 
 export type MarkChanges = Partial<MarkStyle & Pick<MarkContent, 'geometry' | 'text'>>;
@@ -47,7 +48,7 @@ export function updateMark(storage: Storage, markId: string, changes: MarkChange
       await queryOne<MarkRow>(transaction, statement, [markId]),
     );
     const next = parseMarkContent({ ...previous, ...changes } as Mark);
-    const changedFields = listChangedFields({ ...previous }, { ...next });
+    const changedFields = listChangedKeys({ ...previous }, { ...next });
     if (changedFields.length === 0) return;
     const edit = await beginEdit(storage, transaction, previous.projectId);
     const columns = toMarkColumns(next);

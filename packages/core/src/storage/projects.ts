@@ -1,17 +1,12 @@
 import type { Camera } from '../geo/types.ts';
 import { BASIC_LAYERS, instantiateLayer, type LayerTemplate } from '../model/layer-template.ts';
 import { parseName } from '../model/name.ts';
+import { listChangedKeys } from '../model/row-values.ts';
 import type { Storage } from './context.ts';
 import { insertLayer } from './layers.ts';
 import { publishRow } from './mirror.ts';
 import { PROJECT_MIRROR, type ProjectRow } from './project-rows.ts';
-import {
-  beginEdit,
-  insertVersionedRow,
-  listChangedFields,
-  setRowDeleted,
-  updateVersionedRow,
-} from './revisions.ts';
+import { beginEdit, insertVersionedRow, setRowDeleted, updateVersionedRow } from './revisions.ts';
 import { queryOne, updateRow, type Columns } from './sql.ts';
 import { assertNoActiveTrack } from './track-rows.ts';
 
@@ -59,7 +54,7 @@ export function updateProjectDetails(
       'SELECT name, description FROM projects WHERE id = ?',
       [projectId],
     );
-    const changedFields = listChangedFields(previous, columns);
+    const changedFields = listChangedKeys(previous, columns);
     if (changedFields.length === 0) return;
     const edit = await beginEdit(storage, transaction, projectId);
     await updateVersionedRow(edit, { table: 'projects', id: projectId, columns, changedFields });

@@ -74,7 +74,7 @@ function removeProjectEntities(store: EntityStore, projectIds: ReadonlySet<strin
 }
 
 /** Runs `deleteRows`, then deletes the files that only those rows referred to. */
-async function purgeWithFiles(
+export async function purgeWithFiles(
   storage: Storage,
   deleteRows: (transaction: Transaction) => Promise<void>,
 ): Promise<void> {

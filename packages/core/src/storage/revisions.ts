@@ -104,13 +104,3 @@ export async function setRowDeleted(
     changedFields: [DELETION_FIELD],
   });
 }
-
-/** Returns the keys whose values differ, including those that only one side has. */
-export function listChangedFields(
-  previous: Record<string, unknown>,
-  next: Record<string, unknown>,
-): string[] {
-  return Object.keys({ ...previous, ...next }).filter(
-    (key) => JSON.stringify(previous[key]) !== JSON.stringify(next[key]),
-  );
-}

@@ -12,3 +12,13 @@ export const PROJECT_ID_BY_TABLE: Record<SharedTable, string> = {
   marks: 'project_id',
   bookmarks: 'project_id',
 };
+
+/** `SharedRow.parentId` for a row of each table, in SQL. */
+export const PARENT_ID_BY_TABLE: Record<SharedTable, string> = {
+  ...PROJECT_ID_BY_TABLE,
+  features: '(SELECT id FROM layers WHERE layers.key = layer_key)',
+  attachments: 'feature_id',
+};
+
+/** The `is_staged` of a track or a project that a merge keeps hidden. An import's is 1. */
+export const STAGED_BY_MERGE = 2;

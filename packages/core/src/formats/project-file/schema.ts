@@ -1,0 +1,144 @@
+import { type } from 'arktype';
+import type { SqlExecutor } from '../../io/sqlite.ts';
+import { AppError } from '../../model/errors.ts';
+import type { RowValues, SharedRow, SharedTable } from '../../model/shared-row.ts';
+import { listColumns } from '../geopackage/attachment-reader.ts';
+
+/* The tables that make a GeoPackage a project file. docs/project-file.md specifies them. */
+
+export const FORMAT_VERSION = 1;
+
+export const EXTENSION_PREFIX = 'offline_mapper_';
+export const MANIFEST_TABLE = `${EXTENSION_PREFIX}manifest`;
+export const RECORD_TABLE = `${EXTENSION_PREFIX}rows`;
+export const DELETION_TABLE = `${EXTENSION_PREFIX}deletions`;
+export const DISTANCE_TABLE = `${EXTENSION_PREFIX}track_distances`;
+
+export const EXTENSION_TABLES = `
+CREATE TABLE ${MANIFEST_TABLE} (format_version INTEGER NOT NULL, manifest TEXT NOT NULL);
+
+CREATE TABLE ${RECORD_TABLE} (
+  id TEXT NOT NULL UNIQUE,
+  kind TEXT NOT NULL,
+  parent_id TEXT NOT NULL,
+  table_name TEXT,
+  row_id INTEGER,
+  created_revision TEXT NOT NULL,
+  field_revisions TEXT NOT NULL,
+  created_at_ms INTEGER NOT NULL,
+  updated_at_ms INTEGER NOT NULL,
+  created_by TEXT,
+  updated_by TEXT,
+  hashes TEXT NOT NULL,
+  extra_values TEXT NOT NULL
+);
+
+CREATE TABLE ${DELETION_TABLE} (id TEXT NOT NULL UNIQUE, kind TEXT NOT NULL, revision TEXT NOT NULL);
+
+CREATE TABLE ${DISTANCE_TABLE} (
+  track_id TEXT NOT NULL,
+  first_index INTEGER NOT NULL,
+  distances_m TEXT NOT NULL,
+  UNIQUE (track_id, first_index)
+);
+
+CREATE TABLE IF NOT EXISTS gpkg_extensions (
+  table_name TEXT,
+  column_name TEXT,
+  extension_name TEXT NOT NULL,
+  definition TEXT NOT NULL,
+  scope TEXT NOT NULL,
+  UNIQUE (table_name, column_name, extension_name)
+);
+
+INSERT INTO gpkg_extensions
+SELECT name, NULL, 'offlinemapper_project', 'Extension Title: Offline Mapper project file', 'read-write'
+FROM sqlite_master WHERE type = 'table' AND name GLOB '${EXTENSION_PREFIX}*';
+`;
+
+/** A row of `RECORD_TABLE`. */
+export interface RowRecord {
+  id: string;
+  kind: SharedTable;
+  parent_id: string;
+  table_name: string | null;
+  row_id: number | null;
+  created_revision: string;
+  field_revisions: string;
+  created_at_ms: number;
+  updated_at_ms: number;
+  created_by: string | null;
+  updated_by: string | null;
+  hashes: string;
+  extra_values: string;
+}
+
+export const idSchema = type(/^[\dA-Za-z-]{1,64}$/);
+
+const vectorSchema = type({ '[string]': 'number.integer >= 0' });
+
+const visibleTableSchema = type({
+  name: 'string',
+  kind: "'features' | 'marks' | 'tracks'",
+  parentId: idSchema,
+  geometryType: "'point' | 'line' | 'polygon'",
+  /** The columns that are hashed, each with the key of the value that it shows. */
+  columns: type({ name: 'string', key: 'string' }).array(),
+  /** Without one, a row is identified by its fid. */
+  uuidColumn: 'string | null',
+  derivedColumns: 'string[]',
+});
+
+const manifestSchema = type({
+  fileId: idSchema,
+  projectId: idSchema,
+  isTemplate: 'boolean',
+  sentAtMs: 'number',
+  sentBy: 'string | null',
+  baseMap: type({ name: 'string', sizeBytes: 'number.integer' }).or('null'),
+  versions: { data: vectorSchema, forms: vectorSchema },
+  /** How the sender's device showed the project. */
+  view: { activeLayerId: 'string | null', hiddenIds: 'string[]', landmarkIds: 'string[]' },
+  tables: visibleTableSchema.array(),
+  trackPoints: type({ tableName: 'string', hashes: 'string[]' }).or('null'),
+});
+
+/** A feature table of the GeoPackage, which other programs show and edit. */
+export type VisibleTable = typeof visibleTableSchema.infer;
+
+export type Manifest = typeof manifestSchema.infer;
+
+export function createCorruptFileError(message: string, cause?: unknown): AppError {
+  return new AppError({ code: 'corruptFile' }, message, { cause });
+}
+
+/** Returns null for a GeoPackage that is not a project file. */
+export async function readManifest(sql: SqlExecutor): Promise<Manifest | null> {
+  if ((await listColumns(sql, MANIFEST_TABLE)).length === 0) return null;
+  const [row] = await sql.query<{ format_version: number; manifest: string }>(
+    `SELECT * FROM ${MANIFEST_TABLE}`,
+  );
+  if (row === undefined) throw createCorruptFileError(`${MANIFEST_TABLE} is empty`);
+  if (row.format_version > FORMAT_VERSION) {
+    throw new AppError(
+      { code: 'projectFileTooNew' },
+      `format_version must be at most ${FORMAT_VERSION}, received ${row.format_version}`,
+    );
+  }
+  return manifestSchema.assert(JSON.parse(row.manifest));
+}
+
+export function toSharedRow(record: RowRecord, values: RowValues): SharedRow {
+  return {
+    table: record.kind,
+    id: record.id,
+    parentId: record.parent_id,
+    values,
+    createdRevision: record.created_revision,
+    fieldRevisions: JSON.parse(record.field_revisions),
+    createdAtMs: record.created_at_ms,
+    updatedAtMs: record.updated_at_ms,
+    createdBy: record.created_by,
+    updatedBy: record.updated_by,
+  };
+}

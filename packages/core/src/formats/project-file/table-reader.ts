@@ -1,0 +1,159 @@
+import { listPaths } from '../../geo/geometry.ts';
+import type { Geometry } from '../../geo/types.ts';
+import { MARK_COLORS, MARK_WIDTHS_PX } from '../../model/mark.ts';
+import { fromLayerValues, parseAttributeKey } from '../../model/row-values.ts';
+import type { RowValues, SharedRow } from '../../model/shared-row.ts';
+import { createCellDecoders, parseGeometry, readVisibleRows, type VisibleRow } from './cells.ts';
+import {
+  createExternalRow,
+  createInvalidEditError,
+  deriveId,
+  stampExternalEdits,
+  type FileEntry,
+} from './entries.ts';
+import { decodeRowValues, type TableCodec } from './extra-values.ts';
+import { hashCell, hashCells } from './hash.ts';
+import { assertValidRow } from './row-schemas.ts';
+import { createCorruptFileError, RECORD_TABLE, toSharedRow, type RowRecord } from './schema.ts';
+import type { FileContext, TableLayout } from './table-layout.ts';
+
+/** A row of a visible table. */
+export interface TableEntry extends FileEntry {
+  fid: number;
+  /** The keys of the cells that another program changed. Null for a row that it added. */
+  editedKeys: string[] | null;
+}
+
+interface TableReader extends FileContext, TableLayout, TableCodec {}
+
+/** Returns each row's record, if it has one, by fid. A repeated uuid belongs to its first row. */
+async function matchRecords(
+  { sql, table }: TableReader,
+  rows: readonly VisibleRow[],
+  matchedIds: Set<string>,
+): Promise<Map<number, RowRecord>> {
+  const hasUuids = table.uuidColumn !== null;
+  const identities = rows.map(({ fid, uuid }) => (hasUuids ? String(uuid) : fid));
+  const records = await sql.query<RowRecord>(
+    `SELECT * FROM ${RECORD_TABLE} WHERE table_name = ? AND kind = ? AND parent_id = ?
+       AND ${hasUuids ? 'id' : 'row_id'} IN (SELECT value FROM json_each(?))`,
+    [table.name, table.kind, table.parentId, JSON.stringify(identities)],
+  );
+  const recordsByIdentity = new Map(records.map((r) => [hasUuids ? r.id : r.row_id, r]));
+  const recordsByFid = new Map<number, RowRecord>();
+  rows.forEach(({ fid }, index) => {
+    const record = recordsByIdentity.get(identities[index] ?? null);
+    if (record === undefined || matchedIds.has(record.id)) return;
+    matchedIds.add(record.id);
+    recordsByFid.set(fid, record);
+  });
+  return recordsByFid;
+}
+
+function listEditedKeys(reader: TableReader, { cells }: VisibleRow, record: RowRecord): string[] {
+  const isLayoutUnchanged = reader.hashIndexes.every((hashIndex, index) => hashIndex === index);
+  if (isLayoutUnchanged && hashCells(cells) === record.hashes) return [];
+  const hashes = record.hashes.split(',');
+  return reader.table.columns
+    .filter((_, index) => {
+      return hashCell(cells[index] ?? null) !== (hashes[reader.hashIndexes[index] ?? -1] ?? '');
+    })
+    .map(({ key }) => key);
+}
+
+/** An arrow's head is drawn from its shaft, which is the first part of its line. */
+function completeMark(values: RowValues): RowValues {
+  const geometry = values.geometry as Geometry;
+  const isText = geometry.type === 'Point';
+  return {
+    kind: isText ? 'text' : 'freehand',
+    color: MARK_COLORS[0],
+    widthPx: MARK_WIDTHS_PX[1],
+    ...values,
+    text: isText ? values.text : null,
+    geometry: isText ? geometry : { type: 'LineString', coordinates: listPaths(geometry)[0] },
+  };
+}
+
+function decodeValues(
+  reader: TableReader,
+  { fid, cells }: VisibleRow,
+  extraValues: RowValues,
+  editedKeys: readonly string[],
+): RowValues {
+  const { name, kind, geometryType } = reader.table;
+  if ('geometry' in extraValues && parseGeometry(extraValues.geometry, geometryType) === null) {
+    throw createCorruptFileError(`extra geometry of ${name} is invalid at fid ${fid}`);
+  }
+  const values = decodeRowValues(reader, cells, extraValues, editedKeys);
+  if (typeof values === 'string') throw createInvalidEditError(name, fid, values);
+  return kind === 'marks' ? completeMark(values) : values;
+}
+
+function loadSentRow(
+  reader: TableReader,
+  visibleRow: VisibleRow,
+  record: RowRecord,
+  editedKeys: readonly string[],
+): SharedRow {
+  const values = decodeValues(reader, visibleRow, JSON.parse(record.extra_values), editedKeys);
+  const keys = editedKeys.map((key) => (key === 'accuracyM' ? 'geometry' : key));
+  // Filling in a Quick Point at the desk counts as saving its form.
+  if (values.isFormSaved === false && keys.some((key) => parseAttributeKey(key) !== null)) {
+    values.isFormSaved = true;
+    keys.push('isFormSaved');
+  }
+  return stampExternalEdits(toSharedRow(record, values), keys);
+}
+
+/** Names the edited column when an edit breaks a rule of its row, as an empty name does. */
+function assertValidEdit({ table }: TableReader, row: SharedRow, entry: TableEntry): void {
+  const column = table.columns.find(({ key }) => entry.editedKeys?.includes(key) ?? true);
+  try {
+    if (column !== undefined && table.kind !== 'features') assertValidRow(row);
+  } catch {
+    throw createInvalidEditError(table.name, entry.fid, column?.name ?? '');
+  }
+}
+
+function toTableEntry(reader: TableReader, visibleRow: VisibleRow, record?: RowRecord): TableEntry {
+  const { crypto, manifest, table } = reader;
+  const id = record?.id ?? deriveId(crypto, manifest, table.name, visibleRow.fid);
+  const editedKeys = record ? listEditedKeys(reader, visibleRow, record) : null;
+  const isEditedExternally = editedKeys?.length !== 0;
+  const entry: TableEntry = {
+    table: table.kind,
+    id,
+    fid: visibleRow.fid,
+    editedKeys,
+    isEditedExternally,
+    revisions:
+      record && !isEditedExternally ? [record.created_revision, record.field_revisions] : null,
+    load() {
+      const identity = { table: table.kind, id, parentId: table.parentId };
+      const row = record
+        ? loadSentRow(reader, visibleRow, record, editedKeys ?? [])
+        : createExternalRow(manifest, identity, decodeValues(reader, visibleRow, {}, []));
+      assertValidEdit(reader, row, entry);
+      return { row, deletionRevision: null };
+    },
+  };
+  return entry;
+}
+
+/** Yields the table's rows, and adds the ids of those that were sent to `matchedIds`. */
+export async function* readTableEntries(
+  context: FileContext,
+  layout: TableLayout,
+  matchedIds: Set<string>,
+): AsyncGenerator<TableEntry[]> {
+  const { table, layer } = layout;
+  const fields = layer === null ? [] : fromLayerValues(layer.values).fields;
+  const reader = { ...context, ...layout, decoders: createCellDecoders(table, fields) };
+  const columnNames = table.columns.map(({ name }) => name);
+  const query = { tableName: table.name, columnNames, uuidColumn: table.uuidColumn };
+  for await (const rows of readVisibleRows(context.sql, query)) {
+    const records = await matchRecords(reader, rows, matchedIds);
+    yield rows.map((row) => toTableEntry(reader, row, records.get(row.fid)));
+  }
+}

@@ -1,0 +1,216 @@
+import type { Checkpoint } from '../formats/checkpoint.ts';
+import { AppError } from '../model/errors.ts';
+import { groupBy } from '../model/group-by.ts';
+import type { LayerDefinition } from '../model/layer.ts';
+import type { MergeSide } from '../model/merge.ts';
+import {
+  fromLayerValues,
+  getAttributeKey,
+  getFieldKey,
+  parseAttributeKey,
+} from '../model/row-values.ts';
+import type { RowState, RowValues, SharedTable } from '../model/shared-row.ts';
+import { selectSharedRows } from '../storage/shared-rows.ts';
+import { PROJECT_ID_BY_TABLE } from '../storage/shared-tables.ts';
+import { mergeLayer, type LayerMerge, type UnseenEdits } from './merge-layer.ts';
+import { isLive, mergeRow, type Conflict, type RowContext, type Sides } from './merge-row.ts';
+import { getOtherSide, getTableVector, hasSeen, hasUnseenEdit, type Vectors } from './revisions.ts';
+import { listStagedRows, readStagedRows, type StagedMerge, type StagedRow } from './staging.ts';
+import { countUnseenEdits, isFeatureEdited, type EditFinder } from './unseen-edits.ts';
+
+/*
+ * The plan is what each staged row becomes. It is worked out twice: for the review, with a
+ * provisional decision for each conflict, and again with the user's decisions.
+ */
+
+export type DecideConflict = (rowId: string, conflict: Conflict) => MergeSide;
+
+export interface RowPlan extends StagedRow {
+  next: RowState;
+  conflicts: Conflict[];
+}
+
+export interface LayerPlan extends RowPlan, Pick<LayerMerge, 'keepersByField'> {
+  /** Null when the layer is purged. */
+  definition: LayerDefinition | null;
+  edits: Sides<UnseenEdits>;
+}
+
+export interface FeaturePlan extends RowPlan {
+  layer: LayerPlan | undefined;
+  attachments: RowPlan[];
+}
+
+export interface Planner extends EditFinder {
+  decideConflict: DecideConflict;
+  vectors: Record<'data' | 'forms', Vectors>;
+  /** By feature id. Deletions of attachments that this device does not have are under ''. */
+  stagedAttachments: Map<string, StagedRow[]>;
+}
+
+function getParentId({ local, incoming }: StagedRow): string {
+  if (local.row && incoming.row && local.row.parentId !== incoming.row.parentId) {
+    throw new AppError({ code: 'corruptFile' }, `row ${local.row.id} has two parents`);
+  }
+  return (local.row ?? incoming.row)?.parentId ?? '';
+}
+
+export async function createPlanner(
+  merge: StagedMerge,
+  decideConflict: DecideConflict,
+  checkpoint: Checkpoint,
+): Promise<Planner> {
+  const { local, incoming } = merge.versions;
+  const staged = await listStagedRows(merge, 'attachments');
+  const stored = await merge.storage.database.read((sql) =>
+    selectSharedRows(sql, 'attachments', `${PROJECT_ID_BY_TABLE.attachments} = ?`, [
+      merge.projectId,
+    ]),
+  );
+  const unseenLocal = stored.filter((row) => !hasSeen(incoming.data, row.createdRevision));
+  const unseenIncoming = staged
+    .flatMap((attachment) => attachment.incoming.row ?? [])
+    .filter((row) => !hasSeen(local.data, row.createdRevision));
+  const getVectors = (table: SharedTable): Vectors => ({
+    local: getTableVector(local, table),
+    incoming: getTableVector(incoming, table),
+  });
+  return {
+    ...merge,
+    decideConflict,
+    checkpoint,
+    vectors: { data: getVectors('features'), forms: getVectors('layers') },
+    stagedAttachments: groupBy(staged, getParentId),
+    unseenAttachmentParents: {
+      local: new Set(unseenLocal.map((row) => row.parentId)),
+      incoming: new Set(unseenIncoming.map((row) => row.parentId)),
+    },
+  };
+}
+
+function createContext(
+  planner: Planner,
+  { table, id }: StagedRow,
+  conflicts: Conflict[],
+): RowContext {
+  return {
+    vectors: planner.vectors[table === 'projects' || table === 'layers' ? 'forms' : 'data'],
+    revision: planner.revision,
+    decideConflict(conflict) {
+      conflicts.push(conflict);
+      return planner.decideConflict(id, conflict);
+    },
+  };
+}
+
+/** Plans a row that has no children. */
+export function planRow(planner: Planner, staged: StagedRow, isParentDeleted = false): RowPlan {
+  const conflicts: Conflict[] = [];
+  const context = createContext(planner, staged, conflicts);
+  const hasUnseenEdits = (side: MergeSide): boolean => {
+    const { row } = staged[side];
+    return row !== null && hasUnseenEdit(row, context.vectors[getOtherSide(side)]);
+  };
+  return {
+    ...staged,
+    conflicts,
+    next: mergeRow(context, staged, { isParentDeleted, hasUnseenEdits }),
+  };
+}
+
+export async function planLayers(planner: Planner): Promise<Map<string, LayerPlan>> {
+  const plans = new Map<string, LayerPlan>();
+  for (const staged of await listStagedRows(planner, 'layers')) {
+    const edits = {
+      local: await countUnseenEdits(planner, staged, 'local'),
+      incoming: await countUnseenEdits(planner, staged, 'incoming'),
+    };
+    const conflicts: Conflict[] = [];
+    const context = createContext(planner, staged, conflicts);
+    const { state: next, keepersByField } = mergeLayer(context, staged, edits);
+    const definition = next.row && fromLayerValues(next.row.values);
+    plans.set(staged.id, { ...staged, next, conflicts, keepersByField, definition, edits });
+  }
+  return plans;
+}
+
+/** Values follow their field: they go with it, or stay as the side that kept it has them. */
+function listFixedAttributes(feature: StagedRow, layer: LayerPlan): RowValues {
+  const fixedValues: RowValues = {};
+  for (const key of Object.keys({
+    ...feature.local.row?.values,
+    ...feature.incoming.row?.values,
+  })) {
+    const fieldId = parseAttributeKey(key);
+    if (fieldId !== null && !layer.next.row?.values[getFieldKey(fieldId)])
+      fixedValues[key] = undefined;
+  }
+  for (const [fieldId, keeper] of layer.keepersByField) {
+    const { row } = feature[keeper];
+    if (row) fixedValues[getAttributeKey(fieldId)] = row.values[getAttributeKey(fieldId)];
+  }
+  return fixedValues;
+}
+
+/** Of one file that both sides attached, every device keeps the attachment with the lowest id. */
+function removeDuplicates({ vectors, revision }: Planner, plans: RowPlan[]): RowPlan[] {
+  const getOrigin = ({ local, next }: RowPlan): MergeSide | null => {
+    const side = local.row === null ? 'incoming' : 'local';
+    const isUnseen =
+      next.row && !hasSeen(vectors.data[getOtherSide(side)], next.row.createdRevision);
+    return isUnseen && isLive(next) ? side : null;
+  };
+  const isDuplicate = (plan: RowPlan, other: RowPlan): boolean =>
+    other.id < plan.id &&
+    other.next.row?.values.sha256 === plan.next.row?.values.sha256 &&
+    getOrigin(plan) !== null &&
+    getOrigin(other) === getOtherSide(getOrigin(plan) ?? 'local');
+  return plans.map((plan) =>
+    plans.some((other) => isDuplicate(plan, other))
+      ? { ...plan, next: { row: plan.local.row, deletionRevision: revision } }
+      : plan,
+  );
+}
+
+function planFeature(
+  planner: Planner,
+  staged: StagedRow,
+  layers: Map<string, LayerPlan>,
+): FeaturePlan {
+  const layer = layers.get(getParentId(staged));
+  const isParentDeleted = layer === undefined || !isLive(layer.next);
+  const conflicts: Conflict[] = [];
+  const next = mergeRow(createContext(planner, staged, conflicts), staged, {
+    isParentDeleted,
+    fixedValues: layer && listFixedAttributes(staged, layer),
+    hasUnseenEdits(side) {
+      const { row } = staged[side];
+      return row !== null && isFeatureEdited(planner, side, row, layer?.[side].row ?? null);
+    },
+  });
+  const attachments = (planner.stagedAttachments.get(staged.id) ?? []).map((attachment) =>
+    planRow(planner, attachment, isParentDeleted || !isLive(next)),
+  );
+  return { ...staged, next, conflicts, layer, attachments: removeDuplicates(planner, attachments) };
+}
+
+export async function* planFeatures(
+  planner: Planner,
+  layers: Map<string, LayerPlan>,
+): AsyncGenerator<FeaturePlan[]> {
+  for await (const rows of readStagedRows(planner, 'features')) {
+    yield rows.map((staged) => planFeature(planner, staged, layers));
+    await planner.checkpoint(rows.length);
+  }
+}
+
+/** Plans everything but layers, features and the attachments of features. */
+export async function* planOtherRows(planner: Planner): AsyncGenerator<RowPlan[]> {
+  yield (planner.stagedAttachments.get('') ?? []).map((staged) => planRow(planner, staged));
+  for (const table of ['projects', 'tracks', 'marks', 'bookmarks'] as const) {
+    for await (const rows of readStagedRows(planner, table)) {
+      yield rows.map((staged) => planRow(planner, staged));
+      await planner.checkpoint(rows.length);
+    }
+  }
+}

@@ -1,0 +1,34 @@
+import { openGeoPackage } from '../formats/geopackage/attachment-reader.ts';
+import { createCorruptFileError } from '../formats/project-file/schema.ts';
+import type { Source } from '../formats/reading/source.ts';
+import { getImportFilePath, type ImportFile } from '../import-export/import-file.ts';
+import type { Platform } from '../io/platform.ts';
+import type { SqlExecutor } from '../io/sqlite.ts';
+import { getFailure } from '../model/errors.ts';
+
+export function toSource(platform: Platform, file: ImportFile): Source {
+  const { name, sizeBytes } = file;
+  return { platform, path: getImportFilePath(platform, file), name, sizeBytes, answers: {} };
+}
+
+/** Runs a task that reads only the file, so that an unexpected error is the file's fault. */
+export async function readFromFile<Result>(task: () => Promise<Result>): Promise<Result> {
+  try {
+    return await task();
+  } catch (error) {
+    throw getFailure(error) ? error : createCorruptFileError('project file is invalid', error);
+  }
+}
+
+export async function withProjectFile<Result>(
+  platform: Platform,
+  file: ImportFile,
+  task: (sql: SqlExecutor) => Promise<Result>,
+): Promise<Result> {
+  const sql = await readFromFile(() => openGeoPackage(toSource(platform, file)));
+  try {
+    return await task(sql);
+  } finally {
+    await sql.close();
+  }
+}

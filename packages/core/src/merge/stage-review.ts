@@ -1,0 +1,136 @@
+import { insertRows } from '../formats/insert-rows.ts';
+import { calculateBounds, unionBounds } from '../geo/bounds.ts';
+import { listPositions } from '../geo/geometry.ts';
+import type { SqlValue } from '../io/sqlite.ts';
+import type { MergeReview } from '../model/merge.ts';
+import { getFieldKey } from '../model/row-values.ts';
+import { getValuePath } from '../storage/field-values.ts';
+import { findChange, listNewAttachments } from './changes.ts';
+import {
+  describeConflictSide,
+  describeItem,
+  describeSubject,
+  getShownGeometry,
+} from './describe.ts';
+import { addWarning, findDuplicateFeatures, findDuplicateNames } from './duplicates.ts';
+import { listOneSidedFields } from './merge-layer.ts';
+import {
+  planFeatures,
+  planLayers,
+  planOtherRows,
+  type DecideConflict,
+  type FeaturePlan,
+  type LayerPlan,
+  type Planner,
+  type RowPlan,
+} from './plan.ts';
+
+export type ReviewTotals = Pick<
+  MergeReview,
+  'changeCounts' | 'attachmentCount' | 'photoCount' | 'conflictCount' | 'bounds' | 'duplicates'
+>;
+
+/** Keeping what one side deleted uncovers every conflict that any decision can lead to. */
+export const decideProvisionally: DecideConflict = (_, conflict) =>
+  conflict.kind === 'deletion' ? conflict.keeper : 'local';
+
+type ReviewedPlan = RowPlan & Partial<Pick<FeaturePlan, 'layer' | 'attachments'>>;
+
+/** Returns the plan's rows for `merge_items`, and adds them to `totals`. */
+function toItems(mergeKey: number, totals: ReviewTotals, plan: ReviewedPlan): SqlValue[][] {
+  const { id, layer, attachments = [] } = plan;
+  const change = plan.table === 'attachments' ? null : findChange(plan, layer, attachments);
+  const attachmentItems = attachments.flatMap((attachment) =>
+    toItems(mergeKey, totals, attachment),
+  );
+  for (const { values } of listNewAttachments(attachments)) {
+    totals.attachmentCount++;
+    if (values.kind === 'photo') totals.photoCount++;
+  }
+  if (change === null && plan.conflicts.length === 0) return attachmentItems;
+
+  const item = describeItem(plan, layer);
+  const geometry = getShownGeometry(plan);
+  const geometryJson = geometry && JSON.stringify(geometry);
+  if (geometry) {
+    const bounds = calculateBounds(listPositions(geometry));
+    totals.bounds = unionBounds(totals.bounds ? [totals.bounds, bounds] : [bounds]);
+  }
+  const items: SqlValue[][] = plan.conflicts.map((conflict) => {
+    const description = {
+      ...item,
+      ...describeSubject(conflict.key, layer),
+      local: describeConflictSide(plan, conflict, 'local', layer),
+      incoming: describeConflictSide(plan, conflict, 'incoming', layer),
+    };
+    return [mergeKey, 'conflict', id, conflict.key, JSON.stringify(description), geometryJson];
+  });
+  totals.conflictCount += items.length;
+  if (change !== null) {
+    totals.changeCounts[change.type]++;
+    items.push([
+      mergeKey,
+      change.type,
+      id,
+      null,
+      JSON.stringify({ ...item, ...change }),
+      geometryJson,
+    ]);
+  }
+  return [...items, ...attachmentItems];
+}
+
+async function storeItems(
+  { storage, mergeKey }: Planner,
+  totals: ReviewTotals,
+  plans: readonly ReviewedPlan[],
+): Promise<void> {
+  const items = plans.flatMap((plan) => toItems(mergeKey, totals, plan));
+  if (items.length === 0) return;
+  const target = 'merge_items (merge_key, type, row_id, value_key, description, geometry)';
+  await storage.database.write((sql) => insertRows(sql, target, items));
+}
+
+/** Stages the local features that have a value in a field that the merge may delete. */
+async function stageFieldValues({ storage, mergeKey }: Planner, layer: LayerPlan): Promise<void> {
+  const [local, incoming] = [layer.local.row, layer.incoming.row];
+  if (local === null || incoming === null) return;
+  for (const [fieldId, side] of listOneSidedFields({ local, incoming })) {
+    const isContested = layer.conflicts.some(({ key }) => key === getFieldKey(fieldId));
+    if (side === 'incoming' || (layer.keepersByField.has(fieldId) && !isContested)) continue;
+    await storage.database.write((sql) =>
+      sql.query(
+        `INSERT OR IGNORE INTO merge_rows (merge_key, table_name, id)
+         SELECT ?, 'features', id FROM features WHERE layer_key = ? AND attributes -> ? IS NOT NULL`,
+        [mergeKey, layer.local.columns?.key ?? null, getValuePath(fieldId)],
+      ),
+    );
+  }
+}
+
+/** Stores the review's changes and conflicts. */
+export async function stageReview(planner: Planner): Promise<ReviewTotals> {
+  const layers = await planLayers(planner);
+  const totals: ReviewTotals = {
+    changeCounts: { new: 0, updated: 0, deleted: 0 },
+    attachmentCount: 0,
+    photoCount: 0,
+    conflictCount: 0,
+    bounds: null,
+    duplicates: findDuplicateNames([...layers.values()]),
+  };
+  for (const layer of layers.values()) await stageFieldValues(planner, layer);
+  await storeItems(
+    planner,
+    totals,
+    [...layers.values()].map((layer) => ({ ...layer, layer })),
+  );
+  const hasLocalLayers = [...layers.values()].some(({ local }) => local.row !== null);
+  for await (const plans of planFeatures(planner, layers)) {
+    await storeItems(planner, totals, plans);
+    const warnings = hasLocalLayers ? await findDuplicateFeatures(planner, plans) : [];
+    for (const warning of warnings) addWarning(totals.duplicates, warning);
+  }
+  for await (const plans of planOtherRows(planner)) await storeItems(planner, totals, plans);
+  return totals;
+}

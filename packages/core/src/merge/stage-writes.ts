@@ -1,0 +1,166 @@
+import { insertRows } from '../formats/insert-rows.ts';
+import type { TrackSource } from '../formats/project-file/track-points.ts';
+import type { SqlValue } from '../io/sqlite.ts';
+import { AppError } from '../model/errors.ts';
+import type { Field } from '../model/field.ts';
+import type { LayerDefinition } from '../model/layer.ts';
+import { getAttributeKey, getFieldKey, isSameValue } from '../model/row-values.ts';
+import { DELETION_FIELD, type RowState, type SharedRow } from '../model/shared-row.ts';
+import { selectDistinctTexts } from '../storage/field-values.ts';
+import { fromSharedRow } from '../storage/shared-rows.ts';
+import type { Columns } from '../storage/sql.ts';
+import { storeAttachmentFile, storeSpareTrack, type ContentImport } from './incoming-content.ts';
+import { repairLayer } from './merge-layer.ts';
+import { isLive } from './merge-row.ts';
+import {
+  planFeatures,
+  planLayers,
+  planOtherRows,
+  type FeaturePlan,
+  type LayerPlan,
+  type Planner,
+  type RowPlan,
+} from './plan.ts';
+
+const WRITE_TARGET = `merge_writes (merge_key, table_name, id, spare_track_id,
+  previous_tombstone, next_tombstone, previous_columns, next_columns)`;
+
+export interface WriteSummary {
+  writeCount: number;
+  /** True when a write has the merge's own revision, which then joins the version vector. */
+  isStamped: boolean;
+}
+
+interface WriteStaging extends WriteSummary {
+  planner: Planner;
+  content: ContentImport;
+  /** The values that written features have in choice fields, by field id. */
+  usedChoiceIds: Map<string, Set<string>>;
+}
+
+function isUnchanged({ local, next }: RowPlan): boolean {
+  return local.deletionRevision === next.deletionRevision && isSameValue(local.row, next.row);
+}
+
+function getTombstone({ row, deletionRevision }: RowState): string | null {
+  return row === null ? deletionRevision : null;
+}
+
+function pickColumns(columns: Columns, names: readonly string[]): Columns {
+  return Object.fromEntries(names.map((name) => [name, columns[name] ?? null]));
+}
+
+async function toNextColumns(
+  { planner, content }: WriteStaging,
+  { local, incoming, next: { deletionRevision } }: RowPlan,
+  row: SharedRow,
+  layer?: LayerDefinition,
+): Promise<Columns> {
+  const fieldRevisions = deletionRevision
+    ? { ...row.fieldRevisions, [DELETION_FIELD]: deletionRevision }
+    : row.fieldRevisions;
+  const columns = fromSharedRow({ ...row, fieldRevisions }, layer);
+  columns.deleted_at_ms =
+    deletionRevision && (local.columns?.deleted_at_ms ?? Math.round(planner.storage.clock.now()));
+  if (row.table !== 'attachments') return columns;
+  const file = local.columns ?? (await storeAttachmentFile(content, row, String(incoming.source)));
+  return {
+    ...columns,
+    ...pickColumns(file, ['file_path', 'thumbnail_path', 'size_bytes', 'sha256']),
+  };
+}
+
+/** Returns the id of a spare track if the track takes the file's points. */
+async function stageTrackPoints({ content }: WriteStaging, plan: RowPlan): Promise<string | null> {
+  const { local, incoming, next } = plan;
+  const hasNewPoints = next.row !== null && next.row.values.points === incoming.row?.values.points;
+  const isActive = local.columns !== null && local.columns.status !== 'saved';
+  if (isActive && (hasNewPoints || !isLive(next))) {
+    throw new AppError(
+      { code: 'trackRecording' },
+      `the merge would replace active track ${plan.id}`,
+    );
+  }
+  const source = incoming.source as TrackSource;
+  return hasNewPoints && next.row ? storeSpareTrack(content, next.row, source) : null;
+}
+
+async function toWrite(
+  staging: WriteStaging,
+  plan: RowPlan,
+  layer?: LayerDefinition,
+): Promise<SqlValue[]> {
+  const { table, id, local, next } = plan;
+  const spareTrackId = table === 'tracks' ? await stageTrackPoints(staging, plan) : null;
+  const nextColumns = next.row && (await toNextColumns(staging, plan, next.row, layer));
+  const previousColumns =
+    local.columns && pickColumns(local.columns, Object.keys(nextColumns ?? {}));
+  const revisions = `${next.deletionRevision} ${nextColumns?.field_revisions}`;
+  staging.isStamped ||= revisions.includes(staging.planner.revision);
+  staging.writeCount++;
+  return [
+    staging.planner.mergeKey,
+    table,
+    id,
+    spareTrackId,
+    getTombstone(local),
+    getTombstone(next),
+    ...[previousColumns, nextColumns].map((columns) => columns && JSON.stringify(columns)),
+  ];
+}
+
+async function storeWrites(
+  staging: WriteStaging,
+  plans: readonly (RowPlan & Partial<FeaturePlan>)[],
+): Promise<void> {
+  const writes: SqlValue[][] = [];
+  for (const plan of plans) {
+    if (!isUnchanged(plan))
+      writes.push(await toWrite(staging, plan, plan.layer?.definition ?? undefined));
+  }
+  if (writes.length === 0) return;
+  await staging.planner.storage.database.write((sql) => insertRows(sql, WRITE_TARGET, writes));
+}
+
+function addUsedChoices({ usedChoiceIds }: WriteStaging, { next, layer }: FeaturePlan): void {
+  for (const { id, type } of layer?.definition?.fields ?? []) {
+    const value = type === 'choice' ? next.row?.values[getAttributeKey(id)] : undefined;
+    if (value !== undefined)
+      usedChoiceIds.set(id, (usedChoiceIds.get(id) ?? new Set<string>()).add(String(value)));
+  }
+}
+
+/** Text that was typed while the other side made its field a choice field becomes a choice too. */
+async function addMissingChoices(staging: WriteStaging, plan: LayerPlan): Promise<LayerPlan> {
+  const { planner, usedChoiceIds } = staging;
+  const { local, next, definition } = plan;
+  if (next.row === null || !isLive(next)) return plan;
+  for (const { id, type } of definition?.fields ?? []) {
+    if (type !== 'choice' || local.row?.values[`${getFieldKey(id)}:type`] !== 'text') continue;
+    const texts = await planner.storage.database.read((sql) =>
+      selectDistinctTexts(sql, plan.id, id),
+    );
+    usedChoiceIds.set(id, new Set([...(usedChoiceIds.get(id) ?? []), ...texts]));
+  }
+  const addChoices = (field: Field): Field => {
+    const knownIds = new Set(field.choices.map(({ id }) => id));
+    const missingIds = [...(usedChoiceIds.get(field.id) ?? [])].filter((id) => !knownIds.has(id));
+    const choices = missingIds.sort().map((id) => ({ id, label: id.trim() }));
+    return { ...field, choices: [...field.choices, ...choices] };
+  };
+  return { ...plan, next: { ...next, row: repairLayer(next.row, planner.revision, addChoices) } };
+}
+
+/** Stores what each row will be, with the files and track points that it needs. */
+export async function stageWrites(planner: Planner, content: ContentImport): Promise<WriteSummary> {
+  const staging = { planner, content, usedChoiceIds: new Map(), writeCount: 0, isStamped: false };
+  const layers = await planLayers(planner);
+  for await (const plans of planFeatures(planner, layers)) {
+    for (const plan of plans) addUsedChoices(staging, plan);
+    await storeWrites(staging, [...plans, ...plans.flatMap(({ attachments }) => attachments)]);
+  }
+  for (const layer of layers.values())
+    await storeWrites(staging, [await addMissingChoices(staging, layer)]);
+  for await (const plans of planOtherRows(planner)) await storeWrites(staging, plans);
+  return { writeCount: staging.writeCount, isStamped: staging.isStamped };
+}
