@@ -1,3 +1,4 @@
+import { getFailure } from '@offline-mapper/core/model/errors.ts';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useAsyncValue } from './hooks/use-async-value.ts';
@@ -5,9 +6,13 @@ import { useSettings } from './hooks/use-settings.ts';
 import { launchApp } from './launch.ts';
 import { Navigator } from './navigation/Navigator.tsx';
 import { LaunchFailureScreen } from './screens/launch/LaunchFailureScreen.tsx';
+import { useDailySnapshot } from './screens/launch/use-daily-snapshot.ts';
+import { DamagedDataScreen } from './screens/recovery/DamagedDataScreen.tsx';
+import { DamageGuard } from './screens/recovery/DamageGuard.tsx';
 import { ServicesContext, useServices } from './services/context.ts';
 import type { Services } from './services/services.ts';
 import { AppContext } from './state/app-context.ts';
+import type { ToastContent } from './state/toast-store.ts';
 import { useAreFontsSettled } from './ui/fonts.ts';
 import { ThemeProvider } from './ui/ThemeProvider.tsx';
 
@@ -17,18 +22,27 @@ interface AppProps {
   onReady?: () => void;
 }
 
-function ThemedApp(): ReactNode {
+interface LauncherProps extends AppProps {
+  /** Shown once the app has launched. */
+  toast: ToastContent | undefined;
+  onRelaunch: (toast?: ToastContent) => void;
+}
+
+function ThemedApp({ onRelaunch }: Pick<LauncherProps, 'onRelaunch'>): ReactNode {
   const { device } = useServices();
   const { theme } = useSettings();
   useEffect(() => device.setColorScheme(theme), [device, theme]);
+  useDailySnapshot();
   return (
     <ThemeProvider theme={theme}>
-      <Navigator />
+      <DamageGuard onRestored={onRelaunch}>
+        <Navigator />
+      </DamageGuard>
     </ThemeProvider>
   );
 }
 
-function Launcher({ services, onReady, onRetry }: AppProps & { onRetry: () => void }): ReactNode {
+function Launcher({ services, onReady, toast, onRelaunch }: LauncherProps): ReactNode {
   const areFontsSettled = useAreFontsSettled();
   const { value: context, error } = useAsyncValue(
     useCallback(() => launchApp(services), [services]),
@@ -39,31 +53,44 @@ function Launcher({ services, onReady, onRetry }: AppProps & { onRetry: () => vo
     if (isReady) onReady?.();
   }, [isReady, onReady]);
 
+  useEffect(() => {
+    if (toast) context?.toastStore.getState().showToast(toast);
+  }, [context, toast]);
+
   if (!isReady) return null;
   if (context === undefined) {
     return (
       <ThemeProvider theme="system">
-        <LaunchFailureScreen error={error} onRetry={onRetry} />
+        {getFailure(error)?.code === 'databaseDamaged' ? (
+          <DamagedDataScreen
+            storage={null}
+            onRestored={onRelaunch}
+            onDecline={() => onRelaunch()}
+          />
+        ) : (
+          <LaunchFailureScreen error={error} onRetry={() => onRelaunch()} />
+        )}
       </ThemeProvider>
     );
   }
   return (
     <AppContext value={context}>
-      <ThemedApp />
+      <ThemedApp onRelaunch={onRelaunch} />
     </AppContext>
   );
 }
 
 export function App({ services, onReady }: AppProps): ReactNode {
-  const [attemptCount, setAttemptCount] = useState(0);
+  const [launch, setLaunch] = useState<{ index: number; toast?: ToastContent }>({ index: 0 });
   return (
     <ServicesContext value={services}>
       <GestureHandlerRootView style={{ flex: 1 }}>
         <Launcher
-          key={attemptCount}
+          key={launch.index}
           services={services}
           onReady={onReady}
-          onRetry={() => setAttemptCount(attemptCount + 1)}
+          toast={launch.toast}
+          onRelaunch={(toast) => setLaunch({ index: launch.index + 1, toast })}
         />
       </GestureHandlerRootView>
     </ServicesContext>

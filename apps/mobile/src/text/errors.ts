@@ -26,6 +26,11 @@ function describeFailure(failure: Failure): Message {
       return { title: 'Cancelled.', detail: 'Nothing was changed.' };
     case 'storageFull':
       return { title: 'Your device is full.', detail: 'Free up some space, then try again.' };
+    case 'ioError':
+      return {
+        title: 'Your device’s storage reported an error.',
+        detail: 'Try again. If it keeps happening, restart your device.',
+      };
     case 'insufficientSpace':
       return {
         title: 'There isn’t enough space.',
@@ -84,6 +89,11 @@ function describeFailure(failure: Failure): Message {
         title: 'Your projects can’t be opened.',
         detail:
           'Nothing has been erased. Restart your device and try again. Don’t uninstall the app, because that deletes them.',
+      };
+    case 'databaseDamaged':
+      return {
+        title: 'Some of your data is damaged.',
+        detail: 'Look under Storage used in Settings to restore a safety copy.',
       };
     case 'databaseTooNew':
       return {

@@ -13,6 +13,7 @@ export type ImportLimit =
 export type Failure =
   | { code: 'cancelled' }
   | { code: 'storageFull' }
+  | { code: 'ioError' }
   | { code: 'insufficientSpace'; requiredBytes: number; freeBytes: number }
   | { code: 'corruptFile' }
   | { code: 'unsupportedFileType' }
@@ -27,6 +28,7 @@ export type Failure =
   | { code: 'notFound' }
   | { code: 'invalidInput' }
   | { code: 'databaseUnreadable' }
+  | { code: 'databaseDamaged' }
   | { code: 'databaseTooNew' }
   | { code: 'attachmentTooLarge'; sizeBytes: number }
   | { code: 'attachmentMissing'; name: string }
@@ -54,9 +56,22 @@ export class AppError extends Error {
 
 // SQLite, POSIX, Foundation and browsers each report a full disk only in their message text.
 const STORAGE_FULL_PATTERN = /disk is full|SQLITE_FULL|ENOSPC|no space left|enough space|quota/i;
+const IO_ERROR_PATTERN = /I\/O error|input\/output error|SQLITE_IOERR|\bEIO\b/i;
 
 /** Returns the failure that `error` represents, or null for an unexpected error. */
 export function getFailure(error: unknown): Failure | null {
   if (error instanceof AppError) return error.failure;
-  return STORAGE_FULL_PATTERN.test(String(error)) ? { code: 'storageFull' } : null;
+  if (STORAGE_FULL_PATTERN.test(String(error))) return { code: 'storageFull' };
+  return IO_ERROR_PATTERN.test(String(error)) ? { code: 'ioError' } : null;
+}
+
+/** Returns whether the device's storage caused `error`, so that the same input can succeed later. */
+export function isStorageFailure(error: unknown): boolean {
+  const code = getFailure(error)?.code;
+  return (
+    code === 'storageFull' ||
+    code === 'insufficientSpace' ||
+    code === 'ioError' ||
+    code === 'databaseDamaged'
+  );
 }

@@ -1,6 +1,7 @@
 import type { SqlExecutor } from '../io/sqlite.ts';
 import { ATTACHMENT_DIRECTORY } from '../model/attachment.ts';
 import { resolveDocumentPath, type Storage } from './context.ts';
+import { listDocumentPaths } from './database-file.ts';
 import { queryOne } from './sql.ts';
 
 /** Returns the relative path of every file that an attachment or a draft refers to. */
@@ -35,12 +36,34 @@ export async function deleteFiles(
  * must finish at launch before anything stores an attachment.
  */
 export async function deleteOrphanFiles(storage: Storage): Promise<void> {
-  const directory = resolveDocumentPath(storage, ATTACHMENT_DIRECTORY);
-  const names = await storage.fileSystem.listDirectory(directory);
+  const paths = await listDocumentPaths(storage, ATTACHMENT_DIRECTORY);
   const referencedPaths = await storage.database.read(selectReferencedPaths);
-  const paths = names.map((name) => `${ATTACHMENT_DIRECTORY}/${name}`);
   await deleteFiles(
     storage,
     paths.filter((path) => !referencedPaths.has(path)),
   );
+}
+
+/**
+ * Removes the attachments and thumbnails whose files no longer exist from a restored snapshot. It
+ * leaves no tombstones, so a merge never deletes another device's copy because of it.
+ */
+export async function detachMissingFiles(storage: Storage): Promise<void> {
+  const paths = JSON.stringify(await listDocumentPaths(storage, ATTACHMENT_DIRECTORY));
+  const existing = '(SELECT value FROM json_each(?1))';
+  const statements = [
+    `DELETE FROM attachments WHERE file_path NOT IN ${existing}`,
+    `UPDATE attachments SET thumbnail_path = NULL WHERE thumbnail_path NOT IN ${existing}`,
+    `UPDATE drafts SET added_attachments = (
+       SELECT json_group_array(json(iif(
+         added.value ->> 'thumbnailPath' IN ${existing},
+         added.value,
+         json_set(added.value, '$.thumbnailPath', NULL)
+       )))
+       FROM json_each(added_attachments) AS added WHERE added.value ->> 'filePath' IN ${existing}
+     )`,
+  ];
+  await storage.database.write(async (transaction) => {
+    for (const statement of statements) await transaction.query(statement, [paths]);
+  });
 }

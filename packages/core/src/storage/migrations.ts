@@ -12,7 +12,7 @@ import { TRACK_TABLES } from './schema/tracks.ts';
 import { queryOne } from './sql.ts';
 
 /** The entry at index N takes the database from `user_version` N to N + 1. */
-const MIGRATIONS: readonly string[] = [
+export const MIGRATIONS: readonly string[] = [
   PROJECT_TABLES +
     FEATURE_TABLES +
     COLLECTION_TABLES +
@@ -24,19 +24,24 @@ const MIGRATIONS: readonly string[] = [
 ];
 
 /** Returns the schema version without writing. Throws when a newer app wrote the database. */
-export async function readSchemaVersion(sql: SqlExecutor): Promise<number> {
+export async function readSchemaVersion(
+  sql: SqlExecutor,
+  migrations = MIGRATIONS,
+): Promise<number> {
   const row = await queryOne<{ user_version: number }>(sql, 'PRAGMA user_version');
-  if (row.user_version > MIGRATIONS.length) {
+  if (row.user_version > migrations.length) {
     throw new AppError(
       { code: 'databaseTooNew' },
-      `user_version must be at most ${MIGRATIONS.length}, received ${row.user_version}`,
+      `user_version must be at most ${migrations.length}, received ${row.user_version}`,
     );
   }
   return row.user_version;
 }
 
-export async function migrateDatabase(database: Database, schemaVersion: number): Promise<void> {
-  for (const [index, migration] of MIGRATIONS.entries()) {
+/** Each migration commits together with its version, so an interrupted one runs again whole. */
+export async function migrateDatabase(database: Database, migrations = MIGRATIONS): Promise<void> {
+  const schemaVersion = await database.read((sql) => readSchemaVersion(sql, migrations));
+  for (const [index, migration] of migrations.entries()) {
     if (index < schemaVersion) continue;
     await database.write((transaction) =>
       transaction.execute(`${migration} PRAGMA user_version = ${index + 1};`),

@@ -41,7 +41,7 @@ test('leaves a file that is not a database unchanged', async () => {
   writeFileSync(path, damagedBytes);
 
   await expect(openStorage(platform)).rejects.toMatchObject({
-    failure: { code: 'databaseUnreadable' },
+    failure: { code: 'databaseDamaged' },
   });
   expect(readFileSync(path)).toEqual(damagedBytes);
 });

@@ -1,12 +1,19 @@
-import { resolveDocumentPath, type Storage } from './context.ts';
+import type { Storage } from './context.ts';
+import { DATABASE_FILE_NAMES, listDocumentPaths, sumSizeBytes } from './database-file.ts';
+import { listQuarantinedPaths } from './database-replacement.ts';
+import { listSnapshots, SNAPSHOT_DIRECTORY } from './snapshots.ts';
 import { queryOne } from './sql.ts';
-import { DATABASE_FILE_NAME } from './storage.ts';
 
 export interface StorageUsage {
   mapBytes: number;
   /** Includes attachments in "Recently deleted", whose files are still on the device. */
   attachmentBytes: number;
   databaseBytes: number;
+  snapshotBytes: number;
+  /** When the newest snapshot was taken, or null when there is none. */
+  snapshotTimeMs: number | null;
+  /** The damaged databases that a restore replaced, with their attachments. */
+  quarantineBytes: number;
   freeBytes: number;
 }
 
@@ -19,12 +26,16 @@ export async function measureStorageUsage(storage: Storage): Promise<StorageUsag
         (SELECT total(size_bytes) FROM attachments) AS attachmentBytes`,
     ),
   );
-  const databasePath = resolveDocumentPath(storage, DATABASE_FILE_NAME);
-  const mainFileBytes = (await fileSystem.getSizeBytes(databasePath)) ?? 0;
-  const walFileBytes = (await fileSystem.getSizeBytes(`${databasePath}-wal`)) ?? 0;
+  const [newestSnapshot] = await listSnapshots(storage);
   return {
     ...totals,
-    databaseBytes: mainFileBytes + walFileBytes,
+    databaseBytes: await sumSizeBytes(storage, DATABASE_FILE_NAMES),
+    snapshotBytes: await sumSizeBytes(
+      storage,
+      await listDocumentPaths(storage, SNAPSHOT_DIRECTORY),
+    ),
+    snapshotTimeMs: newestSnapshot?.timeMs ?? null,
+    quarantineBytes: await sumSizeBytes(storage, await listQuarantinedPaths(storage)),
     freeBytes: await fileSystem.getFreeBytes(),
   };
 }

@@ -1,9 +1,10 @@
 import { LAYER_COLORS } from '@offline-mapper/core/model/layer.ts';
-import { measureStorageUsage } from '@offline-mapper/core/storage/usage.ts';
-import { useCallback, type ReactNode } from 'react';
+import { measureStorageUsage, type StorageUsage } from '@offline-mapper/core/storage/usage.ts';
+import { useCallback, useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useAsyncValue } from '../../hooks/use-async-value.ts';
 import { useStorage } from '../../state/app-context.ts';
+import { formatDateTime } from '../../text/dates.ts';
 import { formatFileSize } from '../../text/numbers.ts';
 import { Card } from '../../ui/Card.tsx';
 import { ErrorNotice } from '../../ui/ErrorNotice.tsx';
@@ -11,23 +12,20 @@ import { ColorDot } from '../../ui/LayerTile.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { useColors } from '../../ui/theme.ts';
 import { RADIUS, SPACE } from '../../ui/tokens.ts';
+import { DamageRow } from '../recovery/DamageGuard.tsx';
+import { QuarantineRows } from '../recovery/QuarantineRows.tsx';
 
-export function StorageUsageCard(): ReactNode {
-  const storage = useStorage();
-  const colors = useColors();
-  const { value: usage, error } = useAsyncValue(
-    useCallback(() => measureStorageUsage(storage), [storage]),
-  );
-  if (error !== null) return <ErrorNotice error={error} />;
-  if (usage === undefined)
-    return <ActivityIndicator aria-label="Measuring storage" color={colors.text} />;
-
-  const parts = [
+function UsageChart({ usage }: { usage: StorageUsage }): ReactNode {
+  const parts: { label: string; sizeBytes: number; color: string }[] = [
     { label: 'Maps', sizeBytes: usage.mapBytes, color: LAYER_COLORS[0] },
     { label: 'Attachments', sizeBytes: usage.attachmentBytes, color: LAYER_COLORS[1] },
     { label: 'Features and tracks', sizeBytes: usage.databaseBytes, color: LAYER_COLORS[2] },
+    { label: 'Safety copies', sizeBytes: usage.snapshotBytes, color: LAYER_COLORS[7] },
   ];
-  const totalBytes = usage.mapBytes + usage.attachmentBytes + usage.databaseBytes;
+  if (usage.quarantineBytes > 0) {
+    parts.push({ label: 'Damaged data', sizeBytes: usage.quarantineBytes, color: LAYER_COLORS[3] });
+  }
+  const totalBytes = parts.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
@@ -57,11 +55,44 @@ export function StorageUsageCard(): ReactNode {
           <Text variant="bodyStrong">{formatFileSize(sizeBytes)}</Text>
         </View>
       ))}
+      <Text variant="caption" color="textSecondary">
+        {usage.snapshotTimeMs === null
+          ? 'A safety copy of your projects is made on this device each day that they change.'
+          : `The latest safety copy of your projects is from ${formatDateTime(usage.snapshotTimeMs)}.`}
+      </Text>
     </Card>
   );
 }
 
+function MeasuredUsage({ onChange }: { onChange: () => void }): ReactNode {
+  const storage = useStorage();
+  const colors = useColors();
+  const { value: usage, error } = useAsyncValue(
+    useCallback(() => measureStorageUsage(storage), [storage]),
+  );
+  if (error !== null) return <ErrorNotice error={error} />;
+  if (usage === undefined)
+    return <ActivityIndicator aria-label="Measuring storage" color={colors.text} />;
+  return (
+    <>
+      <UsageChart usage={usage} />
+      {usage.quarantineBytes > 0 && <QuarantineRows onDeleted={onChange} />}
+    </>
+  );
+}
+
+export function StorageUsageCard(): ReactNode {
+  const [changeCount, setChangeCount] = useState(0);
+  return (
+    <View style={styles.cards}>
+      <DamageRow />
+      <MeasuredUsage key={changeCount} onChange={() => setChangeCount(changeCount + 1)} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  cards: { gap: SPACE.md },
   card: { padding: SPACE.lg, gap: SPACE.md },
   heading: {
     flexDirection: 'row',

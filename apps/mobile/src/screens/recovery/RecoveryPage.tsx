@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { ContourArt } from '../../ui/ContourArt.tsx';
+import { ErrorNotice } from '../../ui/ErrorNotice.tsx';
+import type { IconComponent } from '../../ui/Icon.tsx';
+import { IconDisc } from '../../ui/IconDisc.tsx';
+import { PageFrame } from '../../ui/PageFrame.tsx';
+import { RowGroup } from '../../ui/RowGroup.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { useColors } from '../../ui/theme.ts';
+import { SPACE } from '../../ui/tokens.ts';
+
+interface RecoveryPageProps {
+  icon: IconComponent;
+  isFailure?: boolean;
+  title: string;
+  message: string;
+  /** Null unless an action failed. It shows beside the buttons, where it needs no scrolling. */
+  error: unknown;
+  buttons: ReactNode;
+  /** List rows. */
+  children: ReactNode;
+}
+
+/** One step of recovering from a damaged database. It needs neither storage nor navigation. */
+export function RecoveryPage({
+  icon,
+  isFailure,
+  title,
+  message,
+  error,
+  buttons,
+  children,
+}: RecoveryPageProps): ReactNode {
+  const colors = useColors();
+  return (
+    <PageFrame
+      footer={
+        <>
+          <ErrorNotice error={error} />
+          {buttons}
+        </>
+      }
+    >
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.art}>
+          <ContourArt color={colors.textSecondary} />
+          <IconDisc
+            icon={icon}
+            size={66}
+            color={isFailure ? 'danger' : 'onAccent'}
+            background={isFailure ? 'dangerSurface' : 'accent'}
+          />
+        </View>
+        <Text role="heading" variant="title" isCentered>
+          {title}
+        </Text>
+        <Text color="textSecondary" isCentered>
+          {message}
+        </Text>
+        <RowGroup style={styles.rows}>{children}</RowGroup>
+      </ScrollView>
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center', gap: SPACE.md, padding: SPACE.lg },
+  art: {
+    flexGrow: 1,
+    minHeight: 96,
+    maxHeight: 240,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  rows: { marginTop: SPACE.sm },
+});

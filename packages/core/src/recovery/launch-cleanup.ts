@@ -1,0 +1,31 @@
+import { removeOldExports } from '../import-export/export-file.ts';
+import { removeUnfinishedImports } from '../import-export/import-dataset.ts';
+import { removeOrphanMapFiles } from '../map-catalog/delete-map.ts';
+import { lockAllMaps } from '../map-catalog/unlock-map.ts';
+import { deleteOrphanFiles } from '../storage/attachment-files.ts';
+import type { Storage } from '../storage/context.ts';
+import { isDamaged } from '../storage/damage.ts';
+import { purgeExpiredItems } from '../storage/purge.ts';
+
+type CleanupTask = (storage: Storage) => Promise<unknown>;
+
+const CACHE_TASKS: readonly CleanupTask[] = [lockAllMaps, removeOldExports];
+
+const DOCUMENT_TASKS: readonly CleanupTask[] = [
+  purgeExpiredItems,
+  removeUnfinishedImports,
+  deleteOrphanFiles,
+  removeOrphanMapFiles,
+];
+
+/**
+ * Deletes what earlier processes left behind. It must finish before anything stores a file. Never
+ * rejects: a task that fails leaves only unused files, and runs again at the next launch.
+ */
+export async function runLaunchCleanup(storage: Storage): Promise<void> {
+  for (const runTask of CACHE_TASKS) await runTask(storage).catch(() => undefined);
+  for (const runTask of DOCUMENT_TASKS) {
+    // A damaged database may have lost rows, whose files would look like orphans.
+    if (!isDamaged(storage)) await runTask(storage).catch(() => undefined);
+  }
+}
