@@ -66,6 +66,16 @@ test('delivers at the next launch a photo that did not fit', async () => {
   expect(result).toMatchObject({ kind: 'cameraPoint', attachment: { sizeBytes: 3 } });
 });
 
+test('delivers at the next launch a photo whose copy met an I/O error', async () => {
+  const { storage } = await beginCameraPoint();
+  jest.spyOn(storage.fileSystem, 'move').mockRejectedValueOnce(new Error('EIO: i/o error, rename'));
+  await expect(completeCapture(storage, createAttachmentSource())).rejects.toThrow('EIO');
+
+  const result = await recoverCapture(await reopenStorage(storage), null);
+
+  expect(result).toMatchObject({ kind: 'cameraPoint', attachment: { sizeBytes: 3 } });
+});
+
 test('does not retry a photo that cannot be read', async () => {
   const { storage } = await beginCameraPoint();
   const source = createAttachmentSource();

@@ -4,6 +4,7 @@ import {
   type AttachmentSource,
 } from '../model/attachment.ts';
 import type { CaptureTarget } from '../model/capture.ts';
+import { isStorageFailure } from '../model/errors.ts';
 import { deleteFiles } from '../storage/attachment-files.ts';
 import { insertAttachment } from '../storage/attachments.ts';
 import type { Storage } from '../storage/context.ts';
@@ -20,12 +21,7 @@ import {
 } from '../storage/pending-capture.ts';
 import { beginEdit } from '../storage/revisions.ts';
 import { buildFixContent } from './quick-point.ts';
-import {
-  copyAttachment,
-  isOutOfSpace,
-  releaseSource,
-  type AttachmentOptions,
-} from './store-attachment.ts';
+import { copyAttachment, releaseSource, type AttachmentOptions } from './store-attachment.ts';
 
 /*
  * Android may kill the app while the camera is open. The target is therefore stored first, and is
@@ -65,7 +61,7 @@ async function deliverAttachment(
 }
 
 /**
- * Delivers the camera's result to the pending target. After a lack of space the capture stays
+ * Delivers the camera's result to the pending target. After a storage failure the capture stays
  * pending, and can be completed again. Any other failure ends it.
  */
 export async function completeCapture(
@@ -86,7 +82,7 @@ export async function completeCapture(
     return result;
   } catch (error) {
     await deleteFiles(storage, copiedPaths);
-    if (!isOutOfSpace(error)) {
+    if (!isStorageFailure(error)) {
       await cancelCapture(storage);
       await releaseSource(storage, source);
     }

@@ -75,6 +75,16 @@ test('keeps the source of a file that does not fit', async () => {
   expect(releaseExternalFile).not.toHaveBeenCalled();
 });
 
+test('keeps the source of a file whose copy meets an I/O error', async () => {
+  const { storage } = await createTestStorage();
+  storage.fileSystem.openWriter = () => Promise.reject(new Error('EIO: i/o error, open'));
+  const releaseExternalFile = jest.spyOn(storage.fileSystem, 'releaseExternalFile');
+
+  await expect(storeAttachment(storage, createAttachmentSource())).rejects.toThrow('EIO');
+
+  expect(releaseExternalFile).not.toHaveBeenCalled();
+});
+
 test('stores a thumbnail of a photo', async () => {
   const { storage } = await createTestStorage();
 

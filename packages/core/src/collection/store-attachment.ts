@@ -12,7 +12,7 @@ import {
   type AttachmentKind,
   type AttachmentSource,
 } from '../model/attachment.ts';
-import { AppError, getFailure } from '../model/errors.ts';
+import { AppError, isStorageFailure } from '../model/errors.ts';
 import { deleteFiles } from '../storage/attachment-files.ts';
 import { resolveDocumentPath, type Storage } from '../storage/context.ts';
 
@@ -138,15 +138,11 @@ export function releaseSource({ fileSystem }: Storage, { uri }: AttachmentSource
   return fileSystem.releaseExternalFile(uri).catch(() => undefined);
 }
 
-/** Returns whether the same source can succeed once the user has freed some space. */
-export function isOutOfSpace(error: unknown): boolean {
-  const code = getFailure(error)?.code;
-  return code === 'storageFull' || code === 'insufficientSpace';
-}
+export { isStorageFailure as isOutOfSpace };
 
 /**
  * Stores a picked or recorded file, which the caller then adds to its draft. The source is
- * released, except after a lack of space, when a recording must survive for another attempt.
+ * released, except after a storage failure, when a recording must survive for another attempt.
  */
 export async function storeAttachment(
   storage: Storage,
@@ -158,7 +154,7 @@ export async function storeAttachment(
     await releaseSource(storage, source);
     return attachment;
   } catch (error) {
-    if (!isOutOfSpace(error)) await releaseSource(storage, source);
+    if (!isStorageFailure(error)) await releaseSource(storage, source);
     throw error;
   }
 }
