@@ -114,9 +114,8 @@ function buildInsertStatement(valueCount: number): string {
     const value = `value ${isJson ? '->' : '->>'} '$[${index}]'`;
     return fallback ? `coalesce(${value}, ${fallback})` : value;
   });
-  // OR FAIL spares SQLite a statement journal. A failure rolls back the whole transaction anyway.
   return `
-    INSERT OR FAIL INTO features (
+    INSERT INTO features (
       layer_key, created_revision, created_by, updated_by, ${COLUMNS.map(({ name }) => name).join()}
     )
     SELECT ?1, ?2, ?4, ?4, ${expressions.join()} FROM jsonb_each(?5)`;
