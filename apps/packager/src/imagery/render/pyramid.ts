@@ -2,27 +2,30 @@ import { isDescendant, type RenderedTile, TILE_SIZE_PX, type TileAddress } from 
 
 const HALF_SIZE_PX = TILE_SIZE_PX / 2;
 
-/** Averages each 2 × 2 block of `child` into its quarter of `parent`. */
+/** Averages the 2 × 2 blocks of the two rows at `start` into half a row at `offset`. */
+function averageRow(source: Int32Array, start: number, target: Int32Array, offset: number): void {
+  for (let x = 0; x < HALF_SIZE_PX; x++) {
+    const index = start + 2 * x;
+    const a = source[index] ?? 0;
+    const b = source[index + 1] ?? 0;
+    const c = source[index + TILE_SIZE_PX] ?? 0;
+    const d = source[index + TILE_SIZE_PX + 1] ?? 0;
+    const redBlue = (a & 0xff00ff) + (b & 0xff00ff) + (c & 0xff00ff) + (d & 0xff00ff);
+    const greenAlpha =
+      ((a >>> 8) & 0xff00ff) +
+      ((b >>> 8) & 0xff00ff) +
+      ((c >>> 8) & 0xff00ff) +
+      ((d >>> 8) & 0xff00ff);
+    target[offset + x] =
+      (((redBlue + 0x20002) >>> 2) & 0xff00ff) | (((greenAlpha + 0x20002) << 6) & 0xff00ff00);
+  }
+}
+
+/** Draws `child` at half its size into its quarter of `parent`. */
 function drawQuarter(child: RenderedTile, parent: RenderedTile): void {
-  const source = child.pixels;
-  const target = parent.pixels;
   const origin = (child.y % 2) * HALF_SIZE_PX * TILE_SIZE_PX + (child.x % 2) * HALF_SIZE_PX;
   for (let y = 0; y < HALF_SIZE_PX; y++) {
-    for (let x = 0; x < HALF_SIZE_PX; x++) {
-      const index = 2 * (y * TILE_SIZE_PX + x);
-      const a = source[index] ?? 0;
-      const b = source[index + 1] ?? 0;
-      const c = source[index + TILE_SIZE_PX] ?? 0;
-      const d = source[index + TILE_SIZE_PX + 1] ?? 0;
-      const redBlue = (a & 0xff00ff) + (b & 0xff00ff) + (c & 0xff00ff) + (d & 0xff00ff);
-      const greenAlpha =
-        ((a >>> 8) & 0xff00ff) +
-        ((b >>> 8) & 0xff00ff) +
-        ((c >>> 8) & 0xff00ff) +
-        ((d >>> 8) & 0xff00ff);
-      target[origin + y * TILE_SIZE_PX + x] =
-        (((redBlue + 0x20002) >>> 2) & 0xff00ff) | (((greenAlpha + 0x20002) << 6) & 0xff00ff00);
-    }
+    averageRow(child.pixels, 2 * y * TILE_SIZE_PX, parent.pixels, origin + y * TILE_SIZE_PX);
   }
 }
 

@@ -39,9 +39,9 @@ function interpolatePixel(
   fractionY: number,
 ): number {
   const a = pixels[index] ?? 0;
-  const b = pixels[index + 1] ?? 0;
-  const c = pixels[index + width] ?? 0;
-  const d = pixels[index + width + 1] ?? 0;
+  const b = pixels[(index + 1) | 0] ?? 0;
+  const c = pixels[(index + width) | 0] ?? 0;
+  const d = pixels[(index + width + 1) | 0] ?? 0;
   const weightD = (Math.imul(fractionX, fractionY) + 128) >> 8;
   const weightC = (fractionY - weightD) | 0;
   const weightB = (fractionX - weightD) | 0;
@@ -111,7 +111,9 @@ function isInside({ width, height }: Patch, scanline: Scanline, index: number): 
 
 /** Fills `sampledRow`, and returns whether all of it is opaque. Most of the time is spent here. */
 function sampleRow(patch: Patch, scanline: Scanline): boolean {
-  const { pixels, width } = patch;
+  const { pixels } = patch;
+  // `| 0` keeps the arithmetic in integers, whichever way V8 stores the number.
+  const width = patch.width | 0;
   const { stepX, stepY, length } = scanline;
   // A line crosses the patch once, so trimming its ends saves a test for each pixel.
   let start = 0;
