@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { extname, join } from 'node:path';
 import initGdalJs from 'gdal3.js/node.js';
@@ -48,4 +48,34 @@ export async function readWithGdal(fileName, bytes, openOptions = []) {
   } finally {
     rmSync(directory, { recursive: true });
   }
+}
+
+/** GDAL_OF_UPDATE | GDAL_OF_VECTOR. gdal3.js itself opens files read-only. */
+const UPDATE_FLAGS = 0x05;
+
+async function runGdalSql(gdal, path, statement) {
+  const types = ['string', 'number', 'number', 'number', 'number'];
+  const pointer = gdal.Module.ccall('GDALOpenEx', 'number', types, [path, UPDATE_FLAGS, 0, 0, 0]);
+  // This dialect rewrites whole features through the driver, as QGIS does.
+  await gdal.ogrinfo({ pointer }, ['-dialect', 'INDIRECT_SQLITE', '-sql', statement]);
+  await gdal.close({ pointer });
+}
+
+/** Edits a GeoPackage in place. An edit is SQL, or GeoJSON to append to a new or existing layer. */
+export async function editWithGdal(path, edits) {
+  const gdal = await initGdalJs(GDAL_OPTIONS);
+  const name = `edited${outputCount++}`;
+  const virtualPath = `/output/${name}.gpkg`;
+  gdal.Module.FS.writeFile(virtualPath, readFileSync(path));
+  for (const edit of edits) {
+    if (typeof edit === 'string') {
+      await runGdalSql(gdal, virtualPath, edit);
+      continue;
+    }
+    gdal.Module.FS.writeFile('/output/rows.geojson', JSON.stringify(edit.geoJson));
+    const [dataset] = (await gdal.open('/output/rows.geojson')).datasets;
+    await gdal.ogr2ogr(dataset, ['-f', 'GPKG', '-update', '-append', '-nln', edit.layerName], name);
+    await gdal.close(dataset);
+  }
+  writeFileSync(path, gdal.Module.FS.readFile(virtualPath));
 }
