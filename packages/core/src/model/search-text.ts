@@ -3,11 +3,11 @@ import type { Attributes, AttributeValue } from './field.ts';
 const LETTERS_AND_SPACES_PATTERN = /^[a-z\d ]*$/;
 const ASCII_SEPARATOR_PATTERN = /[^a-z\d\x80-\uFFFF]+/g;
 
-/** From the first character beyond ASCII to the last. */
-const NON_ASCII_SPAN_PATTERN = /[\x80-\uFFFF](?:.*[\x80-\uFFFF])?/s;
+const ASCII_PATTERN = /^[\0-\x7F]*$/;
 
-const MARK_PATTERN = /\p{M}/gu;
-const SEPARATOR_PATTERN = /[^\p{L}\p{N}]+/gu;
+// Unicode classes are slow to match, so a lookahead keeps ASCII from them.
+const MARK_PATTERN = /(?![\0-\x7F])\p{M}/gu;
+const SEPARATOR_PATTERN = /(?![\0-\x7F])[^\p{L}\p{N}]/gu;
 
 /** Thai, Lao, Myanmar, Khmer, kana and Han, which have no spaces between words. */
 const UNSPACED_PATTERN =
@@ -50,10 +50,9 @@ function foldUnicodeText(text: string): string {
 export function foldText(text: string): string {
   const lowerCaseText = text.toLowerCase();
   if (LETTERS_AND_SPACES_PATTERN.test(lowerCaseText) && !text.includes('  ')) return lowerCaseText;
-  // Unicode classes are slow to match, and on Android `normalize` is a call into Java.
-  return lowerCaseText
-    .replace(NON_ASCII_SPAN_PATTERN, foldUnicodeText)
-    .replace(ASCII_SEPARATOR_PATTERN, ' ');
+  // Most text is ASCII, and on Android `normalize` is a call into Java.
+  const foldedText = ASCII_PATTERN.test(text) ? lowerCaseText : foldUnicodeText(text);
+  return foldedText.replace(ASCII_SEPARATOR_PATTERN, ' ');
 }
 
 /** Returns the form in which stored text and queries are compared: words and single spaces. */
