@@ -32,10 +32,11 @@ export function createFakeClock() {
  * `faults.isDiskFull` is true, every commit and file write fails as on a full disk.
  */
 export function createTestPlatform() {
-  const { sqlite, fileSystem, crypto } = createNodePlatform(createTemporaryDirectory());
+  const { sqlite, fileSystem, archiver, crypto } = createNodePlatform(createTemporaryDirectory());
   const faults = { isDiskFull: false };
   return {
     faults,
+    archiver,
     crypto,
     clock: createFakeClock(),
     sqlite: {

@@ -1,6 +1,7 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Platform } from '@offline-mapper/core/io/platform.ts';
+import { nodeArchiver } from './archiver.ts';
 import { nodeCrypto } from './crypto.ts';
 import { createNodeFileSystem } from './file-system.ts';
 import { nodeSqlite } from './sqlite.ts';
@@ -14,6 +15,7 @@ export function createNodePlatform(rootDirectory: string): Platform {
   return {
     sqlite: nodeSqlite,
     fileSystem: createNodeFileSystem(documentDirectory, cacheDirectory),
+    archiver: nodeArchiver,
     crypto: nodeCrypto,
     clock: { now: () => Date.now() },
   };

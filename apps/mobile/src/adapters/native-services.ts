@@ -2,6 +2,7 @@ import type { Platform } from '@offline-mapper/core/io/platform.ts';
 import { createStorageProvider } from '@offline-mapper/core/storage/storage.ts';
 import { version } from '../../package.json';
 import type { Services } from '../services/services.ts';
+import { archiver } from './archiver.ts';
 import { createAudioService } from './audio.ts';
 import { camera } from './camera.ts';
 import { crypto } from './crypto.ts';
@@ -22,7 +23,13 @@ import { loadWorldOverview } from './world-overview.ts';
 
 /** Opens and starts nothing, so it is safe to call in a process without a UI. */
 export function createNativeServices(): Services {
-  const platform: Platform = { sqlite, fileSystem, crypto, clock: { now: () => Date.now() } };
+  const platform: Platform = {
+    sqlite,
+    fileSystem,
+    archiver,
+    crypto,
+    clock: { now: () => Date.now() },
+  };
   return {
     ...platform,
     appVersion: version,

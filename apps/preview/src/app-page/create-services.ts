@@ -5,6 +5,7 @@ import { version } from '@offline-mapper/mobile/package.json';
 import type { Services } from '@offline-mapper/mobile/services/services.ts';
 import { deviceClock, updateDeviceState } from '../device/device-store.ts';
 import type { Disk } from '../disk/disk.ts';
+import { createFakeArchiver } from '../fakes/archiver.ts';
 import { createFakeAudioService, type FakeAudioService } from '../fakes/audio.ts';
 import { createFakeCameraService, type FakeCameraService } from '../fakes/camera.ts';
 import { createFakeCrypto } from '../fakes/crypto.ts';
@@ -35,9 +36,11 @@ export interface FakeServices extends Services {
 }
 
 export function createFakeServices(disk: Disk): FakeServices {
+  const fileSystem = createFakeFileSystem(disk);
   const platform: Platform = {
     sqlite: createFakeSqliteDriver(disk),
-    fileSystem: createFakeFileSystem(disk),
+    fileSystem,
+    archiver: createFakeArchiver(fileSystem),
     crypto: createFakeCrypto(),
     clock: deviceClock,
   };

@@ -114,6 +114,7 @@ function cutPolygon(sourceRings: readonly Position[][]): Position[][][] {
 /** Returns the geometry within ±180°, as RFC 7946 asks: a shape that crosses becomes multi-part. */
 export function cutAtAntimeridian(geometry: Geometry): Geometry {
   if (geometry.type === 'Point') {
+    if (isInRange(geometry.coordinates)) return geometry;
     return { type: 'Point', coordinates: wrapPosition(geometry.coordinates) };
   }
   if (listPaths(geometry).every((path) => path.every(isInRange))) return geometry;

@@ -1,3 +1,5 @@
+import type { Position } from '../geo/types.ts';
+
 const INITIAL_CAPACITY_BYTES = 64 * 1024;
 
 /** Appends binary values to a buffer that grows. Values are little-endian unless named otherwise. */
@@ -24,6 +26,19 @@ export class ByteWriter {
   writeFloat64(value: number): void {
     const offset = this.reserve(8);
     this.view.setFloat64(offset, value, true);
+  }
+
+  /** Writes x and y of each position, and z if `hasZ`. A missing z is written as 0. */
+  writePositions(positions: readonly Position[], hasZ: boolean): void {
+    const positionSizeBytes = hasZ ? 24 : 16;
+    let offset = this.reserve(positions.length * positionSizeBytes);
+    const { view } = this;
+    for (const position of positions) {
+      view.setFloat64(offset, position[0], true);
+      view.setFloat64(offset + 8, position[1], true);
+      if (hasZ) view.setFloat64(offset + 16, position[2] ?? 0, true);
+      offset += positionSizeBytes;
+    }
   }
 
   /** Returns a copy of what was written since the last call. */

@@ -32,8 +32,9 @@ export function listColumns(layer: LayerSchema): DataField[] {
   return [...layer.fields, ...listDerivedColumns(layer)];
 }
 
-/** A geodesic area takes longer than the rest of a polygon's export, so a known one is reused. */
+/** Measuring a shape takes longer than the rest of its export, so known values are reused. */
 export interface MeasuredFeature extends DataFeature {
+  lengthM?: number;
   areaM2?: number;
 }
 
@@ -42,12 +43,12 @@ export function buildRow(layer: LayerSchema, feature: MeasuredFeature): DataValu
   const row = feature.values.slice();
   if (layer.hasMetadata) {
     const createdAt = formatTimestamp(feature.createdAtMs);
-    const isEdited = feature.updatedAtMs !== feature.createdAtMs;
-    const updatedAt = isEdited ? formatTimestamp(feature.updatedAtMs) : createdAt;
+    const updatedAt = formatTimestamp(feature.updatedAtMs);
     row.push(feature.status, feature.accuracyM, feature.headingDeg, createdAt, updatedAt);
   }
   if (layer.geometryType !== 'point') {
-    row.push(Number(calculateLengthM(feature.geometry).toFixed(3)));
+    const lengthM = feature.lengthM ?? calculateLengthM(feature.geometry);
+    row.push(Number(lengthM.toFixed(3)));
   }
   if (layer.geometryType === 'polygon') {
     const areaM2 = feature.areaM2 ?? calculateAreaM2(feature.geometry);

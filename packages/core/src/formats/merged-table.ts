@@ -55,7 +55,9 @@ export function mergeLayers(layers: readonly DataLayer[]): MergedTable {
         yield features.map((feature) => {
           const values = buildRow(layer, feature);
           const row = emptyRow.slice();
-          columnIndexes.forEach((columnIndex, index) => (row[columnIndex] = values[index] ?? null));
+          for (let index = 0; index < values.length; index++) {
+            row[columnIndexes[index] ?? 0] = values[index] ?? null;
+          }
           return { geometry: cutAtAntimeridian(feature.geometry), row };
         });
       }

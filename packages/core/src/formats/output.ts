@@ -13,6 +13,8 @@ export interface Output {
   temporaryDirectory: string;
   /** Reading the dataset passes it already. Writers pass it during other long work. */
   checkpoint: Checkpoint;
+  /** For native work, which passes no checkpoint. */
+  signal?: AbortSignal;
 }
 
 export function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array {
@@ -46,15 +48,24 @@ export async function* readChunks(
   }
 }
 
+/** A chunk must not change after it was yielded. */
 export async function writeChunks(
   fileSystem: FileSystem,
   path: string,
-  chunks: AsyncIterable<Uint8Array>,
+  chunks: AsyncIterable<Uint8Array> | Iterable<Uint8Array>,
 ): Promise<void> {
   const writer = await fileSystem.openWriter(path);
+  let pendingWrite = Promise.resolve();
   try {
-    for await (const chunk of chunks) await writer.write(chunk);
+    for await (const chunk of chunks) {
+      await pendingWrite;
+      // The next chunk is produced during this write, whose failure the next `await` throws.
+      pendingWrite = writer.write(chunk);
+      pendingWrite.catch(() => undefined);
+    }
+    await pendingWrite;
   } finally {
+    await pendingWrite.catch(() => undefined);
     await writer.close();
   }
 }

@@ -49,6 +49,12 @@ function includePosition(bounds: Bounds, position: Position): void {
   if (position[1] > bounds[3]) bounds[3] = position[1];
 }
 
+/** Grows `bounds` in place so that it contains `innerBounds`. */
+export function includeBounds(bounds: Bounds, innerBounds: Bounds): void {
+  includePosition(bounds, [innerBounds[0], innerBounds[1]]);
+  includePosition(bounds, [innerBounds[2], innerBounds[3]]);
+}
+
 /** Grows `bounds` in place, since writers call this for every feature, and returns it. */
 export function extendBounds(bounds: Bounds, geometry: Geometry): Bounds {
   if (geometry.type === 'Point') {

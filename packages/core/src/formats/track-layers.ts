@@ -1,20 +1,29 @@
+import { calculateDistanceM } from '../geo/distance.ts';
 import type { Position } from '../geo/types.ts';
-import { createDataFeature, type DataFeature, type DataLayer, type DataTrack } from './dataset.ts';
+import type { MeasuredFeature } from './columns.ts';
+import { createDataFeature, type DataLayer, type DataTrack } from './dataset.ts';
 import { formatTimestamp } from './values.ts';
 
 /** The red that tracks have on the map. */
 const TRACK_COLOR = '#F0413E';
 
 /** Holds the track's positions in memory, as a line is one value in every format. */
-async function readTrackFeature(track: DataTrack): Promise<DataFeature> {
+async function readTrackFeature(track: DataTrack): Promise<MeasuredFeature> {
   const segments: Position[][] = [];
+  let segment: Position[] = [];
   let segmentIndex: number | undefined;
+  // Summed here, between checkpoints, because measuring a long track at once would block.
+  let lengthM = 0;
   let startedAtMs: number | null = null;
   let endedAtMs: number | null = null;
   for await (const points of track.readPoints()) {
     for (const point of points) {
-      if (point.segmentIndex !== segmentIndex) segments.push([]);
-      segments.at(-1)?.push(point.position);
+      if (point.segmentIndex !== segmentIndex) {
+        segment = [];
+        segments.push(segment);
+      }
+      lengthM += calculateDistanceM(segment.at(-1) ?? point.position, point.position);
+      segment.push(point.position);
       segmentIndex = point.segmentIndex;
       startedAtMs ??= point.timestampMs;
       endedAtMs = point.timestampMs ?? endedAtMs;
@@ -23,7 +32,7 @@ async function readTrackFeature(track: DataTrack): Promise<DataFeature> {
   // A line needs two vertices.
   const coordinates = segments.map((path) => (path.length > 1 ? path : [...path, ...path]));
   const values = [track.name, formatTimestamp(startedAtMs), formatTimestamp(endedAtMs)];
-  return createDataFeature({ type: 'MultiLineString', coordinates }, values);
+  return { ...createDataFeature({ type: 'MultiLineString', coordinates }, values), lengthM };
 }
 
 /** Returns a layer with one line for each track and one part for each segment, if any has points. */

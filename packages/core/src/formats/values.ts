@@ -1,6 +1,6 @@
 /** Formats a number without an exponent, which `xsd:decimal` and dBASE do not allow. */
 export function formatDecimal(value: number): string {
-  const text = String(value);
+  const text = `${value}`;
   if (!text.includes('e')) return text;
   const [mantissa = '', exponentText] = Math.abs(value).toExponential().split('e');
   const digits = mantissa.replace('.', '');
@@ -10,8 +10,15 @@ export function formatDecimal(value: number): string {
   return value < 0 ? `-${magnitude}` : magnitude;
 }
 
+let lastTimestamp = { timestampMs: NaN, text: '' };
+
+/** Remembers its last result, because a feature has the same time in up to three places. */
 export function formatTimestamp(timestampMs: number | null): string | null {
-  return timestampMs === null ? null : new Date(timestampMs).toISOString();
+  if (timestampMs === null) return null;
+  if (timestampMs !== lastTimestamp.timestampMs) {
+    lastTimestamp = { timestampMs, text: new Date(timestampMs).toISOString() };
+  }
+  return lastTimestamp.text;
 }
 
 const NON_ASCII_CHARACTER = /[^\u0000-\u007f]/;

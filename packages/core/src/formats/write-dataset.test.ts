@@ -14,6 +14,7 @@ import {
 import { createPoint, createRectangle } from '../../testing/factories.ts';
 import { createTestPlatform, START_TIME_MS } from '../../testing/platform.ts';
 import { FILE_FORMATS } from './file-format.ts';
+import { SLICE_VERTEX_COUNT } from './slices.ts';
 import { writeDataset } from './write-dataset.ts';
 
 const OTHER_LINE = [
@@ -54,6 +55,21 @@ describe.each(['geopackage', 'kml', 'shapefile', 'geojson', 'csv'])(
           [1, 0, 800],
         ],
       };
+
+      const [feature] = await writeAndListFeatures(format, {
+        layers: [createGeometryLayer(geometry)],
+      });
+
+      expect(feature.geometry).toEqual(geometry);
+    });
+
+    test('a line that is longer than one slice', async () => {
+      const coordinates = Array.from({ length: SLICE_VERTEX_COUNT + 1 }, (_, index) => [
+        index / 128,
+        1,
+        index,
+      ]);
+      const geometry = { type: 'LineString', coordinates };
 
       const [feature] = await writeAndListFeatures(format, {
         layers: [createGeometryLayer(geometry)],

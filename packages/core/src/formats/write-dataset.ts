@@ -12,21 +12,22 @@ import { estimateWork, observeDataset } from './observe-dataset.ts';
 import type { Output } from './output.ts';
 import { writeShapefile } from './shapefile/writer.ts';
 
-interface Writer {
-  write(dataset: Dataset, output: Output): Promise<void>;
-  /** How often `write` reads each record. */
-  passCount: number;
-}
+/** The part of the progress that is left for creating a ZIP archive, which reports none. */
+const ARCHIVE_PROGRESS_RATIO = 0.2;
 
-const WRITERS: Record<FileFormat, Writer> = {
-  geopackage: { write: writeGeoPackage, passCount: 1 },
-  gpx: { write: writeGpx, passCount: 1 },
-  kml: { write: writeKml, passCount: 1 },
-  kmz: { write: writeKmz, passCount: 1 },
-  shapefile: { write: writeShapefile, passCount: 2 },
-  geojson: { write: writeGeoJson, passCount: 1 },
-  csv: { write: writeCsv, passCount: 1 },
+const WRITERS: Record<FileFormat, (dataset: Dataset, output: Output) => Promise<void>> = {
+  geopackage: writeGeoPackage,
+  gpx: writeGpx,
+  kml: writeKml,
+  kmz: writeKmz,
+  shapefile: writeShapefile,
+  geojson: writeGeoJson,
+  csv: writeCsv,
 };
+
+export function isArchiveFormat(format: FileFormat): boolean {
+  return format === 'kmz' || format === 'shapefile';
+}
 
 /** Creates the file at `path`, which must not exist, only once it is complete. */
 export async function writeDataset(
@@ -37,17 +38,23 @@ export async function writeDataset(
 ): Promise<void> {
   const { fileSystem, crypto } = platform;
   const { signal, onProgress } = options;
-  const writer = WRITERS[format];
   const content = FILE_FORMATS[format].hasAttachments
     ? dataset
     : { ...dataset, attachmentSizeBytes: 0 };
-  const checkpoint = createCheckpoint(estimateWork(content, writer.passCount), options);
+  const writingRatio = isArchiveFormat(format) ? 1 - ARCHIVE_PROGRESS_RATIO : 1;
+  const checkpoint = createCheckpoint(estimateWork(content, 1) / writingRatio, options);
   // Beside the result, because a rename cannot cross file systems.
   const temporaryDirectory = `${path}.${crypto.createUuid()}.tmp`;
-  const output = { platform, path: `${temporaryDirectory}/output`, temporaryDirectory, checkpoint };
+  const output = {
+    platform,
+    path: `${temporaryDirectory}/output`,
+    temporaryDirectory,
+    checkpoint,
+    signal,
+  };
   try {
     await fileSystem.createDirectory(temporaryDirectory);
-    await writer.write(observeDataset(content, checkpoint), output);
+    await WRITERS[format](observeDataset(content, checkpoint), output);
     throwIfCancelled(signal);
     await fileSystem.move(output.path, path);
   } finally {

@@ -1,46 +1,40 @@
-import { Zip, ZipDeflate } from 'fflate';
-import { concatenateBytes, writeChunks, type Output } from './output.ts';
+import type { ArchiveFile } from '../io/archiver.ts';
+import { requireFreeSpace } from '../io/free-space.ts';
+import { writeChunks, type Output } from './output.ts';
 
-/** Hermes deflates about 4 MB/s, so a slice takes under 20 ms. */
-const SLICE_SIZE_BYTES = 64 * 1024;
+/** One level applies to the whole archive. Below this share, deflating saves too little. */
+const MIN_COMPRESSIBLE_RATIO = 0.1;
 
 export interface ZipEntry {
   /** A relative path that the writer made safe. */
   name: string;
-  /** False for media and binary coordinates, which take long to deflate and hardly shrink. */
+  /** False for media, which take long to deflate and hardly shrink. */
   isCompressible: boolean;
   /** Read to its end before the next entry is requested. */
   chunks: AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
 }
 
-async function* encodeZip(
-  entries: AsyncIterable<ZipEntry>,
-  { platform, checkpoint }: Output,
-): AsyncGenerator<Uint8Array> {
-  const pendingChunks: Uint8Array[] = [];
-  const zip = new Zip((error, chunk) => {
-    if (error) throw error;
-    pendingChunks.push(chunk);
-  });
+/**
+ * Writes the entries to temporary files, from which the platform creates the archive. The first
+ * entry stays first, and the order of the others is unspecified.
+ */
+export async function writeZip(output: Output, entries: AsyncIterable<ZipEntry>): Promise<void> {
+  const { fileSystem, archiver } = output.platform;
+  const files: ArchiveFile[] = [];
+  let totalBytes = 0;
+  let compressibleBytes = 0;
   for await (const { name, isCompressible, chunks } of entries) {
-    // Level 0 rather than a stored entry, whose end a streaming reader cannot find.
-    const file = new ZipDeflate(name, { level: isCompressible ? 1 : 0 });
-    file.mtime = platform.clock.now();
-    zip.add(file);
-    for await (const chunk of chunks) {
-      for (let offset = 0; offset < chunk.length; offset += SLICE_SIZE_BYTES) {
-        file.push(chunk.subarray(offset, offset + SLICE_SIZE_BYTES));
-        await checkpoint();
-      }
-      yield concatenateBytes(pendingChunks.splice(0));
-    }
-    file.push(new Uint8Array(), true);
+    const directory = `${output.temporaryDirectory}/${files.length === 0 ? 'first' : 'other'}-entries`;
+    const path = `${directory}/${name}`;
+    await fileSystem.createDirectory(path.slice(0, path.lastIndexOf('/')));
+    await writeChunks(fileSystem, path, chunks);
+    const sizeBytes = (await fileSystem.getSizeBytes(path)) ?? 0;
+    totalBytes += sizeBytes;
+    if (isCompressible) compressibleBytes += sizeBytes;
+    files.push({ directory, name });
   }
-  zip.end();
-  yield concatenateBytes(pendingChunks);
-}
-
-/** Streams a ZIP archive, with ZIP64 records where it exceeds 4 GB or 65,535 entries. */
-export function writeZip(output: Output, entries: AsyncIterable<ZipEntry>): Promise<void> {
-  return writeChunks(output.platform.fileSystem, output.path, encodeZip(entries, output));
+  // The native libraries do not report a full disk as such.
+  await requireFreeSpace(fileSystem, totalBytes);
+  const isCompressed = compressibleBytes >= MIN_COMPRESSIBLE_RATIO * totalBytes;
+  await archiver.createZip(files, output.path, { isCompressed, signal: output.signal });
 }

@@ -5,25 +5,26 @@ import type {
   Dataset,
   DataTrack,
   DataTrackPoint,
+  DataValue,
 } from '../formats/dataset.ts';
 import { FILE_FORMATS, type FileFormat } from '../formats/file-format.ts';
 import { readChunks } from '../formats/output.ts';
 import type { Attachment } from '../model/attachment.ts';
 import { AppError } from '../model/errors.ts';
-import { getValueText, type Attributes } from '../model/field.ts';
+import { getValueText, type Attributes, type Field } from '../model/field.ts';
 import type { Layer } from '../model/layer.ts';
 import type { Mark } from '../model/mark.ts';
 import type { Track, TrackPoint } from '../model/track.ts';
 import { listAttachmentsByFeature } from '../storage/attachments.ts';
 import { resolveDocumentPath, type Storage } from '../storage/context.ts';
 import { getEntity } from '../storage/entity-store.ts';
+import { readExportBatches, type ExportBatch } from '../storage/export-batches.ts';
 import {
   listLayerKeys,
   listMultiGeometryLayerIds,
   sumAttachments,
 } from '../storage/export-queries.ts';
-import { listKeysByIds, readRowBatches } from '../storage/feature-keys.ts';
-import type { FeatureRow } from '../storage/feature-rows.ts';
+import { listKeysByIds } from '../storage/feature-keys.ts';
 import { listLayers } from '../storage/layers.ts';
 import { listMarks } from '../storage/marks.ts';
 import { readTrackPointBatches } from '../storage/track-points.ts';
@@ -45,24 +46,24 @@ const FORMATS_WITH_MARKS: readonly FileFormat[] = ['geopackage', 'kml', 'kmz'];
 /** The selected features of one layer. */
 interface FeatureSource {
   featureCount: number;
-  readBatches(): AsyncIterable<FeatureRow[]>;
+  readBatches(): AsyncIterable<ExportBatch>;
 }
 
 export async function openFeatureSource(
   storage: Storage,
-  { id, statistics }: Layer,
+  layer: Layer,
   { featureIds }: ExportSelection,
 ): Promise<FeatureSource> {
   if (featureIds === undefined) {
     return {
-      featureCount: statistics.featureCount,
+      featureCount: layer.statistics.featureCount,
       async *readBatches() {
-        yield* readRowBatches(storage, await listLayerKeys(storage, id));
+        yield* readExportBatches(storage, layer, await listLayerKeys(storage, layer.id));
       },
     };
   }
-  const keys = await listKeysByIds(storage, id, featureIds);
-  return { featureCount: keys.length, readBatches: () => readRowBatches(storage, keys) };
+  const keys = await listKeysByIds(storage, layer.id, featureIds);
+  return { featureCount: keys.length, readBatches: () => readExportBatches(storage, layer, keys) };
 }
 
 /** Returns the selected marks if `format` holds marks. */
@@ -99,27 +100,36 @@ function toDataAttachment(
   };
 }
 
-function toDataFeature(
-  layer: Layer,
-  row: FeatureRow,
-  attachments: DataAttachment[],
-): MeasuredFeature {
-  const attributes: Attributes = JSON.parse(row.attributes);
-  return {
-    id: row.id,
-    geometry: JSON.parse(row.geometry),
-    values: layer.fields.map((field) => {
-      const value = attributes[field.id] ?? null;
-      return value !== null && field.type === 'choice' ? getValueText(field, value) : value;
-    }),
-    status: row.status,
-    accuracyM: row.accuracy_m,
-    headingDeg: row.heading_deg,
-    areaM2: row.area_m2,
-    createdAtMs: row.created_at_ms,
-    updatedAtMs: row.updated_at_ms,
-    attachments,
-  };
+function listValues(fields: readonly Field[], attributes: Attributes = {}): DataValue[] {
+  return fields.map((field) => {
+    const value = attributes[field.id] ?? null;
+    return value !== null && field.type === 'choice' ? getValueText(field, value) : value;
+  });
+}
+
+function toDataFeatures(
+  storage: Storage,
+  { fields }: Layer,
+  batch: ExportBatch,
+  attachmentsByFeature: ReadonlyMap<string, Attachment[]> | null,
+): MeasuredFeature[] {
+  return batch.geometries.map((geometry, index) => {
+    const id = batch.ids[index] ?? '';
+    const attachments = attachmentsByFeature?.get(id);
+    return {
+      id,
+      geometry,
+      values: listValues(fields, batch.attributes[index]),
+      status: batch.statuses[index] ?? null,
+      accuracyM: batch.accuraciesM[index] ?? null,
+      headingDeg: batch.headingsDeg[index] ?? null,
+      lengthM: batch.lengthsM[index],
+      areaM2: batch.areasM2[index],
+      createdAtMs: batch.creationTimesMs[index] ?? null,
+      updatedAtMs: batch.updateTimesMs[index] ?? null,
+      attachments: attachments?.map((attachment) => toDataAttachment(storage, attachment)) ?? [],
+    };
+  });
 }
 
 function toDataLayer(
@@ -142,21 +152,11 @@ function toDataLayer(
     hasMetadata: true,
     featureCount: source.featureCount,
     async *readFeatures() {
-      for await (const rows of source.readBatches()) {
+      for await (const batch of source.readBatches()) {
         const attachmentsByFeature = hasAttachments
-          ? await listAttachmentsByFeature(
-              storage,
-              rows.map(({ id }) => id),
-            )
+          ? await listAttachmentsByFeature(storage, batch.ids)
           : null;
-        yield rows.map((row) => {
-          const attachments = attachmentsByFeature?.get(row.id) ?? [];
-          return toDataFeature(
-            layer,
-            row,
-            attachments.map((attachment) => toDataAttachment(storage, attachment)),
-          );
-        });
+        yield toDataFeatures(storage, layer, batch, attachmentsByFeature);
       }
     },
   };

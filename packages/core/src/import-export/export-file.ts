@@ -1,7 +1,7 @@
 import type { Dataset } from '../formats/dataset.ts';
 import { FILE_FORMATS, type FileFormat } from '../formats/file-format.ts';
 import { toFileStem } from '../formats/names.ts';
-import { writeDataset } from '../formats/write-dataset.ts';
+import { isArchiveFormat, writeDataset } from '../formats/write-dataset.ts';
 import { requireFreeSpace } from '../io/free-space.ts';
 import type { Platform } from '../io/platform.ts';
 import type { TaskOptions } from '../io/task.ts';
@@ -44,7 +44,9 @@ export async function exportDataset(
 ): Promise<ExportedFile> {
   const { fileSystem } = platform;
   const { extension, mime } = FILE_FORMATS[format];
-  await requireFreeSpace(fileSystem, dataset.attachmentSizeBytes);
+  // An archive is created from temporary copies of its entries.
+  const copyCount = isArchiveFormat(format) ? 2 : 1;
+  await requireFreeSpace(fileSystem, copyCount * dataset.attachmentSizeBytes);
   const directory = buildExportDirectory(platform);
   const path = `${directory}/${toFileStem(dataset.name, 'Export')}.${extension}`;
   try {

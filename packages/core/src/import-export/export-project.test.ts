@@ -203,14 +203,17 @@ test('fails rather than omit an attachment whose file is missing', async () => {
   });
 });
 
-test('refuses to start when the attachments cannot fit', async () => {
+test.each([
+  ['geopackage', 100],
+  ['kmz', 200],
+])('refuses to start a %s when the attachments cannot fit', async (format, requiredBytes) => {
   const project = await createLayerProject();
   await attachFile(project, new Uint8Array(100));
   project.storage.fileSystem.getFreeBytes = async () => 99;
 
-  expect(await exportAll(project, 'kmz').catch(getFailure)).toEqual({
+  expect(await exportAll(project, format).catch(getFailure)).toEqual({
     code: 'insufficientSpace',
-    requiredBytes: 100,
+    requiredBytes,
     freeBytes: 99,
   });
 });

@@ -1,3 +1,4 @@
+import type { Archiver } from './archiver.ts';
 import type { Crypto } from './crypto.ts';
 import type { FileSystem } from './file-system.ts';
 import type { SqliteDriver } from './sqlite.ts';
@@ -11,6 +12,7 @@ export interface Clock {
 export interface Platform {
   sqlite: SqliteDriver;
   fileSystem: FileSystem;
+  archiver: Archiver;
   crypto: Crypto;
   clock: Clock;
 }

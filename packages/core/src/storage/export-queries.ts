@@ -44,9 +44,10 @@ export async function listMultiGeometryLayerIds(
   storage: Storage,
   layerIds: readonly string[],
 ): Promise<string[]> {
+  // This index visits the table in order. The spatial one would read each page many times.
   const statement = `
     SELECT id FROM layers WHERE id IN (SELECT value FROM json_each(?)) AND EXISTS (
-      SELECT 1 FROM features
+      SELECT 1 FROM features INDEXED BY features_by_layer
       WHERE layer_key = layers.key AND features.deleted_at_ms IS NULL AND instr(geometry, '"Multi')
     )`;
   const rows = await storage.database.read((sql) =>

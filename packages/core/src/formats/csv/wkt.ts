@@ -1,29 +1,21 @@
 import type { Geometry, Position } from '../../geo/types.ts';
+import type { Checkpoint } from '../checkpoint.ts';
 import { hasAltitude } from '../shapes.ts';
-
-type Coordinates = Position | Coordinates[];
-
-function isPosition(coordinates: Coordinates): coordinates is Position {
-  return typeof coordinates[0] === 'number';
-}
-
-function formatCoordinates(coordinates: Coordinates, hasZ: boolean): string {
-  if (!isPosition(coordinates)) {
-    return `(${coordinates.map((child) => formatCoordinates(child, hasZ)).join(',')})`;
-  }
-  const [x, y, z = 0] = coordinates;
-  return hasZ ? `${x} ${y} ${z}` : `${x} ${y}`;
-}
+import { formatNestedPaths, type NestedPaths } from '../slices.ts';
 
 /** WKT puts each point in parentheses of its own. */
-function nestCoordinates(geometry: Geometry): Coordinates {
+function nestCoordinates(geometry: Geometry): NestedPaths {
   if (geometry.type === 'Point') return [geometry.coordinates];
   if (geometry.type === 'MultiPoint') return geometry.coordinates.map((position) => [position]);
   return geometry.coordinates;
 }
 
-export function formatWkt(geometry: Geometry): string {
+export async function formatWkt(geometry: Geometry, checkpoint: Checkpoint): Promise<string> {
   const hasZ = hasAltitude(geometry);
+  const formatPosition = (position: Position): string =>
+    hasZ ? `${position[0]} ${position[1]} ${position[2] ?? 0}` : `${position[0]} ${position[1]}`;
+  const formatSlice = (slice: Position[]): string => slice.map(formatPosition).join(',');
+  const syntax = { start: '(', end: ')', formatSlice };
   const type = geometry.type.toUpperCase() + (hasZ ? ' Z' : '');
-  return `${type} ${formatCoordinates(nestCoordinates(geometry), hasZ)}`;
+  return `${type} ${await formatNestedPaths(nestCoordinates(geometry), syntax, checkpoint)}`;
 }

@@ -1,4 +1,5 @@
 import type { Geometry } from '../../geo/types.ts';
+import type { Checkpoint } from '../checkpoint.ts';
 import type { DataLayer, Dataset, DataValue } from '../dataset.ts';
 import { mergeLayers } from '../merged-table.ts';
 import { createNameAllocator } from '../names.ts';
@@ -13,12 +14,15 @@ const BYTE_ORDER_MARK = '\ufeff';
 const COORDINATE_COLUMNS = ['longitude', 'latitude', 'altitude_m'];
 const WKT_COLUMN = 'WKT';
 
+/** Readers written in C take a NUL for the end of the line, and lose the cells after it. */
+const SPECIAL_CHARACTER = /["\0]/;
+
 /** Text is always quoted, which tells "007" from 7 for readers that look. */
 function formatCell(value: DataValue): string {
-  if (typeof value !== 'string') return String(value ?? '');
-  // Readers written in C take a NUL for the end of the line, and lose the cells after it.
-  const text = escapeFormula(value).replaceAll('"', '""').replaceAll('\0', '\ufffd');
-  return `"${text}"`;
+  if (typeof value !== 'string') return `${value ?? ''}`;
+  const text = escapeFormula(value);
+  if (!SPECIAL_CHARACTER.test(text)) return `"${text}"`;
+  return `"${text.replaceAll('"', '""').replaceAll('\0', '\ufffd')}"`;
 }
 
 function formatLine(values: readonly DataValue[]): string {
@@ -34,7 +38,7 @@ function hasOnlyPoints(layer: DataLayer): boolean {
   return layer.geometryType === 'point' && !layer.hasMultiGeometry;
 }
 
-async function* formatCsv(dataset: Dataset): AsyncGenerator<string> {
+async function* formatCsv(dataset: Dataset, checkpoint: Checkpoint): AsyncGenerator<string> {
   const layers = [...dataset.layers, ...toTrackPointLayers(dataset.tracks)];
   const filledLayers = layers.filter((layer) => layer.featureCount > 0);
   const hasWkt = !filledLayers.every(hasOnlyPoints);
@@ -51,7 +55,7 @@ async function* formatCsv(dataset: Dataset): AsyncGenerator<string> {
     let text = '';
     for (const { geometry, row } of records) {
       if (hasCoordinates) row.push(...listCoordinates(geometry));
-      if (hasWkt) row.push(formatWkt(geometry));
+      if (hasWkt) row.push(await formatWkt(geometry, checkpoint));
       text += formatLine(row);
     }
     yield text;
@@ -60,5 +64,5 @@ async function* formatCsv(dataset: Dataset): AsyncGenerator<string> {
 
 /** Writes one RFC 4180 table with a row for each feature and each track point. */
 export function writeCsv(dataset: Dataset, output: Output): Promise<void> {
-  return writeText(output, formatCsv(dataset));
+  return writeText(output, formatCsv(dataset, output.checkpoint));
 }

@@ -1,36 +1,54 @@
 import { cutAtAntimeridian } from '../antimeridian.ts';
+import type { Checkpoint } from '../checkpoint.ts';
 import { buildRow, listColumns } from '../columns.ts';
 import type { DataFeature, DataLayer, Dataset } from '../dataset.ts';
 import { createNameAllocator } from '../names.ts';
 import { writeText, type Output } from '../output.ts';
 import { orientPolygons } from '../shapes.ts';
+import { formatNestedPaths, type ListSyntax } from '../slices.ts';
 import { toTrackLineLayers } from '../track-layers.ts';
 
+const JSON_SYNTAX: ListSyntax = {
+  start: '[',
+  end: ']',
+  formatSlice: (slice) => JSON.stringify(slice).slice(1, -1),
+};
+
 /** Properties are joined as text: an object would reorder "2024" and swallow "__proto__". */
-function createFeatureFormatter(layer: DataLayer): (feature: DataFeature) => string {
+function createFeatureFormatter(
+  layer: DataLayer,
+): (feature: DataFeature, geometryJson: string) => string {
   const allocateName = createNameAllocator(['layer']);
   const keys = listColumns(layer).map(({ name }) => `,${JSON.stringify(allocateName(name))}:`);
   const layerProperty = `"layer":${JSON.stringify(layer.name)}`;
-  return (feature) => {
+  return (feature, geometryJson) => {
     let properties = layerProperty;
     buildRow(layer, feature).forEach((value, index) => {
       properties += keys[index] + JSON.stringify(value);
     });
     const id = feature.id === null ? '' : `"id":${JSON.stringify(feature.id)},`;
-    const geometry = orientPolygons(cutAtAntimeridian(feature.geometry), 'counterclockwise');
-    return `{"type":"Feature",${id}"properties":{${properties}},"geometry":${JSON.stringify(geometry)}}`;
+    return `{"type":"Feature",${id}"properties":{${properties}},"geometry":${geometryJson}}`;
   };
 }
 
-async function* formatGeoJson(dataset: Dataset): AsyncGenerator<string> {
+async function* formatGeoJson(dataset: Dataset, checkpoint: Checkpoint): AsyncGenerator<string> {
   yield `{"type":"FeatureCollection","name":${JSON.stringify(dataset.name)},"features":[`;
   let separator = '\n';
   for (const layer of [...dataset.layers, ...toTrackLineLayers(dataset.tracks)]) {
     const formatFeature = createFeatureFormatter(layer);
     for await (const features of layer.readFeatures()) {
-      if (features.length === 0) continue;
-      yield separator + features.map(formatFeature).join(',\n');
-      separator = ',\n';
+      let text = '';
+      for (const feature of features) {
+        const geometry = orientPolygons(cutAtAntimeridian(feature.geometry), 'counterclockwise');
+        const coordinates =
+          geometry.type === 'Point'
+            ? JSON.stringify(geometry.coordinates)
+            : await formatNestedPaths(geometry.coordinates, JSON_SYNTAX, checkpoint);
+        const geometryJson = `{"type":"${geometry.type}","coordinates":${coordinates}}`;
+        text += separator + formatFeature(feature, geometryJson);
+        separator = ',\n';
+      }
+      yield text;
     }
   }
   yield '\n]}\n';
@@ -38,5 +56,5 @@ async function* formatGeoJson(dataset: Dataset): AsyncGenerator<string> {
 
 /** Writes one RFC 7946 FeatureCollection, whose features have a `layer` property. */
 export function writeGeoJson(dataset: Dataset, output: Output): Promise<void> {
-  return writeText(output, formatGeoJson(dataset));
+  return writeText(output, formatGeoJson(dataset, output.checkpoint));
 }

@@ -1,5 +1,6 @@
 import type { SqlExecutor } from '../../io/sqlite.ts';
-import type { DataAttachment } from '../dataset.ts';
+import type { DataAttachment, DataFeature } from '../dataset.ts';
+import { insertRows } from '../insert-rows.ts';
 import { concatenateBytes } from '../output.ts';
 import {
   ATTACHMENT_CHUNK_TABLE,
@@ -13,11 +14,11 @@ import {
 /** A BLOB is bound whole and copied twice on its way to SQLite, so a larger one is chunked. */
 export const MAX_INLINE_SIZE_BYTES = 16 * 1024 * 1024;
 
-/** Stores the attachment and relates it to the row `fid` of the feature table `tableName`. */
-export type WriteAttachment = (
+/** Stores the attachments of `features`, which are the rows of `tableName` from `firstFid` on. */
+export type WriteAttachments = (
   tableName: string,
-  fid: number,
-  attachment: DataAttachment,
+  firstFid: number,
+  features: readonly DataFeature[],
 ) => Promise<void>;
 
 async function readAllBytes(attachment: DataAttachment): Promise<Uint8Array> {
@@ -76,10 +77,11 @@ async function createRelation(
 export function createAttachmentWriter(
   sql: SqlExecutor,
   allocateTableName: (name: string) => string,
-): WriteAttachment {
+): WriteAttachments {
   const mappingNames = new Map<string, string>();
   let attachmentId = 0;
-  return async (tableName, fid, attachment) => {
+  return async (tableName, firstFid, features) => {
+    if (!features.some(({ attachments }) => attachments.length > 0)) return;
     if (attachmentId === 0) await sql.execute(ATTACHMENT_TABLES);
     let mappingName = mappingNames.get(tableName);
     if (mappingName === undefined) {
@@ -87,10 +89,13 @@ export function createAttachmentWriter(
       mappingNames.set(tableName, mappingName);
       await createRelation(sql, tableName, mappingName);
     }
-    await insertAttachment(sql, ++attachmentId, attachment);
-    await sql.query(`INSERT INTO ${quoteIdentifier(mappingName)} VALUES (?, ?)`, [
-      fid,
-      attachmentId,
-    ]);
+    const mappingRows: number[][] = [];
+    for (const [index, { attachments }] of features.entries()) {
+      for (const attachment of attachments) {
+        await insertAttachment(sql, ++attachmentId, attachment);
+        mappingRows.push([firstFid + index, attachmentId]);
+      }
+    }
+    await insertRows(sql, quoteIdentifier(mappingName), mappingRows);
   };
 }

@@ -1,7 +1,9 @@
 import { listPaths, listPolygons, listPositions } from '../../geo/geometry.ts';
-import type { Geometry, Position } from '../../geo/types.ts';
-import type { ByteWriter } from '../byte-writer.ts';
-import { createEmptyBounds, extendBounds } from '../shapes.ts';
+import type { Bounds, Geometry, Position } from '../../geo/types.ts';
+import { ByteWriter } from '../byte-writer.ts';
+import type { Checkpoint } from '../checkpoint.ts';
+import { createEmptyBounds, extendBounds, hasAltitude, includeBounds } from '../shapes.ts';
+import { visitSlices } from '../slices.ts';
 import { WGS84_SRS_ID } from './schema.ts';
 
 const WKB_TYPE_CODES: Record<Geometry['type'], number> = {
@@ -32,49 +34,77 @@ export function toMultiGeometry(geometry: Geometry): Geometry {
   }
 }
 
-function writePosition(writer: ByteWriter, position: Position, hasZ: boolean): void {
-  writer.writeFloat64(position[0]);
-  writer.writeFloat64(position[1]);
-  if (hasZ) writer.writeFloat64(position[2] ?? 0);
-}
+/** Encodes GeoPackageBinary values, which are a header and then ISO WKB, and summarizes them. */
+export class GeometryEncoder {
+  private readonly writer = new ByteWriter();
+  private readonly checkpoint: Checkpoint;
+  readonly bounds: Bounds = createEmptyBounds();
+  /** The number of geometries that had an altitude. */
+  zCount = 0;
 
-function writePath(writer: ByteWriter, path: readonly Position[], hasZ: boolean): void {
-  writer.writeInt32(path.length);
-  for (const position of path) writePosition(writer, position, hasZ);
-}
-
-function writeWkb(writer: ByteWriter, { type, coordinates }: Geometry, hasZ: boolean): void {
-  writer.writeUint8(WKB_LITTLE_ENDIAN);
-  writer.writeInt32(WKB_TYPE_CODES[type] + (hasZ ? WKB_Z_OFFSET : 0));
-  if (type === 'Point') return writePosition(writer, coordinates, hasZ);
-  if (type === 'LineString') return writePath(writer, coordinates, hasZ);
-  writer.writeInt32(coordinates.length);
-  switch (type) {
-    case 'Polygon':
-      for (const ring of coordinates) writePath(writer, ring, hasZ);
-      break;
-    case 'MultiPoint':
-      for (const part of coordinates) writeWkb(writer, { type: 'Point', coordinates: part }, hasZ);
-      break;
-    case 'MultiLineString':
-      for (const part of coordinates)
-        writeWkb(writer, { type: 'LineString', coordinates: part }, hasZ);
-      break;
-    case 'MultiPolygon':
-      for (const part of coordinates)
-        writeWkb(writer, { type: 'Polygon', coordinates: part }, hasZ);
+  constructor(checkpoint: Checkpoint) {
+    this.checkpoint = checkpoint;
   }
-}
 
-/** Returns a GeoPackageBinary value: a header, then ISO WKB. `writer` is scratch space. */
-export function encodeGeometry(writer: ByteWriter, geometry: Geometry, hasZ: boolean): Uint8Array {
-  const hasEnvelope = geometry.type !== 'Point';
-  writer.writeInt32(hasEnvelope ? HEADER_WITH_ENVELOPE : HEADER_WITHOUT_ENVELOPE);
-  writer.writeInt32(WGS84_SRS_ID);
-  if (hasEnvelope) {
-    const [west, south, east, north] = extendBounds(createEmptyBounds(), geometry);
-    for (const value of [west, east, south, north]) writer.writeFloat64(value);
+  /** Synchronous, because awaiting would cost a point more than encoding it. */
+  encodePoint(point: Extract<Geometry, { type: 'Point' }>): Uint8Array {
+    const hasZ = this.detectZ(point);
+    extendBounds(this.bounds, point);
+    this.writer.writeInt32(HEADER_WITHOUT_ENVELOPE);
+    this.writer.writeInt32(WGS84_SRS_ID);
+    this.writeType('Point', hasZ);
+    this.writer.writePositions([point.coordinates], hasZ);
+    return this.writer.takeBytes();
   }
-  writeWkb(writer, geometry, hasZ);
-  return writer.takeBytes();
+
+  async encodeShape(geometry: Geometry): Promise<Uint8Array> {
+    await this.checkpoint();
+    const envelope = extendBounds(createEmptyBounds(), geometry);
+    includeBounds(this.bounds, envelope);
+    this.writer.writeInt32(HEADER_WITH_ENVELOPE);
+    this.writer.writeInt32(WGS84_SRS_ID);
+    const [west, south, east, north] = envelope;
+    for (const value of [west, east, south, north]) this.writer.writeFloat64(value);
+    await this.writeWkb(geometry, this.detectZ(geometry));
+    return this.writer.takeBytes();
+  }
+
+  private detectZ(geometry: Geometry): boolean {
+    const hasZ = hasAltitude(geometry);
+    if (hasZ) this.zCount++;
+    return hasZ;
+  }
+
+  private writeType(type: Geometry['type'], hasZ: boolean): void {
+    this.writer.writeUint8(WKB_LITTLE_ENDIAN);
+    this.writer.writeInt32(WKB_TYPE_CODES[type] + (hasZ ? WKB_Z_OFFSET : 0));
+  }
+
+  private writePath(path: readonly Position[], hasZ: boolean): Promise<void> {
+    this.writer.writeInt32(path.length);
+    return visitSlices(path, (slice) => this.writer.writePositions(slice, hasZ), this.checkpoint);
+  }
+
+  private async writeWkb({ type, coordinates }: Geometry, hasZ: boolean): Promise<void> {
+    this.writeType(type, hasZ);
+    if (type === 'Point') return this.writer.writePositions([coordinates], hasZ);
+    if (type === 'LineString') return this.writePath(coordinates, hasZ);
+    this.writer.writeInt32(coordinates.length);
+    switch (type) {
+      case 'Polygon':
+        for (const ring of coordinates) await this.writePath(ring, hasZ);
+        break;
+      case 'MultiPoint':
+        for (const part of coordinates)
+          await this.writeWkb({ type: 'Point', coordinates: part }, hasZ);
+        break;
+      case 'MultiLineString':
+        for (const part of coordinates)
+          await this.writeWkb({ type: 'LineString', coordinates: part }, hasZ);
+        break;
+      case 'MultiPolygon':
+        for (const part of coordinates)
+          await this.writeWkb({ type: 'Polygon', coordinates: part }, hasZ);
+    }
+  }
 }

@@ -1,16 +1,15 @@
 import type { Bounds, Geometry, GeometryType } from '../../geo/types.ts';
 import type { SqlExecutor, SqlValue } from '../../io/sqlite.ts';
 import { cutAtAntimeridian } from '../antimeridian.ts';
-import { ByteWriter } from '../byte-writer.ts';
+import type { Checkpoint } from '../checkpoint.ts';
 import { buildRow, listColumns } from '../columns.ts';
 import type { DataField, DataFieldType, DataLayer, Dataset } from '../dataset.ts';
 import { insertRows } from '../insert-rows.ts';
 import { createNameAllocator } from '../names.ts';
 import type { Output } from '../output.ts';
-import { createEmptyBounds, extendBounds, hasAltitude } from '../shapes.ts';
 import { toTrackLineLayers, toTrackPointLayers } from '../track-layers.ts';
-import { createAttachmentWriter, type WriteAttachment } from './attachment-writer.ts';
-import { encodeGeometry, toMultiGeometry } from './geometry-writer.ts';
+import { createAttachmentWriter, type WriteAttachments } from './attachment-writer.ts';
+import { GeometryEncoder, toMultiGeometry } from './geometry-writer.ts';
 import {
   ATTACHMENT_CHUNK_TABLE,
   ATTACHMENT_TABLE,
@@ -84,30 +83,31 @@ async function insertFeatures(
   sql: SqlExecutor,
   tableName: string,
   layer: DataLayer,
-  writeAttachment: WriteAttachment,
+  writeAttachments: WriteAttachments,
+  checkpoint: Checkpoint,
 ): Promise<TableSummary> {
-  const summary = { bounds: createEmptyBounds(), rowCount: 0, zRowCount: 0 };
-  const byteWriter = new ByteWriter();
+  const encoder = new GeometryEncoder(checkpoint);
   const columnNames = listTableColumns(layer).map(({ name }) => name);
   const target = `${quoteIdentifier(tableName)} (${columnNames.join(', ')})`;
+  let rowCount = 0;
   for await (const features of layer.readFeatures()) {
-    const rows = features.map((feature) => {
+    const rows: SqlValue[][] = [];
+    for (const feature of features) {
       const geometry = prepareGeometry(layer, feature.geometry);
-      const hasZ = hasAltitude(geometry);
-      if (hasZ) summary.zRowCount++;
-      extendBounds(summary.bounds, geometry);
       const row: SqlValue[] = buildRow(layer, feature);
       if (layer.hasMetadata) row.push(feature.id);
-      row.push(encodeGeometry(byteWriter, geometry, hasZ));
-      return row;
-    });
-    await insertRows(sql, target, rows);
-    for (const { attachments } of features) {
-      const fid = ++summary.rowCount;
-      for (const attachment of attachments) await writeAttachment(tableName, fid, attachment);
+      row.push(
+        geometry.type === 'Point'
+          ? encoder.encodePoint(geometry)
+          : await encoder.encodeShape(geometry),
+      );
+      rows.push(row);
     }
+    await insertRows(sql, target, rows);
+    await writeAttachments(tableName, rowCount + 1, features);
+    rowCount += features.length;
   }
-  return summary;
+  return { bounds: encoder.bounds, rowCount, zRowCount: encoder.zCount };
 }
 
 function getZUsage({ rowCount, zRowCount }: TableSummary): number {
@@ -148,10 +148,10 @@ export async function writeGeoPackage(dataset: Dataset, output: Output): Promise
   try {
     // The file is discarded on failure, so it needs no journal. Its connection is private.
     await sql.execute(`PRAGMA journal_mode = OFF; BEGIN; ${CORE_TABLES}`);
-    const writeAttachment = createAttachmentWriter(sql, allocateTableName);
+    const writeAttachments = createAttachmentWriter(sql, allocateTableName);
     for (const { layer, name } of tables) {
       await createFeatureTable(sql, name, layer);
-      const summary = await insertFeatures(sql, name, layer, writeAttachment);
+      const summary = await insertFeatures(sql, name, layer, writeAttachments, output.checkpoint);
       await registerFeatureTable(sql, name, layer, summary);
     }
     await sql.execute('COMMIT');

@@ -1,10 +1,12 @@
 import { wrapLongitude } from '../../geo/angles.ts';
 import { listPaths } from '../../geo/geometry.ts';
 import type { Position } from '../../geo/types.ts';
-import { buildRow, getTitle, listColumns } from '../columns.ts';
+import type { Checkpoint } from '../checkpoint.ts';
+import { buildRow, listColumns } from '../columns.ts';
 import type { DataFeature, DataLayer, Dataset, DataTrack, DataTrackPoint } from '../dataset.ts';
 import { createNameAllocator } from '../names.ts';
 import { writeText, type Output } from '../output.ts';
+import { joinSlices } from '../slices.ts';
 import { formatDecimal, formatTimestamp } from '../values.ts';
 import { escapeXml, formatElement, XML_DECLARATION } from '../xml.ts';
 
@@ -44,24 +46,32 @@ function listExtensionColumns(layer: DataLayer): ExtensionColumn[] {
   });
 }
 
-/** Returns the elements that waypoints and routes share. GPS receivers show only `<desc>`. */
-function formatDetails(layer: DataLayer, columns: ExtensionColumn[], feature: DataFeature): string {
-  const row = buildRow(layer, feature);
-  let description = '';
-  let extensions = '';
-  columns.forEach(({ label, startTag, endTag }, index) => {
-    const value = row[index] ?? null;
-    if (value === null) return;
-    const text = typeof value === 'string' ? escapeXml(value) : `${value}`;
-    extensions += startTag + text + endTag;
-    if (label !== null) description += (description && '\n') + label + text;
-  });
-  return (
-    formatElement('name', getTitle(layer, feature)) +
-    (description && `<desc>${description}</desc>`) +
-    formatElement('type', layer.name) +
-    (extensions && `<extensions>${extensions}</extensions>`)
-  );
+/** Returns a formatter of what waypoints and routes share. GPS receivers show only `<desc>`. */
+function createDetailFormatter(layer: DataLayer): (feature: DataFeature) => string {
+  const columns = listExtensionColumns(layer);
+  const typeElement = formatElement('type', layer.name);
+  const fieldCount = layer.fields.length;
+  return (feature) => {
+    const row = buildRow(layer, feature);
+    let title = '';
+    let description = '';
+    let extensions = '';
+    columns.forEach((column, index) => {
+      const value = row[index] ?? null;
+      if (value === null) return;
+      // Only a field can hold markup.
+      const text = typeof value === 'string' && index < fieldCount ? escapeXml(value) : `${value}`;
+      extensions += column.startTag + text + column.endTag;
+      if (column.label !== null) description += (description && '\n') + column.label + text;
+      else if (index === layer.titleFieldIndex) title = text;
+    });
+    return (
+      (title && `<name>${title}</name>`) +
+      (description && `<desc>${description}</desc>`) +
+      typeElement +
+      (extensions && `<extensions>${extensions}</extensions>`)
+    );
+  };
 }
 
 function formatPoint(tagName: string, position: Position, content: string): string {
@@ -75,19 +85,27 @@ function formatTime(timestampMs: number | null): string {
   return timestampMs === null ? '' : `<time>${formatTimestamp(timestampMs)}</time>`;
 }
 
+function formatRoutePoints(path: readonly Position[]): string {
+  return path.map((position) => formatPoint('rtept', position, '')).join('');
+}
+
 /** GPX has no multi-part geometry, so each part becomes a waypoint or a route of its own. */
-async function* formatLayer(layer: DataLayer): AsyncGenerator<string> {
-  const columns = listExtensionColumns(layer);
+async function* formatLayer(layer: DataLayer, checkpoint: Checkpoint): AsyncGenerator<string> {
+  const formatDetails = createDetailFormatter(layer);
   for await (const features of layer.readFeatures()) {
     let text = '';
     for (const feature of features) {
-      const details = formatDetails(layer, columns, feature);
-      for (const path of listPaths(feature.geometry)) {
-        if (layer.geometryType === 'line') {
-          const points = path.map((position) => formatPoint('rtept', position, ''));
-          text += `<rte>${details}\n${points.join('')}</rte>\n`;
-        } else if (path[0]) {
-          text += formatPoint('wpt', path[0], formatTime(feature.createdAtMs) + details);
+      const { geometry } = feature;
+      const time = layer.geometryType === 'point' ? formatTime(feature.createdAtMs) : '';
+      const details = time + formatDetails(feature);
+      if (geometry.type === 'Point') {
+        text += formatPoint('wpt', geometry.coordinates, details);
+      } else if (geometry.type === 'MultiPoint') {
+        for (const position of geometry.coordinates) text += formatPoint('wpt', position, details);
+      } else {
+        for (const path of listPaths(geometry)) {
+          const points = await joinSlices(path, '', formatRoutePoints, checkpoint);
+          text += `<rte>${details}\n${points}</rte>\n`;
         }
       }
     }
@@ -119,13 +137,13 @@ async function* formatTrack(track: DataTrack): AsyncGenerator<string> {
   yield '</trkseg></trk>\n';
 }
 
-async function* formatGpx(dataset: Dataset): AsyncGenerator<string> {
+async function* formatGpx(dataset: Dataset, checkpoint: Checkpoint): AsyncGenerator<string> {
   const metadata = formatElement('name', dataset.name) + formatElement('desc', dataset.description);
   yield `${XML_DECLARATION}${ROOT_TAG}<metadata>${metadata}</metadata>\n`;
   // The schema requires waypoints, then routes, then tracks.
   for (const geometryType of ['point', 'line']) {
     for (const layer of dataset.layers) {
-      if (layer.geometryType === geometryType) yield* formatLayer(layer);
+      if (layer.geometryType === geometryType) yield* formatLayer(layer, checkpoint);
     }
   }
   for (const track of dataset.tracks) yield* formatTrack(track);
@@ -134,5 +152,5 @@ async function* formatGpx(dataset: Dataset): AsyncGenerator<string> {
 
 /** Writes GPX 1.1, which holds neither polygons nor attachments. */
 export function writeGpx(dataset: Dataset, output: Output): Promise<void> {
-  return writeText(output, formatGpx(dataset));
+  return writeText(output, formatGpx(dataset, output.checkpoint));
 }

@@ -1,11 +1,12 @@
 import type { MarkStyle } from '../../model/mark.ts';
-import { buildRow, getTitle, listColumns, METADATA_COLUMNS } from '../columns.ts';
+import type { Checkpoint } from '../checkpoint.ts';
+import { buildRow, listColumns, METADATA_COLUMNS } from '../columns.ts';
 import type { DataAttachment, DataFeature, DataLayer, Dataset } from '../dataset.ts';
 import { createNameAllocator } from '../names.ts';
 import { toTrackLineLayers } from '../track-layers.ts';
 import { escapeXml, formatElement, XML_DECLARATION } from '../xml.ts';
 import { escapeHtml, formatAttachmentLink, formatDescription } from './balloon.ts';
-import { formatGeometry } from './geometry-text.ts';
+import { formatGeometry, formatPoint } from './geometry-text.ts';
 
 /** The KMZ that the document goes into. */
 export interface KmlArchive {
@@ -94,22 +95,24 @@ function formatSchema({ layer, id, columns }: KmlLayer): string {
 function formatPlacemark(
   { layer, id, columns }: KmlLayer,
   feature: DataFeature,
+  geometryText: string,
   archive: KmlArchive | null,
 ): string {
   const row = buildRow(layer, feature);
+  const fieldCount = layer.fields.length;
+  let title = '';
   let data = '';
   let rowsHtml = '';
-  columns.forEach(({ dataStartTag, dataEndTag, rowStartHtml }, index) => {
+  columns.forEach((column, index) => {
     const value = row[index] ?? null;
     if (value === null) return;
-    // What is escaped for the balloon is also valid XML for the same text.
-    const text = typeof value === 'string' ? escapeHtml(value) : `${value}`;
-    data += dataStartTag + text + dataEndTag;
-    if (rowStartHtml) rowsHtml += rowStartHtml + text + '</td></tr>';
+    // Only a field can hold markup. What is escaped for the balloon is also XML for the same text.
+    const text = typeof value === 'string' && index < fieldCount ? escapeHtml(value) : `${value}`;
+    data += column.dataStartTag + text + column.dataEndTag;
+    if (column.rowStartHtml) rowsHtml += column.rowStartHtml + text + '</td></tr>';
+    else if (index === layer.titleFieldIndex) title = text;
   });
-  const title = getTitle(layer, feature);
-  let html =
-    (title && `<h3>${escapeHtml(title)}</h3>`) + (rowsHtml && `<table>${rowsHtml}</table>`);
+  let html = (title && `<h3>${title}</h3>`) + (rowsHtml && `<table>${rowsHtml}</table>`);
   if (archive) {
     for (const attachment of feature.attachments) {
       html += formatAttachmentLink(attachment, archive.addAttachment(attachment));
@@ -117,10 +120,9 @@ function formatPlacemark(
   }
   const extendedData = archive ? data : `<SchemaData schemaUrl="#${id}">${data}</SchemaData>`;
   return (
-    `<Placemark>${formatElement('name', title)}<Snippet maxLines="0"/>${formatDescription(html)}` +
+    `<Placemark>${title && `<name>${title}</name>`}<Snippet maxLines="0"/>${formatDescription(html)}` +
     `<styleUrl>#${id}-style</styleUrl>${feature.markStyle ? formatMarkStyle(feature.markStyle) : ''}` +
-    `<ExtendedData>${extendedData}</ExtendedData>` +
-    `${formatGeometry(feature.geometry)}</Placemark>\n`
+    `<ExtendedData>${extendedData}</ExtendedData>${geometryText}</Placemark>\n`
   );
 }
 
@@ -128,6 +130,7 @@ function formatPlacemark(
 export async function* formatKml(
   dataset: Dataset,
   archive: KmlArchive | null,
+  checkpoint: Checkpoint,
 ): AsyncGenerator<string> {
   const kmlLayers = [...dataset.layers, ...toTrackLineLayers(dataset.tracks)].map((layer, index) =>
     toKmlLayer(layer, index, archive !== null),
@@ -142,7 +145,17 @@ export async function* formatKml(
   for (const kmlLayer of kmlLayers) {
     yield `<Folder>${formatElement('name', kmlLayer.layer.name)}\n`;
     for await (const features of kmlLayer.layer.readFeatures()) {
-      yield features.map((feature) => formatPlacemark(kmlLayer, feature, archive)).join('');
+      let text = '';
+      for (const feature of features) {
+        const { geometry } = feature;
+        // Awaiting would cost a point more than formatting it.
+        const geometryText =
+          geometry.type === 'Point'
+            ? formatPoint(geometry.coordinates)
+            : await formatGeometry(geometry, checkpoint);
+        text += formatPlacemark(kmlLayer, feature, geometryText, archive);
+      }
+      yield text;
     }
     yield '</Folder>\n';
   }

@@ -1,49 +1,64 @@
 import type { Geometry, Position } from '../../geo/types.ts';
 import { wrapPosition } from '../antimeridian.ts';
+import type { Checkpoint } from '../checkpoint.ts';
+import { joinParts, joinSlices } from '../slices.ts';
 
 /** Google Earth joins vertices the short way, so a shape crosses the antimeridian uncut. */
 function formatPosition(position: Position): string {
-  return wrapPosition(position).join(',');
+  const text = `${wrapPosition(position)[0]},${position[1]}`;
+  return position[2] === undefined ? text : `${text},${position[2]}`;
 }
 
-function formatCoordinates(path: readonly Position[]): string {
-  return `<coordinates>${path.map(formatPosition).join(' ')}</coordinates>`;
-}
-
-function formatPoint(position: Position): string {
+export function formatPoint(position: Position): string {
   return `<Point><coordinates>${formatPosition(position)}</coordinates></Point>`;
 }
 
+async function formatCoordinates(path: Position[], checkpoint: Checkpoint): Promise<string> {
+  const formatSlice = (slice: Position[]): string => slice.map(formatPosition).join(' ');
+  return `<coordinates>${await joinSlices(path, ' ', formatSlice, checkpoint)}</coordinates>`;
+}
+
 /** Tessellation makes a line follow the terrain. */
-function formatLineString(path: readonly Position[]): string {
-  return `<LineString><tessellate>1</tessellate>${formatCoordinates(path)}</LineString>`;
+async function formatLineString(path: Position[], checkpoint: Checkpoint): Promise<string> {
+  const coordinates = await formatCoordinates(path, checkpoint);
+  return `<LineString><tessellate>1</tessellate>${coordinates}</LineString>`;
 }
 
-function formatPolygon(rings: readonly Position[][]): string {
-  const boundaries = rings.map((ring, index) => {
+async function formatPolygon(rings: Position[][], checkpoint: Checkpoint): Promise<string> {
+  const boundaries = await joinParts(rings, '', async (ring, index) => {
     const tagName = index === 0 ? 'outerBoundaryIs' : 'innerBoundaryIs';
-    return `<${tagName}><LinearRing>${formatCoordinates(ring)}</LinearRing></${tagName}>`;
+    const coordinates = await formatCoordinates(ring, checkpoint);
+    return `<${tagName}><LinearRing>${coordinates}</LinearRing></${tagName}>`;
   });
-  return `<Polygon><tessellate>1</tessellate>${boundaries.join('')}</Polygon>`;
+  return `<Polygon><tessellate>1</tessellate>${boundaries}</Polygon>`;
 }
 
-function formatMultiGeometry(parts: readonly string[]): string {
-  return `<MultiGeometry>${parts.join('')}</MultiGeometry>`;
+function formatMultiGeometry(parts: string): string {
+  return `<MultiGeometry>${parts}</MultiGeometry>`;
 }
 
-export function formatGeometry({ type, coordinates }: Geometry): string {
+export async function formatGeometry(
+  { type, coordinates }: Geometry,
+  checkpoint: Checkpoint,
+): Promise<string> {
   switch (type) {
     case 'Point':
       return formatPoint(coordinates);
     case 'LineString':
-      return formatLineString(coordinates);
+      return formatLineString(coordinates, checkpoint);
     case 'Polygon':
-      return formatPolygon(coordinates);
+      return formatPolygon(coordinates, checkpoint);
     case 'MultiPoint':
-      return formatMultiGeometry(coordinates.map(formatPoint));
+      return formatMultiGeometry(
+        await joinSlices(coordinates, '', (slice) => slice.map(formatPoint).join(''), checkpoint),
+      );
     case 'MultiLineString':
-      return formatMultiGeometry(coordinates.map(formatLineString));
+      return formatMultiGeometry(
+        await joinParts(coordinates, '', (path) => formatLineString(path, checkpoint)),
+      );
     case 'MultiPolygon':
-      return formatMultiGeometry(coordinates.map(formatPolygon));
+      return formatMultiGeometry(
+        await joinParts(coordinates, '', (rings) => formatPolygon(rings, checkpoint)),
+      );
   }
 }

@@ -1,7 +1,8 @@
+import type { Checkpoint } from '../checkpoint.ts';
 import type { DataAttachment, Dataset } from '../dataset.ts';
 import { encodeUtf8, writeText, type Output } from '../output.ts';
 import { writeZip, type ZipEntry } from '../zip-writer.ts';
-import { formatKml } from './document.ts';
+import { formatKml, type KmlArchive } from './document.ts';
 
 const MAX_ENTRY_NAME_LENGTH = 60;
 
@@ -12,15 +13,16 @@ function buildEntryName(attachment: DataAttachment, number: number): string {
   return `files/${number}-${name.slice(-MAX_ENTRY_NAME_LENGTH)}`;
 }
 
-async function* listKmzEntries(dataset: Dataset): AsyncGenerator<ZipEntry> {
+async function* listKmzEntries(dataset: Dataset, checkpoint: Checkpoint): AsyncGenerator<ZipEntry> {
   const attachmentsByName = new Map<string, DataAttachment>();
-  const kml = formatKml(dataset, {
+  const archive: KmlArchive = {
     addAttachment(attachment) {
       const name = buildEntryName(attachment, attachmentsByName.size + 1);
       attachmentsByName.set(name, attachment);
       return name;
     },
-  });
+  };
+  const kml = formatKml(dataset, archive, checkpoint);
   // Viewers open the first KML entry, so the document precedes an attached KML file.
   yield { name: 'doc.kml', isCompressible: true, chunks: encodeUtf8(kml) };
   for (const [name, attachment] of attachmentsByName) {
@@ -30,10 +32,10 @@ async function* listKmzEntries(dataset: Dataset): AsyncGenerator<ZipEntry> {
 
 /** Writes KML 2.2 without attachments. */
 export function writeKml(dataset: Dataset, output: Output): Promise<void> {
-  return writeText(output, formatKml(dataset, null));
+  return writeText(output, formatKml(dataset, null, output.checkpoint));
 }
 
 /** Writes KML 2.2 in a ZIP archive, with the attachments linked from the balloons. */
 export function writeKmz(dataset: Dataset, output: Output): Promise<void> {
-  return writeZip(output, listKmzEntries(dataset));
+  return writeZip(output, listKmzEntries(dataset, output.checkpoint));
 }

@@ -1,11 +1,9 @@
-import type { DataField, DataFieldType, DataValue } from '../dataset.ts';
+import type { DataField, DataFieldType } from '../dataset.ts';
 import { createNameAllocator } from '../names.ts';
-import { getUtf8SizeBytes, truncateUtf8 } from '../values.ts';
 
 export const MAX_COLUMN_COUNT = 255;
 export const MAX_TEXT_BYTES = 254;
 const MAX_NAME_BYTES = 10;
-const MAX_DECIMAL_COUNT = 15;
 
 const DESCRIPTOR_SIZE_BYTES = 32;
 const DBASE_III_VERSION = 0x03;
@@ -36,31 +34,6 @@ export function createDbfColumns(columns: readonly DataField[]): DbfColumn[] {
   }));
 }
 
-/** Numbers keep their shortest exact text. Readers parse it whatever the decimal count says. */
-function widenNumberColumn(column: DbfColumn, text: string): void {
-  const pointIndex = text.indexOf('.');
-  if (pointIndex >= 0 || text.includes('e')) {
-    const decimalCount = Math.min(MAX_DECIMAL_COUNT, text.length - pointIndex - 1);
-    column.decimalCount = Math.max(column.decimalCount, decimalCount);
-  }
-  const integerLength = pointIndex < 0 ? text.length : pointIndex;
-  const fractionLength = column.decimalCount > 0 ? 1 + column.decimalCount : 0;
-  column.widthBytes = Math.max(column.widthBytes, text.length, integerLength + fractionLength);
-}
-
-/** Widens the columns in place so that `row` fits. */
-export function widenColumns(columns: readonly DbfColumn[], row: readonly DataValue[]): void {
-  columns.forEach((column, index) => {
-    const value = row[index] ?? null;
-    if (typeof value === 'number') {
-      widenNumberColumn(column, String(value));
-    } else if (value !== null && column.type !== 'date') {
-      const sizeBytes = column.type === 'text' ? getUtf8SizeBytes(value) : value.length;
-      if (sizeBytes > column.widthBytes) column.widthBytes = Math.min(MAX_TEXT_BYTES, sizeBytes);
-    }
-  });
-}
-
 export function encodeDbfHeader(
   columns: readonly DbfColumn[],
   recordCount: number,
@@ -81,30 +54,4 @@ export function encodeDbfHeader(
   });
   bytes[bytes.length - 1] = HEADER_TERMINATOR;
   return bytes;
-}
-
-function formatCell({ name, type, widthBytes }: DbfColumn, value: DataValue): string {
-  // GDAL reads a blank date as an invalid one and zeros as null.
-  if (value === null) return (type === 'date' ? '0' : ' ').repeat(widthBytes);
-  let text = type === 'date' ? String(value).replaceAll('-', '') : String(value);
-  let sizeBytes = type === 'text' ? getUtf8SizeBytes(text) : text.length;
-  if (sizeBytes > MAX_TEXT_BYTES) {
-    text = truncateUtf8(text, MAX_TEXT_BYTES);
-    sizeBytes = getUtf8SizeBytes(text);
-  }
-  if (sizeBytes > widthBytes) {
-    throw new RangeError(
-      `column ${name} was measured at ${widthBytes} bytes, received ${sizeBytes}`,
-    );
-  }
-  const padding = ' '.repeat(widthBytes - sizeBytes);
-  return type === 'number' ? padding + text : text + padding;
-}
-
-/** Returns text whose UTF-8 encoding is the record. */
-export function formatDbfRecord(columns: readonly DbfColumn[], row: readonly DataValue[]): string {
-  // A space marks a record that is not deleted.
-  let text = ' ';
-  columns.forEach((column, index) => (text += formatCell(column, row[index] ?? null)));
-  return text;
 }

@@ -2,7 +2,9 @@ import { listPaths } from '../../geo/geometry.ts';
 import type { Geometry, Position } from '../../geo/types.ts';
 import { AppError } from '../../model/errors.ts';
 import { ByteWriter } from '../byte-writer.ts';
-import { createEmptyBounds, extendBounds, orientPolygons } from '../shapes.ts';
+import type { Checkpoint } from '../checkpoint.ts';
+import { createEmptyBounds, extendBounds, includeBounds, orientPolygons } from '../shapes.ts';
+import { visitSlices } from '../slices.ts';
 
 const SHAPE_TYPE_CODES = { point: 1, polyline: 3, polygon: 5, multipoint: 8 };
 const Z_TYPE_OFFSET = 10;
@@ -29,6 +31,11 @@ export interface ShapeBytes {
 
 type Range = [min: number, max: number];
 
+function extendRange(range: Range, value: number): void {
+  if (value < range[0]) range[0] = value;
+  if (value > range[1]) range[1] = value;
+}
+
 /** Encodes the records of one file in order, and then its headers, which summarize them. */
 export class ShapeEncoder {
   private readonly kind: ShapeKind;
@@ -45,11 +52,17 @@ export class ShapeEncoder {
     this.hasZ = hasZ;
   }
 
-  encodeRecords(geometries: readonly Geometry[]): ShapeBytes {
+  async encodeRecords(
+    geometries: readonly Geometry[],
+    checkpoint: Checkpoint,
+  ): Promise<ShapeBytes> {
     for (const geometry of geometries) {
-      extendBounds(this.bounds, geometry);
-      if (this.kind === 'point' && geometry.type === 'Point') this.writePoint(geometry.coordinates);
-      else this.writeParts(geometry);
+      if (this.kind === 'point' && geometry.type === 'Point') {
+        extendBounds(this.bounds, geometry);
+        this.writePoint(geometry.coordinates);
+      } else {
+        await this.writeParts(geometry, checkpoint);
+      }
     }
     return { shp: this.shp.takeBytes(), shx: this.shx.takeBytes() };
   }
@@ -96,38 +109,35 @@ export class ShapeEncoder {
     this.sizeBytes += RECORD_HEADER_SIZE_BYTES + contentSizeBytes;
   }
 
-  private writeZ(z: number): void {
-    this.shp.writeFloat64(z);
-    this.zRange[0] = Math.min(this.zRange[0], z);
-    this.zRange[1] = Math.max(this.zRange[1], z);
-  }
-
   private writePoint(position: Position): void {
     this.beginRecord(this.hasZ ? 32 : 16);
     this.shp.writeFloat64(position[0]);
     this.shp.writeFloat64(position[1]);
     if (!this.hasZ) return;
-    this.writeZ(position[2] ?? 0);
+    const z = position[2] ?? 0;
+    extendRange(this.zRange, z);
+    this.shp.writeFloat64(z);
     this.shp.writeFloat64(NO_MEASURE);
   }
 
-  private writeParts(geometry: Geometry): void {
+  private async writeParts(geometry: Geometry, checkpoint: Checkpoint): Promise<void> {
+    await checkpoint();
     const paths = listPaths(orientPolygons(geometry, 'clockwise'));
-    const positions = paths.flat();
+    const vertexCount = paths.reduce((count, path) => count + path.length, 0);
     const hasParts = this.kind !== 'multipoint';
     const partsSizeBytes = hasParts ? 4 + 4 * paths.length : 0;
-    const zSizeBytes = this.hasZ ? 16 + 8 * positions.length : 0;
-    this.beginRecord(32 + 4 + partsSizeBytes + 16 * positions.length + zSizeBytes);
+    const zSizeBytes = this.hasZ ? 16 + 8 * vertexCount : 0;
+    this.beginRecord(32 + 4 + partsSizeBytes + 16 * vertexCount + zSizeBytes);
     const bounds = extendBounds(createEmptyBounds(), geometry);
+    includeBounds(this.bounds, bounds);
     for (const value of bounds) this.shp.writeFloat64(value);
     if (hasParts) this.shp.writeInt32(paths.length);
-    this.shp.writeInt32(positions.length);
+    this.shp.writeInt32(vertexCount);
     if (hasParts) this.writePartIndexes(paths);
-    for (const position of positions) {
-      this.shp.writeFloat64(position[0]);
-      this.shp.writeFloat64(position[1]);
+    for (const path of paths) {
+      await visitSlices(path, (slice) => this.shp.writePositions(slice, false), checkpoint);
     }
-    if (this.hasZ) this.writeZValues(positions.map((position) => position[2] ?? 0));
+    if (this.hasZ) await this.writeZValues(paths, checkpoint);
   }
 
   private writePartIndexes(paths: readonly Position[][]): void {
@@ -138,9 +148,17 @@ export class ShapeEncoder {
     }
   }
 
-  private writeZValues(zValues: readonly number[]): void {
-    this.shp.writeFloat64(zValues.reduce((min, z) => Math.min(min, z)));
-    this.shp.writeFloat64(zValues.reduce((max, z) => Math.max(max, z)));
-    for (const z of zValues) this.writeZ(z);
+  private async writeZValues(paths: readonly Position[][], checkpoint: Checkpoint): Promise<void> {
+    const range: Range = [Infinity, -Infinity];
+    const measureSlice = (slice: Position[]): void =>
+      slice.forEach((position) => extendRange(range, position[2] ?? 0));
+    for (const path of paths) await visitSlices(path, measureSlice, checkpoint);
+    for (const z of range) {
+      extendRange(this.zRange, z);
+      this.shp.writeFloat64(z);
+    }
+    const writeSlice = (slice: Position[]): void =>
+      slice.forEach((position) => this.shp.writeFloat64(position[2] ?? 0));
+    for (const path of paths) await visitSlices(path, writeSlice, checkpoint);
   }
 }

@@ -1,17 +1,10 @@
 import type { FileSystem } from '../../io/file-system.ts';
-import type { Dataset } from '../dataset.ts';
-import type { MergedTable } from '../merged-table.ts';
-import { readChunks, type Output } from '../output.ts';
+import type { Dataset, DataTrack } from '../dataset.ts';
+import { concatenateBytes, readChunks, type Output } from '../output.ts';
 import { hasAltitude } from '../shapes.ts';
 import { writeZip, type ZipEntry } from '../zip-writer.ts';
-import {
-  createDbfColumns,
-  encodeDbfHeader,
-  END_OF_FILE,
-  formatDbfRecord,
-  widenColumns,
-  type DbfColumn,
-} from './dbf-writer.ts';
+import { formatDbfRecords, toDbfCells } from './dbf-records.ts';
+import { createDbfColumns, encodeDbfHeader, END_OF_FILE, type DbfColumn } from './dbf-writer.ts';
 import { listShapefileSets, type ShapefileSet } from './sets.ts';
 import { ShapeEncoder } from './shp-writer.ts';
 
@@ -19,57 +12,74 @@ const ESRI_WGS84 =
   'GEOGCS["GCS_WGS_1984",DATUM["D_WGS_1984",SPHEROID["WGS_1984",6378137.0,298.257223563]],' +
   'PRIMEM["Greenwich",0.0],UNIT["Degree",0.0174532925199433]]';
 
-/** What must be known before the first record is written. */
-interface TableLayout {
+const textEncoder = new TextEncoder();
+
+/** A set whose records are in temporary files, as the headers and widths depend on all of them. */
+interface SpooledSet {
   columns: DbfColumn[];
-  recordCount: number;
-  hasZ: boolean;
+  shapeEncoder: ShapeEncoder;
+  /** The size of each batch in the `cells` file, which holds `DbfCells[]` as JSON. */
+  batchSizesBytes: number[];
+  /** The index stays in memory, at 8 bytes a record. */
+  shxChunks: Uint8Array[];
 }
 
-async function measureTable(table: MergedTable): Promise<TableLayout> {
-  const layout = { columns: createDbfColumns(table.columns), recordCount: 0, hasZ: false };
-  for await (const records of table.readRecords()) {
-    layout.recordCount += records.length;
-    for (const { geometry, row } of records) {
-      widenColumns(layout.columns, row);
-      layout.hasZ ||= hasAltitude(geometry);
+function getSpoolPath({ temporaryDirectory }: Output, name: 'shapes' | 'cells'): string {
+  return `${temporaryDirectory}/${name}`;
+}
+
+/** Without `hasZ`, it starts again at the first record that has an altitude. */
+async function spoolSet(set: ShapefileSet, output: Output, hasZ: boolean): Promise<SpooledSet> {
+  const { fileSystem } = output.platform;
+  const columns = createDbfColumns(set.table.columns);
+  const shapeEncoder = new ShapeEncoder(set.kind, hasZ);
+  const spooledSet: SpooledSet = { columns, shapeEncoder, batchSizesBytes: [], shxChunks: [] };
+  let isZMissing = false;
+  const shapeWriter = await fileSystem.openWriter(getSpoolPath(output, 'shapes'));
+  try {
+    const cellWriter = await fileSystem.openWriter(getSpoolPath(output, 'cells'));
+    try {
+      for await (const records of set.table.readRecords()) {
+        const geometries = records.map(({ geometry }) => geometry);
+        isZMissing = !hasZ && geometries.some(hasAltitude);
+        if (isZMissing) break;
+        const { shp, shx } = await shapeEncoder.encodeRecords(geometries, output.checkpoint);
+        const cells = columns.map((column, index) =>
+          toDbfCells(
+            column,
+            records.map(({ row }) => row[index] ?? null),
+          ),
+        );
+        const cellBytes = textEncoder.encode(JSON.stringify(cells));
+        await Promise.all([shapeWriter.write(shp), cellWriter.write(cellBytes)]);
+        spooledSet.batchSizesBytes.push(cellBytes.length);
+        spooledSet.shxChunks.push(shx);
+      }
+    } finally {
+      await cellWriter.close();
     }
+  } finally {
+    await shapeWriter.close();
   }
-  return layout;
+  return isZMissing ? spoolSet(set, output, true) : spooledSet;
 }
 
-function getBodyPath({ temporaryDirectory }: Output, extension: 'shp' | 'shx'): string {
-  return `${temporaryDirectory}/body.${extension}`;
-}
-
-/** Yields the `.dbf`. Meanwhile the shapes go to temporary files, as their headers come last. */
-async function* encodeTable(
-  table: MergedTable,
-  { columns, recordCount }: TableLayout,
-  shapeEncoder: ShapeEncoder,
+async function* encodeDbf(
+  { columns, shapeEncoder, batchSizesBytes }: SpooledSet,
   output: Output,
 ): AsyncGenerator<Uint8Array> {
   const { fileSystem, clock } = output.platform;
-  const textEncoder = new TextEncoder();
-  yield encodeDbfHeader(columns, recordCount, new Date(clock.now()));
-  const shpWriter = await fileSystem.openWriter(getBodyPath(output, 'shp'));
+  const textDecoder = new TextDecoder();
+  yield encodeDbfHeader(columns, shapeEncoder.recordCount, new Date(clock.now()));
+  const reader = await fileSystem.openReader(getSpoolPath(output, 'cells'));
   try {
-    const shxWriter = await fileSystem.openWriter(getBodyPath(output, 'shx'));
-    try {
-      for await (const records of table.readRecords()) {
-        const { shp, shx } = shapeEncoder.encodeRecords(records.map(({ geometry }) => geometry));
-        await shpWriter.write(shp);
-        await shxWriter.write(shx);
-        yield textEncoder.encode(records.map(({ row }) => formatDbfRecord(columns, row)).join(''));
-      }
-    } finally {
-      await shxWriter.close();
+    for (const sizeBytes of batchSizesBytes) {
+      const cells = JSON.parse(textDecoder.decode(await reader.read(sizeBytes)));
+      yield textEncoder.encode(formatDbfRecords(columns, cells));
+      await output.checkpoint();
     }
   } finally {
-    await shpWriter.close();
-  }
-  if (shapeEncoder.recordCount !== recordCount) {
-    throw new RangeError(`measured ${recordCount} records, then read ${shapeEncoder.recordCount}`);
+    await reader.close();
   }
   yield Uint8Array.of(END_OF_FILE);
 }
@@ -83,32 +93,42 @@ async function* readWithHeader(
   yield* readChunks(fileSystem, bodyPath);
 }
 
-async function* listSetEntries(set: ShapefileSet, output: Output): AsyncGenerator<ZipEntry> {
+async function* listSetEntries(
+  set: ShapefileSet,
+  output: Output,
+  hasZ: boolean,
+): AsyncGenerator<ZipEntry> {
   const createEntry = (extension: string, chunks: ZipEntry['chunks']): ZipEntry => ({
     name: `${set.fileStem}.${extension}`,
-    isCompressible: extension === 'dbf',
+    isCompressible: true,
     chunks,
   });
-  const layout = await measureTable(set.table);
-  const shapeEncoder = new ShapeEncoder(set.kind, layout.hasZ);
-  yield createEntry('dbf', encodeTable(set.table, layout, shapeEncoder, output));
-  const headers = shapeEncoder.encodeHeaders();
-  for (const extension of ['shp', 'shx'] as const) {
-    const bodyPath = getBodyPath(output, extension);
-    yield createEntry(
-      extension,
-      readWithHeader(output.platform.fileSystem, headers[extension], bodyPath),
-    );
+  const spooledSet = await spoolSet(set, output, hasZ);
+  const headers = spooledSet.shapeEncoder.encodeHeaders();
+  const shapesPath = getSpoolPath(output, 'shapes');
+  yield createEntry('dbf', encodeDbf(spooledSet, output));
+  yield createEntry('shp', readWithHeader(output.platform.fileSystem, headers.shp, shapesPath));
+  yield createEntry('shx', [concatenateBytes([headers.shx, ...spooledSet.shxChunks])]);
+  yield createEntry('prj', [textEncoder.encode(ESRI_WGS84)]);
+  yield createEntry('cpg', [textEncoder.encode('UTF-8')]);
+}
+
+async function startsWithAltitudes(track: DataTrack | undefined): Promise<boolean> {
+  for await (const points of track?.readPoints() ?? []) {
+    return points.some(({ position }) => position.length > 2);
   }
-  yield createEntry('prj', [new TextEncoder().encode(ESRI_WGS84)]);
-  yield createEntry('cpg', [new TextEncoder().encode('UTF-8')]);
+  return false;
 }
 
 async function* listEntries(dataset: Dataset, output: Output): AsyncGenerator<ZipEntry> {
-  for (const set of listShapefileSets(dataset)) yield* listSetEntries(set, output);
+  // Tracks are the last lines, so finding their altitudes only then would repeat the whole set.
+  const hasTrackAltitudes = await startsWithAltitudes(dataset.tracks[0]);
+  for (const set of listShapefileSets(dataset)) {
+    yield* listSetEntries(set, output, set.kind === 'polyline' && hasTrackAltitudes);
+  }
 }
 
-/** Writes a ZIP archive with one Shapefile for each geometry type. It reads the dataset twice. */
+/** Writes a ZIP archive with one Shapefile for each geometry type. */
 export function writeShapefile(dataset: Dataset, output: Output): Promise<void> {
   return writeZip(output, listEntries(dataset, output));
 }

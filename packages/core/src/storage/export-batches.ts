@@ -1,0 +1,107 @@
+import type { Geometry } from '../geo/types.ts';
+import type { FeatureStatus } from '../model/feature.ts';
+import type { Attributes } from '../model/field.ts';
+import type { Layer } from '../model/layer.ts';
+import type { Storage } from './context.ts';
+import { IS_FEATURE_LIVE } from './feature-rows.ts';
+import { queryOne } from './sql.ts';
+
+/** A batch takes about 15 ms to write at either limit. A larger feature is a batch of its own. */
+const MAX_BATCH_VERTEX_COUNT = 10_000;
+const MAX_BATCH_VALUE_COUNT = 20_000;
+
+/** What a smaller feature counts as, which limits a batch to 500 features. */
+const MIN_FEATURE_VERTEX_COUNT = 20;
+
+/** A batch of features, with one array for each property. */
+export interface ExportBatch {
+  ids: string[];
+  statuses: FeatureStatus[];
+  accuraciesM: (number | null)[];
+  headingsDeg: (number | null)[];
+  creationTimesMs: number[];
+  updateTimesMs: number[];
+  lengthsM: number[];
+  areasM2: number[];
+  geometries: Geometry[];
+  attributes: Attributes[];
+}
+
+// The drivers convert each cell separately, so a few JSON cells are twice as fast as rows.
+// SQLite 3.52 and later print a REAL with enough digits to restore it exactly.
+const SELECT_BATCH = `
+  SELECT
+    json_group_array(features.id) AS ids,
+    json_group_array(status) AS statuses,
+    json_group_array(accuracy_m) AS accuraciesM,
+    json_group_array(heading_deg) AS headingsDeg,
+    json_group_array(features.created_at_ms) AS creationTimesMs,
+    json_group_array(features.updated_at_ms) AS updateTimesMs,
+    json_group_array(features.length_m) AS lengthsM,
+    json_group_array(features.area_m2) AS areasM2,
+    concat('[', group_concat(geometry), ']') AS geometries,
+    concat('[', group_concat(attributes), ']') AS attributes
+  FROM json_each(?) AS selected
+  -- CROSS JOIN makes SQLite visit the features in the order of the keys.
+  CROSS JOIN features ON features.key = selected.value
+  CROSS JOIN layers ON layers.key = features.layer_key
+  WHERE ${IS_FEATURE_LIVE}`;
+
+async function selectBatch({ database }: Storage, keys: readonly number[]): Promise<ExportBatch> {
+  const row = await database.read((sql) =>
+    queryOne<Record<keyof ExportBatch, string>>(sql, SELECT_BATCH, [JSON.stringify(keys)]),
+  );
+  const entries = Object.entries(row).map(([name, json]) => [name, JSON.parse(json)]);
+  return Object.fromEntries(entries);
+}
+
+/** Returns the vertex counts above `MIN_FEATURE_VERTEX_COUNT` by key. It reads only an index. */
+async function getLargeVertexCounts(
+  { database }: Storage,
+  layerId: string,
+): Promise<Map<number, number>> {
+  const statement = `
+    SELECT json_group_array(json_array(key, vertex_count)) AS entries FROM features
+    WHERE layer_key = (SELECT key FROM layers WHERE id = ?) AND deleted_at_ms IS NULL
+      AND vertex_count > ${MIN_FEATURE_VERTEX_COUNT}`;
+  const { entries } = await database.read((sql) =>
+    queryOne<{ entries: string }>(sql, statement, [layerId]),
+  );
+  return new Map(JSON.parse(entries));
+}
+
+function* splitKeys(
+  keys: readonly number[],
+  vertexCounts: ReadonlyMap<number, number>,
+  maxFeatureCount: number,
+): Generator<number[]> {
+  let batch: number[] = [];
+  let batchVertexCount = 0;
+  for (const key of keys) {
+    const vertexCount = vertexCounts.get(key) ?? MIN_FEATURE_VERTEX_COUNT;
+    const isFull =
+      batch.length >= maxFeatureCount || batchVertexCount + vertexCount > MAX_BATCH_VERTEX_COUNT;
+    if (isFull && batch.length > 0) {
+      yield batch;
+      batch = [];
+      batchVertexCount = 0;
+    }
+    batch.push(key);
+    batchVertexCount += vertexCount;
+  }
+  if (batch.length > 0) yield batch;
+}
+
+/** Yields the layer's features with the ascending `keys`. Writes can run between two batches. */
+export async function* readExportBatches(
+  storage: Storage,
+  layer: Layer,
+  keys: readonly number[],
+): AsyncGenerator<ExportBatch> {
+  const vertexCounts = await getLargeVertexCounts(storage, layer.id);
+  const maxFeatureCount = MAX_BATCH_VALUE_COUNT / layer.fields.length;
+  for (const batchKeys of splitKeys(keys, vertexCounts, maxFeatureCount)) {
+    const batch = await selectBatch(storage, batchKeys);
+    if (batch.ids.length > 0) yield batch;
+  }
+}
