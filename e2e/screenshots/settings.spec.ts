@@ -16,6 +16,7 @@ test('settings and export', async ({ page, app, device, capture }) => {
   await capture('settings-5-recovery');
 
   await app.press('Back to my maps', /^All projects/, 'Options for Line 4 inspection', 'Export');
+  await capture('export-0-project');
   await page.getByRole('radio', { name: /^GPX/ }).click();
   await capture('export-1-gpx');
   await page.getByRole('radio', { name: /^Shapefile/ }).click();

@@ -9,32 +9,36 @@ import { useCallback, useRef, useState, type ComponentRef, type ReactNode } from
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAction } from '../../hooks/use-action.ts';
 import { useAsyncValue } from '../../hooks/use-async-value.ts';
+import { useEntity } from '../../hooks/use-entities.ts';
 import { useProgressTask } from '../../hooks/use-progress-task.tsx';
 import type { ScreenProps } from '../../navigation/routes.ts';
-import { useServices } from '../../services/context.ts';
-import { useAppContext, useToasts } from '../../state/app-context.ts';
-import { formatFileSize } from '../../text/numbers.ts';
+import { useStorage } from '../../state/app-context.ts';
 import { Button } from '../../ui/Button.tsx';
 import { ErrorNotice } from '../../ui/ErrorNotice.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { Page, PAGE_CONTENT_STYLE } from '../../ui/Page.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { SPACE } from '../../ui/tokens.ts';
-import { describeNotice, FORMAT_TEXTS, summarizePlan } from './export-text.ts';
+import { describeNotice, FORMAT_TEXTS, summarizePlan, UNDO_ENDS_TEXT } from './export-text.ts';
 import { FormatPicker } from './FormatPicker.tsx';
 import { ScopePicker } from './ScopePicker.tsx';
+import { useExportDelivery, type ExportDestination } from './use-export-delivery.ts';
 import { useExportSelection } from './use-export-selection.ts';
+import { useSendProject } from './use-send-project.ts';
 
 export function ExportScreen({ route }: ScreenProps<'Export'>): ReactNode {
-  const { storage, diagnostics } = useAppContext();
-  const { sharing } = useServices();
-  const { showToast } = useToasts();
+  const storage = useStorage();
+  const deliverExport = useExportDelivery();
+  const sendProject = useSendProject();
   const runWithProgress = useProgressTask();
   const selectionState = useExportSelection(route.params);
-  const { selection } = selectionState;
+  const { scope, selection } = selectionState;
+  const project = useEntity('projects', selection.projectId);
   const [format, setFormat] = useState<ExportFormat>(
     route.params.trackId === undefined ? 'geopackage' : 'gpx',
   );
+  const isProjectFile =
+    format === 'geopackage' && scope === 'project' && route.params.features === undefined;
 
   const { value: planned, error: planError } = useAsyncValue(
     useCallback(
@@ -45,7 +49,8 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactNode {
   // Nothing can be written until the notices for the current choice are on screen.
   const plan =
     planned?.format === format && planned.selection === selection ? planned.plan : undefined;
-  const summary = plan && summarizePlan(plan, format);
+  const summary =
+    plan && (summarizePlan(plan, format) ?? (isProjectFile ? 'Layers and forms only' : null));
 
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const revealedFormatRef = useRef<ExportFormat | null>(null);
@@ -56,21 +61,16 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactNode {
     revealedFormatRef.current = format;
   }
 
-  const exportFile = useAction(async (destination: 'share' | 'device') => {
+  const exportFile = useAction(async (destination: ExportDestination) => {
+    if (isProjectFile) {
+      await sendProject({ projectId: selection.projectId, isTemplate: false, destination });
+      return;
+    }
     const texts = { title: 'Exporting', subtitle: FORMAT_TEXTS[format].name };
     const file = await runWithProgress(texts, (options) =>
       exportProject(storage, selection, format, options),
     );
-    diagnostics.recordExport({ format, featureCount: file.featureCount });
-    if (destination === 'share') {
-      await sharing.shareFile(file);
-    } else if (await sharing.saveFile(file)) {
-      showToast({
-        tone: 'success',
-        title: 'Saved to your device',
-        detail: `${texts.subtitle} · ${formatFileSize(file.sizeBytes)}`,
-      });
-    }
+    await deliverExport(file, format, destination);
   });
 
   return (
@@ -103,6 +103,14 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactNode {
       <ScrollView ref={scrollRef} contentContainerStyle={PAGE_CONTENT_STYLE}>
         {route.params.features === undefined && <ScopePicker {...selectionState} />}
         <FormatPicker selectedFormat={format} onSelect={setFormat} />
+        {isProjectFile && (
+          <Notice
+            tone="neutral"
+            title="The same file as Send project"
+            detail="It is your backup, and colleagues can merge it. The base map is not in it."
+          />
+        )}
+        {isProjectFile && project?.canUndoMerge && <Notice tone="warning" title={UNDO_ENDS_TEXT} />}
         {plan && plan.notices.length > 0 && (
           <View style={styles.notices} onLayout={revealNotices}>
             {plan.notices.map((notice) => (

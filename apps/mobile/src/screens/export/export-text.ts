@@ -13,6 +13,8 @@ export const FORMAT_TEXTS: Record<ExportFormat, { name: string; purpose: string 
   csv: { name: 'CSV', purpose: 'For spreadsheets' },
 };
 
+export const UNDO_ENDS_TEXT = 'After this, the last merge can’t be undone.';
+
 const MAX_LISTED_NAME_COUNT = 4;
 
 function listNames(names: readonly string[]): string {

@@ -90,10 +90,11 @@ test('shares nothing when the write fails', async () => {
   expect(services.sharing.shareFile).not.toHaveBeenCalled();
 });
 
-test('cannot export an empty project', async () => {
+test('cannot export an empty project as GPX', async () => {
   await openExport(await createPhoneWithProject());
 
-  await screen.findByText('Nothing to export in this format.');
+  await choose('radio', /^GPX/);
 
+  await screen.findByText('Nothing to export in this format.');
   expect(screen.getByRole('button', { name: 'Export and share' })).toBeDisabled();
 });

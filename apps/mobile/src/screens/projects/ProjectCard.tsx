@@ -19,7 +19,6 @@ import { Card } from '../../ui/Card.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { ProgressBar } from '../../ui/ProgressBar.tsx';
-import { Divider } from '../../ui/RowGroup.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { SPACE } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
@@ -113,7 +112,6 @@ export function ProjectCard({ project }: { project: Project }): ReactNode {
           </View>
         </View>
         {statistics.completeCount < statistics.featureCount && <ProjectProgress {...statistics} />}
-        <Divider />
         <SendState project={project} />
       </Touchable>
       <View style={styles.menuButton}>

@@ -12,12 +12,14 @@ import { describeMissingMap } from '../../text/projects.ts';
 import { ConfirmSheet } from '../../ui/ConfirmSheet.tsx';
 import { MenuSheet } from '../../ui/MenuSheet.tsx';
 import { BaseMapSheet } from './BaseMapSheet.tsx';
+import { useTeamworkItems } from './use-teamwork-items.tsx';
 
 export function ProjectOptionsMenu({ project }: { project: Project }): ReactNode {
   const storage = useStorage();
   const navigation = useNavigation();
   const { showSheet } = useSheets();
   const deleteWithUndo = useUndoableDeletion();
+  const teamworkItems = useTeamworkItems(project);
   const projectId = project.id;
 
   function confirmDeletion(): void {
@@ -52,6 +54,7 @@ export function ProjectOptionsMenu({ project }: { project: Project }): ReactNode
           detail: describeMissingMap(project),
           onPress: () => showSheet(<BaseMapSheet project={project} />),
         },
+        ...teamworkItems,
         {
           icon: Share,
           label: 'Export',

@@ -13,11 +13,13 @@ import { describeMissingMap } from '../../../text/projects.ts';
 import { MenuSheet } from '../../../ui/MenuSheet.tsx';
 import { useDataImport } from '../../import/use-data-import.ts';
 import { BaseMapSheet } from '../../projects/BaseMapSheet.tsx';
+import { useTeamworkItems } from '../../projects/use-teamwork-items.tsx';
 
 export function ProjectMenu({ project }: { project: Project }): ReactNode {
   const navigation = useNavigation();
   const { showSheet } = useSheets();
   const { pickData } = useDataImport();
+  const teamworkItems = useTeamworkItems(project);
   const projectId = project.id;
   return (
     <MenuSheet
@@ -34,6 +36,7 @@ export function ProjectMenu({ project }: { project: Project }): ReactNode {
           label: 'Tracks',
           onPress: () => navigation.navigate('Tracks', { projectId }),
         },
+        ...teamworkItems,
         {
           icon: Share,
           label: 'Export',
