@@ -47,6 +47,11 @@ test('damaged data with a snapshot', async ({ page, app, device, capture }) => {
   await app.press('Restore');
   await expect(app.getText('Your device is full.')).toBeVisible();
   await capture('recovery-5-full');
+  await page.setViewportSize({ width: 320, height: 568 });
+  await capture('cramped-1-small');
+  await page.setViewportSize({ width: 844, height: 390 });
+  await capture('cramped-2-landscape');
+  await page.setViewportSize({ width: 390, height: 844 });
 
   await device.setState({ areWritesFailing: false });
   await app.press('Restore');
@@ -73,10 +78,10 @@ test('unopened data without a snapshot', async ({ page, app, device, capture }) 
   await capture('unopened-2-share');
 
   await device.openApp();
-  await app.press('Start again…');
-  await capture('unopened-3-start-again');
+  await app.press('Start empty…');
+  await capture('unopened-3-start-empty');
 
-  await app.press('Start again');
+  await app.press('Start empty');
   await expect(app.getText('Ready for new projects')).toBeVisible();
   await page.evaluate(async () => {
     const { database } = await window.previewControl.services.getStorage();

@@ -2,6 +2,7 @@ import { removeOldExports } from '../import-export/export-file.ts';
 import { removeUnfinishedImports } from '../import-export/import-dataset.ts';
 import { removeOrphanMapFiles } from '../map-catalog/delete-map.ts';
 import { lockAllMaps } from '../map-catalog/unlock-map.ts';
+import { removeFinishedMerges } from '../merge/discard-merge.ts';
 import { deleteOrphanFiles } from '../storage/attachment-files.ts';
 import type { Storage } from '../storage/context.ts';
 import { isDamaged } from '../storage/damage.ts';
@@ -14,6 +15,7 @@ const CACHE_TASKS: readonly CleanupTask[] = [lockAllMaps, removeOldExports];
 const DOCUMENT_TASKS: readonly CleanupTask[] = [
   purgeExpiredItems,
   removeUnfinishedImports,
+  removeFinishedMerges,
   deleteOrphanFiles,
   removeOrphanMapFiles,
 ];

@@ -17,6 +17,7 @@ import {
   getDatabasePath,
 } from '../../testing/damage.ts';
 import { createMbtilesFile, readCatalog } from '../../testing/map-import.ts';
+import { createTeam, setValue } from '../../testing/merge.ts';
 import { discardDraft } from '../collection/drafts.ts';
 import { deleteMap } from '../map-catalog/delete-map.ts';
 import { importMap } from '../map-catalog/import-map.ts';
@@ -40,10 +41,10 @@ import { prepareRestore } from './restore-snapshot.ts';
 const DAMAGE_FAILURE = { failure: { code: 'databaseDamaged' } };
 
 /** Destroys the database, restores the newest snapshot if there is one, and launches again. */
-async function destroyAndRestore({ platform, storage }) {
+async function destroyAndRestore({ storage }) {
   await destroyDatabase(storage);
-  await prepareRestore(platform, await findUsableSnapshot(platform));
-  const restored = await openStorage(platform);
+  await prepareRestore(storage, await findUsableSnapshot(storage));
+  const restored = await openStorage(storage);
   await runLaunchCleanup(restored);
   return restored;
 }
@@ -187,6 +188,17 @@ describe('a restore', () => {
 
     await unlockMap(storage, map.id, 'long password');
     expect(getMap(storage, map.id)).toMatchObject({ isProtected: true, bounds: map.bounds });
+  });
+
+  test('does not offer to undo a merge', async () => {
+    const { lead, colleague, projectId, poleId, height, mergeAtLead } = await createTeam();
+    await setValue(colleague, poleId, height, 12);
+    await mergeAtLead();
+    await takeDailySnapshot(lead);
+
+    const storage = await destroyAndRestore({ storage: lead });
+
+    expect(getEntity(storage.store, 'projects', projectId).canUndoMerge).toBe(false);
   });
 
   test('does not undo opting out of diagnostics', async () => {

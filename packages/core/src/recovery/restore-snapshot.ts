@@ -16,7 +16,11 @@ import { reconcileMaps } from './reconcile-maps.ts';
 async function reconcileWithDevice(storage: Storage): Promise<void> {
   await detachMissingFiles(storage);
   await reconcileMaps(storage);
-  await storage.database.write(deletePendingCapture);
+  await storage.database.write(async (transaction) => {
+    await deletePendingCapture(transaction);
+    // Undoing could bring back rows whose files are gone, and the merge may have been sent since.
+    await transaction.execute('UPDATE projects SET undoable_merge_key = NULL');
+  });
   // The user may have opted out after the snapshot.
   await updateSettings(storage, { diagnosticsEnabled: false });
   await clearDiagnostics(storage);

@@ -18,7 +18,7 @@ import { queryOne } from './sql.ts';
 /** Relative to the document directory. */
 export const SNAPSHOT_DIRECTORY = 'snapshots';
 
-export const SNAPSHOT_INTERVAL_MS = 24 * 60 * 60 * 1000;
+const SNAPSHOT_INTERVAL_MS = 24 * 60 * 60 * 1000;
 
 /** `<sequence number>-<timeMs>.sqlite`. The number orders them, since the clock can move back. */
 const SNAPSHOT_PATH_PATTERN = /\/(\d+)-(\d+)\.sqlite$/;

@@ -2,6 +2,7 @@ import type { Operation } from '../operation.ts';
 import { ATTACHING } from './attaching.ts';
 import { IMPORTING_MAP } from './importing-map.ts';
 import { IMPORTING } from './importing.ts';
+import { MERGING } from './merging.ts';
 import { MIGRATING } from './migrating.ts';
 import { RECORDING } from './recording.ts';
 import { RESTORING } from './restoring.ts';
@@ -13,6 +14,7 @@ export const OPERATIONS: readonly Operation[] = [
   RECORDING,
   IMPORTING,
   IMPORTING_MAP,
+  MERGING,
   MIGRATING,
   RESTORING,
 ];

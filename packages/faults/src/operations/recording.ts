@@ -1,4 +1,3 @@
-import type { Fix } from '@offline-mapper/core/model/fix.ts';
 import {
   pauseTrack,
   recordFixes,
@@ -8,22 +7,16 @@ import {
 } from '@offline-mapper/core/tracking/track-recorder.ts';
 import type { Device } from '../device.ts';
 import type { Operation, Step } from '../operation.ts';
-import { createFix, createSurvey, openSurvey } from './survey.ts';
-
-/** With fixes 11 m apart, each one becomes a point under the default settings. */
-const FIX_INTERVAL_MS = 3000;
+import { createFixes, createSurvey, openSurvey } from './survey.ts';
 
 /** The system delivers a batch once. A retry is the next delivery, here an empty one. */
 function createBatchStep(device: Device, firstIndex: number, fixCount: number): Step {
-  let index = firstIndex;
+  let isDelivered = false;
   return {
     name: `record ${fixCount} fixes`,
     async run() {
-      const fixes: Fix[] = [];
-      for (; index < firstIndex + fixCount; index++) {
-        device.advanceClock(FIX_INTERVAL_MS);
-        fixes.push(createFix(device, index));
-      }
+      const fixes = isDelivered ? [] : createFixes(device, firstIndex, fixCount);
+      isDelivered = true;
       await recordFixes(await device.getStorage(), fixes);
     },
   };

@@ -10,6 +10,9 @@ import { createProject } from '@offline-mapper/core/storage/projects.ts';
 import type { Storage } from '@offline-mapper/core/storage/storage.ts';
 import type { Device } from '../device.ts';
 
+/** With fixes 11 m apart, each one becomes a point under the default settings. */
+const FIX_INTERVAL_MS = 3000;
+
 export interface Survey {
   storage: Storage;
   projectId: string;
@@ -29,6 +32,14 @@ export function createFix(device: Device, index: number): Fix {
     courseDeg: null,
     timestampMs: device.platform.clock.now(),
   };
+}
+
+/** Returns the fixes of a walk to the north, and advances the clock to the last. */
+export function createFixes(device: Device, firstIndex: number, count: number): Fix[] {
+  return Array.from({ length: count }, (_, offset) => {
+    device.advanceClock(FIX_INTERVAL_MS);
+    return createFix(device, firstIndex + offset);
+  });
 }
 
 /** Creates a project with one point layer. */

@@ -4,7 +4,7 @@ import { useServices } from '../../services/context.ts';
 import { useAppContext } from '../../state/app-context.ts';
 
 /** Leaves the disk to the first screens and the first map tiles. */
-export const SNAPSHOT_DELAY_MS = 15_000;
+const SNAPSHOT_DELAY_MS = 15_000;
 
 /** Takes a snapshot, if one is due, shortly after the launch and each return to the foreground. */
 export function useDailySnapshot(): void {

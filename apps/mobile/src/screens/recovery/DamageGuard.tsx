@@ -10,8 +10,9 @@ import {
   type ReactNode,
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { useBackButton } from '../../hooks/use-back-button.ts';
-import { useStorage } from '../../state/app-context.ts';
+import { useAppContext, useStorage } from '../../state/app-context.ts';
 import type { ToastContent } from '../../state/toast-store.ts';
 import { Card } from '../../ui/Card.tsx';
 import { IconDisc } from '../../ui/IconDisc.tsx';
@@ -26,15 +27,23 @@ interface DamageGuardProps {
 /** Shows the recovery screen again. Null while no damage has been found. */
 const ShowRecoveryContext = createContext<(() => void) | null>(null);
 
+function BackButtonHandler({ onPress }: { onPress: () => void }): null {
+  useBackButton(onPress);
+  return null;
+}
+
 function DamageOverlay({
   onRestored,
   onDecline,
 }: Pick<DamageGuardProps, 'onRestored'> & { onDecline: () => void }): ReactNode {
-  useBackButton(onDecline);
+  const { storage, sheetStore } = useAppContext();
+  const sheetId = useStore(sheetStore, ({ sheet }) => sheet?.id);
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <View style={StyleSheet.absoluteFill}>
-      <DamagedDataScreen storage={useStorage()} onRestored={onRestored} onDecline={onDecline} />
+      {/* The newest handler wins, and the failed write opens its sheet after this screen. */}
+      <BackButtonHandler key={sheetId} onPress={onDecline} />
+      <DamagedDataScreen storage={storage} onRestored={onRestored} onDecline={onDecline} />
     </View>
   );
 }
@@ -70,7 +79,7 @@ export function DamageRow(): ReactNode {
       <LinkRow
         leading={<IconDisc icon={DatabaseX} color="danger" background="dangerSurface" />}
         title="Some data is damaged"
-        subtitle="Restore a safety copy or share the file"
+        subtitle="See how to get it back"
         onPress={showRecovery}
       />
     </Card>

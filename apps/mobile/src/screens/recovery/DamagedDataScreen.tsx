@@ -2,6 +2,7 @@ import { exportDatabaseFiles } from '@offline-mapper/core/recovery/export-damage
 import { prepareRestore } from '@offline-mapper/core/recovery/restore-snapshot.ts';
 import { findUsableSnapshot, type Snapshot } from '@offline-mapper/core/storage/snapshots.ts';
 import { closeStorage, type Storage } from '@offline-mapper/core/storage/storage.ts';
+import { getActiveTrack } from '@offline-mapper/core/storage/tracks.ts';
 import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import DatabaseX from 'lucide-react-native/icons/database-x';
 import Share2 from 'lucide-react-native/icons/share-2';
@@ -38,7 +39,7 @@ const UNOPENED_TEXTS = {
 
 const OPEN_TEXTS = {
   title: 'Some of your data is damaged.',
-  message: 'Nothing has been erased. To export what still opens first, choose Not now.',
+  message: 'Nothing has been erased. Choose Not now to export what still opens.',
   declineLabel: 'Not now',
 };
 
@@ -95,6 +96,7 @@ export function DamagedDataScreen({
     return (
       <RestoreConfirmation
         snapshot={snapshot}
+        hasActiveTrack={storage !== null && Boolean(getActiveTrack(storage))}
         isRestoring={runningTask === 'restore'}
         error={error}
         onConfirm={() => runTask('restore', () => restoreSnapshot(snapshot))}
@@ -113,9 +115,13 @@ export function DamagedDataScreen({
       error={error ?? searchError}
       buttons={
         <ButtonRow>
-          <Button label={declineLabel} onPress={onDecline} />
           <Button
-            label={snapshot === null ? 'Start again…' : 'Restore safety copy…'}
+            label={declineLabel}
+            variant={snapshot === null ? 'primary' : 'secondary'}
+            onPress={onDecline}
+          />
+          <Button
+            label={snapshot === null ? 'Start empty…' : 'Restore safety copy…'}
             variant={snapshot === null ? 'secondary' : 'primary'}
             isDisabled={snapshot === undefined || runningTask !== null}
             onPress={() => setIsConfirming(true)}
@@ -131,7 +137,7 @@ export function DamagedDataScreen({
         <LinkRow
           leading={<IconDisc icon={Share2} />}
           title="Share the damaged file"
-          subtitle="A specialist may be able to repair it."
+          subtitle="An expert may be able to fix it."
           onPress={() => runTask('share', shareDamagedFile)}
         />
       )}

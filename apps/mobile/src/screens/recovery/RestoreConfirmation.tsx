@@ -7,7 +7,6 @@ import type { ReactNode } from 'react';
 import { useBackButton } from '../../hooks/use-back-button.ts';
 import { formatDateTime } from '../../text/dates.ts';
 import { Button } from '../../ui/Button.tsx';
-import { ButtonRow } from '../../ui/ButtonRow.tsx';
 import { IconDisc } from '../../ui/IconDisc.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { RecoveryPage } from './RecoveryPage.tsx';
@@ -15,6 +14,7 @@ import { RecoveryPage } from './RecoveryPage.tsx';
 interface RestoreConfirmationProps {
   /** Null to start without projects. */
   snapshot: Snapshot | null;
+  hasActiveTrack: boolean;
   isRestoring: boolean;
   error: unknown;
   onConfirm: () => void;
@@ -29,9 +29,9 @@ function describeRestore(
       title: 'Start without your projects?',
       message: 'The app opens again, ready for new work.',
       lossTitle: 'Your projects won’t show',
-      lossDetail: 'You can import any that you exported or sent.',
+      lossDetail: 'Import those that you exported or sent earlier.',
       files: 'your photos',
-      action: 'Start again',
+      action: 'Start empty',
     };
   }
   return {
@@ -39,7 +39,7 @@ function describeRestore(
     message: `Your projects go back to ${formatDateTime(snapshot.timeMs)}.`,
     lossTitle: 'Later work won’t show',
     lossDetail: 'Features, tracks and edits since then aren’t in the copy.',
-    files: 'the photos taken since',
+    files: 'later photos',
     action: 'Restore',
   };
 }
@@ -47,6 +47,7 @@ function describeRestore(
 /** Says what a restore keeps and what it leaves out, before anything changes. */
 export function RestoreConfirmation({
   snapshot,
+  hasActiveTrack,
   isRestoring,
   error,
   onConfirm,
@@ -60,13 +61,14 @@ export function RestoreConfirmation({
     <RecoveryPage
       icon={DatabaseBackup}
       title={title}
-      message={message}
+      message={hasActiveTrack ? `${message} Your track stops recording.` : message}
       error={error}
       buttons={
-        <ButtonRow>
-          <Button label="Cancel" isDisabled={isRestoring} onPress={onCancel} />
+        // Cancel lies where the button that led here was, so a double tap restores nothing.
+        <>
           <Button label={action} variant="primary" isBusy={isRestoring} onPress={onConfirm} />
-        </ButtonRow>
+          <Button label="Cancel" isDisabled={isRestoring} onPress={onCancel} />
+        </>
       }
     >
       <ListRow

@@ -1,7 +1,7 @@
 import { listSnapshots, takeDailySnapshot } from '@offline-mapper/core/storage/snapshots.ts';
 import { damageTable, destroyDatabase } from '@offline-mapper/core/testing/damage.ts';
 import { queryRows } from '@offline-mapper/core/testing/storage.ts';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, renderHook, screen, waitFor } from '@testing-library/react-native';
 import {
   createPhoneWithProject,
   emitFix,
@@ -9,7 +9,9 @@ import {
   openProject,
   press,
 } from '../../../testing/render-app.tsx';
-import { SNAPSHOT_DELAY_MS } from '../launch/use-daily-snapshot.ts';
+import { ServicesContext } from '../../services/context.ts';
+import { AppContext } from '../../state/app-context.ts';
+import { useDailySnapshot } from '../launch/use-daily-snapshot.ts';
 
 async function launchWithDestroyedDatabase({ hasSnapshot = true } = {}) {
   const phone = await createPhoneWithProject();
@@ -37,16 +39,20 @@ async function restoreSnapshot() {
   await screen.findByText('Safety copy restored');
 }
 
-test('takes a snapshot a while after the launch', async () => {
-  const phone = await createPhoneWithProject();
-  const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
-  await launchApp(phone);
-  const [onTimeout] = setTimeoutSpy.mock.calls.find(([, delayMs]) => delayMs === SNAPSHOT_DELAY_MS);
-  setTimeoutSpy.mockRestore();
+test('takes a snapshot 15 s after the launch', async () => {
+  const { services, storage } = await createPhoneWithProject();
+  const wrapper = ({ children }) => (
+    <ServicesContext value={services}>
+      <AppContext value={{ storage }}>{children}</AppContext>
+    </ServicesContext>
+  );
+  jest.useFakeTimers();
+  await renderHook(useDailySnapshot, { wrapper });
 
-  onTimeout();
+  jest.advanceTimersByTime(15_000);
+  jest.useRealTimers();
 
-  await waitFor(async () => expect(await listSnapshots(phone.platform)).toHaveLength(1));
+  await waitFor(async () => expect(await listSnapshots(storage)).toHaveLength(1));
 });
 
 test('asks for an update when a newer version wrote the database', async () => {
@@ -90,7 +96,7 @@ describe('a database that cannot be opened', () => {
   test('leaves a way to go on without a snapshot', async () => {
     await launchWithDestroyedDatabase({ hasSnapshot: false });
 
-    await press('Start again…', 'Start again');
+    await press('Start empty…', 'Start empty');
 
     expect(await screen.findByText('Ready for new projects')).toBeOnTheScreen();
   });

@@ -1,3 +1,5 @@
+import { LOW_SPACE_BYTES } from '@offline-mapper/core/io/free-space.ts';
+import { getFailure } from '@offline-mapper/core/model/errors.ts';
 import { LAYER_COLORS } from '@offline-mapper/core/model/layer.ts';
 import { measureStorageUsage, type StorageUsage } from '@offline-mapper/core/storage/usage.ts';
 import { useCallback, useState, type ReactNode } from 'react';
@@ -14,6 +16,15 @@ import { useColors } from '../../ui/theme.ts';
 import { RADIUS, SPACE } from '../../ui/tokens.ts';
 import { DamageRow } from '../recovery/DamageGuard.tsx';
 import { QuarantineRows } from '../recovery/QuarantineRows.tsx';
+
+function describeSnapshots({ snapshotTimeMs, freeBytes, databaseBytes }: StorageUsage): string {
+  const status =
+    snapshotTimeMs === null
+      ? 'A safety copy of your projects is made each day that they change.'
+      : `Latest safety copy: ${formatDateTime(snapshotTimeMs)}.`;
+  const isLow = freeBytes - databaseBytes < LOW_SPACE_BYTES;
+  return isLow ? `${status} Free up some space for the next one.` : status;
+}
 
 function UsageChart({ usage }: { usage: StorageUsage }): ReactNode {
   const parts: { label: string; sizeBytes: number; color: string }[] = [
@@ -56,9 +67,7 @@ function UsageChart({ usage }: { usage: StorageUsage }): ReactNode {
         </View>
       ))}
       <Text variant="caption" color="textSecondary">
-        {usage.snapshotTimeMs === null
-          ? 'A safety copy of your projects is made on this device each day that they change.'
-          : `The latest safety copy of your projects is from ${formatDateTime(usage.snapshotTimeMs)}.`}
+        {describeSnapshots(usage)}
       </Text>
     </Card>
   );
@@ -70,6 +79,8 @@ function MeasuredUsage({ onChange }: { onChange: () => void }): ReactNode {
   const { value: usage, error } = useAsyncValue(
     useCallback(() => measureStorageUsage(storage), [storage]),
   );
+  // `DamageRow` explains this one.
+  if (getFailure(error)?.code === 'databaseDamaged') return null;
   if (error !== null) return <ErrorNotice error={error} />;
   if (usage === undefined)
     return <ActivityIndicator aria-label="Measuring storage" color={colors.text} />;
