@@ -15,6 +15,8 @@ import { LayerSummaryScreen } from '../screens/layer-summary/LayerSummaryScreen.
 import { LayerScreen } from '../screens/layer/LayerScreen.tsx';
 import { NewLayerScreen } from '../screens/layer/NewLayerScreen.tsx';
 import { MapScreen } from '../screens/map/MapScreen.tsx';
+import { MergeChangesScreen } from '../screens/merge/MergeChangesScreen.tsx';
+import { MergeMapScreen } from '../screens/merge/MergeMapScreen.tsx';
 import { EditProjectScreen } from '../screens/projects/EditProjectScreen.tsx';
 import { NewProjectScreen } from '../screens/projects/NewProjectScreen.tsx';
 import { ProjectsScreen } from '../screens/projects/ProjectsScreen.tsx';
@@ -69,6 +71,8 @@ export function Navigator(): ReactNode {
             <Stack.Screen name="Features" component={FeaturesScreen} />
             <Stack.Screen name="LayerSummary" component={LayerSummaryScreen} />
             <Stack.Screen name="Import" component={ImportScreen} options={FORM_OPTIONS} />
+            <Stack.Screen name="MergeChanges" component={MergeChangesScreen} />
+            <Stack.Screen name="MergeMap" component={MergeMapScreen} options={MAP_OPTIONS} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="About" component={AboutScreen} />
             <Stack.Screen name="Licenses" component={LicensesScreen} />

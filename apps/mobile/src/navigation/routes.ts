@@ -1,6 +1,12 @@
 import type { FeatureQuery } from '@offline-mapper/core/analysis/feature-query.ts';
 import type { ExternalFile } from '@offline-mapper/core/io/file-system.ts';
 import type { AttachmentContent } from '@offline-mapper/core/model/attachment.ts';
+import type {
+  ChangeType,
+  MergeChange,
+  MergeConflict,
+  MergeReview,
+} from '@offline-mapper/core/model/merge.ts';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 // A type alias, because React Navigation needs an implicit index signature.
@@ -23,6 +29,10 @@ export type RouteParams = {
   LayerSummary: { layerId: string };
   /** Without `projectId` the user chooses a project, or starts one on `mapId`. */
   Import: { file: ExternalFile; projectId?: string; mapId?: string };
+  /** Above the Import screen, which owns the staged merge. */
+  MergeChanges: { review: MergeReview; type: ChangeType };
+  /** Shows one change, both sides of one geometry conflict, or without either the whole merge. */
+  MergeMap: { review: MergeReview; change?: MergeChange; conflict?: MergeConflict };
   Settings: undefined;
   About: undefined;
   Licenses: undefined;

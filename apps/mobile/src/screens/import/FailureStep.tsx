@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { Message } from '../../text/errors.ts';
 import { Button } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
+import { PlainDataButton } from '../merge/PlainDataButton.tsx';
 import { ImportPage } from './ImportPage.tsx';
 
 interface FailureStepProps {
@@ -12,6 +13,8 @@ interface FailureStepProps {
   /** Null when reading the same file again cannot help. */
   onRetry: (() => void) | null;
   onPickFile: () => void;
+  /** For a project file that cannot be merged, but whose layers can be read. */
+  onImportAsData?: () => void;
 }
 
 export function FailureStep({
@@ -20,6 +23,7 @@ export function FailureStep({
   onBack,
   onRetry,
   onPickFile,
+  onImportAsData,
 }: FailureStepProps): ReactNode {
   return (
     <ImportPage
@@ -32,6 +36,7 @@ export function FailureStep({
             <Button label="Choose a file" variant="primary" onPress={onPickFile} />
           )}
           {hasAnswers && <Button label="Change my answer" onPress={onBack} />}
+          {onImportAsData && <PlainDataButton onPress={onImportAsData} />}
         </>
       }
     >

@@ -7,7 +7,11 @@ import { ProgressBar } from '../../ui/ProgressBar.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { ImportPage } from './ImportPage.tsx';
 
-const TITLES = { copying: 'Copying the file', reading: 'Reading the file' };
+const TITLES = {
+  copying: 'Copying the file',
+  reading: 'Reading the file',
+  comparing: 'Comparing with your project',
+};
 
 interface ProgressStepProps {
   fileName: string;

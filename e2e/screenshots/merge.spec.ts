@@ -1,0 +1,171 @@
+import { createLayer } from '@offline-mapper/core/storage/layer-edits.ts';
+import { createExternalFile } from '@offline-mapper/core/testing/mbtiles.ts';
+import { createNodePlatform } from '@offline-mapper/node-adapters/platform.ts';
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { DatabaseSync } from 'node:sqlite';
+import {
+  addPoint,
+  deleteFeature,
+  findLayer,
+  openColleagueStorage,
+  readFeatures,
+  createProjectFile,
+  setGeometry,
+  setValues,
+} from '../../apps/mobile/testing/project-files.ts';
+import { captureScreen } from '../support/capture.ts';
+import { expect, test } from '../support/fixtures.ts';
+
+const WELLS = { name: 'Wells', geometryType: 'point', color: '#1C8FE0', fields: [] };
+
+/** Sends the sample project, and returns a function that opens it on another device, in Node. */
+async function shareSampleProject(app, system) {
+  await app.startSampleProject();
+  await app.press('Project menu', /^Send project/, 'Send');
+  const { name, bytes } = await system.receiveSharedFile();
+  const path = test.info().outputPath(name);
+  writeFileSync(path, bytes);
+  return (authorName) => {
+    const directory = test.info().outputPath(authorName);
+    mkdirSync(directory);
+    return openColleagueStorage(
+      createNodePlatform(directory),
+      createExternalFile(path),
+      authorName,
+    );
+  };
+}
+
+async function sendPath(storage) {
+  return (await createProjectFile(storage)).uri;
+}
+
+/** Moves one corner of the first polygon east. */
+async function reshapePolygon(storage, cornerIndex, offsetDeg) {
+  const features = Object.entries(await readFeatures(storage));
+  const [title, { geometry }] = features.find(([, { layer }]) => layer.name === 'Fields');
+  geometry.coordinates[0][cornerIndex][0] += offsetDeg;
+  await setGeometry(storage, title, geometry);
+}
+
+async function inspectPoles(storage) {
+  for (const number of [14, 15, 16, 17])
+    await setValues(storage, `Pole ${number}`, { Condition: 'Good', 'Height, m': 11.5 });
+  const [longitude, latitude] = (await readFeatures(storage))['Pole 16'].geometry.coordinates;
+  for (const index of [1, 2]) {
+    const position = [longitude + index * 0.0004, latitude - index * 0.0005];
+    await addPoint(storage, 'Poles', { 'Pole number': `Pole 16-${index}` }, position);
+  }
+  await deleteFeature(storage, 'Pole 20');
+}
+
+test('review', async ({ page, app, device, system, map, capture }) => {
+  const openDevice = await shareSampleProject(app, system);
+  const [crewA, crewB] = [await openDevice('Crew A'), await openDevice('Crew B')];
+  await setValues(crewA, 'Pole 18', { Condition: 'Leaning' });
+  await setValues(crewA, 'Pole 19', { 'Height, m': 11.5 });
+  await setValues(crewB, 'Pole 18', { Condition: 'Broken' });
+  await setValues(crewB, 'Pole 19', { 'Height, m': 12 });
+  await inspectPoles(crewB);
+
+  await system.openWith(await sendPath(crewA));
+  await expect(app.getButton('Review changes')).toBeVisible();
+  await capture('merge-1-choice');
+  await app.press('Review changes');
+  await expect(app.getText(/^No conflicts/)).toBeVisible();
+  await capture('merge-2-no-conflicts');
+  await app.press(/^Merge \d/);
+  await expect(app.getText('Changes merged')).toBeVisible();
+
+  await system.openWith(await sendPath(crewB));
+  await app.press('Review changes');
+  await expect(page.getByRole('radio', { name: 'Crew B: Broken' })).toBeVisible();
+  await capture('merge-3-undecided');
+  await page.getByRole('radio', { name: 'Crew B: Broken' }).click();
+  await page.getByRole('radio', { name: 'Mine: 11.5' }).click();
+  await expect(app.getButton(/^Merge \d/)).toBeEnabled();
+  await capture('merge-4-decided');
+  await app.press('Show on the map');
+  await map.waitUntilIdle();
+  await capture('merge-5-map');
+  await app.press('Back', '4 Updated');
+  await expect(app.getText('Pole 14')).toBeVisible();
+  await capture('merge-6-list');
+  await app.press(/^Pole 14/);
+  await map.waitUntilIdle();
+  await capture('merge-7-change');
+
+  await app.press('Back', 'Back', 'Close');
+  await capture('mergestate-1-leave');
+  await app.press('Keep reviewing');
+  await device.setState({ areWritesFailing: true });
+  await app.press(/^Merge \d/);
+  await expect(app.getText('Your device is full.')).toBeVisible();
+  await capture('mergestate-2-failed');
+  await device.setState({ areWritesFailing: false });
+  await app.press('Try again');
+  await expect(app.getText('Changes merged')).toBeVisible();
+  await capture('merge-8-merged');
+
+  await system.openWith(await sendPath(crewB));
+  await app.press('Review changes');
+  await expect(app.getText('Nothing new')).toBeVisible();
+  await capture('mergestate-3-nothing-new');
+});
+
+test('conflicts and warnings', async ({ page, app, system, map, capture }) => {
+  const openDevice = await shareSampleProject(app, system);
+  const crewA = await openDevice('Crew A');
+  const crewB = await openDevice('Northern district maintenance crew');
+  await reshapePolygon(crewA, 1, 0.0003);
+  await reshapePolygon(crewB, 2, -0.0003);
+  await setValues(crewA, 'Pole 20', { Condition: 'Leaning' });
+  await inspectPoles(crewB);
+  for (const crew of [crewA, crewB])
+    await createLayer(crew, findLayer(crew, 'Poles').projectId, WELLS);
+  const editedPath = await sendPath(crewB);
+  const database = new DatabaseSync(editedPath);
+  database.exec('DELETE FROM Poles WHERE fid = 1');
+  database.close();
+
+  await system.openWith(await sendPath(crewA));
+  await app.press('Review changes', /^Merge \d/);
+  await expect(app.getText('Changes merged')).toBeVisible();
+  await system.openWith(editedPath);
+  await app.press('Review changes');
+  await expect(app.getText('Edited in another program')).toBeVisible();
+  await capture('mergestate-4-warnings');
+  await app.press(/left to decide$/);
+  await expect(page.getByRole('radio').last()).toBeInViewport();
+  await capture('mergestate-5-conflicts');
+  await app.press(/^Compare both shapes/);
+  await map.waitUntilIdle();
+  await capture('mergestate-6-shapes');
+  await app.press('Back');
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.getText(/^Line 4 inspection, from/).scrollIntoViewIfNeeded();
+  await capture('mergestate-7-narrow');
+  await page.setViewportSize({ width: 844, height: 390 });
+  await capture('mergestate-8-landscape');
+});
+
+test('new project', async ({ page, app, system, capture, secondPhone }) => {
+  const crewA = await (await shareSampleProject(app, system))('Crew A');
+  await system.openWith(await sendPath(crewA));
+  await page.getByRole('radio', { name: /^Make a separate copy/ }).click();
+  await app.press('Continue');
+  await expect(app.getButton('Create separate copy')).toBeVisible();
+  await capture('mergenew-1-copy');
+  await app.press(/^Line 4 inspection, from/);
+  await capture('mergenew-2-contents');
+
+  const template = await createProjectFile(crewA, { isTemplate: true });
+  await secondPhone.device.openApp();
+  await secondPhone.system.openWith(await sendPath(crewA));
+  await expect(secondPhone.app.getButton('Import project')).toBeVisible();
+  await captureScreen(secondPhone.page, 'mergenew-3-missing-map');
+  await secondPhone.app.press('Close');
+  await secondPhone.system.openWith(template.uri);
+  await expect(secondPhone.app.getText(/^Template, sent/)).toBeVisible();
+  await captureScreen(secondPhone.page, 'mergenew-4-template');
+});
