@@ -53,18 +53,21 @@ export async function decodeVideo<Result>(
   file: Blob,
   readVideo: (video: HTMLVideoElement) => Result,
 ): Promise<Awaited<Result>> {
-  const video = document.createElement('video');
+  // Playing in a loop, because the callback can miss the single frame of a paused video.
+  const video = Object.assign(document.createElement('video'), { muted: true, loop: true });
   try {
     await new Promise((resolve, reject) => {
       video.requestVideoFrameCallback(resolve);
       video.onloadeddata = () => {
         if (video.videoWidth === 0) reject(new Error('Cannot decode video: it has no frames'));
+        else video.play().catch(reject);
       };
       video.onerror = () => reject(new Error(`Cannot decode video: ${video.error?.message}`));
       video.src = URL.createObjectURL(file);
     });
     return await readVideo(video);
   } finally {
+    video.pause();
     URL.revokeObjectURL(video.src);
   }
 }
