@@ -146,8 +146,8 @@ export async function writeGeoPackage(dataset: Dataset, output: Output): Promise
   }));
   const sql = await output.platform.sqlite.open(output.path);
   try {
-    // The file is discarded on failure, so it needs no journal. Its connection is private.
-    await sql.execute(`PRAGMA journal_mode = OFF; BEGIN; ${CORE_TABLES}`);
+    // The file is discarded on failure, so it needs no journal or sync. Its connection is private.
+    await sql.execute(`PRAGMA journal_mode = OFF; PRAGMA synchronous = OFF; BEGIN; ${CORE_TABLES}`);
     const writeAttachments = createAttachmentWriter(sql, allocateTableName);
     for (const { layer, name } of tables) {
       await createFeatureTable(sql, name, layer);

@@ -1,6 +1,7 @@
 import type { FileSystem } from '../../io/file-system.ts';
 import type { Dataset, DataTrack } from '../dataset.ts';
 import { concatenateBytes, readChunks, type Output } from '../output.ts';
+import { ByteCursor } from '../reading/bytes.ts';
 import { hasAltitude } from '../shapes.ts';
 import { writeZip, type ZipEntry } from '../zip-writer.ts';
 import { formatDbfRecords, toDbfCells } from './dbf-records.ts';
@@ -71,7 +72,10 @@ async function* encodeDbf(
   const { fileSystem, clock } = output.platform;
   const textDecoder = new TextDecoder();
   yield encodeDbfHeader(columns, shapeEncoder.recordCount, new Date(clock.now()));
-  const reader = await fileSystem.openReader(getSpoolPath(output, 'cells'));
+  const reader = new ByteCursor({
+    sizeBytes: batchSizesBytes.reduce((total, sizeBytes) => total + sizeBytes, 0),
+    readChunks: () => readChunks(fileSystem, getSpoolPath(output, 'cells')),
+  });
   try {
     for (const sizeBytes of batchSizesBytes) {
       const cells = JSON.parse(textDecoder.decode(await reader.read(sizeBytes)));
