@@ -1,4 +1,5 @@
 import { createTestStorage } from '../../testing/storage.ts';
+import { getFailure } from '../model/errors.ts';
 
 async function createTestDatabase() {
   const { platform, storage } = await createTestStorage();
@@ -55,4 +56,15 @@ test('accepts a write after a failed commit', async () => {
   await database.write(insertNote);
 
   expect(await database.read(selectNotes)).toEqual([{ text: 'a' }]);
+});
+
+test("recognizes SQLite's own report of a full database", async () => {
+  const { database } = await createTestDatabase();
+  await database.read((sql) => sql.execute('PRAGMA max_page_count = 1'));
+
+  const error = await database
+    .write((transaction) => transaction.execute('INSERT INTO notes VALUES (zeroblob(100000))'))
+    .catch((error) => error);
+
+  expect(getFailure(error)).toEqual({ code: 'storageFull' });
 });
