@@ -20,6 +20,8 @@ export interface PreviewControl {
   getCamera(): Camera;
   jumpCamera(camera: Camera): void;
   getGroups(): readonly MapLayerGroup[];
+  /** Whether the map shows a feature of the group. */
+  isGroupDrawn(groupId: string): boolean;
   /** Returns page coordinates. */
   projectPosition(position: Position): ScreenPoint;
   /** Resolves once the disk and every visible map have had nothing to do for a moment. */
@@ -49,6 +51,10 @@ export function createPreviewControl(services: FakeServices, disk: Disk): Previe
     getCamera: () => getTopMap().getCamera(),
     jumpCamera: (camera) => getTopMap().jumpAsGesture(camera),
     getGroups: () => getTopMap().props.groups,
+    isGroupDrawn: (groupId) =>
+      getTopMap()
+        .map.queryRenderedFeatures()
+        .some(({ source }) => source === groupId),
     projectPosition([longitude, latitude]) {
       const { map } = getTopMap();
       const { left, top } = map.getContainer().getBoundingClientRect();
