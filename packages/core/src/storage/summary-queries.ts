@@ -1,7 +1,7 @@
 import type { AttributeValue, Field } from '../model/field.ts';
 import type { Storage } from './context.ts';
-import { aggregateFeatures } from './feature-list.ts';
 import { getValuePath } from './field-values.ts';
+import { queryOne } from './sql.ts';
 
 /** Over the features that have a value. Without any, the other members are null. */
 export interface NumberTotals {
@@ -18,20 +18,34 @@ export interface ValueTotals {
   areaM2: number;
 }
 
+/** Follows `SELECT` with the features of the layer with an id. */
+const FROM_LAYER_FEATURES = `
+  FROM features INDEXED BY features_by_layer
+  WHERE layer_key = (SELECT key FROM layers WHERE id = ?) AND deleted_at_ms IS NULL`;
+
 /** Reads the layer once for all of `fields`. */
 export async function readNumberTotals(
-  storage: Storage,
+  { database }: Storage,
   layerId: string,
   fields: readonly Field[],
 ): Promise<(NumberTotals & { field: Field })[]> {
   if (fields.length === 0) return [];
-  const totals = await aggregateFeatures<NumberTotals[]>(storage, { layerId }, (bind) => {
-    const objects = fields.map(({ id }) => {
-      const value = `attributes ->> ${bind(getValuePath(id))}`;
-      return `json_object('valueCount', count(${value}), 'min', min(${value}), 'mean', avg(${value}), 'max', max(${value}))`;
-    });
-    return `json_array(${objects.join(', ')})`;
-  });
+  const columns = fields.map((_, index) => `value_${index}`);
+  const objects = columns.map(
+    (column) =>
+      `json_object('valueCount', count(${column}), 'min', min(${column}), 'mean', avg(${column}), 'max', max(${column}))`,
+  );
+  // Materialized, because each of the four aggregates would otherwise extract the value again.
+  const { json } = await database.read((sql) =>
+    queryOne<{ json: string }>(
+      sql,
+      `WITH numbers (${columns.join(', ')}) AS MATERIALIZED (
+         SELECT ${fields.map(() => 'attributes ->> ?').join(', ')} ${FROM_LAYER_FEATURES})
+       SELECT json_array(${objects.join(', ')}) AS json FROM numbers`,
+      [...fields.map(({ id }) => getValuePath(id)), layerId],
+    ),
+  );
+  const totals: NumberTotals[] = JSON.parse(json);
   return fields.map((field, index) => ({ field, ...(totals[index] as NumberTotals) }));
 }
 
@@ -45,9 +59,7 @@ export function readValueTotals(
     sql.query(
       `SELECT attributes ->> ? AS value, count(*) AS featureCount, total(length_m) AS lengthM,
          total(area_m2) AS areaM2
-       FROM features INDEXED BY features_by_layer
-       WHERE layer_key = (SELECT key FROM layers WHERE id = ?) AND deleted_at_ms IS NULL
-       GROUP BY value`,
+       ${FROM_LAYER_FEATURES} GROUP BY value`,
       [getValuePath(fieldId), layerId],
     ),
   );
