@@ -56,7 +56,7 @@ test('send', async ({ app, page, device, system, capture }) => {
   await app.getTextField(NAME_LABEL).fill('Crew B');
   await app.press('Save to device');
   await system.receiveSavedFile();
-  await expect(app.getText(/No changes since/)).toBeVisible();
+  await expect(app.getText(/^Sent or backed up today/)).toBeVisible();
   await capture('send-5-saved');
 
   await app.press(PROJECT_OPTIONS, /^Send as template/);
@@ -86,4 +86,8 @@ test('after an import', async ({ app, page, device, capture }) => {
   await capture('received-4-menu');
   await app.press(/^Undo merge/);
   await capture('received-5-undo');
+  await app.press('Cancel', 'Project menu', /^Send project/);
+  await capture('received-6-send');
+  await app.press('Close', 'Project menu', 'Export');
+  await capture('received-7-export');
 });

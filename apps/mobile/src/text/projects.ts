@@ -6,7 +6,9 @@ import { formatCount } from './numbers.ts';
 export function describeSendState({ sentAtMs, unsentChangeCount }: Project, nowMs: number): string {
   if (sentAtMs === null) return 'Not sent or backed up yet';
   const changes = unsentChangeCount === 0 ? 'No changes' : formatCount(unsentChangeCount, 'change');
-  return `Sent or backed up ${formatRecentDay(sentAtMs, nowMs)} · ${changes} since`;
+  // No-break spaces move this part to a second line as a whole.
+  const changesSince = `${changes} since`.replaceAll(' ', '\u00A0');
+  return `Sent or backed up ${formatRecentDay(sentAtMs, nowMs)} · ${changesSince}`;
 }
 
 /** Returns undefined unless the project's file named a base map that the catalog lacks. */

@@ -33,7 +33,7 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactNode {
   const runWithProgress = useProgressTask();
   const selectionState = useExportSelection(route.params);
   const { scope, selection } = selectionState;
-  const project = useEntity('projects', selection.projectId);
+  const canUndoMerge = useEntity('projects', selection.projectId)?.canUndoMerge;
   const [format, setFormat] = useState<ExportFormat>(
     route.params.trackId === undefined ? 'geopackage' : 'gpx',
   );
@@ -80,6 +80,15 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactNode {
       footer={
         <>
           <ErrorNotice error={exportFile.error ?? planError} />
+          {isProjectFile && (
+            <Text
+              variant="captionStrong"
+              color={canUndoMerge ? 'warning' : 'textSecondary'}
+              isCentered
+            >
+              {canUndoMerge ? UNDO_ENDS_TEXT : 'Also your backup. The base map is not in it.'}
+            </Text>
+          )}
           <Text variant="caption" color="textSecondary" isCentered>
             {plan === undefined ? 'Checking…' : (summary ?? 'Nothing to export in this format.')}
           </Text>
@@ -103,14 +112,6 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactNode {
       <ScrollView ref={scrollRef} contentContainerStyle={PAGE_CONTENT_STYLE}>
         {route.params.features === undefined && <ScopePicker {...selectionState} />}
         <FormatPicker selectedFormat={format} onSelect={setFormat} />
-        {isProjectFile && (
-          <Notice
-            tone="neutral"
-            title="The same file as Send project"
-            detail="It is your backup, and colleagues can merge it. The base map is not in it."
-          />
-        )}
-        {isProjectFile && project?.canUndoMerge && <Notice tone="warning" title={UNDO_ENDS_TEXT} />}
         {plan && plan.notices.length > 0 && (
           <View style={styles.notices} onLayout={revealNotices}>
             {plan.notices.map((notice) => (

@@ -17,6 +17,7 @@ import { MessageSheet } from '../../ui/MessageSheet.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { useIsKeyboardVisible } from '../feature-form/use-is-keyboard-visible.ts';
 import { AuthorNameField } from '../settings/AuthorNameField.tsx';
 import { UNDO_ENDS_TEXT } from './export-text.ts';
 import { SendContents } from './SendContents.tsx';
@@ -25,8 +26,7 @@ import { useSendProject } from './use-send-project.ts';
 
 const PROJECT_TEXTS = {
   title: 'Send project',
-  purpose:
-    'Colleagues open this file, then send theirs back for you to merge. It is also your backup.',
+  purpose: 'Colleagues can open this file, or merge it into their copy. It is also your backup.',
   failure: 'Project not sent',
 };
 
@@ -49,6 +49,7 @@ export function SendSheet({ project, isTemplate }: SendSheetProps): ReactNode {
   const shareMap = useShareMap();
   const map = useEntity('maps', project.mapId);
   const { authorName } = useSettings();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [name, setName] = useState('');
   const texts = isTemplate ? TEMPLATE_TEXTS : PROJECT_TEXTS;
 
@@ -114,11 +115,11 @@ export function SendSheet({ project, isTemplate }: SendSheetProps): ReactNode {
         </>
       }
     >
-      <Text color="textSecondary">{texts.purpose}</Text>
-      {/* Above the lists, where the keyboard leaves it visible. */}
+      {/* The field comes first while typing, since a small phone then has room for little else. */}
+      {!isKeyboardVisible && <Text color="textSecondary">{texts.purpose}</Text>}
       {authorName === '' && (
         <AuthorNameField
-          placeholder="Shown with this file and your changes"
+          placeholder="Shown with your changes"
           value={name}
           onChangeText={setName}
         />
