@@ -15,8 +15,9 @@ interface RecoveryPageProps {
   isFailure?: boolean;
   title: string;
   message: string;
-  /** Null unless an action failed. It shows beside the buttons, where it needs no scrolling. */
+  /** Null unless an action failed. */
   error: unknown;
+  /** They scroll with the page, so that on a short screen they never hide what they do. */
   buttons: ReactNode;
   /** List rows. */
   children: ReactNode;
@@ -34,38 +35,36 @@ export function RecoveryPage({
 }: RecoveryPageProps): ReactNode {
   const colors = useColors();
   return (
-    <PageFrame
-      footer={
-        <>
-          <ErrorNotice error={error} />
-          {buttons}
-        </>
-      }
-    >
+    <PageFrame>
       <ScrollView contentContainerStyle={styles.content}>
-        <View style={styles.art}>
-          <ContourArt color={colors.textSecondary} />
-          <IconDisc
-            icon={icon}
-            size={66}
-            color={isFailure ? 'danger' : 'onAccent'}
-            background={isFailure ? 'dangerSurface' : 'accent'}
-          />
+        <View style={styles.explanation}>
+          <View style={styles.art}>
+            <ContourArt color={colors.textSecondary} />
+            <IconDisc
+              icon={icon}
+              size={66}
+              color={isFailure ? 'danger' : 'onAccent'}
+              background={isFailure ? 'dangerSurface' : 'accent'}
+            />
+          </View>
+          <Text role="heading" variant="title" isCentered>
+            {title}
+          </Text>
+          <Text color="textSecondary" isCentered>
+            {message}
+          </Text>
+          <RowGroup style={styles.rows}>{children}</RowGroup>
         </View>
-        <Text role="heading" variant="title" isCentered>
-          {title}
-        </Text>
-        <Text color="textSecondary" isCentered>
-          {message}
-        </Text>
-        <RowGroup style={styles.rows}>{children}</RowGroup>
+        <ErrorNotice error={error} />
+        {buttons}
       </ScrollView>
     </PageFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', gap: SPACE.md, padding: SPACE.lg },
+  content: { flexGrow: 1, gap: SPACE.md, padding: SPACE.lg, paddingBottom: SPACE.md },
+  explanation: { flexGrow: 1, justifyContent: 'center', gap: SPACE.md },
   art: {
     flexGrow: 1,
     minHeight: 96,
