@@ -6,7 +6,7 @@ import { estimateWork, observeDataset } from '../formats/observe-dataset.ts';
 import { requireFreeSpace } from '../io/free-space.ts';
 import { throwIfCancelled, type TaskOptions } from '../io/task.ts';
 import { LAYER_COLORS } from '../model/layer.ts';
-import { MAX_NAME_LENGTH } from '../model/name.ts';
+import { MAX_NAME_LENGTH, toImportedName } from '../model/name.ts';
 import { deleteFiles } from '../storage/attachment-files.ts';
 import type { Storage } from '../storage/context.ts';
 import {
@@ -37,12 +37,6 @@ export interface ImportResult {
 
 /** Cleanup deletes every staged row, so imports and cleanups run one at a time. */
 const enqueue = pLimit(1);
-
-/** Cuts a name from a file to `maxLength` without splitting a surrogate pair. */
-export function toImportedName(name: string, maxLength = MAX_NAME_LENGTH): string {
-  const words = name.replace(/\s+/g, ' ').trim();
-  return words.slice(0, maxLength).replace(/[\ud800-\udbff ]$/, '') || 'Imported';
-}
 
 /** Returns "Poles 2" when `usedNames`, which are in lower case, have "poles". Adds the result. */
 function allocateLayerName(name: string, usedNames: Set<string>): string {

@@ -1,10 +1,7 @@
-import { copyAttachment, type CreateThumbnail } from '../collection/store-attachment.ts';
-import type { DataAttachment, DataFeature, DataLayer } from '../formats/dataset.ts';
-import { writeChunks } from '../formats/output.ts';
+import type { DataFeature, DataLayer } from '../formats/dataset.ts';
 import type { Crypto } from '../io/crypto.ts';
 import { yieldToEventLoop } from '../io/task.ts';
-import { listAttachmentPaths } from '../model/attachment.ts';
-import type { AttachmentContent, AttachmentKind } from '../model/attachment.ts';
+import type { AttachmentContent } from '../model/attachment.ts';
 import type { Attributes } from '../model/field.ts';
 import { instantiateLayer } from '../model/layer-template.ts';
 import { insertAttachment } from '../storage/attachments.ts';
@@ -20,13 +17,7 @@ import {
   type StagedImport,
   type StagedLayer,
 } from '../storage/import-staging.ts';
-import { closeImportFile, createScratchDirectory } from './import-file.ts';
-
-const KINDS_BY_MEDIA_TYPE: Record<string, AttachmentKind> = {
-  image: 'photo',
-  video: 'video',
-  audio: 'voice',
-};
+import { storeDataAttachment, type AttachmentImport } from './import-attachment.ts';
 
 /** A commit of this size spreads its cost well, and holds the database for 50 to 100 ms. */
 const COMMIT_FEATURE_COUNT = 2000;
@@ -40,30 +31,7 @@ interface PendingRows {
   attachments: { featureId: string; content: AttachmentContent }[];
 }
 
-export interface LayerImport extends StagedImport {
-  createThumbnail: CreateThumbnail | undefined;
-  /** Receives the relative path of each stored file, for deletion if the import fails. */
-  storedPaths: string[];
-}
-
-async function storeDataAttachment(
-  { storage, createThumbnail, storedPaths }: LayerImport,
-  attachment: DataAttachment,
-): Promise<AttachmentContent> {
-  const { name, mime, sizeBytes } = attachment;
-  const kind = KINDS_BY_MEDIA_TYPE[/^(image|video|audio)\//.exec(mime)?.[1] ?? ''] ?? 'document';
-  const scratch = await createScratchDirectory(storage);
-  try {
-    const uri = `${scratch.directory}/attachment`;
-    await writeChunks(storage.fileSystem, uri, attachment.readBytes());
-    const source = { uri, name, mime, sizeBytes, kind };
-    const content = await copyAttachment(storage, source, { createThumbnail });
-    storedPaths.push(...listAttachmentPaths(content));
-    return content;
-  } finally {
-    await closeImportFile(storage, scratch);
-  }
-}
+export type LayerImport = StagedImport & AttachmentImport;
 
 /**
  * Returns UUIDs that share 90 random bits and end in a counter. Ascending ids append to the index,
