@@ -51,15 +51,18 @@ export function mergeLayers(layers: readonly DataLayer[]): MergedTable {
         ...fieldIndexes.map((index) => 1 + index),
         ...derivedIndexes.map((index) => 1 + fields.length + index),
       ];
+      const toRow = (values: DataValue[]): DataValue[] => {
+        // The columns of a single layer are in the table's order already.
+        if (layers.length === 1) return emptyRow.slice(0, 1).concat(values);
+        const row = emptyRow.slice();
+        columnIndexes.forEach((columnIndex, index) => (row[columnIndex] = values[index] ?? null));
+        return row;
+      };
       for await (const features of layer.readFeatures()) {
-        yield features.map((feature) => {
-          const values = buildRow(layer, feature);
-          const row = emptyRow.slice();
-          for (let index = 0; index < values.length; index++) {
-            row[columnIndexes[index] ?? 0] = values[index] ?? null;
-          }
-          return { geometry: cutAtAntimeridian(feature.geometry), row };
-        });
+        yield features.map((feature) => ({
+          geometry: cutAtAntimeridian(feature.geometry),
+          row: toRow(buildRow(layer, feature)),
+        }));
       }
     }
   }

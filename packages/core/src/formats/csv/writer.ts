@@ -14,15 +14,16 @@ const BYTE_ORDER_MARK = '\ufeff';
 const COORDINATE_COLUMNS = ['longitude', 'latitude', 'altitude_m'];
 const WKT_COLUMN = 'WKT';
 
-/** Readers written in C take a NUL for the end of the line, and lose the cells after it. */
-const SPECIAL_CHARACTER = /["\0]/;
+/** Most text needs no escaping, which this one test shows. */
+const PLAIN_TEXT = /^\w[^"\0]*$/;
 
 /** Text is always quoted, which tells "007" from 7 for readers that look. */
 function formatCell(value: DataValue): string {
   if (typeof value !== 'string') return `${value ?? ''}`;
-  const text = escapeFormula(value);
-  if (!SPECIAL_CHARACTER.test(text)) return `"${text}"`;
-  return `"${text.replaceAll('"', '""').replaceAll('\0', '\ufffd')}"`;
+  if (PLAIN_TEXT.test(value)) return `"${value}"`;
+  // Readers written in C take a NUL for the end of the line, and lose the cells after it.
+  const text = escapeFormula(value).replaceAll('"', '""').replaceAll('\0', '\ufffd');
+  return `"${text}"`;
 }
 
 function formatLine(values: readonly DataValue[]): string {

@@ -38,12 +38,14 @@ function measureTexts(texts: string[]): number[] {
     : texts.map(getUtf8SizeBytes);
 }
 
-/** Converts the values of `column`, and widens it in place so that they fit. */
-export function toDbfCells(column: DbfColumn, values: readonly DataValue[]): DbfCells {
-  let texts =
-    column.type === 'date'
-      ? values.map((value) => (value === null ? NULL_DATE : `${value}`.replaceAll('-', '')))
-      : values.map((value) => (value === null ? '' : `${value}`));
+/** Converts the values at `columnIndex`, and widens `column` in place so that they fit. */
+export function toDbfCells(
+  column: DbfColumn,
+  columnIndex: number,
+  rows: readonly DataValue[][],
+): DbfCells {
+  let texts = rows.map((row) => `${row[columnIndex] ?? ''}`);
+  if (column.type === 'date') texts = texts.map((text) => text.replaceAll('-', '') || NULL_DATE);
   let sizesBytes = measureTexts(texts);
   if (Math.max(...sizesBytes) > MAX_TEXT_BYTES) {
     texts = texts.map((text) =>

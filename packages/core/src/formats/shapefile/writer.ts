@@ -45,12 +45,8 @@ async function spoolSet(set: ShapefileSet, output: Output, hasZ: boolean): Promi
         isZMissing = !hasZ && geometries.some(hasAltitude);
         if (isZMissing) break;
         const { shp, shx } = await shapeEncoder.encodeRecords(geometries, output.checkpoint);
-        const cells = columns.map((column, index) =>
-          toDbfCells(
-            column,
-            records.map(({ row }) => row[index] ?? null),
-          ),
-        );
+        const rows = records.map(({ row }) => row);
+        const cells = columns.map((column, index) => toDbfCells(column, index, rows));
         const cellBytes = textEncoder.encode(JSON.stringify(cells));
         await Promise.all([shapeWriter.write(shp), cellWriter.write(cellBytes)]);
         spooledSet.batchSizesBytes.push(cellBytes.length);
