@@ -28,6 +28,7 @@ const NATIVE_MODULES = [
   'newrelic-react-native-agent',
   'react-native-quick-crypto',
   'react-native-share',
+  'react-native-zip-archive',
 ];
 
 export default defineConfig(
