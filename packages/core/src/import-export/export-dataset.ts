@@ -1,6 +1,7 @@
 import type { MeasuredFeature } from '../formats/columns.ts';
 import type {
   DataAttachment,
+  DataField,
   DataLayer,
   Dataset,
   DataTrack,
@@ -21,7 +22,8 @@ import { getEntity } from '../storage/entity-store.ts';
 import { readExportBatches, type ExportBatch } from '../storage/export-batches.ts';
 import {
   listLayerKeys,
-  listMultiGeometryLayerIds,
+  getLayerTraits,
+  type LayerTraits,
   sumAttachments,
 } from '../storage/export-queries.ts';
 import { listKeysByIds } from '../storage/feature-keys.ts';
@@ -42,6 +44,12 @@ export interface ExportSelection {
 }
 
 const FORMATS_WITH_MARKS: readonly FileFormat[] = ['geopackage', 'kml', 'kmz'];
+
+/** They are the users' own text, so writers treat them as fields. */
+const AUTHOR_FIELDS: readonly DataField[] = [
+  { name: 'created_by', type: 'text' },
+  { name: 'updated_by', type: 'text' },
+];
 
 /** The selected features of one layer. */
 interface FeatureSource {
@@ -109,17 +117,19 @@ function listValues(fields: readonly Field[], attributes: Attributes = {}): Data
 
 function toDataFeatures(
   storage: Storage,
-  { fields }: Layer,
+  { fields, hasAuthors }: { fields: readonly Field[]; hasAuthors: boolean },
   batch: ExportBatch,
   attachmentsByFeature: ReadonlyMap<string, Attachment[]> | null,
 ): MeasuredFeature[] {
   return batch.geometries.map((geometry, index) => {
     const id = batch.ids[index] ?? '';
     const attachments = attachmentsByFeature?.get(id);
+    const values = listValues(fields, batch.attributes[index]);
+    if (hasAuthors) values.push(batch.creators[index] ?? null, batch.updaters[index] ?? null);
     return {
       id,
       geometry,
-      values: listValues(fields, batch.attributes[index]),
+      values,
       status: batch.statuses[index] ?? null,
       accuracyM: batch.accuraciesM[index] ?? null,
       headingDeg: batch.headingsDeg[index] ?? null,
@@ -136,18 +146,19 @@ function toDataLayer(
   storage: Storage,
   layer: Layer,
   source: FeatureSource,
-  { hasMultiGeometry, hasAttachments }: { hasMultiGeometry: boolean; hasAttachments: boolean },
+  { hasMultiGeometry, hasAuthors, hasAttachments }: LayerTraits & { hasAttachments: boolean },
 ): DataLayer {
   const titleFieldIndex = layer.fields.findIndex(({ id }) => id === layer.titleFieldId);
+  const fields = layer.fields.map(({ label, type }): DataField => ({
+    name: label,
+    type: type === 'choice' ? 'text' : type,
+  }));
   return {
     name: layer.name,
     geometryType: layer.geometryType,
     hasMultiGeometry,
     color: layer.color,
-    fields: layer.fields.map(({ label, type }) => ({
-      name: label,
-      type: type === 'choice' ? 'text' : type,
-    })),
+    fields: hasAuthors ? [...fields, ...AUTHOR_FIELDS] : fields,
     titleFieldIndex: titleFieldIndex < 0 ? null : titleFieldIndex,
     hasMetadata: true,
     featureCount: source.featureCount,
@@ -156,7 +167,7 @@ function toDataLayer(
         const attachmentsByFeature = hasAttachments
           ? await listAttachmentsByFeature(storage, batch.ids)
           : null;
-        yield toDataFeatures(storage, layer, batch, attachmentsByFeature);
+        yield toDataFeatures(storage, { ...layer, hasAuthors }, batch, attachmentsByFeature);
       }
     },
   };
@@ -211,7 +222,6 @@ export async function openProjectDataset(
   );
   const tracks = listSelectedTracks(storage, selection);
   const layerIds = layers.map(({ id }) => id);
-  const multiGeometryLayerIds = await listMultiGeometryLayerIds(storage, layerIds);
   const attachmentTotals = await sumAttachments(
     storage,
     hasAttachments ? layerIds : [],
@@ -220,7 +230,7 @@ export async function openProjectDataset(
   const dataLayers = await Promise.all(
     layers.map(async (layer) =>
       toDataLayer(storage, layer, await openFeatureSource(storage, layer, selection), {
-        hasMultiGeometry: multiGeometryLayerIds.includes(layer.id),
+        ...(await getLayerTraits(storage, layer.id)),
         hasAttachments: attachmentTotals.count > 0,
       }),
     ),

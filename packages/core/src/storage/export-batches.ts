@@ -21,6 +21,8 @@ export interface ExportBatch {
   headingsDeg: (number | null)[];
   creationTimesMs: number[];
   updateTimesMs: number[];
+  creators: (string | null)[];
+  updaters: (string | null)[];
   lengthsM: number[];
   areasM2: number[];
   geometries: Geometry[];
@@ -37,6 +39,8 @@ const SELECT_BATCH = `
     json_group_array(heading_deg) AS headingsDeg,
     json_group_array(features.created_at_ms) AS creationTimesMs,
     json_group_array(features.updated_at_ms) AS updateTimesMs,
+    json_group_array(features.created_by) AS creators,
+    json_group_array(features.updated_by) AS updaters,
     json_group_array(features.length_m) AS lengthsM,
     json_group_array(features.area_m2) AS areasM2,
     concat('[', group_concat(geometry), ']') AS geometries,

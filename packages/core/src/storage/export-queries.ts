@@ -1,5 +1,6 @@
 import type { Storage } from './context.ts';
 import { FEATURES_WITH_LAYERS } from './feature-rows.ts';
+import { IS_LIVE_MULTI_GEOMETRY, IS_LIVE_WITH_AUTHOR } from './schema/features.ts';
 import { queryOne } from './sql.ts';
 
 const IN_LAYERS = `layers.id IN (SELECT value FROM json_each(?1)) AND features.deleted_at_ms IS NULL`;
@@ -39,21 +40,22 @@ export function sumAttachments(
   return storage.database.read((sql) => queryOne(sql, statement, parameters));
 }
 
-/** Returns those of `layerIds` that have a MultiPoint, MultiLineString or MultiPolygon. */
-export async function listMultiGeometryLayerIds(
-  storage: Storage,
-  layerIds: readonly string[],
-): Promise<string[]> {
-  // This index visits the table in order. The spatial one would read each page many times.
+/** What decides a layer's columns, besides its definition. */
+export interface LayerTraits {
+  hasMultiGeometry: boolean;
+  hasAuthors: boolean;
+}
+
+export async function getLayerTraits(storage: Storage, layerId: string): Promise<LayerTraits> {
+  const buildCheck = (condition: string): string =>
+    `EXISTS (SELECT 1 FROM features WHERE layer_key = layers.key AND ${condition})`;
   const statement = `
-    SELECT id FROM layers WHERE id IN (SELECT value FROM json_each(?)) AND EXISTS (
-      SELECT 1 FROM features INDEXED BY features_by_layer
-      WHERE layer_key = layers.key AND features.deleted_at_ms IS NULL AND instr(geometry, '"Multi')
-    )`;
-  const rows = await storage.database.read((sql) =>
-    sql.query<{ id: string }>(statement, [JSON.stringify(layerIds)]),
+    SELECT ${buildCheck(IS_LIVE_MULTI_GEOMETRY)} AS multi, ${buildCheck(IS_LIVE_WITH_AUTHOR)} AS authors
+    FROM layers WHERE id = ?`;
+  const { multi, authors } = await storage.database.read((sql) =>
+    queryOne<{ multi: number; authors: number }>(sql, statement, [layerId]),
   );
-  return rows.map(({ id }) => id);
+  return { hasMultiGeometry: multi === 1, hasAuthors: authors === 1 };
 }
 
 /** Counts the values that have more than `maxBytes` of UTF-8, for each field that has any. */

@@ -5,6 +5,7 @@ import type { Field } from '../../model/field.ts';
 import { getAttributeKey, type TrackPointsValue } from '../../model/row-values.ts';
 import type { Deletion, RowValues, SharedRow } from '../../model/shared-row.ts';
 import type { Checkpoint } from '../checkpoint.ts';
+import { listDerivedColumns } from '../columns.ts';
 import { listColumns } from '../geopackage/attachment-reader.ts';
 import { ATTACHMENT_TABLE } from '../geopackage/schema.ts';
 import { insertRows } from '../insert-rows.ts';
@@ -55,6 +56,15 @@ interface Writer {
 
 type Location = [tableName: string | null, rowId: number | null];
 
+/** Inserts into one of the extra tables, whose first column is a key that SQLite assigns. */
+function appendRows(sql: SqlExecutor, table: string, rows: readonly SqlValue[][]): Promise<void> {
+  return insertRows(
+    sql,
+    table,
+    rows.map((row) => [null, ...row]),
+  );
+}
+
 function toRecord(
   row: SharedRow,
   location: Location,
@@ -78,10 +88,19 @@ function toRecord(
 }
 
 /** Returns the key of each column between `fid` and `geom`, up to the last that is not derived. */
-function listColumnKeys({ kind, fields }: TableSource): (string | null)[] {
+function listColumnKeys(
+  { kind, fields, geometryType }: TableSource,
+  columnCount: number,
+): (string | null)[] {
   if (kind === 'tracks') return ['name'];
   if (kind === 'marks') return ['text', null, 'color', 'widthPx'];
-  return [...fields.map(({ id }) => getAttributeKey(id)), null, 'accuracyM', 'headingDeg'];
+  // The names of people follow the fields, if the layer has any.
+  const statusIndex =
+    columnCount - listDerivedColumns({ fields: [], geometryType, hasMetadata: true }).length;
+  const fieldKeys = Array.from({ length: statusIndex }, (_, index) =>
+    fields[index] ? getAttributeKey(fields[index].id) : null,
+  );
+  return [...fieldKeys, null, 'accuracyM', 'headingDeg'];
 }
 
 async function describeTable(
@@ -92,7 +111,7 @@ async function describeTable(
   const { kind, parentId, geometryType } = source;
   const names = (await listColumns(sql, name)).map((column) => column.name).slice(1, -1);
   const uuidColumn = source.ids === null ? (names.pop() ?? null) : null;
-  const keys = listColumnKeys(source);
+  const keys = listColumnKeys(source, names.length);
   const columns = names.flatMap((name, index) => (keys[index] ? [{ name, key: keys[index] }] : []));
   columns.push({ name: 'geom', key: kind === 'tracks' ? TRACK_LINE_KEY : 'geometry' });
   const derivedColumns = names.filter((_, index) => !keys[index]);
@@ -104,7 +123,7 @@ async function writeAttachmentRecords(writer: Writer, featureIds: string[]): Pro
   const records = attachments.map((row) =>
     toRecord(row, [ATTACHMENT_TABLE, ++writer.attachmentCount], '', row.values),
   );
-  await insertRows(writer.sql, RECORD_TABLE, records);
+  await appendRows(writer.sql, RECORD_TABLE, records);
 }
 
 /** Reads the table back, so that the hashes are of what the file really holds. */
@@ -127,7 +146,7 @@ async function writeTableRecords(
       const row = adjustRow(storedRow, fid);
       return toRecord(row, [table.name, fid], hashCells(cells), listExtraValues(codec, row, cells));
     });
-    await insertRows(sql, RECORD_TABLE, records);
+    await appendRows(sql, RECORD_TABLE, records);
     if (table.kind === 'features') await writeAttachmentRecords(writer, ids);
     await checkpoint(visibleRows.length);
   }
@@ -136,7 +155,7 @@ async function writeTableRecords(
 async function writeTrackDistances({ sql, source }: Writer, trackId: string): Promise<void> {
   let firstIndex = 0;
   for await (const distancesM of source.readTrackDistances(trackId)) {
-    await insertRows(sql, DISTANCE_TABLE, [[trackId, firstIndex, JSON.stringify(distancesM)]]);
+    await appendRows(sql, DISTANCE_TABLE, [[trackId, firstIndex, JSON.stringify(distancesM)]]);
     firstIndex += distancesM.length;
   }
 }
@@ -168,7 +187,7 @@ export async function writeProjectTables(
   await sql.execute(`PRAGMA journal_mode = OFF; BEGIN; ${EXTENSION_TABLES}`);
   const writer = { sql, source, checkpoint, attachmentCount: 0 };
   const hiddenRecords = source.hiddenRows.map((row) => toRecord(row, [null, null], '', row.values));
-  await insertRows(sql, RECORD_TABLE, hiddenRecords);
+  await appendRows(sql, RECORD_TABLE, hiddenRecords);
 
   const contents = await sql.query<{ name: string }>(
     `SELECT table_name AS name FROM gpkg_contents WHERE data_type = 'features' ORDER BY rowid`,
@@ -186,9 +205,9 @@ export async function writeProjectTables(
   }
   for await (const deletions of source.readDeletions()) {
     const rows = deletions.map(({ id, table, revision }) => [id, table, revision]);
-    await insertRows(sql, DELETION_TABLE, rows);
+    await appendRows(sql, DELETION_TABLE, rows);
     await checkpoint();
   }
-  await insertRows(sql, MANIFEST_TABLE, [[FORMAT_VERSION, JSON.stringify(manifest)]]);
+  await appendRows(sql, MANIFEST_TABLE, [[FORMAT_VERSION, JSON.stringify(manifest)]]);
   await sql.execute('COMMIT');
 }

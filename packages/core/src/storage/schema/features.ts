@@ -22,6 +22,11 @@ UPDATE layers SET (feature_count, complete_count, length_m, area_m2, content_ver
   FROM features WHERE features.key > ?1
 ) WHERE key = ?2`;
 
+/** The conditions of two partial indexes, which a query has to repeat in order to use them. */
+export const IS_LIVE_MULTI_GEOMETRY = `features.deleted_at_ms IS NULL AND instr(geometry, '"Multi')`;
+export const IS_LIVE_WITH_AUTHOR = `
+  features.deleted_at_ms IS NULL AND coalesce(features.created_by, features.updated_by) IS NOT NULL`;
+
 export const FEATURE_TABLES = `
 CREATE TABLE layers (
   ${VERSIONED_COLUMNS},
@@ -75,6 +80,10 @@ CREATE INDEX features_by_layer ON features (layer_key);
 CREATE INDEX features_by_cell
   ON features (layer_key, grid_cell, west, south, east, north, vertex_count, deleted_at_ms)
   WHERE deleted_at_ms IS NULL;
+
+CREATE INDEX multi_features ON features (layer_key) WHERE ${IS_LIVE_MULTI_GEOMETRY};
+
+CREATE INDEX features_with_author ON features (layer_key) WHERE ${IS_LIVE_WITH_AUTHOR};
 
 CREATE INDEX deleted_features ON features (deleted_at_ms) WHERE deleted_at_ms IS NOT NULL;
 
