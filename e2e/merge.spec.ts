@@ -66,6 +66,7 @@ test('merge: a lead gets a colleague’s photo and decides a conflict', async ({
 
   await openFeature(lead, POLE_POSITION);
   await expect(page.getByRole('dialog', { name: 'Pole 18a' })).toContainText('Leaning');
+  await app.press('Close');
   await openFeature(lead, PHOTO_POSITION);
   await expect(app.getButton('Open photo 1').locator('img')).toHaveJSProperty('naturalWidth', 400);
 });

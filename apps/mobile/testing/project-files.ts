@@ -13,6 +13,7 @@ import {
 import { updateSettings } from '@offline-mapper/core/storage/settings.ts';
 import { openStorage } from '@offline-mapper/core/storage/storage.ts';
 import { createExternalFile } from '@offline-mapper/core/testing/mbtiles.ts';
+import { DatabaseSync } from 'node:sqlite';
 
 const MAX_FEATURE_COUNT = 1000;
 
@@ -20,6 +21,13 @@ const MAX_FEATURE_COUNT = 1000;
 export async function createProjectFile(storage, { isTemplate = false } = {}) {
   const [{ id }] = listEntities(storage.store, 'projects');
   return createExternalFile((await sendProject(storage, id, { isTemplate })).path);
+}
+
+/** Changes a sent file as another program would. */
+export function editFile(path, statements) {
+  const database = new DatabaseSync(path);
+  database.exec(statements);
+  database.close();
 }
 
 /** Opens the storage of a second device, which has imported the project in `externalFile`. */

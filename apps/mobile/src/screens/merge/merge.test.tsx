@@ -5,10 +5,10 @@ import { createPoint } from '@offline-mapper/core/testing/factories.ts';
 import { createTestPlatform } from '@offline-mapper/core/testing/platform.ts';
 import { queryRows } from '@offline-mapper/core/testing/storage.ts';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { DatabaseSync } from 'node:sqlite';
 import {
   addPoint,
   deleteFeature,
+  editFile,
   openColleagueStorage,
   readFeatures,
   createProjectFile,
@@ -72,12 +72,6 @@ async function readNotes({ storage }) {
   return Object.fromEntries(features.map(([title, { values }]) => [title, values.Notes]));
 }
 
-function editFile({ uri }, statement) {
-  const database = new DatabaseSync(uri);
-  database.exec(statement);
-  database.close();
-}
-
 describe('a project that the device lacks', () => {
   async function pickUnknownProject() {
     const phone = createPhone();
@@ -121,7 +115,7 @@ describe('a project that the device lacks', () => {
   test('names a base map that the catalog lacks', async () => {
     const file = await createProjectFile((await createTeam()).colleague);
     editFile(
-      file,
+      file.uri,
       `UPDATE offline_mapper_manifest
        SET manifest = json_set(manifest, '$.baseMap', json('{"name":"Orthophoto","sizeBytes":1}'))`,
     );
@@ -134,7 +128,7 @@ describe('a project that the device lacks', () => {
 
   test('offers plain data for a file from a newer app', async () => {
     const file = await createProjectFile((await createTeam()).colleague);
-    editFile(file, 'UPDATE offline_mapper_manifest SET format_version = 1000');
+    editFile(file.uri, 'UPDATE offline_mapper_manifest SET format_version = 1000');
     await pickFile(createPhone(), file);
     await screen.findByText('This project was sent from a newer version of the app.');
 
@@ -201,6 +195,12 @@ describe('review', () => {
     expect(await screen.findByRole('button', { name: /Pole 1.*Points · Notes/ })).toBeOnTheScreen();
   });
 
+  test('shows the first changes in place of conflicts', async () => {
+    await openReview(await createTeamWithChanges());
+
+    expect(await screen.findByRole('button', { name: /^Pole 3/ })).toBeOnTheScreen();
+  });
+
   test('draws each type of change on a valid map', async () => {
     await openReview(await createTeamWithChanges());
 
@@ -256,7 +256,7 @@ describe('review', () => {
   test('says when another program edited the file', async () => {
     const team = await createTeam();
     const file = await createProjectFile(team.colleague);
-    editFile(file, `DELETE FROM Points WHERE Name = 'Pole 1'`);
+    editFile(file.uri, `DELETE FROM Points WHERE Name = 'Pole 1'`);
 
     await openReview(team, file);
 

@@ -1,8 +1,8 @@
 import type { ReadDataset } from '@offline-mapper/core/formats/read-dataset.ts';
 import { intersectsBounds } from '@offline-mapper/core/geo/bounds.ts';
 import type { Bounds } from '@offline-mapper/core/geo/types.ts';
-import { toImportedName } from '@offline-mapper/core/model/name.ts';
 import type { BaseMap } from '@offline-mapper/core/model/base-map.ts';
+import { toImportedName } from '@offline-mapper/core/model/name.ts';
 import type { Project } from '@offline-mapper/core/model/project.ts';
 import { useEntity, useMaps } from '../../../hooks/use-entities.ts';
 
