@@ -8,10 +8,11 @@ import { sendProject } from '../src/merge/send-project.ts';
 import { stageMerge } from '../src/merge/stage-merge.ts';
 import { SHARED_TABLES } from '../src/model/shared-row.ts';
 import { resolveDocumentPath } from '../src/storage/context.ts';
+import { getEntity } from '../src/storage/entity-store.ts';
 import { createFeature, updateFeature } from '../src/storage/features.ts';
 import { selectSharedRows } from '../src/storage/shared-rows.ts';
 import { PROJECT_ID_BY_TABLE } from '../src/storage/shared-tables.ts';
-import { createFormProject, readFeature } from './collection.ts';
+import { createFormProject, getLayer, readFeature } from './collection.ts';
 import { createFeatureContent } from './factories.ts';
 import { createTemporaryDirectory } from './platform.ts';
 import { createTestStorage, queryRows } from './storage.ts';
@@ -49,6 +50,21 @@ export async function mergeFile(storage, path, { side, ...options } = {}) {
   if (side) await resolveAllConflicts(storage, staged.review, side);
   await applyMerge(storage, staged.file, staged.review);
   return staged;
+}
+
+/** Returns a new device that has received the project. */
+export async function transferProject(storage, projectId, options) {
+  const device = await createDevice();
+  await mergeFile(device, await sendFile(storage, projectId, options));
+  return device;
+}
+
+export function getProject(storage, projectId) {
+  return getEntity(storage.store, 'projects', projectId);
+}
+
+export function countFeatures(storage, layerId) {
+  return getLayer(storage, layerId).statistics.featureCount;
 }
 
 export const POLE_FIELDS = [

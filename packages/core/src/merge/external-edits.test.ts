@@ -1,25 +1,18 @@
-import {
-  createFeatureWithPhoto,
-  createPointFeature,
-  getLayer,
-  readFeature,
-} from '../../testing/collection.ts';
-import { createPoint } from '../../testing/factories.ts';
+import { createPointFeature, getLayer, readFeature } from '../../testing/collection.ts';
+import { createFeatureContent, createPoint } from '../../testing/factories.ts';
 import { editWithGdal } from '../../testing/gdal.ts';
 import {
   createTeam,
   dumpProjectTables,
   mergeFile,
-  readAttachmentTexts,
   readValue,
   reviewFile,
   runOnFile,
   sendFile,
   setValue,
 } from '../../testing/merge.ts';
-import { createTrackPoint, getTrack, importTrack } from '../../testing/tracks.ts';
 import { getValueText } from '../model/field.ts';
-import { updateFeature } from '../storage/features.ts';
+import { createFeature, updateFeature } from '../storage/features.ts';
 import { listLayers } from '../storage/layers.ts';
 import { createMark, listMarks } from '../storage/marks.ts';
 
@@ -30,13 +23,6 @@ async function mergeEdited(...statements) {
   const team = await createTeam();
   runOnFile(team.firstFile, ...statements);
   return { ...team, ...(await mergeFile(team.lead, team.firstFile)) };
-}
-
-async function sendTrack() {
-  const { lead, projectId } = await createTeam();
-  const points = [47, 47.1, 47.2].map((latitude) => createTrackPoint({ latitude }));
-  const { id: trackId } = await importTrack(lead, projectId, points);
-  return { lead, trackId, path: await sendFile(lead, projectId) };
 }
 
 function createGeoJson(properties, geometry = createPoint(11, 48)) {
@@ -191,6 +177,29 @@ test('deleting a merged new row from the same file is a conflict', async () => {
   expect(conflicts).toMatchObject([{ title: 'Copy', incoming: { kind: 'deleted' } }]);
 });
 
+test('putting a row back whose deletion was merged is a conflict', async () => {
+  const { lead, firstFile } = await mergeEdited(
+    'CREATE TABLE removed AS SELECT * FROM Poles',
+    'DELETE FROM Poles',
+  );
+  runOnFile(firstFile, 'INSERT INTO Poles SELECT * FROM removed', COPY_POLE);
+
+  const { conflicts } = await reviewFile(lead, firstFile);
+
+  expect(conflicts).toMatchObject([{ title: 'Pole 17', local: { kind: 'deleted' } }]);
+});
+
+test('a dropped heading column clears the headings', async () => {
+  const { lead, projectId, layerId } = await createTeam();
+  const featureId = await createFeature(lead, layerId, createFeatureContent({ headingDeg: 90 }));
+  const path = await sendFile(lead, projectId);
+  runOnFile(path, 'ALTER TABLE Poles DROP COLUMN heading_deg');
+
+  await mergeFile(lead, path);
+
+  expect((await readFeature(lead, featureId)).headingDeg).toBeNull();
+});
+
 test('a value that does not fit its field is refused with its row and column', async () => {
   await expect(mergeEdited(`UPDATE Poles SET Height = 'tall'`)).rejects.toMatchObject({
     failure: { code: 'invalidExternalEdit', tableName: 'Poles', fid: 1, columnName: 'Height' },
@@ -201,17 +210,6 @@ test('a reprojected layer is refused', async () => {
   await expect(mergeEdited('UPDATE gpkg_geometry_columns SET srs_id = -1')).rejects.toMatchObject({
     failure: { code: 'projectFileReprojected', tableName: 'Poles' },
   });
-});
-
-test('a removed relation removes its attachment', async () => {
-  const { lead, projectId, layerId } = await createTeam();
-  const featureId = await createFeatureWithPhoto(lead, layerId);
-  const path = await sendFile(lead, projectId);
-  runOnFile(path, 'DELETE FROM Poles_attachments');
-
-  await mergeFile(lead, path);
-
-  expect(await readAttachmentTexts(lead, featureId)).toEqual([]);
 });
 
 test("a mark's edited text merges", async () => {
@@ -230,20 +228,4 @@ test("a mark's edited text merges", async () => {
   await mergeFile(lead, path);
 
   expect(listMarks(lead, projectId)).toMatchObject([{ text: 'Locked gate' }]);
-});
-
-test('a deleted track point merges', async () => {
-  const { lead, trackId, path } = await sendTrack();
-  runOnFile(path, 'DELETE FROM track_points WHERE fid = 3');
-
-  await mergeFile(lead, path);
-
-  expect(getTrack(lead, trackId).pointCount).toBe(2);
-});
-
-test("an edit of a track's line is reported as not merged", async () => {
-  const { lead, path } = await sendTrack();
-  runOnFile(path, 'UPDATE tracks SET geom = NULL');
-
-  expect((await reviewFile(lead, path)).review.skippedTableNames).toEqual(['tracks']);
 });

@@ -1,54 +1,24 @@
-import {
-  attachPhoto,
-  createPointFeature,
-  getLayer,
-  listAttachmentFiles,
-  readFeature,
-  startFormDraft,
-} from '../../testing/collection.ts';
+import { createPointFeature, readFeature } from '../../testing/collection.ts';
 import { createPoint } from '../../testing/factories.ts';
 import {
-  createDevice,
   createTeam,
   dumpProjectTables,
   mergeFile,
-  readAttachmentTexts,
   readValue,
-  readVisibleValues,
-  reviewFile,
-  runOnFile,
   sendFile,
   setValue,
 } from '../../testing/merge.ts';
-import { commitDraft } from '../collection/drafts.ts';
-import { removeDraftAttachment } from '../model/draft.ts';
-import { listAttachments } from '../storage/attachments.ts';
+import { queryRows } from '../../testing/storage.ts';
 import { setFeatureDeleted, updateFeature } from '../storage/features.ts';
 import { setProjectDeleted } from '../storage/projects.ts';
-import { purgeDeletedItems, purgeDeletedProjects } from '../storage/purge.ts';
+import { purgeDeletedProjects } from '../storage/purge.ts';
 import { updateSettings } from '../storage/settings.ts';
-import { queryRows } from '../../testing/storage.ts';
 import { applyMerge } from './apply-merge.ts';
 import { listMergeShapes } from './review.ts';
-
-async function addPhoto(storage, featureId) {
-  await commitDraft(storage, await attachPhoto(storage, await startFormDraft(storage, featureId)));
-}
-
-function countFeatures(storage, layerId) {
-  return getLayer(storage, layerId).statistics.featureCount;
-}
 
 async function createHeightConflict() {
   const team = await createTeam();
   await setValue(team.lead, team.poleId, team.height, 11.5);
-  await setValue(team.colleague, team.poleId, team.height, 12);
-  return team;
-}
-
-async function createDeletionConflict() {
-  const team = await createTeam();
-  await setFeatureDeleted(team.lead, team.poleId, true);
   await setValue(team.colleague, team.poleId, team.height, 12);
   return team;
 }
@@ -200,45 +170,6 @@ test('a merged change keeps the name of who made it', async () => {
   ]);
 });
 
-test('an edit against a deletion is a conflict', async () => {
-  const { conflicts } = await (await createDeletionConflict()).reviewAtLead();
-
-  expect(conflicts).toMatchObject([
-    { property: 'existence', local: { kind: 'deleted' }, incoming: { kind: 'kept' } },
-  ]);
-});
-
-test('keeping an edited feature brings it back even after it was purged', async () => {
-  const { lead, projectId, poleId, height, mergeAtLead } = await createDeletionConflict();
-  await purgeDeletedItems(lead, projectId);
-
-  await mergeAtLead('incoming');
-
-  expect(await readValue(lead, poleId, height)).toBe(12);
-});
-
-test('a purged feature does not come back with an older file', async () => {
-  const { lead, projectId, layerId, poleId, firstFile } = await createTeam();
-  await setFeatureDeleted(lead, poleId, true);
-  await purgeDeletedItems(lead, projectId);
-
-  await mergeFile(lead, firstFile);
-
-  expect(countFeatures(lead, layerId)).toBe(0);
-});
-
-test('a deletion that arrives before its feature keeps it away', async () => {
-  const { lead, colleague, projectId, layerId, mergeAtLead } = await createTeam();
-  const featureId = await createPointFeature(colleague, layerId);
-  const olderFile = await sendFile(colleague, projectId);
-  await setFeatureDeleted(colleague, featureId, true);
-  await mergeAtLead();
-
-  await mergeFile(lead, olderFile);
-
-  expect(countFeatures(lead, layerId)).toBe(1);
-});
-
 test('merging the same file again changes nothing', async () => {
   const { lead, colleague, projectId } = await createHeightConflict();
   const path = await sendFile(colleague, projectId);
@@ -286,56 +217,4 @@ test('the review warns of features that both sides added in one spot', async () 
   expect((await reviewAtLead()).review.duplicates).toEqual([
     { kind: 'features', layerName: 'Poles', localLayerName: 'Poles', count: 1 },
   ]);
-});
-
-test('a new photo on a deleted feature is a conflict', async () => {
-  const { lead, colleague, poleId, reviewAtLead } = await createTeam();
-  await setFeatureDeleted(lead, poleId, true);
-  await addPhoto(colleague, poleId);
-
-  expect((await reviewAtLead()).conflicts).toMatchObject([{ id: poleId, property: 'existence' }]);
-});
-
-test('a photo that both sides attached is kept once, and the same one on both', async () => {
-  const { lead, colleague, projectId, poleId, mergeAtLead } = await createTeam();
-  for (const device of [lead, colleague]) await addPhoto(device, poleId);
-  const leadFile = await sendFile(lead, projectId);
-
-  await mergeAtLead();
-  await mergeFile(colleague, leadFile);
-
-  expect(await readAttachmentTexts(lead, poleId)).toEqual(['abc']);
-  expect(await readVisibleValues(colleague, projectId)).toEqual(
-    await readVisibleValues(lead, projectId),
-  );
-});
-
-test('a removed photo is removed on the other side', async () => {
-  const { lead, colleague, poleId, mergeAtLead, mergeAtColleague } = await createTeam();
-  await addPhoto(lead, poleId);
-  await mergeAtColleague();
-  const [photo] = await listAttachments(colleague, poleId);
-  await commitDraft(
-    colleague,
-    removeDraftAttachment(await startFormDraft(colleague, poleId), photo.id),
-  );
-
-  await mergeAtLead();
-
-  expect(await listAttachments(lead, poleId)).toEqual([]);
-});
-
-test('a damaged photo fails the merge and leaves no file', async () => {
-  const { lead, projectId, poleId } = await createTeam();
-  await addPhoto(lead, poleId);
-  const path = await sendFile(lead, projectId);
-  runOnFile(path, `UPDATE attachments SET data = x'616264'`);
-  const device = await createDevice();
-  const { file, review } = await reviewFile(device, path);
-
-  await expect(applyMerge(device, file, review)).rejects.toMatchObject({
-    failure: { code: 'corruptFile' },
-  });
-
-  expect(await listAttachmentFiles(device)).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import type { Checkpoint } from '../formats/checkpoint.ts';
 import { AppError } from '../model/errors.ts';
+import type { Field } from '../model/field.ts';
 import { groupBy } from '../model/group-by.ts';
 import type { LayerDefinition } from '../model/layer.ts';
 import type { MergeSide } from '../model/merge.ts';
@@ -10,7 +11,6 @@ import {
   parseAttributeKey,
 } from '../model/row-values.ts';
 import type { RowState, RowValues, SharedTable } from '../model/shared-row.ts';
-import { selectSharedRows } from '../storage/shared-rows.ts';
 import { PROJECT_ID_BY_TABLE } from '../storage/shared-tables.ts';
 import { mergeLayer, type LayerMerge, type UnseenEdits } from './merge-layer.ts';
 import { isLive, mergeRow, type Conflict, type RowContext, type Sides } from './merge-row.ts';
@@ -63,11 +63,13 @@ export async function createPlanner(
   const { local, incoming } = merge.versions;
   const staged = await listStagedRows(merge, 'attachments');
   const stored = await merge.storage.database.read((sql) =>
-    selectSharedRows(sql, 'attachments', `${PROJECT_ID_BY_TABLE.attachments} = ?`, [
-      merge.projectId,
-    ]),
+    sql.query<{ parentId: string; revision: string }>(
+      `SELECT feature_id AS parentId, created_revision AS revision FROM attachments
+       WHERE ${PROJECT_ID_BY_TABLE.attachments} = ? AND deleted_at_ms IS NULL`,
+      [merge.projectId],
+    ),
   );
-  const unseenLocal = stored.filter((row) => !hasSeen(incoming.data, row.createdRevision));
+  const unseenLocal = stored.filter(({ revision }) => !hasSeen(incoming.data, revision));
   const unseenIncoming = staged
     .flatMap((attachment) => attachment.incoming.row ?? [])
     .filter((row) => !hasSeen(local.data, row.createdRevision));
@@ -118,9 +120,23 @@ export function planRow(planner: Planner, staged: StagedRow, isParentDeleted = f
   };
 }
 
+/** No edit changes a layer's geometry type, or a field to or from a number field. */
+function assertSameTypes({ id, local, incoming }: StagedRow): void {
+  if (local.row === null || incoming.row === null) return;
+  const [first, second] = [fromLayerValues(local.row.values), fromLayerValues(incoming.row.values)];
+  const hasChangedType = (field: Field): boolean =>
+    second.fields.some(
+      (other) => other.id === field.id && (other.type === 'number') !== (field.type === 'number'),
+    );
+  if (first.geometryType !== second.geometryType || first.fields.some(hasChangedType)) {
+    throw new AppError({ code: 'corruptFile' }, `layer ${id} has other types than in the project`);
+  }
+}
+
 export async function planLayers(planner: Planner): Promise<Map<string, LayerPlan>> {
   const plans = new Map<string, LayerPlan>();
   for (const staged of await listStagedRows(planner, 'layers')) {
+    assertSameTypes(staged);
     const edits = {
       local: await countUnseenEdits(planner, staged, 'local'),
       incoming: await countUnseenEdits(planner, staged, 'incoming'),

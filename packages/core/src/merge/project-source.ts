@@ -139,7 +139,7 @@ export async function openProjectSource(
       fileId: crypto.createUuid(),
       projectId,
       isTemplate,
-      sentAtMs: clock.now(),
+      sentAtMs: Math.round(clock.now()),
       sentBy: getAuthor(storage),
       baseMap: await database.read((sql) => selectMapReference(sql, projectId)),
       versions: isTemplate ? { data: {}, forms: getTableVector(versions, 'layers') } : versions,

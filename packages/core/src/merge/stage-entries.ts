@@ -2,6 +2,7 @@ import { insertRows } from '../formats/insert-rows.ts';
 import type { FileEntry, IncomingState } from '../formats/project-file/entries.ts';
 import { readProjectEntries, type ProjectReader } from '../formats/project-file/reader.ts';
 import { assertValidRow } from '../formats/project-file/row-schemas.ts';
+import { createCorruptFileError } from '../formats/project-file/schema.ts';
 import type { SqlExecutor, SqlValue } from '../io/sqlite.ts';
 import { toImportedName, MAX_NAME_LENGTH } from '../model/name.ts';
 import { DELETION_FIELD, SHARED_TABLES, type SharedTable } from '../model/shared-row.ts';
@@ -91,9 +92,12 @@ export async function stageEntries(
 ): Promise<string | null> {
   const { storage, mergeKey, getCopyId } = staging;
   const hash = storage.crypto.createSha256();
+  const stagedIds = new Set<string>();
   let isEditedExternally = false;
 
   const toRecord = (entry: FileEntry): SqlValue[] => {
+    if (stagedIds.has(entry.id)) throw createCorruptFileError(`id ${entry.id} is repeated`);
+    stagedIds.add(entry.id);
     const loadedState = entry.load();
     if (loadedState.row) assertValidRow(loadedState.row);
     const state = getCopyId ? toCopy(loadedState, getCopyId) : loadedState;

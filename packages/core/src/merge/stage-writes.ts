@@ -1,7 +1,6 @@
 import { insertRows } from '../formats/insert-rows.ts';
 import type { TrackSource } from '../formats/project-file/track-points.ts';
 import type { SqlValue } from '../io/sqlite.ts';
-import { AppError } from '../model/errors.ts';
 import type { Field } from '../model/field.ts';
 import type { LayerDefinition } from '../model/layer.ts';
 import { getAttributeKey, getFieldKey, isSameValue } from '../model/row-values.ts';
@@ -72,17 +71,10 @@ async function toNextColumns(
 
 /** Returns the id of a spare track if the track takes the file's points. */
 async function stageTrackPoints({ content }: WriteStaging, plan: RowPlan): Promise<string | null> {
-  const { local, incoming, next } = plan;
-  const hasNewPoints = next.row !== null && next.row.values.points === incoming.row?.values.points;
-  const isActive = local.columns !== null && local.columns.status !== 'saved';
-  if (isActive && (hasNewPoints || !isLive(next))) {
-    throw new AppError(
-      { code: 'trackRecording' },
-      `the merge would replace active track ${plan.id}`,
-    );
-  }
-  const source = incoming.source as TrackSource;
-  return hasNewPoints && next.row ? storeSpareTrack(content, next.row, source) : null;
+  const { incoming, next } = plan;
+  // Identity, not equality: the value only summarizes the points of the side that it came from.
+  if (next.row === null || next.row.values.points !== incoming.row?.values.points) return null;
+  return storeSpareTrack(content, next.row, incoming.source as TrackSource);
 }
 
 async function toWrite(

@@ -3,7 +3,13 @@ import type { Manifest } from '../formats/project-file/schema.ts';
 import { selectPages, type PageQuery } from '../formats/select-pages.ts';
 import type { SqlExecutor, SqlValue } from '../io/sqlite.ts';
 import { listChangedKeys } from '../model/row-values.ts';
-import type { ProjectVersions, RowState, SharedRow, SharedTable } from '../model/shared-row.ts';
+import {
+  DELETION_FIELD,
+  type ProjectVersions,
+  type RowState,
+  type SharedRow,
+  type SharedTable,
+} from '../model/shared-row.ts';
 import type { Storage } from '../storage/context.ts';
 import { selectLocalStates, type LocalState } from '../storage/shared-rows.ts';
 import { queryOne } from '../storage/sql.ts';
@@ -78,17 +84,19 @@ export function getExternalPrefix({ manifest }: Pick<MergeState, 'manifest'>): s
 }
 
 /**
- * If an earlier edited state of this file was merged, a value that has gone back to what was sent
- * looks unedited. Stamping it makes it a conflict.
+ * If an earlier edited state of this file was merged, a value or a row that has gone back to what
+ * was sent looks unedited. Stamping it makes it a conflict.
  */
-function stampRevertedValues(merge: StagedMerge, local: RowState, incoming: SharedRow): void {
+function stampRevertedEdits(merge: StagedMerge, local: RowState, incoming: SharedRow): void {
   const { externalRevision, versions } = merge;
-  if (!local.row || externalRevision === null || hasSeen(versions.local.data, externalRevision))
-    return;
+  if (externalRevision === null || hasSeen(versions.local.data, externalRevision)) return;
+  const isFromFile = (revision?: string | null): boolean =>
+    revision?.includes(getExternalPrefix(merge)) === true;
+  if (isFromFile(local.deletionRevision))
+    incoming.fieldRevisions[DELETION_FIELD] = externalRevision;
+  if (local.row === null) return;
   for (const key of listChangedKeys(local.row.values, incoming.values)) {
-    if (local.row.fieldRevisions[key]?.includes(getExternalPrefix(merge))) {
-      incoming.fieldRevisions[key] = externalRevision;
-    }
+    if (isFromFile(local.row.fieldRevisions[key])) incoming.fieldRevisions[key] = externalRevision;
   }
 }
 
@@ -104,7 +112,11 @@ async function toStagedRows(
     const local = localStates.get(record.id) ?? ABSENT;
     let incoming: IncomingState = record.incoming === null ? ABSENT : JSON.parse(record.incoming);
     if (merge.externalRevision) incoming = bindExternalRevision(incoming, merge.externalRevision);
-    if (incoming.row) stampRevertedValues(merge, local, incoming.row);
+    if (incoming.row) stampRevertedEdits(merge, local, incoming.row);
+    // An attachment that another program added has a SHA-256 only once it is stored.
+    if (table === 'attachments' && local.row && incoming.row) {
+      incoming.row.values.sha256 ??= local.row.values.sha256;
+    }
     return { table, id: record.id, local, incoming };
   });
 }

@@ -10,18 +10,14 @@ import { removeFinishedMerges } from './discard-merge.ts';
 /** Returns the project, with its version vector, to what it was before its last merge. */
 export async function undoMerge(storage: Storage, projectId: string): Promise<void> {
   await purgeWithFiles(storage, async (transaction) => {
-    const [merge] = await transaction.query<{ mergeKey: number; state: string; hasDraft: number }>(
-      `SELECT merges.key AS mergeKey, state,
-         EXISTS (SELECT 1 FROM drafts WHERE drafts.project_id = projects.id) AS hasDraft
+    const [merge] = await transaction.query<{ mergeKey: number; state: string }>(
+      `SELECT merges.key AS mergeKey, state
        FROM projects JOIN merges ON merges.key = undoable_merge_key WHERE projects.id = ?`,
       [projectId],
     );
     if (merge === undefined) {
       throw new AppError({ code: 'mergeNotUndoable' }, `project ${projectId} has no merge to undo`);
     }
-    // A draft would be deleted together with a feature or layer that the merge added.
-    if (merge.hasDraft)
-      throw new AppError({ code: 'draftExists' }, `project ${projectId} has a draft`);
     const { versions, projectColumns }: UndoState = JSON.parse(merge.state);
     await storeMergeWrites(transaction, { mergeKey: merge.mergeKey, projectId }, 'previous');
     await replaceVersions(transaction, projectId, versions);

@@ -1,15 +1,17 @@
 import type { SqlExecutor } from '../io/sqlite.ts';
+import { AppError } from '../model/errors.ts';
 import { SHARED_TABLES, type SharedTable } from '../model/shared-row.ts';
 import { BOOKMARK_MIRROR, MARK_MIRROR } from './annotation-rows.ts';
 import type { Storage } from './context.ts';
 import type { Transaction } from './database.ts';
+import { selectDraft } from './drafts.ts';
 import { refreshStatuses } from './field-values.ts';
 import { LAYER_MIRROR, toLayer, type LayerRow } from './layer-rows.ts';
 import { publishProjectRows, publishRow } from './mirror.ts';
 import { publishOpenFeatures } from './open-features.ts';
 import { PROJECT_MIRROR } from './project-rows.ts';
 import { STAGED_BY_MERGE } from './shared-tables.ts';
-import { TRACK_MIRROR } from './track-rows.ts';
+import { assertNoActiveTrack, TRACK_MIRROR } from './track-rows.ts';
 
 /** A merge stores the `next` state of its writes, and undoing it stores the `previous` one. */
 export type WriteState = 'previous' | 'next';
@@ -25,7 +27,37 @@ const INSERTED_COLUMNS: Record<SharedTable, Record<string, string>> = {
   bookmarks: { project_id: `columns ->> 'parent_id'` },
 };
 
-/** Exchanges each track with its spare, which moves any number of points in three statements. */
+/** Saving the draft would overwrite a merged value unseen, and a deletion would take its work. */
+async function assertDraftUnaffected(
+  sql: SqlExecutor,
+  mergeKey: number,
+  projectId: string,
+): Promise<void> {
+  const draft = await selectDraft(sql, projectId);
+  if (draft === null) return;
+  const writes = await sql.query(
+    'SELECT 1 FROM merge_writes WHERE merge_key = ? AND id IN (?, ?)',
+    [mergeKey, draft.layerId, draft.featureId],
+  );
+  if (writes.length === 0) return;
+  throw new AppError({ code: 'draftExists' }, `the layer or feature of draft ${draft.id} changes`);
+}
+
+/** Continuing a track takes no revision, so the version vector does not show its new points. */
+async function assertRecordingUnaffected(
+  sql: SqlExecutor,
+  mergeKey: number,
+  state: WriteState,
+): Promise<void> {
+  const replacedTracks = await sql.query<{ id: string }>(
+    `SELECT id FROM merge_writes WHERE merge_key = ? AND table_name = 'tracks'
+       AND (spare_track_id IS NOT NULL OR ${state}_columns ->> 'deleted_at_ms' IS NOT NULL)`,
+    [mergeKey],
+  );
+  await assertNoActiveTrack(sql, (track) => replacedTracks.some(({ id }) => id === track.id));
+}
+
+/** Exchanges each track with its spare, which moves any number of points in a few statements. */
 async function swapTracks(sql: SqlExecutor, mergeKey: number): Promise<void> {
   const writes = await sql.query<{ id: string; spareId: string }>(
     `SELECT id, spare_track_id AS spareId FROM merge_writes
@@ -34,6 +66,11 @@ async function swapTracks(sql: SqlExecutor, mergeKey: number): Promise<void> {
   );
   const rename = 'UPDATE tracks SET id = ?, is_staged = ?, deleted_at_ms = NULL WHERE id = ?';
   for (const { id, spareId } of writes) {
+    await sql.query(
+      `UPDATE tracks SET is_visible = replaced.is_visible FROM tracks AS replaced
+       WHERE tracks.id = ? AND replaced.id = ?`,
+      [spareId, id],
+    );
     await sql.query(rename, ['', STAGED_BY_MERGE, id]);
     await sql.query(rename, [id, 0, spareId]);
     await sql.query(rename, [spareId, STAGED_BY_MERGE, '']);
@@ -98,12 +135,17 @@ async function refreshWrittenLayers(sql: SqlExecutor, mergeKey: number): Promise
   for (const row of rows) await refreshStatuses(sql, row.key, toLayer(row).fields);
 }
 
-/** Brings every row that the merge writes into `state`, in a few statements for each table. */
+/**
+ * Brings every row that the merge writes into `state`, in a few statements for each table. Throws
+ * `draftExists` or `trackRecording` rather than lose unsaved work.
+ */
 export async function storeMergeWrites(
   sql: SqlExecutor,
   { mergeKey, projectId }: { mergeKey: number; projectId: string },
   state: WriteState,
 ): Promise<void> {
+  await assertDraftUnaffected(sql, mergeKey, projectId);
+  await assertRecordingUnaffected(sql, mergeKey, state);
   await swapTracks(sql, mergeKey);
   for (const table of [...SHARED_TABLES].reverse()) {
     await sql.query(

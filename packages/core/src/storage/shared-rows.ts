@@ -27,6 +27,10 @@ export interface LocalState extends RowState {
   columns: Columns | null;
 }
 
+/** Features are many, and over half of their columns are derived. */
+const SHARED_FEATURE_COLUMNS = `id, created_revision, field_revisions, created_at_ms, updated_at_ms,
+  created_by, updated_by, is_form_saved, accuracy_m, heading_deg, attributes, geometry`;
+
 function parseJson(text: SqlValue | undefined): unknown {
   return typeof text === 'string' ? JSON.parse(text) : null;
 }
@@ -129,7 +133,7 @@ export function fromSharedRow(row: SharedRow, layer?: LayerDefinition): Columns 
 
 /** The columns that `toSharedRow` reads. */
 export function buildSharedColumns(table: SharedTable): string {
-  return `${table}.*, ${PARENT_ID_BY_TABLE[table]} AS parent_id`;
+  return `${table === 'features' ? SHARED_FEATURE_COLUMNS : '*'}, ${PARENT_ID_BY_TABLE[table]} AS parent_id`;
 }
 
 /** Returns the rows that meet `condition` and are not deleted, in the order of their creation. */
@@ -165,8 +169,8 @@ export async function selectLocalStates(
     states.set(id, { row: null, deletionRevision: revision, columns: null });
   }
   const rows = await sql.query<Columns>(
-    `SELECT ${buildSharedColumns(table)}, ${PROJECT_ID_BY_TABLE[table]} AS owner_id FROM ${table}
-     WHERE id IN (SELECT value FROM json_each(?))`,
+    `SELECT *, ${PARENT_ID_BY_TABLE[table]} AS parent_id, ${PROJECT_ID_BY_TABLE[table]} AS owner_id
+     FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`,
     [idList],
   );
   for (const columns of rows) {

@@ -4,6 +4,7 @@ import type { SqlExecutor, SqlValue } from '../../io/sqlite.ts';
 import { dateSchema } from '../../model/date-text.ts';
 import type { Field } from '../../model/field.ts';
 import { parseAttributeKey } from '../../model/row-values.ts';
+import { listColumns } from '../geopackage/attachment-reader.ts';
 import { decodeGeometry } from '../geopackage/geometry-reader.ts';
 import { quoteIdentifier } from '../geopackage/schema.ts';
 import { GeometryConverter } from '../reading/geometry.ts';
@@ -45,10 +46,20 @@ function decodeNumber(cell: SqlValue): unknown {
   return Number.isFinite(cell) ? cell : INVALID_CELL;
 }
 
+/** Checking a date is slow, and a layer repeats few of them. */
+function createDateDecoder(): CellDecoder {
+  const validCells = new Set<SqlValue>();
+  return (cell) => {
+    if (!validCells.has(cell) && !dateSchema.allows(cell)) return INVALID_CELL;
+    validCells.add(cell);
+    return cell;
+  };
+}
+
 function createFieldDecoder({ type, choices }: Field): CellDecoder {
   if (type === 'text') return decodeText;
   if (type === 'number') return decodeNumber;
-  if (type === 'date') return (cell) => (dateSchema.allows(cell) ? cell : INVALID_CELL);
+  if (type === 'date') return createDateDecoder();
   // A label that is no choice yet becomes the id of a new one, as in a converted text field.
   const idsByLabel = new Map<SqlValue, string>(choices.map(({ id, label }) => [label, id]));
   return (cell) => idsByLabel.get(cell) ?? decodeText(cell);
@@ -68,18 +79,16 @@ export function createCellDecoders(table: VisibleTable, fields: readonly Field[]
   });
 }
 
-/** A null name selects NULL. Drivers refuse or round an integer beyond 2^53, so it becomes text. */
-function buildCellExpression(name: string | null): string {
-  if (name === null) return 'NULL';
-  const column = quoteIdentifier(name);
+/** Drivers refuse or round an integer beyond 2^53, so it becomes text. */
+function buildCellExpression(column: string): string {
   const isUnsafe = `typeof(${column}) = 'integer' AND ${column} NOT BETWEEN -9e15 AND 9e15`;
   return `iif(${isUnsafe}, CAST(${column} AS TEXT), ${column})`;
 }
 
 export interface VisibleRowQuery {
   tableName: string;
-  /** The last one is the geometry column. */
-  columnNames: readonly (string | null)[];
+  /** The last one is the geometry column. A column that the table lacks has empty cells. */
+  columnNames: readonly string[];
   uuidColumn?: string | null;
   condition?: string;
 }
@@ -88,10 +97,15 @@ export async function* readVisibleRows(
   sql: SqlExecutor,
   { tableName, columnNames, uuidColumn = null, condition = 'TRUE' }: VisibleRowQuery,
 ): AsyncGenerator<VisibleRow[]> {
+  const actualNames = (await listColumns(sql, tableName)).map(({ name }) => name);
+  const quoteColumn = (name?: string | null): string =>
+    name && actualNames.includes(name) ? quoteIdentifier(name) : 'NULL';
   const aliases = columnNames.map((_, index) => `c${index}`);
   const columns = [
-    `${buildCellExpression(uuidColumn)} AS uuid`,
-    ...columnNames.map((name, index) => `${buildCellExpression(name)} AS ${aliases[index]}`),
+    `${buildCellExpression(quoteColumn(uuidColumn))} AS uuid`,
+    ...columnNames.map(
+      (name, index) => `${buildCellExpression(quoteColumn(name))} AS ${aliases[index]}`,
+    ),
   ];
   const pages = selectPages<Record<string, SqlValue>>(sql, {
     columns: columns.join(', '),
@@ -99,7 +113,7 @@ export async function* readVisibleRows(
     condition,
     // A field can be named `rowid`, and every GeoPackage from this app has the key `fid`.
     key: 'fid',
-    largeColumn: quoteIdentifier(columnNames.at(-1) ?? 'fid'),
+    largeColumn: quoteColumn(columnNames.at(-1)),
   });
   for await (const rows of pages) {
     yield rows.map((row) => ({

@@ -1,7 +1,7 @@
 import type { Crypto } from '../../io/crypto.ts';
 import { AppError } from '../../model/errors.ts';
 import type { RowState, RowValues, SharedRow, SharedTable } from '../../model/shared-row.ts';
-import type { Manifest } from './schema.ts';
+import { idSchema, type Manifest } from './schema.ts';
 
 /** Stands for the revision of another program's edits, which is known once they all are. */
 export const EXTERNAL_REVISION = 'external:1';
@@ -37,7 +37,7 @@ export function toRowEntry(row: SharedRow, source?: unknown): FileEntry {
 }
 
 export function toExternalDeletion(table: SharedTable, id: string): FileEntry {
-  return toEntry(table, id, { row: null, deletionRevision: EXTERNAL_REVISION });
+  return toEntry(table, idSchema.assert(id), { row: null, deletionRevision: EXTERNAL_REVISION });
 }
 
 export function stampExternalEdits(row: SharedRow, keys: readonly string[]): SharedRow {
@@ -56,8 +56,8 @@ export function createExternalRow(
     values,
     createdRevision: EXTERNAL_REVISION,
     fieldRevisions: {},
-    createdAtMs: Math.round(manifest.sentAtMs),
-    updatedAtMs: Math.round(manifest.sentAtMs),
+    createdAtMs: manifest.sentAtMs,
+    updatedAtMs: manifest.sentAtMs,
     createdBy: null,
     updatedBy: null,
   };

@@ -6,21 +6,24 @@ const FNV_PRIME = 0x01000193;
 /** The size of a GeoPackage geometry's header, by the envelope indicator in its flags. */
 const GEOMETRY_HEADER_SIZES_BYTES = [8, 40, 56, 56, 72];
 
-/** Continues a 32-bit FNV-1a hash over the UTF-16 code units of `text`. */
-function hashText(text: string, initialHash: number): number {
-  let hash = initialHash;
-  for (let index = 0; index < text.length; index++) {
-    hash = Math.imul(hash ^ text.charCodeAt(index), FNV_PRIME);
-  }
+const { imul } = Math;
+
+/** Returns the 32-bit FNV-1a hash of the UTF-16 code units of `text`. */
+function hashText(text: string): number {
+  const { length } = text;
+  let hash = FNV_OFFSET_BASIS;
+  for (let index = 0; index < length; index++)
+    hash = imul(hash ^ text.charCodeAt(index), FNV_PRIME);
   return hash;
 }
 
 /** Skips the header, which other programs write differently for the same geometry. */
 function hashGeometry(blob: Uint8Array): number {
   const headerSizeBytes = GEOMETRY_HEADER_SIZES_BYTES[((blob[3] ?? 0) >> 1) & 0b111] ?? 0;
+  const { length } = blob;
   let hash = FNV_OFFSET_BASIS;
-  for (let index = headerSizeBytes; index < blob.length; index++) {
-    hash = Math.imul(hash ^ (blob[index] as number), FNV_PRIME);
+  for (let index = headerSizeBytes; index < length; index++) {
+    hash = imul(hash ^ (blob[index] as number), FNV_PRIME);
   }
   return hash;
 }
@@ -28,8 +31,7 @@ function hashGeometry(blob: Uint8Array): number {
 /** Returns the hash in base 36, or the empty string for an empty cell. */
 export function hashCell(cell: SqlValue): string {
   if (cell === null || cell === '') return '';
-  const hash =
-    typeof cell === 'object' ? hashGeometry(cell) : hashText(String(cell), FNV_OFFSET_BASIS);
+  const hash = typeof cell === 'object' ? hashGeometry(cell) : hashText(String(cell));
   return (hash >>> 0).toString(36);
 }
 

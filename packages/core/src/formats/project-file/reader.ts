@@ -65,7 +65,9 @@ async function* readDeletions({ sql }: FileContext): AsyncGenerator<FileEntry[]>
   });
   for await (const rows of pages) {
     yield rows.map(({ id, kind, revision }) => {
-      if (!SHARED_TABLES.includes(kind)) throw createCorruptFileError(`kind ${kind} is unknown`);
+      if (!SHARED_TABLES.includes(kind) || kind === 'projects') {
+        throw createCorruptFileError(`kind ${kind} is invalid for a deletion`);
+      }
       const state = { row: null, deletionRevision: revisionSchema.assert(revision) };
       return toEntry(kind, idSchema.assert(id), state);
     });
@@ -78,13 +80,24 @@ async function* readMissingRows(
   table: VisibleTable,
   matchedIds: ReadonlySet<string>,
 ): AsyncGenerator<FileEntry[]> {
-  const [row] = await sql.query<{ ids: string }>(
-    `SELECT json_group_array(id) AS ids FROM ${RECORD_TABLE} WHERE table_name = ? AND kind = ?`,
-    [table.name, table.kind],
+  const records = `FROM ${RECORD_TABLE} WHERE table_name = ? AND kind = ?`;
+  const parameters = [table.name, table.kind];
+  const [sent] = await sql.query<{ count: number }>(
+    `SELECT count(*) AS count ${records}`,
+    parameters,
   );
-  const ids = (JSON.parse(row?.ids ?? '[]') as string[]).filter((id) => !matchedIds.has(id));
-  for (let start = 0; start < ids.length; start += 250) {
-    yield ids.slice(start, start + 250).map((id) => toExternalDeletion(table.kind, id));
+  if (sent?.count === matchedIds.size) return;
+  const pages = selectPages<{ id: string }>(sql, {
+    columns: 'id',
+    from: RECORD_TABLE,
+    condition: 'table_name = ?2 AND kind = ?3',
+    parameters,
+    key: 'rowid',
+    largeColumn: 'id',
+  });
+  for await (const rows of pages) {
+    const missingRows = rows.filter(({ id }) => !matchedIds.has(id));
+    yield missingRows.map(({ id }) => toExternalDeletion(table.kind, id));
   }
 }
 

@@ -1,14 +1,14 @@
 import { type } from 'arktype';
 import { parseMarkContent, type MarkContent } from '../../model/mark.ts';
 import { parseName } from '../../model/name.ts';
-import { fromLayerValues, parseAttributeKey } from '../../model/row-values.ts';
+import { fromLayerValues } from '../../model/row-values.ts';
 import type { RowValues, SharedRow, SharedTable } from '../../model/shared-row.ts';
 import { parseGeometry } from './cells.ts';
-import { idSchema } from './schema.ts';
+import { idSchema, integerSchema } from './schema.ts';
 
 /* A file can hold anything. These checks throw for what the app could not store or show. */
 
-const optionalNumber = type('number | null');
+const optionalNumber = type('number.safe | null');
 
 export const revisionSchema = type(/^[\w-]+:\d{1,15}( [\w-]+:\d{1,15})*$/);
 
@@ -58,7 +58,7 @@ const attachmentSchema = type({
   kind: "'photo' | 'video' | 'document' | 'voice'",
   name: 'string',
   mime: 'string',
-  sizeBytes: 'number.integer >= 0',
+  sizeBytes: integerSchema.atLeast(0),
   durationS: optionalNumber,
   // Null for an attachment that another program added.
   sha256: 'string | null',
@@ -68,29 +68,36 @@ const attachmentSchema = type({
 const trackSchema = type({
   name: 'string',
   points: {
-    pointCount: 'number.integer',
+    pointCount: integerSchema,
     altitudeReference: "'seaLevel' | 'ellipsoid' | null",
     totals: type({
       startedAtMs: 'number.epoch | null',
       endedAtMs: 'number.epoch | null',
-      recordedMs: 'number.integer',
-      distanceM: 'number',
+      recordedMs: integerSchema,
+      distanceM: 'number.safe',
     }).or('null'),
   },
 });
 
+const latitudeSchema = type('-90 <= number <= 90');
+
 const bookmarkSchema = type({
   name: 'string',
-  bounds: ['number', 'number', 'number', 'number'],
-  zoom: 'number',
+  bounds: ['number.safe', latitudeSchema, 'number.safe', latitudeSchema],
+  zoom: 'number.safe',
 });
 
-function assertValidFeature(values: RowValues): void {
-  featureSchema.assert(values);
-  for (const [key, value] of Object.entries(values)) {
-    if (parseAttributeKey(key) === null || typeof value === 'string') continue;
-    if (!Number.isFinite(value)) throw new TypeError(`${key} must be text or a finite number`);
-  }
+function assertDistinctIds(items: readonly { id: string }[]): void {
+  const ids = items.map(({ id }) => id);
+  if (new Set(ids).size < ids.length) throw new TypeError(`ids must be distinct, received ${ids}`);
+}
+
+function assertValidLayer(values: RowValues): void {
+  integerSchema.assert(values.order);
+  const { name, fields } = layerSchema.assert(fromLayerValues(values));
+  parseName(name);
+  assertDistinctIds(fields);
+  for (const { choices } of fields) assertDistinctIds(choices);
 }
 
 function assertValidMark(values: RowValues): void {
@@ -102,11 +109,9 @@ function assertValidMark(values: RowValues): void {
 
 const VALUE_CHECKS: Record<SharedTable, (values: RowValues) => unknown> = {
   projects: (values) => parseName(projectSchema.assert(values).name),
-  layers(values) {
-    type('number.integer').assert(values.order);
-    parseName(layerSchema.assert(fromLayerValues(values)).name);
-  },
-  features: assertValidFeature,
+  layers: assertValidLayer,
+  // Attributes are checked against their fields as they are decoded.
+  features: (values) => featureSchema.assert(values),
   attachments: (values) => attachmentSchema.assert(values),
   tracks: (values) => parseName(trackSchema.assert(values).name),
   marks: assertValidMark,

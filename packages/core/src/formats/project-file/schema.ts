@@ -14,10 +14,16 @@ export const RECORD_TABLE = `${EXTENSION_PREFIX}rows`;
 export const DELETION_TABLE = `${EXTENSION_PREFIX}deletions`;
 export const DISTANCE_TABLE = `${EXTENSION_PREFIX}track_distances`;
 
+/** They are attribute tables, so that GDAL copies them along and needs no extension to read them. */
 export const EXTENSION_TABLES = `
-CREATE TABLE ${MANIFEST_TABLE} (format_version INTEGER NOT NULL, manifest TEXT NOT NULL);
+CREATE TABLE ${MANIFEST_TABLE} (
+  fid INTEGER PRIMARY KEY,
+  format_version INTEGER NOT NULL,
+  manifest TEXT NOT NULL
+);
 
 CREATE TABLE ${RECORD_TABLE} (
+  fid INTEGER PRIMARY KEY,
   id TEXT NOT NULL UNIQUE,
   kind TEXT NOT NULL,
   parent_id TEXT NOT NULL,
@@ -33,26 +39,23 @@ CREATE TABLE ${RECORD_TABLE} (
   extra_values TEXT NOT NULL
 );
 
-CREATE TABLE ${DELETION_TABLE} (id TEXT NOT NULL UNIQUE, kind TEXT NOT NULL, revision TEXT NOT NULL);
+CREATE TABLE ${DELETION_TABLE} (
+  fid INTEGER PRIMARY KEY,
+  id TEXT NOT NULL UNIQUE ON CONFLICT IGNORE,
+  kind TEXT NOT NULL,
+  revision TEXT NOT NULL
+);
 
 CREATE TABLE ${DISTANCE_TABLE} (
+  fid INTEGER PRIMARY KEY,
   track_id TEXT NOT NULL,
   first_index INTEGER NOT NULL,
   distances_m TEXT NOT NULL,
   UNIQUE (track_id, first_index)
 );
 
-CREATE TABLE IF NOT EXISTS gpkg_extensions (
-  table_name TEXT,
-  column_name TEXT,
-  extension_name TEXT NOT NULL,
-  definition TEXT NOT NULL,
-  scope TEXT NOT NULL,
-  UNIQUE (table_name, column_name, extension_name)
-);
-
-INSERT INTO gpkg_extensions
-SELECT name, NULL, 'offlinemapper_project', 'Extension Title: Offline Mapper project file', 'read-write'
+INSERT INTO gpkg_contents (table_name, data_type, identifier, description)
+SELECT name, 'attributes', name, 'Offline Mapper needs this table to merge the file. Do not edit it.'
 FROM sqlite_master WHERE type = 'table' AND name GLOB '${EXTENSION_PREFIX}*';
 `;
 
@@ -75,7 +78,10 @@ export interface RowRecord {
 
 export const idSchema = type(/^[\dA-Za-z-]{1,64}$/);
 
-const vectorSchema = type({ '[string]': 'number.integer >= 0' });
+/** SQLite refuses a larger number in an integer column. */
+export const integerSchema = type('number.integer & number.safe');
+
+const vectorSchema = type({ '[string]': integerSchema.atLeast(0) });
 
 const visibleTableSchema = type({
   name: 'string',
@@ -93,9 +99,9 @@ const manifestSchema = type({
   fileId: idSchema,
   projectId: idSchema,
   isTemplate: 'boolean',
-  sentAtMs: 'number',
+  sentAtMs: 'number.epoch',
   sentBy: 'string | null',
-  baseMap: type({ name: 'string', sizeBytes: 'number.integer' }).or('null'),
+  baseMap: type({ name: 'string', sizeBytes: integerSchema }).or('null'),
   versions: { data: vectorSchema, forms: vectorSchema },
   /** How the sender's device showed the project. */
   view: { activeLayerId: 'string | null', hiddenIds: 'string[]', landmarkIds: 'string[]' },

@@ -10,6 +10,7 @@ import {
   fromLayerValues,
   getAttributeKey,
   listLayerChanges,
+  parseAttributeKey,
   toLayerValues,
 } from '../../model/row-values.ts';
 import type { SharedRow } from '../../model/shared-row.ts';
@@ -85,7 +86,7 @@ function createAddedFields(
   actual: ActualTable,
 ): Field[] {
   return listAddedColumns(table, actual).map(({ name, type }) => ({
-    id: deriveId(crypto, manifest, table.name, name).slice(-12),
+    id: deriveId(crypto, manifest, table.name, name, getFieldType(type)).slice(-12),
     label: name,
     type: getFieldType(type),
     choices: [],
@@ -113,8 +114,12 @@ export function resolveLayout(
   const sentColumns = sentTable.columns.map((column, hashIndex) => ({ ...column, hashIndex }));
   const geometryColumns = sentColumns.slice(-1).map((c) => ({ ...c, name: actual.geometryColumn }));
   const addedFields = layer === null ? [] : createAddedFields(context, sentTable, actual);
+  // A field goes with its column. Any other column that was dropped counts as emptied.
+  const keptColumns = sentColumns
+    .slice(0, -1)
+    .filter(({ name, key }) => hasColumn(name) || parseAttributeKey(key) === null);
   const columns = [
-    ...sentColumns.slice(0, -1).filter(({ name }) => hasColumn(name)),
+    ...keptColumns,
     ...addedFields.map(({ id, label }) => ({
       name: label,
       key: getAttributeKey(id),
@@ -147,7 +152,7 @@ export function resolveAddedLayout(context: FileContext, actual: ActualTable): T
   const geometryType = getGeometryType(actual);
   const hasFid = actual.columns.some(({ name, type }) => name === 'fid' && type === 'INTEGER');
   if (geometryType === undefined || !actual.isWgs84 || !hasFid) return null;
-  const id = deriveId(crypto, manifest, actual.name);
+  const id = deriveId(crypto, manifest, actual.name, geometryType);
   const table: VisibleTable = {
     name: actual.name,
     kind: 'features',

@@ -1,5 +1,6 @@
 import { listPaths } from '../../geo/geometry.ts';
 import type { Geometry } from '../../geo/types.ts';
+import type { Field } from '../../model/field.ts';
 import { MARK_COLORS, MARK_WIDTHS_PX } from '../../model/mark.ts';
 import { fromLayerValues, parseAttributeKey } from '../../model/row-values.ts';
 import type { RowValues, SharedRow } from '../../model/shared-row.ts';
@@ -24,7 +25,9 @@ export interface TableEntry extends FileEntry {
   editedKeys: string[] | null;
 }
 
-interface TableReader extends FileContext, TableLayout, TableCodec {}
+interface TableReader extends FileContext, TableLayout, TableCodec {
+  fields: readonly Field[];
+}
 
 /** Returns each row's record, if it has one, by fid. A repeated uuid belongs to its first row. */
 async function matchRecords(
@@ -75,15 +78,24 @@ function completeMark(values: RowValues): RowValues {
   };
 }
 
+/** Cells are checked by their decoders, and extra values here. */
+function isExtraValueValid({ table, fields }: TableReader, key: string, value: unknown): boolean {
+  if (key === 'geometry') return parseGeometry(value, table.geometryType) !== null;
+  const field = fields.find(({ id }) => id === parseAttributeKey(key));
+  if (field === undefined) return true;
+  return field.type === 'number' ? Number.isFinite(value) : typeof value === 'string';
+}
+
 function decodeValues(
   reader: TableReader,
   { fid, cells }: VisibleRow,
   extraValues: RowValues,
   editedKeys: readonly string[],
 ): RowValues {
-  const { name, kind, geometryType } = reader.table;
-  if ('geometry' in extraValues && parseGeometry(extraValues.geometry, geometryType) === null) {
-    throw createCorruptFileError(`extra geometry of ${name} is invalid at fid ${fid}`);
+  const { name, kind } = reader.table;
+  for (const [key, value] of Object.entries(extraValues)) {
+    if (isExtraValueValid(reader, key, value)) continue;
+    throw createCorruptFileError(`extra value ${key} of ${name} is invalid at fid ${fid}`);
   }
   const values = decodeRowValues(reader, cells, extraValues, editedKeys);
   if (typeof values === 'string') throw createInvalidEditError(name, fid, values);
@@ -118,7 +130,7 @@ function assertValidEdit({ table }: TableReader, row: SharedRow, entry: TableEnt
 
 function toTableEntry(reader: TableReader, visibleRow: VisibleRow, record?: RowRecord): TableEntry {
   const { crypto, manifest, table } = reader;
-  const id = record?.id ?? deriveId(crypto, manifest, table.name, visibleRow.fid);
+  const id = record?.id ?? deriveId(crypto, manifest, table.parentId, table.name, visibleRow.fid);
   const editedKeys = record ? listEditedKeys(reader, visibleRow, record) : null;
   const isEditedExternally = editedKeys?.length !== 0;
   const entry: TableEntry = {
@@ -149,7 +161,7 @@ export async function* readTableEntries(
 ): AsyncGenerator<TableEntry[]> {
   const { table, layer } = layout;
   const fields = layer === null ? [] : fromLayerValues(layer.values).fields;
-  const reader = { ...context, ...layout, decoders: createCellDecoders(table, fields) };
+  const reader = { ...context, ...layout, fields, decoders: createCellDecoders(table, fields) };
   const columnNames = table.columns.map(({ name }) => name);
   const query = { tableName: table.name, columnNames, uuidColumn: table.uuidColumn };
   for await (const rows of readVisibleRows(context.sql, query)) {

@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import type { SqlExecutor } from '../../io/sqlite.ts';
+import type { SqlExecutor, SqlValue } from '../../io/sqlite.ts';
 import type { TrackPoint } from '../../model/track.ts';
 import type { Checkpoint } from '../checkpoint.ts';
 import { decodeGeometry } from '../geopackage/geometry-reader.ts';
@@ -10,7 +10,7 @@ import { DISTANCE_TABLE } from './schema.ts';
 
 const COLUMN_NAMES = ['track_number', 'segment_number', 'time', 'point_accuracy_m', 'geom'];
 
-const distancesSchema = type('number[]');
+const distancesSchema = type('number.safe[]');
 
 /** Where the points of one track are. */
 export interface TrackPointRange {
@@ -21,6 +21,16 @@ export interface TrackPointRange {
   lastFid: number;
   pointCount: number;
   hash: string;
+}
+
+/** A time is hashed as a number, because GDAL writes `.000Z` back as `Z`. */
+function hashPoint([
+  trackNumber = null,
+  segmentNumber = null,
+  time = null,
+  ...rest
+]: SqlValue[]): string {
+  return hashCells([trackNumber, segmentNumber, time && Date.parse(String(time)), ...rest]);
 }
 
 /** Returns the ranges by track number. */
@@ -43,7 +53,7 @@ export async function scanTrackPoints(
       };
       range.lastFid = fid;
       range.pointCount++;
-      range.hash = hashCell(range.hash + hashCells(cells));
+      range.hash = hashCell(range.hash + hashPoint(cells));
       ranges.set(trackNumber, range);
     }
     await checkpoint(rows.length);
@@ -55,17 +65,18 @@ function toTrackPoint(tableName: string, { fid, cells }: VisibleRow): TrackPoint
   const [, segmentNumber, time, accuracyM, blob] = cells;
   const geometry = parseGeometry(decodeGeometry(blob), 'point');
   if (geometry?.type !== 'Point') throw createInvalidEditError(tableName, fid, 'geom');
-  if (!Number.isInteger(segmentNumber)) {
+  if (!Number.isSafeInteger(segmentNumber)) {
     throw createInvalidEditError(tableName, fid, 'segment_number');
   }
   const [longitude, latitude, altitudeM] = geometry.coordinates;
-  const timeMs = Date.parse(String(time));
+  const timeMs = time ? Date.parse(String(time)) : null;
+  if (Number.isNaN(timeMs)) throw createInvalidEditError(tableName, fid, 'time');
   return {
     segment: Number(segmentNumber) - 1,
     longitude,
     latitude,
     altitudeM: altitudeM ?? null,
-    timeMs: Number.isNaN(timeMs) ? null : timeMs,
+    timeMs,
     accuracyM: typeof accuracyM === 'number' ? accuracyM : null,
   };
 }

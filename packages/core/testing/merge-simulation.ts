@@ -1,0 +1,224 @@
+import { cpSync, rmSync } from 'node:fs';
+import { applyMerge } from '../src/merge/apply-merge.ts';
+import { resolveConflict } from '../src/merge/review.ts';
+import { undoMerge } from '../src/merge/undo-merge.ts';
+import { getAttributeKey } from '../src/model/row-values.ts';
+import { openStorage } from '../src/storage/storage.ts';
+import { createFormProject } from './collection.ts';
+import { EDITS_BY_TABLE, pickItem } from './merge-edits.ts';
+import {
+  createDevice,
+  mergeFile,
+  POLE_FIELDS,
+  readVisibleRows,
+  reviewFile,
+  sendFile,
+} from './merge.ts';
+import { createTemporaryDirectory } from './platform.ts';
+import { reopenStorage } from './storage.ts';
+
+/*
+ * Replicas of one project, and a record of what their users did and saw. Every edit writes a token,
+ * so that it can be followed. The record uses no revision, only what the screens would show.
+ */
+
+export const REPLICA_COUNT = 5;
+
+export const EDIT_NAMES = Object.values(EDITS_BY_TABLE).flatMap(Object.keys);
+
+const HOUR_MS = 3_600_000;
+const MAX_ROUND_COUNT = 4;
+const INITIAL_EDITS = ['addFeature', 'addFeature', 'addPhoto', 'addMark', 'addTrack'];
+
+export function listTokens(value) {
+  return JSON.stringify(value).match(/edit-\d+/g) ?? [];
+}
+
+function addAll(set, items) {
+  for (const item of items) set.add(item);
+}
+
+function listMissing(items, otherItems) {
+  return items.filter((item) => !otherItems.includes(item));
+}
+
+function listLineage(rows, id) {
+  const parentId = rows[id]?.parentId;
+  return parentId === undefined || parentId === id ? [id] : [id, ...listLineage(rows, parentId)];
+}
+
+/** Reads what the replica shows now, and returns the ids of the rows that have appeared. */
+async function refreshRows({ projectId }, replica) {
+  const previousIds = Object.keys(replica.rows);
+  replica.rows = await readVisibleRows(replica.storage, projectId);
+  addAll(replica.removedIds, listMissing(previousIds, Object.keys(replica.rows)));
+  return listMissing(Object.keys(replica.rows), previousIds);
+}
+
+/** After going back in time, the replica may receive again what it had and lost. */
+async function resetRows(world, replica) {
+  await refreshRows(world, replica);
+  replica.removedIds.clear();
+}
+
+async function runEdit(world, replica, name, { target, choice }) {
+  const table = Object.keys(EDITS_BY_TABLE).find((key) => name in EDITS_BY_TABLE[key]);
+  const candidates = Object.values(replica.rows).filter((row) => row.table === table);
+  const row = pickItem(candidates, target);
+  if (row === undefined) return;
+  const token = `edit-${world.editCount++}`;
+  const previousTokens = listTokens(replica.rows);
+  await EDITS_BY_TABLE[table][name]({ storage: replica.storage, row, token, choice });
+  const appearedIds = await refreshRows(world, replica);
+  if (name.startsWith('restore')) addAll(world.keptIds, appearedIds);
+  const tokens = listTokens(replica.rows);
+  if (tokens.includes(token)) world.writtenTokens.push(token);
+  addAll(world.discardedTokens, listMissing(previousTokens, tokens));
+}
+
+/** Returns the tokens in `rows` that go if the conflict's deletion stands. */
+function listDeletedTokens({ id, fieldLabel }, rows) {
+  const affectedRows = Object.values(rows).filter((row) => listLineage(rows, row.id).includes(id));
+  if (fieldLabel === null) return listTokens(affectedRows);
+  const layerValues = rows[id]?.values ?? { fieldOrder: [] };
+  const fieldIds = layerValues.fieldOrder.filter(
+    (fieldId) => layerValues[`field:${fieldId}:label`] === fieldLabel,
+  );
+  const isOfField = ([key]) =>
+    fieldIds.some((fieldId) => key === getAttributeKey(fieldId) || key.includes(`:${fieldId}:`));
+  return listTokens(affectedRows.map(({ values }) => Object.entries(values).filter(isOfField)));
+}
+
+function recordDecision(world, conflict, side, rowsOfSides) {
+  const rejected = conflict[side === 'local' ? 'incoming' : 'local'];
+  if (rejected.kind === 'deleted') world.keptIds.add(conflict.id);
+  else if (rejected.kind === 'kept') {
+    for (const rows of rowsOfSides)
+      addAll(world.discardedTokens, listDeletedTokens(conflict, rows));
+  } else if (!/Order$|FieldId$/.test(conflict.property)) {
+    addAll(world.discardedTokens, listTokens([rejected.text, rejected.value]));
+  }
+}
+
+async function send(world, { storage, rows }) {
+  const file = { path: await sendFile(storage, world.projectId), rows };
+  addAll(world.sentTokens, listTokens(rows));
+  world.files.push(file);
+  return file;
+}
+
+/** Decides the conflicts by the bits of `choice`, and returns how much the review showed. */
+export async function receive(world, replica, { path, rows }, choice) {
+  const { storage } = replica;
+  const { file, review, conflicts, changes } = await reviewFile(storage, path);
+  for (const [index, conflict] of conflicts.entries()) {
+    const side = (choice >> (index % 8)) & 1 ? 'local' : 'incoming';
+    await resolveConflict(storage, review, conflict.key, side);
+    recordDecision(world, conflict, side, [replica.rows, rows]);
+  }
+  await applyMerge(storage, file, review);
+  for (const id of await refreshRows(world, replica)) {
+    const isKept = listLineage(replica.rows, id).some((rowId) => world.keptIds.has(rowId));
+    if (replica.removedIds.has(id) && !isKept) world.resurrectedRows.push(replica.rows[id]);
+  }
+  return conflicts.length + changes.length;
+}
+
+async function undoLastMerge(world, replica) {
+  try {
+    await undoMerge(replica.storage, world.projectId);
+    await resetRows(world, replica);
+  } catch (error) {
+    if (error.failure?.code !== 'mergeNotUndoable') throw error;
+  }
+}
+
+async function backUp(replica) {
+  replica.storage = await reopenStorage(replica.storage);
+  replica.backupDirectory = createTemporaryDirectory();
+  const { documentDirectory } = replica.storage.fileSystem;
+  cpSync(documentDirectory, replica.backupDirectory, { recursive: true });
+}
+
+/** What the device had not sent yet is gone with it. */
+async function restoreBackup(world, replica) {
+  const { storage, backupDirectory, rows } = replica;
+  if (!backupDirectory) return;
+  addAll(world.discardedTokens, listMissing(listTokens(rows), [...world.sentTokens]));
+  await storage.database.close();
+  rmSync(storage.fileSystem.documentDirectory, { recursive: true });
+  cpSync(backupDirectory, storage.fileSystem.documentDirectory, { recursive: true });
+  replica.storage = await openStorage(storage);
+  await resetRows(world, replica);
+}
+
+async function addReplica(world, storage) {
+  const replica = { storage, rows: {}, removedIds: new Set() };
+  await refreshRows(world, replica);
+  world.replicas.push(replica);
+  return replica;
+}
+
+/** The second replica starts from a template, and the clocks are days apart. */
+export async function createWorld() {
+  const { storage, projectId } = await createFormProject(POLE_FIELDS);
+  const world = {
+    projectId,
+    replicas: [],
+    files: [],
+    editCount: 0,
+    writtenTokens: [],
+    sentTokens: new Set(),
+    // Those that a user replaced, deleted or decided against.
+    discardedTokens: new Set(),
+    // The rows that a user restored, or kept against a deletion.
+    keptIds: new Set(),
+    resurrectedRows: [],
+  };
+  const lead = await addReplica(world, storage);
+  for (const name of INITIAL_EDITS) await runEdit(world, lead, name, { target: 0, choice: 0 });
+  const { path } = await send(world, lead);
+  const templatePath = await sendFile(storage, projectId, { isTemplate: true });
+  for (let index = 1; index < REPLICA_COUNT; index++) {
+    const device = await createDevice();
+    device.clock.advance((index % 2 === 0 ? -1000 : 1000) * index * HOUR_MS);
+    await mergeFile(device, index === 1 ? templatePath : path);
+    await addReplica(world, device);
+  }
+  return world;
+}
+
+export async function runStep(world, step) {
+  const { action, target, choice } = step;
+  const replica = world.replicas[step.replica];
+  switch (action) {
+    case 'exchange':
+      return receive(world, replica, await send(world, pickItem(world.replicas, target)), choice);
+    case 'receiveAnyFile':
+      return receive(world, replica, pickItem(world.files, target), choice);
+    case 'undoMerge':
+      return undoLastMerge(world, replica);
+    case 'backUp':
+      return backUp(replica);
+    case 'restoreBackup':
+      return restoreBackup(world, replica);
+    default:
+      return runEdit(world, replica, action, step);
+  }
+}
+
+/** Everybody sends to the first replica, which also has every earlier file, and it sends back. */
+export async function synchronize(world, choice) {
+  const [hub, ...others] = world.replicas;
+  for (const file of [...world.files]) await receive(world, hub, file, choice);
+  for (let roundIndex = 0; roundIndex < MAX_ROUND_COUNT; roundIndex++) {
+    let shownCount = 0;
+    for (const other of others) {
+      shownCount += await receive(world, hub, await send(world, other), choice);
+    }
+    const file = await send(world, hub);
+    for (const other of others) shownCount += await receive(world, other, file, choice);
+    if (shownCount === 0) return;
+  }
+  throw new Error(`the replicas still differ after ${MAX_ROUND_COUNT} rounds`);
+}
