@@ -1,19 +1,41 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { join } from 'node:path';
+import { findAccessibilityProblems } from './accessibility.ts';
+import { DeviceDriver, type Layout } from './device-driver.ts';
 import { SCREENSHOT_DIRECTORY } from './environment.ts';
 
 export const COLOR_SCHEMES = ['dark', 'light'] as const;
+
+/** An accessibility problem fails the test at its end, so that the later screens are still taken. */
+async function captureAndCheck(page: Page, fileName: string): Promise<void> {
+  await page.evaluate(async () => {
+    // The page learns of a new scheme or size in its next frame.
+    await new Promise(requestAnimationFrame);
+    await window.previewControl?.waitUntilIdle();
+    await document.fonts.ready;
+  });
+  await page.screenshot({ path: join(SCREENSHOT_DIRECTORY, fileName) });
+  expect.soft(await findAccessibilityProblems(page), `Accessibility of ${fileName}`).toEqual([]);
+}
 
 /** Writes `<name>.dark.png` and `<name>.light.png`, and leaves the page in the light scheme. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   for (const colorScheme of COLOR_SCHEMES) {
     await page.emulateMedia({ colorScheme });
-    await page.evaluate(async () => {
-      // The page learns of the new scheme in its next frame.
-      await new Promise(requestAnimationFrame);
-      await window.previewControl?.waitUntilIdle();
-      await document.fonts.ready;
-    });
-    await page.screenshot({ path: join(SCREENSHOT_DIRECTORY, `${name}.${colorScheme}.png`) });
+    await captureAndCheck(page, `${name}.${colorScheme}.png`);
   }
+}
+
+/** Writes `<name>-<layout>.light.png` for each layout, and returns to the `phone` layout. */
+export async function captureLayouts(
+  page: Page,
+  name: string,
+  layouts: readonly Layout[] = ['small', 'largeText', 'landscape', 'tablet'],
+): Promise<void> {
+  const device = new DeviceDriver(page);
+  for (const layout of layouts) {
+    await device.setLayout(layout);
+    await captureAndCheck(page, `${name}-${layout}.light.png`);
+  }
+  await device.setLayout('phone');
 }

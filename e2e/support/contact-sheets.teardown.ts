@@ -7,11 +7,13 @@ import { SCREENSHOT_DIRECTORY } from './environment.ts';
 const SHEET_DIRECTORY = join(SCREENSHOT_DIRECTORY, 'sheets');
 const MAX_SCREENS_PER_SHEET = 8;
 
+// Screenshots have two pixels to a point. A row holds four phones, and wider screens take more of it.
 const SHEET_STYLE = `
-  body { display: inline-grid; grid-template-columns: repeat(4, auto); margin: 0; padding: 12px;
-    background: #d9d8d2; color: #14191f; font: 600 17px sans-serif; text-align: center }
+  body { display: flex; flex-wrap: wrap; width: max-content; max-width: 1760px; margin: 0;
+    padding: 12px; background: #d9d8d2; color: #14191f; font: 600 17px sans-serif; text-align: center }
   figure { margin: 12px }
-  img { display: block; width: 390px; margin-bottom: 10px; border: 5px solid; border-radius: 44px }`;
+  img { display: block; zoom: 0.5; max-height: 1688px; margin: 0 auto 20px; border: 6px solid;
+    border-radius: 24px }`;
 
 function createFigureHtml(fileName: string): string {
   const base64 = readFileSync(join(SCREENSHOT_DIRECTORY, fileName), 'base64');

@@ -11,6 +11,16 @@ import type { DeviceEvent, DeviceState } from '../../apps/preview/src/device/dev
 
 const LAUNCH_TIMEOUT_MS = 60_000;
 
+const LAYOUTS = {
+  phone: { width: 390, height: 844, fontScale: 1 },
+  small: { width: 320, height: 568, fontScale: 1 },
+  landscape: { width: 844, height: 390, fontScale: 1 },
+  tablet: { width: 820, height: 1180, fontScale: 1 },
+  largeText: { width: 390, height: 844, fontScale: 2 },
+};
+
+export type Layout = keyof typeof LAYOUTS;
+
 /** Controls the simulated phone: its state, its sensors and the app's process. */
 export class DeviceDriver {
   private readonly page: Page;
@@ -44,6 +54,13 @@ export class DeviceDriver {
       },
       { key: DEVICE_STATE_KEY, changes },
     );
+  }
+
+  /** Sets the screen's size and the system's text size. Tests start with `phone`. */
+  async setLayout(layout: Layout): Promise<void> {
+    const { width, height, fontScale } = LAYOUTS[layout];
+    await this.page.setViewportSize({ width, height });
+    await this.setState({ fontScale });
   }
 
   async getState(): Promise<DeviceState> {

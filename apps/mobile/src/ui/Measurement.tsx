@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { Quantity } from '../text/quantities.ts';
+import { useFontScale } from './primitives.ts';
 import { Text } from './Text.tsx';
 import { FONT_FAMILY, type ColorName } from './tokens.ts';
 
@@ -27,7 +28,7 @@ export function Measurement({
   isOnToolbar,
 }: MeasurementProps): ReactNode {
   const { fontSize, lineHeight, unitFontSize } = SIZES[size];
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const secondaryColor: ColorName = isOnToolbar ? 'onToolbarSecondary' : 'textSecondary';
   return (
     <View>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import type { TextProps as NativeTextProps } from 'react-native';
+import { MAX_FONT_SCALE, usePrimitives } from './primitives.ts';
 import { useColors } from './theme.ts';
 import { TEXT_STYLES, type ColorName, type TextVariant } from './tokens.ts';
 
@@ -16,10 +17,11 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
+  const { Text: NativeText } = usePrimitives();
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[
         TEXT_STYLES[variant],

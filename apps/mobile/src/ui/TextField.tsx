@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, type TextInputProps } from 'react-native';
 import { Labeled } from './Labeled.tsx';
+import { MAX_FONT_SCALE, usePrimitives } from './primitives.ts';
 import { createStylesHook, useColors } from './theme.ts';
 import { FONT_FAMILY, RADIUS, SIZE, TEXT_STYLES } from './tokens.ts';
 
@@ -11,6 +12,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onB
 }
 
 export function TextField({ label, error, onBlur, ...inputProps }: TextFieldProps): ReactNode {
+  const { TextInput } = usePrimitives();
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
@@ -18,7 +20,7 @@ export function TextField({ label, error, onBlur, ...inputProps }: TextFieldProp
     <Labeled label={label} error={error}>
       <TextInput
         aria-label={label}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textSecondary}
         {...inputProps}
         onFocus={() => setIsFocused(true)}

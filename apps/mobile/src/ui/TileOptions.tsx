@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, type IconComponent } from './Icon.tsx';
+import { useFontScale } from './primitives.ts';
 import { Text } from './Text.tsx';
 import { createStylesHook } from './theme.ts';
 import { RADIUS, SPACE } from './tokens.ts';
@@ -25,7 +26,7 @@ export function TileOptions<Value extends string>({
   onSelect,
 }: TileOptionsProps<Value>): ReactNode {
   const styles = useStyles();
-  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = MIN_TILE_WIDTH * useFontScale();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => {

@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
+import { usePrimitives } from './primitives.ts';
 
-interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled' | 'children'> {
+  children?: ReactNode;
   style?: StyleProp<ViewStyle>;
   isDisabled?: boolean;
 }
 
 /** The base of every control: a button by default, with pressed and disabled states. */
 export function Touchable({ style, isDisabled = false, ...props }: TouchableProps): ReactNode {
+  const { Pressable } = usePrimitives();
   return (
     <Pressable
       role="button"

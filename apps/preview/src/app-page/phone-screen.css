@@ -13,7 +13,6 @@
   display: flex;
   align-items: center;
   gap: 6px;
-  height: 47px;
   padding: 6px 30px 0 42px;
   box-sizing: border-box;
   font-size: 16px;

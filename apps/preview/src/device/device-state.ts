@@ -41,6 +41,8 @@ export interface DeviceState {
   freeBytes: number;
   areWritesFailing: boolean;
   isForeground: boolean;
+  /** The system's text size: 1 is the default, and 2 is 200%. */
+  fontScale: number;
   /** Only diagnostics use the network. */
   isOnline: boolean;
   /** Added to the browser's time to give the device's time. */
@@ -67,6 +69,7 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
   freeBytes: 32e9,
   areWritesFailing: false,
   isForeground: true,
+  fontScale: 1,
   isOnline: false,
   clockOffsetMs: 0,
   events: [],

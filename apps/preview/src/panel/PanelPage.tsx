@@ -1,7 +1,7 @@
 import { useReducer, useRef, useState, useTransition } from 'react';
 import type { ReactElement } from 'react';
 import { updateDeviceState, useDeviceState } from '../device/device-store.ts';
-import { Section, SwitchControl } from './controls.tsx';
+import { Section, SelectControl, SwitchControl } from './controls.tsx';
 import {
   eraseDevice,
   killBehindCamera,
@@ -19,10 +19,13 @@ import { PhoneFrame } from './PhoneFrame.tsx';
 import { RouteSection } from './RouteSection.tsx';
 import { LogSection, PositionSection, StorageSection } from './sections.tsx';
 
+const FONT_SCALE_LABELS = { '1': '100%', '1.3': '130%', '1.5': '150%', '2': '200%' };
+
 export function PanelPage(): ReactElement {
   const iframeRef = useRef<HTMLIFrameElement>(null);
   const isForeground = useDeviceState((state) => state.isForeground);
   const isOnline = useDeviceState((state) => state.isOnline);
+  const fontScale = useDeviceState((state) => state.fontScale);
   const [isLandscape, setIsLandscape] = useState(false);
   const [message, setMessage] = useState('Controls what the app’s phone senses and allows.');
   const [isWorking, startWork] = useTransition();
@@ -74,6 +77,12 @@ export function PanelPage(): ReactElement {
               onChange={(value) => updateDeviceState({ isOnline: value })}
             />
             <SwitchControl label="Landscape" value={isLandscape} onChange={setIsLandscape} />
+            <SelectControl<string>
+              label="Text size"
+              value={String(fontScale)}
+              optionLabels={FONT_SCALE_LABELS}
+              onChange={(value) => updateDeviceState({ fontScale: Number(value) })}
+            />
             <div className="button-grid">
               <button onClick={() => runAction(pressBackButton)}>Back button</button>
               <button onClick={() => runAction(receiveCall)}>Incoming call</button>

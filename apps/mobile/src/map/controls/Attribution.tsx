@@ -4,13 +4,16 @@ import { Text } from '../../ui/Text.tsx';
 import { FONT_FAMILY, SPACE } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 
+/** Enlarges a plate that is 22 high to a touch target. */
+const HIT_SLOP = 13;
+
 /** One line of credit, which a tap expands. */
 export function Attribution({ text }: { text: string }): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <Touchable
       aria-expanded={isExpanded}
-      hitSlop={SPACE.md}
+      hitSlop={HIT_SLOP}
       onPress={() => setIsExpanded(!isExpanded)}
       style={[captionStyles.plate, styles.attribution]}
     >

@@ -1,0 +1,34 @@
+import { createContext, use, type ComponentType, type ReactNode } from 'react';
+import {
+  Pressable,
+  Text,
+  TextInput,
+  useWindowDimensions,
+  type PressableProps,
+  type TextInputProps,
+  type TextProps,
+} from 'react-native';
+
+/** Text follows the system's text size up to this factor. */
+export const MAX_FONT_SCALE = 2;
+
+/** The parts of React Native whose size depends on the system: scaled text and touch areas. */
+export interface Primitives {
+  Text: ComponentType<TextProps>;
+  TextInput: ComponentType<TextInputProps>;
+  Pressable: ComponentType<Omit<PressableProps, 'children'> & { children?: ReactNode }>;
+  /** Overrides the window's `fontScale`. */
+  fontScale?: number;
+}
+
+export const PrimitivesContext = createContext<Primitives>({ Text, TextInput, Pressable });
+
+export function usePrimitives(): Primitives {
+  return use(PrimitivesContext);
+}
+
+/** Returns the factor by which the system's text size enlarges text, at most `MAX_FONT_SCALE`. */
+export function useFontScale(): number {
+  const window = useWindowDimensions();
+  return Math.min(usePrimitives().fontScale ?? window.fontScale, MAX_FONT_SCALE);
+}
