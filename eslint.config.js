@@ -9,6 +9,7 @@ const CORE_FOUNDATION = ['model', 'geo', 'io'];
 const CORE_USE_CASES = [
   'import-export',
   'merge',
+  'recovery',
   'map-catalog',
   'tracking',
   'collection',

@@ -4,7 +4,7 @@ import { readDataset, type ReadDataset } from '@offline-mapper/core/formats/read
 import type { ReadAnswers } from '@offline-mapper/core/formats/reading/questions.ts';
 import type { Platform } from '@offline-mapper/core/io/platform.ts';
 import type { TaskOptions } from '@offline-mapper/core/io/task.ts';
-import { getFailure } from '@offline-mapper/core/model/errors.ts';
+import { getFailure, isStorageFailure } from '@offline-mapper/core/model/errors.ts';
 import { createNodePlatform } from '@offline-mapper/node-adapters/platform.ts';
 import { AmbiguousInputError, InputError } from '../errors.ts';
 import { describeError } from '../messages.ts';
@@ -36,7 +36,7 @@ async function prepareFile(
 
 function toInputError(path: string, error: unknown): unknown {
   const code = getFailure(error)?.code;
-  if (code === undefined || code === 'cancelled' || code === 'storageFull') return error;
+  if (code === undefined || code === 'cancelled' || isStorageFailure(error)) return error;
   const fileName = basename(path);
   if (guessFileKind(path) === 'geodata' && code !== 'unsupportedFileType') {
     return new InputError(`${fileName}: ${describeError(error)}`, { cause: error });

@@ -26,7 +26,10 @@ export async function loadStorage(
   connection: SqliteConnection,
   migrations = MIGRATIONS,
 ): Promise<Storage> {
-  await connection.execute('PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON;');
+  // On iOS only a full fsync empties the drive's cache. The phone's SQLite has temp_store built in.
+  await connection.execute(`
+    PRAGMA synchronous = FULL; PRAGMA checkpoint_fullfsync = ON;
+    PRAGMA foreign_keys = ON; PRAGMA temp_store = MEMORY;`);
   const { sqlite, fileSystem, archiver, crypto, clock } = platform;
   const store = createEntityStore();
   const storage: Storage = {
