@@ -1,11 +1,7 @@
 import { wrapLongitude } from '@offline-mapper/core/geo/angles.ts';
-import { getCrsName, resolveCrs } from '@offline-mapper/core/geo/crs/crs.ts';
+import { findProjection, getCrsName, resolveCrs } from '@offline-mapper/core/geo/crs/crs.ts';
 import type { Transform } from '@offline-mapper/core/geo/crs/datum-shift.ts';
-import {
-  findCodeByEsriName,
-  findEpsgSystem,
-  searchCrs,
-} from '@offline-mapper/core/geo/crs/registry.ts';
+import { searchCrs } from '@offline-mapper/core/geo/crs/registry.ts';
 import proj4 from 'proj4';
 import { createFileError, ImageryError } from '../errors.ts';
 import type { Point } from './pixel-transform.ts';
@@ -26,9 +22,6 @@ export interface DeclaredCrs {
   crs: Crs | null;
 }
 
-/** A code alone, or as the identifier that ends WKT. */
-const EPSG_CODE = /^(?:.*EPSG[:/](?:[\d.]*[:/])?)?(\d+)$|\["EPSG",\s*"?(\d+)"?\]\s*\]$/i;
-const ESRI_VERTICAL_SYSTEM = /,\s*VERTCS\[.*$/s;
 const GEOGRAPHIC_DEFINITION = /^(\+proj=longlat|GEO[GD]|.*CRS:?84$)/i;
 
 /** About 0.1 mm. */
@@ -84,18 +77,14 @@ export function createCrs(name: string, projection: string, toWgs84: Transform |
 
 /** `text` is an EPSG code or WKT. */
 export function parseCrs(text: string): DeclaredCrs {
-  const definition = text.trim().replace(ESRI_VERTICAL_SYSTEM, '');
-  const [, bareCode, wktCode] = EPSG_CODE.exec(definition) ?? [];
-  const code = bareCode ?? wktCode ?? findCodeByEsriName(getCrsName(definition));
-  const system = findEpsgSystem(code);
-  const name = system ? `${searchCrs(code, 1)[0]?.name} (EPSG:${code})` : getCrsName(definition);
-  const resolved = resolveCrs(definition);
-  if ('problem' in resolved) return { name, crs: null };
-  if (system === null) return { name, crs: createCrs(name, definition, resolved.toWgs84) };
-  const { projection, datum } = system;
-  const hasSphere = /\+(a|R)=/.test(projection);
-  const projectionWithEllipsoid = hasSphere ? projection : `${projection} ${datum.ellipsoid}`;
-  return { name, crs: createCrs(name, projectionWithEllipsoid, resolved.toWgs84) };
+  const { epsgCode, definition } = findProjection(text);
+  const name =
+    epsgCode === null ? getCrsName(text) : `${searchCrs(epsgCode, 1)[0]?.name} (EPSG:${epsgCode})`;
+  const resolved = resolveCrs(text);
+  return {
+    name,
+    crs: 'problem' in resolved ? null : createCrs(name, definition, resolved.toWgs84),
+  };
 }
 
 /** Returns the file's own system, or else the one that the user gave. */

@@ -36,6 +36,19 @@ const GREENWICH_DEGREES = /^GEOG(CS|CRS).*PRIMEM\["Greenwich".*UNIT\["degree/is;
 /** ArcGIS appends the vertical system after the horizontal one. */
 const ESRI_VERTICAL_SYSTEM = /,\s*VERTCS\[.*$/s;
 
+function removeVerticalSystem(text: string): string {
+  return text.trim().replace(ESRI_VERTICAL_SYSTEM, '');
+}
+
+function readEpsgCode(definition: string): string | undefined {
+  return (EPSG_CODE.exec(definition) ?? WKT_EPSG_CODE.exec(definition))?.[1];
+}
+
+/** A projection such as Web Mercator brings its own sphere. */
+function addEllipsoid(projection: string, datum: Datum): string {
+  return /\+(a|R)=/.test(projection) ? projection : `${projection} ${datum.ellipsoid}`;
+}
+
 /** proj4 shifts no datum that it cannot name, so this only undoes the projection. */
 function createUnprojection(definition: string, isAxisEnforced: boolean): Transform {
   const converter = proj4(definition, 'WGS84');
@@ -52,8 +65,7 @@ function resolveEpsgCode(code: string): ResolvedCrs | null {
   if (system === null) return null;
   const { projection, datum } = system;
   if (projection === GEOGRAPHIC_PROJECTION) return { toWgs84: createDatumShift(datum) };
-  // A projection such as Web Mercator brings its own sphere.
-  const definition = /\+(a|R)=/.test(projection) ? projection : `${projection} ${datum.ellipsoid}`;
+  const definition = addEllipsoid(projection, datum);
   return combineTransforms(createUnprojection(definition, projection.includes('+axis')), datum);
 }
 
@@ -88,15 +100,24 @@ function resolveWkt(wkt: string): ResolvedCrs {
  * longitude first, as files store them. A datum whose shift is not known is a problem, never zero.
  */
 export function resolveCrs(text: string): ResolvedCrs {
-  const definition = text.trim().replace(ESRI_VERTICAL_SYSTEM, '');
+  const definition = removeVerticalSystem(text);
   if (CRS84_NAME.test(definition)) return { toWgs84: null };
   try {
-    const code = (EPSG_CODE.exec(definition) ?? WKT_EPSG_CODE.exec(definition))?.[1];
+    const code = readEpsgCode(definition);
     return (code === undefined ? null : resolveEpsgCode(code)) ?? resolveWkt(definition);
   } catch {
     // proj4 throws for a projection method that it lacks and for malformed WKT.
     return { problem: 'unknownCrs' };
   }
+}
+
+/** Returns the map projection of an EPSG code or WKT for proj4, without a reliable datum shift. */
+export function findProjection(text: string): { epsgCode: string | null; definition: string } {
+  const definition = removeVerticalSystem(text);
+  const epsgCode = readEpsgCode(definition) ?? findCodeByEsriName(getCrsName(definition));
+  const system = findEpsgSystem(epsgCode);
+  if (system === null) return { epsgCode: null, definition };
+  return { epsgCode, definition: addEllipsoid(system.projection, system.datum) };
 }
 
 /** Returns the name that WKT gives to the system, or else the definition itself. */
