@@ -6,6 +6,9 @@ import type { OpenFile } from './open-files.ts';
 import { deleteEntry } from './opfs.ts';
 import { installVfs, VFS_NAME } from './sqlite-vfs.ts';
 
+/** Each page read or written is a call into the browser, so new databases get few, large pages. */
+const PAGE_SIZE_BYTES = 32_768;
+
 interface Connection {
   database: Database;
   databaseFile: OpenFile;
@@ -31,6 +34,7 @@ export async function openDatabase(path: string): Promise<number> {
   const databaseFile = await acquireFile(path, { create: true });
   const journalFile = await acquireFile(`${path}-journal`, { create: true });
   const database = new oo1.DB({ filename: path, flags: 'c', vfs: VFS_NAME });
+  if (databaseFile.handle.getSize() === 0) database.exec(`PRAGMA page_size = ${PAGE_SIZE_BYTES}`);
   return connections.add({ database, databaseFile, journalFile });
 }
 
