@@ -18,3 +18,17 @@ test('the main screens have no accessibility problems', async ({ app, device, pa
   await app.press(/^Settings/);
   await checkScreen('Settings', 'Back');
 });
+
+test('the check reports each kind of problem', async ({ page }) => {
+  await page.setContent(`<!doctype html><html lang="en"><title>Faults</title>
+    <script>window.previewControl = {}</script>
+    <p style="color: #aaa">Pale</p>
+    <div tabindex="0" style="width: 48px; height: 48px"></div>
+    <button style="width: 60px; height: 47px">Low</button>`);
+
+  expect(await findAccessibilityProblems(page)).toEqual([
+    expect.stringMatching(/^color-contrast: .*Pale/),
+    'control-label: a control of 48 × 48 has no label',
+    'touch-target: "Low" is 60 × 47, below 48 dp',
+  ]);
+});

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 import { join } from 'node:path';
 import { findAccessibilityProblems } from './accessibility.ts';
 import { DeviceDriver, type Layout } from './device-driver.ts';
@@ -6,8 +6,12 @@ import { SCREENSHOT_DIRECTORY } from './environment.ts';
 
 export const COLOR_SCHEMES = ['dark', 'light'] as const;
 
+/** Added to the test's timeout for each screenshot, which is drawn without a GPU and then checked. */
+const CAPTURE_TIMEOUT_MS = 15_000;
+
 /** An accessibility problem fails the test at its end, so that the later screens are still taken. */
 async function captureAndCheck(page: Page, fileName: string): Promise<void> {
+  test.setTimeout(test.info().timeout + CAPTURE_TIMEOUT_MS);
   await page.evaluate(async () => {
     // The page learns of a new scheme or size in its next frame.
     await new Promise(requestAnimationFrame);

@@ -35,6 +35,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode 
 
 const styles = StyleSheet.create({
   badge: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.xs,
@@ -42,5 +43,5 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
     borderRadius: RADIUS.pill,
   },
-  label: { fontSize: 13 },
+  label: { flexShrink: 1, fontSize: 13 },
 });

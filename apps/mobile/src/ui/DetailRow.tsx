@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from './primitives.ts';
 import { Text } from './Text.tsx';
 import { createStylesHook } from './theme.ts';
 import { SIZE, SPACE } from './tokens.ts';
@@ -15,14 +16,15 @@ interface DetailRowProps {
 /** A label and its value, in a sheet. */
 export function DetailRow({ label, value, children, isLast }: DetailRowProps): ReactNode {
   const styles = useStyles();
+  const layout = useIsLargeText() ? stackedStyles : inlineStyles;
   return (
-    <View style={[styles.row, !isLast && styles.divided]}>
-      <Text color="textSecondary" style={styles.label}>
+    <View style={[layout.row, !isLast && styles.divided]}>
+      <Text color="textSecondary" style={layout.label}>
         {label}
       </Text>
-      <View style={styles.valueArea}>
+      <View style={layout.valueArea}>
         {value !== undefined && (
-          <Text variant="bodyStrong" selectable style={styles.value}>
+          <Text variant="bodyStrong" selectable style={layout.value}>
             {value}
           </Text>
         )}
@@ -33,11 +35,19 @@ export function DetailRow({ label, value, children, isLast }: DetailRowProps): R
 }
 
 const useStyles = createStylesHook((colors) =>
-  StyleSheet.create({
-    row: { minHeight: SIZE.touchTarget, flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-    divided: { borderBottomWidth: 1, borderBottomColor: colors.border },
-    label: { maxWidth: '45%', paddingVertical: SPACE.sm },
-    valueArea: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
-    value: { flexShrink: 1, paddingVertical: SPACE.sm, textAlign: 'right' },
-  }),
+  StyleSheet.create({ divided: { borderBottomWidth: 1, borderBottomColor: colors.border } }),
 );
+
+const inlineStyles = StyleSheet.create({
+  row: { minHeight: SIZE.touchTarget, flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  label: { maxWidth: '45%', paddingVertical: SPACE.sm },
+  valueArea: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+  value: { flexShrink: 1, paddingVertical: SPACE.sm, textAlign: 'right' },
+});
+
+const stackedStyles = StyleSheet.create({
+  row: { paddingVertical: SPACE.sm },
+  label: {},
+  valueArea: { flexDirection: 'row', alignItems: 'center' },
+  value: { flex: 1 },
+});

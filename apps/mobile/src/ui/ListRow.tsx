@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type PressableProps } from 'react-native';
+import { useFontScale } from './primitives.ts';
 import { Text } from './Text.tsx';
 import { SPACE, type ColorName } from './tokens.ts';
 import { Touchable } from './Touchable.tsx';
@@ -26,16 +27,18 @@ export function ListRow({
   isFlush,
   ...touchableProps
 }: ListRowProps): ReactNode {
+  // Larger text gets more lines, so that it shows as many words.
+  const fontScale = Math.max(1, useFontScale());
   const style = [styles.row, !isFlush && styles.inset];
   const content = (
     <>
       {leading}
       <View style={styles.texts}>
-        <Text variant="bodyStrong" color={titleColor} numberOfLines={2}>
+        <Text variant="bodyStrong" color={titleColor} numberOfLines={Math.round(2 * fontScale)}>
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="caption" color="textSecondary" numberOfLines={3}>
+          <Text variant="caption" color="textSecondary" numberOfLines={Math.round(3 * fontScale)}>
             {subtitle}
           </Text>
         )}

@@ -2,8 +2,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { TONES } from './Badge.tsx';
 import { Icon } from './Icon.tsx';
 import { Text } from './Text.tsx';
@@ -25,6 +25,12 @@ interface NoticeProps {
 
 export function Notice({ tone, title, detail }: NoticeProps): ReactNode {
   const { background, foreground } = TONES[tone];
+
+  // On a phone the `alert` role alone makes no screen reader speak.
+  useEffect(() => {
+    if (tone === 'danger') AccessibilityInfo.announceForAccessibility(title);
+  }, [tone, title]);
+
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}

@@ -1,11 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from './Icon.tsx';
+import { RadioButton, RadioGroup } from './RadioButton.tsx';
 import { Text } from './Text.tsx';
-import { createStylesHook } from './theme.ts';
-import { RADIUS, SIZE, SPACE } from './tokens.ts';
-import { Touchable } from './Touchable.tsx';
+import { SPACE } from './tokens.ts';
 
 interface OptionButtonsProps<Value extends string> {
   /** Names the group for screen readers. */
@@ -22,16 +21,14 @@ export function OptionButtons<Value extends string>({
   selectedValue,
   onSelect,
 }: OptionButtonsProps<Value>): ReactNode {
-  const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <RadioGroup label={label}>
       {options.map((option) => {
         const isSelected = option.value === selectedValue;
         return (
-          <Touchable
+          <RadioButton
             key={option.value}
-            role="radio"
-            aria-checked={isSelected}
+            isSelected={isSelected}
             onPress={() => onSelect(option.value)}
             style={[styles.option, isSelected && styles.selectedOption]}
           >
@@ -43,36 +40,21 @@ export function OptionButtons<Value extends string>({
             >
               {option.label}
             </Text>
-          </Touchable>
+          </RadioButton>
         );
       })}
-    </View>
+    </RadioGroup>
   );
 }
 
-const useStyles = createStylesHook((colors) =>
-  StyleSheet.create({
-    group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-    option: {
-      flexGrow: 1,
-      maxWidth: '100%',
-      minHeight: SIZE.touchTarget,
-      // With the check mark and its gap, a selected option keeps the same width.
-      paddingHorizontal: SPACE.lg + 4,
-      flexDirection: 'row',
-      alignItems: 'center',
-      justifyContent: 'center',
-      gap: 6,
-      borderRadius: RADIUS.input,
-      borderWidth: 1,
-      borderColor: colors.inputBorder,
-      backgroundColor: colors.surface,
-    },
-    selectedOption: {
-      paddingHorizontal: SPACE.sm,
-      backgroundColor: colors.text,
-      borderColor: colors.text,
-    },
-    label: { flexShrink: 1 },
-  }),
-);
+const styles = StyleSheet.create({
+  option: {
+    paddingHorizontal: SPACE.lg + 4,
+    paddingVertical: SPACE.xs,
+    flexDirection: 'row',
+    gap: 6,
+  },
+  // With the check mark and its gap, a selected option keeps the same width.
+  selectedOption: { paddingHorizontal: SPACE.sm },
+  label: { flexShrink: 1 },
+});

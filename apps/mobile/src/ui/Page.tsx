@@ -2,13 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RecordingBanner } from '../recording/RecordingBanner.tsx';
 import { IconButton } from './IconButton.tsx';
 import { PageFrame } from './PageFrame.tsx';
 import { Text } from './Text.tsx';
 import { ScreenToast } from './Toast.tsx';
 import { SIZE, SPACE } from './tokens.ts';
+
+/** On a lower screen, such as a phone in landscape, a large title would crowd the content out. */
+const MIN_LARGE_TITLE_HEIGHT = 500;
 
 interface PageProps {
   title: string;
@@ -29,8 +32,10 @@ function PageHeader({
   action,
 }: Omit<PageProps, 'footer' | 'children'>): ReactNode {
   const navigation = useNavigation();
+  const isScreenLow = useWindowDimensions().height < MIN_LARGE_TITLE_HEIGHT;
+  const hasSectionTitle = kind === 'section' && !isScreenLow;
   const largeTitle = (
-    <Text role="heading" variant="largeTitle" maxFontSizeMultiplier={1.4}>
+    <Text role="heading" variant="largeTitle" numberOfLines={2} maxFontSizeMultiplier={1.4}>
       {title}
     </Text>
   );
@@ -43,17 +48,28 @@ function PageHeader({
         )}
         <View style={styles.titleArea}>
           {kind === 'root' && largeTitle}
-          {(kind === 'detail' || kind === 'form') && (
-            <Text role="heading" variant="heading" isCentered numberOfLines={1}>
+          {kind !== 'root' && !hasSectionTitle && (
+            <Text
+              role="heading"
+              variant="heading"
+              isCentered
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.4}
+            >
               {title}
             </Text>
           )}
         </View>
         <View style={styles.action}>{action}</View>
       </View>
-      {kind === 'section' && <View style={styles.sectionTitle}>{largeTitle}</View>}
+      {hasSectionTitle && <View style={styles.sectionTitle}>{largeTitle}</View>}
       {subtitle !== undefined && (
-        <Text color="textSecondary" numberOfLines={1}>
+        <Text
+          color="textSecondary"
+          isCentered={kind !== 'root' && !hasSectionTitle}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+        >
           {subtitle}
         </Text>
       )}

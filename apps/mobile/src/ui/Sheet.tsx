@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSheets } from '../state/app-context.ts';
+import { ENTER_IN_PLACE, EXIT } from './motion.ts';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel.tsx';
 import { useColors } from './theme.ts';
 import { Toast } from './Toast.tsx';
@@ -22,15 +24,24 @@ export function Sheet({ onClose, isDimmed = true, ...panelProps }: SheetProps): 
   const close = onClose === undefined ? hideSheet : onClose;
   return (
     <View style={StyleSheet.absoluteFill}>
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        onPress={close ?? undefined}
+      <Animated.View
+        entering={ENTER_IN_PLACE}
+        exiting={EXIT}
         style={[StyleSheet.absoluteFill, isDimmed && { backgroundColor: colors.scrim }]}
-      />
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={close ?? undefined}
+          style={StyleSheet.absoluteFill}
+        />
+      </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.container, { paddingTop: insets.top + SPACE.lg }]}
+        style={[
+          styles.container,
+          { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+        ]}
       >
         <View style={styles.toast}>
           <Toast />

@@ -2,22 +2,21 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import Animated, {
-  FadeInDown,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useBackButton } from '../hooks/use-back-button.ts';
 import { IconButton } from './IconButton.tsx';
+import { ENTER_FROM_BELOW, EXIT } from './motion.ts';
 import { Text } from './Text.tsx';
 import { createStylesHook } from './theme.ts';
 import { FLOATING_SHADOW, RADIUS, SIZE, SPACE } from './tokens.ts';
 
 const CLOSE_DISTANCE_PX = 96;
 const CLOSE_VELOCITY_PX_PER_S = 900;
+
+/** The header does not scroll, so it must leave room for the content. */
+const MAX_HEADER_FONT_SCALE = 1.5;
 
 export interface SheetPanelProps {
   title: string;
@@ -60,7 +59,9 @@ export function SheetPanel({
     <Animated.View
       role="dialog"
       aria-label={title}
-      entering={FadeInDown.duration(200)}
+      onAccessibilityEscape={onClose ?? undefined}
+      entering={ENTER_FROM_BELOW}
+      exiting={EXIT}
       style={styles.frame}
     >
       <Animated.View
@@ -71,11 +72,21 @@ export function SheetPanel({
             <View style={[styles.handle, onClose === null && styles.hidden]} />
             <View style={styles.header}>
               <View style={styles.titles}>
-                <Text role="heading" variant="title" numberOfLines={3} maxFontSizeMultiplier={1.5}>
+                <Text
+                  role="heading"
+                  variant="title"
+                  numberOfLines={3}
+                  maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                >
                   {title}
                 </Text>
                 {subtitle !== undefined && (
-                  <Text variant="caption" color="textSecondary" numberOfLines={2}>
+                  <Text
+                    variant="caption"
+                    color="textSecondary"
+                    numberOfLines={2}
+                    maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                  >
                     {subtitle}
                   </Text>
                 )}

@@ -1,10 +1,15 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from './IconButton.tsx';
 import { ListRow } from './ListRow.tsx';
+import { useFontScale } from './primitives.ts';
 import { Text } from './Text.tsx';
+import { SPACE } from './tokens.ts';
+
+/** On a narrower screen, at the default text size, the buttons would squeeze the title. */
+const MIN_INLINE_WIDTH = 350;
 
 interface StepperRowProps {
   title: string;
@@ -27,42 +32,43 @@ export function StepperRow({
 }: StepperRowProps): ReactNode {
   const lowerValue = steps.filter((step) => step < value).at(-1);
   const higherValue = steps.find((step) => step > value);
+  const fontScale = useFontScale();
+  const isInline = useWindowDimensions().width / fontScale >= MIN_INLINE_WIDTH;
+  const stepper = (
+    <View style={[styles.stepper, !isInline && styles.stackedStepper]}>
+      <IconButton
+        icon={Minus}
+        label={`Decrease ${title}`}
+        variant="muted"
+        isDisabled={lowerValue === undefined}
+        onPress={() => onChange(lowerValue ?? value)}
+      />
+      <Text variant="bodyStrong" isCentered aria-live="polite" style={styles.value}>
+        {formatValue(value)}
+      </Text>
+      <IconButton
+        icon={Plus}
+        label={`Increase ${title}`}
+        variant="muted"
+        isDisabled={higherValue === undefined}
+        onPress={() => onChange(higherValue ?? value)}
+      />
+    </View>
+  );
   return (
-    <ListRow
-      title={title}
-      subtitle={subtitle}
-      trailing={
-        <View style={styles.stepper}>
-          <IconButton
-            icon={Minus}
-            label={`Decrease ${title}`}
-            variant="muted"
-            isDisabled={lowerValue === undefined}
-            onPress={() => onChange(lowerValue ?? value)}
-          />
-          <Text
-            variant="bodyStrong"
-            isCentered
-            aria-live="polite"
-            maxFontSizeMultiplier={1.3}
-            style={styles.value}
-          >
-            {formatValue(value)}
-          </Text>
-          <IconButton
-            icon={Plus}
-            label={`Increase ${title}`}
-            variant="muted"
-            isDisabled={higherValue === undefined}
-            onPress={() => onChange(higherValue ?? value)}
-          />
-        </View>
-      }
-    />
+    <View>
+      <ListRow title={title} subtitle={subtitle} trailing={isInline && stepper} />
+      {!isInline && stepper}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center' },
+  stackedStepper: {
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACE.lg,
+    paddingBottom: SPACE.md,
+  },
   value: { minWidth: 60, fontVariant: ['tabular-nums'] },
 });

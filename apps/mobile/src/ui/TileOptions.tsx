@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon, type IconComponent } from './Icon.tsx';
 import { useFontScale } from './primitives.ts';
+import { RadioButton, RadioGroup } from './RadioButton.tsx';
 import { Text } from './Text.tsx';
-import { createStylesHook } from './theme.ts';
-import { RADIUS, SPACE } from './tokens.ts';
-import { Touchable } from './Touchable.tsx';
+import { SPACE } from './tokens.ts';
 
 /** Four tiles fit a screen of 320 px. They wrap when the text is larger. */
 const MIN_TILE_WIDTH = 66;
@@ -25,46 +24,30 @@ export function TileOptions<Value extends string>({
   selectedValue,
   onSelect,
 }: TileOptionsProps<Value>): ReactNode {
-  const styles = useStyles();
   const flexBasis = MIN_TILE_WIDTH * useFontScale();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <RadioGroup label={label}>
       {options.map((option) => {
         const isSelected = option.value === selectedValue;
         const color = isSelected ? 'background' : 'text';
         return (
-          <Touchable
+          <RadioButton
             key={option.value}
-            role="radio"
-            aria-checked={isSelected}
+            isSelected={isSelected}
             onPress={() => onSelect(option.value)}
-            style={[styles.tile, { flexBasis }, isSelected && styles.selectedTile]}
+            style={[styles.tile, { flexBasis }]}
           >
             <Icon icon={option.icon} color={color} />
             <Text variant="captionStrong" color={color}>
               {option.label}
             </Text>
-          </Touchable>
+          </RadioButton>
         );
       })}
-    </View>
+    </RadioGroup>
   );
 }
 
-const useStyles = createStylesHook((colors) =>
-  StyleSheet.create({
-    group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-    tile: {
-      flexGrow: 1,
-      paddingHorizontal: SPACE.xs,
-      paddingVertical: SPACE.md,
-      alignItems: 'center',
-      gap: SPACE.xs,
-      borderRadius: RADIUS.input,
-      borderWidth: 1,
-      borderColor: colors.inputBorder,
-      backgroundColor: colors.surface,
-    },
-    selectedTile: { backgroundColor: colors.text, borderColor: colors.text },
-  }),
-);
+const styles = StyleSheet.create({
+  tile: { paddingHorizontal: SPACE.xs, paddingVertical: SPACE.md, gap: SPACE.xs },
+});

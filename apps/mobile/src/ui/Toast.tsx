@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import Animated, { FadeInDown } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { useAppContext } from '../state/app-context.ts';
 import { TONES } from './Badge.tsx';
 import { Icon } from './Icon.tsx';
+import { ENTER_FROM_BELOW, EXIT } from './motion.ts';
 import { TONE_ICONS } from './Notice.tsx';
 import { Text } from './Text.tsx';
 import { createStylesHook, useColors } from './theme.ts';
@@ -13,6 +14,9 @@ import { FLOATING_SHADOW, RADIUS, SIZE, SPACE } from './tokens.ts';
 import { Touchable } from './Touchable.tsx';
 
 const TOAST_DURATION_MS = 6000;
+
+/** A toast cannot scroll, and must leave the screen behind it usable. */
+const MAX_TOAST_FONT_SCALE = 1.4;
 
 /** Draws the current toast, if there is one. */
 export function Toast(): ReactNode {
@@ -31,7 +35,8 @@ export function Toast(): ReactNode {
   return (
     <Animated.View
       key={id}
-      entering={FadeInDown.duration(180)}
+      entering={ENTER_FROM_BELOW}
+      exiting={EXIT}
       role={tone === 'danger' ? 'alert' : 'status'}
       style={styles.toast}
     >
@@ -41,11 +46,15 @@ export function Toast(): ReactNode {
         <Icon icon={TONE_ICONS[tone]} color={TONES[tone].foreground} />
       )}
       <View style={styles.texts}>
-        <Text variant="bodyStrong" numberOfLines={3}>
+        <Text variant="bodyStrong" numberOfLines={3} maxFontSizeMultiplier={MAX_TOAST_FONT_SCALE}>
           {title}
         </Text>
         {detail !== undefined && (
-          <Text variant="caption" color="textSecondary">
+          <Text
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_TOAST_FONT_SCALE}
+          >
             {detail}
           </Text>
         )}
@@ -58,7 +67,9 @@ export function Toast(): ReactNode {
           }}
           style={styles.action}
         >
-          <Text variant="bodyStrong">{action.label}</Text>
+          <Text variant="bodyStrong" isCentered maxFontSizeMultiplier={MAX_TOAST_FONT_SCALE}>
+            {action.label}
+          </Text>
         </Touchable>
       )}
     </Animated.View>
@@ -89,6 +100,7 @@ const useStyles = createStylesHook((colors) =>
     },
     texts: { flex: 1, paddingVertical: SPACE.xs },
     action: {
+      maxWidth: '45%',
       minHeight: SIZE.touchTarget,
       paddingHorizontal: SPACE.lg,
       justifyContent: 'center',

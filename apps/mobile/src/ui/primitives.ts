@@ -32,3 +32,8 @@ export function useFontScale(): number {
   const window = useWindowDimensions();
   return Math.min(usePrimitives().fontScale ?? window.fontScale, MAX_FONT_SCALE);
 }
+
+/** True when text is so large that parts which share a row must stack. */
+export function useIsLargeText(): boolean {
+  return useFontScale() >= 1.5;
+}

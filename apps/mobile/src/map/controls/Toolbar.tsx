@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { Icon, type IconComponent } from '../../ui/Icon.tsx';
+import { ENTER_FROM_BELOW } from '../../ui/motion.ts';
 import { Text } from '../../ui/Text.tsx';
 import { createStylesHook, useColors } from '../../ui/theme.ts';
 import { FLOATING_SHADOW, RADIUS, SIZE, SPACE, type ColorName } from '../../ui/tokens.ts';
@@ -11,9 +13,9 @@ const TOOLBAR_PADDING = 6;
 /** The dark bar at the bottom of the map. Holds up to five `ToolbarItem`s. */
 export function Toolbar({ children }: { children: ReactNode }): ReactNode {
   return (
-    <View role="toolbar" style={useStyles().toolbar}>
+    <Animated.View role="toolbar" entering={ENTER_FROM_BELOW} style={useStyles().toolbar}>
       {children}
-    </View>
+    </Animated.View>
   );
 }
 
@@ -87,6 +89,8 @@ const useStyles = createStylesHook((colors) =>
     },
     item: {
       flex: 1,
+      minWidth: SIZE.touchTarget,
+      paddingHorizontal: 1,
       alignItems: 'center',
       justifyContent: 'center',
       gap: SPACE.xs,

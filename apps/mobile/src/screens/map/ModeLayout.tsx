@@ -12,8 +12,9 @@ import { LandmarkChips } from './landmarks/LandmarkChips.tsx';
 import { useOpenProject } from './project-context.ts';
 import { ZoomToMapChip } from './ZoomToMapChip.tsx';
 
-/** On a screen that is wider than tall, a sheet stands beside the map at this width. */
-const SIDE_SHEET_WIDTH = 380;
+/** On a screen that is wider than tall, a sheet stands beside the map at up to this width. */
+const MAX_SIDE_SHEET_WIDTH = 380;
+const MAX_SIDE_SHEET_FRACTION = 0.56;
 
 const MAX_CONTROLS_WIDTH = 520;
 
@@ -45,7 +46,8 @@ export function ModeLayout({
   const hasBottomSheet = Boolean(sheet) && !hasSideSheet;
 
   const [freeArea, setFreeArea] = useState<LayoutRectangle | null>(null);
-  const left = hasSideSheet ? insets.left + SIDE_SHEET_WIDTH : 0;
+  const sideSheetWidth = Math.min(MAX_SIDE_SHEET_WIDTH, size.width * MAX_SIDE_SHEET_FRACTION);
+  const left = hasSideSheet ? insets.left + sideSheetWidth : 0;
   const notifyChange = useEffectEvent(() => onFreeAreaChange?.());
 
   // After a rotation the map's size and the free area are measured in either order.
@@ -106,7 +108,7 @@ export function ModeLayout({
         <View
           style={
             hasSideSheet
-              ? [styles.sideSheet, { paddingTop: insets.top + SPACE.sm }]
+              ? [styles.sideSheet, { width: sideSheetWidth, paddingTop: insets.top + SPACE.sm }]
               : styles.bottomSheet
           }
         >
@@ -128,7 +130,8 @@ const styles = StyleSheet.create({
     gap: SPACE.sm,
     pointerEvents: 'box-none',
   },
-  freeArea: { flex: 1, gap: SPACE.sm, pointerEvents: 'box-none' },
+  // Where there is too little room, a toast overflows upwards and so stays clear of the sheet.
+  freeArea: { flex: 1, justifyContent: 'flex-end', gap: SPACE.sm, pointerEvents: 'box-none' },
   spacer: { flexGrow: 1, pointerEvents: 'none' },
   captions: {
     flexDirection: 'row',
@@ -139,5 +142,5 @@ const styles = StyleSheet.create({
   },
   chips: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, pointerEvents: 'box-none' },
   bottomSheet: { maxHeight: '68%', pointerEvents: 'box-none' },
-  sideSheet: { width: SIDE_SHEET_WIDTH, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  sideSheet: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
 });
