@@ -107,7 +107,8 @@ export function describeMerge({ changeCounts, conflictCount }: MergeReview): str
     (type) => `${formatNumber(changeCounts[type])} ${CHANGE_LABELS[type].toLowerCase()}`,
   );
   if (conflictCount > 0) parts.push(`${formatCount(conflictCount, 'conflict')} decided`);
-  return parts.join(' · ');
+  // A line may break only between two parts.
+  return parts.map((part) => part.replaceAll(' ', '\u00A0')).join(' · ');
 }
 
 export function describeDuplicate(warning: DuplicateWarning): Message {
