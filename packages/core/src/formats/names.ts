@@ -24,12 +24,16 @@ export function createNameAllocator(
   maxBytes = Infinity,
 ): (name: string) => string {
   const usedNames = new Set(reservedNames.map((name) => name.toLowerCase()));
+  // Counting from 2 each time would take n² steps for a name that repeats n times.
+  const nextNumbers = new Map<string, number>();
   return (name) => {
     let uniqueName = truncateUtf8(name, maxBytes);
-    for (let number = 2; usedNames.has(uniqueName.toLowerCase()); number++) {
-      const suffix = `_${number}`;
+    let number = nextNumbers.get(name) ?? 2;
+    while (usedNames.has(uniqueName.toLowerCase())) {
+      const suffix = `_${number++}`;
       uniqueName = truncateUtf8(name, maxBytes - suffix.length) + suffix;
     }
+    nextNumbers.set(name, number);
     usedNames.add(uniqueName.toLowerCase());
     return uniqueName;
   };

@@ -1,7 +1,7 @@
 import { readMapPackageInfo, type MapPackageInfo } from '../formats/mappack/info.ts';
 import { createCorruptFileError } from '../formats/mbtiles/errors.ts';
 import { CONNECTION_PRAGMAS, prepareMbtiles } from '../formats/mbtiles/prepare.ts';
-import { checkIntegrity } from '../formats/mbtiles/sqlite-file.ts';
+import { checkIntegrity, checkViews } from '../formats/mbtiles/sqlite-file.ts';
 import type { Platform } from '../io/platform.ts';
 import type { SqliteDriver } from '../io/sqlite.ts';
 import type { TaskOptions } from '../io/task.ts';
@@ -49,6 +49,7 @@ async function readPackage(
   try {
     // A package without tiles skips `prepareMbtiles`, but must leave WAL mode and be sound too.
     await connection.execute(CONNECTION_PRAGMAS);
+    await checkViews(connection, file.sizeBytes);
     const info = await readMapPackageInfo(connection);
     if (info?.tileCount === 0) await checkIntegrity(connection, file.sizeBytes);
     return info;

@@ -8,6 +8,9 @@ import { parseWkt } from './wkt-reader.ts';
 
 const PLAIN_DECIMAL = /^-?\d+(?:\.\d+)?$/;
 
+/** Digits and signs as an East Asian keyboard types them. */
+const FULLWIDTH_CHARACTERS = /[！-～]+/g;
+
 /** Degrees, minutes and seconds without separators, as in 391837N. */
 const PACKED_ANGLE = /^(\d{2,3})(\d\d)(\d\d(?:\.\d+)?)([NSEW])$/;
 
@@ -52,7 +55,7 @@ function parseOrdinate(
   isGeographic: boolean,
 ): number {
   if (separator !== ',' && PLAIN_DECIMAL.test(cell)) return Number(cell);
-  const text = cell.trim();
+  const text = cell.trim().replace(FULLWIDTH_CHARACTERS, (match) => match.normalize('NFKC'));
   // An angle is never grouped, so 52.123 in a file with decimal commas is not 52,123.
   const groupedValue = isGeographic || !separator ? null : parseNumberText(text, separator);
   if (groupedValue !== null) return groupedValue;

@@ -8,9 +8,9 @@ export interface Hemispheres {
   isSouth: RowPredicate;
 }
 
-const WEST_HEADING = /[([]\s*(°|deg\w*)?\s*W(est)?\s*[)\]]/i;
+const WEST_HEADING = /[([]\s*((°|deg\w*)\s*)?W(est)?\s*[)\]]/i;
 /** A lower-case s is the unit of seconds. */
-const SOUTH_HEADING = /[([]\s*(°|[Dd]eg\w*)?\s*(S|[Ss]outh)\s*[)\]]/;
+const SOUTH_HEADING = /[([]\s*((°|[Dd]eg\w*)\s*)?(S|[Ss]outh)\s*[)\]]/;
 
 function getLetter(row: readonly string[], angleIndex: number): string {
   return row[angleIndex + 1]?.trim().toUpperCase() ?? '';

@@ -201,3 +201,9 @@ test('does not take a column of compass directions for the hemisphere', async ()
 test('keeps the text of a column named Z', async () => {
   expect((await loadLayer('lat,lon,Z\n51,4,12 ft\n')).records).toEqual([{ Z: '12 ft' }]);
 });
+
+test('reads coordinates in fullwidth digits', async () => {
+  const { geometries } = await loadLayer('lat,lon\n３５．５,－１３９．２５\n');
+
+  expect(geometries).toEqual([{ type: 'Point', coordinates: [-139.25, 35.5] }]);
+});

@@ -21,8 +21,11 @@ export interface JsonHandler {
 export class FeatureSplitter {
   private readonly handler: JsonHandler;
   private unscannedText = '';
+  private retryLength = 0;
   private depth = 0;
   private isInFeatures = false;
+  /** The current document up to the end of its last member object, and the text since then. */
+  private closedText = '';
   private documentText = '';
   /** The current feature, or the text since the previous one. */
   private featureText = '';
@@ -32,7 +35,23 @@ export class FeatureSplitter {
   }
 
   write(chunk: string): void {
-    const text = this.unscannedText + chunk;
+    this.unscannedText += chunk;
+    // Waiting until an unfinished string has doubled keeps a very long one from costing n² time.
+    if (this.unscannedText.length >= this.retryLength) this.scanText();
+    const pendingLength =
+      this.closedText.length + this.documentText.length + this.featureText.length;
+    assertWithinLimit('recordLength', pendingLength + this.unscannedText.length);
+  }
+
+  end(): void {
+    this.scanText();
+    if (this.depth !== 0 || !DOCUMENT_SEPARATOR.test(this.documentText + this.unscannedText)) {
+      throw createCorruptFileError('JSON ends inside a value');
+    }
+  }
+
+  private scanText(): void {
+    const text = this.unscannedText;
     let startIndex = 0;
     let index = 0;
     for (;;) {
@@ -54,14 +73,7 @@ export class FeatureSplitter {
     }
     this.append(text.slice(startIndex, index));
     this.unscannedText = text.slice(index);
-    const pendingLength = this.documentText.length + this.featureText.length;
-    assertWithinLimit('recordLength', pendingLength + this.unscannedText.length);
-  }
-
-  end(): void {
-    if (this.depth !== 0 || !DOCUMENT_SEPARATOR.test(this.documentText + this.unscannedText)) {
-      throw createCorruptFileError('JSON ends inside a value');
-    }
+    this.retryLength = 2 * this.unscannedText.length;
   }
 
   private append(text: string): void {
@@ -78,14 +90,16 @@ export class FeatureSplitter {
 
   private openObject(): void {
     if (this.depth === 0) {
-      this.end();
+      if (!DOCUMENT_SEPARATOR.test(this.documentText)) {
+        throw createCorruptFileError('JSON has text outside its objects');
+      }
       this.documentText = '';
     } else if (this.isInFeatures) {
       if (this.featureText.trim() === ',') this.featureText = '';
       else if (this.featureText.trim().startsWith(']')) this.leaveFeatures();
       else throw createCorruptFileError('features must be objects that commas separate');
     } else if (FEATURES_START.test(this.documentText)) {
-      this.handler.startFeatures(`${this.documentText}]}`);
+      this.handler.startFeatures(`${this.closedText}${this.documentText}]}`);
       this.isInFeatures = true;
     }
     this.append('{');
@@ -96,11 +110,16 @@ export class FeatureSplitter {
     if (this.depth === 1) this.leaveFeatures();
     this.append('}');
     if (this.depth === 1) {
-      this.handler.endDocument(this.documentText);
+      this.handler.endDocument(this.closedText + this.documentText);
+      this.closedText = '';
       this.documentText = '';
     } else if (this.isInFeatures) {
       this.handler.addFeature(this.featureText);
       this.featureText = '';
+    } else {
+      // The search for the start of the features must not cover this text again.
+      this.closedText += this.documentText;
+      this.documentText = '';
     }
   }
 }

@@ -52,7 +52,7 @@ export async function listAttachments(
     >(
       `SELECT base_id AS baseId, media.rowid AS rowId, CAST(content_type AS TEXT) AS mime,
          ${names.includes('name') ? 'CAST(media.name AS TEXT)' : 'NULL'} AS name,
-         ${isOwnTable ? 'size_bytes' : 'length(data)'} AS sizeBytes,
+         ${isOwnTable ? 'size_bytes' : 'octet_length(data)'} AS sizeBytes,
          ${isOwnTable ? 'is_chunked' : '0'} AS isChunked
        FROM ${quoteIdentifier(relation.mapping_table_name)} AS mapping
        JOIN ${quoteIdentifier(table)} AS media
@@ -64,7 +64,7 @@ export async function listAttachments(
       const attachments = attachmentsById.get(baseId) ?? [];
       attachments.push({
         key: JSON.stringify(key),
-        name: name || `${rowId}.${/\w+$/.exec(mime)?.[0]}`,
+        name: name || `${rowId}.${/\w{1,10}$/.exec(mime)?.[0]}`,
         mime: mime || 'application/octet-stream',
         sizeBytes: Number(sizeBytes),
       });
@@ -77,7 +77,7 @@ export async function listAttachments(
 export async function* readAttachment(source: Source, key: string): AsyncGenerator<Uint8Array> {
   const { table, rowId, isChunked }: AttachmentKey = JSON.parse(key);
   const statement = isChunked
-    ? `SELECT data FROM ${ATTACHMENT_CHUNK_TABLE} WHERE chunk_index = ? AND attachment_id = ?`
+    ? `SELECT CAST(data AS BLOB) AS data FROM ${ATTACHMENT_CHUNK_TABLE} WHERE chunk_index = ? AND attachment_id = ?`
     : `SELECT substr(CAST(data AS BLOB), 1 + CAST(? AS INTEGER) * ${SLICE_SIZE_BYTES}, ${SLICE_SIZE_BYTES}) AS data
        FROM ${quoteIdentifier(table)} WHERE rowid = ?`;
   const sql = await openGeoPackage(source);

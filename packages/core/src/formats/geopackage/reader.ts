@@ -1,5 +1,6 @@
 import { resolveCrs } from '../../geo/crs/crs.ts';
 import type { SqlExecutor } from '../../io/sqlite.ts';
+import { checkViews } from '../mbtiles/sqlite-file.ts';
 import type { ColumnKind } from '../reading/columns.ts';
 import { findTrackLineColumns, findTrackPointColumns } from '../reading/own-tracks.ts';
 import type { ReaderResult, RecordSink, Source, SourceAttachment } from '../reading/source.ts';
@@ -116,6 +117,7 @@ async function readTable(
 export async function readGeoPackage(source: Source, sink: RecordSink): Promise<ReaderResult> {
   const sql = await openGeoPackage(source);
   try {
+    await checkViews(sql, source.sizeBytes);
     const relations = await listMediaRelations(sql);
     const mediaTableNames = relations.flatMap((relation) => [
       relation.related_table_name,

@@ -33,6 +33,8 @@ const INVALID_FEATURE_SQL = `
   SELECT features.key FROM features LEFT JOIN layers ON layers.key = layer_key
   WHERE (
     features.id = layers.id || '${FEATURE_ID_SEPARATOR}' || features.key
+    AND (status, is_form_saved, accuracy_m, heading_deg, created_at_ms, updated_at_ms,
+      features.deleted_at_ms) IS ('complete', 1, NULL, NULL, 0, 0, NULL)
     AND json_valid(attributes) AND json_type(attributes) = 'object'
     AND json_valid(geometry) AND json_type(geometry, '$.coordinates') = 'array'
     AND geometry_type = CASE replace(geometry ->> 'type', 'Multi', '')

@@ -1,4 +1,5 @@
 import type { SqlExecutor } from '../../io/sqlite.ts';
+import { quoteIdentifier } from '../geopackage/schema.ts';
 import { createCorruptFileError } from './errors.ts';
 
 const SQLITE_SIGNATURE = 'SQLite format 3\0';
@@ -29,5 +30,27 @@ export async function checkIntegrity(sql: SqlExecutor, fileSizeBytes: number): P
   const [result] = await sql.query<{ quick_check: string }>('PRAGMA quick_check(1)');
   if (result?.quick_check !== 'ok') {
     throw createCorruptFileError(`quick_check failed: ${result?.quick_check}`);
+  }
+}
+
+/**
+ * Throws `corruptFile` for a view that is recursive or has more rows than the file has bytes. The
+ * phone cannot interrupt a query, so one on such a view would never end.
+ */
+export async function checkViews(sql: SqlExecutor, fileSizeBytes: number): Promise<void> {
+  const views = await sql.query<{ name: string }>(
+    "SELECT name FROM sqlite_schema WHERE type = 'view'",
+  );
+  for (const { name } of views) {
+    const statement = `SELECT 1 FROM ${quoteIdentifier(name)} LIMIT 1 OFFSET ${fileSizeBytes}`;
+    const steps = await sql
+      .query<{ detail: string }>(`EXPLAIN QUERY PLAN SELECT * FROM ${quoteIdentifier(name)}`)
+      .catch(() => null);
+    // A view that does not compile, as with another program's functions, cannot run either.
+    if (steps === null) continue;
+    const isRecursive = steps.some(({ detail }) => detail === 'RECURSIVE STEP');
+    if (isRecursive || (await sql.query(statement)).length > 0) {
+      throw createCorruptFileError(`view ${name} is recursive or has over ${fileSizeBytes} rows`);
+    }
   }
 }

@@ -125,6 +125,7 @@ export class GeometryConverter {
   }
 
   private addPoint(source: unknown): void {
+    assertWithinLimit('vertexCount', this.vertexCount + 1);
     if (this.toArray(source).length > 0) this.points.push(this.toPosition(source));
   }
 

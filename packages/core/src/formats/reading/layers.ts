@@ -1,12 +1,14 @@
 import type { Geometry, Position } from '../../geo/types.ts';
+import { getFailure } from '../../model/errors.ts';
 import { createDataFeature } from '../dataset.ts';
 import type { DataFeature, DataLayer, DataTrack } from '../dataset.ts';
+import { createCorruptFileError } from '../mbtiles/errors.ts';
 import { createNameAllocator } from '../names.ts';
 import type { CollectedLayer, CollectedTrack, SpooledRecord } from './collector.ts';
 import { inferConventions, resolveColumnType, type ColumnType } from './columns.ts';
 import { findOwnColumns } from './own-columns.ts';
 import type { ReadAnswers } from './questions.ts';
-import type { ReaderResult } from './source.ts';
+import type { ReaderResult, SourceAttachment } from './source.ts';
 
 const TITLE_NAME = /^(name|title|label|naam|nom|nombre|nome|nazwa|название|名称)$/i;
 
@@ -51,6 +53,26 @@ function findTitleIndex({ table }: CollectedLayer, fields: readonly SourceField[
   return indexes.find((index) => index >= 0) ?? null;
 }
 
+/** An attachment is first read by the import, so damage to it shows only then. */
+async function* verifyAttachment(
+  { name, sizeBytes }: Pick<SourceAttachment, 'name' | 'sizeBytes'>,
+  chunks: AsyncIterable<Uint8Array>,
+): AsyncGenerator<Uint8Array> {
+  let remainingBytes = sizeBytes;
+  try {
+    for await (const chunk of chunks) {
+      remainingBytes -= chunk.length;
+      if (remainingBytes < 0) break;
+      yield chunk;
+    }
+  } catch (error) {
+    if (getFailure(error)) throw error;
+    throw createCorruptFileError(`${name} is malformed: ${String(error)}`, { cause: error });
+  }
+  if (remainingBytes !== 0)
+    throw createCorruptFileError(`${name} does not have ${sizeBytes} bytes`);
+}
+
 function toReadLayer(
   layer: CollectedLayer,
   name: string,
@@ -68,7 +90,7 @@ function toReadLayer(
     if (record[2] && readAttachment) {
       feature.attachments = record[2].map(({ key, ...details }) => ({
         ...details,
-        readBytes: () => readAttachment(key),
+        readBytes: () => verifyAttachment(details, readAttachment(key)),
       }));
     }
     return feature;

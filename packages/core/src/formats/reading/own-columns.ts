@@ -58,11 +58,13 @@ export function findOwnColumns({ table, geometryType, firstRecord }: CollectedLa
     );
 
   const schema = { fields: [], geometryType, hasMetadata: false };
-  const measures = buildRow(schema, createDataFeature(geometry, []));
+  const matchesMeasure = (index: number, measureIndex: number): boolean =>
+    index >= 0 &&
+    toNumber(firstValues[index]) ===
+      buildRow(schema, createDataFeature(geometry, []))[measureIndex];
   // A shape may have been edited since the export, which its metadata still gives away.
   const measureIndexes = [findIndex('lengthM'), findIndex('areaHa')].filter(
-    (index, measureIndex) =>
-      (hasMetadata && index > status) || toNumber(firstValues[index]) === measures[measureIndex],
+    (index, measureIndex) => (hasMetadata && index > status) || matchesMeasure(index, measureIndex),
   );
   if (!hasMetadata) return { indexes: measureIndexes, readMetadata: null };
 

@@ -9,6 +9,9 @@ export interface XmlElement {
   /** Meaningful only without children. */
   text: string;
   children: XmlElement[];
+  /** The elements below this one that were not released, and the length of their text. */
+  descendantCount: number;
+  descendantLength: number;
 }
 
 export interface ElementHandler {
@@ -39,7 +42,7 @@ const MAX_CACHED_ATTRIBUTE_LISTS = 2000;
 
 /** Returns the name, without a prefix, of the first element in the start of a document. */
 export function findRootName(head: string): string | undefined {
-  const body = head.replace(new RegExp(`<(?:${IGNORED_MARKUP})`, 'g'), '');
+  const body = head.replace(new RegExp(`[^<]*<(?:${IGNORED_MARKUP})`, 'gy'), '');
   return /<(?:[\w.-]+:)?([a-z][\w.-]*)/i.exec(body)?.[1];
 }
 
@@ -48,13 +51,21 @@ function decodeText(text: string): string {
   return text.includes('&') ? decodeXML(text) : text;
 }
 
+function createElement(
+  name: string,
+  attributes: XmlElement['attributes'],
+  text: string,
+): XmlElement {
+  return { name, attributes, text, children: [], descendantCount: 0, descendantLength: 0 };
+}
+
 /**
  * A streaming parser that matches whole tags. Hermes has no JIT, and the libraries, which visit
  * each character in JavaScript, are several times slower on it than its native regular expressions.
  */
 export class XmlParser {
   private readonly handler: ElementHandler;
-  private readonly root: XmlElement = { name: '', attributes: {}, text: '', children: [] };
+  private readonly root = createElement('', NO_ATTRIBUTES, '');
   private readonly ancestors: XmlElement[] = [];
   private readonly attributesByText = new Map<string, XmlElement['attributes']>();
   private current = this.root;
@@ -69,9 +80,7 @@ export class XmlParser {
     this.pendingText += text;
     // Waiting until an unfinished token has doubled keeps a very long one from costing n² time.
     if (this.pendingText.length >= this.retryLength) this.parsePendingText();
-    assertWithinLimit('recordLength', this.current.text.length + this.pendingText.length);
-    // A KML track has a time and a position for each vertex.
-    assertWithinLimit('vertexCount', Math.floor(this.current.children.length / 2));
+    this.assertWithinMemoryLimits();
   }
 
   end(): void {
@@ -79,6 +88,18 @@ export class XmlParser {
     if (this.current !== this.root || this.pendingText.includes('<')) {
       throw createCorruptFileError(`XML is malformed or ends inside <${this.current.name}>`);
     }
+  }
+
+  private assertWithinMemoryLimits(): void {
+    let elementCount = 0;
+    let textLength = this.pendingText.length;
+    for (const element of [...this.ancestors, this.current]) {
+      elementCount += element.descendantCount;
+      textLength += element.descendantLength + element.text.length;
+    }
+    assertWithinLimit('recordLength', textLength);
+    // A KML track has a time and a position for each vertex.
+    assertWithinLimit('vertexCount', Math.floor(elementCount / 2));
   }
 
   private parsePendingText(): void {
@@ -114,7 +135,7 @@ export class XmlParser {
       current.text += decodeText(content ?? '');
     } else {
       const attributes = attributeText ? this.parseAttributes(attributeText) : NO_ATTRIBUTES;
-      const element = { name, attributes, text: content ? decodeText(content) : '', children: [] };
+      const element = createElement(name, attributes, content ? decodeText(content) : '');
       this.handler.openElement?.(element);
       if (content !== undefined || attributeText.endsWith('/'))
         return this.closeElement(element, current);
@@ -125,8 +146,13 @@ export class XmlParser {
 
   private closeElement(element: XmlElement, parent: XmlElement): void {
     this.current = parent;
-    if (this.handler.closeElement(element, parent)) parent.text = '';
-    else parent.children.push(element);
+    if (this.handler.closeElement(element, parent)) {
+      parent.text = '';
+      return;
+    }
+    parent.children.push(element);
+    parent.descendantCount += element.descendantCount + 1;
+    parent.descendantLength += element.descendantLength + element.text.length;
   }
 
   private parseAttributes(text: string): XmlElement['attributes'] {

@@ -26,6 +26,10 @@ const DEFLATE_METHOD = 8;
 /** Deflate expands at most 1,032 times, so one step yields no more than 4 MB. */
 const INFLATE_STEP_BYTES = 4096;
 
+/** A .dbf with wide, empty columns expands a few hundred times. A small result is always allowed. */
+const MAX_EXPANSION_RATIO = 500;
+const MIN_REFUSED_SIZE_BYTES = 32e6;
+
 /** Directories, and the resource forks that macOS adds. */
 const IGNORED_ENTRY_NAME = /\/$|(^|\/)(__MACOSX\/|\._)/;
 
@@ -146,6 +150,8 @@ async function* readEntry(openRange: OpenRange, record: EntryRecord): AsyncGener
       throw createCorruptFileError(`${name} does not match its size and checksum`);
     }
     yield chunk;
+    // The inflater would buffer whatever follows its stream.
+    if (sizeBytes === record.sizeBytes) return;
   }
   if (sizeBytes < record.sizeBytes) {
     throw createCorruptFileError(`${name} has ${sizeBytes} bytes, expected ${record.sizeBytes}`);
@@ -171,6 +177,12 @@ export async function listZipEntries({ platform, path, sizeBytes }: Source): Pro
     }
   } finally {
     await directory.close();
+  }
+  // Entries can share their data, so the size of the archive counts rather than theirs.
+  if (expandedSizeBytes > Math.max(MIN_REFUSED_SIZE_BYTES, MAX_EXPANSION_RATIO * sizeBytes)) {
+    throw createCorruptFileError(
+      `ZIP archive of ${sizeBytes} bytes expands to ${expandedSizeBytes}`,
+    );
   }
   return entries;
 }

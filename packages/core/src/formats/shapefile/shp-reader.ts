@@ -1,8 +1,9 @@
 import { isInsideRing } from '../../geo/planar.ts';
 import type { Bounds, Position } from '../../geo/types.ts';
 import { calculateBounds } from '../../geo/bounds.ts';
+import { buildBoundsTree, searchBoundsTree } from '../../geo/bounds-tree.ts';
 import { toDataView } from '../reading/bytes.ts';
-import { UNSUPPORTED_GEOMETRY } from '../reading/geometry.ts';
+import { MALFORMED_GEOMETRY, UNSUPPORTED_GEOMETRY } from '../reading/geometry.ts';
 import { assertWithinLimit } from '../reading/limits.ts';
 import { getWinding } from '../shapes.ts';
 
@@ -18,6 +19,9 @@ const MULTIPATCH_TYPE = 31;
 const COUNTS_OFFSET = 36;
 const POINT_SIZE_BYTES = 16;
 const Z_RANGE_SIZE_BYTES = 16;
+
+/** The mean over a polygon's rings. Nested contours have the most. */
+const MAX_OVERLAPS_PER_RING = 100;
 
 function readPositions(
   view: DataView,
@@ -57,41 +61,60 @@ function readParts(view: DataView, hasZ: boolean): Position[][] {
   return parts.filter((part) => part.length > 0);
 }
 
-interface Shell {
-  rings: Position[][];
+interface Ring {
+  positions: Position[];
   bounds: Bounds;
+  /** Null for a ring that is not, or not yet, a shell. */
+  polygon: Position[][] | null;
 }
 
-function getBoxArea({ bounds: [west, south, east, north] }: Shell): number {
+function getBoxArea({ bounds: [west, south, east, north] }: Ring): number {
   return (east - west) * (north - south);
 }
 
 /** Returns the smallest shell around the hole. A hole can touch its shell, so vertices vote. */
-function findShell(shells: readonly Shell[], hole: readonly Position[]): Shell | undefined {
-  const [west, south, east, north] = calculateBounds(hole);
-  const candidates = shells
+function findShell(rings: readonly Ring[], hole: Ring): Ring | undefined {
+  const [west, south, east, north] = hole.bounds;
+  const candidates = rings
+    .filter(({ polygon }) => polygon !== null)
     .filter(
       ({ bounds }) =>
         bounds[0] <= west && bounds[1] <= south && bounds[2] >= east && bounds[3] >= north,
     )
     .sort((first, second) => getBoxArea(first) - getBoxArea(second));
   if (candidates.length < 2) return candidates[0];
-  const isAround = ({ rings: [ring = []] }: Shell): boolean =>
-    hole.slice(0, 3).filter((position) => isInsideRing(position, ring)).length >= 2;
+  const isAround = ({ positions }: Ring): boolean =>
+    hole.positions.slice(0, 3).filter((position) => isInsideRing(position, positions)).length >= 2;
   return candidates.find(isAround);
 }
 
-/** Shells are clockwise. A counterclockwise ring outside every shell is a shell too. */
-function groupRings(rings: readonly Position[][]): Position[][][] {
-  if (rings.length === 1) return [[...rings]];
-  const toShell = (ring: Position[]): Shell => ({ rings: [ring], bounds: calculateBounds(ring) });
-  const shells = rings.filter((ring) => getWinding(ring) === 'clockwise').map(toShell);
-  for (const ring of rings.filter((candidate) => getWinding(candidate) !== 'clockwise')) {
-    const shell = findShell(shells, ring);
-    if (shell) shell.rings.push(ring);
-    else shells.push(toShell(ring));
+/**
+ * Shells are clockwise. A counterclockwise ring outside every shell is a shell too. Returns null
+ * for rings that lie on top of each other, which would take n² steps.
+ */
+function groupRings(paths: readonly Position[][]): Position[][][] | null {
+  if (paths.length < 2) return paths.map((path) => [path]);
+  const rings = paths.map((positions): Ring => ({
+    positions,
+    bounds: calculateBounds(positions),
+    polygon: getWinding(positions) === 'clockwise' ? [positions] : null,
+  }));
+  const sortedRings = [...rings].sort(
+    (first, second) => first.bounds[0] - second.bounds[0] || first.bounds[1] - second.bounds[1],
+  );
+  const tree = buildBoundsTree(sortedRings, ({ bounds }) => bounds);
+  let overlapCount = 0;
+  for (const ring of rings.filter(({ polygon }) => polygon === null)) {
+    // A shell around the ring also covers the corner of its box.
+    const [west, south] = ring.bounds;
+    const overlappingRings = searchBoundsTree(tree, [west, south, west, south]);
+    overlapCount += overlappingRings.length;
+    if (overlapCount > MAX_OVERLAPS_PER_RING * rings.length) return null;
+    const polygon = findShell(overlappingRings, ring)?.polygon;
+    if (polygon) polygon.push(ring.positions);
+    else ring.polygon = [ring.positions];
   }
-  return shells.map((shell) => shell.rings);
+  return rings.flatMap(({ polygon }) => (polygon ? [polygon] : []));
 }
 
 /** Decodes the content of a `.shp` record as a GeoJSON geometry, or null for a null shape. */
@@ -121,6 +144,7 @@ export function decodeShape(bytes: Uint8Array): object | null {
     }
     case POLYGON: {
       const polygons = groupRings(readParts(view, hasZ));
+      if (polygons === null) return MALFORMED_GEOMETRY;
       if (polygons.length === 1) return { type: 'Polygon', coordinates: polygons[0] };
       return { type: 'MultiPolygon', coordinates: polygons };
     }

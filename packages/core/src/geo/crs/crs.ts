@@ -11,6 +11,9 @@ export type ResolvedCrs = { toWgs84: Transform | null } | { problem: CrsProblem 
 
 const GEOGRAPHIC_PROJECTION = '+proj=longlat';
 
+/** Several times the longest WKT. It bounds the patterns below, which backtrack. */
+const MAX_DEFINITION_LENGTH = 16_000;
+
 /** `4326`, `EPSG:4326`, or an OGC URN or URL. */
 const EPSG_CODE = /^(?:(?:urn:.*:|https?:.*\/)?EPSG[:/](?:[\d.]*[:/])?)?(\d+)$/i;
 const CRS84_NAME = /^(?:.*[:/])?CRS:?84$/i;
@@ -100,6 +103,7 @@ function resolveWkt(wkt: string): ResolvedCrs {
  * longitude first, as files store them. A datum whose shift is not known is a problem, never zero.
  */
 export function resolveCrs(text: string): ResolvedCrs {
+  if (text.length > MAX_DEFINITION_LENGTH) return { problem: 'unknownCrs' };
   const definition = removeVerticalSystem(text);
   if (CRS84_NAME.test(definition)) return { toWgs84: null };
   try {
