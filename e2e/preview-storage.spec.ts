@@ -51,6 +51,21 @@ test('SQL reports a full disk while writes fail', async ({ page, device }) => {
   await expect(runSql(page, 'CREATE TABLE items (value)')).rejects.toThrow('disk is full');
 });
 
+test('a database stays readable after a write has failed', async ({ page, device }) => {
+  await runSql(page, 'CREATE TABLE items (value)');
+  await device.setState({ areWritesFailing: true });
+
+  const rows = await page.evaluate(async (path) => {
+    const connection = await window.previewControl.services.sqlite.open(path);
+    const insert = 'INSERT INTO items VALUES (zeroblob(20000));';
+    await connection.execute(`BEGIN; ${insert.repeat(20)} COMMIT`).catch(() => undefined);
+    await connection.execute('ROLLBACK').catch(() => undefined);
+    return connection.query('SELECT count(*) AS count FROM items');
+  }, DATABASE_PATH);
+
+  expect(rows).toEqual([{ count: 0 }]);
+});
+
 test('a file reports ENOSPC while writes fail', async ({ page, device }) => {
   await device.setState({ areWritesFailing: true });
 

@@ -4,9 +4,8 @@
 // SQLite opens files synchronously and the browser does not, so a database and its rollback journal
 // are acquired before the connection opens, and an empty journal stands for a deleted one.
 import type { Sqlite3Static } from '@sqlite.org/sqlite-wasm';
-import { findOpenFile } from './open-files.ts';
+import { findOpenFile, writeBytes } from './open-files.ts';
 import type { OpenFile } from './open-files.ts';
-import { WriteBuffer } from './write-buffer.ts';
 
 export const VFS_NAME = 'preview';
 
@@ -23,23 +22,18 @@ interface VfsFile {
 
 type VfsFiles = Map<number, VfsFile>;
 
-/** Returns a SQLite result code, or nothing on success. */
-type FileOperation = (file: VfsFile) => number | void;
-
 /** WAL needs shared memory, so a WAL database is presented as one with a rollback journal. */
 function hideWalMode(header: Uint8Array): void {
   for (const offset of FORMAT_VERSION_OFFSETS) if (header[offset] === 2) header[offset] = 1;
 }
 
 function createIoMethods({ capi, wasm }: Sqlite3Static, files: VfsFiles): object {
-  const writeBuffer = new WriteBuffer();
-
   function getHeapBytes(pointer: number, lengthBytes: number): Uint8Array {
     return wasm.heap8u().subarray(pointer, pointer + lengthBytes);
   }
 
   /** Runs `operation` on a file, and converts an exception into a SQLite result code. */
-  function runWithoutFlush(filePointer: number, operation: FileOperation): number {
+  function runOnFile(filePointer: number, operation: (file: VfsFile) => number | void): number {
     const file = files.get(filePointer);
     if (file === undefined) return capi.SQLITE_MISUSE;
     try {
@@ -48,13 +42,6 @@ function createIoMethods({ capi, wasm }: Sqlite3Static, files: VfsFiles): object
       const isFull = error instanceof DOMException && error.name === 'QuotaExceededError';
       return isFull ? capi.SQLITE_FULL : capi.SQLITE_IOERR;
     }
-  }
-
-  function runOnFile(filePointer: number, operation: FileOperation): number {
-    return runWithoutFlush(filePointer, (file) => {
-      writeBuffer.flush();
-      return operation(file);
-    });
   }
 
   function getHighestOtherLockLevel(file: VfsFile): number {
@@ -81,8 +68,8 @@ function createIoMethods({ capi, wasm }: Sqlite3Static, files: VfsFiles): object
         return readCount < lengthBytes ? capi.SQLITE_IOERR_SHORT_READ : capi.SQLITE_OK;
       }),
     xWrite: (filePointer: number, pointer: number, lengthBytes: number, offset: bigint) =>
-      runWithoutFlush(filePointer, ({ openFile }) =>
-        writeBuffer.write(openFile, getHeapBytes(pointer, lengthBytes), Number(offset)),
+      runOnFile(filePointer, ({ openFile }) =>
+        writeBytes(openFile, getHeapBytes(pointer, lengthBytes), Number(offset)),
       ),
     xTruncate: (filePointer: number, sizeBytes: bigint) =>
       runOnFile(filePointer, ({ openFile }) => openFile.handle.truncate(Number(sizeBytes))),
@@ -107,8 +94,7 @@ function createIoMethods({ capi, wasm }: Sqlite3Static, files: VfsFiles): object
         const lockLevel = Math.max(file.lockLevel, getHighestOtherLockLevel(file));
         wasm.poke32(resultPointer, Number(lockLevel >= capi.SQLITE_LOCK_RESERVED));
       }),
-    // SQLite calls this before it commits, even where `synchronous` is off.
-    xFileControl: (filePointer: number) => runOnFile(filePointer, () => capi.SQLITE_NOTFOUND),
+    xFileControl: () => capi.SQLITE_NOTFOUND,
     xSectorSize: () => SECTOR_SIZE_BYTES,
     xDeviceCharacteristics: () => 0,
   };
