@@ -18,4 +18,10 @@ test('shared parts in every layout', async ({ app, device, map, page }) => {
 
   await app.press(/^Settings/);
   await captureLayouts(page, 'layouts-5-rows');
+
+  for (const layout of ['small', 'largeText'] as const) {
+    await device.setLayout(layout);
+    await app.getButton('Increase Minimum distance').scrollIntoViewIfNeeded();
+    await captureLayouts(page, 'layouts-6-steppers', [layout]);
+  }
 });

@@ -3,9 +3,13 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { ContourArt } from './ContourArt.tsx';
 import type { IconComponent } from './Icon.tsx';
 import { IconDisc } from './IconDisc.tsx';
+import { useFontScale } from './primitives.ts';
 import { Text } from './Text.tsx';
 import { useColors } from './theme.ts';
 import { SPACE } from './tokens.ts';
+import { useIsScreenLow } from './use-is-screen-low.ts';
+
+const MAX_MESSAGE_WIDTH = 320;
 
 interface EmptyStateProps {
   icon: IconComponent;
@@ -18,21 +22,25 @@ interface EmptyStateProps {
 /** Fills a page that has nothing to list. */
 export function EmptyState({ icon, title, message, isFailure }: EmptyStateProps): ReactNode {
   const colors = useColors();
+  const fontScale = useFontScale();
+  const isScreenLow = useIsScreenLow();
   return (
     <ScrollView contentContainerStyle={styles.container}>
-      <View style={styles.art}>
-        <ContourArt color={colors.textSecondary} />
-        <IconDisc
-          icon={icon}
-          size={66}
-          color={isFailure ? 'danger' : 'onAccent'}
-          background={isFailure ? 'dangerSurface' : 'accent'}
-        />
-      </View>
-      <Text role="heading" variant="title" isCentered>
+      {!isScreenLow && (
+        <View style={styles.art}>
+          <ContourArt color={colors.textSecondary} />
+          <IconDisc
+            icon={icon}
+            size={66}
+            color={isFailure ? 'danger' : 'onAccent'}
+            background={isFailure ? 'dangerSurface' : 'accent'}
+          />
+        </View>
+      )}
+      <Text role="heading" variant="title" maxFontSizeMultiplier={1.6} isCentered>
         {title}
       </Text>
-      <Text color="textSecondary" isCentered style={styles.message}>
+      <Text color="textSecondary" isCentered style={{ maxWidth: MAX_MESSAGE_WIDTH * fontScale }}>
         {message}
       </Text>
     </ScrollView>
@@ -55,5 +63,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  message: { maxWidth: 320 },
 });

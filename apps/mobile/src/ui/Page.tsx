@@ -2,16 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { RecordingBanner } from '../recording/RecordingBanner.tsx';
 import { IconButton } from './IconButton.tsx';
 import { PageFrame } from './PageFrame.tsx';
 import { Text } from './Text.tsx';
 import { ScreenToast } from './Toast.tsx';
 import { SIZE, SPACE } from './tokens.ts';
-
-/** On a lower screen, such as a phone in landscape, a large title would crowd the content out. */
-const MIN_LARGE_TITLE_HEIGHT = 500;
+import { useIsScreenLow } from './use-is-screen-low.ts';
 
 interface PageProps {
   title: string;
@@ -32,7 +30,7 @@ function PageHeader({
   action,
 }: Omit<PageProps, 'footer' | 'children'>): ReactNode {
   const navigation = useNavigation();
-  const isScreenLow = useWindowDimensions().height < MIN_LARGE_TITLE_HEIGHT;
+  const isScreenLow = useIsScreenLow();
   const hasSectionTitle = kind === 'section' && !isScreenLow;
   const largeTitle = (
     <Text role="heading" variant="largeTitle" numberOfLines={2} maxFontSizeMultiplier={1.4}>

@@ -8,12 +8,13 @@ import { TONES } from './Badge.tsx';
 import { Icon } from './Icon.tsx';
 import { ENTER_FROM_BELOW, EXIT } from './motion.ts';
 import { TONE_ICONS } from './Notice.tsx';
+import { usePrimitives } from './primitives.ts';
 import { Text } from './Text.tsx';
 import { createStylesHook, useColors } from './theme.ts';
 import { FLOATING_SHADOW, RADIUS, SIZE, SPACE } from './tokens.ts';
 import { Touchable } from './Touchable.tsx';
 
-const TOAST_DURATION_MS = 6000;
+const MIN_DURATION_MS = 6000;
 
 /** A toast cannot scroll, and must leave the screen behind it usable. */
 const MAX_TOAST_FONT_SCALE = 1.4;
@@ -23,12 +24,15 @@ export function Toast(): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const { toast, hideToast } = useStore(useAppContext().toastStore);
+  const { getRecommendedTimeoutMs } = usePrimitives();
 
   useEffect(() => {
     if (toast === null || toast.tone === 'pending') return undefined;
-    const timer = setTimeout(() => hideToast(toast.id), TOAST_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [toast, hideToast]);
+    const timerPromise = getRecommendedTimeoutMs(MIN_DURATION_MS).then((timeoutMs) =>
+      setTimeout(() => hideToast(toast.id), Math.max(timeoutMs, MIN_DURATION_MS)),
+    );
+    return () => void timerPromise.then(clearTimeout);
+  }, [toast, hideToast, getRecommendedTimeoutMs]);
 
   if (toast === null) return null;
   const { id, tone, title, detail, action } = toast;

@@ -1,5 +1,6 @@
 import { createContext, use, type ComponentType, type ReactNode } from 'react';
 import {
+  AccessibilityInfo,
   Pressable,
   Text,
   TextInput,
@@ -12,16 +13,23 @@ import {
 /** Text follows the system's text size up to this factor. */
 export const MAX_FONT_SCALE = 2;
 
-/** The parts of React Native whose size depends on the system: scaled text and touch areas. */
+/** The parts of React Native that serve accessibility: scaled text, touch areas and timeouts. */
 export interface Primitives {
   Text: ComponentType<TextProps>;
   TextInput: ComponentType<TextInputProps>;
   Pressable: ComponentType<Omit<PressableProps, 'children'> & { children?: ReactNode }>;
+  /** Extends `timeoutMs` to Android's "Time to take action" setting. */
+  getRecommendedTimeoutMs: (timeoutMs: number) => Promise<number>;
   /** Overrides the window's `fontScale`. */
   fontScale?: number;
 }
 
-export const PrimitivesContext = createContext<Primitives>({ Text, TextInput, Pressable });
+export const PrimitivesContext = createContext<Primitives>({
+  Text,
+  TextInput,
+  Pressable,
+  getRecommendedTimeoutMs: (timeoutMs) => AccessibilityInfo.getRecommendedTimeoutMillis(timeoutMs),
+});
 
 export function usePrimitives(): Primitives {
   return use(PrimitivesContext);

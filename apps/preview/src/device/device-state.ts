@@ -43,6 +43,8 @@ export interface DeviceState {
   isForeground: boolean;
   /** The system's text size: 1 is the default, and 2 is 200%. */
   fontScale: number;
+  /** Android's "Time to take action": the shortest time for which a toast stays. */
+  minActionTimeoutMs: number;
   /** Only diagnostics use the network. */
   isOnline: boolean;
   /** Added to the browser's time to give the device's time. */
@@ -70,6 +72,7 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
   areWritesFailing: false,
   isForeground: true,
   fontScale: 1,
+  minActionTimeoutMs: 0,
   isOnline: false,
   clockOffsetMs: 0,
   events: [],

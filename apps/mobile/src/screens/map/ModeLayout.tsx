@@ -65,7 +65,7 @@ export function ModeLayout({
 
   const controlsInsets = {
     paddingTop: insets.top + SPACE.sm,
-    paddingBottom: hasBottomSheet ? SPACE.sm : Math.max(insets.bottom - SPACE.sm, SPACE.md),
+    paddingBottom: hasBottomSheet ? SPACE.sm : Math.max(insets.bottom, SPACE.md),
   };
   return (
     <View
