@@ -22,7 +22,9 @@ export const sharing: SharingService = {
 
   saveFile,
 
-  shareText: (text) => openShareSheet({ message: text }),
+  async shareText(text) {
+    await openShareSheet({ message: text });
+  },
 
   async openFile({ path, mime }) {
     const file = new File(toFileUri(path));

@@ -22,8 +22,11 @@ export interface LocalFile {
 
 export interface SharingService {
   /**
-   * Shows the share sheet for a file in the cache directory. Resolves to false when dismissed, and
-   * on Android also when the receiving app returns no result.
+   * Shows the share sheet for a file in the cache directory. True means that an app took the file,
+   * not that it reached anyone. False means only that this is unconfirmed: on iOS the user dismissed
+   * the sheet, but Android reports the same when the receiving app returns no result. After false,
+   * neither record a share nor tell the user that it failed. Keep the file either way, since the
+   * receiving app can read it later.
    */
   shareFile(file: LocalFile): Promise<boolean>;
   /**
@@ -31,8 +34,8 @@ export interface SharingService {
    * cancels. Replaces no file without asking, and leaves none when it rejects.
    */
   saveFile(file: LocalFile): Promise<boolean>;
-  /** Shows the share sheet for plain text. Resolves as `shareFile` does. */
-  shareText(text: string): Promise<boolean>;
+  /** Shows the share sheet for plain text. Resolves whether or not the user shares it. */
+  shareText(text: string): Promise<void>;
   /** Opens a file in the cache directory in a viewer. Resolves to false when there is none. */
   openFile(file: LocalFile): Promise<boolean>;
   copyText(text: string): Promise<void>;
