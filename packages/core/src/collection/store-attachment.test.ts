@@ -39,6 +39,16 @@ test('takes only the extension of the original name into the path', async () => 
   expect(filePath).toBe(`attachments/${id}.pdf`);
 });
 
+test('accepts a file whose reported size is exactly 500 MB', async () => {
+  const { storage } = await createTestStorage();
+  storage.fileSystem.getFreeBytes = async () => 1_000_000_000;
+  const source = createAttachmentSource({ sizeBytes: 500_000_000 });
+
+  const { filePath } = await storeAttachment(storage, source);
+
+  expect(readStoredText(storage, filePath)).toBe('abc');
+});
+
 test('refuses a file over 500 MB with its size', async () => {
   const { storage } = await createTestStorage();
   const source = createAttachmentSource({ sizeBytes: 500_000_001 });

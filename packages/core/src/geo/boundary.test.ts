@@ -18,6 +18,15 @@ test('closes and simplifies a clean walk without repairing it', async () => {
 });
 
 test.each([
+  ['drops', 0.95, '0 0, 100 0, 100 100, 0 0'],
+  ['keeps', 1.05, '0 0, 50 1.05, 100 0, 100 100, 0 0'],
+])('%s a vertex %d m from the line between its neighbours', async (_, offsetM, ringText) => {
+  const { geometry } = await buildFromMeters(`0 0, 50 ${offsetM}, 100 0, 100 100`);
+
+  expect(geometry.coordinates).toEqual([parseMetricPath(ringText)]);
+});
+
+test.each([
   ['0 0, 100 0', 'too_few_points'],
   ['0 0, 50 0.5, 100 0', 'no_area'],
   ['0 0, 0 0, 0 0', 'no_area'],
