@@ -26,14 +26,14 @@ export async function renderIcons(): Promise<Record<string, Buffer>> {
   const monochromeEmblem = drawEmblem(WHITE, INNER_CONTOUR_COUNT);
   return {
     // The App Store rejects an icon that has an alpha channel.
-    'icon.png': await rasterize(background + scaleShapes(fullEmblem, 1.12))
+    'icon.png': await rasterizeShapes(background + scaleShapes(fullEmblem, 1.12))
       .removeAlpha()
       .toBuffer(),
-    'adaptive-icon.png': await rasterize(scaleShapes(emblem, ADAPTIVE_SCALE)).toBuffer(),
-    'monochrome-icon.png': await rasterize(
+    'adaptive-icon.png': await rasterizeShapes(scaleShapes(emblem, ADAPTIVE_SCALE)).toBuffer(),
+    'monochrome-icon.png': await rasterizeShapes(
       scaleShapes(monochromeEmblem, ADAPTIVE_SCALE),
     ).toBuffer(),
-    'splash-icon.png': await rasterize(disc + scaleShapes(emblem, 0.96)).toBuffer(),
+    'splash-icon.png': await rasterizeShapes(disc + scaleShapes(emblem, 0.96)).toBuffer(),
   };
 }
 
@@ -65,7 +65,7 @@ function scaleShapes(shapes: string, scale: number): string {
   return `<g transform="scale(${scale})">${shapes}</g>`;
 }
 
-function rasterize(shapes: string): ReturnType<typeof sharp> {
+function rasterizeShapes(shapes: string): ReturnType<typeof sharp> {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${SIZE_PX}" height="${SIZE_PX}"
     viewBox="-512 -512 1024 1024">${shapes}</svg>`;
   return sharp(Buffer.from(svg)).png({ compressionLevel: 9 });

@@ -25,13 +25,6 @@ export function measureClearanceM(point: Point, vertices: Point[]): number {
   );
 }
 
-export function averagePoints(points: Point[]): Point {
-  return {
-    x: points.reduce((sum, { x }) => sum + x, 0) / points.length,
-    y: points.reduce((sum, { y }) => sum + y, 0) / points.length,
-  };
-}
-
 /** Moves `alongM` in the station's direction and `acrossM` to its right. */
 export function offsetStation(station: Station, alongM: number, acrossM: number): Station {
   const { x, y, angleRad } = station;

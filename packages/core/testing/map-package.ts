@@ -54,7 +54,7 @@ const PARCEL_RING = [
   [10.001, 47.001],
 ];
 
-export const PARCEL_LAYER = createPackageLayer('Parcels', [
+const PARCEL_LAYER = createPackageLayer('Parcels', [
   { geometry: { type: 'Polygon', coordinates: [PARCEL_RING] }, Number: 'P-17', Owner: 'Parish' },
 ]);
 

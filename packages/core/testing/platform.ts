@@ -17,7 +17,7 @@ export function createTemporaryDirectory() {
   return directory;
 }
 
-export function createFakeClock() {
+function createFakeClock() {
   let nowMs = START_TIME_MS;
   return {
     now: () => nowMs,

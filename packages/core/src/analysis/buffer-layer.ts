@@ -13,7 +13,7 @@ import { selectLayerRow } from '../storage/layer-rows.ts';
 export const MIN_BUFFER_DISTANCE_M = 0.1;
 export const MAX_BUFFER_DISTANCE_M = 100_000;
 
-export const bufferDistanceSchema = type.number
+const bufferDistanceSchema = type.number
   .atLeast(MIN_BUFFER_DISTANCE_M)
   .atMost(MAX_BUFFER_DISTANCE_M);
 

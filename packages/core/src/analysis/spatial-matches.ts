@@ -1,11 +1,7 @@
 import { createCheckpoint } from '../formats/checkpoint.ts';
+import { padBoundsM } from '../geo/bounds.ts';
 import { getGeometryType } from '../geo/geometry.ts';
-import {
-  isInsidePolygon,
-  isWithinDistance,
-  padBoundsM,
-  prepareGeometry,
-} from '../geo/spatial-relations.ts';
+import { isInsidePolygon, isWithinDistance, prepareGeometry } from '../geo/spatial-relations.ts';
 import type { Geometry } from '../geo/types.ts';
 import type { TaskOptions } from '../io/task.ts';
 import { AppError } from '../model/errors.ts';

@@ -1,8 +1,8 @@
 import { calculateBounds } from '../geo/bounds.ts';
 import { listPositions } from '../geo/geometry.ts';
-import { calculateScreenDistancePx, projectToScreen } from '../geo/mercator.ts';
+import { calculateScreenDistancePx, projectToScreen, ZERO_SIZE } from '../geo/mercator.ts';
 import { findNearestPosition } from '../geo/nearest.ts';
-import { buildArrowhead, translatePosition, ZERO_SIZE } from '../geo/stroke.ts';
+import { buildArrowhead, translatePosition } from '../geo/stroke.ts';
 import type { Bounds, Position, ScreenPoint, Size } from '../geo/types.ts';
 import { getMarkFontSizePx, type Mark, type MarkContent, type MarkShape } from '../model/mark.ts';
 import { TAP_RADIUS_PX } from './identify.ts';
@@ -70,19 +70,19 @@ export function translateMark<Shape extends MarkShape>(
 }
 
 /** An arrow's end can be dragged alone only while this much of its shaft is left to move it by. */
-const MIN_SHAFT_GRIP_PX = 16;
+const MIN_DRAGGABLE_SHAFT_PX = 16;
 
 /** Like `translateMark`, except that a drag from an end of an arrow moves only that end. */
 export function dragMark(mark: Mark, start: Position, offset: ScreenPoint, zoom: number): Mark {
   if (mark.kind !== 'arrow') return translateMark(mark, offset, zoom);
   const ends = mark.geometry.coordinates;
   const [tail = start, tip = start] = ends;
-  const hasGrip =
-    calculateScreenDistancePx(tail, tip, zoom) >= 2 * TAP_RADIUS_PX + MIN_SHAFT_GRIP_PX;
+  const hasDraggableShaft =
+    calculateScreenDistancePx(tail, tip, zoom) >= 2 * TAP_RADIUS_PX + MIN_DRAGGABLE_SHAFT_PX;
   const draggedEnd = ends.find(
     (end) => calculateScreenDistancePx(start, end, zoom) <= TAP_RADIUS_PX,
   );
-  if (!hasGrip || draggedEnd === undefined) return translateMark(mark, offset, zoom);
+  if (!hasDraggableShaft || draggedEnd === undefined) return translateMark(mark, offset, zoom);
   const coordinates = ends.map((end) =>
     end === draggedEnd ? translatePosition(end, offset, zoom) : end,
   );

@@ -3,9 +3,9 @@ import type { Position } from '../geo/types.ts';
 import { getFixPosition, type Fix } from '../model/fix.ts';
 
 /** Stricter than for a track, because the vertices become a boundary. */
-export const MAX_WALK_ACCURACY_M = 25;
+const MAX_WALK_ACCURACY_M = 25;
 
-export const MIN_WALK_DISTANCE_M = 5;
+const MIN_WALK_DISTANCE_M = 5;
 
 export function isWalkAccuracyUsable(accuracyM: number | null): boolean {
   return (accuracyM ?? 0) <= MAX_WALK_ACCURACY_M;

@@ -14,7 +14,7 @@ import { summarizeError } from './error-summary.ts';
 import type { DiagnosticsService } from './service.ts';
 
 /** Each event costs a commit, so an error in a loop must not keep the database busy. */
-export const MAX_ERRORS_PER_PROCESS = 50;
+const MAX_ERRORS_PER_PROCESS = 50;
 
 /** A longer uptime means that Android started the process earlier, without a UI. */
 const MAX_LAUNCH_DURATION_MS = 60_000;

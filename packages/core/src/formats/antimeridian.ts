@@ -1,6 +1,7 @@
 import { booleanOpWithPolyTree, ClipType, FillRule, PolyTree64 } from 'clipper2-ts';
-import type { Point64, PolyPath64 } from 'clipper2-ts';
+import type { Point64 } from 'clipper2-ts';
 import { calculateBounds } from '../geo/bounds.ts';
+import { listChildren } from '../geo/clipper.ts';
 import { listPaths, listPolygons } from '../geo/geometry.ts';
 import { closeRing, listSegments, openRing } from '../geo/planar.ts';
 import type { Geometry, Position } from '../geo/types.ts';
@@ -64,10 +65,6 @@ function toClipperPoint([longitude, latitude]: Position): Point64 {
     x: Math.round(longitude * CLIPPER_UNITS_PER_DEGREE),
     y: Math.round(latitude * CLIPPER_UNITS_PER_DEGREE),
   };
-}
-
-function listChildren(node: PolyPath64): PolyPath64[] {
-  return Array.from({ length: node.count }, (_, index) => node.child(index));
 }
 
 /** Returns the rings of each polygon inside the world that lies `turnCount` turns east. */

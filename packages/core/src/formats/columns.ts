@@ -2,7 +2,7 @@ import { calculateAreaM2, calculateLengthM } from '../geo/geometry.ts';
 import type { DataFeature, DataField, DataLayer, DataValue } from './dataset.ts';
 import { formatTimestamp } from './values.ts';
 
-const SQUARE_METRES_PER_HECTARE = 10_000;
+const SQUARE_METERS_PER_HECTARE = 10_000;
 
 export const METADATA_COLUMNS: readonly DataField[] = [
   { name: 'status', type: 'text' },
@@ -52,11 +52,7 @@ export function buildRow(layer: LayerSchema, feature: MeasuredFeature): DataValu
   }
   if (layer.geometryType === 'polygon') {
     const areaM2 = feature.areaM2 ?? calculateAreaM2(feature.geometry);
-    row.push(Number((areaM2 / SQUARE_METRES_PER_HECTARE).toFixed(6)));
+    row.push(Number((areaM2 / SQUARE_METERS_PER_HECTARE).toFixed(6)));
   }
   return row;
-}
-
-export function getTitle({ titleFieldIndex }: DataLayer, feature: DataFeature): string {
-  return titleFieldIndex === null ? '' : String(feature.values[titleFieldIndex] ?? '');
 }

@@ -2,6 +2,7 @@ import { area, EndType, FillRule, inflatePaths, isPositive, JoinType, union } fr
 import { throwIfCancelled, yieldToEventLoop } from '../io/task.ts';
 import { unwrapLongitude, wrapLongitude } from './angles.ts';
 import { calculateRingAreaM2 } from './area.ts';
+import { toMeters, toMillimeters } from './clipper.ts';
 import { calculateDistanceM, calculatePathLengthM } from './distance.ts';
 import { calculateAreaM2, MIN_VERTEX_COUNT } from './geometry.ts';
 import { projectToLocal, unprojectFromLocal } from './local-plane.ts';
@@ -42,9 +43,6 @@ const LARGE_GAP_RATIO = 0.25;
 /** Two passes along one edge lie within this distance of each other, given GPS noise. */
 const MAX_OVERSHOOT_OFFSET_M = 10;
 
-/** Clipper works on integers, so local coordinates are whole millimetres. */
-const MILLIMETERS_PER_METER = 1000;
-
 /** Clipper's rings can touch themselves. Shrinking one slightly parts it at those points. */
 const REPAIR_INSETS_MM = [0, 10, 100];
 
@@ -78,12 +76,9 @@ function repairRing(
   ring: Position[],
   origin: Position,
 ): { geometry: Polygon; droppedAreaM2: number } | null {
-  const toLocal = (position: Position): PlanePoint => {
-    const { x, y } = projectToLocal(position, origin);
-    return { x: Math.round(x * MILLIMETERS_PER_METER), y: Math.round(y * MILLIMETERS_PER_METER) };
-  };
-  const toPosition = ({ x, y }: PlanePoint): Position =>
-    unprojectFromLocal({ x: x / MILLIMETERS_PER_METER, y: y / MILLIMETERS_PER_METER }, origin);
+  const toLocal = (position: Position): PlanePoint =>
+    toMillimeters(projectToLocal(position, origin));
+  const toPosition = (point: PlanePoint): Position => unprojectFromLocal(toMeters(point), origin);
 
   const shells = union([openRing(ring).map(toLocal)], FillRule.NonZero).filter(isPositive);
   // The second union absorbs shells that were islands in a hole.

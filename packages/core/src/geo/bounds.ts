@@ -1,4 +1,5 @@
-import { unwrapLongitude, wrapLongitude } from './angles.ts';
+import { toDegrees, toRadians, unwrapLongitude, wrapLongitude } from './angles.ts';
+import { EARTH_RADIUS_M } from './distance.ts';
 import type { Bounds, Position } from './types.ts';
 
 export function calculateBounds(positions: readonly Position[]): Bounds {
@@ -55,4 +56,17 @@ export function containsBounds(outer: Bounds, inner: Bounds): boolean {
   const [west, south, east, north] = unwrapBounds(inner, outer);
   const containsLongitudes = outer[2] - outer[0] >= 360 || (west >= outer[0] && east <= outer[2]);
   return containsLongitudes && south >= outer[1] && north <= outer[3];
+}
+
+/** Returns a box that holds every position within `distanceM` of `bounds`. */
+export function padBoundsM([west, south, east, north]: Bounds, distanceM: number): Bounds {
+  const heightDeg = toDegrees(distanceM / EARTH_RADIUS_M);
+  const maxLatitude = Math.min(90, Math.max(-south, north) + heightDeg);
+  const widthDeg = Math.min(180, heightDeg / Math.cos(toRadians(maxLatitude)));
+  return [
+    west - widthDeg,
+    Math.max(-90, south - heightDeg),
+    east + widthDeg,
+    Math.min(90, north + heightDeg),
+  ];
 }

@@ -9,15 +9,12 @@ import {
   PolyTree64,
   type PolyPath64,
 } from 'clipper2-ts';
-import { calculateBounds, getBoundsCenter } from './bounds.ts';
+import { calculateBounds, getBoundsCenter, padBoundsM } from './bounds.ts';
+import { listChildren, MILLIMETERS_PER_METER, toMeters, toMillimeters } from './clipper.ts';
 import { listPaths, listPolygons, listPositions } from './geometry.ts';
 import { closeRing, listSegments, openRing, type PlanePoint } from './planar.ts';
-import { padBoundsM } from './spatial-relations.ts';
 import { getTransverseMercator } from './transverse-mercator.ts';
 import type { Geometry, Position } from './types.ts';
-
-/** Clipper works on integers, so local coordinates are whole millimetres. */
-const MILLIMETERS_PER_METER = 1000;
 
 /** A circle gets 41 vertices, and 0.4% less than its true area. Time grows with the vertex count. */
 const ARC_TOLERANCE_RATIO = 0.003;
@@ -40,10 +37,6 @@ function densifyPath(path: readonly Position[]): Position[] {
     ]);
   });
   return [...positions, ...path.slice(-1)];
-}
-
-function listChildren(node: PolyPath64): PolyPath64[] {
-  return Array.from({ length: node.count }, (_, index) => node.child(index));
 }
 
 /** Returns each shell under `node` with its holes, followed by the islands in those holes. */
@@ -75,15 +68,9 @@ export function bufferGeometry(geometry: Geometry, distanceM: number): Geometry 
   if (bounds[2] - bounds[0] > MAX_WIDTH_DEG) return null;
   // Whole degrees let the features of a layer share a projection.
   const projection = getTransverseMercator(Math.round(getBoundsCenter(bounds)[0]));
-  const toLocal = (position: Position): PlanePoint => {
-    const { x, y } = projection.project(position);
-    return { x: Math.round(x * MILLIMETERS_PER_METER), y: Math.round(y * MILLIMETERS_PER_METER) };
-  };
-  const toPosition = ({ x, y }: PlanePoint): Position => {
-    const [longitude, latitude] = projection.unproject({
-      x: x / MILLIMETERS_PER_METER,
-      y: y / MILLIMETERS_PER_METER,
-    });
+  const toLocal = (position: Position): PlanePoint => toMillimeters(projection.project(position));
+  const toPosition = (point: PlanePoint): Position => {
+    const [longitude, latitude] = projection.unproject(toMeters(point));
     return [
       Math.round(longitude * STEPS_PER_DEGREE) / STEPS_PER_DEGREE,
       Math.round(latitude * STEPS_PER_DEGREE) / STEPS_PER_DEGREE,

@@ -25,6 +25,9 @@ export interface Padding {
 
 export const NO_PADDING: Padding = { top: 0, right: 0, bottom: 0, left: 0 };
 
+/** With this size, screen points are offsets from the camera's centre. */
+export const ZERO_SIZE: Size = { width: 0, height: 0 };
+
 export function projectToWorld([longitude, latitude]: Position): WorldPoint {
   const latitudeRad = toRadians(Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, latitude)));
   return { x: longitude / 360 + 0.5, y: 0.5 - Math.asinh(Math.tan(latitudeRad)) / (2 * Math.PI) };
@@ -80,14 +83,14 @@ export function getBoundsAround(center: Position, radiusPx: number, zoom: number
 }
 
 export function calculateScreenDistancePx(from: Position, to: Position, zoom: number): number {
-  const { x, y } = projectToScreen(to, { center: from, zoom }, { width: 0, height: 0 });
+  const { x, y } = projectToScreen(to, { center: from, zoom }, ZERO_SIZE);
   return Math.hypot(x, y);
 }
 
 /** Returns the camera that shows `target.center` in the middle of the area inside `padding`. */
 export function offsetCamera(target: Camera, padding: Padding): Camera {
   const offset = { x: (padding.right - padding.left) / 2, y: (padding.bottom - padding.top) / 2 };
-  return { ...target, center: unprojectFromScreen(offset, target, { width: 0, height: 0 }) };
+  return { ...target, center: unprojectFromScreen(offset, target, ZERO_SIZE) };
 }
 
 export interface FitOptions {

@@ -43,6 +43,11 @@ export function listSegments(path: readonly Position[]): Segment[] {
   return segments;
 }
 
+/** Returns the segments of all `paths`. A point is a segment of no length. */
+export function listEdges(paths: readonly Position[][]): Segment[] {
+  return paths.flatMap((path) => listSegments(path.length === 1 ? [...path, ...path] : path));
+}
+
 /** Returns 1 if `position` is left of the line from `start` to `end`, -1 if right, else 0. Exact. */
 export function getOrientation(start: Position, end: Position, position: Position): number {
   return -Math.sign(orient2d(start[0], start[1], end[0], end[1], position[0], position[1]));

@@ -15,7 +15,7 @@ import {
 import type { Bounds, Position } from './types.ts';
 
 /** With more vertices in view, they are too dense to aim at and too many to mount. */
-export const MAX_VERTEX_HANDLE_COUNT = 120;
+const MAX_VERTEX_HANDLE_COUNT = 120;
 
 /** On a shorter edge, the touch target of the midpoint would cover those of its ends. */
 const MIN_MIDPOINT_EDGE_PX = 72;

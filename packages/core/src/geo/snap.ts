@@ -4,10 +4,10 @@ import { listPaths } from './geometry.ts';
 import { getSegmentBounds } from './intersection.ts';
 import { calculateScreenDistancePx, getBoundsAround } from './mercator.ts';
 import { findNearestOnSegment } from './nearest.ts';
-import { listSegments, type Segment } from './planar.ts';
+import { listEdges, type Segment } from './planar.ts';
 import type { Bounds, Camera, Geometry, Position } from './types.ts';
 
-export const SNAP_TOLERANCE_PX = 16;
+const SNAP_TOLERANCE_PX = 16;
 
 export interface Snap {
   kind: 'vertex' | 'edge';
@@ -26,9 +26,7 @@ export interface SnapOptions {
 
 /** Build it once for each set of targets, so that `findSnap` is cheap on every frame of a drag. */
 export function buildSnapIndex(targets: readonly Geometry[]): SnapIndex {
-  const segments = targets
-    .flatMap(listPaths)
-    .flatMap((path) => listSegments(path.length === 1 ? [...path, ...path] : path));
+  const segments = listEdges(targets.flatMap(listPaths));
   if (segments.length === 0) return null;
   return buildBoundsTree(segments, (segment) => wrapBounds(getSegmentBounds(segment)));
 }

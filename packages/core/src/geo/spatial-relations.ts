@@ -1,13 +1,13 @@
-import { toDegrees, toRadians, unwrapLongitude } from './angles.ts';
+import { unwrapLongitude } from './angles.ts';
 import { buildBoundsTree, searchBoundsTree, type BoundsTree } from './bounds-tree.ts';
-import { calculateBounds, getBoundsCenter } from './bounds.ts';
-import { calculateDistanceM, EARTH_RADIUS_M } from './distance.ts';
+import { calculateBounds, getBoundsCenter, padBoundsM } from './bounds.ts';
+import { calculateDistanceM } from './distance.ts';
 import { getGeometryType, listPaths, listPolygons, listPositions } from './geometry.ts';
 import { findIntersection, getSegmentBounds } from './intersection.ts';
 import { findLabelPosition } from './label-position.ts';
 import { findNearestOnSegment, findNearestPosition } from './nearest.ts';
-import { crossesEastwardRay, listSegments, type Segment } from './planar.ts';
-import type { Bounds, Geometry, Position } from './types.ts';
+import { crossesEastwardRay, listEdges, listSegments, type Segment } from './planar.ts';
+import type { Geometry, Position } from './types.ts';
 
 /** A vertex that was snapped to an edge lies this close to it, on either side. */
 const BOUNDARY_TOLERANCE_M = 0.05;
@@ -16,24 +16,6 @@ const BOUNDARY_TOLERANCE_M = 0.05;
 export interface PreparedGeometry {
   geometry: Geometry;
   edges: BoundsTree<Segment>;
-}
-
-/** Returns a box that holds every position within `distanceM` of `bounds`. */
-export function padBoundsM([west, south, east, north]: Bounds, distanceM: number): Bounds {
-  const heightDeg = toDegrees(distanceM / EARTH_RADIUS_M);
-  const maxLatitude = Math.min(90, Math.max(-south, north) + heightDeg);
-  const widthDeg = Math.min(180, heightDeg / Math.cos(toRadians(maxLatitude)));
-  return [
-    west - widthDeg,
-    Math.max(-90, south - heightDeg),
-    east + widthDeg,
-    Math.min(90, north + heightDeg),
-  ];
-}
-
-/** A point is an edge of no length. */
-function listEdges(paths: readonly Position[][]): Segment[] {
-  return paths.flatMap((path) => listSegments(path.length === 1 ? [...path, ...path] : path));
 }
 
 export function prepareGeometry(geometry: Geometry): PreparedGeometry {

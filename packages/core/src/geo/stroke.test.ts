@@ -1,5 +1,5 @@
-import { projectToScreen } from './mercator.ts';
-import { buildArrowhead, smoothStroke, translatePosition, ZERO_SIZE } from './stroke.ts';
+import { projectToScreen, ZERO_SIZE } from './mercator.ts';
+import { buildArrowhead, smoothStroke, translatePosition } from './stroke.ts';
 
 const CAMERA = { center: [10, 47.5], zoom: 16 };
 

@@ -1,4 +1,4 @@
-import { getMetersPerPixel, projectToScreen, unprojectFromScreen } from './mercator.ts';
+import { getMetersPerPixel, projectToScreen, unprojectFromScreen, ZERO_SIZE } from './mercator.ts';
 import { interpolatePoint, listSegments } from './planar.ts';
 import { simplifyPath } from './simplify.ts';
 import type { Camera, Position, ScreenPoint } from './types.ts';
@@ -12,9 +12,6 @@ const SMOOTHING_PASS_COUNT = 3;
 const MAX_CORNER_CUT_PX = 8;
 
 const BARB_ANGLE_RAD = Math.PI / 6;
-
-/** With this size, screen points are offsets from the camera's centre. */
-export const ZERO_SIZE = { width: 0, height: 0 };
 
 /** One pass of Chaikin's corner cutting. Keeps both ends. */
 function cutCorners(path: readonly Position[], camera: Camera, maxCutPx: number): Position[] {

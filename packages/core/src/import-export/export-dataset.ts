@@ -5,7 +5,6 @@ import type {
   DataLayer,
   Dataset,
   DataTrack,
-  DataTrackPoint,
   DataValue,
 } from '../formats/dataset.ts';
 import { FILE_FORMATS, type FileFormat } from '../formats/file-format.ts';
@@ -15,7 +14,6 @@ import { AppError } from '../model/errors.ts';
 import { getValueText, type Attributes, type Field } from '../model/field.ts';
 import type { Layer } from '../model/layer.ts';
 import type { Mark } from '../model/mark.ts';
-import type { Track, TrackPoint } from '../model/track.ts';
 import { listAttachmentsByFeature } from '../storage/attachments.ts';
 import { resolveDocumentPath, type Storage } from '../storage/context.ts';
 import { getEntity } from '../storage/entity-store.ts';
@@ -29,9 +27,10 @@ import {
 import { listKeysByIds } from '../storage/feature-keys.ts';
 import { listLayers } from '../storage/layers.ts';
 import { listMarks } from '../storage/marks.ts';
-import { readTrackPointBatches } from '../storage/track-points.ts';
 import { listTracks } from '../storage/tracks.ts';
+import { toDataLayerSchema } from './export-layer-schema.ts';
 import { toMarkLayers } from './export-marks.ts';
+import { toDataTrack } from './export-tracks.ts';
 
 export interface ExportSelection {
   projectId: string;
@@ -148,18 +147,11 @@ function toDataLayer(
   source: FeatureSource,
   { hasMultiGeometry, hasAuthors, hasAttachments }: LayerTraits & { hasAttachments: boolean },
 ): DataLayer {
-  const titleFieldIndex = layer.fields.findIndex(({ id }) => id === layer.titleFieldId);
-  const fields = layer.fields.map(({ label, type }): DataField => ({
-    name: label,
-    type: type === 'choice' ? 'text' : type,
-  }));
+  const schema = toDataLayerSchema(layer);
   return {
-    name: layer.name,
-    geometryType: layer.geometryType,
+    ...schema,
+    fields: hasAuthors ? [...schema.fields, ...AUTHOR_FIELDS] : schema.fields,
     hasMultiGeometry,
-    color: layer.color,
-    fields: hasAuthors ? [...fields, ...AUTHOR_FIELDS] : fields,
-    titleFieldIndex: titleFieldIndex < 0 ? null : titleFieldIndex,
     hasMetadata: true,
     featureCount: source.featureCount,
     async *readFeatures() {
@@ -168,32 +160,6 @@ function toDataLayer(
           ? await listAttachmentsByFeature(storage, batch.ids)
           : null;
         yield toDataFeatures(storage, { ...layer, hasAuthors }, batch, attachmentsByFeature);
-      }
-    },
-  };
-}
-
-function toDataTrackPoint(point: TrackPoint): DataTrackPoint {
-  const { longitude, latitude, altitudeM } = point;
-  return {
-    position: altitudeM === null ? [longitude, latitude] : [longitude, latitude, altitudeM],
-    timestampMs: point.timeMs,
-    accuracyM: point.accuracyM,
-    segmentIndex: point.segment,
-  };
-}
-
-/** Every read ends at the same point, even while the track is being recorded. */
-function toDataTrack(storage: Storage, { id, name, pointCount }: Track): DataTrack {
-  return {
-    name,
-    pointCount,
-    async *readPoints() {
-      let remainingCount = pointCount;
-      for await (const points of readTrackPointBatches(storage, id)) {
-        yield points.slice(0, remainingCount).map(toDataTrackPoint);
-        remainingCount -= points.length;
-        if (remainingCount <= 0) return;
       }
     },
   };

@@ -20,8 +20,9 @@ import {
 import { getFailure } from '../model/errors.ts';
 import { createFeature } from '../storage/features.ts';
 import { openProjectDataset } from './export-dataset.ts';
+import { removeOldExports } from './export-file.ts';
 import { exportPoint } from './export-point.ts';
-import { exportProject, removeOldExports } from './export-project.ts';
+import { exportProject } from './export-project.ts';
 
 const HOUR_MS = 60 * 60 * 1000;
 

@@ -4,7 +4,7 @@ import type { Storage } from '../storage/context.ts';
 import { openProjectDataset, type ExportSelection } from './export-dataset.ts';
 import { exportDataset, removeOldExports, type ExportedFile } from './export-file.ts';
 
-export { removeOldExports, type ExportSelection };
+export type { ExportSelection };
 
 export type ExportFormat = FileFormat;
 

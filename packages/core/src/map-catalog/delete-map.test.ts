@@ -4,8 +4,9 @@ import { createMbtilesFile, importTestMap, readCatalog } from '../../testing/map
 import { createTileGrid } from '../../testing/mbtiles.ts';
 import { createTestStorage } from '../../testing/storage.ts';
 import { createProject } from '../storage/projects.ts';
-import { deleteMap, removeOrphanMapFiles } from './delete-map.ts';
+import { deleteMap } from './delete-map.ts';
 import { importMap } from './import-map.ts';
+import { removeOrphanMapFiles } from './orphan-map-files.ts';
 
 function createCatalog({ id }) {
   return { mapIds: [id], fileNames: [`${id}.mbtiles`] };

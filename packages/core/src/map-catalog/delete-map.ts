@@ -1,12 +1,8 @@
-import { resolveDocumentPath, type Storage } from '../storage/context.ts';
+import type { Storage } from '../storage/context.ts';
 import { deleteMapRow, getMap } from '../storage/maps.ts';
 import { deleteMapExports } from './export-map.ts';
 import { notifyMapClosing } from './map-closing.ts';
-import { deleteMapFiles, pendingMapIds, MAP_DIRECTORY } from './map-files.ts';
-
-interface FilePathRow {
-  file_path: string;
-}
+import { deleteMapFiles } from './map-files.ts';
 
 /** Removes the map and every copy of its file. Throws `mapInUse` while projects use it. */
 export async function deleteMap(storage: Storage, mapId: string): Promise<void> {
@@ -17,22 +13,4 @@ export async function deleteMap(storage: Storage, mapId: string): Promise<void> 
   if (unlockedFile) await storage.fileSystem.delete(unlockedFile.directory);
   await deleteMapFiles(storage, filePath);
   await deleteMapExports(storage, mapId);
-}
-
-/** Deletes the files of interrupted imports, protections and deletions, but not of running ones. */
-export async function removeOrphanMapFiles(storage: Storage): Promise<void> {
-  const { fileSystem } = storage;
-  const fileNames = await fileSystem.listDirectory(resolveDocumentPath(storage, MAP_DIRECTORY));
-  // Filtered before the rows are read, so an import that finishes in between is seen in one of them.
-  const filePaths = fileNames
-    .filter((fileName) => ![...pendingMapIds].some((id) => fileName.startsWith(id)))
-    .map((fileName) => `${MAP_DIRECTORY}/${fileName}`);
-  const rows = await storage.database.read((sql) =>
-    sql.query<FilePathRow>('SELECT file_path FROM maps'),
-  );
-  const catalogPaths = new Set(rows.map((row) => row.file_path));
-  for (const filePath of filePaths) {
-    if (!catalogPaths.has(filePath))
-      await fileSystem.delete(resolveDocumentPath(storage, filePath));
-  }
 }

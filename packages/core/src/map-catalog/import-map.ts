@@ -1,12 +1,13 @@
-import { ENVELOPE_SIGNATURE, readEnvelopeHeader } from '../formats/mappack/envelope-header.ts';
+import { ENVELOPE_SIGNATURE } from '../formats/mappack/envelope-header.ts';
 import { createSignatureCheck } from '../formats/mbtiles/sqlite-file.ts';
 import { copyFile } from '../io/copy-file.ts';
 import type { ExternalFile } from '../io/file-system.ts';
 import { requireFreeSpace } from '../io/free-space.ts';
 import { throwIfCancelled, type TaskOptions } from '../io/task.ts';
-import { LOCKED_STATE, type BaseMap } from '../model/base-map.ts';
+import type { BaseMap } from '../model/base-map.ts';
 import { resolveDocumentPath, type Storage } from '../storage/context.ts';
 import { insertMap } from '../storage/maps.ts';
+import { describeMapFile, type MapDescription } from './describe-map-file.ts';
 import {
   buildPlainFilePath,
   buildProtectedFilePath,
@@ -14,10 +15,9 @@ import {
   MAP_DIRECTORY,
   pendingMapIds,
 } from './map-files.ts';
-import { chooseMapName } from './map-name.ts';
-import { prepareMapFile, rethrowAsFailure, splitProgress } from './prepare-map.ts';
+import { rethrowAsFailure, splitProgress } from './prepare-map.ts';
 
-type CopiedMap = Omit<BaseMap, 'id' | 'sizeBytes' | 'addedAtMs'>;
+type CopiedMap = MapDescription & Pick<BaseMap, 'filePath'>;
 
 /** Stops the copy of a file that starts like neither a protected package nor SQLite. */
 function createMapSignatureCheck(): (chunk: Uint8Array) => void {
@@ -44,25 +44,11 @@ async function copyMap(
     onChunk: createMapSignatureCheck(),
   }).catch(rethrowAsFailure);
 
-  const header = await readEnvelopeHeader(fileSystem, path);
-  if (header) {
-    const filePath = buildProtectedFilePath(mapId);
-    await fileSystem.move(path, resolveDocumentPath(storage, filePath));
-    preparing.onProgress?.(1);
-    const name = chooseMapName(header.name, file.name);
-    return { ...LOCKED_STATE, name, format: 'packaged', filePath, isProtected: true };
-  }
-
-  const { format, declaredName, content } = await prepareMapFile(storage, path, preparing);
-  return {
-    ...content,
-    name: chooseMapName(declaredName, file.name),
-    format,
-    filePath: buildPlainFilePath(mapId),
-    isProtected: false,
-    isLocked: false,
-    unlockedFile: null,
-  };
+  const description = await describeMapFile(storage, path, file.name, preparing);
+  if (!description.isProtected) return { ...description, filePath: buildPlainFilePath(mapId) };
+  const filePath = buildProtectedFilePath(mapId);
+  await fileSystem.move(path, resolveDocumentPath(storage, filePath));
+  return { ...description, filePath };
 }
 
 /**

@@ -15,7 +15,7 @@ export interface AttemptStatus {
   lockoutEndsAtMs: number | null;
 }
 
-const FRESH_STATUS: AttemptStatus = {
+const INITIAL_STATUS: AttemptStatus = {
   remainingAttemptCount: MAX_ATTEMPT_COUNT,
   lockoutEndsAtMs: null,
 };
@@ -44,11 +44,11 @@ async function refreshStatus(
      RETURNING failed_count, last_attempt_at_ms`,
     [nowMs, salt],
   );
-  if (row === undefined) return FRESH_STATUS;
+  if (row === undefined) return INITIAL_STATUS;
   const remainingAttemptCount = MAX_ATTEMPT_COUNT - row.failed_count;
   if (remainingAttemptCount > 0) return { remainingAttemptCount, lockoutEndsAtMs: null };
   const lockoutEndsAtMs = row.last_attempt_at_ms + LOCKOUT_DURATION_MS;
-  return nowMs < lockoutEndsAtMs ? { remainingAttemptCount: 0, lockoutEndsAtMs } : FRESH_STATUS;
+  return nowMs < lockoutEndsAtMs ? { remainingAttemptCount: 0, lockoutEndsAtMs } : INITIAL_STATUS;
 }
 
 export function loadAttemptStatus(storage: Storage, mapId: string): Promise<AttemptStatus> {

@@ -8,10 +8,10 @@ import { createTestStorage } from '../../testing/storage.ts';
 import { getFailure } from '../model/errors.ts';
 import { resolveDocumentPath } from '../storage/context.ts';
 import { getMap } from '../storage/maps.ts';
-import { removeOrphanMapFiles } from './delete-map.ts';
 import { exportMap } from './export-map.ts';
 import { importMap } from './import-map.ts';
 import { findMapPath } from './map-view.ts';
+import { removeOrphanMapFiles } from './orphan-map-files.ts';
 import { protectMap } from './protect-map.ts';
 import { unlockMap } from './unlock-map.ts';
 

@@ -6,7 +6,7 @@ import { findNameProblem, type NameProblem } from './name.ts';
 import { PREFILL_KINDS } from './prefill.ts';
 
 /** A text field with more distinct values than this cannot become a choice field. */
-export const MAX_CONVERTED_CHOICE_COUNT = 200;
+const MAX_CONVERTED_CHOICE_COUNT = 200;
 
 export type LabelProblem = NameProblem | 'duplicate';
 

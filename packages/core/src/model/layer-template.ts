@@ -34,7 +34,7 @@ export const BASIC_LAYERS: readonly LayerTemplate[] = [
 ];
 
 /** Returns 48 random bits. Every feature repeats its field and choice ids, so they are short. */
-export function createShortId(crypto: Crypto): string {
+function createShortId(crypto: Crypto): string {
   return crypto.createUuid().slice(-12);
 }
 

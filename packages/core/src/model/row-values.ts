@@ -81,7 +81,7 @@ export function getFieldKey(fieldId: string): string {
   return `field:${fieldId}`;
 }
 
-export function getChoiceOrderKey(fieldId: string): string {
+function getChoiceOrderKey(fieldId: string): string {
   return `field:${fieldId}:choiceOrder`;
 }
 

@@ -1,8 +1,8 @@
 import { type } from 'arktype';
 import { MAX_NAME_LENGTH } from './name.ts';
 
-export const TRACK_INTERVAL_RANGE_S = { min: 1, max: 60 } as const;
-export const TRACK_MIN_DISTANCE_RANGE_M = { min: 0, max: 500 } as const;
+const TRACK_INTERVAL_RANGE_S = { min: 1, max: 60 } as const;
+const TRACK_MIN_DISTANCE_RANGE_M = { min: 0, max: 500 } as const;
 
 function defineInteger({ min, max }: { min: number; max: number }): typeof type.number {
   return type('number.integer').atLeast(min).atMost(max);

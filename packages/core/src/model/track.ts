@@ -55,7 +55,7 @@ export interface Track {
 export type TrackSignal = 'good' | 'searching' | 'poor' | 'lost';
 
 /** Fixes arrive about once a second, so this much silence is not a delay. */
-export const SIGNAL_TIMEOUT_MS = 15_000;
+const SIGNAL_TIMEOUT_MS = 15_000;
 
 /** Returns the recording time without pauses. */
 export function getElapsedMs({ recordedMs, resumedAtMs }: Track, nowMs: number): number {

@@ -1,4 +1,5 @@
 import { createDataFeature, type DataLayer } from '../formats/dataset.ts';
+import { toDataLayerSchema } from '../import-export/export-layer-schema.ts';
 import { importDataset } from '../import-export/import-dataset.ts';
 import type { TaskOptions } from '../io/task.ts';
 import { AppError } from '../model/errors.ts';
@@ -10,18 +11,10 @@ import { getLayerDatabase, type FeatureDatabase } from '../storage/feature-sourc
 
 function toDataLayer(database: FeatureDatabase, layer: PackagedLayer): DataLayer {
   const { fields } = layer;
-  const titleFieldIndex = fields.findIndex(({ id }) => id === layer.titleFieldId);
   return {
-    name: layer.name,
-    geometryType: layer.geometryType,
+    ...toDataLayerSchema(layer),
     // A package does not record it, and only file writers read it.
     hasMultiGeometry: true,
-    color: layer.color,
-    fields: fields.map(({ label, type }) => ({
-      name: label,
-      type: type === 'choice' ? 'text' : type,
-    })),
-    titleFieldIndex: titleFieldIndex < 0 ? null : titleFieldIndex,
     hasMetadata: false,
     featureCount: layer.statistics.featureCount,
     async *readFeatures() {

@@ -1,6 +1,6 @@
 import { removeOldExports } from '../import-export/export-file.ts';
 import { removeUnfinishedImports } from '../import-export/import-dataset.ts';
-import { removeOrphanMapFiles } from '../map-catalog/delete-map.ts';
+import { removeOrphanMapFiles } from '../map-catalog/orphan-map-files.ts';
 import { lockAllMaps } from '../map-catalog/unlock-map.ts';
 import { removeFinishedMerges } from '../merge/discard-merge.ts';
 import { deleteOrphanFiles } from '../storage/attachment-files.ts';

@@ -1,12 +1,9 @@
-import { readEnvelopeHeader } from '../formats/mappack/envelope-header.ts';
+import { describeMapFile } from '../map-catalog/describe-map-file.ts';
 import {
   buildPlainFilePath,
   buildProtectedFilePath,
   MAP_DIRECTORY,
 } from '../map-catalog/map-files.ts';
-import { chooseMapName } from '../map-catalog/map-name.ts';
-import { prepareMapFile } from '../map-catalog/prepare-map.ts';
-import { LOCKED_STATE, type BaseMap } from '../model/base-map.ts';
 import { isStorageFailure } from '../model/errors.ts';
 import { resolveDocumentPath, type Storage } from '../storage/context.ts';
 import { listDocumentPaths, sumSizeBytes } from '../storage/database-file.ts';
@@ -15,8 +12,6 @@ import { deleteMapRow, insertMap, reassignProjects, setMapProtected } from '../s
 
 /** Stands in for the imported file's name, which only the damaged database knows. */
 const FALLBACK_NAME = 'Recovered map';
-
-type MapDescription = Omit<BaseMap, 'id' | 'filePath' | 'sizeBytes' | 'addedAtMs'>;
 
 /** Returns each map's file by id. An interrupted protection leaves two, and the encrypted one wins. */
 async function findMapFiles(storage: Storage): Promise<Map<string, string>> {
@@ -32,24 +27,15 @@ async function findMapFiles(storage: Storage): Promise<Map<string, string>> {
   return pathsById;
 }
 
-async function describeMapFile(storage: Storage, filePath: string): Promise<MapDescription> {
-  const path = resolveDocumentPath(storage, filePath);
-  const header = await readEnvelopeHeader(storage.fileSystem, path);
-  if (header) {
-    const name = chooseMapName(header.name, FALLBACK_NAME);
-    return { ...LOCKED_STATE, name, format: 'packaged', isProtected: true };
-  }
-  const { format, declaredName, content } = await prepareMapFile(storage, path, {});
-  const name = chooseMapName(declaredName, FALLBACK_NAME);
-  return { ...content, name, format, isProtected: false, isLocked: false, unlockedFile: null };
-}
-
 async function addToCatalog(storage: Storage, id: string, filePath: string): Promise<void> {
-  const description = await describeMapFile(storage, filePath).catch((error: unknown) => {
-    if (isStorageFailure(error)) throw error;
-    // An import that never passed validation left this file, and launch cleanup deletes it.
-    return null;
-  });
+  const path = resolveDocumentPath(storage, filePath);
+  const description = await describeMapFile(storage, path, FALLBACK_NAME).catch(
+    (error: unknown) => {
+      if (isStorageFailure(error)) throw error;
+      // An import that never passed validation left this file, and launch cleanup deletes it.
+      return null;
+    },
+  );
   if (description === null) return;
   const sizeBytes = await sumSizeBytes(storage, [filePath]);
   await insertMap(storage, {

@@ -215,10 +215,17 @@ describe('after a change', () => {
     expect(await search('leaning')).toEqual([]);
   });
 
-  test('omits a feature only while it is deleted', async () => {
+  test('omits a deleted feature', async () => {
+    const { storage, featureIds, searchTitles } = await createSearchProject(['Mast']);
+
+    await setFeatureDeleted(storage, featureIds[0], true);
+
+    expect(await searchTitles('mast')).toEqual([]);
+  });
+
+  test('finds a restored feature', async () => {
     const { storage, featureIds, searchTitles } = await createSearchProject(['Mast']);
     await setFeatureDeleted(storage, featureIds[0], true);
-    expect(await searchTitles('mast')).toEqual([]);
 
     await setFeatureDeleted(storage, featureIds[0], false);
 

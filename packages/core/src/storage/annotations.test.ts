@@ -58,20 +58,33 @@ describe('marks', () => {
     expect(listMarks(storage, projectId)).toEqual([previous]);
   });
 
+  test('omits an erased mark', async () => {
+    const { storage, projectId } = await createTestProject();
+    const markId = await createMark(storage, projectId, createArrowMark());
+
+    await setMarkDeleted(storage, markId, true);
+
+    expect(listMarks(storage, projectId)).toEqual([]);
+  });
+
   test('restores an erased mark', async () => {
     const { storage, projectId } = await createTestProject();
     const markId = await createMark(storage, projectId, createArrowMark());
     await setMarkDeleted(storage, markId, true);
-    expect(listMarks(storage, projectId)).toEqual([]);
 
     await setMarkDeleted(storage, markId, false);
 
     expect(listMarks(storage, projectId)).toMatchObject([{ id: markId }]);
   });
 
+  test('shows marks by default', async () => {
+    const { storage, projectId } = await createTestProject();
+
+    expect(areMarksVisible(storage, projectId)).toBe(true);
+  });
+
   test('keeps marks hidden across a restart', async () => {
     const { storage, projectId } = await createTestProject();
-    expect(areMarksVisible(storage, projectId)).toBe(true);
 
     await setMarksVisible(storage, projectId, false);
 

@@ -2,11 +2,11 @@ import type { SqlExecutor } from '../io/sqlite.ts';
 import { ATTACHMENT_DIRECTORY } from '../model/attachment.ts';
 import { resolveDocumentPath, type Storage } from './context.ts';
 import { listDocumentPaths } from './database-file.ts';
-import { queryOne } from './sql.ts';
+import { queryJson } from './sql.ts';
 
 /** Returns the relative path of every file that an attachment or a draft refers to. */
 export async function selectReferencedPaths(sql: SqlExecutor): Promise<Set<string>> {
-  const { paths } = await queryOne<{ paths: string }>(
+  const paths = await queryJson<string[]>(
     sql,
     `WITH files (file_path, thumbnail_path) AS (
        SELECT file_path, thumbnail_path FROM attachments
@@ -14,11 +14,11 @@ export async function selectReferencedPaths(sql: SqlExecutor): Promise<Set<strin
        SELECT value ->> 'filePath', value ->> 'thumbnailPath'
        FROM drafts, json_each(added_attachments)
      )
-     SELECT json_group_array(path) AS paths
+     SELECT json_group_array(path) AS json
      FROM (SELECT file_path AS path FROM files UNION ALL SELECT thumbnail_path FROM files)
      WHERE path IS NOT NULL`,
   );
-  return new Set(JSON.parse(paths));
+  return new Set(paths);
 }
 
 /** Never rejects: the rows are gone already, and a file that stays is an orphan at next launch. */

@@ -1,4 +1,3 @@
-import type { SqlValue } from '../io/sqlite.ts';
 import { AppError } from '../model/errors.ts';
 import type { AttributeValue, Field } from '../model/field.ts';
 import { formatFieldText, parseFieldText } from '../model/form.ts';
@@ -8,12 +7,12 @@ import { DELETION_FIELD } from '../model/shared-row.ts';
 import type { Storage } from './context.ts';
 import type { Transaction } from './database.ts';
 import { FROM_SELECTED_FEATURES } from './feature-keys.ts';
-import { getValuePath } from './field-values.ts';
+import { buildStatusExpression, getValuePath } from './field-values.ts';
 import { LAYER_MIRROR, selectLayerRow, toLayer } from './layer-rows.ts';
 import { publishRow } from './mirror.ts';
 import { publishOpenFeatures } from './open-features.ts';
 import { beginEdit, type Edit } from './revisions.ts';
-import { queryOne } from './sql.ts';
+import { queryOne, type SqlFragment } from './sql.ts';
 
 /** A track point waits for at most one transaction of this many features. */
 export const BULK_BATCH_SIZE = 2000;
@@ -22,11 +21,6 @@ export const BULK_BATCH_SIZE = 2000;
 export interface FeatureSelection {
   layerId: string;
   featureIds: readonly string[];
-}
-
-interface SqlFragment {
-  text: string;
-  parameters: SqlValue[];
 }
 
 interface Update {
@@ -118,13 +112,11 @@ function buildValueAssignments(
   field: Field,
   value: AttributeValue | null,
 ): SqlFragment {
-  const otherRequiredPaths = fields
-    .filter(({ id, isRequired }) => isRequired && id !== field.id)
-    .map(({ id }) => getValuePath(id));
-  const completeConditions = [
+  // The statement reads the attributes from before the update, so `field` is judged here.
+  const status = buildStatusExpression(
+    fields.filter(({ id }) => id !== field.id),
     value === null && field.isRequired ? 'FALSE' : 'TRUE',
-    ...otherRequiredPaths.map(() => 'attributes -> ? IS NOT NULL'),
-  ];
+  );
   const revisions = { [getAttributeKey(field.id)]: revision };
   // In a JSON patch, null removes the key.
   const patches = [
@@ -139,8 +131,8 @@ function buildValueAssignments(
       search_texts = json_patch(search_texts, ?),
       field_revisions = json_patch(field_revisions, iif(is_form_saved, ?, ?)),
       is_form_saved = 1,
-      status = iif(${completeConditions.join(' AND ')}, 'complete', 'needs_description')`,
-    parameters: [...patches.map((patch) => JSON.stringify(patch)), ...otherRequiredPaths],
+      status = ${status.text}`,
+    parameters: [...patches.map((patch) => JSON.stringify(patch)), ...status.parameters],
   };
 }
 

@@ -2,7 +2,7 @@ import type { DiagnosticEvent } from '../model/diagnostic-event.ts';
 import type { Storage } from './context.ts';
 import { insertRow, queryOne } from './sql.ts';
 
-export const MAX_QUEUED_EVENT_COUNT = 200;
+const MAX_QUEUED_EVENT_COUNT = 200;
 
 export interface QueuedEvent {
   key: number;

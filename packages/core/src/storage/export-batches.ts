@@ -4,7 +4,7 @@ import type { Attributes } from '../model/field.ts';
 import type { Layer } from '../model/layer.ts';
 import type { Storage } from './context.ts';
 import { IS_FEATURE_LIVE } from './feature-rows.ts';
-import { queryOne } from './sql.ts';
+import { queryJson, queryOne } from './sql.ts';
 
 /** A batch takes about 15 ms to write at either limit. A larger feature is a batch of its own. */
 const MAX_BATCH_VERTEX_COUNT = 10_000;
@@ -65,13 +65,13 @@ async function getLargeVertexCounts(
   layerId: string,
 ): Promise<Map<number, number>> {
   const statement = `
-    SELECT json_group_array(json_array(key, vertex_count)) AS entries FROM features
+    SELECT json_group_array(json_array(key, vertex_count)) AS json FROM features
     WHERE layer_key = (SELECT key FROM layers WHERE id = ?) AND deleted_at_ms IS NULL
       AND vertex_count > ${MIN_FEATURE_VERTEX_COUNT}`;
-  const { entries } = await database.read((sql) =>
-    queryOne<{ entries: string }>(sql, statement, [layerId]),
+  const entries = await database.read((sql) =>
+    queryJson<[number, number][]>(sql, statement, [layerId]),
   );
-  return new Map(JSON.parse(entries));
+  return new Map(entries);
 }
 
 function* splitKeys(

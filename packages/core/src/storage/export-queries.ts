@@ -1,7 +1,7 @@
 import type { Storage } from './context.ts';
 import { FEATURES_WITH_LAYERS } from './feature-rows.ts';
 import { IS_LIVE_MULTI_GEOMETRY, IS_LIVE_WITH_AUTHOR } from './schema/features.ts';
-import { queryOne } from './sql.ts';
+import { queryJson, queryOne } from './sql.ts';
 
 const IN_LAYERS = `layers.id IN (SELECT value FROM json_each(?1)) AND features.deleted_at_ms IS NULL`;
 
@@ -9,14 +9,11 @@ const IN_LAYERS = `layers.id IN (SELECT value FROM json_each(?1)) AND features.d
 const IN_FEATURES = `(?2 = 'null' OR features.id IN (SELECT value FROM json_each(?2)))`;
 
 /** Returns the ascending keys of the layer's features. Those of deleted ones are among them. */
-export async function listLayerKeys(storage: Storage, layerId: string): Promise<number[]> {
+export function listLayerKeys(storage: Storage, layerId: string): Promise<number[]> {
   const statement = `
-    SELECT json_group_array(key) AS keys FROM (
+    SELECT json_group_array(key) AS json FROM (
       SELECT key FROM features WHERE layer_key = (SELECT key FROM layers WHERE id = ?) ORDER BY key)`;
-  const { keys } = await storage.database.read((sql) =>
-    queryOne<{ keys: string }>(sql, statement, [layerId]),
-  );
-  return JSON.parse(keys);
+  return storage.database.read((sql) => queryJson(sql, statement, [layerId]));
 }
 
 export interface AttachmentTotals {

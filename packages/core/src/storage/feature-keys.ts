@@ -8,7 +8,7 @@ import {
   type FeatureRow,
 } from './feature-rows.ts';
 import { buildSpatialFilter } from './spatial-filter.ts';
-import { queryOne } from './sql.ts';
+import { queryJson } from './sql.ts';
 
 /* A key is a feature's local row number: a compact way to hold a large set of features. */
 
@@ -19,16 +19,13 @@ export const FROM_SELECTED_FEATURES = `
   FROM json_each(?) AS selected CROSS JOIN features ON features.id = selected.value
   WHERE layer_key = (SELECT key FROM layers WHERE layers.id = ?)`;
 
-async function selectKeys(
+function selectKeys(
   { database }: Storage,
   clause: string,
   parameters: readonly SqlValue[],
 ): Promise<number[]> {
-  const statement = `SELECT json_group_array(key) AS keys FROM (SELECT DISTINCT features.key ${clause} ORDER BY 1)`;
-  const { keys } = await database.read((sql) =>
-    queryOne<{ keys: string }>(sql, statement, parameters),
-  );
-  return JSON.parse(keys);
+  const statement = `SELECT json_group_array(key) AS json FROM (SELECT DISTINCT features.key ${clause} ORDER BY 1)`;
+  return database.read((sql) => queryJson(sql, statement, parameters));
 }
 
 /** Returns the ascending keys of those of `featureIds` that are in the layer and not deleted. */

@@ -13,7 +13,7 @@ import {
 } from './feature-previews.ts';
 import { getValuePath } from './field-values.ts';
 import { selectLayerRow } from './layer-rows.ts';
-import { queryOne } from './sql.ts';
+import { queryJson } from './sql.ts';
 
 /** The `fieldId` of a condition on the author, a value that every feature has beside its fields. */
 export const AUTHOR_FIELD_ID = 'author';
@@ -147,17 +147,14 @@ export async function listFeaturePage(
 }
 
 /** Evaluates an SQL aggregate that yields JSON over the filtered features. */
-export async function aggregateFeatures<Result>(
+function aggregateFeatures<Result>(
   { database }: Storage,
   filter: FeatureFilter,
   buildAggregate: (bind: Bind) => string,
 ): Promise<Result> {
   const { parameters, bind } = createBinder();
   const statement = `SELECT ${buildAggregate(bind)} AS json ${buildFilterClause(filter, bind)}`;
-  const { json } = await database.read((sql) =>
-    queryOne<{ json: string }>(sql, statement, parameters),
-  );
-  return JSON.parse(json);
+  return database.read((sql) => queryJson(sql, statement, parameters));
 }
 
 /** Reads no feature when the layer's statistics have the answer. */

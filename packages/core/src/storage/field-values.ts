@@ -4,7 +4,7 @@ import { getAttributeKey } from '../model/row-values.ts';
 import type { Storage } from './context.ts';
 import { FEATURES_WITH_LAYERS } from './feature-rows.ts';
 import type { Edit } from './revisions.ts';
-import { queryOne } from './sql.ts';
+import { queryJson, queryOne, type SqlFragment } from './sql.ts';
 
 /*
  * Statements over one field of a whole layer. The writes include features in "Recently deleted",
@@ -33,20 +33,19 @@ export async function countFieldValues(
 }
 
 /** Returns the sorted values of a text field as one row, however many there are. */
-export async function selectDistinctTexts(
+export function selectDistinctTexts(
   sql: SqlExecutor,
   layerId: string,
   fieldId: string,
 ): Promise<string[]> {
-  const { texts } = await queryOne<{ texts: string }>(
+  return queryJson(
     sql,
-    `SELECT json_group_array(value) AS texts FROM (
+    `SELECT json_group_array(value) AS json FROM (
        SELECT DISTINCT attributes ->> ? AS value FROM ${FEATURES_WITH_LAYERS}
        WHERE layers.id = ? AND value IS NOT NULL ORDER BY value COLLATE NOCASE
      )`,
     [getValuePath(fieldId), layerId],
   );
-  return JSON.parse(texts);
 }
 
 export async function removeFieldValues(
@@ -64,17 +63,25 @@ export async function removeFieldValues(
   );
 }
 
-/** `deriveStatus` in SQL. A status is derived, so it takes no revision. */
+/** `deriveStatus` in SQL: complete when `precondition` holds and each required field has a value. */
+export function buildStatusExpression(fields: readonly Field[], precondition: string): SqlFragment {
+  const paths = fields.filter(({ isRequired }) => isRequired).map(({ id }) => getValuePath(id));
+  const conditions = [precondition, ...paths.map(() => 'attributes -> ? IS NOT NULL')];
+  return {
+    text: `iif(${conditions.join(' AND ')}, 'complete', 'needs_description')`,
+    parameters: paths,
+  };
+}
+
+/** A status is derived, so it takes no revision. */
 export async function refreshStatuses(
   sql: SqlExecutor,
   layerKey: number,
   fields: readonly Field[],
 ): Promise<void> {
-  const paths = fields.filter(({ isRequired }) => isRequired).map(({ id }) => getValuePath(id));
-  const conditions = ['is_form_saved', ...paths.map(() => 'attributes -> ? IS NOT NULL')];
-  const status = `iif(${conditions.join(' AND ')}, 'complete', 'needs_description')`;
+  const { text, parameters } = buildStatusExpression(fields, 'is_form_saved');
   await sql.query(
-    `UPDATE features SET status = ${status} WHERE layer_key = ? AND status != ${status}`,
-    [...paths, layerKey, ...paths],
+    `UPDATE features SET status = ${text} WHERE layer_key = ? AND status != ${text}`,
+    [...parameters, layerKey, ...parameters],
   );
 }

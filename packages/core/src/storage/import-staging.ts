@@ -4,7 +4,7 @@ import type { LayerDefinition } from '../model/layer.ts';
 import { parseName } from '../model/name.ts';
 import type { Storage } from './context.ts';
 import type { Transaction } from './database.ts';
-import { LAYER_MIRROR, toLayerColumns } from './layer-rows.ts';
+import { LAYER_MIRROR, selectTopOrder, toLayerColumns } from './layer-rows.ts';
 import { publishRow } from './mirror.ts';
 import { beginEdit, insertVersionedRow, type Edit } from './revisions.ts';
 import { getAuthor } from './settings.ts';
@@ -82,11 +82,7 @@ export function insertStagedLayer(
   const { storage, projectId } = staged;
   const id = storage.crypto.createUuid();
   return storage.database.write(async (transaction) => {
-    const { order } = await queryOne<{ order: number }>(
-      transaction,
-      'SELECT coalesce(min(sort_order) - 1, 0) AS "order" FROM layers WHERE project_id = ?',
-      [projectId],
-    );
+    const order = await selectTopOrder(transaction, projectId);
     await insertVersionedRow(toStagedEdit(staged, transaction), 'layers', {
       id,
       project_id: projectId,

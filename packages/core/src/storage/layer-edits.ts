@@ -10,6 +10,7 @@ import { refreshStatuses, removeFieldValues } from './field-values.ts';
 import {
   LAYER_MIRROR,
   selectLayerRow,
+  selectTopOrder,
   toLayer,
   toLayerColumns,
   type LayerRow,
@@ -78,11 +79,7 @@ export function createLayer(
   template: LayerTemplate,
 ): Promise<string> {
   return storage.database.write(async (transaction) => {
-    const { order } = await queryOne<{ order: number }>(
-      transaction,
-      'SELECT coalesce(min(sort_order) - 1, 0) AS "order" FROM layers WHERE project_id = ?',
-      [projectId],
-    );
+    const order = await selectTopOrder(transaction, projectId);
     const edit = await beginEdit(storage, transaction, projectId);
     return insertLayer(edit, instantiateLayer(template, storage.crypto), order);
   });

@@ -71,3 +71,13 @@ export const LAYER_MIRROR: Mirror<'layers', LayerRow> = {
 export function selectLayerRow(sql: SqlExecutor, layerId: string): Promise<LayerRow> {
   return queryOne(sql, 'SELECT * FROM layers WHERE id = ? AND deleted_at_ms IS NULL', [layerId]);
 }
+
+/** Returns the `sort_order` that puts a new layer at the top of the project's list. */
+export async function selectTopOrder(sql: SqlExecutor, projectId: string): Promise<number> {
+  const { order } = await queryOne<{ order: number }>(
+    sql,
+    'SELECT coalesce(min(sort_order) - 1, 0) AS "order" FROM layers WHERE project_id = ?',
+    [projectId],
+  );
+  return order;
+}

@@ -1,6 +1,7 @@
 import type { Bounds } from '../geo/types.ts';
 import type { SqlValue } from '../io/sqlite.ts';
 import { listCellRanges, listSearchBoxes, type CellRange } from '../geo/spatial-grid.ts';
+import type { SqlFragment } from './sql.ts';
 
 /** A `FROM … WHERE …` clause over `layers` and `features`, with its parameters. */
 export interface SpatialFilter {
@@ -19,10 +20,19 @@ function mergeRanges(ranges: CellRange[]): CellRange[] {
   return mergedRanges;
 }
 
-/** Matches the features of `layerIds` whose bounding boxes intersect `bounds`. */
-export function buildSpatialFilter(layerIds: readonly string[], bounds: Bounds): SpatialFilter {
+/** Matches the rows whose `west`, `south`, `east` and `north` columns intersect `bounds`. */
+export function buildIntersectionCondition(bounds: Bounds): SqlFragment {
   const boxes = listSearchBoxes(bounds);
   const longitudeCondition = boxes.map(() => '(east >= ? AND west <= ?)').join(' OR ');
+  return {
+    text: `north >= ? AND south <= ? AND (${longitudeCondition})`,
+    parameters: [bounds[1], bounds[3], ...boxes.flatMap(([west, , east]) => [west, east])],
+  };
+}
+
+/** Matches the features of `layerIds` whose bounding boxes intersect `bounds`. */
+export function buildSpatialFilter(layerIds: readonly string[], bounds: Bounds): SpatialFilter {
+  const intersection = buildIntersectionCondition(bounds);
   return {
     // CROSS JOIN fixes the loop order: each layer, then each range, then one index seek.
     clause: `
@@ -33,13 +43,11 @@ export function buildSpatialFilter(layerIds: readonly string[], bounds: Bounds):
         AND features.layer_key = layers.key
         AND features.deleted_at_ms IS NULL
         AND grid_cell BETWEEN cell_range.value ->> 0 AND cell_range.value ->> 1
-        AND north >= ? AND south <= ? AND (${longitudeCondition})`,
+        AND ${intersection.text}`,
     parameters: [
-      JSON.stringify(mergeRanges(boxes.flatMap(listCellRanges))),
+      JSON.stringify(mergeRanges(listSearchBoxes(bounds).flatMap(listCellRanges))),
       JSON.stringify(layerIds),
-      bounds[1],
-      bounds[3],
-      ...boxes.flatMap(([west, , east]) => [west, east]),
+      ...intersection.parameters,
     ],
   };
 }

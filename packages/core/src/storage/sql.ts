@@ -4,6 +4,12 @@ import { AppError } from '../model/errors.ts';
 /** Values by column name. The names come from our source code, never from users. */
 export type Columns = Record<string, SqlValue>;
 
+/** A part of a statement, with the values of its `?` placeholders. */
+export interface SqlFragment {
+  text: string;
+  parameters: SqlValue[];
+}
+
 export async function insertRow(sql: SqlExecutor, table: string, columns: Columns): Promise<void> {
   const names = Object.keys(columns);
   await sql.query(
@@ -39,4 +45,14 @@ export async function queryOne<Row>(
   const [row] = await sql.query<Row>(statement, parameters);
   if (row === undefined) throw new AppError({ code: 'notFound' }, `no row for: ${statement}`);
   return row;
+}
+
+/** Parses the `json` column of the first row. One JSON cell leaves native code faster than rows. */
+export async function queryJson<Value>(
+  sql: SqlExecutor,
+  statement: string,
+  parameters: readonly SqlValue[] = [],
+): Promise<Value> {
+  const { json } = await queryOne<{ json: string }>(sql, statement, parameters);
+  return JSON.parse(json);
 }

@@ -1,7 +1,7 @@
 import type { AttributeValue, Field } from '../model/field.ts';
 import type { Storage } from './context.ts';
 import { getValuePath } from './field-values.ts';
-import { queryOne } from './sql.ts';
+import { queryJson } from './sql.ts';
 
 /** Over the features that have a value. Without any, the other members are null. */
 export interface NumberTotals {
@@ -36,8 +36,8 @@ export async function readNumberTotals(
       `json_object('valueCount', count(${column}), 'min', min(${column}), 'mean', avg(${column}), 'max', max(${column}))`,
   );
   // Materialized, because each of the four aggregates would otherwise extract the value again.
-  const { json } = await database.read((sql) =>
-    queryOne<{ json: string }>(
+  const totals = await database.read((sql) =>
+    queryJson<NumberTotals[]>(
       sql,
       `WITH numbers (${columns.join(', ')}) AS MATERIALIZED (
          SELECT ${fields.map(() => 'attributes ->> ?').join(', ')} ${FROM_LAYER_FEATURES})
@@ -45,7 +45,6 @@ export async function readNumberTotals(
       [...fields.map(({ id }) => getValuePath(id)), layerId],
     ),
   );
-  const totals: NumberTotals[] = JSON.parse(json);
   return fields.map((field, index) => ({ field, ...(totals[index] as NumberTotals) }));
 }
 

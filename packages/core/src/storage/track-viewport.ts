@@ -4,7 +4,7 @@ import type { Bounds, Position } from '../geo/types.ts';
 import type { Track } from '../model/track.ts';
 import type { Storage } from './context.ts';
 import { getEntity } from './entity-store.ts';
-import { listSearchBoxes } from '../geo/spatial-grid.ts';
+import { buildIntersectionCondition } from './spatial-filter.ts';
 import { queryOne } from './sql.ts';
 import {
   CHUNK_POINT_COUNT,
@@ -44,18 +44,13 @@ export function loadTrackChunks(
   { database }: Storage,
   { trackIds, bounds, zoom }: TrackViewportQuery,
 ): Promise<TrackChunk[]> {
-  const boxes = listSearchBoxes(bounds);
+  const intersection = buildIntersectionCondition(bounds);
   const clause = `
     FROM tracks CROSS JOIN track_chunks INDEXED BY track_chunks_by_bounds
     WHERE tolerance_m = ? AND track_key = tracks.key
       AND tracks.id IN (SELECT value FROM json_each(?))
-      AND north >= ? AND south <= ? AND (${boxes.map(() => '(east >= ? AND west <= ?)').join(' OR ')})`;
-  const parameters = [
-    JSON.stringify(trackIds),
-    bounds[1],
-    bounds[3],
-    ...boxes.flatMap(([west, , east]) => [west, east]),
-  ];
+      AND ${intersection.text}`;
+  const parameters = [JSON.stringify(trackIds), ...intersection.parameters];
   const pixelSizeM = getMetersPerPixel({ center: getBoundsCenter(bounds), zoom });
 
   return database.read(async (sql) => {

@@ -1,9 +1,9 @@
 import { toRadians } from '../geo/angles.ts';
-import { calculateBounds, getBoundsCenter, unwrapBounds } from '../geo/bounds.ts';
-import { generalizeGeometry } from '../geo/generalize.ts';
+import { getBoundsCenter } from '../geo/bounds.ts';
+import { generalizeForView } from '../geo/generalize-view.ts';
 import { listPositions } from '../geo/geometry.ts';
 import { getDegreesPerPixel, MAX_LATITUDE } from '../geo/mercator.ts';
-import type { Bounds, Geometry, Position } from '../geo/types.ts';
+import type { Bounds, Position } from '../geo/types.ts';
 import type { SqlExecutor } from '../io/sqlite.ts';
 import type { FeatureStatus } from '../model/feature.ts';
 import type { AttributeValue } from '../model/field.ts';
@@ -11,6 +11,7 @@ import type { Storage } from './context.ts';
 import { listFeatureSources, type FeatureSource } from './feature-sources.ts';
 import { buildSpatialFilter, type SpatialFilter } from './spatial-filter.ts';
 import { queryOne } from './sql.ts';
+import { loadClusters, type SizeDeg } from './viewport-clusters.ts';
 
 /** The most that the map receives. MapLibre Native needs 1.7 GB for 100,000 points. */
 export const FEATURE_BUDGET = 5000;
@@ -21,9 +22,6 @@ const MAX_READ_VERTEX_COUNT = 1_000_000;
 
 /** MapLibre drops a smaller shape, so it is drawn as a point. */
 const MIN_SHAPE_SIZE_PX = 2;
-
-const CLUSTER_SIZE_PX = 72;
-const MIN_CLUSTER_SPACING_PX = 50;
 
 export interface ViewportQuery {
   layerIds: readonly string[];
@@ -53,26 +51,14 @@ export interface ViewportContent {
 }
 
 /** An amount that is drawn, or that can still be drawn. */
-interface Load {
+interface RenderCost {
   featureCount: number;
   vertexCount: number;
-}
-
-interface SizeDeg {
-  width: number;
-  height: number;
 }
 
 interface LoadedFeatures {
   features: ViewportFeature[];
   vertexCount: number;
-}
-
-interface CellRow {
-  cell: string;
-  longitudeSum: number;
-  latitudeSum: number;
-  featureCount: number;
 }
 
 async function selectFeatures(
@@ -92,69 +78,6 @@ async function selectFeatures(
   );
 }
 
-function selectCells(
-  sql: SqlExecutor,
-  { clause, parameters }: SpatialFilter,
-  pixelSizeDeg: SizeDeg,
-): Promise<CellRow[]> {
-  return sql.query(
-    `SELECT x || ' ' || y AS cell, total(longitude) AS longitudeSum, total(latitude) AS latitudeSum,
-       count(*) AS featureCount
-     FROM (
-       SELECT (west + east) / 2 AS longitude, (south + north) / 2 AS latitude,
-         CAST(((west + east) / 2 + 180) / ? AS INTEGER) AS x,
-         CAST(((south + north) / 2 + 90) / ? AS INTEGER) AS y
-       ${clause})
-     GROUP BY x, y`,
-    [CLUSTER_SIZE_PX * pixelSizeDeg.width, CLUSTER_SIZE_PX * pixelSizeDeg.height, ...parameters],
-  );
-}
-
-/** Returns one cluster for each grid cell, over all of `sources`. */
-async function loadClusters(
-  sources: readonly FeatureSource[],
-  bounds: Bounds,
-  pixelSizeDeg: SizeDeg,
-): Promise<Cluster[]> {
-  const totalsByCell = new Map<string, CellRow>();
-  for (const { database, layerIds } of sources) {
-    const filter = buildSpatialFilter(layerIds, bounds);
-    for (const row of await database.read((sql) => selectCells(sql, filter, pixelSizeDeg))) {
-      const total = totalsByCell.get(row.cell);
-      totalsByCell.set(row.cell, {
-        cell: row.cell,
-        longitudeSum: row.longitudeSum + (total?.longitudeSum ?? 0),
-        latitudeSum: row.latitudeSum + (total?.latitudeSum ?? 0),
-        featureCount: row.featureCount + (total?.featureCount ?? 0),
-      });
-    }
-  }
-  const clusters = [...totalsByCell.values()].map(
-    ({ longitudeSum, latitudeSum, featureCount }): Cluster => ({
-      position: [longitudeSum / featureCount, latitudeSum / featureCount],
-      featureCount,
-    }),
-  );
-  return mergeOverlappingClusters(clusters, pixelSizeDeg);
-}
-
-/** Adds each cluster's count to a larger one that would cover it, as happens at a cell's edge. */
-function mergeOverlappingClusters(clusters: Cluster[], pixelSizeDeg: SizeDeg): Cluster[] {
-  const keptClusters: Cluster[] = [];
-  for (const cluster of clusters.sort(
-    (first, second) => second.featureCount - first.featureCount,
-  )) {
-    const coveringCluster = keptClusters.find(({ position }) => {
-      const x = (position[0] - cluster.position[0]) / pixelSizeDeg.width;
-      const y = (position[1] - cluster.position[1]) / pixelSizeDeg.height;
-      return Math.hypot(x, y) < MIN_CLUSTER_SPACING_PX;
-    });
-    if (coveringCluster) coveringCluster.featureCount += cluster.featureCount;
-    else keptClusters.push(cluster);
-  }
-  return keptClusters;
-}
-
 function generalizeFeatures(
   features: readonly ViewportFeature[],
   bounds: Bounds,
@@ -162,9 +85,7 @@ function generalizeFeatures(
 ): LoadedFeatures {
   let vertexCount = 0;
   const generalizedFeatures = features.map((feature) => {
-    const original: Geometry = JSON.parse(feature.geometryJson);
-    const nearestBounds = unwrapBounds(bounds, calculateBounds(listPositions(original)));
-    const geometry = generalizeGeometry(original, nearestBounds, toleranceDeg);
+    const geometry = generalizeForView(JSON.parse(feature.geometryJson), bounds, toleranceDeg);
     vertexCount += listPositions(geometry).length;
     return { ...feature, geometryJson: JSON.stringify(geometry) };
   });
@@ -176,11 +97,11 @@ async function loadFeatures(
   { database, layerIds }: FeatureSource,
   bounds: Bounds,
   pixelSizeDeg: SizeDeg,
-  budget: Load,
+  budget: RenderCost,
 ): Promise<LoadedFeatures | null> {
   const filter = buildSpatialFilter(layerIds, bounds);
   const stored = await database.read(async (sql) => {
-    const { featureCount, vertexCount } = await queryOne<Load>(
+    const { featureCount, vertexCount } = await queryOne<RenderCost>(
       sql,
       `SELECT count(*) AS featureCount, total(vertex_count) AS vertexCount
        FROM (SELECT vertex_count ${filter.clause} LIMIT ${FEATURE_BUDGET + 1})`,

@@ -16,7 +16,7 @@ import {
 } from './jump-filter.ts';
 import { advanceOdometer, createOdometer, readOdometerM, type Odometer } from './odometer.ts';
 
-export const MAX_ACCURACY_M = 50;
+const MAX_ACCURACY_M = 50;
 
 /** Fix times jitter, so one that is this much early still meets the interval. */
 const INTERVAL_TOLERANCE_MS = 250;

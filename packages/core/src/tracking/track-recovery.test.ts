@@ -4,7 +4,7 @@ import { getElapsedMs } from '../model/track.ts';
 import { dismissInterruption } from '../storage/tracks.ts';
 import { continueTrack, pauseTrack, recoverTrack, startTrack } from './track-recorder.ts';
 
-async function relaunch(hasBackgroundUpdates, delayMs) {
+async function relaunchApp(hasBackgroundUpdates, delayMs) {
   const recording = await createRecording(25);
   recording.storage.clock.advance(delayMs);
   const storage = await reopenStorage(recording.storage);
@@ -16,7 +16,7 @@ test.each([
   ['interrupted', true, 600_000],
   ['interrupted', false, 2000],
 ])('is %s with registration %s after %i ms', async (expected, hasBackgroundUpdates, delayMs) => {
-  expect((await relaunch(hasBackgroundUpdates, delayMs)).outcome).toBe(expected);
+  expect((await relaunchApp(hasBackgroundUpdates, delayMs)).outcome).toBe(expected);
 });
 
 test('keeps a track without signal active when only the UI was destroyed', async () => {
@@ -49,7 +49,7 @@ test('leaves out the time before the system restarted the task in a new process'
 });
 
 test('stops offering an interrupted track once another one starts', async () => {
-  const { storage, trackId } = await relaunch(false, 600_000);
+  const { storage, trackId } = await relaunchApp(false, 600_000);
 
   await startTrack(storage, getTrack(storage, trackId).projectId, 'Afternoon');
 
@@ -57,7 +57,7 @@ test('stops offering an interrupted track once another one starts', async () => 
 });
 
 test('saves an interrupted track as of its last fix', async () => {
-  const { storage, trackId } = await relaunch(false, 600_000);
+  const { storage, trackId } = await relaunchApp(false, 600_000);
 
   expect(getTrack(storage, trackId)).toMatchObject({
     status: 'saved',
@@ -67,13 +67,13 @@ test('saves an interrupted track as of its last fix', async () => {
 });
 
 test('keeps the offer to continue over another restart', async () => {
-  const { storage, trackId } = await relaunch(false, 0);
+  const { storage, trackId } = await relaunchApp(false, 0);
 
   expect(getTrack(await reopenStorage(storage), trackId).isInterrupted).toBe(true);
 });
 
 test.each([continueTrack, dismissInterruption])('ends the offer with %p', async (answer) => {
-  const { storage, trackId } = await relaunch(false, 0);
+  const { storage, trackId } = await relaunchApp(false, 0);
 
   await answer(storage, trackId);
 

@@ -11,7 +11,7 @@ import { updateCrc32 } from '../reading/crc32.ts';
 
 /** The high first byte marks the file as binary. */
 export const ENVELOPE_SIGNATURE = '\x89MAPPACK';
-export const ENVELOPE_VERSION = 1;
+const ENVELOPE_VERSION = 1;
 export const SALT_SIZE_BYTES = 32;
 export const VERIFIER_SIZE_BYTES = 32;
 

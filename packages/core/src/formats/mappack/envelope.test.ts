@@ -18,7 +18,7 @@ function writeTemporaryFile(bytes) {
   return path;
 }
 
-async function encrypt(overrides = {}, payload = PAYLOAD) {
+async function encryptPayload(overrides = {}, payload = PAYLOAD) {
   const file = await createProtectedFile(writeTemporaryFile(payload), {
     chunkSizeBytes: 1024,
     ...overrides,
@@ -26,7 +26,7 @@ async function encrypt(overrides = {}, payload = PAYLOAD) {
   return readFileSync(file.uri);
 }
 
-async function decrypt(
+async function decryptEnvelope(
   bytes,
   { password = PASSWORD, directory = createTemporaryDirectory(), ...options } = {},
 ) {
@@ -65,13 +65,13 @@ const failure = (code) => ({ failure: { code } });
 test.each([1, 1024, 2048, 3500])('restores a payload of %i bytes', async (sizeBytes) => {
   const payload = PAYLOAD.subarray(0, sizeBytes);
 
-  expect(await decrypt(await encrypt({}, payload))).toEqual(payload);
+  expect(await decryptEnvelope(await encryptPayload({}, payload))).toEqual(payload);
 });
 
 test('waits on no timer, which Android pauses in the background', async () => {
   const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
 
-  await decrypt(await encrypt());
+  await decryptEnvelope(await encryptPayload());
 
   const timerCount = setTimeoutSpy.mock.calls.length;
   setTimeoutSpy.mockRestore();
@@ -79,7 +79,7 @@ test('waits on no timer, which Android pauses in the background', async () => {
 });
 
 test('follows the documented layout, with scrypt N = 2^17, r = 8, p = 1 by default', async () => {
-  const bytes = await encrypt({ scrypt: undefined });
+  const bytes = await encryptPayload({ scrypt: undefined });
 
   const key = scryptSync(PASSWORD, bytes.subarray(32, 64), 32, {
     N: 2 ** 17,
@@ -101,13 +101,13 @@ test('follows the documented layout, with scrypt N = 2^17, r = 8, p = 1 by defau
 }, 30_000);
 
 test('never repeats a ciphertext for the same password', async () => {
-  const [first, second] = [await encrypt(), await encrypt()];
+  const [first, second] = [await encryptPayload(), await encryptPayload()];
 
   expect(first.subarray(-100, -16)).not.toEqual(second.subarray(-100, -16));
 });
 
 test('reads the name and size without the password', async () => {
-  const path = writeTemporaryFile(await encrypt({ name: 'Łódź 北' }));
+  const path = writeTemporaryFile(await encryptPayload({ name: 'Łódź 北' }));
 
   expect(await readEnvelopeHeader(platform.fileSystem, path)).toMatchObject({
     name: 'Łódź 北',
@@ -122,15 +122,15 @@ test('finds no header in a plain file', async () => {
 });
 
 test('accepts a password in another Unicode form', async () => {
-  const bytes = await encrypt({ password: 'caf\u00e9 \uff11' });
+  const bytes = await encryptPayload({ password: 'caf\u00e9 \uff11' });
 
-  expect(await decrypt(bytes, { password: 'cafe\u0301 1' })).toEqual(PAYLOAD);
+  expect(await decryptEnvelope(bytes, { password: 'cafe\u0301 1' })).toEqual(PAYLOAD);
 });
 
 test('reports a wrong password', async () => {
-  await expect(decrypt(await encrypt(), { password: 'Correct horse' })).rejects.toMatchObject(
-    failure('wrongPassword'),
-  );
+  await expect(
+    decryptEnvelope(await encryptPayload(), { password: 'Correct horse' }),
+  ).rejects.toMatchObject(failure('wrongPassword'));
 });
 
 test.each([
@@ -151,7 +151,9 @@ test.each([
   ['a damaged salt', (bytes) => flipBit(bytes, 40)],
   ['an altered name', (bytes) => editHeader(bytes, (header) => flipBit(header, 96))],
 ])('rejects a file with %s as damaged', async (_, damage) => {
-  await expect(decrypt(damage(await encrypt()))).rejects.toMatchObject(failure('corruptFile'));
+  await expect(decryptEnvelope(damage(await encryptPayload()))).rejects.toMatchObject(
+    failure('corruptFile'),
+  );
 });
 
 test.each([
@@ -162,7 +164,7 @@ test.each([
   ['empty chunks', (header) => header.writeUInt32BE(0, 20)],
   ['chunks of 2 GB', (header) => header.writeUInt32BE(2 ** 31, 20)],
 ])('refuses a header with %s before deriving a key', async (_, edit) => {
-  const path = writeTemporaryFile(editHeader(await encrypt(), edit));
+  const path = writeTemporaryFile(editHeader(await encryptPayload(), edit));
 
   await expect(readEnvelopeHeader(platform.fileSystem, path)).rejects.toMatchObject(
     failure('corruptFile'),
@@ -172,13 +174,15 @@ test.each([
 test('reports a newer version, whatever follows it', async () => {
   const bytes = Buffer.from('\x89MAPPACK\x00\x02 another layout', 'latin1');
 
-  await expect(decrypt(bytes)).rejects.toMatchObject(failure('packageTooNew'));
+  await expect(decryptEnvelope(bytes)).rejects.toMatchObject(failure('packageTooNew'));
 });
 
 test('reports progress after each chunk', async () => {
   const fractions = [];
 
-  await decrypt(await encrypt(), { onProgress: (fraction) => fractions.push(fraction) });
+  await decryptEnvelope(await encryptPayload(), {
+    onProgress: (fraction) => fractions.push(fraction),
+  });
 
   expect(fractions).toEqual([0.25, 0.5, 0.75, 1]);
 });
@@ -188,7 +192,7 @@ test('leaves no plaintext when cancelled', async () => {
   const controller = new AbortController();
 
   await expect(
-    decrypt(await encrypt(), {
+    decryptEnvelope(await encryptPayload(), {
       directory,
       signal: controller.signal,
       onProgress: () => controller.abort(),

@@ -1,7 +1,7 @@
 import type { DataField, DataFieldType } from '../dataset.ts';
 import { createNameAllocator } from '../names.ts';
 
-export const MAX_COLUMN_COUNT = 255;
+const MAX_COLUMN_COUNT = 255;
 export const MAX_TEXT_BYTES = 254;
 const MAX_NAME_BYTES = 10;
 
