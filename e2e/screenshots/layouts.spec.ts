@@ -1,5 +1,5 @@
 import { captureLayouts } from '../support/capture.ts';
-import { test } from '../support/fixtures.ts';
+import { expect, test } from '../support/fixtures.ts';
 
 test('shared parts in every layout', async ({ app, device, map, page }) => {
   await device.openApp({ locationAccess: 'granted', position: [10.0008, 47.4988] });
@@ -11,6 +11,7 @@ test('shared parts in every layout', async ({ app, device, map, page }) => {
   await captureLayouts(page, 'layouts-2-toast');
 
   await map.longPressAt([10.0009, 47.5001]);
+  await expect(app.getText('Position on the map')).toBeVisible();
   await captureLayouts(page, 'layouts-3-map-sheet');
 
   await app.press('Close', 'Project menu');

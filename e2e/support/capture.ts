@@ -12,15 +12,19 @@ const CAPTURE_TIMEOUT_MS = 15_000;
 /** Keeps a toast on the screen for all the screenshots of one state. */
 const TOAST_TIMEOUT_MS = 120_000;
 
-/** An accessibility problem fails the test at its end, so that the later screens are still taken. */
-async function captureAndCheck(page: Page, fileName: string): Promise<void> {
-  test.setTimeout(test.info().timeout + CAPTURE_TIMEOUT_MS);
+async function waitUntilSettled(page: Page): Promise<void> {
   await page.evaluate(async () => {
     // The page learns of a new scheme or size in its next frame.
     await new Promise(requestAnimationFrame);
     await window.previewControl?.waitUntilIdle();
     await document.fonts.ready;
   });
+}
+
+/** An accessibility problem fails the test at its end, so that the later screens are still taken. */
+async function captureAndCheck(page: Page, fileName: string): Promise<void> {
+  test.setTimeout(test.info().timeout + CAPTURE_TIMEOUT_MS);
+  await waitUntilSettled(page);
   await page.screenshot({ path: join(SCREENSHOT_DIRECTORY, fileName) });
   expect.soft(await findAccessibilityProblems(page), `Accessibility of ${fileName}`).toEqual([]);
 }
@@ -49,5 +53,6 @@ export async function captureLayouts(
     await captureAndCheck(page, `${name}-${layout}.light.png`);
   }
   await device.setLayout('phone');
+  await waitUntilSettled(page);
   await device.setState({ minActionTimeoutMs: 0 });
 }
