@@ -34,6 +34,10 @@ export function listTokens(value) {
   return JSON.stringify(value).match(/edit-\d+/g) ?? [];
 }
 
+function listRowTokens(rows) {
+  return listTokens(Object.values(rows).map(({ values }) => values));
+}
+
 function addAll(set, items) {
   for (const item of items) set.add(item);
 }
@@ -67,11 +71,11 @@ async function runEdit(world, replica, name, { target, choice }) {
   const row = pickItem(candidates, target);
   if (row === undefined) return;
   const token = `edit-${world.editCount++}`;
-  const previousTokens = listTokens(replica.rows);
+  const previousTokens = listRowTokens(replica.rows);
   await EDITS_BY_TABLE[table][name]({ storage: replica.storage, row, token, choice });
   const appearedIds = await refreshRows(world, replica);
   if (name.startsWith('restore')) addAll(world.keptIds, appearedIds);
-  const tokens = listTokens(replica.rows);
+  const tokens = listRowTokens(replica.rows);
   if (tokens.includes(token)) world.writtenTokens.push(token);
   addAll(world.discardedTokens, listMissing(previousTokens, tokens));
 }
@@ -79,7 +83,7 @@ async function runEdit(world, replica, name, { target, choice }) {
 /** Returns the tokens in `rows` that go if the conflict's deletion stands. */
 function listDeletedTokens({ id, fieldLabel }, rows) {
   const affectedRows = Object.values(rows).filter((row) => listLineage(rows, row.id).includes(id));
-  if (fieldLabel === null) return listTokens(affectedRows);
+  if (fieldLabel === null) return listRowTokens(affectedRows);
   const layerValues = rows[id]?.values ?? { fieldOrder: [] };
   const fieldIds = layerValues.fieldOrder.filter(
     (fieldId) => layerValues[`field:${fieldId}:label`] === fieldLabel,
@@ -102,7 +106,7 @@ function recordDecision(world, conflict, side, rowsOfSides) {
 
 async function send(world, { storage, rows }) {
   const file = { path: await sendFile(storage, world.projectId), rows };
-  addAll(world.sentTokens, listTokens(rows));
+  addAll(world.sentTokens, listRowTokens(rows));
   world.files.push(file);
   return file;
 }
@@ -144,7 +148,7 @@ async function backUp(replica) {
 async function restoreBackup(world, replica) {
   const { storage, backupDirectory, rows } = replica;
   if (!backupDirectory) return;
-  addAll(world.discardedTokens, listMissing(listTokens(rows), [...world.sentTokens]));
+  addAll(world.discardedTokens, listMissing(listRowTokens(rows), [...world.sentTokens]));
   await storage.database.close();
   rmSync(storage.fileSystem.documentDirectory, { recursive: true });
   cpSync(backupDirectory, storage.fileSystem.documentDirectory, { recursive: true });

@@ -20,7 +20,7 @@ import { queryOne, updateRow, type Columns } from '../storage/sql.ts';
 import { clearMergeTable, discardMerge } from './discard-merge.ts';
 import { createPlanner, type DecideConflict } from './plan.ts';
 import { withProjectFile } from './project-file.ts';
-import { coversVector, getTableVector, joinVectors } from './revisions.ts';
+import { coversVector, getTableVector, joinVectors, toVector } from './revisions.ts';
 import { stageWrites, type WriteSummary } from './stage-writes.ts';
 import { countStagedRows, loadStagedMerge, type StagedMerge } from './staging.ts';
 
@@ -138,7 +138,7 @@ async function commitMerge(
   if (writeCount === 0 && hasSeenAll && projectColumns.deleted_at_ms === null) return;
 
   await storeMergeWrites(transaction, merge, 'next');
-  const ownVector = isStamped ? { [revision.replace(/:1$/, '')]: 1 } : {};
+  const ownVector = isStamped ? toVector(revision) : {};
   await replaceVersions(transaction, projectId, {
     data: joinVectors(joinVectors(local.data, incoming.data), ownVector),
     forms: joinVectors(local.forms, incoming.forms),

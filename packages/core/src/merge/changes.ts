@@ -27,10 +27,9 @@ function listShownKeys(previous: SharedRow, next: SharedRow, layer?: LayerPlan):
       return !fieldId || property === 'existence' || !keys.includes(getFieldKey(fieldId));
     });
   }
-  return listChangedKeys(previous.values, next.values).filter((key) => {
-    const fieldId = parseAttributeKey(key);
-    return fieldId === null || layer?.next.row?.values[getFieldKey(fieldId)];
-  });
+  return listChangedKeys(previous.values, next.values).filter(
+    (key) => parseAttributeKey(key) === null || layer?.attributeKeys.has(key),
+  );
 }
 
 /** Returns the attachments whose files this device lacks, apart from those that replace a duplicate. */

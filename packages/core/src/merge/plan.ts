@@ -4,12 +4,7 @@ import type { Field } from '../model/field.ts';
 import { groupBy } from '../model/group-by.ts';
 import type { LayerDefinition } from '../model/layer.ts';
 import type { MergeSide } from '../model/merge.ts';
-import {
-  fromLayerValues,
-  getAttributeKey,
-  getFieldKey,
-  parseAttributeKey,
-} from '../model/row-values.ts';
+import { fromLayerValues, getAttributeKey, parseAttributeKey } from '../model/row-values.ts';
 import type { RowState, RowValues, SharedTable } from '../model/shared-row.ts';
 import { PROJECT_ID_BY_TABLE } from '../storage/shared-tables.ts';
 import { mergeLayer, type LayerMerge, type UnseenEdits } from './merge-layer.ts';
@@ -33,6 +28,8 @@ export interface RowPlan extends StagedRow {
 export interface LayerPlan extends RowPlan, Pick<LayerMerge, 'keepersByField'> {
   /** Null when the layer is purged. */
   definition: LayerDefinition | null;
+  /** Of the fields that the layer has after the merge. */
+  attributeKeys: ReadonlySet<string>;
   edits: Sides<UnseenEdits>;
 }
 
@@ -145,7 +142,16 @@ export async function planLayers(planner: Planner): Promise<Map<string, LayerPla
     const context = createContext(planner, staged, conflicts);
     const { state: next, keepersByField } = mergeLayer(context, staged, edits);
     const definition = next.row && fromLayerValues(next.row.values);
-    plans.set(staged.id, { ...staged, next, conflicts, keepersByField, definition, edits });
+    const attributeKeys = new Set(definition?.fields.map(({ id }) => getAttributeKey(id)));
+    plans.set(staged.id, {
+      ...staged,
+      next,
+      conflicts,
+      keepersByField,
+      definition,
+      attributeKeys,
+      edits,
+    });
   }
   return plans;
 }
@@ -153,13 +159,11 @@ export async function planLayers(planner: Planner): Promise<Map<string, LayerPla
 /** Values follow their field: they go with it, or stay as the side that kept it has them. */
 function listFixedAttributes(feature: StagedRow, layer: LayerPlan): RowValues {
   const fixedValues: RowValues = {};
-  for (const key of Object.keys({
-    ...feature.local.row?.values,
-    ...feature.incoming.row?.values,
-  })) {
-    const fieldId = parseAttributeKey(key);
-    if (fieldId !== null && !layer.next.row?.values[getFieldKey(fieldId)])
-      fixedValues[key] = undefined;
+  for (const { row } of [feature.local, feature.incoming]) {
+    for (const key in row?.values) {
+      const isOrphaned = !layer.attributeKeys.has(key) && parseAttributeKey(key) !== null;
+      if (isOrphaned) fixedValues[key] = undefined;
+    }
   }
   for (const [fieldId, keeper] of layer.keepersByField) {
     const { row } = feature[keeper];
@@ -176,11 +180,13 @@ function removeDuplicates({ vectors, revision }: Planner, plans: RowPlan[]): Row
       next.row && !hasSeen(vectors.data[getOtherSide(side)], next.row.createdRevision);
     return isUnseen && isLive(next) ? side : null;
   };
-  const isDuplicate = (plan: RowPlan, other: RowPlan): boolean =>
-    other.id < plan.id &&
-    other.next.row?.values.sha256 === plan.next.row?.values.sha256 &&
-    getOrigin(plan) !== null &&
-    getOrigin(other) === getOtherSide(getOrigin(plan) ?? 'local');
+  const isDuplicate = (plan: RowPlan, other: RowPlan): boolean => {
+    if (other.id >= plan.id || other.next.row?.values.sha256 !== plan.next.row?.values.sha256) {
+      return false;
+    }
+    const origin = getOrigin(plan);
+    return origin !== null && getOrigin(other) === getOtherSide(origin);
+  };
   return plans.map((plan) =>
     plans.some((other) => isDuplicate(plan, other))
       ? { ...plan, next: { row: plan.local.row, deletionRevision: revision } }

@@ -31,6 +31,12 @@ export function hasSeen(vector: VersionVector, revision: string): boolean {
   });
 }
 
+/** Returns the vector that has seen one revision's replica up to that revision. */
+export function toVector(revision: string): VersionVector {
+  const [replicaId = '', counter] = revision.split(':');
+  return { [replicaId]: Number(counter) };
+}
+
 /** A write stays until a side that has seen it holds something else. */
 export function mergeRevisions(local: string, incoming: string, vectors: Vectors): RevisionMerge {
   if (local === incoming) return { winner: 'same', revision: local };

@@ -11,6 +11,9 @@ import { readFromFile } from './project-file.ts';
 
 const COPY_SUFFIX = ' (copy)';
 
+/** Nearly every row of a commit changes another page of the index on ids, so commits are large. */
+const COMMIT_SIZE_BYTES = 2_000_000;
+
 /** The project and its layers are always staged, since the other rows are merged against them. */
 const SKIPPABLE_TABLES = SHARED_TABLES.filter(
   (table) => table !== 'projects' && table !== 'layers',
@@ -82,6 +85,16 @@ function toCopy(state: IncomingState, getCopyId: (id: string) => string): Incomi
   };
 }
 
+async function storeRecords(
+  { database }: Storage,
+  batches: readonly SqlValue[][][],
+): Promise<void> {
+  const target = 'merge_rows (merge_key, table_name, id, parent_id, incoming)';
+  await database.write(async (sql) => {
+    for (const records of batches) await insertRows(sql, target, records);
+  });
+}
+
 /**
  * Stores the file's rows and deletions that differ from this device's. Returns a digest of the
  * edits that another program made, or null when it made none.
@@ -93,6 +106,8 @@ export async function stageEntries(
   const { storage, mergeKey, getCopyId } = staging;
   const hash = storage.crypto.createSha256();
   const stagedIds = new Set<string>();
+  const pendingBatches: SqlValue[][][] = [];
+  let pendingSizeBytes = 0;
   let isEditedExternally = false;
 
   const toRecord = (entry: FileEntry): SqlValue[] => {
@@ -102,6 +117,7 @@ export async function stageEntries(
     if (loadedState.row) assertValidRow(loadedState.row);
     const state = getCopyId ? toCopy(loadedState, getCopyId) : loadedState;
     const incoming = JSON.stringify(state);
+    pendingSizeBytes += incoming.length;
     if (entry.isEditedExternally) {
       isEditedExternally = true;
       hash.update(new TextEncoder().encode(entry.id + incoming));
@@ -113,13 +129,15 @@ export async function stageEntries(
   const batches = readProjectEntries(reader);
   for (;;) {
     const { done, value: entries } = await readFromFile(() => batches.next());
-    if (done) return isEditedExternally ? hash.digest() : null;
+    if (done) break;
     const unknownEntries = await listUnknownEntries(staging, entries);
-    const records = await readFromFile(async () => unknownEntries.map(toRecord));
-    if (records.length > 0) {
-      const target = 'merge_rows (merge_key, table_name, id, parent_id, incoming)';
-      await storage.database.write((sql) => insertRows(sql, target, records));
+    pendingBatches.push(await readFromFile(async () => unknownEntries.map(toRecord)));
+    if (pendingSizeBytes >= COMMIT_SIZE_BYTES) {
+      await storeRecords(storage, pendingBatches.splice(0));
+      pendingSizeBytes = 0;
     }
     await reader.checkpoint(entries.length);
   }
+  await storeRecords(storage, pendingBatches);
+  return isEditedExternally ? hash.digest() : null;
 }

@@ -17,7 +17,7 @@ import { discardMerge, openMerge } from './discard-merge.ts';
 import { summarizeProjectFile } from './inspect-project-file.ts';
 import { createPlanner } from './plan.ts';
 import { readFromFile, withProjectFile } from './project-file.ts';
-import { hasSeen } from './revisions.ts';
+import { hasSeen, joinVectors, toVector } from './revisions.ts';
 import { stageEntries, type EntryStaging } from './stage-entries.ts';
 import { decideProvisionally, stageReview } from './stage-review.ts';
 import { countStagedRows, getExternalPrefix, type MergeState } from './staging.ts';
@@ -115,13 +115,13 @@ async function stageFile(
   });
 
   const { fileId, baseMap, view, versions } = manifest;
-  const externalReplicaId =
-    digest && getExternalPrefix({ manifest }) + digest.slice(0, DIGEST_LENGTH);
-  const data = externalReplicaId ? { ...versions.data, [externalReplicaId]: 1 } : versions.data;
+  const externalRevision =
+    digest && `${getExternalPrefix({ manifest })}${digest.slice(0, DIGEST_LENGTH)}:1`;
+  const data = joinVectors(versions.data, externalRevision ? toVector(externalRevision) : {});
   const state: MergeState = {
     versions: { local, incoming: { ...versions, data } },
     revision: `${crypto.createUuid()}:1`,
-    externalRevision: externalReplicaId && `${externalReplicaId}:1`,
+    externalRevision,
     manifest: { fileId, baseMap, view: getCopyId ? toCopyView(view, getCopyId) : view },
   };
   await database.write(async (transaction) => {

@@ -1,6 +1,7 @@
 import { insertRows } from '../formats/insert-rows.ts';
 import { calculateBounds, unionBounds } from '../geo/bounds.ts';
 import { listPositions } from '../geo/geometry.ts';
+import type { Bounds } from '../geo/types.ts';
 import type { SqlValue } from '../io/sqlite.ts';
 import type { MergeReview } from '../model/merge.ts';
 import { getFieldKey } from '../model/row-values.ts';
@@ -36,13 +37,18 @@ export const decideProvisionally: DecideConflict = (_, conflict) =>
 
 type ReviewedPlan = RowPlan & Partial<Pick<FeaturePlan, 'layer' | 'attachments'>>;
 
-/** Returns the plan's rows for `merge_items`, and adds them to `totals`. */
-function toItems(mergeKey: number, totals: ReviewTotals, plan: ReviewedPlan): SqlValue[][] {
+interface ItemBatch {
+  mergeKey: number;
+  totals: ReviewTotals;
+  shownBounds: Bounds[];
+}
+
+/** Returns the plan's rows for `merge_items`, and adds them to the batch's totals and bounds. */
+function toItems(batch: ItemBatch, plan: ReviewedPlan): SqlValue[][] {
+  const { mergeKey, totals, shownBounds } = batch;
   const { id, layer, attachments = [] } = plan;
   const change = plan.table === 'attachments' ? null : findChange(plan, layer, attachments);
-  const attachmentItems = attachments.flatMap((attachment) =>
-    toItems(mergeKey, totals, attachment),
-  );
+  const attachmentItems = attachments.flatMap((attachment) => toItems(batch, attachment));
   for (const { values } of listNewAttachments(attachments)) {
     totals.attachmentCount++;
     if (values.kind === 'photo') totals.photoCount++;
@@ -52,10 +58,7 @@ function toItems(mergeKey: number, totals: ReviewTotals, plan: ReviewedPlan): Sq
   const item = describeItem(plan, layer);
   const geometry = getShownGeometry(plan);
   const geometryJson = geometry && JSON.stringify(geometry);
-  if (geometry) {
-    const bounds = calculateBounds(listPositions(geometry));
-    totals.bounds = unionBounds(totals.bounds ? [totals.bounds, bounds] : [bounds]);
-  }
+  if (geometry) shownBounds.push(calculateBounds(listPositions(geometry)));
   const items: SqlValue[][] = plan.conflicts.map((conflict) => {
     const description = {
       ...item,
@@ -85,7 +88,9 @@ async function storeItems(
   totals: ReviewTotals,
   plans: readonly ReviewedPlan[],
 ): Promise<void> {
-  const items = plans.flatMap((plan) => toItems(mergeKey, totals, plan));
+  const shownBounds = totals.bounds ? [totals.bounds] : [];
+  const items = plans.flatMap((plan) => toItems({ mergeKey, totals, shownBounds }, plan));
+  if (shownBounds.length > 0) totals.bounds = unionBounds(shownBounds);
   if (items.length === 0) return;
   const target = 'merge_items (merge_key, type, row_id, value_key, description, geometry)';
   await storage.database.write((sql) => insertRows(sql, target, items));

@@ -4,10 +4,12 @@ import {
   getProject,
   mergeFile,
   readValue,
+  reviewFile,
   sendFile,
   transferProject,
 } from '../../testing/merge.ts';
 import { saveField } from '../storage/fields.ts';
+import { setLayerDeleted } from '../storage/layer-edits.ts';
 import { listLayers } from '../storage/layers.ts';
 import { markProjectSent, sendProject } from './send-project.ts';
 
@@ -41,6 +43,16 @@ describe('a template', () => {
     await mergeFile(device, await sendFile(lead, projectId));
 
     expect(await readValue(device, poleId, name)).toBe('Pole 17');
+  });
+
+  test('cannot delete the features that it left out without a conflict', async () => {
+    const { lead, projectId, layerId } = await createTeam();
+    const device = await transferProject(lead, projectId, { isTemplate: true });
+    await setLayerDeleted(device, layerId, true);
+
+    const { conflicts } = await reviewFile(lead, await sendFile(device, projectId));
+
+    expect(conflicts).toMatchObject([{ id: layerId, local: { kind: 'kept', featureCount: 1 } }]);
   });
 
   test('lets a colleague rename a field without a conflict', async () => {
