@@ -15,7 +15,8 @@ export type MapMode =
   | { name: 'feature'; featureId: string }
   /** The geometry step of the Feature Editor, on the open draft. */
   | { name: 'geometry'; previousMode: MapMode }
-  | { name: 'navigate'; destination: Destination }
+  /** `skippedIds` are the features that "Next nearest" has passed over without a description. */
+  | { name: 'navigate'; destination: Destination; skippedIds?: readonly string[] }
   /** Moves to a feature, and then opens its card. */
   | { name: 'locate'; featureId: string; bounds: Bounds }
   /** The features that match `filter`, which is `query` with its spatial condition resolved. */

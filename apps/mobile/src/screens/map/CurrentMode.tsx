@@ -27,7 +27,7 @@ export function CurrentMode(): ReactNode {
     case 'geometry':
       return <GeometryMode />;
     case 'navigate':
-      return <NavigateMode destination={mode.destination} />;
+      return <NavigateMode destination={mode.destination} skippedIds={mode.skippedIds} />;
     case 'locate':
       return <LocateMode featureId={mode.featureId} bounds={mode.bounds} />;
     case 'result':

@@ -58,9 +58,14 @@ function PackagedFeatureGuidance({ featureId }: { featureId: string }): ReactNod
   );
 }
 
-export function NavigateMode({ destination }: { destination: Destination }): ReactNode {
+interface NavigateModeProps {
+  destination: Destination;
+  skippedIds?: readonly string[];
+}
+
+export function NavigateMode({ destination, skippedIds = [] }: NavigateModeProps): ReactNode {
   const { device } = useServices();
-  const round = useRound();
+  const round = useRound(skippedIds);
   useEffect(() => device.keepScreenAwake(), [device]);
   if (destination.kind === 'position') {
     return <PositionGuidance position={destination.position} name={destination.name} />;

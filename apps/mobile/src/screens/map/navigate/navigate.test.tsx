@@ -166,6 +166,21 @@ describe('a round', () => {
     expect(await screen.findByRole('heading', { name: 'To Pole 3' })).toBeVisible();
   });
 
+  test('remembers the skipped features while a point is moved', async () => {
+    const phone = await navigateToFirstPole();
+    await emitFix(phone, ORIGIN);
+    await press('Next nearest');
+    await screen.findByRole('heading', { name: 'To Pole 2' });
+    await emitFix(phone, { longitude: 1.00199, latitude: 0 });
+    await press('Fill in form', /Move point/);
+    await screen.findByText('Edit point in Points');
+    await press('Cancel');
+
+    await press('Next nearest');
+
+    expect(await screen.findByRole('heading', { name: 'To Pole 3' })).toBeVisible();
+  });
+
   test('offers the skipped features when no other is left', async () => {
     const phone = await navigateToFirstPole(2);
     await emitFix(phone, ORIGIN);

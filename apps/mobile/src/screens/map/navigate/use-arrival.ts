@@ -15,8 +15,8 @@ export function useArrival(guidance: Guidance | null): boolean {
   const [isArrived, setIsArrived] = useState(false);
 
   if (guidance && hasSignal) {
-    const isThere = isArrived ? guidance.distanceM <= DEPARTURE_DISTANCE_M : guidance.isAtTarget;
-    if (isThere !== isArrived) setIsArrived(isThere);
+    const isInRange = isArrived ? guidance.distanceM <= DEPARTURE_DISTANCE_M : guidance.isAtTarget;
+    if (isInRange !== isArrived) setIsArrived(isInRange);
   }
 
   useEffect(() => {

@@ -7,7 +7,7 @@ import {
 import { useMemo } from 'react';
 import { useLocation } from '../../../state/app-context.ts';
 
-/** Returns the way from the latest fix, however old, to `target`. Null without a fix. */
+/** Returns the guidance from the latest fix, however old, to `target`. Null without a fix. */
 export function useGuidance(target: Geometry): Guidance | null {
   const fix = useLocation((state) => (state.access === 'granted' ? state.fix : null));
   const headingDeg = useLocation((state) => state.headingDeg);

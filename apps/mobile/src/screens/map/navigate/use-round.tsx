@@ -2,7 +2,6 @@ import { findLabelPosition } from '@offline-mapper/core/geo/label-position.ts';
 import type { Feature } from '@offline-mapper/core/model/feature.ts';
 import { getFixPosition } from '@offline-mapper/core/model/fix.ts';
 import { findNextNearest } from '@offline-mapper/core/tracking/navigation.ts';
-import { useRef } from 'react';
 import { useAction } from '../../../hooks/use-action.ts';
 import { useAppContext, useSheets, useToasts } from '../../../state/app-context.ts';
 import { ConfirmSheet } from '../../../ui/ConfirmSheet.tsx';
@@ -14,17 +13,20 @@ export interface Round {
   isSearching: boolean;
 }
 
-export function useRound(): Round {
+export function useRound(skippedIds: readonly string[]): Round {
   const { storage, locationStore, mapModeStore } = useAppContext();
   const { showSheet } = useSheets();
   const { showToast, showError } = useToasts();
-  const skippedIdsRef = useRef<string[]>([]);
 
-  function navigateToFeature(featureId: string): void {
+  function navigateToFeature(featureId: string, nextSkippedIds: readonly string[]): void {
     const { mode, setMode } = mapModeStore.getState();
     // The user can stop while the search runs.
     if (mode.name !== 'navigate') return;
-    setMode({ name: 'navigate', destination: { kind: 'feature', featureId } });
+    setMode({
+      name: 'navigate',
+      destination: { kind: 'feature', featureId },
+      skippedIds: nextSkippedIds,
+    });
   }
 
   async function findNext(current: Feature, excludedIds: string[]): Promise<Feature | undefined> {
@@ -41,20 +43,16 @@ export function useRound(): Round {
         message="They still need a description. You can go back to them, nearest first."
         cancelLabel="Not now"
         confirmLabel="Go back to them"
-        onConfirm={() => {
-          skippedIdsRef.current = [];
-          navigateToFeature(featureId);
-        }}
+        onConfirm={() => navigateToFeature(featureId, [])}
       />,
     );
   }
 
   async function advanceRound(current: Feature): Promise<void> {
-    const visitedIds = [...skippedIdsRef.current, current.id];
+    const visitedIds = [...skippedIds, current.id];
     const next = await findNext(current, visitedIds);
     if (next) {
-      if (current.status === 'needs_description') skippedIdsRef.current = visitedIds;
-      navigateToFeature(next.id);
+      navigateToFeature(next.id, current.status === 'needs_description' ? visitedIds : skippedIds);
       return;
     }
     const skipped = await findNext(current, [current.id]);
