@@ -55,10 +55,16 @@ export function useGeometryActions(
     return false;
   }
 
+  async function openForm(): Promise<void> {
+    if (checkShape()) await showForm();
+  }
+
+  /** The commit validates the shape, so `checkShape` runs only to explain a refusal. */
   async function saveShape(): Promise<void> {
     try {
       await commitOpenDraft();
     } catch (error) {
+      if (!checkShape()) return;
       // The value to correct was typed before coming back to the map.
       if (getFailure(error)?.code === 'invalidInput') await showForm();
       throw error;
@@ -72,9 +78,7 @@ export function useGeometryActions(
   }
 
   // One action for both, so that neither starts while the other runs.
-  const finishStep = useAction(async (finish: () => Promise<void>) => {
-    if (checkShape()) await finish().catch(showError);
-  });
+  const finishStep = useAction((finish: () => Promise<void>) => finish().catch(showError));
 
   function cancel(): void {
     if (!hasDraftWork(draft)) {
@@ -102,7 +106,7 @@ export function useGeometryActions(
 
   return {
     save: () => finishStep.run(saveShape),
-    openForm: () => finishStep.run(showForm),
+    openForm: () => finishStep.run(openForm),
     cancel,
     refusal,
   };
