@@ -68,7 +68,7 @@ export interface MarkEditorState extends MarkSession {
 
 export type MarkEditorStore = StoreApi<MarkEditorState>;
 
-export function createMarkEditorStore(storage: Storage, projectId: string): MarkEditorStore {
+function createMarkEditorStore(storage: Storage, projectId: string): MarkEditorStore {
   let queue: Promise<unknown> = Promise.resolve();
 
   function enqueueTask(task: () => Promise<void>): Promise<void> {
