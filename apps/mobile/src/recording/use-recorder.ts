@@ -47,12 +47,15 @@ export function useRecorder(): Recorder {
     const trackId = await stopTrack(storage);
     const track = trackId === null ? undefined : getEntity(storage.store, 'tracks', trackId);
     if (track === undefined) return;
-    const tone = track.pointCount === 0 ? 'warning' : 'success';
+    const isEmpty = track.pointCount === 0;
+    const tone = isEmpty ? 'warning' : 'success';
     device.playHaptic(tone);
     showToast({
       tone,
-      title: track.pointCount === 0 ? 'Track saved without points' : 'Track saved',
-      detail: track.pointCount === 0 ? 'GPS found no position.' : formatTrackSize(track, formatter),
+      title: isEmpty ? 'Track saved without points' : 'Track saved',
+      detail: isEmpty
+        ? 'GPS found no position.'
+        : `${formatTrackSize(track, formatter)}\nTap it on the map to open it.`,
       action: { label: 'Resume', onPress: () => continueRecording(track.id) },
     });
   }
