@@ -4,7 +4,7 @@ import { FlashList } from '@shopify/flash-list';
 import BookmarkIcon from 'lucide-react-native/icons/bookmark';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import { useMemo, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useEntities } from '../../../hooks/use-entities.ts';
 import { useMapStore } from '../../../map/map-context.ts';
 import { useMapModeActions, useSheets, useStorage } from '../../../state/app-context.ts';
@@ -13,6 +13,7 @@ import { Button } from '../../../ui/Button.tsx';
 import { IconDisc } from '../../../ui/IconDisc.tsx';
 import { ListRow } from '../../../ui/ListRow.tsx';
 import { NameSheet } from '../../../ui/NameSheet.tsx';
+import { useFontScale } from '../../../ui/primitives.ts';
 import { SheetPanel } from '../../../ui/SheetPanel.tsx';
 import { ModeLayout } from '../ModeLayout.tsx';
 import { useOpenProject } from '../project-context.ts';
@@ -28,7 +29,7 @@ export function BookmarksMode(): ReactNode {
   const { projectId } = useOpenProject();
   const { resetMode } = useMapModeActions();
   const { showSheet } = useSheets();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const allBookmarks = useEntities('bookmarks');
   const bookmarks = useMemo(
     () => filterProjectBookmarks(allBookmarks, projectId),

@@ -1,9 +1,10 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
 import { useBackButton } from '../../../hooks/use-back-button.ts';
 import { IconButton } from '../../../ui/IconButton.tsx';
+import { usePrimitives } from '../../../ui/primitives.ts';
 import { createStylesHook, useColors } from '../../../ui/theme.ts';
 import { FLOATING_SHADOW, FONT_FAMILY, RADIUS, SIZE, TEXT_STYLES } from '../../../ui/tokens.ts';
 
@@ -17,7 +18,8 @@ interface SearchBarProps {
 export function SearchBar({ text, onChangeText, onClose }: SearchBarProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
-  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const { TextInput } = usePrimitives();
+  const inputRef = useRef<ComponentRef<typeof NativeTextInput>>(null);
   // With an earlier search, the keyboard would hide the results that the user came back for.
   const [isNewSearch] = useState(text === '');
   useBackButton(onClose);
