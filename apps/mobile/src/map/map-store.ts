@@ -44,8 +44,6 @@ export interface MapState {
   /** True while an overlay's gesture moves the camera. The map's reports then lag behind it. */
   isOverlayMovingCamera: boolean;
   isFollowing: boolean;
-  /** False while an overlay handles one-finger drags. */
-  isPanEnabled: boolean;
   /** False while each tap places something. */
   isDoubleTapZoomEnabled: boolean;
   /** Left out of the layers while a tool draws it instead. */
@@ -111,7 +109,6 @@ export function createMapStore(initialCamera: Camera, size: Size): MapStore {
       isRequestAnimated: true,
       isOverlayMovingCamera: false,
       isFollowing: false,
-      isPanEnabled: true,
       isDoubleTapZoomEnabled: true,
       hiddenFeatureId: null,
       groups: {},

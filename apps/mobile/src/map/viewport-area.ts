@@ -19,7 +19,7 @@ function createViewportArea(camera: Camera, size: Size): ViewportArea {
 }
 
 /** Returns `area` itself while it still covers the view, and otherwise a new one around it. */
-export function updateViewportArea(
+function updateViewportArea(
   area: ViewportArea | null,
   camera: Camera,
   size: Size,

@@ -16,7 +16,7 @@ import { LockedBaseMap } from '../../protection/LockedBaseMap.tsx';
 import { useMapModeActions } from '../../state/app-context.ts';
 import { Fade } from '../../ui/Fade.tsx';
 import { MAP_COLORS, SPACE } from '../../ui/tokens.ts';
-import { CameraMemory } from './CameraMemory.tsx';
+import { CameraPersistence } from './CameraPersistence.tsx';
 import { CurrentMode } from './CurrentMode.tsx';
 import { DraftRecovery } from './geometry/DraftRecovery.tsx';
 import { LandmarkLayer } from './landmarks/LandmarkLayer.tsx';
@@ -54,7 +54,7 @@ export function MapScreen({ route }: ScreenProps<'Map'>): ReactNode {
         <LandmarkLayer />
         <MarkLayers />
         <LocationLayer />
-        <CameraMemory />
+        <CameraPersistence />
         <DraftRecovery />
         <Fade color={MAP_COLORS.ink} edge="top" height={insets.top + SPACE.xxl} opacity={0.7} />
         <CurrentMode />

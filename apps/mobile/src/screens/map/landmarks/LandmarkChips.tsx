@@ -35,7 +35,7 @@ function LandmarkChip({ feature }: { feature: Feature }): ReactNode {
   }
 
   const name = formatFeatureName(layer, feature.attributes);
-  const way =
+  const directionText =
     guidance && hasSignal
       ? `${joinQuantity(formatter.formatDistance(guidance.distanceM))} ${getCompassPoint(guidance.bearingDeg)}`
       : 'No GPS';
@@ -43,7 +43,7 @@ function LandmarkChip({ feature }: { feature: Feature }): ReactNode {
     <View style={styles.chip}>
       <MapChip
         label={name}
-        accessibilityLabel={`Landmark ${name}, ${way}`}
+        accessibilityLabel={`Landmark ${name}, ${directionText}`}
         leading={
           guidance?.arrow && hasSignal ? (
             <View style={{ transform: [{ rotate: `${guidance.arrow.angleDeg}deg` }] }}>
@@ -58,9 +58,9 @@ function LandmarkChip({ feature }: { feature: Feature }): ReactNode {
             variant="caption"
             color="textSecondary"
             maxFontSizeMultiplier={1.4}
-            style={styles.way}
+            style={styles.direction}
           >
-            {way}
+            {directionText}
           </Text>
         }
         onPress={showLandmark}
@@ -106,5 +106,5 @@ const styles = StyleSheet.create({
     paddingBottom: SPACE.sm,
   },
   chip: { maxWidth: 260 },
-  way: { fontVariant: ['tabular-nums'] },
+  direction: { fontVariant: ['tabular-nums'] },
 });

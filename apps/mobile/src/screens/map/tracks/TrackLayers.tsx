@@ -2,6 +2,7 @@ import { identifyFeatures } from '@offline-mapper/core/collection/identify.ts';
 import type { Position } from '@offline-mapper/core/geo/types.ts';
 import type { Track } from '@offline-mapper/core/model/track.ts';
 import { listLayers } from '@offline-mapper/core/storage/layers.ts';
+import { getVisibleLayerIds } from '@offline-mapper/core/storage/packaged-layers.ts';
 import {
   getChunkVersion,
   loadTrackChunks,
@@ -70,9 +71,7 @@ function useTrackTap(tracks: readonly Track[]): void {
     const { camera } = mapStore.getState();
     const trackId = await identifyTrack(storage, { tracks, position, zoom: camera.zoom });
     if (trackId === null) return;
-    const layerIds = listLayers(storage, projectId).flatMap(({ id, isVisible }) =>
-      isVisible ? id : [],
-    );
+    const layerIds = getVisibleLayerIds(listLayers(storage, projectId));
     const features = await identifyFeatures(storage, { layerIds, position, camera });
     const isSameMode = mapModeStore.getState().mode.name === mode.name;
     if (features.length === 0 && isSameMode) setMode({ name: 'track', trackId });

@@ -16,7 +16,7 @@ function hasMoved(previous: Camera, next: Camera): boolean {
 }
 
 /** Stores the view as it changes. With neither a stored view nor a map, it starts at the user. */
-export function CameraMemory(): null {
+export function CameraPersistence(): null {
   const storage = useStorage();
   const mapStore = useMapStore();
   const { projectId } = useOpenProject();
