@@ -1,4 +1,5 @@
 import { createTestProject } from '../../testing/storage.ts';
+import { createLayer } from '../storage/layer-edits.ts';
 import { listLayers } from '../storage/layers.ts';
 import { setActiveLayer } from '../storage/projects.ts';
 import { resolveTargetLayer } from './target-layer.ts';
@@ -24,6 +25,23 @@ test.each([
   await setActiveLayer(storage, projectId, listLayers(storage, projectId)[activeIndex].id);
 
   expect((await resolveTargetLayer(storage, projectId, 'point')).name).toBe(expectedName);
+});
+
+test('puts the first point in a layer that was added before it', async () => {
+  const { storage, projectId } = await createTestProject({ layers: LAYERS });
+
+  await createLayer(storage, projectId, createTemplate('Wells', 'point'));
+
+  expect((await resolveTargetLayer(storage, projectId, 'point')).name).toBe('Wells');
+});
+
+test('keeps the layer of the first point when another layer is added', async () => {
+  const { storage, projectId } = await createTestProject({ layers: LAYERS });
+  await resolveTargetLayer(storage, projectId, 'point');
+
+  await createLayer(storage, projectId, createTemplate('Wells', 'point'));
+
+  expect((await resolveTargetLayer(storage, projectId, 'point')).name).toBe('Poles');
 });
 
 test('creates a layer when the project has none of that type', async () => {

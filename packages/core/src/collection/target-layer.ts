@@ -5,8 +5,12 @@ import type { Storage } from '../storage/context.ts';
 import { getEntity } from '../storage/entity-store.ts';
 import { createLayer } from '../storage/layer-edits.ts';
 import { listLayers } from '../storage/layers.ts';
+import { setActiveLayer } from '../storage/projects.ts';
 
-/** Returns the layer for a new feature, and creates a basic one when the project has none. */
+/**
+ * Returns the layer for a new feature, and creates a basic one when the project has none. The first
+ * point also makes its layer the active one, so that a layer imported later cannot take over.
+ */
 export async function resolveTargetLayer(
   storage: Storage,
   projectId: string,
@@ -14,7 +18,12 @@ export async function resolveTargetLayer(
 ): Promise<Layer> {
   const activeLayerId = getEntity(storage.store, 'projects', projectId)?.activeLayerId ?? null;
   const layer = findTargetLayer(listLayers(storage, projectId), activeLayerId, geometryType);
-  if (layer) return layer;
+  if (layer) {
+    if (activeLayerId === null && geometryType === 'point') {
+      await setActiveLayer(storage, projectId, layer.id);
+    }
+    return layer;
+  }
 
   const template = BASIC_LAYERS.find((basicLayer) => basicLayer.geometryType === geometryType);
   if (template === undefined)
