@@ -1,9 +1,9 @@
 import type { Field } from '@offline-mapper/core/model/field.ts';
 import { useNavigation } from '@react-navigation/native';
-import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import type { ReactNode } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MediaActivityRow } from '../../attachments/MediaActivityRow.tsx';
+import { IncompleteHint } from '../../fields/IncompleteHint.tsx';
 import { useAction } from '../../hooks/use-action.ts';
 import { useFeatureEditor } from '../../hooks/use-feature-editor.ts';
 import { useServices } from '../../services/context.ts';
@@ -12,9 +12,7 @@ import { describeError } from '../../text/errors.ts';
 import { GEOMETRY_LABELS } from '../../text/features.ts';
 import { formatCount } from '../../text/numbers.ts';
 import { Button } from '../../ui/Button.tsx';
-import { Icon } from '../../ui/Icon.tsx';
 import { Notice } from '../../ui/Notice.tsx';
-import { Text } from '../../ui/Text.tsx';
 import { SPACE } from '../../ui/tokens.ts';
 import { useFormContext, useFormState } from './form-context.ts';
 import { findFieldProblem, getDraftTitle, listMissingFields } from './form-values.ts';
@@ -28,13 +26,9 @@ function MissingFieldsHint(): ReactNode {
   const { layer } = useFormContext();
   const missingCount = useFormState(({ draft }) => listMissingFields(draft, layer).length);
   if (missingCount === 0) return null;
+  const subject = formatCount(missingCount, 'required field is', 'required fields are');
   return (
-    <View style={styles.hint}>
-      <Icon icon={CircleDashed} color="warning" size={18} />
-      <Text variant="caption" color="warning" maxFontSizeMultiplier={1.3} style={styles.hintText}>
-        {`${formatCount(missingCount, 'required field is', 'required fields are')} empty. If you save now, it will still need a description.`}
-      </Text>
-    </View>
+    <IncompleteHint text={`${subject} empty. If you save now, it will still need a description.`} />
   );
 }
 
@@ -123,8 +117,6 @@ export function FormFooter({ onProblem }: FormFooterProps): ReactNode {
 const styles = StyleSheet.create({
   footer: { gap: SPACE.sm },
   inert: { pointerEvents: 'none' },
-  hint: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  hintText: { flex: 1 },
   buttons: { flexDirection: 'row', gap: SPACE.md },
   cancelButton: { minWidth: 112 },
   saveButton: { flex: 1 },

@@ -2,6 +2,8 @@ import type { Field } from '@offline-mapper/core/model/field.ts';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useImperativeHandle, useMemo, useRef, type ReactNode, type Ref } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useFontScale } from '../../ui/primitives.ts';
 import { SPACE } from '../../ui/tokens.ts';
 import { arrangeFieldRows, type FieldRow } from './field-rows.ts';
 import { useFormContext } from './form-context.ts';
@@ -19,7 +21,9 @@ export interface FormListHandle {
 /** The scrolling part of the form. Only the fields near the viewport are mounted. */
 export function FormList({ ref }: { ref: Ref<FormListHandle> }): ReactNode {
   const { layer, formStore } = useFormContext();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
+  const isAnimated = !useReducedMotion();
   const canPair = width / fontScale >= MIN_PAIRED_WIDTH;
   const rows = useMemo(() => arrangeFieldRows(layer.fields, canPair), [layer.fields, canPair]);
   const listRef = useRef<FlashListRef<FieldRow>>(null);
@@ -28,7 +32,7 @@ export function FormList({ ref }: { ref: Ref<FormListHandle> }): ReactNode {
   useImperativeHandle(ref, () => ({
     revealField(field) {
       const index = rows.findIndex((row) => row.includes(field));
-      void listRef.current?.scrollToIndex({ index, viewPosition: 0.3, animated: true });
+      void listRef.current?.scrollToIndex({ index, viewPosition: 0.3, animated: isAnimated });
     },
   }));
 
@@ -37,19 +41,20 @@ export function FormList({ ref }: { ref: Ref<FormListHandle> }): ReactNode {
     const subscription = Keyboard.addListener('keyboardDidShow', () => {
       const index = focusedIndexRef.current;
       if (index === null) return;
-      void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
+      void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: isAnimated });
     });
     return () => subscription.remove();
-  }, []);
+  }, [isAnimated]);
 
   // A new attachment appears at the very end, which can be below the viewport.
   useEffect(
     () =>
       formStore.subscribe(({ draft }, previous) => {
         const isAdded = draft.addedAttachments !== previous.draft.addedAttachments;
-        if (isAdded && !Keyboard.isVisible()) listRef.current?.scrollToEnd({ animated: true });
+        if (isAdded && !Keyboard.isVisible())
+          listRef.current?.scrollToEnd({ animated: isAnimated });
       }),
-    [formStore],
+    [formStore, isAnimated],
   );
 
   return (

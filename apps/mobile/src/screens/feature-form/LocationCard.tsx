@@ -57,15 +57,19 @@ export function LocationCard(): ReactNode {
   });
 
   const actionLabel = layer.geometryType === 'point' ? 'Move point' : 'Edit shape';
+  const caption =
+    accuracyM === null ? layer.name : `${formatter.formatAccuracy(accuracyM)} · ${layer.name}`;
   return (
-    <Touchable aria-label={`${actionLabel}, ${summary}`} onPress={() => editGeometry.run()}>
+    <Touchable
+      aria-label={`${actionLabel}, ${summary}, ${caption}`}
+      onPress={() => editGeometry.run()}
+    >
       <Card style={styles.card}>
         <MapThumbnail map={geometry ? map : undefined} shapes={shapes} style={styles.thumbnail} />
         <View style={styles.texts}>
           <Text variant="bodyStrong">{summary}</Text>
           <Text variant="caption" color="textSecondary" numberOfLines={2}>
-            {accuracyM !== null && `${formatter.formatAccuracy(accuracyM)} · `}
-            {layer.name}
+            {caption}
           </Text>
         </View>
         <Icon icon={Move} />

@@ -10,6 +10,7 @@ import { formatFeatureName } from '../../text/features.ts';
 import { CheckboxMark } from '../../ui/CheckboxRow.tsx';
 import { IconDisc } from '../../ui/IconDisc.tsx';
 import { LayerTile } from '../../ui/LayerTile.tsx';
+import { useIsLargeText } from '../../ui/primitives.ts';
 import { Text } from '../../ui/Text.tsx';
 import { createStylesHook } from '../../ui/theme.ts';
 import { RADIUS, SPACE } from '../../ui/tokens.ts';
@@ -51,6 +52,7 @@ export function FeatureRow({
 }: FeatureRowProps): ReactNode {
   const styles = useStyles();
   const formatter = useFormatter();
+  const isLargeText = useIsLargeText();
   const isComplete = feature.status === 'complete';
   const details = describeFeatureDetails(layer, feature, sort, formatter);
   return (
@@ -72,7 +74,7 @@ export function FeatureRow({
         <Text variant="bodyStrong" numberOfLines={2}>
           {formatFeatureName(layer, feature.attributes)}
         </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+        <Text variant="caption" color="textSecondary" numberOfLines={isLargeText ? 3 : 1}>
           {!isComplete && (
             <Text variant="captionStrong" color="warning">
               {STATUS_LABELS.needs_description}

@@ -8,7 +8,6 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Funnel from 'lucide-react-native/icons/funnel';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLayers } from '../../hooks/use-entities.ts';
 import { useFormatter } from '../../hooks/use-formatter.ts';
 import { useFreshFix } from '../../location/use-fresh-fix.ts';
 import { useSheets, useToasts } from '../../state/app-context.ts';
@@ -17,10 +16,10 @@ import { Card } from '../../ui/Card.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { LayerTile } from '../../ui/LayerTile.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
-import { RadioRow } from '../../ui/RadioRow.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
 import { SPACE } from '../../ui/tokens.ts';
 import { STATUS_LABELS } from '../analysis/analysis-text.ts';
+import { LayerOptions } from '../layer/LayerOptions.tsx';
 import { Chip } from './Chip.tsx';
 import { FilterSheet } from './FilterSheet.tsx';
 import type { QueryProps } from './query-props.ts';
@@ -28,27 +27,18 @@ import { describeSort, describeSpatialCondition, describeValueCondition } from '
 import { SortSheet } from './SortSheet.tsx';
 
 function LayerSheet({ layer, query, onChange }: QueryProps): ReactNode {
-  const formatter = useFormatter();
   const { hideSheet } = useSheets();
-  const layers = useLayers(layer.projectId);
   return (
     <Sheet title="Layer">
-      <View role="radiogroup" aria-label="Layer">
-        {layers.map((option) => (
-          <RadioRow
-            key={option.id}
-            isFlush
-            title={option.name}
-            subtitle={describeLayerContent(option, formatter)}
-            leading={<LayerTile layer={option} />}
-            isSelected={option.id === layer.id}
-            onPress={() => {
-              hideSheet();
-              onChange(changeQueryLayer(query, option.id));
-            }}
-          />
-        ))}
-      </View>
+      <LayerOptions
+        label="Layer"
+        projectId={layer.projectId}
+        selectedLayerId={layer.id}
+        onSelect={(layerId) => {
+          hideSheet();
+          onChange(changeQueryLayer(query, layerId));
+        }}
+      />
     </Sheet>
   );
 }

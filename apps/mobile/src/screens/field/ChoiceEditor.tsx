@@ -8,6 +8,7 @@ import { useStorage } from '../../state/app-context.ts';
 import { describeLabelProblem } from '../../text/layers.ts';
 import { Button } from '../../ui/Button.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
+import { useFontScale } from '../../ui/primitives.ts';
 import { Text } from '../../ui/Text.tsx';
 import { TextField } from '../../ui/TextField.tsx';
 import { SPACE, TEXT_STYLES } from '../../ui/tokens.ts';
@@ -24,6 +25,8 @@ export function ChoiceEditor({ form, storedChoices }: ChoiceEditorProps): ReactN
   const [addedChoiceId, setAddedChoiceId] = useState<string | null>(null);
   const { draft, result, isSubmitted, updateDraft } = form;
   const { choices } = draft;
+  // Levels a remove button with its input, which is below a label.
+  const paddingTop = TEXT_STYLES.captionStrong.lineHeight * useFontScale() + SPACE.sm;
 
   function addChoice(): void {
     const choice = createChoice('', crypto);
@@ -54,7 +57,7 @@ export function ChoiceEditor({ form, storedChoices }: ChoiceEditorProps): ReactN
               />
             </View>
             {!storedChoices.some((choice) => choice.id === id) && (
-              <View style={styles.remove}>
+              <View style={{ paddingTop }}>
                 <IconButton
                   icon={X}
                   label={`Remove choice ${index + 1}`}
@@ -82,6 +85,4 @@ const styles = StyleSheet.create({
   list: { gap: SPACE.md },
   row: { flexDirection: 'row', gap: SPACE.xs },
   input: { flex: 1 },
-  // Level with the input, which is below its label.
-  remove: { paddingTop: TEXT_STYLES.captionStrong.lineHeight + SPACE.sm },
 });

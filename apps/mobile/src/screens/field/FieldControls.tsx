@@ -1,5 +1,7 @@
-import type { Field } from '@offline-mapper/core/model/field.ts';
+import type { Field, FieldType } from '@offline-mapper/core/model/field.ts';
+import { createChoice } from '@offline-mapper/core/model/layer-template.ts';
 import type { ReactNode } from 'react';
+import { useStorage } from '../../state/app-context.ts';
 import { describeLabelProblem, FIELD_TYPE_LABELS } from '../../text/layers.ts';
 import { IconDisc } from '../../ui/IconDisc.tsx';
 import { Labeled } from '../../ui/Labeled.tsx';
@@ -27,8 +29,18 @@ export function FieldControls({
   storedField,
   onConvertToChoice,
 }: FieldControlsProps): ReactNode {
+  const { crypto } = useStorage();
   const { draft, result, isSubmitted, updateDraft } = form;
   const labelProblem = isSubmitted ? result.labelProblem : null;
+
+  function selectType(type: FieldType): void {
+    const needsChoices = type === 'choice' && draft.choices.length === 0;
+    const choices = needsChoices
+      ? [createChoice('', crypto), createChoice('', crypto)]
+      : draft.choices;
+    updateDraft({ type, choices });
+  }
+
   return (
     <>
       <TextField
@@ -41,7 +53,7 @@ export function FieldControls({
       />
       <Labeled label="Type">
         {storedField === undefined ? (
-          <FieldTypeOptions selectedType={draft.type} onSelect={(type) => updateDraft({ type })} />
+          <FieldTypeOptions selectedType={draft.type} onSelect={selectType} />
         ) : (
           <RowGroup>
             <ListRow

@@ -9,6 +9,7 @@ import { Measurement } from '../../ui/Measurement.tsx';
 import { ProgressBar } from '../../ui/ProgressBar.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { SPACE } from '../../ui/tokens.ts';
+import { NextNearestButton } from '../layer/NextNearestButton.tsx';
 import { FigureRow, SummaryCard } from './SummaryCard.tsx';
 
 export function TotalsCard({ layer }: { layer: Layer }): ReactNode {
@@ -44,6 +45,7 @@ export function TotalsCard({ layer }: { layer: Layer }): ReactNode {
         </View>
         <ProgressBar label="Complete features" fraction={completeFraction} color="success" />
       </View>
+      {completeCount < featureCount && <NextNearestButton layer={layer} />}
     </SummaryCard>
   );
 }

@@ -14,7 +14,8 @@ import { Page } from '../../ui/Page.tsx';
 import { DragPageScrollView } from './DragPageScrollView.tsx';
 import { FieldList } from './FieldList.tsx';
 import { LayerAppearance } from './LayerAppearance.tsx';
-import { LayerSummary } from './LayerSummary.tsx';
+import { LayerFooter } from './LayerFooter.tsx';
+import { LayerOverview } from './LayerOverview.tsx';
 
 export function LayerScreen({ navigation, route }: ScreenProps<'Layer'>): ReactNode {
   const { layerId } = route.params;
@@ -29,10 +30,16 @@ export function LayerScreen({ navigation, route }: ScreenProps<'Layer'>): ReactN
   });
 
   return (
-    <Page kind="detail" title="Layer">
+    <Page
+      kind="detail"
+      title="Layer"
+      footer={
+        layer && layer.statistics.featureCount > 0 ? <LayerFooter layer={layer} /> : undefined
+      }
+    >
       {layer && (
         <DragPageScrollView>
-          <LayerSummary layer={layer} />
+          <LayerOverview layer={layer} />
           <Labeled label="Fields">
             <FieldList
               fields={layer.fields}

@@ -9,6 +9,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   createPhone,
   createPhoneWithProject,
+  emitFix,
   launchApp,
   openProject,
   press,
@@ -32,7 +33,11 @@ async function openSurvey(materials = []) {
   const [{ id, fields }] = phone.layers;
   for (const material of materials) {
     const attributes = { [fields[0].id]: material };
-    await createFeature(phone.storage, id, createFeatureContent({ attributes }));
+    await createFeature(
+      phone.storage,
+      id,
+      createFeatureContent({ attributes, isFormSaved: false }),
+    );
   }
   await openProject(phone);
   return phone;
@@ -155,6 +160,23 @@ describe('layer', () => {
     expect(validateMapStyle()).toEqual([]);
   });
 
+  test('leads to its nearest feature that needs a description', async () => {
+    const phone = await openSurvey(['Wood']);
+    await emitFix(phone);
+
+    await press('Layers', /^Poles/, 'Next nearest');
+
+    expect(await screen.findByRole('heading', { name: 'To Wood' })).toBeOnTheScreen();
+  });
+
+  test('leads to the list of its features', async () => {
+    await openSurvey(['Wood']);
+
+    await press('Layers', /^Poles/, 'Show list');
+
+    expect(await screen.findByRole('button', { name: /^Wood/ })).toBeOnTheScreen();
+  });
+
   test('reorders its fields', async () => {
     const phone = await openSurvey();
 
@@ -178,6 +200,15 @@ describe('field', () => {
 
     await screen.findByText('3 choices');
     expect(getLabels(getPoles(phone).fields[1].choices)).toEqual(['Sound', 'Leaning', 'Broken']);
+  });
+
+  test('starts with inputs for its choices', async () => {
+    await openSurvey();
+    await press('Layers', /^Poles/, 'Add field');
+
+    await selectOption('Choice');
+
+    expect(screen.getAllByLabelText(/^Choice \d/)).toHaveLength(2);
   });
 
   test('stores a default value', async () => {

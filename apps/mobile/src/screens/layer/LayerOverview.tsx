@@ -17,7 +17,7 @@ import { RadioRow } from '../../ui/RadioRow.tsx';
 import { RowGroup } from '../../ui/RowGroup.tsx';
 
 /** The layer's name and totals, and whether it is the active one. */
-export function LayerSummary({ layer }: { layer: Layer }): ReactNode {
+export function LayerOverview({ layer }: { layer: Layer }): ReactNode {
   const storage = useStorage();
   const formatter = useFormatter();
   const { showSheet } = useSheets();
