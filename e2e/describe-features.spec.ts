@@ -56,7 +56,7 @@ test('attachments survive a restart', async ({ app, device, map, system }) => {
   await map.pressAt(POSITION);
 
   await expect(app.getButton('Open photo 1').locator('img')).toHaveJSProperty('naturalWidth', 400);
-  await app.press('Play voice comment 1', 'Pause voice comment 1', 'Open permit.txt');
+  await app.press('Play voice comment 1', 'Pause voice comment 1', /^Open permit.txt/);
   expect(await system.receiveSharedFile()).toMatchObject({ name: 'permit.txt', text: 'No. 7' });
 });
 

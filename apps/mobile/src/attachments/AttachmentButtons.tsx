@@ -6,13 +6,14 @@ import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useLowSpaceWarning } from '../hooks/use-low-space-warning.tsx';
 import type { VisualMediaKind } from '../services/media.ts';
 import { useSheets, useToasts } from '../state/app-context.ts';
 import { Icon, type IconComponent } from '../ui/Icon.tsx';
 import { MenuSheet } from '../ui/MenuSheet.tsx';
+import { useFontScale } from '../ui/primitives.ts';
 import { Text } from '../ui/Text.tsx';
 import { useColors } from '../ui/theme.ts';
 import { RADIUS, SPACE } from '../ui/tokens.ts';
@@ -36,7 +37,7 @@ interface ToolButtonProps {
 
 function ToolButton({ icon, label, isDenied, ...touchableProps }: ToolButtonProps): ReactNode {
   const backgroundColor = useColors().surfaceMuted;
-  const minWidth = 66 * useWindowDimensions().fontScale;
+  const minWidth = 66 * useFontScale();
   const color = isDenied ? 'textSecondary' : 'text';
   return (
     <Touchable

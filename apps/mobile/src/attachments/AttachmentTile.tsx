@@ -60,6 +60,12 @@ function MediaPreview({ attachment }: { attachment: AttachmentContent }): ReactN
   );
 }
 
+/** Returns the tile's text after its name, which voice control needs in the label. */
+function formatDetail({ kind, sizeBytes, durationS }: AttachmentContent): string | null {
+  if (kind === 'document') return formatFileSize(sizeBytes);
+  return kind === 'video' && durationS !== null ? formatDuration(durationS) : null;
+}
+
 interface AttachmentTileProps {
   attachment: AttachmentContent;
   /** For screen readers, such as "photo 2". */
@@ -76,9 +82,14 @@ export function AttachmentTile({
   onRemove,
 }: AttachmentTileProps): ReactNode {
   const styles = useStyles();
+  const detail = formatDetail(attachment);
   return (
     <View style={styles.cell}>
-      <Touchable aria-label={`Open ${name}`} onPress={onOpen} style={styles.tile}>
+      <Touchable
+        aria-label={detail === null ? `Open ${name}` : `Open ${name}, ${detail}`}
+        onPress={onOpen}
+        style={styles.tile}
+      >
         {attachment.kind === 'document' ? (
           <DocumentSummary attachment={attachment} />
         ) : (

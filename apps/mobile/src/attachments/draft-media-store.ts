@@ -1,6 +1,5 @@
 import { completeCapture } from '@offline-mapper/core/collection/capture.ts';
 import {
-  isOutOfSpace,
   releaseSource,
   storeAttachment,
   type AttachmentOptions,
@@ -11,6 +10,7 @@ import {
   type AttachmentSource,
 } from '@offline-mapper/core/model/attachment.ts';
 import { addDraftAttachment } from '@offline-mapper/core/model/draft.ts';
+import { isStorageFailure } from '@offline-mapper/core/model/errors.ts';
 import { createStore, type StoreApi } from 'zustand';
 import type { VisualMediaKind } from '../services/media.ts';
 import type { Services } from '../services/services.ts';
@@ -34,7 +34,7 @@ export type MediaActivity =
   | { name: 'waiting' }
   | { name: 'recording'; durationS: number; levels: readonly number[] }
   | { name: 'storing'; source: AttachmentSource; fraction: number }
-  /** `files` did not fit, and are kept for another attempt. */
+  /** `files` met a storage failure, and are kept for another attempt. */
   | { name: 'failed'; files: PendingFile[]; error: unknown };
 
 /** Adds attachments to the open draft, one activity at a time. No action rejects. */
@@ -92,7 +92,7 @@ export function createDraftMediaStore(
         const attachment = await storeFile(file);
         draftStore.getState().updateDraft((draft) => addDraftAttachment(draft, attachment));
       } catch (error) {
-        if (isOutOfSpace(error)) return { name: 'failed', files: files.slice(index), error };
+        if (isStorageFailure(error)) return { name: 'failed', files: files.slice(index), error };
         reportError(error);
       }
     }

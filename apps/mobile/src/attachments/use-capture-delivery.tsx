@@ -1,9 +1,7 @@
 import type { CaptureResult } from '@offline-mapper/core/collection/capture.ts';
-import {
-  isOutOfSpace,
-  type AttachmentOptions,
-} from '@offline-mapper/core/collection/store-attachment.ts';
+import type { AttachmentOptions } from '@offline-mapper/core/collection/store-attachment.ts';
 import type { AttachmentSource } from '@offline-mapper/core/model/attachment.ts';
+import { isStorageFailure } from '@offline-mapper/core/model/errors.ts';
 import { useServices } from '../services/context.ts';
 import { useSheets, useStorage, useToasts } from '../state/app-context.ts';
 import { MessageSheet } from '../ui/MessageSheet.tsx';
@@ -23,7 +21,7 @@ interface CaptureDelivery {
   onStored: (result: CaptureResult) => void;
 }
 
-/** Returns a function that stores the camera's result, and offers to retry when it does not fit. */
+/** Returns a function that stores the camera's result, and offers to retry after a storage failure. */
 export function useCaptureDelivery(): (delivery: CaptureDelivery) => Promise<void> {
   const storage = useStorage();
   const { images, device } = useServices();
@@ -35,7 +33,7 @@ export function useCaptureDelivery(): (delivery: CaptureDelivery) => Promise<voi
     const title = `${ATTACHMENT_LABELS[kind]} not saved`;
     device.playHaptic('warning');
     showSheet(
-      isOutOfSpace(error) ? (
+      isStorageFailure(error) ? (
         <RetrySheet
           title={title}
           error={error}

@@ -138,8 +138,6 @@ export function releaseSource({ fileSystem }: Storage, { uri }: AttachmentSource
   return fileSystem.releaseExternalFile(uri).catch(() => undefined);
 }
 
-export { isStorageFailure as isOutOfSpace };
-
 /**
  * Stores a picked or recorded file, which the caller then adds to its draft. The source is
  * released, except after a storage failure, when a recording must survive for another attempt.

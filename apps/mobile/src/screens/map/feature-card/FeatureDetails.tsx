@@ -15,6 +15,7 @@ import { listMeasurements } from '../../../text/measurements.ts';
 import { joinQuantity } from '../../../text/quantities.ts';
 import { DetailRow } from '../../../ui/DetailRow.tsx';
 import { Icon } from '../../../ui/Icon.tsx';
+import { useIsLargeText } from '../../../ui/primitives.ts';
 import { Divider } from '../../../ui/RowGroup.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { SIZE, SPACE } from '../../../ui/tokens.ts';
@@ -63,6 +64,7 @@ export function FeatureDetails({ feature, layer, position }: FeatureDetailsProps
   const { geometry, attributes, accuracyM, headingDeg } = feature;
   const formatter = useFormatter();
   const map = useEntity('maps', isPackagedLayer(layer) ? layer.mapId : null);
+  const textAlign = useIsLargeText() ? 'left' : 'right';
   const copyCoordinates = useCopyCoordinates();
   const measurements = useMemo(() => listMeasurements(geometry, formatter), [geometry, formatter]);
   const positionText = formatter.formatPosition(position);
@@ -91,7 +93,7 @@ export function FeatureDetails({ feature, layer, position }: FeatureDetailsProps
           onPress={() => copyCoordinates(position)}
           style={styles.coordinates}
         >
-          <Text variant="bodyStrong" style={styles.coordinatesText}>
+          <Text variant="bodyStrong" style={[styles.coordinatesText, { textAlign }]}>
             {positionText}
           </Text>
           <Icon icon={Copy} size={18} />
@@ -122,5 +124,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.sm,
   },
-  coordinatesText: { flexShrink: 1, textAlign: 'right' },
+  coordinatesText: { flexShrink: 1 },
 });

@@ -6,6 +6,7 @@ import { useAsyncValue } from '../../../hooks/use-async-value.ts';
 import { useStorage } from '../../../state/app-context.ts';
 import { formatDateTime } from '../../../text/dates.ts';
 import { DetailRow } from '../../../ui/DetailRow.tsx';
+import { useIsLargeText } from '../../../ui/primitives.ts';
 import { Text } from '../../../ui/Text.tsx';
 import { SPACE } from '../../../ui/tokens.ts';
 
@@ -17,14 +18,15 @@ interface HistoryRowProps {
 }
 
 function HistoryRow({ label, timeMs, author, isLast }: HistoryRowProps): ReactNode {
+  const textAlign = useIsLargeText() ? 'left' : 'right';
   return (
     <DetailRow label={label} isLast={isLast}>
       <View style={styles.texts}>
-        <Text variant="bodyStrong" selectable style={styles.text}>
+        <Text variant="bodyStrong" selectable style={{ textAlign }}>
           {formatDateTime(timeMs)}
         </Text>
         {author ? (
-          <Text variant="caption" color="textSecondary" style={styles.text}>
+          <Text variant="caption" color="textSecondary" style={{ textAlign }}>
             {`by ${author}`}
           </Text>
         ) : null}
@@ -59,5 +61,4 @@ export function HistoryRows({ feature }: { feature: Feature }): ReactNode {
 
 const styles = StyleSheet.create({
   texts: { flexShrink: 1, paddingVertical: SPACE.sm },
-  text: { textAlign: 'right' },
 });

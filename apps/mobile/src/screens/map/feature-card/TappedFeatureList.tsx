@@ -3,12 +3,13 @@ import { getFeatureColor } from '@offline-mapper/core/model/layer.ts';
 import { FlashList } from '@shopify/flash-list';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useEntity } from '../../../hooks/use-entities.ts';
 import { formatFeatureName } from '../../../text/features.ts';
 import { Icon } from '../../../ui/Icon.tsx';
 import { LayerTile } from '../../../ui/LayerTile.tsx';
 import { ListRow } from '../../../ui/ListRow.tsx';
+import { useFontScale } from '../../../ui/primitives.ts';
 
 const ROW_HEIGHT = 68;
 
@@ -37,7 +38,7 @@ interface TappedFeatureListProps {
 
 /** The features under a tap. It scrolls by itself, so its sheet needs `isScrollable={false}`. */
 export function TappedFeatureList({ features, onSelect }: TappedFeatureListProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const rowCount = Math.min(features.length, MAX_VISIBLE_ROW_COUNT);
   return (
     <View style={{ height: rowCount * ROW_HEIGHT * Math.max(1, fontScale), flexShrink: 1 }}>
