@@ -23,11 +23,26 @@ import {
 const HOME_FIELD_POSITION = offsetPosition([-60, 30]);
 const POLE_2_POSITION = offsetPosition([200, 0]);
 
+/** The survey's own polygons are rectangles. */
+const RECTANGLE_POSITION_COUNT = 5;
+
 async function openCardMenu(position) {
   await openProject(await createPhoneWithSurvey());
   await panMap({ center: position, zoom: 18 });
   await pressMap(position);
   await press('More actions');
+}
+
+/** Waits until the map draws the new polygons and highlights them. */
+function waitForBuffers(expectedCount) {
+  return waitFor(() => {
+    expect(getMapFeatures('result-shapes')).toHaveLength(expectedCount);
+    const geometries = getMapFeatures('features').map(({ geometry }) => geometry);
+    const buffers = geometries.filter(
+      ({ coordinates }) => coordinates[0].length > RECTANGLE_POSITION_COUNT,
+    );
+    expect(buffers).toHaveLength(expectedCount);
+  });
 }
 
 describe('Feature Card menu', () => {
@@ -65,7 +80,7 @@ describe('Feature Card menu', () => {
     await press('Create buffer');
 
     await screen.findByRole('heading', { name: 'Pole 2, 25 m buffer' });
-    await waitFor(() => expect(getMapFeatures('result-shapes')).toHaveLength(1));
+    await waitForBuffers(1);
     expect(validateMapStyle()).toEqual([]);
   });
 });
@@ -127,7 +142,7 @@ describe('buffer', () => {
     await bufferPoles('10');
 
     await screen.findByRole('heading', { name: 'Poles, 10 m buffer' });
-    await waitFor(() => expect(getMapFeatures('result-shapes')).toHaveLength(4));
+    await waitForBuffers(4);
   });
 
   test('reads the distance in feet with imperial units', async () => {
@@ -138,7 +153,7 @@ describe('buffer', () => {
     await bufferPoles('100');
 
     await screen.findByRole('heading', { name: 'Poles, 100 ft buffer' });
-    await screen.findByText('4 polygons');
+    await waitForBuffers(4);
     const buffers = listLayers(phone.storage, phone.projectId).find(({ name }) =>
       name.endsWith('buffer'),
     );
