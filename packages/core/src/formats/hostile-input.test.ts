@@ -91,6 +91,15 @@ describe('SQLite', () => {
     );
   });
 
+  test('refuses MBTiles whose view would be copied at many times its size', async () => {
+    const { storage } = await createTestStorage();
+    const sql = `UPDATE tiles SET tile_data = tile_data || zeroblob(50000);
+      ALTER TABLE tiles RENAME TO original;
+      CREATE VIEW tiles AS SELECT original.* FROM original, json_each('[${Array(200).fill(0)}]')`;
+
+    await expect(importMap(storage, createMbtilesFile({ sql }))).rejects.toThrow('100 times');
+  });
+
   test("ignores an unused view that needs another program's functions", async () => {
     const content = await createGeoPackage('CREATE VIEW areas AS SELECT ST_Area(geom) FROM Poles');
 

@@ -60,4 +60,4 @@ export const COORDINATE_TEXTS = [
   'geo:0,0;crs=wgs84?q=47.1,10.1(Well)',
 ];
 
-export const NUMBER_TEXTS = ['-12.5', '1,500', '1.234.567,5', '1 500', '+1.5e-3'];
+export const NUMBER_TEXTS = ['-12.5', '1,5000', '1234567,5', '.5', '+1.5e-3'];

@@ -9,6 +9,17 @@ const COORDINATE_COLUMNS = ['zoom_level', 'tile_column', 'tile_row'];
 /** The coordinates, then the join columns of TileMill's, Planetiler's and Martin's views. */
 const INDEX_CANDIDATES = [COORDINATE_COLUMNS, ['tile_id'], ['tile_data_id'], ['tile_hash']];
 
+/** A view can repeat an image any number of times, and its copy would then fill the disk. */
+const MAX_VIEW_SIZE_RATIO = 100;
+
+/** The coordinates, in the table and in its index. */
+const ROW_OVERHEAD_BYTES = 32;
+
+const OVERSIZED_VIEW_SQL = `
+  SELECT 1 FROM pragma_page_count, pragma_page_size
+  WHERE (SELECT total(octet_length(tile_data)) + ${ROW_OVERHEAD_BYTES} * count(*) FROM tiles)
+    > ${MAX_VIEW_SIZE_RATIO} * page_count * page_size`;
+
 const MATERIALIZE_VIEW_SQL = `
   CREATE TABLE materialized_tiles AS
     SELECT zoom_level, tile_column, tile_row, tile_data FROM tiles;
@@ -64,5 +75,11 @@ export async function ensureTileIndex(sql: SqlExecutor, signal?: AbortSignal): P
   const views = await sql.query(
     "SELECT 1 FROM sqlite_schema WHERE type = 'view' AND lower(name) = 'tiles'",
   );
-  if (views.length > 0) await sql.execute(MATERIALIZE_VIEW_SQL);
+  if (views.length === 0) return;
+  if ((await sql.query(OVERSIZED_VIEW_SQL)).length > 0) {
+    throw createCorruptFileError(
+      `tiles is a view of over ${MAX_VIEW_SIZE_RATIO} times the file size`,
+    );
+  }
+  await sql.execute(MATERIALIZE_VIEW_SQL);
 }
