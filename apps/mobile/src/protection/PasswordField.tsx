@@ -1,18 +1,16 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ComponentProps, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../ui/IconButton.tsx';
+import { useFontScale } from '../ui/primitives.ts';
 import { TextField } from '../ui/TextField.tsx';
 import { SPACE, TEXT_STYLES } from '../ui/tokens.ts';
-
-const MAX_FONT_SCALE = 2;
 
 /** A hidden text field, with a button beside it that shows the text. */
 export function PasswordField(props: ComponentProps<typeof TextField>): ReactNode {
   const [isVisible, setIsVisible] = useState(false);
-  const { fontScale } = useWindowDimensions();
-  const labelHeight = TEXT_STYLES.captionStrong.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
+  const labelHeight = TEXT_STYLES.captionStrong.lineHeight * useFontScale();
   return (
     <View style={styles.row}>
       <View style={styles.field}>

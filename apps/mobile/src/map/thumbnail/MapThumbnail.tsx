@@ -10,6 +10,7 @@ import { ContourArt } from '../../ui/ContourArt.tsx';
 import { useColors } from '../../ui/theme.ts';
 import { LockArt } from './LockArt.tsx';
 import { ShapeOverlay, type ThumbnailShape } from './ShapeOverlay.tsx';
+import { TerrainArt } from './TerrainArt.tsx';
 import { TileMosaic } from './TileMosaic.tsx';
 
 const NO_SHAPES: readonly ThumbnailShape[] = [];
@@ -41,8 +42,8 @@ function findCamera(
 
 interface MapThumbnailProps {
   map: BaseMap | undefined;
-  /** Memoized. The view fits them, or the map when there are none. */
-  shapes?: readonly ThumbnailShape[];
+  /** Memoized, and null while they load. The view fits them, or the map when there are none. */
+  shapes?: readonly ThumbnailShape[] | null;
   /** `detail` zooms in far enough to separate shapes that lie a few metres apart. */
   fit?: ShapeFit;
   /** Replaces the fitted view. Memoized. */
@@ -51,7 +52,7 @@ interface MapThumbnailProps {
   style: StyleProp<ViewStyle>;
 }
 
-/** A still picture of a map with shapes on it. Contour lines stand in where there are no tiles. */
+/** A still picture of a map with shapes on it. Drawn terrain stands in for a map without tiles. */
 export function MapThumbnail({
   map,
   shapes = NO_SHAPES,
@@ -62,24 +63,28 @@ export function MapThumbnail({
   const colors = useColors();
   const [size, setSize] = useState<Size | null>(null);
   const camera = useMemo(
-    () => size && (fixedCamera ?? findCamera(map, shapes, size, fit)),
+    () => size && shapes && (fixedCamera ?? findCamera(map, shapes, size, fit)),
     [fixedCamera, map, shapes, size, fit],
   );
-  if (map?.isLocked && shapes.length === 0) return <LockArt isLocked style={style} />;
+  if (map?.isLocked && shapes?.length === 0) return <LockArt isLocked style={style} />;
   return (
     <View
       aria-hidden
       style={[{ backgroundColor: colors.surfaceMuted, overflow: 'hidden' }, style]}
       onLayout={({ nativeEvent: { layout } }) => {
-        if (layout.width > 0 && layout.width !== size?.width)
+        if (layout.width > 0 && (layout.width !== size?.width || layout.height !== size.height))
           setSize({ width: layout.width, height: layout.height });
       }}
     >
-      <ContourArt color={colors.inputBorder} fit="cover" />
+      {map?.hasTiles ? (
+        <ContourArt color={colors.inputBorder} fit="cover" />
+      ) : (
+        <TerrainArt hasIcon={shapes?.length === 0} />
+      )}
       {size && camera && map?.hasTiles && (
         <TileMosaic key={map.id} map={map} camera={camera} size={size} />
       )}
-      {size && camera && <ShapeOverlay shapes={shapes} camera={camera} size={size} />}
+      {size && camera && shapes && <ShapeOverlay shapes={shapes} camera={camera} size={size} />}
     </View>
   );
 }

@@ -12,6 +12,9 @@ const MAX_PATH_VERTEX_COUNT = 200;
 /** Each shape is a native view. */
 const MAX_SHAPE_COUNT = 300;
 
+/** More large points than this would cover a card's thumbnail. */
+const MAX_LARGE_POINT_COUNT = 16;
+
 const DRAWING_ORDER = ['polygon', 'line', 'point'];
 
 export interface ThumbnailShape {
@@ -37,6 +40,10 @@ interface ShapeOverlayProps {
 export function sampleShapes<Shape>(shapes: readonly Shape[]): Shape[] {
   const stride = Math.ceil(shapes.length / MAX_SHAPE_COUNT);
   return shapes.filter((_, index) => index % stride === 0);
+}
+
+export function choosePointRadius(shapeCount: number): number {
+  return shapeCount > MAX_LARGE_POINT_COUNT ? 4 : 7;
 }
 
 function samplePath(path: readonly Position[]): Position[] {

@@ -1,4 +1,3 @@
-import { exportMap } from '@offline-mapper/core/map-catalog/export-map.ts';
 import { lockMap } from '@offline-mapper/core/map-catalog/unlock-map.ts';
 import type { BaseMap } from '@offline-mapper/core/model/base-map.ts';
 import { renameMap } from '@offline-mapper/core/storage/maps.ts';
@@ -8,10 +7,9 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
-import { useProgressTask } from '../../hooks/use-progress-task.tsx';
 import { ProtectSheet } from '../../protection/ProtectSheet.tsx';
 import { UnlockSheet } from '../../protection/UnlockSheet.tsx';
-import { useServices } from '../../services/context.ts';
+import { useShareMap } from '../../sharing/use-share-map.ts';
 import { useSheets, useStorage, useToasts } from '../../state/app-context.ts';
 import { MenuSheet, type MenuItem } from '../../ui/MenuSheet.tsx';
 import { NameSheet } from '../../ui/NameSheet.tsx';
@@ -19,17 +17,9 @@ import { DeleteMapSheet } from './DeleteMapSheet.tsx';
 
 export function MapMenu({ map, details }: { map: BaseMap; details: string }): ReactNode {
   const storage = useStorage();
-  const { sharing } = useServices();
   const { showSheet } = useSheets();
   const { showToast, showError } = useToasts();
-  const runWithProgress = useProgressTask();
-
-  async function shareMap(): Promise<void> {
-    const file = await runWithProgress({ title: 'Preparing map', subtitle: map.name }, (options) =>
-      exportMap(storage, map, options),
-    );
-    await sharing.shareFile(file);
-  }
+  const shareMap = useShareMap();
 
   async function lockNow(): Promise<void> {
     await lockMap(storage, map.id);
@@ -59,7 +49,7 @@ export function MapMenu({ map, details }: { map: BaseMap; details: string }): Re
           icon: Share,
           label: 'Share',
           detail: map.isProtected ? 'The copy opens only with the password' : undefined,
-          onPress: () => void shareMap().catch(showError),
+          onPress: () => void shareMap(map).catch(showError),
         },
         {
           icon: Pencil,

@@ -7,6 +7,7 @@ import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
 import { useCallback, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useAction } from '../../hooks/use-action.ts';
 import { useAsyncValue } from '../../hooks/use-async-value.ts';
 import { useEntity } from '../../hooks/use-entities.ts';
@@ -54,10 +55,11 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactNode {
 
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const revealedFormatRef = useRef<ExportFormat | null>(null);
+  const animated = !useReducedMotion();
 
   /** Scrolls once for each format, so that it does not interrupt checking layers above. */
   function revealNotices(): void {
-    if (revealedFormatRef.current !== format) scrollRef.current?.scrollToEnd();
+    if (revealedFormatRef.current !== format) scrollRef.current?.scrollToEnd({ animated });
     revealedFormatRef.current = format;
   }
 

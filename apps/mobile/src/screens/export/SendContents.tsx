@@ -14,6 +14,7 @@ import { ErrorNotice } from '../../ui/ErrorNotice.tsx';
 import { IconDisc } from '../../ui/IconDisc.tsx';
 import { Labeled } from '../../ui/Labeled.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
+import { useIsLargeText } from '../../ui/primitives.ts';
 import { SPACE } from '../../ui/tokens.ts';
 import { summarizePlan } from './export-text.ts';
 import { useExportSelection } from './use-export-selection.ts';
@@ -36,6 +37,10 @@ export function SendContents({
   const { layers, selection } = useExportSelection({ projectId });
   const { value: plan, error } = useAsyncValue(
     useCallback(() => planExport(storage, selection, 'geopackage'), [storage, selection]),
+  );
+  const isLargeText = useIsLargeText();
+  const shareButton = map && (
+    <Button label="Share map" style={styles.mapButton} onPress={() => onShareMap(map)} />
   );
   const dataSummary = plan ? (summarizePlan(plan, 'geopackage') ?? 'Nothing yet') : 'Checking…';
   return (
@@ -76,15 +81,10 @@ export function SendContents({
                 title={map.name}
                 subtitle={`Base map · ${formatFileSize(map.sizeBytes)}`}
                 leading={<MapThumbnail map={map} style={styles.thumbnail} />}
-                trailing={
-                  <Button
-                    label="Share map"
-                    style={styles.mapButton}
-                    onPress={() => onShareMap(map)}
-                  />
-                }
+                trailing={!isLargeText && shareButton}
               />
             )}
+            {isLargeText && shareButton}
           </View>
         </Labeled>
       )}
@@ -94,5 +94,5 @@ export function SendContents({
 
 const styles = StyleSheet.create({
   thumbnail: { width: 44, height: 44, borderRadius: SPACE.md },
-  mapButton: { maxWidth: '40%', paddingHorizontal: SPACE.md },
+  mapButton: { paddingHorizontal: SPACE.md },
 });

@@ -20,6 +20,7 @@ type FailureCode = Failure['code'] | undefined;
 
 const RETRYABLE_CODES: readonly FailureCode[] = [
   'storageFull',
+  'ioError',
   'insufficientSpace',
   'trackRecording',
 ];

@@ -1,9 +1,17 @@
+import { AppError } from '@offline-mapper/core/model/errors.ts';
 import { listEntities } from '@offline-mapper/core/storage/entity-store.ts';
-import { listNewestFeatures } from '@offline-mapper/core/storage/feature-queries.ts';
-import { createFeatureCollection, writeInputFile } from '@offline-mapper/core/testing/imports.ts';
+import { createFeatureCollection } from '@offline-mapper/core/testing/imports.ts';
 import { createExternalFile, writeMbtiles } from '@offline-mapper/core/testing/mbtiles.ts';
 import { createTemporaryDirectory } from '@offline-mapper/core/testing/platform.ts';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import {
+  WELLS,
+  DATED_WELL,
+  createDataFile,
+  pickInCatalog,
+  selectOption,
+  finishImport,
+} from '../../../testing/imports.ts';
 import {
   createPhone,
   createPhoneWithProject,
@@ -16,66 +24,22 @@ import {
 } from '../../../testing/render-app.tsx';
 import { emitPointFixes, startRecording } from '../../../testing/tracks.ts';
 
-const WELLS = 'Name,Tag,Depth,Latitude,Longitude\nNorth,007,12,51.2,4.4\nSouth,008,9,51,4.6\n';
-const DATED_WELL = 'Name,Visited,Latitude,Longitude\nNorth,03/04/2025,51.2,4.4\n';
-
-function createFile(content) {
-  return { ...createExternalFile(writeInputFile(content)), name: 'Wells.csv' };
-}
-
 function createMapFile() {
   const path = `${createTemporaryDirectory()}/orthophoto.mbtiles`;
   writeMbtiles(path);
   return createExternalFile(path);
 }
 
-async function pickInCatalog(content, phone = createPhone()) {
-  phone.services.filePicker.pickFile.mockResolvedValue(createFile(content));
-  await launchApp(phone);
-  await press('Import');
-  await screen.findByRole('heading', { name: 'Import data' });
-  return { ...phone, storage: await phone.services.getStorage() };
-}
-
 function openWith({ device }, file) {
   return act(async () => device.openWith(file));
-}
-
-async function select(name) {
-  await fireEvent.press(await screen.findByRole('radio', { name }));
-}
-
-async function answer(name) {
-  await select(name);
-  await press('Continue');
-}
-
-async function finishImport(label = 'Import') {
-  await screen.findByText('Import into');
-  await press(label);
-  await screen.findByText('Data imported');
 }
 
 function listNames({ storage }, table) {
   return listEntities(storage.store, table).map(({ name }) => name);
 }
 
-async function readFirstFeature({ storage }) {
-  const [layer] = listEntities(storage.store, 'layers');
-  const [{ attributes }] = await listNewestFeatures(storage, layer.id, 1);
-  return Object.fromEntries(layer.fields.map(({ id, label }) => [label, attributes[id]]));
-}
-
 function listCacheCopies({ platform: { fileSystem } }) {
   return fileSystem.listDirectory(`${fileSystem.cacheDirectory}/imports`);
-}
-
-/** Makes every further read of a file wait until the returned function is called. */
-function suspendReads({ platform: { fileSystem } }) {
-  const { openReader } = fileSystem;
-  const { promise, resolve } = Promise.withResolvers();
-  fileSystem.openReader = (uri) => promise.then(() => openReader(uri));
-  return resolve;
 }
 
 describe('preview', () => {
@@ -107,11 +71,22 @@ describe('preview', () => {
 
   test('reads another file after a corrupt one', async () => {
     const phone = await pickInCatalog('\0\0\0');
-    phone.services.filePicker.pickFile.mockResolvedValue(createFile(WELLS));
+    phone.services.filePicker.pickFile.mockResolvedValue(createDataFile(WELLS));
 
     await press('Choose a file');
 
     expect(await screen.findByText(/^2 features/)).toBeOnTheScreen();
+  });
+
+  test('reads the same file again after an I/O error', async () => {
+    const phone = await pickInCatalog(DATED_WELL);
+    await selectOption(/Day first/);
+    const ioError = new AppError({ code: 'ioError' }, 'disk I/O error');
+    jest.spyOn(phone.platform.fileSystem, 'openReader').mockRejectedValueOnce(ioError);
+
+    await press('Continue', 'Try again');
+
+    expect(await screen.findByText('Import into')).toBeOnTheScreen();
   });
 
   test('deletes the cache copy on Close', async () => {
@@ -121,90 +96,6 @@ describe('preview', () => {
     await press('Close');
 
     await waitFor(async () => expect(await listCacheCopies(phone)).toEqual([]));
-  });
-});
-
-describe('questions', () => {
-  test('decodes text with the encoding whose sample was chosen', async () => {
-    const phone = await pickInCatalog(
-      Buffer.from('Name,Lat,Lon\nS\xe3o Jos\xe9,-8,-35\n', 'latin1'),
-    );
-
-    await answer(/^São José.*Western European$/);
-    await finishImport();
-
-    expect(await readFirstFeature(phone)).toMatchObject({ Name: 'São José' });
-  });
-
-  test('neither offers nor assumes WGS 84 for projected coordinates', async () => {
-    await pickInCatalog('Name,X,Y\nTower,155000,463000\n');
-
-    expect(await screen.findByRole('button', { name: 'Continue' })).toBeDisabled();
-    expect(screen.queryByText('WGS 84')).toBeNull();
-  });
-
-  test('places data with a coordinate system from the search', async () => {
-    await pickInCatalog('Name,X,Y\nTower,155000,463000\n');
-    await press('Search coordinate systems');
-    await typeText('Name or EPSG code', '28992');
-
-    await press(/^Amersfoort \/ RD New/, 'Continue');
-
-    // The origin of the Dutch grid is at 52.15517° N, 5.38721° E.
-    expect(await screen.findByText(/52\.155.*5\.387/)).toBeOnTheScreen();
-  });
-
-  test('takes the location from the chosen columns, and offers WGS 84 where it fits', async () => {
-    await pickInCatalog('Name,First,Second\nNorth,51.2,4.4\n');
-    await press(/^Longitude or easting/);
-    await select(/^Second/);
-    await press(/^Latitude or northing/);
-    await answer(/^First/);
-
-    await answer(/^WGS 84/);
-
-    expect(await screen.findByText(/51\.200.*4\.400/)).toBeOnTheScreen();
-  });
-
-  test('reads numbers with the chosen decimal separator', async () => {
-    const phone = await pickInCatalog('Name;Depth;Lat;Lon\nNorth;1.500;51;4\n');
-
-    await answer(/^1500/);
-    await finishImport();
-
-    expect(await readFirstFeature(phone)).toMatchObject({ Depth: 1500 });
-  });
-
-  test('uses an answer that was changed from the preview', async () => {
-    const phone = await pickInCatalog(DATED_WELL);
-    await answer(/Day first/);
-
-    await press(/^Dates/);
-    await answer(/Month first/);
-    await finishImport();
-
-    expect(await readFirstFeature(phone)).toMatchObject({ Visited: '2025-03-04' });
-  });
-
-  test('returns to the answered question on the back button', async () => {
-    const { device } = await pickInCatalog(DATED_WELL);
-    await answer(/Day first/);
-    await screen.findByText('Import into');
-
-    await act(async () => device.pressBack());
-
-    expect(screen.getByRole('radio', { name: /Day first/ })).toBeChecked();
-  });
-
-  test('returns to the question when reading is cancelled', async () => {
-    const phone = await pickInCatalog(DATED_WELL);
-    await select(/Day first/);
-    const resumeReads = suspendReads(phone);
-    await press('Continue', 'Cancel');
-
-    await act(async () => resumeReads());
-
-    expect(screen.getByRole('radio', { name: /Day first/ })).toBeChecked();
   });
 });
 
@@ -223,7 +114,7 @@ describe('import', () => {
   test('adds to the chosen project', async () => {
     const phone = await pickInCatalog(WELLS, await createPhoneWithProject());
     await press(/^Project/);
-    await select('Survey');
+    await selectOption('Survey');
 
     await finishImport();
 
@@ -235,7 +126,7 @@ describe('import', () => {
   test('moves the open map to the imported features', async () => {
     const phone = await createPhoneWithProject();
     await openProject(phone);
-    await openWith(phone, createFile(WELLS));
+    await openWith(phone, createDataFile(WELLS));
 
     await finishImport();
 
@@ -282,7 +173,7 @@ describe('import', () => {
 
   test('lets a recording store fixes meanwhile', async () => {
     const phone = await startRecording();
-    await openWith(phone, createFile(WELLS));
+    await openWith(phone, createDataFile(WELLS));
     await screen.findByText('Import into');
 
     await press('Import');
@@ -306,7 +197,7 @@ describe('Open with', () => {
   test('opens a second file only when the first is closed', async () => {
     const phone = await pickInCatalog(WELLS);
     await screen.findByText('Import into');
-    await openWith(phone, createFile(DATED_WELL));
+    await openWith(phone, createDataFile(DATED_WELL));
     await screen.findByText('The file opens when you finish here');
 
     await press('Close');
@@ -320,7 +211,7 @@ describe('Open with', () => {
     await press('Add', /^Line/);
     await screen.findByRole('button', { name: 'Undo' });
 
-    await openWith(phone, createFile(WELLS));
+    await openWith(phone, createDataFile(WELLS));
 
     await screen.findByText('The file opens when you finish here');
     expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();

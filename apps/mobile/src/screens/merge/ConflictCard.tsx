@@ -7,6 +7,7 @@ import { useFormatter } from '../../hooks/use-formatter.ts';
 import { Card } from '../../ui/Card.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { ColorDot } from '../../ui/LayerTile.tsx';
+import { useIsLargeText } from '../../ui/primitives.ts';
 import { Text } from '../../ui/Text.tsx';
 import { createStylesHook } from '../../ui/theme.ts';
 import { RADIUS, SPACE } from '../../ui/tokens.ts';
@@ -31,6 +32,7 @@ function SideOption({
   onResolve,
 }: ConflictCardProps & { side: MergeSide }): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const value = conflict[side];
   const label = formatSide(side, review.file);
   const text = formatConflictValue(value, conflict.property, useFormatter());
@@ -41,7 +43,7 @@ function SideOption({
       aria-label={`${label}: ${text}`}
       aria-checked={isSelected}
       onPress={() => onResolve(side)}
-      style={[styles.option, isSelected && styles.selectedOption]}
+      style={[styles.option, !isLargeText && styles.rowOption, isSelected && styles.selectedOption]}
     >
       <View style={styles.optionHeader}>
         <ShapeKey type={value.kind === 'geometry' ? side : undefined} label={label} />
@@ -66,6 +68,7 @@ export function ConflictCard(props: ConflictCardProps): ReactNode {
   const { local, incoming } = conflict;
   const styles = useStyles();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const map = useReviewMap(review);
   const shapes = useMemo(
     () => listConflictShapes({ local, incoming }).map((shape) => toThumbnailShape(shape, 7)),
@@ -94,7 +97,11 @@ export function ConflictCard(props: ConflictCardProps): ReactNode {
           style={styles.map}
         />
       )}
-      <View role="radiogroup" aria-label={`${title}, ${subject}`} style={styles.options}>
+      <View
+        role="radiogroup"
+        aria-label={`${title}, ${subject}`}
+        style={[styles.options, !isLargeText && styles.optionRow]}
+      >
         {MERGE_SIDES.map((side) => (
           <SideOption key={side} {...props} side={side} />
         ))}
@@ -115,9 +122,10 @@ const useStyles = createStylesHook((colors) =>
     },
     headerText: { maxWidth: '100%' },
     map: { height: 150, borderRadius: RADIUS.input },
-    options: { flexDirection: 'row', gap: SPACE.sm },
+    options: { gap: SPACE.sm },
+    optionRow: { flexDirection: 'row' },
+    rowOption: { flex: 1 },
     option: {
-      flex: 1,
       paddingHorizontal: SPACE.md,
       paddingVertical: 10,
       borderRadius: RADIUS.input,

@@ -20,7 +20,7 @@ interface MapPreviewProps {
 
 /** A thumbnail that opens the full map. */
 export function MapPreview({ label, map, shapes, onPress, style }: MapPreviewProps): ReactNode {
-  const thumbnail = <MapThumbnail map={shapes && map} shapes={shapes} fit="detail" style={style} />;
+  const thumbnail = <MapThumbnail map={map} shapes={shapes ?? null} fit="detail" style={style} />;
   if (onPress === undefined) return thumbnail;
   return (
     <Touchable aria-label={label} onPress={onPress}>

@@ -3,6 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useToasts } from '../../state/app-context.ts';
 import { formatCount } from '../../text/numbers.ts';
 import { Button } from '../../ui/Button.tsx';
@@ -33,12 +34,13 @@ export function ReviewStep(props: StagedMergeProps): ReactNode {
   const guard = useDecisionGuard(decisionCount);
   const merge = useApplyMerge(props, guard.release);
   const listRef = useRef<FlashListRef<MergeConflict>>(null);
+  const animated = !useReducedMotion();
 
   function showNextConflict(): void {
     const index = conflicts.findIndex(({ resolution }) => resolution === null);
     // When every loaded conflict is decided, the next is on the page that the end of the list loads.
-    if (index < 0) listRef.current?.scrollToEnd();
-    else void listRef.current?.scrollToIndex({ index, animated: true });
+    if (index < 0) listRef.current?.scrollToEnd({ animated });
+    else void listRef.current?.scrollToIndex({ index, animated });
   }
 
   function renderStatus(): ReactNode {

@@ -5,23 +5,22 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAsyncValue } from '../../hooks/use-async-value.ts';
-import { sampleShapes } from '../../map/thumbnail/ShapeOverlay.tsx';
+import { choosePointRadius, sampleShapes } from '../../map/thumbnail/ShapeOverlay.tsx';
 import { useStorage } from '../../state/app-context.ts';
 import { formatNumber } from '../../text/numbers.ts';
 import { Card } from '../../ui/Card.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { Measurement } from '../../ui/Measurement.tsx';
+import { useIsLargeText } from '../../ui/primitives.ts';
 import { Text } from '../../ui/Text.tsx';
 import { SIZE, SPACE } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
+import { useIsScreenLow } from '../../ui/use-is-screen-low.ts';
 import { MapPreview } from './MapPreview.tsx';
 import { CHANGE_TYPES, formatFileTitle } from './merge-text.ts';
 import { toThumbnailShape } from './review-shapes.ts';
 import { ShapeKey } from './ShapeKey.tsx';
 import { useReviewMap } from './use-review-map.ts';
-
-/** More large points than this would cover the thumbnail. */
-const MAX_LARGE_POINT_COUNT = 16;
 
 export interface SummaryFigure {
   label: string;
@@ -30,15 +29,18 @@ export interface SummaryFigure {
   type?: ChangeType;
 }
 
+export function createFigure(count: number, noun: string): SummaryFigure {
+  return { label: count === 1 ? noun : `${noun}s`, count };
+}
+
 /** Counts the new photos, and the other attachments if there are any. */
 export function listAttachmentFigures({
   attachmentCount,
   photoCount,
 }: MergeReview): SummaryFigure[] {
   const fileCount = attachmentCount - photoCount;
-  const photos = { label: photoCount === 1 ? 'Photo' : 'Photos', count: photoCount };
-  const files = { label: fileCount === 1 ? 'File' : 'Files', count: fileCount };
-  return fileCount > 0 ? [photos, files] : [photos];
+  const photos = createFigure(photoCount, 'Photo');
+  return fileCount > 0 ? [photos, createFigure(fileCount, 'File')] : [photos];
 }
 
 interface SummaryCardProps {
@@ -50,11 +52,13 @@ interface SummaryCardProps {
 export function SummaryCard({ review, figures }: SummaryCardProps): ReactNode {
   const storage = useStorage();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
+  const isScreenLow = useIsScreenLow();
   const map = useReviewMap(review);
   const { value: shapes } = useAsyncValue(
     useCallback(async () => {
       const sample = sampleShapes(await listMergeShapes(storage, review));
-      const radius = sample.length > MAX_LARGE_POINT_COUNT ? 4 : 7;
+      const radius = choosePointRadius(sample.length);
       // Everything in a new project is new, so its own colours say more.
       return sample.map((shape) =>
         review.isNewProject ? { ...shape, radius } : toThumbnailShape(shape, radius),
@@ -74,7 +78,8 @@ export function SummaryCard({ review, figures }: SummaryCardProps): ReactNode {
         <ShapeKey type={type} label={label} />
       </>
     );
-    const props = { 'aria-label': `${formatNumber(count)} ${label}`, style: styles.figure };
+    const style = [styles.figure, isLargeText && styles.halfRow];
+    const props = { 'aria-label': `${formatNumber(count)} ${label}`, style };
     return type && count > 0 ? (
       <Touchable key={label} {...props} onPress={() => showChanges(type)}>
         {content}
@@ -98,7 +103,7 @@ export function SummaryCard({ review, figures }: SummaryCardProps): ReactNode {
         map={map}
         shapes={shapes}
         onPress={review.bounds ? () => navigation.navigate('MergeMap', { review }) : undefined}
-        style={styles.map}
+        style={isScreenLow ? styles.lowMap : styles.map}
       />
       {firstType ? (
         <Touchable onPress={() => showChanges(firstType)} style={styles.title}>
@@ -120,6 +125,7 @@ export function SummaryCard({ review, figures }: SummaryCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   map: { height: 140 },
+  lowMap: { height: 80 },
   title: {
     minHeight: SIZE.touchTarget,
     paddingHorizontal: SPACE.lg,
@@ -139,4 +145,5 @@ const styles = StyleSheet.create({
     paddingBottom: 14,
   },
   figure: { flexGrow: 1, minWidth: SIZE.touchTarget },
+  halfRow: { width: '48%' },
 });

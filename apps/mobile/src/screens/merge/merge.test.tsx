@@ -1,76 +1,30 @@
 import { listEntities } from '@offline-mapper/core/storage/entity-store.ts';
 import { createLayer } from '@offline-mapper/core/storage/layer-edits.ts';
 import { setProjectDeleted } from '@offline-mapper/core/storage/projects.ts';
-import { createPoint } from '@offline-mapper/core/testing/factories.ts';
-import { createTestPlatform } from '@offline-mapper/core/testing/platform.ts';
-import { queryRows } from '@offline-mapper/core/testing/storage.ts';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import {
+  createTeam,
+  pickFile,
+  openReview,
+  selectAndWait,
+  finishMerge,
+  readNotes,
+} from '../../../testing/merge-review.ts';
 import {
   addPoint,
   deleteFeature,
   editFile,
-  openColleagueStorage,
   readFeatures,
   createProjectFile,
-  setGeometry,
   setValues,
 } from '../../../testing/project-files.ts';
 import {
   createPhone,
-  createPhoneWithProject,
   getMapFeatures,
-  launchApp,
   openProject,
   press,
   validateMapStyle,
 } from '../../../testing/render-app.tsx';
-
-/** Returns a phone whose project has `pointCount` points, "Pole 1" and up, and a colleague's copy. */
-async function createTeam(pointCount = 2) {
-  const phone = await createPhoneWithProject();
-  for (let number = 1; number <= pointCount; number++)
-    await addPoint(phone.storage, 'Points', { Name: `Pole ${number}` });
-  const file = await createProjectFile(phone.storage);
-  return { ...phone, colleague: await openColleagueStorage(createTestPlatform(), file) };
-}
-
-/** Both sides change the notes of every point. */
-async function createTeamInConflict(pointCount = 2) {
-  const team = await createTeam(pointCount);
-  for (let number = 1; number <= pointCount; number++) {
-    await setValues(team.storage, `Pole ${number}`, { Notes: `Leaning ${number}` });
-    await setValues(team.colleague, `Pole ${number}`, { Notes: `Broken ${number}` });
-  }
-  return team;
-}
-
-async function pickFile(phone, file) {
-  phone.services.filePicker.pickFile.mockResolvedValue(file);
-  await launchApp(phone);
-  await press('Import');
-}
-
-async function openReview(team, file) {
-  await pickFile(team, file ?? (await createProjectFile(team.colleague)));
-  await press('Review changes');
-  await screen.findByRole('heading', { name: 'Merge changes' });
-}
-
-async function select(name) {
-  await fireEvent.press(await screen.findByRole('radio', { name }));
-  await screen.findByRole('radio', { name, checked: true });
-}
-
-async function finishMerge(label = /^Merge \d+ change/) {
-  await screen.findByRole('button', { name: label, disabled: false });
-  await press(label);
-  await screen.findByText('Changes merged');
-}
-
-async function readNotes({ storage }) {
-  const features = Object.entries(await readFeatures(storage));
-  return Object.fromEntries(features.map(([title, { values }]) => [title, values.Notes]));
-}
 
 describe('a project that the device lacks', () => {
   async function pickUnknownProject() {
@@ -84,6 +38,12 @@ describe('a project that the device lacks', () => {
     await pickUnknownProject();
 
     expect(screen.getByText('Survey, from Crew B')).toBeOnTheScreen();
+  });
+
+  test('counts its features without its layers', async () => {
+    await pickUnknownProject();
+
+    expect(await screen.findByLabelText('2 Features')).toBeOnTheScreen();
   });
 
   test('is recreated and opened', async () => {
@@ -153,7 +113,7 @@ describe('a project that the device has', () => {
     const team = await createTeam();
     await pickFile(team, await createProjectFile(team.colleague));
 
-    await select(/^Make a separate copy/);
+    await selectAndWait(/^Make a separate copy/);
     await press('Continue', 'Create separate copy');
 
     await screen.findByText('Project imported');
@@ -221,6 +181,33 @@ describe('review', () => {
     expect(await readNotes(team)).toStrictEqual({ 'Pole 1': 'Broken', 'Pole 3': undefined });
   });
 
+  /** Starts a merge that waits at its check of free space until `resumeMerge` is called. */
+  async function startSuspendedMerge() {
+    const team = await createTeamWithChanges();
+    await openReview(team);
+    const { promise, resolve } = Promise.withResolvers();
+    team.platform.fileSystem.getFreeBytes = () => promise;
+    await press('Merge 3 changes');
+    await screen.findByRole('heading', { name: 'Merging' });
+    return { team, resumeMerge: () => resolve(1e12) };
+  }
+
+  test('shows progress while merging', async () => {
+    await startSuspendedMerge();
+
+    expect(screen.getByText('0%')).toBeOnTheScreen();
+  });
+
+  test('changes nothing after Cancel', async () => {
+    const { team, resumeMerge } = await startSuspendedMerge();
+
+    await press('Cancel');
+    resumeMerge();
+
+    await screen.findByRole('button', { name: 'Merge 3 changes', busy: false });
+    expect(await readNotes(team)).toStrictEqual({ 'Pole 1': undefined, 'Pole 2': undefined });
+  });
+
   test('is undone from the toast', async () => {
     const team = await createTeamWithChanges();
     await openReview(team);
@@ -261,96 +248,5 @@ describe('review', () => {
     await openReview(team, file);
 
     expect(screen.getByText('Edited in another program')).toBeOnTheScreen();
-  });
-});
-
-describe('conflicts', () => {
-  test('start undecided, and block the merge', async () => {
-    await openReview(await createTeamInConflict());
-
-    expect(await screen.findAllByRole('radio', { checked: false })).toHaveLength(4);
-    expect(screen.getByRole('button', { name: 'Merge 2 changes' })).toBeDisabled();
-  });
-
-  test('are decided one by one', async () => {
-    const team = await createTeamInConflict();
-    await openReview(team);
-
-    await select('Mine: Leaning 1');
-    await select('Crew B: Broken 2');
-    await finishMerge();
-
-    expect(await readNotes(team)).toEqual({ 'Pole 1': 'Leaning 1', 'Pole 2': 'Broken 2' });
-  });
-
-  test('are decided all at once', async () => {
-    const team = await createTeamInConflict();
-    await openReview(team);
-
-    await press('Keep all theirs');
-    await finishMerge();
-
-    expect(await readNotes(team)).toEqual({ 'Pole 1': 'Broken 1', 'Pole 2': 'Broken 2' });
-  });
-
-  test('ask before one decision for all replaces earlier ones', async () => {
-    await openReview(await createTeamInConflict());
-    await select('Mine: Leaning 1');
-    await screen.findByText('1 conflict left to decide');
-
-    await press('Keep all theirs');
-
-    expect(await screen.findByText(/^This replaces the 1 decision/)).toBeOnTheScreen();
-  });
-
-  test('show both shapes of a geometry', async () => {
-    const team = await createTeam();
-    await setGeometry(team.storage, 'Pole 1', createPoint(10.001, 47.5));
-    await setGeometry(team.colleague, 'Pole 1', createPoint(10.002, 47.5));
-    await openReview(team);
-
-    await press('Compare both shapes of Pole 1');
-
-    await screen.findByTestId('map-view');
-    expect(getMapFeatures('merge').map(({ geometry }) => geometry)).toEqual([
-      createPoint(10.001, 47.5),
-      createPoint(10.002, 47.5),
-    ]);
-  });
-
-  test('keep their decisions through a failed write', async () => {
-    const team = await createTeamInConflict(1);
-    await openReview(team);
-    await select('Crew B: Broken 1');
-    await screen.findByText('You can undo this merge afterwards.');
-    team.platform.faults.isDiskFull = true;
-    await press('Merge 1 change');
-    await screen.findByText('Your device is full.');
-    team.platform.faults.isDiskFull = false;
-
-    await finishMerge('Try again');
-
-    expect(await readNotes(team)).toEqual({ 'Pole 1': 'Broken 1' });
-  });
-
-  test('ask before decisions are left behind', async () => {
-    await openReview(await createTeamInConflict());
-    await select('Crew B: Broken 1');
-    await screen.findByText('1 conflict left to decide');
-
-    await press('Close');
-
-    expect(await screen.findByText('Leave without merging?')).toBeOnTheScreen();
-  });
-
-  test('leave no staged merge after Close', async () => {
-    const team = await createTeamInConflict();
-    await openReview(team);
-
-    await press('Close');
-
-    await waitFor(async () =>
-      expect(await queryRows(team.storage, 'SELECT * FROM merges')).toEqual([]),
-    );
   });
 });

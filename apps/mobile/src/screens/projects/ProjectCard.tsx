@@ -18,6 +18,7 @@ import { Badge } from '../../ui/Badge.tsx';
 import { Card } from '../../ui/Card.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
+import { useIsLargeText } from '../../ui/primitives.ts';
 import { ProgressBar } from '../../ui/ProgressBar.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { SPACE } from '../../ui/tokens.ts';
@@ -69,6 +70,7 @@ export function ProjectCard({ project }: { project: Project }): ReactNode {
   const navigation = useNavigation();
   const { clock } = useServices();
   const { showSheet } = useSheets();
+  const isLargeText = useIsLargeText();
   const map = useEntity('maps', project.mapId);
   const layers = useLayers(project.id);
   const trackCount = useEntities('tracks').filter(
@@ -88,10 +90,10 @@ export function ProjectCard({ project }: { project: Project }): ReactNode {
         onPress={() => navigation.navigate('Map', { projectId: project.id })}
         style={styles.content}
       >
-        <View style={styles.summary}>
+        <View style={[styles.summary, !isLargeText && styles.summaryRow]}>
           <ProjectThumbnail key={project.id} map={map} layers={layers} />
-          <View style={styles.texts}>
-            <Text variant="heading" numberOfLines={2} style={styles.name}>
+          <View style={!isLargeText && styles.texts}>
+            <Text variant="heading" numberOfLines={isLargeText ? 3 : 2} style={styles.name}>
               {project.name}
             </Text>
             <View style={styles.mapName}>
@@ -129,7 +131,8 @@ export function ProjectCard({ project }: { project: Project }): ReactNode {
 
 const styles = StyleSheet.create({
   content: { padding: SPACE.md, gap: SPACE.md },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  summary: { gap: SPACE.md },
+  summaryRow: { flexDirection: 'row', alignItems: 'center' },
   texts: { flex: 1 },
   name: { paddingRight: SPACE.xl + SPACE.xs, paddingBottom: 2 },
   mapName: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },

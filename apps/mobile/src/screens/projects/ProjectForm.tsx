@@ -3,9 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { useAction } from '../../hooks/use-action.ts';
 import { useDiscardGuard } from '../../hooks/use-discard-guard.tsx';
 import { describeNameProblem } from '../../text/errors.ts';
-import { Button } from '../../ui/Button.tsx';
-import { ErrorNotice } from '../../ui/ErrorNotice.tsx';
 import { Page, PageScrollView } from '../../ui/Page.tsx';
+import { SubmitFooter } from '../../ui/SubmitFooter.tsx';
 import { TextField } from '../../ui/TextField.tsx';
 
 interface ProjectFormProps<Result> {
@@ -34,6 +33,7 @@ export function ProjectForm<Result>({
     name !== initialDetails.name || description !== initialDetails.description,
   );
   const nameProblem = describeNameProblem(name);
+  const nameError = isSubmitted ? nameProblem : null;
 
   const save = useAction(async () => {
     setIsSubmitted(true);
@@ -47,23 +47,13 @@ export function ProjectForm<Result>({
     <Page
       kind="form"
       title={title}
-      footer={
-        <>
-          <ErrorNotice error={save.error} />
-          <Button
-            label={submitLabel}
-            variant="primary"
-            isBusy={save.isRunning}
-            onPress={() => save.run()}
-          />
-        </>
-      }
+      footer={<SubmitFooter label={submitLabel} action={save} hasInputError={nameError !== null} />}
     >
       <PageScrollView>
         <TextField
           label="Name"
           value={name}
-          error={isSubmitted ? nameProblem : null}
+          error={nameError}
           autoFocus
           returnKeyType="done"
           onChangeText={setName}

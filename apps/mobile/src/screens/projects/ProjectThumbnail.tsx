@@ -12,12 +12,14 @@ import { useStorage } from '../../state/app-context.ts';
 import { MAP_COLORS, RADIUS } from '../../ui/tokens.ts';
 
 const FEATURES_PER_LAYER = 6;
+const POINT_RADIUS = 4.5;
 
 function toShape({ geometry, status, attributes }: Feature, layer: Layer): ThumbnailShape {
+  const shape = { geometry, radius: POINT_RADIUS };
   if (status === 'needs_description' && layer.geometryType === 'point') {
-    return { geometry, color: MAP_COLORS.paper, outlineColor: MAP_COLORS.unfinished };
+    return { ...shape, color: MAP_COLORS.paper, outlineColor: MAP_COLORS.unfinished };
   }
-  return { geometry, color: getFeatureColor(layer, attributes[layer.colorFieldId ?? '']) };
+  return { ...shape, color: getFeatureColor(layer, attributes[layer.colorFieldId ?? '']) };
 }
 
 interface ProjectThumbnailProps {
@@ -45,7 +47,7 @@ export function ProjectThumbnail({ map, layers }: ProjectThumbnailProps): ReactN
       return (await Promise.all(layerShapes)).flat();
     }, [storage, shownLayers]),
   );
-  return <MapThumbnail map={shapes && map} shapes={shapes} style={styles.thumbnail} />;
+  return <MapThumbnail map={map} shapes={shapes ?? null} style={styles.thumbnail} />;
 }
 
 const styles = StyleSheet.create({

@@ -9,6 +9,7 @@ import { Card } from '../../ui/Card.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { IconDisc } from '../../ui/IconDisc.tsx';
 import { ColorTile, LayerTile } from '../../ui/LayerTile.tsx';
+import { useIsLargeText } from '../../ui/primitives.ts';
 import { Text } from '../../ui/Text.tsx';
 import { MAP_COLORS, SPACE } from '../../ui/tokens.ts';
 import { describeItem, formatDaysLeft, formatItemName } from './deleted-item-text.ts';
@@ -28,15 +29,16 @@ interface DeletedItemCardProps {
 }
 
 export function DeletedItemCard({ item, onRestore, onPurge }: DeletedItemCardProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const name = formatItemName(item);
   return (
     <Card style={styles.card}>
-      <ItemTile item={item} />
+      {!isLargeText && <ItemTile item={item} />}
       <View style={styles.texts}>
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <Text variant="bodyStrong" numberOfLines={isLargeText ? 4 : 2}>
           {name}
         </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={2}>
+        <Text variant="caption" color="textSecondary" numberOfLines={isLargeText ? 4 : 2}>
           {describeItem(item)}
         </Text>
         <Text

@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { ContourArt } from '../../ui/ContourArt.tsx';
 import { ErrorNotice } from '../../ui/ErrorNotice.tsx';
 import type { IconComponent } from '../../ui/Icon.tsx';
-import { IconDisc } from '../../ui/IconDisc.tsx';
+import { IconArt } from '../../ui/IconArt.tsx';
 import { PageFrame } from '../../ui/PageFrame.tsx';
 import { RowGroup } from '../../ui/RowGroup.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { useColors } from '../../ui/theme.ts';
 import { SPACE } from '../../ui/tokens.ts';
 
 interface RecoveryPageProps {
@@ -33,21 +31,12 @@ export function RecoveryPage({
   buttons,
   children,
 }: RecoveryPageProps): ReactNode {
-  const colors = useColors();
   return (
     <PageFrame>
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.explanation}>
-          <View style={styles.art}>
-            <ContourArt color={colors.textSecondary} />
-            <IconDisc
-              icon={icon}
-              size={66}
-              color={isFailure ? 'danger' : 'onAccent'}
-              background={isFailure ? 'dangerSurface' : 'accent'}
-            />
-          </View>
-          <Text role="heading" variant="title" isCentered>
+          <IconArt icon={icon} isFailure={isFailure} />
+          <Text role="heading" variant="title" maxFontSizeMultiplier={1.6} isCentered>
             {title}
           </Text>
           <Text color="textSecondary" isCentered>
@@ -65,12 +54,5 @@ export function RecoveryPage({
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACE.md, padding: SPACE.lg, paddingBottom: SPACE.md },
   explanation: { flexGrow: 1, justifyContent: 'center', gap: SPACE.md },
-  art: {
-    flexGrow: 1,
-    minHeight: 96,
-    maxHeight: 240,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   rows: { marginTop: SPACE.sm },
 });

@@ -8,17 +8,22 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../hooks/use-formatter.ts';
 import { MapThumbnail } from '../../../map/thumbnail/MapThumbnail.tsx';
-import { sampleShapes, type ThumbnailShape } from '../../../map/thumbnail/ShapeOverlay.tsx';
+import {
+  choosePointRadius,
+  sampleShapes,
+  type ThumbnailShape,
+} from '../../../map/thumbnail/ShapeOverlay.tsx';
 import { joinQuantity } from '../../../text/quantities.ts';
 import { Badge } from '../../../ui/Badge.tsx';
 import { Card } from '../../../ui/Card.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { MAP_COLORS, SPACE } from '../../../ui/tokens.ts';
+import { useIsScreenLow } from '../../../ui/use-is-screen-low.ts';
 import { FORMAT_TEXTS } from '../../export/export-text.ts';
 import { describeContent } from '../import-text.ts';
 
 function listShapes({ layers, tracks }: ReadDataset, firstLayerIndex: number): ThumbnailShape[] {
-  return sampleShapes([
+  const shapes = sampleShapes([
     ...layers.flatMap((layer, index) => {
       const color = chooseLayerColor(layer, firstLayerIndex + index);
       return layer.sampleGeometries.map((geometry): ThumbnailShape => ({ geometry, color }));
@@ -28,6 +33,8 @@ function listShapes({ layers, tracks }: ReadDataset, firstLayerIndex: number): T
       color: MAP_COLORS.track,
     })),
   ]);
+  const radius = choosePointRadius(shapes.length);
+  return shapes.map((shape) => ({ ...shape, radius }));
 }
 
 interface ExtentCardProps {
@@ -48,13 +55,19 @@ export function ExtentCard({
   firstLayerIndex,
 }: ExtentCardProps): ReactNode {
   const formatter = useFormatter();
+  const isScreenLow = useIsScreenLow();
   const shapes = useMemo(() => listShapes(dataset, firstLayerIndex), [dataset, firstLayerIndex]);
   const [west, south, east, north] = bounds;
   const diagonalM = calculateDistanceM([west, south], [east, north]);
   const center = formatter.formatPosition(getBoundsCenter(wrapBounds(bounds)));
   return (
     <Card>
-      <MapThumbnail map={map} shapes={shapes} style={styles.thumbnail} />
+      <MapThumbnail
+        map={map}
+        shapes={shapes}
+        fit="detail"
+        style={isScreenLow ? styles.lowThumbnail : styles.thumbnail}
+      />
       <View style={styles.texts}>
         <View style={styles.title}>
           <Text variant="heading" numberOfLines={2} style={styles.name}>
@@ -76,6 +89,7 @@ export function ExtentCard({
 
 const styles = StyleSheet.create({
   thumbnail: { height: 168 },
+  lowThumbnail: { height: 104 },
   title: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   name: { flex: 1 },
   texts: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, gap: 2 },

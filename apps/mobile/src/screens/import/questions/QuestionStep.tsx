@@ -71,7 +71,7 @@ export function QuestionStep({
           <Text variant="captionStrong" color="textSecondary" numberOfLines={1}>
             {fileName}
           </Text>
-          <Text role="heading" variant="title">
+          <Text role="heading" variant="title" maxFontSizeMultiplier={1.6}>
             {title}
           </Text>
           <Text color="textSecondary">{detail}</Text>
