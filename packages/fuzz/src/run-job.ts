@@ -3,7 +3,6 @@ import { once } from 'node:events';
 import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { clearTimeout, setTimeout } from 'node:timers';
 import { getInputPath, type CaseResult, type FuzzCase, type Job } from './job.ts';
 
 const MAX_HEAP_SIZE_MIB = 384;
@@ -38,11 +37,13 @@ async function runChild(job: Job, directory: string, options: RunOptions): Promi
   });
   const results: CaseResult[] = [];
   let errorOutput = '';
-  const timer = setTimeout(() => child.kill('SIGKILL'), options.timeoutMs);
+  const killChild = (): boolean => child.kill('SIGKILL');
+  let timer = setTimeout(killChild, options.timeoutMs);
   child.stderr?.on('data', (text) => (errorOutput += text));
   child.on('message', (result: CaseResult) => {
     results.push(result);
-    timer.refresh();
+    clearTimeout(timer);
+    timer = setTimeout(killChild, options.timeoutMs);
   });
   child.send({ ...job, directory });
   await once(child, 'close');
