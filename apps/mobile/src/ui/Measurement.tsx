@@ -11,7 +11,7 @@ const SIZES = {
   large: { fontSize: 52, lineHeight: 56, unitFontSize: 20 },
 };
 
-const MAX_FONT_SCALE = 1.4;
+const MAX_FIGURE_FONT_SCALE = 1.4;
 
 interface MeasurementProps {
   quantity: Quantity;
@@ -34,13 +34,13 @@ export function Measurement({
     <View>
       <Text
         color={isOnToolbar ? 'onToolbar' : 'text'}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_FIGURE_FONT_SCALE}
         style={{
           fontFamily: FONT_FAMILY.bold,
           fontSize,
           lineHeight,
           // The smaller unit shifts the line box, which would misalign figures with and without one.
-          height: lineHeight * Math.min(fontScale, MAX_FONT_SCALE),
+          height: lineHeight * Math.min(fontScale, MAX_FIGURE_FONT_SCALE),
           letterSpacing: -0.5,
           fontVariant: ['tabular-nums'],
         }}
@@ -50,7 +50,7 @@ export function Measurement({
           <Text
             variant="captionStrong"
             color={secondaryColor}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_FIGURE_FONT_SCALE}
             style={{ fontSize: unitFontSize, lineHeight, letterSpacing: 0 }}
           >
             {` ${quantity.unit}`}
@@ -58,7 +58,11 @@ export function Measurement({
         )}
       </Text>
       {label !== undefined && (
-        <Text variant="caption" color={secondaryColor}>
+        <Text
+          variant="caption"
+          color={secondaryColor}
+          maxFontSizeMultiplier={MAX_FIGURE_FONT_SCALE}
+        >
           {label}
         </Text>
       )}
