@@ -15,7 +15,7 @@ import { createTrackName, formatTrackSize } from './track-text.ts';
 
 /** Each command shows its own failure, and is ignored while an earlier one is running. */
 export interface Recorder {
-  startRecording: (projectId: string) => void;
+  startRecording: (projectId: string, onStart?: () => void) => void;
   /** Records a saved track further. */
   continueRecording: (trackId: string) => void;
   pauseRecording: () => void;
@@ -61,8 +61,11 @@ export function useRecorder(): Recorder {
   }
 
   return {
-    startRecording: (projectId) =>
-      runWithAccess(() => startTrack(storage, projectId, createTrackName(clock.now()))),
+    startRecording: (projectId, onStart) =>
+      runWithAccess(async () => {
+        await startTrack(storage, projectId, createTrackName(clock.now()));
+        onStart?.();
+      }),
     continueRecording,
     pauseRecording: () => run(() => pauseTrack(storage)),
     resumeRecording: () => runWithAccess(() => resumeTrack(storage)),

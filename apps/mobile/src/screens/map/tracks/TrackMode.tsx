@@ -36,10 +36,13 @@ export function TrackMode({ trackId }: { trackId: string }): ReactNode {
   const storage = useStorage();
   const { resetMode } = useMapModeActions();
   const { showSheet } = useSheets();
-  const { showError } = useToasts();
+  const { showError, hideSettledToast } = useToasts();
   const runWithProgress = useProgressTask();
   const track = useTrack(trackId);
   const [boundary, setBoundary] = useState<Boundary | null>(null);
+
+  // "Track saved" would cover the track that it has just led to.
+  useEffect(() => hideSettledToast(), [hideSettledToast]);
 
   const isDeleted = track === undefined;
   useEffect(() => {

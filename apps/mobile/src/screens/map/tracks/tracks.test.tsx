@@ -53,6 +53,14 @@ async function openDetail(...trackArguments) {
 const getClimb = (index) => ({ timeMs: 1e12 + index * 60_000, altitudeM: 500 + 20 * index });
 const listPolygons = ({ storage, layers }) => listNewestFeatures(storage, layers[2].id, 10);
 
+test('starting a track makes the map follow the user', async () => {
+  await openMapWithTrack();
+
+  await press('Track');
+
+  expect(await screen.findByRole('button', { name: 'Stop following my position' })).toBeVisible();
+});
+
 describe('Track Detail', () => {
   test('opens with a tap on the track', async () => {
     await openMapWithTrack();
