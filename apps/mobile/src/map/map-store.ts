@@ -26,6 +26,9 @@ export type MapLevel = (typeof MAP_LEVELS)[number];
 /** Space kept between a subject and the controls or the screen's edge. */
 const SUBJECT_MARGIN_PX = 32;
 
+/** In a small uncovered area the margin is at most this fraction of its height. */
+const MAX_MARGIN_FRACTION = 0.15;
+
 /** A single point or a tiny shape is not enlarged beyond this. */
 const MAX_FIT_ZOOM = 18;
 
@@ -65,16 +68,24 @@ export interface MapState {
 
 export type MapStore = StoreApi<MapState>;
 
-export function addSubjectMargin({ top, right, bottom, left }: Padding): Padding {
-  const margin = SUBJECT_MARGIN_PX;
+export function addSubjectMargin(
+  { top, right, bottom, left }: Padding,
+  margin = SUBJECT_MARGIN_PX,
+): Padding {
   return { top: top + margin, right: right + margin, bottom: bottom + margin, left: left + margin };
 }
 
-function isUncovered(
-  [west, south, east, north]: Bounds,
-  { camera, size, padding }: MapState,
-): boolean {
-  const { top, right, bottom, left } = addSubjectMargin(padding);
+function getSubjectPadding({ size, padding }: MapState): Padding {
+  const uncoveredHeight = Math.max(0, size.height - padding.top - padding.bottom);
+  return addSubjectMargin(
+    padding,
+    Math.min(SUBJECT_MARGIN_PX, uncoveredHeight * MAX_MARGIN_FRACTION),
+  );
+}
+
+function isUncovered([west, south, east, north]: Bounds, state: MapState): boolean {
+  const { camera, size } = state;
+  const { top, right, bottom, left } = getSubjectPadding(state);
   const topLeft = projectToScreen([west, north], camera, size);
   const bottomRight = projectToScreen([east, south], camera, size);
   return (
@@ -89,11 +100,7 @@ function isUncovered(
 export function createMapStore(initialCamera: Camera, size: Size): MapStore {
   return createStore<MapState>((set, get) => {
     function fitBounds(bounds: Bounds, maxZoom: number): Camera {
-      return fitCamera(bounds, {
-        size: get().size,
-        padding: addSubjectMargin(get().padding),
-        maxZoom,
-      });
+      return fitCamera(bounds, { size: get().size, padding: getSubjectPadding(get()), maxZoom });
     }
 
     function centerOn(position: Position, zoom = get().camera.zoom): Camera {

@@ -8,6 +8,7 @@ import { Icon, type IconComponent } from '../../ui/Icon.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { Measurement } from '../../ui/Measurement.tsx';
 import { TONE_ICONS } from '../../ui/Notice.tsx';
+import { useIsLargeText } from '../../ui/primitives.ts';
 import { Text } from '../../ui/Text.tsx';
 import { createStylesHook, useColors } from '../../ui/theme.ts';
 import { FLOATING_SHADOW, RADIUS, SPACE } from '../../ui/tokens.ts';
@@ -16,7 +17,7 @@ import { useMapState } from '../map-context.ts';
 /** On a lower map, such as a phone on its side, the figures share the title's row. */
 const MIN_STACKED_MAP_HEIGHT = 480;
 
-/** On a narrower map, a larger main figure would push the others into a second row. */
+/** On a narrower map, or with large text, a larger main figure would push the others into a second row. */
 const MIN_MAIN_FIGURE_MAP_WIDTH = 360;
 
 export interface Figure {
@@ -80,6 +81,8 @@ export function DrawingPanel({
   const styles = useStyles();
   const isStacked = useMapState((state) => state.size.height >= MIN_STACKED_MAP_HEIGHT);
   const isWide = useMapState((state) => state.size.width >= MIN_MAIN_FIGURE_MAP_WIDTH);
+  const isLargeText = useIsLargeText();
+  const mainSize = isStacked && isWide && !isLargeText ? 'medium' : 'small';
   useBackButton(onClose);
 
   const figureViews = figures.map(({ label, quantity, isMain }) => (
@@ -89,11 +92,7 @@ export function DrawingPanel({
       role="group"
       aria-label={`${label}: ${joinQuantity(quantity).trim()}`}
     >
-      <Measurement
-        label={label}
-        quantity={quantity}
-        size={isMain && isStacked && isWide ? 'medium' : 'small'}
-      />
+      <Measurement label={label} quantity={quantity} size={isMain ? mainSize : 'small'} />
     </View>
   ));
   return (

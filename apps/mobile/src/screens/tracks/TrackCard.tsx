@@ -15,6 +15,7 @@ import { Badge } from '../../ui/Badge.tsx';
 import { Card } from '../../ui/Card.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { MenuSheet } from '../../ui/MenuSheet.tsx';
+import { useIsLargeText } from '../../ui/primitives.ts';
 import { Text } from '../../ui/Text.tsx';
 import { MAP_COLORS, RADIUS, SPACE } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
@@ -61,14 +62,17 @@ export function TrackCard({ track, map, onPress }: TrackCardProps): ReactNode {
   const formatter = useFormatter();
   const { showSheet } = useSheets();
   const actions = useTrackActions(track);
+  const isLargeText = useIsLargeText();
   return (
     <Card style={styles.card}>
       <Touchable onPress={onPress} style={styles.content}>
-        <TrackThumbnail
-          key={`${track.id} ${getChunkVersion(track)}`}
-          trackId={track.id}
-          map={map}
-        />
+        {!isLargeText && (
+          <TrackThumbnail
+            key={`${track.id} ${getChunkVersion(track)}`}
+            trackId={track.id}
+            map={map}
+          />
+        )}
         <View style={styles.texts}>
           <Text variant="heading" numberOfLines={2}>
             {track.name}

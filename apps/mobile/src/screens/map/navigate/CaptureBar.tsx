@@ -26,9 +26,11 @@ export function CaptureBar(): ReactNode {
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
     bar: {
-      width: 152,
+      // It grows before the row's spacer does, and leaves the accuracy chip whole on a small phone.
+      flexBasis: 120,
+      flexGrow: 100,
+      maxWidth: 168,
       minHeight: 56,
-      flexShrink: 1,
       flexDirection: 'row',
       paddingRight: SPACE.sm,
       borderRadius: RADIUS.card,

@@ -12,7 +12,6 @@ import { Text } from '../../../ui/Text.tsx';
 import { createStylesHook, useColors } from '../../../ui/theme.ts';
 import { RADIUS } from '../../../ui/tokens.ts';
 
-const DIAL_SIZE = 140;
 const VIEW_BOX = '-70 -70 140 140';
 const TURN_DURATION_MS = 250;
 const ARROW_PATH = 'M0 -42L27 33L0 18L-27 33Z';
@@ -47,18 +46,24 @@ interface CompassDialProps {
   isArrived: boolean;
   /** False greys the arrow, because it points from an old position. */
   hasSignal: boolean;
+  size: number;
 }
 
 /** Points at the target. While the user's heading is unknown, north is up as on the map. */
-export function CompassDial({ guidance, isArrived, hasSignal }: CompassDialProps): ReactNode {
+export function CompassDial({ guidance, isArrived, hasSignal, size }: CompassDialProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const bearingDeg = guidance?.bearingDeg ?? 0;
   const arrowDeg = guidance?.arrow?.angleDeg ?? bearingDeg;
   return (
-    <View accessible role="img" aria-label={describeDial(guidance, isArrived)} style={styles.dial}>
+    <View
+      accessible
+      role="img"
+      aria-label={describeDial(guidance, isArrived)}
+      style={[styles.dial, { width: size, height: size }]}
+    >
       <Rotor angleDeg={arrowDeg - bearingDeg}>
-        <Svg width={DIAL_SIZE} height={DIAL_SIZE} viewBox={VIEW_BOX}>
+        <Svg width={size} height={size} viewBox={VIEW_BOX}>
           <Path d={TICKS_PATH} stroke={colors.onToolbarSecondary} strokeWidth={1.2} />
         </Svg>
         <Text variant="label" color="dangerOnToolbar" allowFontScaling={false} style={styles.north}>
@@ -67,11 +72,11 @@ export function CompassDial({ guidance, isArrived, hasSignal }: CompassDialProps
       </Rotor>
       {guidance === null && <Icon icon={Satellite} color="onToolbarSecondary" size={40} />}
       {guidance && isArrived && (
-        <IconDisc icon={Check} size={72} color="success" background="successSurface" />
+        <IconDisc icon={Check} size={size / 2} color="success" background="successSurface" />
       )}
       {guidance && !isArrived && (
         <Rotor angleDeg={arrowDeg}>
-          <Svg width={DIAL_SIZE} height={DIAL_SIZE} viewBox={VIEW_BOX}>
+          <Svg width={size} height={size} viewBox={VIEW_BOX}>
             <Path
               d={ARROW_PATH}
               fill={hasSignal ? colors.accent : colors.onToolbarSecondary}
@@ -89,13 +94,11 @@ export function CompassDial({ guidance, isArrived, hasSignal }: CompassDialProps
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
     dial: {
-      width: DIAL_SIZE,
-      height: DIAL_SIZE,
       alignItems: 'center',
       justifyContent: 'center',
       borderRadius: RADIUS.pill,
       backgroundColor: colors.toolbarMuted,
     },
-    north: { position: 'absolute', top: 13, left: 0, right: 0, textAlign: 'center' },
+    north: { position: 'absolute', top: '9%', left: 0, right: 0, textAlign: 'center' },
   }),
 );

@@ -3,13 +3,23 @@ import type { Guidance } from '@offline-mapper/core/tracking/navigation.ts';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../hooks/use-formatter.ts';
+import { useMapState } from '../../../map/map-context.ts';
 import { useLocation } from '../../../state/app-context.ts';
 import { Measurement } from '../../../ui/Measurement.tsx';
+import { useIsLargeText } from '../../../ui/primitives.ts';
 import { Text } from '../../../ui/Text.tsx';
 import { SPACE } from '../../../ui/tokens.ts';
 import { CompassDial } from './CompassDial.tsx';
 
 const UNKNOWN = { value: '–', unit: '' };
+
+const DIAL_SIZES = { regular: 140, compact: 108 };
+
+/** On a narrower map, the regular dial leaves too little room for the distance. */
+const MIN_REGULAR_MAP_WIDTH = 360;
+
+/** A longer distance, such as "12,345", fits beside the dial only in a smaller size. */
+const MAX_LARGE_DISTANCE_LENGTH = 4;
 
 /** Returns "66° NE". */
 function formatBearing(bearingDeg: number): string {
@@ -33,15 +43,24 @@ interface GuidanceReadoutProps {
 export function GuidanceReadout({ guidance, isArrived }: GuidanceReadoutProps): ReactNode {
   const formatter = useFormatter();
   const hasSignal = useLocation((state) => state.hasSignal);
+  const isNarrow = useMapState((state) => state.size.width < MIN_REGULAR_MAP_WIDTH);
+  const isCompact = useIsLargeText() || isNarrow;
+  const distance = guidance ? formatter.formatDistance(guidance.distanceM) : UNKNOWN;
+  const isDistanceLong = distance.value.length > MAX_LARGE_DISTANCE_LENGTH;
   const limitation = isArrived ? null : describeLimitation(guidance, hasSignal);
   return (
     <>
       <View style={styles.row}>
-        <CompassDial guidance={guidance} isArrived={isArrived} hasSignal={hasSignal} />
+        <CompassDial
+          guidance={guidance}
+          isArrived={isArrived}
+          hasSignal={hasSignal}
+          size={DIAL_SIZES[isCompact ? 'compact' : 'regular']}
+        />
         <View style={styles.figures}>
           <Measurement
-            size="large"
-            quantity={guidance ? formatter.formatDistance(guidance.distanceM) : UNKNOWN}
+            size={isCompact || isDistanceLong ? 'medium' : 'large'}
+            quantity={distance}
             label="Straight line"
           />
           {isArrived ? (

@@ -42,13 +42,20 @@ export function ResultList({
       )}
       {results.length > 0 && (
         <View style={styles.summary}>
-          <Text role="status" variant="captionStrong" color="textSecondary">
+          <Text
+            role="status"
+            variant="captionStrong"
+            color="textSecondary"
+            maxFontSizeMultiplier={1.4}
+          >
             {isTruncated ? `Best ${countText}` : countText}
           </Text>
           {onShowAll && (
             <Touchable onPress={onShowAll} style={styles.showAll}>
               <Icon icon={Scan} size={18} />
-              <Text variant="captionStrong">Show on map</Text>
+              <Text variant="captionStrong" maxFontSizeMultiplier={1.4}>
+                Show on map
+              </Text>
             </Touchable>
           )}
         </View>

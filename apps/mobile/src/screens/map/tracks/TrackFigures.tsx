@@ -7,7 +7,7 @@ import type { Quantity } from '../../../text/quantities.ts';
 import { ErrorNotice } from '../../../ui/ErrorNotice.tsx';
 import { Measurement } from '../../../ui/Measurement.tsx';
 import { Notice } from '../../../ui/Notice.tsx';
-import { Text } from '../../../ui/Text.tsx';
+import { useIsLargeText } from '../../../ui/primitives.ts';
 import { useColors } from '../../../ui/theme.ts';
 import { SPACE } from '../../../ui/tokens.ts';
 import { ElevationProfile } from './ElevationProfile.tsx';
@@ -21,20 +21,18 @@ function formatTime(durationMs: number): Quantity {
   return { value: formatDuration(durationMs / 1000), unit: '' };
 }
 
-/** Lays `Measurement`s out three to a row. */
+/** Lays `Measurement`s out three to a row, or two with large text. */
 export function FigureGrid({
   figures,
 }: {
   figures: readonly { label: string; quantity: Quantity }[];
 }): ReactNode {
+  const minWidth = useIsLargeText() ? '50%' : '33.3%';
   return (
     <View style={styles.grid}>
       {figures.map(({ label, quantity }) => (
-        <View key={label} accessible style={styles.cell}>
-          <Measurement quantity={quantity} />
-          <Text variant="caption" color="textSecondary">
-            {label}
-          </Text>
+        <View key={label} accessible style={[styles.cell, { minWidth }]}>
+          <Measurement quantity={quantity} label={label} />
         </View>
       ))}
     </View>
@@ -91,6 +89,6 @@ export function TrackFigures({ track }: { track: Track }): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.sm },
-  cell: { minWidth: '33.3%', paddingRight: SPACE.xs, justifyContent: 'space-between' },
+  cell: { paddingRight: SPACE.xs },
   loading: { height: CHART_HEIGHT + AXIS_HEIGHT },
 });
