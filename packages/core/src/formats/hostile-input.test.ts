@@ -21,6 +21,7 @@ import { createTestStorage } from '../../testing/storage.ts';
 import { resolveCrs } from '../geo/crs/crs.ts';
 import { importMap } from '../map-catalog/import-map.ts';
 import { parseWkt } from './csv/wkt-reader.ts';
+import { readRowBatches } from './geopackage/row-reader.ts';
 import { createNameAllocator } from './names.ts';
 import { GeometryConverter, MALFORMED_GEOMETRY } from './reading/geometry.ts';
 import { findRootName, XmlParser } from './reading/xml-parser.ts';
@@ -98,6 +99,18 @@ describe('SQLite', () => {
       CREATE VIEW tiles AS SELECT original.* FROM original, json_each('[${Array(200).fill(0)}]')`;
 
     await expect(importMap(storage, createMbtilesFile({ sql }))).rejects.toThrow('100 times');
+  });
+
+  test.each([
+    ['repeats', '[[1,null,[]],[2,null,[]]]'],
+    ['skips', '[]'],
+  ])('refuses a damaged table whose paging %s rows', async (_, rows) => {
+    const sql = { query: async () => [{ rows, geometries: null, lastKey: '2' }] };
+    const table = { name: 'Poles', geometryColumn: 'geom', columns: [], keyColumn: 'fid' };
+
+    const reading = collectItems(readRowBatches(sql, { ...table, rowCount: 3 }));
+
+    await expect(reading).rejects.toMatchObject(CORRUPT_FILE);
   });
 
   test("ignores an unused view that needs another program's functions", async () => {

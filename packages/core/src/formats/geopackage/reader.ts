@@ -24,9 +24,7 @@ interface Content {
   definition: string | null;
 }
 
-interface FeatureTable extends Content, TableLayout {
-  rowCount: number;
-}
+type FeatureTable = Content & TableLayout;
 
 const CONTENTS_QUERY = `
   SELECT table_name AS name, data_type AS dataType, column_name AS geometryColumn, definition,

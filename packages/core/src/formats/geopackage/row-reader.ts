@@ -1,5 +1,6 @@
 import type { SqlExecutor } from '../../io/sqlite.ts';
 import type { DataValue } from '../dataset.ts';
+import { createCorruptFileError } from '../mbtiles/errors.ts';
 import { quoteIdentifier } from './schema.ts';
 
 /** The number of rows in a query adapts, so that its result has about this size. */
@@ -20,6 +21,7 @@ export interface TableLayout {
   columns: TableColumn[];
   /** Null for a view. */
   keyColumn: string | null;
+  rowCount: number;
 }
 
 export interface TableRow {
@@ -91,10 +93,16 @@ export async function* readRowBatches(
   const statement = buildBatchQuery(table);
   let cursor: string | number = table.keyColumn ? MIN_KEY : 0;
   let batchSize = FIRST_BATCH_SIZE;
+  let remainingCount = table.rowCount;
   for (;;) {
     const [packed]: PackedRows[] = await sql.query(statement, [batchSize, cursor]);
     const rows = packed ? unpackRows(packed) : [];
-    if (packed === undefined || rows.length === 0) return;
+    if (rows.length === 0 && remainingCount === 0) return;
+    remainingCount -= rows.length;
+    // In a damaged table the keys can be out of order, and paging then skips or repeats rows.
+    if (packed === undefined || rows.length === 0 || remainingCount < 0) {
+      throw createCorruptFileError(`${table.name} does not yield its ${table.rowCount} rows`);
+    }
     const sizeBytes = packed.rows.length + (packed.geometries?.length ?? 0);
     batchSize = Math.min(MAX_BATCH_SIZE, Math.ceil((rows.length * TARGET_BATCH_BYTES) / sizeBytes));
     cursor = packed.lastKey ?? Number(cursor) + rows.length;
