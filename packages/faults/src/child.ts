@@ -11,7 +11,7 @@ function reportEvent(event: ChildEvent): void {
   writeSync(process.stdout.fd, `${event}\n`);
 }
 
-function reachMoment(): void {
+function triggerKill(): void {
   if (moment.timing === 'before') process.kill(process.pid, 'SIGKILL');
   else reportEvent('killRequested');
 }
@@ -21,7 +21,7 @@ let writeIndex = 0;
 const device = createDevice(directory, {
   migrations: operation.migrations,
   interceptor(write) {
-    if (writeIndex++ === moment.writeIndex) reachMoment();
+    if (writeIndex++ === moment.writeIndex) triggerKill();
     return write.perform();
   },
 });

@@ -1,3 +1,4 @@
+import { getLocalDate } from '@offline-mapper/core/model/date-text.ts';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Button, Modal, Platform, PlatformColor, StyleSheet, View } from 'react-native';
@@ -9,14 +10,9 @@ function toLocalNoon(isoDate: string): Date {
   return new Date(year, month - 1, day, 12);
 }
 
-function formatLocalDate(date: Date): string {
-  const utcDate = new Date(Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()));
-  return utcDate.toISOString().slice(0, 'YYYY-MM-DD'.length);
-}
-
 /** The library's component reopens the dialog, losing the selection, when a callback changes. */
 function AndroidDatePicker({ initialDate, onSelect, onDismiss }: DatePickerProps): null {
-  const handleSelect = useEffectEvent((date: Date) => onSelect(formatLocalDate(date)));
+  const handleSelect = useEffectEvent((date: Date) => onSelect(getLocalDate(date.getTime())));
   const handleDismiss = useEffectEvent(onDismiss);
 
   useEffect(() => {
@@ -51,7 +47,7 @@ function IosDatePicker({ initialDate, onSelect, onDismiss }: DatePickerProps): R
         >
           <View style={styles.actions}>
             <Button title="Cancel" onPress={onDismiss} />
-            <Button title="Done" onPress={() => onSelect(formatLocalDate(date))} />
+            <Button title="Done" onPress={() => onSelect(getLocalDate(date.getTime()))} />
           </View>
           <DateTimePicker
             mode="date"

@@ -3,8 +3,8 @@ import type { VisualMedia } from '../services/media.ts';
 
 /*
  * When Android kills the process behind the camera, expo-image-picker usually loses the result.
- * The camera app has still written its file into the picker's directory. A note of what that
- * directory held when the camera opened tells the new file from older ones.
+ * The camera app has still written its file into the picker's directory. A marker file lists
+ * what that directory held when the camera opened, which tells the new file from older ones.
  */
 
 export const PICKER_DIRECTORY_NAME = 'ImagePicker';
@@ -14,7 +14,7 @@ const MEDIA_BY_EXTENSION: Record<string, Pick<VisualMedia, 'kind' | 'mime'>> = {
   '.mp4': { kind: 'video', mime: 'video/mp4' },
 };
 
-function getNoteFile(): File {
+function getMarkerFile(): File {
   return new File(Paths.cache, 'open-camera.json');
 }
 
@@ -23,26 +23,26 @@ function listPickerFiles(): File[] {
   return directory.exists ? directory.list().filter((entry) => entry instanceof File) : [];
 }
 
-function deleteNote(): void {
-  if (getNoteFile().exists) getNoteFile().delete();
+function deleteMarkerFile(): void {
+  if (getMarkerFile().exists) getMarkerFile().delete();
 }
 
-/** Runs `openCamera`, leaving the note behind only if it never returns. */
+/** Runs `openCamera`, leaving the marker file behind only if it never returns. */
 export async function trackCameraOutput<Result>(
   openCamera: () => Promise<Result>,
 ): Promise<Result> {
-  await getNoteFile().write(JSON.stringify(listPickerFiles().map(({ name }) => name)));
+  await getMarkerFile().write(JSON.stringify(listPickerFiles().map(({ name }) => name)));
   try {
     return await openCamera();
   } finally {
-    deleteNote();
+    deleteMarkerFile();
   }
 }
 
 /** Returns the files that appeared after a camera that never returned was opened. */
 async function listUnclaimedFiles(): Promise<File[]> {
-  if (!getNoteFile().exists) return [];
-  const olderNames: string[] = JSON.parse(await getNoteFile().text());
+  if (!getMarkerFile().exists) return [];
+  const olderNames: string[] = JSON.parse(await getMarkerFile().text());
   return listPickerFiles().filter(({ name }) => !olderNames.includes(name));
 }
 
@@ -53,7 +53,7 @@ export async function preserveUnclaimedOutput(): Promise<void> {
 
 /** Returns, once, what a camera that never returned has written. A cancelled one leaves 0 bytes. */
 export async function takeUnclaimedOutput(): Promise<VisualMedia[]> {
-  const files = await listUnclaimedFiles().finally(deleteNote);
+  const files = await listUnclaimedFiles().finally(deleteMarkerFile);
   return files.flatMap(({ uri, name, extension, size }) => {
     const media = MEDIA_BY_EXTENSION[extension];
     if (media === undefined || size === 0) return [];

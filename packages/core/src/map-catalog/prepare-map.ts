@@ -4,7 +4,7 @@ import { CONNECTION_PRAGMAS, prepareMbtiles } from '../formats/mbtiles/prepare.t
 import { checkIntegrity, checkViews } from '../formats/mbtiles/sqlite-file.ts';
 import type { Platform } from '../io/platform.ts';
 import type { SqliteDriver } from '../io/sqlite.ts';
-import type { TaskOptions } from '../io/task.ts';
+import { toSubtask, type TaskOptions } from '../io/task.ts';
 import type { BaseMap, MapContent } from '../model/base-map.ts';
 import { getFailure } from '../model/errors.ts';
 
@@ -21,17 +21,10 @@ export interface PreparedMap {
 }
 
 /** Divides the progress of one task between writing a map's file and `prepareMapFile`. */
-export function splitProgress({
-  signal,
-  onProgress,
-}: TaskOptions): Record<'writing' | 'preparing', TaskOptions> {
-  const scaleProgress = (start: number, end: number): TaskOptions => ({
-    signal,
-    onProgress: (fraction) => onProgress?.(start + fraction * (end - start)),
-  });
+export function splitProgress(options: TaskOptions): Record<'writing' | 'preparing', TaskOptions> {
   return {
-    writing: scaleProgress(0, WRITE_PROGRESS_FRACTION),
-    preparing: scaleProgress(WRITE_PROGRESS_FRACTION, 1),
+    writing: toSubtask(options, 0, WRITE_PROGRESS_FRACTION),
+    preparing: toSubtask(options, WRITE_PROGRESS_FRACTION, 1),
   };
 }
 
