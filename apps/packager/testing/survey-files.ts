@@ -52,10 +52,15 @@ export async function writeRaster(
   await convertFile('gdal_translate', inputPath, ['-of', driver, ...placement], directory, stem);
 }
 
-/** Writes two points in UTM zone 32N as `wells.*`, in the format of a GDAL driver. */
-export async function writeWells(directory, driver = 'ESRI Shapefile') {
-  const inputPath = join(directory, '.wells.geojson');
-  writeFileSync(inputPath, JSON.stringify(WELLS));
-  const options = ['-f', driver, '-t_srs', 'EPSG:32632', '-nln', 'wells'];
-  await convertFile('ogr2ogr', inputPath, options, directory, 'wells');
+/** Writes a GeoJSON FeatureCollection in UTM zone 32N as `<stem>.*`, in the format of a GDAL driver. */
+export async function writeFeatures(directory, stem, collection, driver = 'ESRI Shapefile') {
+  const inputPath = join(directory, `.${stem}.geojson`);
+  writeFileSync(inputPath, JSON.stringify(collection));
+  const options = ['-f', driver, '-t_srs', 'EPSG:32632', '-nln', stem];
+  await convertFile('ogr2ogr', inputPath, options, directory, stem);
+}
+
+/** Writes two points as `wells.*`. */
+export function writeWells(directory, driver = undefined) {
+  return writeFeatures(directory, 'wells', WELLS, driver);
 }
