@@ -7,7 +7,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAction } from '../../../hooks/use-action.ts';
 import { useEntity } from '../../../hooks/use-entities.ts';
 import { useFeatureEditor } from '../../../hooks/use-feature-editor.ts';
@@ -22,6 +22,13 @@ import { useColors } from '../../../ui/theme.ts';
 import { RADIUS, SIZE, SPACE } from '../../../ui/tokens.ts';
 import { Touchable } from '../../../ui/Touchable.tsx';
 import { useFeatureMenuItems } from './use-feature-menu-items.ts';
+
+/** In a narrower window, the four actions share one row only without the icons beside labels. */
+const MIN_WIDTH_WITH_ICONS = 360;
+
+function useHasRoomForIcons(): boolean {
+  return useWindowDimensions().width >= MIN_WIDTH_WITH_ICONS;
+}
 
 interface SquareButtonProps {
   icon: IconComponent;
@@ -42,6 +49,7 @@ function NavigateButton({ featureId }: { featureId: string }): ReactNode {
   const { showError } = useToasts();
   const { setMode } = useMapModeActions();
   const ensureLocationAccess = useLocationAccess();
+  const hasIcon = useHasRoomForIcons();
 
   async function startNavigation(): Promise<void> {
     if (!(await ensureLocationAccess())) return;
@@ -51,7 +59,7 @@ function NavigateButton({ featureId }: { featureId: string }): ReactNode {
   return (
     <Button
       label="Navigate"
-      icon={Navigation}
+      icon={hasIcon ? Navigation : undefined}
       variant="primary"
       style={styles.primaryButton}
       onPress={() => void startNavigation().catch(showError)}
@@ -82,6 +90,7 @@ export function FeatureActions({ feature, layer, position }: FeatureActionsProps
   const { showError } = useToasts();
   const { editFeature } = useFeatureEditor();
   const menuItems = useFeatureMenuItems(feature, layer);
+  const hasIcon = useHasRoomForIcons();
   const edit = useAction(() => editFeature(feature.id).catch(showError));
   const name = formatFeatureName(layer, feature.attributes);
 
@@ -89,7 +98,12 @@ export function FeatureActions({ feature, layer, position }: FeatureActionsProps
     <View style={styles.row}>
       <NavigateButton featureId={feature.id} />
       <View style={styles.secondaryButtons}>
-        <Button label="Edit" icon={Pencil} style={styles.editButton} onPress={() => edit.run()} />
+        <Button
+          label="Edit"
+          icon={hasIcon ? Pencil : undefined}
+          style={styles.editButton}
+          onPress={() => edit.run()}
+        />
         <ShareButton name={name} position={position} />
         <SquareButton
           icon={Ellipsis}

@@ -24,7 +24,7 @@ import { HistoryRows } from './HistoryRows.tsx';
 import { ReadOnlyBadge } from './ReadOnlyBadge.tsx';
 import { StatusBadge } from './StatusBadge.tsx';
 
-/** A longer value is set below its label, across the card. */
+/** When a label and its value are longer together, the value is set below, across the card. */
 const MAX_INLINE_LENGTH = 48;
 
 /** An empty field has a row only when it is required. */
@@ -38,7 +38,9 @@ function FieldRow({ field, text }: { field: Field; text: string }): ReactNode {
       )
     );
   }
-  if (text.length <= MAX_INLINE_LENGTH) return <DetailRow label={field.label} value={text} />;
+  if (field.label.length + text.length <= MAX_INLINE_LENGTH) {
+    return <DetailRow label={field.label} value={text} />;
+  }
   return (
     <>
       <View style={styles.paragraph}>
