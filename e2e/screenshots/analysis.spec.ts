@@ -1,4 +1,38 @@
+import { captureLayouts } from '../support/capture.ts';
 import { expect, test } from '../support/fixtures.ts';
+
+const VITALITY_CLASSES = [
+  'Healthy',
+  'Slightly weakened, with thinning in the upper crown',
+  'Weakened',
+  'Severely weakened, to be inspected again within six months',
+  'Dying',
+  'Dead',
+  'Felled',
+  null,
+];
+
+/** 1,500 points with long labels and values. */
+function createTreeRegister() {
+  const features = Array.from({ length: 1500 }, (_, index) => ({
+    type: 'Feature',
+    geometry: {
+      type: 'Point',
+      coordinates: [10 + (index % 50) * 0.0004, 47.5 + Math.floor(index / 50) * 0.0003],
+    },
+    properties: {
+      Name: `Small-leaved lime at the northern cemetery entrance, register no. ${index + 1}`,
+      'Vitality at the most recent crown inspection': VITALITY_CLASSES[index % 8],
+      'Replacement value including planting and care': 1_250_000.5 + 977 * index,
+      Remarks: 'Roots lift the pavement on the road side. The crown was reduced after a storm.',
+    },
+  }));
+  return {
+    name: 'Street trees from the municipal register, all species.geojson',
+    mimeType: 'application/geo+json',
+    buffer: Buffer.from(JSON.stringify({ type: 'FeatureCollection', features })),
+  };
+}
 
 test('features list', async ({ app, page, capture }) => {
   const choose = (name: string | RegExp) => page.getByRole('radio', { name }).click();
@@ -9,6 +43,7 @@ test('features list', async ({ app, page, capture }) => {
   await choose('Distance from you');
   await expect(app.getText('Pole 14')).toBeVisible();
   await capture('features-1-list');
+  await captureLayouts(page, 'listSizes-list');
 
   await app.press('Filter');
   await capture('features-3-filter');
@@ -25,6 +60,7 @@ test('features list', async ({ app, page, capture }) => {
   await choose('Needs description');
   await app.press('Select', 'All');
   await capture('selection-1-all');
+  await captureLayouts(page, 'listSizes-selection', ['small', 'largeText']);
 
   await app.press('Set value', 'Condition');
   await choose('Good');
@@ -33,14 +69,9 @@ test('features list', async ({ app, page, capture }) => {
   await app.press('Close', 'End selection', 'Show on map');
   await capture('selection-3-on-map');
 
-  await app.press('Show list');
-  await page.setViewportSize({ width: 320, height: 640 });
-  await capture('selection-4-narrow');
-
-  await page.setViewportSize({ width: 390, height: 844 });
-  await app.press(/^Pole 15/);
+  await app.press('Show list', /^Pole 15/);
   await expect(app.getButton('Navigate')).toBeVisible();
-  await capture('selection-5-card');
+  await capture('selection-4-card');
 });
 
 test('summary and buffer', async ({ app, page, capture }) => {
@@ -48,6 +79,7 @@ test('summary and buffer', async ({ app, page, capture }) => {
   await app.press('Project menu', /^Features/, 'Summary');
   await expect(app.getText('Mean')).toBeVisible();
   await capture('analysis-1-points');
+  await captureLayouts(page, 'summarySizes-points', ['small', 'largeText']);
 
   await app.press('Buffer this layer');
   await app.getTextField('Distance, m').fill('25');
@@ -70,7 +102,64 @@ test('summary and buffer', async ({ app, page, capture }) => {
   await app.press('Features inside');
   await expect(app.getText(/of 24 points$/)).toBeVisible();
   await capture('analysis-7-inside');
+  await captureLayouts(page, 'summarySizes-inside', ['landscape']);
+});
 
-  await page.setViewportSize({ width: 844, height: 390 });
-  await capture('analysis-8-landscape');
+test('empty and overfull layers', async ({ app, device, map, page, system, capture }) => {
+  await app.startEmptyProject();
+  await app.press('Project menu', /^Features/);
+  await expect(app.getText('Nothing in this layer yet.')).toBeVisible();
+  await capture('empty-1-list');
+
+  await app.press('Summary');
+  await capture('empty-2-summary');
+
+  await app.press('Back', 'Back', 'Layers', 'Import data');
+  await system.pickFile(createTreeRegister());
+  await app.press('Import');
+  await expect(app.getText('Data imported')).toBeVisible();
+  await app.press('Layers');
+  await capture('overfull-1-layers');
+
+  await app.press(/^Street trees/, /^Vitality/, /^Turn into a choice/, 'Turn into choices');
+  await page.getByRole('switch', { name: /^Required/ }).click();
+  await device.setState({ areWritesFailing: true });
+  await app.press('Save field');
+  await expect(app.getText('Your device is full.')).toBeVisible();
+  await capture('overfull-2-failed-write');
+
+  await device.setState({ areWritesFailing: false });
+  await app.press('Save field');
+  await expect(app.getButton('Next nearest')).toBeVisible();
+  await capture('overfull-3-layer');
+
+  await device.setState({ hasSignal: false });
+  await device.advanceClock(60_000);
+  await app.press('Next nearest');
+  await expect(app.getText('Waiting for GPS…')).toBeVisible();
+  await capture('empty-3-waiting');
+
+  await app.press('Cancel');
+  await device.setState({ hasSignal: true, locationAccess: 'denied' });
+  await app.press('Next nearest');
+  await capture('empty-4-denied');
+
+  await app.press('Not now');
+  await device.setState({ locationAccess: 'granted' });
+  await app.press('Show list');
+  await capture('overfull-4-list');
+
+  await app.press('Summary');
+  await expect(app.getText('Mean')).toBeVisible();
+  await capture('overfull-5-summary');
+
+  await app.press('Back', /no\. 1500/);
+  await map.waitUntilIdle();
+  await capture('overfull-6-card');
+
+  await app.press('Edit');
+  await capture('overfull-7-form');
+
+  await app.press(/^Vitality/);
+  await capture('overfull-8-choices');
 });

@@ -1,3 +1,4 @@
+import { captureLayouts } from '../support/capture.ts';
 import { expect, test } from '../support/fixtures.ts';
 
 const POLE_13 = [10.0006826, 47.4995972];
@@ -30,10 +31,12 @@ test('form and card', async ({ app, device, map, page, system, capture }) => {
   await app.press('Voice');
   await expect(app.getText(/^0:(0[5-9]|[1-5]\d) \/ 10:00$/)).toBeVisible();
   await capture('form-3-recording');
+  await captureLayouts(page, 'formSizes-recording', ['largeText']);
 
   await app.press('Stop recording');
   await expect(app.getButton('Play voice comment 1')).toBeVisible();
   await capture('form-4-filled');
+  await captureLayouts(page, 'formSizes-form');
 
   await app.press('Cancel');
   await capture('form-5-discard');
@@ -50,20 +53,12 @@ test('form and card', async ({ app, device, map, page, system, capture }) => {
   await map.pressAt(NEAR_THE_LINE);
   await app.press('Play voice comment 1', 'Pause voice comment 1');
   await capture('card-1-point');
+  await captureLayouts(page, 'cardSizes-card');
 
   await app.press('Share coordinates');
   await capture('card-2-share');
   await app.press('Close', 'More actions');
   await capture('card-3-menu');
-
-  await app.press('Close');
-  await page.setViewportSize({ width: 320, height: 568 });
-  await capture('compact-1-card');
-  await page.setViewportSize({ width: 844, height: 390 });
-  await capture('compact-2-card-landscape');
-  await page.setViewportSize({ width: 320, height: 568 });
-  await app.press('Edit');
-  await capture('compact-3-form');
 });
 
 test('tapped features and failures', async ({ app, device, map, system, capture }) => {

@@ -1,9 +1,11 @@
+import { captureLayouts } from '../support/capture.ts';
 import { expect, test } from '../support/fixtures.ts';
 
 test('layers', async ({ app, page, capture }) => {
   await app.startSampleProject();
   await app.press('Layers');
   await capture('layers-1-manager');
+  await captureLayouts(page, 'layerSizes-manager');
 
   await app.getButton('Reorder Poles').hover();
   await page.mouse.down();
@@ -14,6 +16,7 @@ test('layers', async ({ app, page, capture }) => {
 
   await app.press(/^Poles/);
   await capture('layers-3-layer');
+  await captureLayouts(page, 'layerSizes-layer', ['small', 'largeText']);
 
   await app.press(/^Colour by/);
   await capture('layers-4-colour-by');
@@ -27,10 +30,6 @@ test('layers', async ({ app, page, capture }) => {
 
   await app.press(/^Active layer/);
   await capture('layers-7-active');
-
-  await app.press('Close', 'Layers');
-  await page.setViewportSize({ width: 320, height: 568 });
-  await capture('layers-8-small');
 });
 
 test('fields', async ({ app, page, capture }) => {
@@ -46,6 +45,7 @@ test('fields', async ({ app, page, capture }) => {
   await app.getTextField('Choice 4').fill('good');
   await app.press('Save field');
   await capture('fields-3-choices');
+  await captureLayouts(page, 'fieldSizes-choices', ['small', 'largeText']);
 
   await app.press('Close', 'Discard', 'Add field');
   await app.getTextField('Label').fill('Depth, m');
@@ -57,6 +57,7 @@ test('fields', async ({ app, page, capture }) => {
   await app.press('Close', 'Discard', 'Back', 'Layers', 'New layer');
   await app.getTextField('Name').fill('Transformers');
   await capture('fields-5-new-layer');
+  await captureLayouts(page, 'fieldSizes-new-layer', ['small', 'largeText']);
 
   await app.press(/^Notes/);
   await capture('fields-6-starting-field');

@@ -150,7 +150,7 @@ test('protected, dense layers', async ({ app, device, system, map, page, capture
   await startProject({ app, map });
   await capture('packaged-8-dense');
 
-  await page.setViewportSize({ width: 320, height: 568 });
+  await device.setLayout('small');
   await app.press('Layers');
   await app.getButton(/^Street trees/).scrollIntoViewIfNeeded();
   await capture('packaged-9a-long-names');
