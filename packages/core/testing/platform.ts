@@ -6,8 +6,11 @@ import { createNodePlatform } from '@offline-mapper/node-adapters/platform.ts';
 export const START_TIME_MS = Date.parse('2027-01-10T09:00:00Z');
 
 const temporaryDirectories = [];
+const openConnections = new Set();
 
-afterAll(() => {
+afterAll(async () => {
+  // Node would close these as it exits, which takes longer than Jest waits for a worker.
+  for (const connection of openConnections) await connection.close();
   for (const directory of temporaryDirectories) rmSync(directory, { recursive: true, force: true });
 });
 
@@ -46,7 +49,12 @@ export function createTestPlatform() {
           if (faults.isDiskFull && sql === 'COMMIT') throw new Error('database or disk is full');
           await connection.execute(sql);
         };
-        return { ...connection, execute };
+        const close = () => {
+          openConnections.delete(connection);
+          return connection.close();
+        };
+        openConnections.add(connection);
+        return { ...connection, execute, close };
       },
     },
     fileSystem: {
