@@ -16,6 +16,7 @@ import { IconButton } from '../../ui/IconButton.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { SIZE, SPACE } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
+import { useIsScreenLow } from '../../ui/use-is-screen-low.ts';
 import { MapMenu } from './MapMenu.tsx';
 
 const FORMAT_LABELS: Record<BaseMap['format'], string> = {
@@ -32,6 +33,7 @@ export function MapCard({ map, projectCount }: MapCardProps): ReactNode {
   const navigation = useNavigation();
   const { clock } = useServices();
   const { showSheet } = useSheets();
+  const thumbnailStyle = useIsScreenLow() ? styles.lowThumbnail : styles.thumbnail;
   const details = [
     FORMAT_LABELS[map.format],
     formatFileSize(map.sizeBytes),
@@ -48,9 +50,9 @@ export function MapCard({ map, projectCount }: MapCardProps): ReactNode {
     <Card>
       <Touchable onPress={openMap}>
         {map.isProtected ? (
-          <LockArt isLocked={map.isLocked} iconSize={34} style={styles.thumbnail} />
+          <LockArt isLocked={map.isLocked} iconSize={34} style={thumbnailStyle} />
         ) : (
-          <MapThumbnail map={map} style={styles.thumbnail} />
+          <MapThumbnail map={map} style={thumbnailStyle} />
         )}
         <View style={styles.texts}>
           <Text variant="heading" numberOfLines={2}>
@@ -82,6 +84,7 @@ export function MapCard({ map, projectCount }: MapCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   thumbnail: { height: 136 },
+  lowThumbnail: { height: 80 },
   texts: {
     paddingVertical: SPACE.md,
     paddingLeft: SPACE.lg,

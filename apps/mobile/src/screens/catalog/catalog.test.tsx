@@ -82,10 +82,11 @@ describe('import', () => {
   test('adds nothing after Cancel', async () => {
     const phone = createPhone();
     const { fileSystem } = phone.platform;
-    const { openReader } = fileSystem;
+    const { openWriter } = fileSystem;
     const { promise: isCancelled, resolve: resumeCopy } = Promise.withResolvers();
-    fileSystem.openReader = (uri) => isCancelled.then(() => openReader(uri));
+    fileSystem.openWriter = (path) => isCancelled.then(() => openWriter(path));
     await pickMap(phone);
+    await screen.findByText('Importing map');
 
     await press('Cancel');
     resumeCopy();

@@ -3,8 +3,6 @@ import {
   exportProject,
   type ExportFormat,
 } from '@offline-mapper/core/import-export/export-project.ts';
-import Download from 'lucide-react-native/icons/download';
-import Share from 'lucide-react-native/icons/share';
 import { useCallback, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -14,13 +12,11 @@ import { useEntity } from '../../hooks/use-entities.ts';
 import { useProgressTask } from '../../hooks/use-progress-task.tsx';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { useStorage } from '../../state/app-context.ts';
-import { Button } from '../../ui/Button.tsx';
-import { ErrorNotice } from '../../ui/ErrorNotice.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { Page, PAGE_CONTENT_STYLE } from '../../ui/Page.tsx';
-import { Text } from '../../ui/Text.tsx';
 import { SPACE } from '../../ui/tokens.ts';
-import { describeNotice, FORMAT_TEXTS, summarizePlan, UNDO_ENDS_TEXT } from './export-text.ts';
+import { describeNotice, FORMAT_TEXTS, summarizePlan } from './export-text.ts';
+import { ExportFooter } from './ExportFooter.tsx';
 import { FormatPicker } from './FormatPicker.tsx';
 import { ScopePicker } from './ScopePicker.tsx';
 import { useExportDelivery, type ExportDestination } from './use-export-delivery.ts';
@@ -34,7 +30,7 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactNode {
   const runWithProgress = useProgressTask();
   const selectionState = useExportSelection(route.params);
   const { scope, selection } = selectionState;
-  const canUndoMerge = useEntity('projects', selection.projectId)?.canUndoMerge;
+  const canUndoMerge = useEntity('projects', selection.projectId)?.canUndoMerge ?? false;
   const [format, setFormat] = useState<ExportFormat>(
     route.params.trackId === undefined ? 'geopackage' : 'gpx',
   );
@@ -80,35 +76,12 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactNode {
       kind="detail"
       title={route.params.features ? 'Export selection' : 'Export'}
       footer={
-        <>
-          <ErrorNotice error={exportFile.error ?? planError} />
-          {isProjectFile && (
-            <Text
-              variant="captionStrong"
-              color={canUndoMerge ? 'warning' : 'textSecondary'}
-              isCentered
-            >
-              {canUndoMerge ? UNDO_ENDS_TEXT : 'Also your backup. The base map is not in it.'}
-            </Text>
-          )}
-          <Text variant="caption" color="textSecondary" isCentered>
-            {plan === undefined ? 'Checking…' : (summary ?? 'Nothing to export in this format.')}
-          </Text>
-          <Button
-            label="Export and share"
-            icon={Share}
-            variant="primary"
-            isDisabled={!summary}
-            isBusy={exportFile.isRunning}
-            onPress={() => exportFile.run('share')}
-          />
-          <Button
-            label="Save to device"
-            icon={Download}
-            isDisabled={!summary}
-            onPress={() => exportFile.run('device')}
-          />
-        </>
+        <ExportFooter
+          summary={summary}
+          isProjectFile={isProjectFile}
+          canUndoMerge={canUndoMerge}
+          action={{ ...exportFile, error: exportFile.error ?? planError }}
+        />
       }
     >
       <ScrollView ref={scrollRef} contentContainerStyle={PAGE_CONTENT_STYLE}>

@@ -2,6 +2,7 @@ import type { ExportNotice, ExportPlan } from '@offline-mapper/core/import-expor
 import type { ExportFormat } from '@offline-mapper/core/import-export/export-project.ts';
 import type { Message } from '../../text/errors.ts';
 import { formatCount } from '../../text/numbers.ts';
+import { joinPhrases } from '../../text/phrases.ts';
 
 export const FORMAT_TEXTS: Record<ExportFormat, { name: string; purpose: string }> = {
   geopackage: { name: 'GeoPackage', purpose: 'Everything, for colleagues and QGIS' },
@@ -82,5 +83,5 @@ export function summarizePlan(plan: ExportPlan, format: ExportFormat): string | 
   const parts = counts
     .filter(([count]) => count > 0)
     .map(([count, noun]) => formatCount(count, noun));
-  return parts.length > 0 ? parts.join(' · ') : null;
+  return parts.length > 0 ? joinPhrases(parts) : null;
 }

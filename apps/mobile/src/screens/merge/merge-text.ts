@@ -13,6 +13,7 @@ import type { SharedTable } from '@offline-mapper/core/model/shared-row.ts';
 import { formatDateTime } from '../../text/dates.ts';
 import type { Message } from '../../text/errors.ts';
 import { formatCount, formatNumber } from '../../text/numbers.ts';
+import { joinPhrases } from '../../text/phrases.ts';
 
 export const CHANGE_TYPES = ['new', 'updated', 'deleted'] as const;
 
@@ -107,8 +108,7 @@ export function describeMerge({ changeCounts, conflictCount }: MergeReview): str
     (type) => `${formatNumber(changeCounts[type])} ${CHANGE_LABELS[type].toLowerCase()}`,
   );
   if (conflictCount > 0) parts.push(`${formatCount(conflictCount, 'conflict')} decided`);
-  // A line may break only between two parts.
-  return parts.map((part) => part.replaceAll(' ', '\u00A0')).join(' · ');
+  return joinPhrases(parts);
 }
 
 export function describeDuplicate(warning: DuplicateWarning): Message {

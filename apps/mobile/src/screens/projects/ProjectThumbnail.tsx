@@ -12,14 +12,16 @@ import { useStorage } from '../../state/app-context.ts';
 import { MAP_COLORS, RADIUS } from '../../ui/tokens.ts';
 
 const FEATURES_PER_LAYER = 6;
-const POINT_RADIUS = 4.5;
+
+/** Up to this many shapes have room for larger points. */
+const MAX_SPARSE_SHAPE_COUNT = 3;
+const SPARSE_POINT_RADIUS = 6;
 
 function toShape({ geometry, status, attributes }: Feature, layer: Layer): ThumbnailShape {
-  const shape = { geometry, radius: POINT_RADIUS };
   if (status === 'needs_description' && layer.geometryType === 'point') {
-    return { ...shape, color: MAP_COLORS.paper, outlineColor: MAP_COLORS.unfinished };
+    return { geometry, color: MAP_COLORS.paper, outlineColor: MAP_COLORS.unfinished };
   }
-  return { ...shape, color: getFeatureColor(layer, attributes[layer.colorFieldId ?? '']) };
+  return { geometry, color: getFeatureColor(layer, attributes[layer.colorFieldId ?? '']) };
 }
 
 interface ProjectThumbnailProps {
@@ -44,7 +46,9 @@ export function ProjectThumbnail({ map, layers }: ProjectThumbnailProps): ReactN
             toShape(feature, layer),
           ),
         );
-      return (await Promise.all(layerShapes)).flat();
+      const allShapes = (await Promise.all(layerShapes)).flat();
+      if (allShapes.length > MAX_SPARSE_SHAPE_COUNT) return allShapes;
+      return allShapes.map((shape) => ({ ...shape, radius: SPARSE_POINT_RADIUS }));
     }, [storage, shownLayers]),
   );
   return <MapThumbnail map={map} shapes={shapes ?? null} style={styles.thumbnail} />;

@@ -9,12 +9,15 @@ import { Card } from '../../ui/Card.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { IconDisc } from '../../ui/IconDisc.tsx';
 import { ColorTile, LayerTile } from '../../ui/LayerTile.tsx';
-import { useIsLargeText } from '../../ui/primitives.ts';
+import { useFontScale } from '../../ui/primitives.ts';
 import { Text } from '../../ui/Text.tsx';
 import { MAP_COLORS, SPACE } from '../../ui/tokens.ts';
 import { describeItem, formatDaysLeft, formatItemName } from './deleted-item-text.ts';
 
 const WARNING_DAY_COUNT = 3;
+
+/** With less room than this for the tile and the texts, the buttons move below them. */
+const MIN_SUMMARY_WIDTH = 220;
 
 function ItemTile({ item }: { item: DeletedItem }): ReactNode {
   if (item.layer) return <LayerTile layer={item.layer} />;
@@ -29,38 +32,56 @@ interface DeletedItemCardProps {
 }
 
 export function DeletedItemCard({ item, onRestore, onPurge }: DeletedItemCardProps): ReactNode {
-  const isLargeText = useIsLargeText();
+  const fontScale = useFontScale();
   const name = formatItemName(item);
   return (
     <Card style={styles.card}>
-      {!isLargeText && <ItemTile item={item} />}
-      <View style={styles.texts}>
-        <Text variant="bodyStrong" numberOfLines={isLargeText ? 4 : 2}>
-          {name}
-        </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={isLargeText ? 4 : 2}>
-          {describeItem(item)}
-        </Text>
-        <Text
-          variant="captionStrong"
-          color={item.daysLeft <= WARNING_DAY_COUNT ? 'warning' : 'textSecondary'}
-        >
-          {formatDaysLeft(item.daysLeft)}
-        </Text>
+      <View style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}>
+        <ItemTile item={item} />
+        <View style={styles.texts}>
+          <Text variant="bodyStrong" numberOfLines={3}>
+            {name}
+          </Text>
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            {describeItem(item)}
+          </Text>
+          <Text
+            variant="captionStrong"
+            color={item.daysLeft <= WARNING_DAY_COUNT ? 'warning' : 'textSecondary'}
+          >
+            {formatDaysLeft(item.daysLeft)}
+          </Text>
+        </View>
       </View>
-      <IconButton icon={RotateCcw} label={`Restore ${name}`} variant="muted" onPress={onRestore} />
-      <IconButton
-        icon={Trash}
-        label={`Delete ${name} for good`}
-        variant="plain"
-        color="danger"
-        onPress={onPurge}
-      />
+      <View style={styles.buttons}>
+        <IconButton
+          icon={RotateCcw}
+          label={`Restore ${name}`}
+          variant="muted"
+          onPress={onRestore}
+        />
+        <IconButton
+          icon={Trash}
+          label={`Delete ${name} for good`}
+          variant="plain"
+          color="danger"
+          onPress={onPurge}
+        />
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: SPACE.md, paddingRight: SPACE.xs },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    padding: SPACE.md,
+    paddingRight: SPACE.xs,
+  },
+  summary: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
   texts: { flex: 1, marginLeft: SPACE.md, marginRight: SPACE.sm },
+  buttons: { flexDirection: 'row' },
 });

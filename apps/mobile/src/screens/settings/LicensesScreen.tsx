@@ -3,7 +3,7 @@ import licenses from '../../../assets/licenses.json';
 import { useSheets } from '../../state/app-context.ts';
 import { Card } from '../../ui/Card.tsx';
 import { CardList } from '../../ui/CardList.tsx';
-import { ListRow } from '../../ui/ListRow.tsx';
+import { LinkRow } from '../../ui/LinkRow.tsx';
 import { Page } from '../../ui/Page.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
 import { Text } from '../../ui/Text.tsx';
@@ -29,7 +29,7 @@ export function LicensesScreen(): ReactNode {
         items={ENTRIES}
         renderItem={(entry) => (
           <Card>
-            <ListRow
+            <LinkRow
               title={entry.name}
               subtitle={entry.license}
               onPress={() => showSheet(<LicenseSheet {...entry} />)}
