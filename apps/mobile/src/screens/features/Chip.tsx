@@ -45,7 +45,7 @@ export function Chip({ label, accessibilityLabel = label, icon, onPress }: ChipP
 
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
-    target: { maxWidth: '100%', minHeight: SIZE.touchTarget, justifyContent: 'center' },
+    target: { maxWidth: '100%', paddingVertical: (SIZE.touchTarget - CHIP_HEIGHT) / 2 },
     chip: {
       minHeight: CHIP_HEIGHT,
       paddingHorizontal: 14,

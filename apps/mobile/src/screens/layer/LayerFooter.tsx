@@ -5,6 +5,7 @@ import List from 'lucide-react-native/icons/list';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IncompleteHint } from '../../fields/IncompleteHint.tsx';
+import { useHasRoomForIcons } from '../../hooks/use-has-room-for-icons.ts';
 import { Button } from '../../ui/Button.tsx';
 import { ButtonRow } from '../../ui/ButtonRow.tsx';
 import { SPACE } from '../../ui/tokens.ts';
@@ -14,6 +15,7 @@ import { NextNearestButton } from './NextNearestButton.tsx';
 /** Leads from a layer's settings to its features. */
 export function LayerFooter({ layer }: { layer: Layer }): ReactNode {
   const navigation = useNavigation();
+  const hasIcon = useHasRoomForIcons();
   const incompleteCount = layer.statistics.featureCount - layer.statistics.completeCount;
   const verb = incompleteCount === 1 ? 'needs' : 'need';
 
@@ -30,7 +32,7 @@ export function LayerFooter({ layer }: { layer: Layer }): ReactNode {
         />
       )}
       <ButtonRow>
-        <Button label="Show list" icon={List} onPress={openList} />
+        <Button label="Show list" icon={hasIcon ? List : undefined} onPress={openList} />
         {incompleteCount > 0 && <NextNearestButton layer={layer} />}
       </ButtonRow>
     </View>

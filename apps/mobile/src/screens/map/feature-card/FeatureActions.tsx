@@ -7,10 +7,11 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAction } from '../../../hooks/use-action.ts';
 import { useEntity } from '../../../hooks/use-entities.ts';
 import { useFeatureEditor } from '../../../hooks/use-feature-editor.ts';
+import { useHasRoomForIcons } from '../../../hooks/use-has-room-for-icons.ts';
 import { useLocationAccess } from '../../../location/use-location-access.tsx';
 import { ShareCoordinatesSheet } from '../../../sharing/ShareCoordinatesSheet.tsx';
 import { useMapModeActions, useSheets, useToasts } from '../../../state/app-context.ts';
@@ -22,13 +23,6 @@ import { useColors } from '../../../ui/theme.ts';
 import { RADIUS, SIZE, SPACE } from '../../../ui/tokens.ts';
 import { Touchable } from '../../../ui/Touchable.tsx';
 import { useFeatureMenuItems } from './use-feature-menu-items.ts';
-
-/** In a narrower window, the four actions share one row only without the icons beside labels. */
-const MIN_WIDTH_WITH_ICONS = 360;
-
-function useHasRoomForIcons(): boolean {
-  return useWindowDimensions().width >= MIN_WIDTH_WITH_ICONS;
-}
 
 interface SquareButtonProps {
   icon: IconComponent;
