@@ -1,4 +1,11 @@
-import { createContext, use, type ComponentType, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  type ComponentRef,
+  type ComponentType,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import {
   AccessibilityInfo,
   Pressable,
@@ -16,7 +23,7 @@ export const MAX_FONT_SCALE = 2;
 /** The parts of React Native that serve accessibility: scaled text, touch areas and timeouts. */
 export interface Primitives {
   Text: ComponentType<TextProps>;
-  TextInput: ComponentType<TextInputProps>;
+  TextInput: ComponentType<TextInputProps & { ref?: Ref<ComponentRef<typeof TextInput>> }>;
   Pressable: ComponentType<Omit<PressableProps, 'children'> & { children?: ReactNode }>;
   /** Extends `timeoutMs` to Android's "Time to take action" setting. */
   getRecommendedTimeoutMs: (timeoutMs: number) => Promise<number>;
