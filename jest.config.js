@@ -53,6 +53,8 @@ function createPhoneProject(platform) {
 
 export default {
   testTimeout: 60_000,
+  // A worker with a large heap takes about the default 500 ms to exit.
+  workerGracefulExitTimeout: 5000,
   // The default leaves one core idle, which is half of a two-core machine.
   maxWorkers: Math.min(4, availableParallelism()),
   projects: [
