@@ -45,6 +45,8 @@ export function SketchCanvas({
 
   useMapPress('tap', (position) => {
     if (isLocked) return true;
+    // The next fix would move the map between two taps.
+    mapStore.setState({ isFollowing: false });
     device.playHaptic('selection');
     editSketch((sketch) => addVertex(sketch, snapPosition(position)));
     return true;

@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import Redo2 from 'lucide-react-native/icons/redo-2';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -35,7 +36,7 @@ export function ShapeChips({ store }: { store: SketchStore }): ReactNode {
     },
     {
       label: isPathEmpty ? 'Cancel hole' : 'Finish hole',
-      icon: Check,
+      icon: isPathEmpty ? X : Check,
       isShown: isInHole && (hasCompleteRings || isPathEmpty),
       onPress: () => editSketch(finishHole, accuracyM),
     },

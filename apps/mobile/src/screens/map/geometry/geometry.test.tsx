@@ -55,6 +55,17 @@ describe('drawing', () => {
     expect(await screen.findByText('New line in Fences')).toBeOnTheScreen();
   });
 
+  test('withdraws the warning about a refused shape once it is edited', async () => {
+    await startDrawing(/^Polygon/);
+    await tapPath('0 0, 90 0, 0 90, 90 90');
+    await press('Save');
+    await screen.findByText('Polygon can’t be saved yet');
+
+    await press('Undo');
+
+    expect(screen.queryByText('Polygon can’t be saved yet')).toBeNull();
+  });
+
   test('redoes what was undone', async () => {
     const phone = await startDrawing(/^Line/);
     await tapPath('0 0, 50 0, 50 50, 0 50');

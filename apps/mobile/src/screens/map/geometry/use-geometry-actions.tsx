@@ -3,7 +3,7 @@ import { convertToGeometry, type Sketch } from '@offline-mapper/core/geo/sketch.
 import { findGeometryProblem, type GeometryProblem } from '@offline-mapper/core/geo/validity.ts';
 import { hasDraftWork } from '@offline-mapper/core/model/draft.ts';
 import { getFailure } from '@offline-mapper/core/model/errors.ts';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useAction } from '../../../hooks/use-action.ts';
 import { useFeatureEditor } from '../../../hooks/use-feature-editor.ts';
 import { describeProblem } from '../../../map/drawing/drawing-text.ts';
@@ -21,7 +21,7 @@ export interface GeometryActions {
   openForm: () => void;
   cancel: () => void;
   /** The latest refusal. It marks the problem of a shape that is too large to check live. */
-  refusal: { sketch: Sketch; problem: GeometryProblem } | null;
+  refusal: { sketch: Sketch; problem: GeometryProblem; toastId: number } | null;
 }
 
 /** The three ways out of the geometry step. */
@@ -33,10 +33,18 @@ export function useGeometryActions(
   const mapStore = useMapStore();
   const { showForm } = useFeatureEditor();
   const { showSheet } = useSheets();
-  const { showToast, showError } = useToasts();
+  const { showToast, hideToast, showError } = useToasts();
   const { commitOpenDraft, discardOpenDraft, closeDraft } = useAppContext().draftStore.getState();
   const [refusal, setRefusal] = useState<GeometryActions['refusal']>(null);
   const typeLabel = GEOMETRY_LABELS[layer.geometryType];
+
+  // The warning describes the refused shape, so the next edit ends it.
+  useEffect(() => {
+    if (refusal === null) return undefined;
+    return store.subscribe(({ current }) => {
+      if (current.sketch.parts !== refusal.sketch.parts) hideToast(refusal.toastId);
+    });
+  }, [refusal, store, hideToast]);
 
   /** Returns false after a warning. A stored shape that was not edited passes as it is. */
   function checkShape(): boolean {
@@ -44,13 +52,13 @@ export function useGeometryActions(
     if (draft.featureId !== null && !isEdited) return true;
     const problem = findGeometryProblem(convertToGeometry(sketch));
     if (problem === null) return true;
-    setRefusal({ sketch, problem });
     device.playHaptic('warning');
-    showToast({
+    const toastId = showToast({
       tone: 'warning',
       title: `${typeLabel} can’t be saved yet`,
       detail: describeProblem(problem, layer.geometryType).detail,
     });
+    setRefusal({ sketch, problem, toastId });
     if (problem.position) mapStore.getState().revealBounds(calculateBounds([problem.position]));
     return false;
   }
