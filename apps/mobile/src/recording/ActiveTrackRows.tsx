@@ -10,14 +10,15 @@ import { useServices } from '../services/context.ts';
 import { useAppContext, useLocation, useSheets, useToasts } from '../state/app-context.ts';
 import { formatDuration } from '../text/dates.ts';
 import { formatNumber } from '../text/numbers.ts';
+import { joinQuantity } from '../text/quantities.ts';
 import { Measurement } from '../ui/Measurement.tsx';
 import { createStylesHook } from '../ui/theme.ts';
 import { MAP_COLORS, RADIUS, SIZE, SPACE } from '../ui/tokens.ts';
 import { Touchable } from '../ui/Touchable.tsx';
+import { useIsScreenLow } from '../ui/use-is-screen-low.ts';
 import { BannerButton, BannerRow } from './BannerRow.tsx';
 import { listRecordingStatuses, STATUS_MESSAGES } from './recording-status.ts';
 import { RecordingMenu } from './RecordingMenu.tsx';
-import { formatTrackSize } from './track-text.ts';
 import { useRecorder } from './use-recorder.ts';
 
 function StatusRows({ track, nowMs }: { track: Track; nowMs: number }): ReactNode {
@@ -30,7 +31,10 @@ function StatusRows({ track, nowMs }: { track: Track; nowMs: number }): ReactNod
     (state) => state.isForegroundOnly,
   );
   const conditions = { nowMs, isForegroundOnly, isAccessLost: access !== 'granted' };
-  return listRecordingStatuses(track, conditions).map((status) => (
+  const statuses = listRecordingStatuses(track, conditions);
+  // In landscape a second row would cover the rest of the map.
+  const shownStatuses = useIsScreenLow() ? statuses.slice(0, 1) : statuses;
+  return shownStatuses.map((status) => (
     <BannerRow key={status} {...STATUS_MESSAGES[status]} hasDivider>
       {status === 'paused' && (
         <BannerButton label="Stop and save" color="dangerOnToolbar" onPress={stopRecording} />
@@ -54,6 +58,7 @@ export function ActiveTrackRows({ track }: { track: Track }): ReactNode {
   const { pauseRecording, resumeRecording } = useRecorder();
   const isPaused = track.status === 'paused';
   const elapsedTime = formatDuration(getElapsedMs(track, nowMs) / 1000);
+  const distance = formatter.formatDistance(track.distanceM);
   const points = {
     value: formatNumber(track.pointCount),
     unit: track.pointCount === 1 ? 'pt' : 'pts',
@@ -62,7 +67,7 @@ export function ActiveTrackRows({ track }: { track: Track }): ReactNode {
     <>
       <View style={styles.row}>
         <Touchable
-          aria-label={`${isPaused ? 'Paused' : 'Recording'}, ${elapsedTime} · ${formatTrackSize(track, formatter)}`}
+          aria-label={`${isPaused ? 'Paused' : 'Recording'}, ${elapsedTime}, ${joinQuantity(distance)}, ${joinQuantity(points)}`}
           onPress={() => showSheet(<RecordingMenu track={track} />)}
           style={styles.summary}
         >
@@ -71,7 +76,7 @@ export function ActiveTrackRows({ track }: { track: Track }): ReactNode {
           </View>
           <View style={styles.figures}>
             <Measurement isOnToolbar quantity={{ value: elapsedTime, unit: '' }} />
-            <Measurement isOnToolbar quantity={formatter.formatDistance(track.distanceM)} />
+            <Measurement isOnToolbar quantity={distance} />
             <Measurement isOnToolbar quantity={points} />
           </View>
         </Touchable>
