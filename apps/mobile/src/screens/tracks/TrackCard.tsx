@@ -38,7 +38,7 @@ function TrackThumbnail({
       return [{ geometry: { type: 'MultiLineString', coordinates }, color: MAP_COLORS.track }];
     }, [storage, trackId]),
   );
-  return <MapThumbnail map={shapes && map} shapes={shapes} style={styles.thumbnail} />;
+  return <MapThumbnail map={map} shapes={shapes ?? null} style={styles.thumbnail} />;
 }
 
 function TrackBadges({ track: { status, isVisible } }: { track: Track }): ReactNode {

@@ -11,7 +11,6 @@ import { useFormatter } from '../../../hooks/use-formatter.ts';
 import { useUndoableDeletion } from '../../../hooks/use-undoable-deletion.ts';
 import { MapThumbnail } from '../../../map/thumbnail/MapThumbnail.tsx';
 import { useSheets, useStorage, useToasts } from '../../../state/app-context.ts';
-import { formatDate } from '../../../text/dates.ts';
 import { joinQuantity } from '../../../text/quantities.ts';
 import { IconButton } from '../../../ui/IconButton.tsx';
 import { ListRow } from '../../../ui/ListRow.tsx';
@@ -37,7 +36,7 @@ export function BookmarkRow({
   const { showSheet } = useSheets();
   const { showError } = useToasts();
   const deleteWithUndo = useUndoableDeletion();
-  const { id, name, bounds, zoom, createdAtMs } = bookmark;
+  const { id, name, bounds, zoom } = bookmark;
   const camera = useMemo(
     () => fitCamera(bounds, { size: THUMBNAIL_SIZE, maxZoom: zoom, mode: 'cover' }),
     [bounds, zoom],
@@ -74,7 +73,7 @@ export function BookmarkRow({
         <ListRow
           isFlush
           title={name}
-          subtitle={`${joinQuantity(formatter.formatDistance(widthM))} wide · ${formatDate(createdAtMs)}`}
+          subtitle={`${joinQuantity(formatter.formatDistance(widthM))} wide`}
           leading={<MapThumbnail map={map} camera={camera} style={styles.thumbnail} />}
           onPress={onPress}
         />

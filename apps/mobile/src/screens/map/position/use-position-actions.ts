@@ -1,7 +1,6 @@
 import { resolveTargetLayer } from '@offline-mapper/core/collection/target-layer.ts';
 import type { Position } from '@offline-mapper/core/geo/types.ts';
 import { useFeatureEditor } from '../../../hooks/use-feature-editor.ts';
-import { useFormatter } from '../../../hooks/use-formatter.ts';
 import { useLocationAccess } from '../../../location/use-location-access.tsx';
 import { useMapModeActions, useStorage, useToasts } from '../../../state/app-context.ts';
 import { useOpenProject } from '../project-context.ts';
@@ -14,7 +13,6 @@ export interface PositionActions {
 
 export function usePositionActions(): PositionActions {
   const storage = useStorage();
-  const formatter = useFormatter();
   const { projectId } = useOpenProject();
   const { setMode, resetMode } = useMapModeActions();
   const { showError } = useToasts();
@@ -25,7 +23,7 @@ export function usePositionActions(): PositionActions {
     if (!(await ensureAccess())) return;
     setMode({
       name: 'navigate',
-      destination: { kind: 'position', position, name: formatter.formatPosition(position) },
+      destination: { kind: 'position', position, name: 'the marked position' },
     });
   }
 
