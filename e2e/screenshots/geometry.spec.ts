@@ -1,4 +1,5 @@
 import { parseMetricPath } from '@offline-mapper/core/testing/shapes.ts';
+import { captureLayouts } from '../support/capture.ts';
 import { tapPath } from '../support/drawing.ts';
 import { expect, test } from '../support/fixtures.ts';
 
@@ -36,10 +37,7 @@ test('polygon', async ({ page, app, device, map, capture }) => {
   await capture('geometry-7-recovery');
 
   await app.press('Continue', 'Add hole');
-  await page.setViewportSize({ width: 320, height: 640 });
-  await capture('geometry-8-narrow');
-  await page.setViewportSize({ width: 844, height: 390 });
-  await capture('geometrywide-1-landscape');
+  await captureLayouts(page, 'geometrySizes-polygon');
 });
 
 test('point and walk', async ({ app, device, map, capture }) => {
@@ -71,11 +69,12 @@ test('point and walk', async ({ app, device, map, capture }) => {
   await capture('placing-6-snap');
 });
 
-test('measure', async ({ app, map, capture }) => {
+test('measure', async ({ app, map, page, capture }) => {
   await app.press('Tools', /^Measure/);
   await capture('measure-1-empty');
   await tapPath(map, '-100 -80, -80 60, 40 90, 100 -40');
   await capture('measure-2-distance');
   await app.press('Close shape');
   await capture('measure-3-area');
+  await captureLayouts(page, 'geometrySizes-measure', ['small', 'largeText']);
 });

@@ -1,3 +1,4 @@
+import { captureLayouts } from '../support/capture.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { dragPointer } from '../support/marks.ts';
 
@@ -36,11 +37,11 @@ test('marks', async ({ app, device, page, capture }) => {
   await device.setState({ areWritesFailing: true });
   await dragPointer(page, '220 560, 260 530, 320 570');
   await expect(app.getButton('Try again')).toBeVisible();
-  await page.setViewportSize({ width: 320, height: 568 });
   await capture('marks-5-failed-write');
+  await captureLayouts(page, 'toolSizes-marks');
 });
 
-test('search', async ({ app, capture }) => {
+test('search', async ({ app, page, capture }) => {
   await app.startSampleProject(DEVICE_STATE);
   await app.press('Search');
   await capture('search-1-start');
@@ -48,6 +49,7 @@ test('search', async ({ app, capture }) => {
   await field.fill('pole 1');
   await app.press('Show on map');
   await capture('search-2-results');
+  await captureLayouts(page, 'toolSizes-search');
   for (const [name, text, expected] of [
     ['3-values', 'l', /results$/],
     ['4-coordinates', '32T 575313 5261214', 'Go there'],
@@ -60,7 +62,7 @@ test('search', async ({ app, capture }) => {
   }
 });
 
-test('bookmarks and identify', async ({ app, map, capture }) => {
+test('bookmarks and identify', async ({ app, map, page, capture }) => {
   await app.startSampleProject(DEVICE_STATE);
   await app.press('Tools', /^Bookmarks/);
   await capture('tools-1-no-bookmarks');
@@ -71,21 +73,18 @@ test('bookmarks and identify', async ({ app, map, capture }) => {
   await app.press('Save');
   await expect(app.getText('2 saved views')).toBeVisible();
   await capture('tools-2-bookmarks');
+  await captureLayouts(page, 'toolSizes-bookmarks', ['small', 'largeText']);
 
   await app.press(/^View 1/, 'Tools', /^Identify/);
   await capture('tools-3-identify');
   await map.pressAt([10.0006826, 47.4995972]);
   await expect(app.getText(/features here$/)).toBeVisible();
   await capture('tools-4-identified');
-});
 
-test('map tools in landscape', async ({ app, page, capture }) => {
-  await app.startSampleProject(DEVICE_STATE);
-  await page.setViewportSize({ width: 844, height: 390 });
-  await app.press('Search');
-  await app.getTextField('Search this project').fill('field');
-  await app.press('Show on map');
-  await capture('wide-1-search');
-  await app.press('Close search', 'Tools', /^Marks/);
-  await capture('wide-2-marks');
+  await app.press('Close');
+  await map.jumpCamera({ center: [10.1, 47.6], zoom: 16 });
+  await app.press('Tools', /^Identify/);
+  await map.pressAt([10.1, 47.6]);
+  await expect(app.getText('Nothing here')).toBeVisible();
+  await capture('tools-5-nothing-identified');
 });

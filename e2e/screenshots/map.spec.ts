@@ -1,8 +1,10 @@
+import { captureLayouts } from '../support/capture.ts';
 import { expect, test } from '../support/fixtures.ts';
 
-test('map', async ({ app, device, map, capture }) => {
+test('map', async ({ app, device, map, page, capture }) => {
   await app.startSampleProject({ position: [10.0008, 47.4988], accuracyM: 6 });
   await capture('map-1-browse');
+  await captureLayouts(page, 'mapSizes-browse');
 
   await app.press('Quick Point');
   await device.setState({ position: [10.0003, 47.4986] });

@@ -1,3 +1,4 @@
+import { captureLayouts } from '../support/capture.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { createRoute } from '../support/routes.ts';
 
@@ -11,7 +12,7 @@ const ROUTE = createRoute([
   [-100, 10],
 ]);
 
-test('recording', async ({ app, device, capture }) => {
+test('recording', async ({ app, device, page, capture }) => {
   await app.startSampleProject({ hasSignal: false });
   await app.press('Track');
   await expect(app.getText('Searching for GPS…')).toBeVisible();
@@ -30,6 +31,7 @@ test('recording', async ({ app, device, capture }) => {
   await device.advanceClock(60_000);
   await expect(app.getText('No GPS signal')).toBeVisible();
   await capture('recording-4-foreground-only-no-signal');
+  await captureLayouts(page, 'trackSizes-recording');
 
   await device.setState({ areWritesFailing: true, hasSignal: true });
   await expect(app.getText(/^Not saving/)).toBeVisible();
@@ -57,6 +59,7 @@ test('track detail', async ({ app, page, capture }) => {
   await app.press('Project menu', 'Tracks', /^North pasture loop/);
   await expect(page.getByRole('slider')).toBeVisible();
   await capture('tracks-1-detail');
+  await captureLayouts(page, 'trackSizes-detail');
 
   await app.press('Convert to Polygon');
   await capture('tracks-2-convert');
@@ -68,17 +71,18 @@ test('track detail', async ({ app, page, capture }) => {
   await app.press('Cancel', 'Track options');
   await capture('tracks-5-options');
 
-  await app.press('Hide from map', 'Close');
-  await page.setViewportSize({ width: 320, height: 640 });
-  await app.press('Project menu', 'Tracks', /^North pasture loop/);
-  await capture('tracks-6-narrow');
+  await app.press('Hide from map', 'Rename');
+  await app
+    .getTextField('Name')
+    .fill('North pasture loop, along the old fence and back by the river');
+  await app.press('Save', 'Close', 'Project menu', 'Tracks');
+  await capture('tracks-6-long-name');
 
-  await page.setViewportSize({ width: 390, height: 844 });
-  await app.press('Delete', 'Project menu', 'Tracks');
+  await app.press(/^Options for/, 'Delete');
   await capture('tracks-7-empty');
 });
 
-test('navigate', async ({ app, device, map, capture }) => {
+test('navigate', async ({ app, device, map, page, capture }) => {
   await app.startSampleProject({ position: [9.9997, 47.4988], headingDeg: 20 });
   await map.pressAt([10.0006826, 47.4995972]);
   await app.press(/^Pole 13/, /^More/, /^Pin as landmark/, 'Close');
@@ -87,6 +91,7 @@ test('navigate', async ({ app, device, map, capture }) => {
   await map.pressAt([10.0012828, 47.4997149]);
   await app.press(/^Pole 14/, 'Navigate');
   await capture('navigate-2-guidance');
+  await captureLayouts(page, 'navigateSizes-guidance');
 
   await device.setState({ position: [10.00126, 47.49969] });
   await expect(app.getText('You have arrived')).toBeVisible();
@@ -101,4 +106,9 @@ test('navigate', async ({ app, device, map, capture }) => {
   await app.openProject('Line 4 inspection');
   await app.press(/^Landmark/, 'Navigate');
   await capture('navigate-5-no-fix');
+
+  await device.setState({ isForeground: false, locationAccess: 'denied' });
+  await device.setState({ isForeground: true });
+  await expect(app.getButton('Allow location')).toBeVisible();
+  await capture('navigate-6-denied');
 });
