@@ -1,13 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { ContourArt } from './ContourArt.tsx';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { IconComponent } from './Icon.tsx';
-import { IconDisc } from './IconDisc.tsx';
+import { IconArt } from './IconArt.tsx';
 import { useFontScale } from './primitives.ts';
 import { Text } from './Text.tsx';
-import { useColors } from './theme.ts';
 import { SPACE } from './tokens.ts';
-import { useIsScreenLow } from './use-is-screen-low.ts';
 
 const MAX_MESSAGE_WIDTH = 320;
 
@@ -21,22 +18,10 @@ interface EmptyStateProps {
 
 /** Fills a page that has nothing to list. */
 export function EmptyState({ icon, title, message, isFailure }: EmptyStateProps): ReactNode {
-  const colors = useColors();
   const fontScale = useFontScale();
-  const isScreenLow = useIsScreenLow();
   return (
     <ScrollView contentContainerStyle={styles.container}>
-      {!isScreenLow && (
-        <View style={styles.art}>
-          <ContourArt color={colors.textSecondary} />
-          <IconDisc
-            icon={icon}
-            size={66}
-            color={isFailure ? 'danger' : 'onAccent'}
-            background={isFailure ? 'dangerSurface' : 'accent'}
-          />
-        </View>
-      )}
+      <IconArt icon={icon} isFailure={isFailure} />
       <Text role="heading" variant="title" maxFontSizeMultiplier={1.6} isCentered>
         {title}
       </Text>
@@ -54,13 +39,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACE.md,
     padding: SPACE.lg,
-  },
-  art: {
-    alignSelf: 'stretch',
-    flexGrow: 1,
-    minHeight: 120,
-    maxHeight: 272,
-    alignItems: 'center',
-    justifyContent: 'center',
   },
 });

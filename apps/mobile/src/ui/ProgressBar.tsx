@@ -15,12 +15,13 @@ export function ProgressBar({ label, fraction, color = 'text' }: ProgressBarProp
   const percent = Math.round(fraction * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.bar, { backgroundColor: colors.surfaceMuted }]}
+      style={[styles.bar, { backgroundColor: colors.border }]}
     >
       <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors[color] }]} />
     </View>
