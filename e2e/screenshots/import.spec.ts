@@ -1,3 +1,5 @@
+import { captureLayouts } from '../support/capture.ts';
+import { suspendFileSystem } from '../support/device-storage.ts';
 import { expect, test } from '../support/fixtures.ts';
 
 function createCsv(name: string, text: string) {
@@ -14,13 +16,20 @@ test('import', async ({ page, app, device, map, system, capture }) => {
   await system.pickSample('walk.gpx');
   await expect(app.getText('Valley walk')).toBeVisible();
   await capture('import-1-track');
+  await captureLayouts(page, 'importlayout-1-preview');
 
   await app.press('Close', 'Import');
   await system.pickSample('poles.csv');
   await page.getByRole('radio', { name: /Day first/ }).click();
   await capture('import-2-dates');
 
-  await app.press('Continue', /24 points/);
+  const resumeReading = await suspendFileSystem(page, 'openReader');
+  await app.press('Continue');
+  await expect(app.getText('Reading the file')).toBeVisible();
+  await capture('import-2-reading');
+
+  await resumeReading();
+  await app.press(/24 points/);
   await capture('import-3-fields');
 
   await app.press('Close');
@@ -58,6 +67,7 @@ test('import questions', async ({ page, app, device, system, capture }) => {
   await app.press(/^Latitude or northing/);
   await selectOption(/^Axe 2/);
   await capture('questions-3-columns');
+  await captureLayouts(page, 'importlayout-2-question', ['small', 'largeText']);
 
   await app.press('Continue', 'Search coordinate systems');
   await app.getTextField('Name or EPSG code').fill('Lambert-93');

@@ -1,19 +1,17 @@
 import { createLayer } from '@offline-mapper/core/storage/layer-edits.ts';
-import { createExternalFile } from '@offline-mapper/core/testing/mbtiles.ts';
-import { createNodePlatform } from '@offline-mapper/node-adapters/platform.ts';
-import { mkdirSync, writeFileSync } from 'node:fs';
 import {
   addPoint,
   deleteFeature,
   editFile,
   findLayer,
-  openColleagueStorage,
   readFeatures,
   createProjectFile,
   setGeometry,
   setValues,
 } from '../../apps/mobile/testing/project-files.ts';
-import { captureScreen } from '../support/capture.ts';
+import { captureLayouts, captureScreen } from '../support/capture.ts';
+import { openColleagueDevice } from '../support/colleagues.ts';
+import { suspendFileSystem } from '../support/device-storage.ts';
 import { expect, test } from '../support/fixtures.ts';
 
 const WELLS = { name: 'Wells', geometryType: 'point', color: '#1C8FE0', fields: [] };
@@ -22,21 +20,11 @@ const WELLS = { name: 'Wells', geometryType: 'point', color: '#1C8FE0', fields: 
 async function shareSampleProject(app, system) {
   await app.startSampleProject();
   await app.press('Project menu', /^Send project/, 'Send');
-  const { name, bytes } = await system.receiveSharedFile();
-  const path = test.info().outputPath(name);
-  writeFileSync(path, bytes);
-  return (authorName) => {
-    const directory = test.info().outputPath(authorName);
-    mkdirSync(directory);
-    return openColleagueStorage(
-      createNodePlatform(directory),
-      createExternalFile(path),
-      authorName,
-    );
-  };
+  const file = await system.receiveSharedFile();
+  return (authorName) => openColleagueDevice(file, authorName);
 }
 
-async function sendPath(storage) {
+async function writeProjectFile(storage) {
   return (await createProjectFile(storage)).uri;
 }
 
@@ -68,7 +56,7 @@ test('review', async ({ page, app, system, map, capture }) => {
   await setValues(crewB, 'Pole 19', { 'Height, m': 12 });
   await inspectPoles(crewB);
 
-  await system.openWith(await sendPath(crewA));
+  await system.openWith(await writeProjectFile(crewA));
   await expect(app.getButton('Review changes')).toBeVisible();
   await capture('merge-1-choice');
   await app.press('Review changes');
@@ -77,10 +65,11 @@ test('review', async ({ page, app, system, map, capture }) => {
   await app.press(/^Merge \d/);
   await expect(app.getText('Changes merged')).toBeVisible();
 
-  await system.openWith(await sendPath(crewB));
+  await system.openWith(await writeProjectFile(crewB));
   await app.press('Review changes');
   await expect(page.getByRole('radio', { name: 'Crew B: Broken' })).toBeVisible();
   await capture('merge-3-undecided');
+  await captureLayouts(page, 'mergelayout-1-review');
   await page.getByRole('radio', { name: 'Crew B: Broken' }).click();
   await page.getByRole('radio', { name: 'Mine: 11.5' }).click();
   await expect(app.getButton(/^Merge \d/)).toBeEnabled();
@@ -97,11 +86,15 @@ test('review', async ({ page, app, system, map, capture }) => {
 
   await app.press('Back', 'Back', 'Close');
   await capture('mergestate-1-leave');
+  const resumeMerge = await suspendFileSystem(page, 'getFreeBytes');
   await app.press('Keep reviewing', /^Merge \d/);
+  await expect(app.getText('Merging')).toBeVisible();
+  await capture('mergestate-7-progress');
+  await resumeMerge();
   await expect(app.getText('Changes merged')).toBeVisible();
   await capture('merge-8-merged');
 
-  await system.openWith(await sendPath(crewB));
+  await system.openWith(await writeProjectFile(crewB));
   await app.press('Review changes');
   await expect(app.getText('Nothing new')).toBeVisible();
   await capture('mergestate-3-nothing-new');
@@ -117,7 +110,7 @@ test('conflicts and warnings', async ({ page, app, device, system, map, capture 
   await inspectPoles(crewB);
   for (const crew of [crewA, crewB])
     await createLayer(crew, findLayer(crew, 'Poles').projectId, WELLS);
-  const editedPath = await sendPath(crewB);
+  const editedPath = await writeProjectFile(crewB);
   editFile(
     editedPath,
     `DELETE FROM Poles WHERE fid = 1;
@@ -126,7 +119,7 @@ test('conflicts and warnings', async ({ page, app, device, system, map, capture 
      INSERT INTO gpkg_geometry_columns VALUES ('Roads', 'geom', 'GEOMETRY', 4326, 0, 0)`,
   );
 
-  await system.openWith(await sendPath(crewA));
+  await system.openWith(await writeProjectFile(crewA));
   await app.press('Review changes', /^Merge \d/);
   await expect(app.getText('Changes merged')).toBeVisible();
   await system.openWith(editedPath);
@@ -140,13 +133,12 @@ test('conflicts and warnings', async ({ page, app, device, system, map, capture 
   await map.waitUntilIdle();
   await capture('mergestate-6-shapes');
   await app.press('Back');
-  await page.setViewportSize({ width: 320, height: 568 });
-  await app.getText(/^Line 4 inspection, from/).scrollIntoViewIfNeeded();
-  await capture('mergestate-7-narrow');
-  await page.setViewportSize({ width: 844, height: 390 });
-  await capture('mergestate-8-landscape');
+  for (const layout of ['small', 'largeText'] as const) {
+    await device.setLayout(layout);
+    await page.getByRole('radio').nth(1).scrollIntoViewIfNeeded();
+    await captureLayouts(page, 'mergelayout-2-conflicts', [layout]);
+  }
 
-  await page.setViewportSize({ width: 390, height: 844 });
   await app.press('Keep all mine');
   await expect(app.getButton(/^Merge \d/)).toBeEnabled();
   await device.setState({ areWritesFailing: true });
@@ -157,7 +149,7 @@ test('conflicts and warnings', async ({ page, app, device, system, map, capture 
 
 test('new project', async ({ page, app, system, capture, secondPhone }) => {
   const crewA = await (await shareSampleProject(app, system))('Crew A');
-  await system.openWith(await sendPath(crewA));
+  await system.openWith(await writeProjectFile(crewA));
   await page.getByRole('radio', { name: /^Make a separate copy/ }).click();
   await app.press('Continue');
   await expect(app.getButton('Create separate copy')).toBeVisible();
@@ -167,7 +159,7 @@ test('new project', async ({ page, app, system, capture, secondPhone }) => {
 
   const template = await createProjectFile(crewA, { isTemplate: true });
   await secondPhone.device.openApp();
-  await secondPhone.system.openWith(await sendPath(crewA));
+  await secondPhone.system.openWith(await writeProjectFile(crewA));
   await expect(secondPhone.app.getButton('Import project')).toBeVisible();
   await captureScreen(secondPhone.page, 'mergenew-3-missing-map');
   await secondPhone.app.press('Close');

@@ -2,10 +2,11 @@ import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { drawPhotograph } from '../../apps/packager/testing/imagery-fixtures.ts';
 import { writeRaster, writeWells } from '../../apps/packager/testing/survey-files.ts';
+import { captureLayouts } from '../support/capture.ts';
 import { expect } from '../support/fixtures.ts';
 import { windowTest } from '../support/packager.ts';
 
-windowTest('packager', async ({ app, page, capture, directory }) => {
+windowTest('packager', async ({ app, page, capture, directory, viewport }) => {
   await writeRaster(directory, 'mill_farm', { crs: null, image: drawPhotograph(800) });
   await writeWells(directory);
   writeFileSync(join(directory, 'drainage.dwg'), 'AC1032');
@@ -31,6 +32,8 @@ windowTest('packager', async ({ app, page, capture, directory }) => {
   await page.getByRole('switch', { name: /^Protect/ }).check();
   await app.press('Build map');
   await capture('packager-5-settings');
+  await captureLayouts(page, 'packagerlayout-1-settings', ['tablet']);
+  await page.setViewportSize(viewport);
 
   await app.getTextField('Password').fill('correct horse');
   await app.getTextField('Repeat password').fill('correct horse');

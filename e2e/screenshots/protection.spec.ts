@@ -1,15 +1,14 @@
 import { PASSWORD } from '@offline-mapper/core/testing/protected-map.ts';
+import { captureLayouts } from '../support/capture.ts';
 import { expect, test } from '../support/fixtures.ts';
 import {
+  SCRYPT_TIMEOUT_MS,
   submitPassword,
   submitWrongPasswords,
   writeProtectedPackage,
 } from '../support/protection.ts';
 
-/** A map that is protected in the app has the full scrypt cost, which is slow in JavaScript. */
-const SCRYPT_TIMEOUT_MS = 60_000;
-
-test('unlock', async ({ app, device, system, capture }, testInfo) => {
+test('unlock', async ({ page, app, device, system, capture }, testInfo) => {
   await device.openApp({ locationAccess: 'granted' });
   await device.loadSampleProject();
   await app.press('Import');
@@ -23,6 +22,7 @@ test('unlock', async ({ app, device, system, capture }, testInfo) => {
 
   await submitWrongPasswords(app, 4);
   await capture('unlock-3-lockout');
+  await captureLayouts(page, 'unlocklayout-1-lockout', ['small', 'largeText']);
 
   await device.advanceClock(60_000);
   await device.setState({ freeBytes: 1000 });

@@ -1,4 +1,6 @@
 import type { Page } from '@playwright/test';
+import { captureLayouts } from '../support/capture.ts';
+import { executeSql } from '../support/device-storage.ts';
 import { expect, test } from '../support/fixtures.ts';
 
 /** Overwrites the open database, and runs a query that meets the damage. */
@@ -47,11 +49,7 @@ test('damaged data with a snapshot', async ({ page, app, device, capture }) => {
   await app.press('Restore');
   await expect(app.getText('Your device is full.')).toBeVisible();
   await capture('recovery-5-full');
-  await page.setViewportSize({ width: 320, height: 568 });
-  await capture('cramped-1-small');
-  await page.setViewportSize({ width: 844, height: 390 });
-  await capture('cramped-2-landscape');
-  await page.setViewportSize({ width: 390, height: 844 });
+  await captureLayouts(page, 'recoverylayout-1-confirm', ['small', 'largeText', 'landscape']);
 
   await device.setState({ areWritesFailing: false });
   await app.press('Restore');
@@ -83,10 +81,7 @@ test('unopened data without a snapshot', async ({ page, app, device, capture }) 
 
   await app.press('Start empty');
   await expect(app.getText('Ready for new projects')).toBeVisible();
-  await page.evaluate(async () => {
-    const { database } = await window.previewControl.services.getStorage();
-    await database.write((sql) => sql.execute('PRAGMA user_version = 999'));
-  });
+  await executeSql(page, 'PRAGMA user_version = 999');
   await device.openApp();
   await capture('unopened-4-newer-version');
 });

@@ -1,16 +1,9 @@
-import type { Page } from '@playwright/test';
+import { captureLayouts } from '../support/capture.ts';
+import { executeSql } from '../support/device-storage.ts';
 import { expect, test } from '../support/fixtures.ts';
 
 const NAME_LABEL = 'Your name · Optional';
 const PROJECT_OPTIONS = 'Options for Line 4 inspection';
-
-/** Sets columns that only an import sets. The app shows them after its next launch. */
-async function updateProjects(page: Page, assignments: string): Promise<void> {
-  await page.evaluate(async (statement) => {
-    const { database } = await window.previewControl.services.getStorage();
-    await database.write((transaction) => transaction.query(statement));
-  }, `UPDATE projects SET ${assignments}`);
-}
 
 test('names', async ({ app, page, capture }) => {
   await app.startSampleProject();
@@ -49,9 +42,7 @@ test('send', async ({ app, page, device, system, capture }) => {
   await capture('send-2-options');
   await app.press(/^Send project/);
   await capture('send-3-project');
-  await page.setViewportSize({ width: 320, height: 568 });
-  await capture('send-4-narrow');
-  await page.setViewportSize({ width: 390, height: 844 });
+  await captureLayouts(page, 'exportlayout-2-send', ['small', 'largeText', 'landscape']);
 
   await app.getTextField(NAME_LABEL).fill('Crew B');
   await app.press('Save to device');
@@ -70,9 +61,10 @@ test('send', async ({ app, page, device, system, capture }) => {
 test('after an import', async ({ app, page, device, capture }) => {
   await device.openApp({ locationAccess: 'granted' });
   await device.loadSampleProject();
-  await updateProjects(
+  await executeSql(
     page,
-    `map_id = NULL, missing_map_name = 'Flanders orthophoto 2026', undoable_merge_key = 1,
+    `UPDATE projects
+     SET map_id = NULL, missing_map_name = 'Flanders orthophoto 2026', undoable_merge_key = 1,
      sent_at_ms = created_at_ms - 86400000, unsent_change_count = 141`,
   );
   await device.openApp();

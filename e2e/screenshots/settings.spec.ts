@@ -1,3 +1,4 @@
+import { captureLayouts } from '../support/capture.ts';
 import { expect, test } from '../support/fixtures.ts';
 
 test('settings and export', async ({ page, app, device, capture }) => {
@@ -19,8 +20,13 @@ test('settings and export', async ({ page, app, device, capture }) => {
   await capture('export-0-project');
   await page.getByRole('radio', { name: /^GPX/ }).click();
   await capture('export-1-gpx');
+  await captureLayouts(page, 'exportlayout-1-formats');
   await page.getByRole('radio', { name: /^Shapefile/ }).click();
   await capture('export-2-shapefile');
+  await page.getByRole('radio', { name: 'Tracks' }).click();
+  await page.getByRole('checkbox').click();
+  await expect(app.getText('Nothing to export in this format.')).toBeVisible();
+  await capture('export-4-nothing');
   await page.getByRole('radio', { name: 'Layers' }).click();
   await device.setState({ areWritesFailing: true });
   await app.press('Export and share');

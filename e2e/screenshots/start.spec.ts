@@ -1,6 +1,8 @@
+import { captureLayouts } from '../support/capture.ts';
+import { executeSql, suspendFileSystem } from '../support/device-storage.ts';
 import { expect, test } from '../support/fixtures.ts';
 
-test('catalog', async ({ app, device, system, capture }) => {
+test('catalog', async ({ page, app, device, system, capture }) => {
   await device.openApp({ locationAccess: 'granted' });
   await capture('catalog-1-empty');
 
@@ -19,6 +21,7 @@ test('catalog', async ({ app, device, system, capture }) => {
   await device.setState({ freeBytes: 32e9 });
   await device.loadSampleProject();
   await capture('catalog-4-filled');
+  await captureLayouts(page, 'startlayout-1-catalog');
 
   await app.press('Options for Alder Valley');
   await capture('catalog-5-menu');
@@ -36,16 +39,22 @@ test('catalog', async ({ app, device, system, capture }) => {
   await capture('catalog-8-delete');
 });
 
-test('projects', async ({ app, device, system, capture }) => {
+test('projects', async ({ page, app, device, system, capture }) => {
   await device.openApp({ locationAccess: 'granted' });
+  const resumeImport = await suspendFileSystem(page, 'move');
   await app.press('Import');
   await system.pickSample('sample-map.mbtiles');
+  await expect(app.getText('Importing map')).toBeVisible();
+  await capture('projects-0-importing-map');
+
+  await resumeImport();
   await app.press(/^Alder Valley/);
   await capture('projects-1-empty');
 
   await app.getButton('New project').last().click();
   await app.getTextField('Name').fill('Autumn field boundaries');
   await capture('projects-2-new');
+  await captureLayouts(page, 'startlayout-3-new-project', ['small', 'largeText']);
 
   await device.setState({ areWritesFailing: true });
   await app.press('Create project');
@@ -59,6 +68,7 @@ test('projects', async ({ app, device, system, capture }) => {
   await app.submitNewProject('Pond water samples');
   await app.press('Quick Point', 'Back');
   await capture('projects-4-filled');
+  await captureLayouts(page, 'startlayout-2-projects');
 
   await app.press('Options for Line 4 inspection');
   await capture('projects-5-menu');
@@ -68,4 +78,33 @@ test('projects', async ({ app, device, system, capture }) => {
 
   await app.press('Close', 'Options for Line 4 inspection', 'Delete');
   await capture('projects-7-delete');
+});
+
+test('long names and large counts', async ({ page, app, device, capture }) => {
+  await app.startEmptyProject();
+  await device.loadSampleProject();
+  await executeSql(
+    page,
+    `UPDATE maps SET name = 'Alder Valley and the northern uplands, spring orthophoto at 25 cm, 2026';
+     UPDATE projects SET name = 'Annual inspection of the medium-voltage network, northern district, lot 4'
+     WHERE map_id IS NOT NULL;
+     UPDATE layers SET feature_count = 128400, complete_count = 27310 WHERE name = 'Poles'`,
+  );
+  await device.openApp();
+  await capture('overfull-1-catalog');
+
+  await app.press(/^All projects/);
+  await capture('overfull-2-projects');
+  await captureLayouts(page, 'overfull-2-projects', ['largeText']);
+
+  await app.press('Recently deleted');
+  await capture('overfull-3-nothing-deleted');
+
+  await app.press('Back', /^Options for Annual/, 'Delete');
+  await capture('overfull-4-delete');
+
+  await app.press('Delete project', 'Recently deleted');
+  await expect(app.getButton(/^Restore Annual/)).toBeVisible();
+  await capture('overfull-5-deleted');
+  await captureLayouts(page, 'overfull-6-deleted', ['small', 'largeText']);
 });

@@ -1,12 +1,13 @@
 import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Action } from '../../hooks/use-action.ts';
 import { Button } from '../../ui/Button.tsx';
 import { ButtonRow } from '../../ui/ButtonRow.tsx';
 import { ErrorNotice } from '../../ui/ErrorNotice.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { SPACE } from '../../ui/tokens.ts';
 import { UNDO_ENDS_TEXT } from './export-text.ts';
 import type { ExportDestination } from './use-export-delivery.ts';
 
@@ -31,7 +32,7 @@ export function ExportFooter({
   return (
     <>
       <ErrorNotice error={action.error} />
-      <View>
+      <View style={styles.captions}>
         {isProjectFile && (
           <Text
             variant="captionStrong"
@@ -64,3 +65,5 @@ export function ExportFooter({
     </>
   );
 }
+
+const styles = StyleSheet.create({ captions: { paddingTop: SPACE.sm, gap: 2 } });

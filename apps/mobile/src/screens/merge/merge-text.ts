@@ -37,7 +37,7 @@ const PROPERTY_LABELS: Record<MergeProperty, string> = {
   existence: 'Deleted or kept',
   attribute: 'Value',
   attachments: 'Attachments',
-  geometry: 'Geometry',
+  geometry: 'Shape',
   headingDeg: 'Direction',
   isFormSaved: 'Form filled in',
   name: 'Name',
@@ -76,7 +76,7 @@ export function formatSubject({ property, fieldLabel }: MergeSubject): string {
   return `${fieldLabel}: ${PROPERTY_LABELS[property]}`;
 }
 
-/** Returns "Poles", or "Poles · Condition · Geometry" for an update. */
+/** Returns "Poles", or "Poles · Condition · Shape" for an update. */
 export function describeChange(change: MergeChange): string {
   return [formatItemKind(change), ...change.subjects.map(formatSubject)].join(' · ');
 }

@@ -195,7 +195,7 @@ describe('review', () => {
   test('shows progress while merging', async () => {
     await startSuspendedMerge();
 
-    expect(screen.getByText('0%')).toBeOnTheScreen();
+    expect(screen.getByRole('progressbar', { name: 'Merging' })).toBeOnTheScreen();
   });
 
   test('changes nothing after Cancel', async () => {

@@ -13,6 +13,7 @@ import { useServices } from '../../services/context.ts';
 import { useSheets } from '../../state/app-context.ts';
 import { formatRecentDay } from '../../text/dates.ts';
 import { formatCount, formatNumber } from '../../text/numbers.ts';
+import { joinPhrases } from '../../text/phrases.ts';
 import { describeMissingMap, describeSendState } from '../../text/projects.ts';
 import { Badge } from '../../ui/Badge.tsx';
 import { Card } from '../../ui/Card.tsx';
@@ -78,12 +79,12 @@ export function ProjectCard({ project }: { project: Project }): ReactNode {
   ).length;
   const statistics = sumStatistics(layers);
   const missingMapText = describeMissingMap(project);
-  const summary = [
+  const summary = joinPhrases([
     formatCount(statistics.featureCount, 'feature'),
     trackCount > 0
       ? formatCount(trackCount, 'track')
       : `Edited ${formatRecentDay(project.updatedAtMs, clock.now())}`,
-  ].join(' · ');
+  ]);
   return (
     <Card>
       <Touchable

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ErrorNotice } from '../../ui/ErrorNotice.tsx';
 import type { IconComponent } from '../../ui/Icon.tsx';
 import { IconArt } from '../../ui/IconArt.tsx';
@@ -7,6 +7,9 @@ import { PageFrame } from '../../ui/PageFrame.tsx';
 import { RowGroup } from '../../ui/RowGroup.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { SPACE } from '../../ui/tokens.ts';
+
+/** On a lower screen the picture would push the buttons out of view. */
+const MIN_HEIGHT_FOR_ART = 700;
 
 interface RecoveryPageProps {
   icon: IconComponent;
@@ -31,11 +34,12 @@ export function RecoveryPage({
   buttons,
   children,
 }: RecoveryPageProps): ReactNode {
+  const hasArt = useWindowDimensions().height >= MIN_HEIGHT_FOR_ART;
   return (
     <PageFrame>
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.explanation}>
-          <IconArt icon={icon} isFailure={isFailure} />
+          {hasArt && <IconArt icon={icon} isFailure={isFailure} />}
           <Text role="heading" variant="title" maxFontSizeMultiplier={1.6} isCentered>
             {title}
           </Text>

@@ -23,7 +23,7 @@ export function LocatorMap({ bounds, colors, worldGroups }: LocatorMapProps): Re
     map?.fitBounds(bounds, FIT_OPTIONS);
   }, [map, bounds, colors, worldGroups]);
   return (
-    <div className="locator" aria-hidden>
+    <div className="locator" inert>
       <div ref={container} className="map-canvas" />
     </div>
   );

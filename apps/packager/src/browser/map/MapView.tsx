@@ -97,7 +97,10 @@ export function MapView(props: MapViewProps): ReactNode {
   return (
     <div className="map">
       <div ref={container} className="map-canvas" />
-      {map && bounds && <LocatorMap bounds={bounds} colors={colors} worldGroups={worldGroups} />}
+      {/* Over a built map it would hide the features that are being checked. */}
+      {map && bounds && builtMap === null && (
+        <LocatorMap bounds={bounds} colors={colors} worldGroups={worldGroups} />
+      )}
       {map && <MapControls map={map} bounds={bounds} />}
       {isUnavailable && (
         <p className="map-message">
