@@ -104,7 +104,7 @@ function recordDecision(world, conflict, side, rowsOfSides) {
   }
 }
 
-async function send(world, { storage, rows }) {
+async function sendState(world, { storage, rows }) {
   const file = { path: await sendFile(storage, world.projectId), rows };
   addAll(world.sentTokens, listRowTokens(rows));
   world.files.push(file);
@@ -112,7 +112,7 @@ async function send(world, { storage, rows }) {
 }
 
 /** Decides the conflicts by the bits of `choice`, and returns how much the review showed. */
-export async function receive(world, replica, { path, rows }, choice) {
+export async function receiveFile(world, replica, { path, rows }, choice) {
   const { storage } = replica;
   const { file, review, conflicts, changes } = await reviewFile(storage, path);
   for (const [index, conflict] of conflicts.entries()) {
@@ -181,7 +181,7 @@ export async function createWorld() {
   };
   const lead = await addReplica(world, storage);
   for (const name of INITIAL_EDITS) await runEdit(world, lead, name, { target: 0, choice: 0 });
-  const { path } = await send(world, lead);
+  const { path } = await sendState(world, lead);
   const templatePath = await sendFile(storage, projectId, { isTemplate: true });
   for (let index = 1; index < REPLICA_COUNT; index++) {
     const device = await createDevice();
@@ -197,9 +197,14 @@ export async function runStep(world, step) {
   const replica = world.replicas[step.replica];
   switch (action) {
     case 'exchange':
-      return receive(world, replica, await send(world, pickItem(world.replicas, target)), choice);
+      return receiveFile(
+        world,
+        replica,
+        await sendState(world, pickItem(world.replicas, target)),
+        choice,
+      );
     case 'receiveAnyFile':
-      return receive(world, replica, pickItem(world.files, target), choice);
+      return receiveFile(world, replica, pickItem(world.files, target), choice);
     case 'undoMerge':
       return undoLastMerge(world, replica);
     case 'backUp':
@@ -212,16 +217,16 @@ export async function runStep(world, step) {
 }
 
 /** Everybody sends to the first replica, which also has every earlier file, and it sends back. */
-export async function synchronize(world, choice) {
+export async function synchronizeReplicas(world, choice) {
   const [hub, ...others] = world.replicas;
-  for (const file of [...world.files]) await receive(world, hub, file, choice);
+  for (const file of [...world.files]) await receiveFile(world, hub, file, choice);
   for (let roundIndex = 0; roundIndex < MAX_ROUND_COUNT; roundIndex++) {
     let shownCount = 0;
     for (const other of others) {
-      shownCount += await receive(world, hub, await send(world, other), choice);
+      shownCount += await receiveFile(world, hub, await sendState(world, other), choice);
     }
-    const file = await send(world, hub);
-    for (const other of others) shownCount += await receive(world, other, file, choice);
+    const file = await sendState(world, hub);
+    for (const other of others) shownCount += await receiveFile(world, other, file, choice);
     if (shownCount === 0) return;
   }
   throw new Error(`the replicas still differ after ${MAX_ROUND_COUNT} rounds`);

@@ -49,7 +49,6 @@ function ConnectedMapView({ initialCamera }: { initialCamera: Camera }): ReactNo
       initialCamera={initialCamera}
       backgroundColor={useColors().sea}
       groups={groups}
-      isPanEnabled
       isDoubleTapZoomEnabled={useMapState((state) => state.isDoubleTapZoomEnabled)}
       onCameraChange={store.getState().handleCameraChange}
       onPress={(position) => dispatchPress('tap', position)}

@@ -53,8 +53,6 @@ export interface MapViewProps {
   backgroundColor: string;
   /** Bottom first. Groups can be added and removed; one that keeps its identity is not resent. */
   groups: readonly MapLayerGroup[];
-  /** False leaves one-finger drags to an overlay above the map. */
-  isPanEnabled: boolean;
   /** False makes a second tap in quick succession a press rather than a zoom. */
   isDoubleTapZoomEnabled: boolean;
   onCameraChange: (change: CameraChange) => void;

@@ -12,6 +12,8 @@ export interface ToastContent {
   title: string;
   detail?: string;
   action?: { label: string; onPress: () => void };
+  /** True when the action works only over the map. */
+  needsMap?: boolean;
 }
 
 export interface ToastActions {
@@ -21,6 +23,8 @@ export interface ToastActions {
   hideToast: (id: number) => void;
   /** Hides a toast that belongs to the screen being left. */
   hideSettledToast: () => void;
+  /** Hides a toast that needs the map, however new it is. */
+  hideMapToast: () => void;
   /** Shows any error except a cancellation. Made for `promise.catch(showError)`. */
   showError: (error: unknown) => void;
 }
@@ -48,6 +52,9 @@ export function createToastStore(diagnostics: Diagnostics): ToastStore {
     },
     hideSettledToast() {
       if (Date.now() - shownAtMs > SETTLE_DURATION_MS) set({ toast: null });
+    },
+    hideMapToast() {
+      if (get().toast?.needsMap) set({ toast: null });
     },
     showError(error) {
       if (isCancellation(error)) return;

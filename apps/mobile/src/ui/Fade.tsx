@@ -8,14 +8,16 @@ interface FadeProps {
   /** The edge of the parent where the colour is strongest. */
   edge: 'top' | 'bottom';
   opacity?: number;
+  testID?: string;
 }
 
 /** A gradient from `color` to transparent along one edge of its parent. */
-export function Fade({ color, height, edge, opacity = 1 }: FadeProps): ReactNode {
+export function Fade({ color, height, edge, opacity = 1, testID }: FadeProps): ReactNode {
   const gradientId = useId();
   return (
     <View
       aria-hidden
+      testID={testID}
       style={{ position: 'absolute', left: 0, right: 0, [edge]: 0, height, pointerEvents: 'none' }}
     >
       <Svg width="100%" height="100%">

@@ -1,9 +1,9 @@
-import { createReadStream } from 'node:fs';
-import { readdir } from 'node:fs/promises';
-import { basename, dirname, join } from 'node:path';
 import { createCheckpoint } from '@offline-mapper/core/formats/checkpoint.ts';
 import { writeZip, type ZipEntry } from '@offline-mapper/core/formats/zip-writer.ts';
 import type { Platform } from '@offline-mapper/core/io/platform.ts';
+import { createReadStream } from 'node:fs';
+import { readdir } from 'node:fs/promises';
+import { basename, dirname, join } from 'node:path';
 import { InputError } from '../errors.ts';
 import { removeExtension } from '../package/file-kinds.ts';
 

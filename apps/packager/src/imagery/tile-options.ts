@@ -4,7 +4,7 @@ import type { Imagery } from './open-imagery.ts';
 import type { TileOptions } from './render/tile.ts';
 import { MAX_ZOOM } from './zoom.ts';
 
-export const DEFAULT_QUALITY = 80;
+const DEFAULT_QUALITY = 80;
 
 /** Some hundreds of gigabytes, which no phone holds. */
 const MAX_TILE_COUNT = 20_000_000;

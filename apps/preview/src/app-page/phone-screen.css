@@ -21,7 +21,7 @@
     drop-shadow(0 0 3px var(--background));
 }
 /* The map screen asks for a light status bar. The stack hides covered screens with this style. */
-body:has(.maplibregl-map:not([style*='display: none'] *)) .status-bar {
+body:has([data-testid='status-bar-shade']:not([style*='display: none'] *)) .status-bar {
   color: #fff;
   filter: none;
 }

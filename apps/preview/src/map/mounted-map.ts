@@ -63,7 +63,6 @@ export class MountedMap {
 
   setProps(props: MapViewProps): void {
     this.props = props;
-    this.map.dragPan[props.isPanEnabled ? 'enable' : 'disable']();
     this.map.doubleClickZoom[props.isDoubleTapZoomEnabled ? 'enable' : 'disable']();
     if (this.drawnGroups === null) return;
     this.map.setPaintProperty(BACKGROUND_LAYER_ID, 'background-color', props.backgroundColor);

@@ -1,7 +1,7 @@
 import type { Bounds } from '../geo/types.ts';
 import type { Platform } from '../io/platform.ts';
 import type { TaskOptions } from '../io/task.ts';
-import { AppError, getFailure } from '../model/errors.ts';
+import { AppError, getFailure, createCorruptFileError } from '../model/errors.ts';
 import { createCheckpoint } from './checkpoint.ts';
 import { readCsv } from './csv/reader.ts';
 import type { Dataset } from './dataset.ts';
@@ -11,7 +11,6 @@ import { readGeoJson } from './geojson/reader.ts';
 import { readGeoPackage } from './geopackage/reader.ts';
 import { readGpx } from './gpx/reader.ts';
 import { readKml, readKmz } from './kml/reader.ts';
-import { createCorruptFileError } from './mbtiles/errors.ts';
 import { openFileRange } from './reading/bytes.ts';
 import { Collector } from './reading/collector.ts';
 import { toReadLayers, toReadTrack, type ReadLayer, type ReadTrack } from './reading/layers.ts';

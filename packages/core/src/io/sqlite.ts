@@ -20,3 +20,7 @@ export interface SqliteDriver {
   /** Opens a new connection to the file at the absolute `path`, creating the file if missing. */
   open(path: string): Promise<SqliteConnection>;
 }
+
+export function quoteIdentifier(name: string): string {
+  return `"${name.replaceAll('"', '""')}"`;
+}

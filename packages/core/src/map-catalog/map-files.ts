@@ -1,7 +1,7 @@
 import { MAP_PACKAGE_EXTENSION } from '../formats/mappack/schema.ts';
-import { createCorruptFileError } from '../formats/mbtiles/errors.ts';
 import type { Platform } from '../io/platform.ts';
 import type { BaseMap } from '../model/base-map.ts';
+import { createCorruptFileError } from '../model/errors.ts';
 import { resolveDocumentPath } from '../storage/context.ts';
 
 /** Relative to the document directory. Each file in it is named `<map id>.<extension>`. */

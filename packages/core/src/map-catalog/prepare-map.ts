@@ -1,12 +1,11 @@
 import { readMapPackageInfo, type MapPackageInfo } from '../formats/mappack/info.ts';
-import { createCorruptFileError } from '../formats/mbtiles/errors.ts';
 import { CONNECTION_PRAGMAS, prepareMbtiles } from '../formats/mbtiles/prepare.ts';
 import { checkIntegrity, checkViews } from '../formats/mbtiles/sqlite-file.ts';
 import type { Platform } from '../io/platform.ts';
 import type { SqliteDriver } from '../io/sqlite.ts';
 import { toSubtask, type TaskOptions } from '../io/task.ts';
 import type { BaseMap, MapContent } from '../model/base-map.ts';
-import { getFailure } from '../model/errors.ts';
+import { getFailure, createCorruptFileError } from '../model/errors.ts';
 
 /** Progress up to this fraction is copying or decrypting the file; the rest is validation. */
 const WRITE_PROGRESS_FRACTION = 0.7;

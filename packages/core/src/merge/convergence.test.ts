@@ -4,10 +4,10 @@ import {
   createWorld,
   EDIT_NAMES,
   listTokens,
-  receive,
+  receiveFile,
   REPLICA_COUNT,
   runStep,
-  synchronize,
+  synchronizeReplicas,
 } from '../../testing/merge-simulation.ts';
 import { readVisibleValues } from '../../testing/merge.ts';
 
@@ -38,7 +38,7 @@ async function expectConvergence(steps) {
   const world = await createWorld();
   for (const step of steps) await runStep(world, step);
   const [{ target, choice }] = steps;
-  await synchronize(world, choice);
+  await synchronizeReplicas(world, choice);
 
   const [expected, ...others] = await Promise.all(
     world.replicas.map(({ storage }) => readVisibleValues(storage, world.projectId)),
@@ -48,7 +48,9 @@ async function expectConvergence(steps) {
   const isLost = (token) => !keptTokens.includes(token) && !world.discardedTokens.has(token);
   expect(world.writtenTokens.filter(isLost)).toEqual([]);
   expect(world.resurrectedRows).toEqual([]);
-  expect(await receive(world, world.replicas[0], pickItem(world.files, target), choice)).toBe(0);
+  expect(await receiveFile(world, world.replicas[0], pickItem(world.files, target), choice)).toBe(
+    0,
+  );
   for (const { storage } of world.replicas) await storage.database.close();
 }
 

@@ -1,7 +1,6 @@
 import type { Checkpoint } from '../formats/checkpoint.ts';
 import { readAttachment } from '../formats/geopackage/attachment-reader.ts';
 import { BYTES_PER_WORK_UNIT } from '../formats/observe-dataset.ts';
-import { createCorruptFileError } from '../formats/project-file/schema.ts';
 import {
   readTrackDistances,
   readTrackPoints,
@@ -11,6 +10,7 @@ import { storeDataAttachment, type AttachmentImport } from '../import-export/imp
 import type { ImportFile } from '../import-export/import-file.ts';
 import type { SqlExecutor } from '../io/sqlite.ts';
 import type { AttachmentContent } from '../model/attachment.ts';
+import { createCorruptFileError } from '../model/errors.ts';
 import type { TrackPointsValue } from '../model/row-values.ts';
 import type { SharedRow } from '../model/shared-row.ts';
 import { STAGED_BY_MERGE } from '../storage/shared-tables.ts';

@@ -103,7 +103,7 @@ function createContext(
 }
 
 /** Plans a row that has no children. */
-export function planRow(planner: Planner, staged: StagedRow, isParentDeleted = false): RowPlan {
+function planRow(planner: Planner, staged: StagedRow, isParentDeleted = false): RowPlan {
   const conflicts: Conflict[] = [];
   const context = createContext(planner, staged, conflicts);
   const hasUnseenEdits = (side: MergeSide): boolean => {

@@ -1,10 +1,9 @@
 import { openGeoPackage } from '../formats/geopackage/attachment-reader.ts';
-import { createCorruptFileError } from '../formats/project-file/schema.ts';
 import type { Source } from '../formats/reading/source.ts';
 import { getImportFilePath, type ImportFile } from '../import-export/import-file.ts';
 import type { Platform } from '../io/platform.ts';
 import type { SqlExecutor } from '../io/sqlite.ts';
-import { getFailure } from '../model/errors.ts';
+import { getFailure, createCorruptFileError } from '../model/errors.ts';
 
 export function toSource(platform: Platform, file: ImportFile): Source {
   const { name, sizeBytes } = file;
@@ -16,7 +15,9 @@ export async function readFromFile<Result>(task: () => Promise<Result>): Promise
   try {
     return await task();
   } catch (error) {
-    throw getFailure(error) ? error : createCorruptFileError('project file is invalid', error);
+    throw getFailure(error)
+      ? error
+      : createCorruptFileError('project file is invalid', { cause: error });
   }
 }
 

@@ -1,14 +1,10 @@
 import { createCheckpoint } from '../formats/checkpoint.ts';
-import {
-  createCorruptFileError,
-  readManifest,
-  RECORD_TABLE,
-  type Manifest,
-} from '../formats/project-file/schema.ts';
 import { EXTERNAL_REVISION } from '../formats/project-file/entries.ts';
+import { readManifest, RECORD_TABLE, type Manifest } from '../formats/project-file/schema.ts';
 import type { ImportFile } from '../import-export/import-file.ts';
 import type { SqlExecutor } from '../io/sqlite.ts';
 import { toSubtask, type TaskOptions } from '../io/task.ts';
+import { createCorruptFileError } from '../model/errors.ts';
 import type { MergeReview } from '../model/merge.ts';
 import type { Storage } from '../storage/context.ts';
 import { selectVersions } from '../storage/project-versions.ts';

@@ -54,6 +54,10 @@ export class AppError extends Error {
   }
 }
 
+export function createCorruptFileError(message: string, options?: ErrorOptions): AppError {
+  return new AppError({ code: 'corruptFile' }, message, options);
+}
+
 // SQLite, POSIX, Foundation and browsers each report a full disk only in their message text.
 const STORAGE_FULL_PATTERN = /disk is full|SQLITE_FULL|ENOSPC|no space left|enough space|quota/i;
 const IO_ERROR_PATTERN = /I\/O error|input\/output error|SQLITE_IOERR|\bEIO\b/i;

@@ -1,8 +1,8 @@
+import { quoteIdentifier } from '@offline-mapper/core/io/sqlite.ts';
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { DatabaseSync, type SQLInputValue } from 'node:sqlite';
-import { quoteIdentifier } from '@offline-mapper/core/formats/geopackage/schema.ts';
 import type { Random } from '../random.ts';
 import { mutateBytes, type Mutation } from './bytes.ts';
 import { EDGE_WORDS, mutateText } from './text.ts';

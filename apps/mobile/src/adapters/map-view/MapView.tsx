@@ -67,7 +67,6 @@ export function MapView({
   initialCamera,
   backgroundColor,
   groups,
-  isPanEnabled,
   isDoubleTapZoomEnabled,
   onCameraChange,
   onPress,
@@ -108,7 +107,6 @@ export function MapView({
   return (
     <NativeMap
       mapStyle={mapStyle}
-      dragPan={isPanEnabled}
       doubleTapZoom={isDoubleTapZoomEnabled}
       doubleTapHoldZoom={isDoubleTapZoomEnabled}
       touchRotate={false}

@@ -13,7 +13,7 @@ import { MapCanvas } from '../../map/MapCanvas.tsx';
 import { WorldLayer } from '../../map/WorldLayer.tsx';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { LockedBaseMap } from '../../protection/LockedBaseMap.tsx';
-import { useMapModeActions } from '../../state/app-context.ts';
+import { useMapModeActions, useToasts } from '../../state/app-context.ts';
 import { Fade } from '../../ui/Fade.tsx';
 import { MAP_COLORS, SPACE } from '../../ui/tokens.ts';
 import { CameraPersistence } from './CameraPersistence.tsx';
@@ -36,8 +36,10 @@ export function MapScreen({ route }: ScreenProps<'Map'>): ReactNode {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const { resetMode } = useMapModeActions();
+  const { hideMapToast } = useToasts();
   useMapSensors();
   useEffect(() => resetMode, [resetMode]);
+  useEffect(() => hideMapToast, [hideMapToast]);
 
   if (project === undefined) return null;
   const initialCamera =
@@ -56,7 +58,13 @@ export function MapScreen({ route }: ScreenProps<'Map'>): ReactNode {
         <LocationLayer />
         <CameraPersistence />
         <DraftRecovery />
-        <Fade color={MAP_COLORS.ink} edge="top" height={insets.top + SPACE.xxl} opacity={0.7} />
+        <Fade
+          color={MAP_COLORS.ink}
+          edge="top"
+          height={insets.top + SPACE.xxl}
+          opacity={0.7}
+          testID="status-bar-shade"
+        />
         <CurrentMode />
       </MapCanvas>
     </OpenProjectContext>

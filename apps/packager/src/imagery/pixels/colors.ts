@@ -42,7 +42,7 @@ export function scalePixel(pixel: number, weight: number): number {
 }
 
 /** Returns premultiplied `rgb`. */
-export function applyAlpha(rgb: number, alpha: number): number {
+function applyAlpha(rgb: number, alpha: number): number {
   return (scalePixel(rgb, alpha) & 0xffffff) | (alpha << 24);
 }
 

@@ -1,3 +1,4 @@
+import { quoteIdentifier } from '@offline-mapper/core/io/sqlite.ts';
 import { DatabaseSync } from 'node:sqlite';
 import sharp from 'sharp';
 import { drawSamples, RGBA_COLORS } from './colors.ts';
@@ -14,10 +15,6 @@ export async function withDatabase<T>(
   } finally {
     database.close();
   }
-}
-
-export function quoteIdentifier(name: string): string {
-  return `"${name.replaceAll('"', '""')}"`;
 }
 
 export function drawTileTable(

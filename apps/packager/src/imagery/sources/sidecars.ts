@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { extname } from 'node:path';
+import { removeExtension } from '../../package/file-kinds.ts';
 import { createFileError } from '../errors.ts';
 import { type DeclaredCrs, parseCrs } from './crs.ts';
 import { createAffineTransform, type PixelTransform } from './pixel-transform.ts';
@@ -11,10 +12,6 @@ async function readSidecar(stem: string, extensions: string[]): Promise<string |
     .flatMap((extension) => [stem + extension, stem + extension.toUpperCase()])
     .find(existsSync);
   return path === undefined ? null : readFile(path, 'utf8');
-}
-
-function removeExtension(path: string): string {
-  return path.slice(0, path.length - extname(path).length);
 }
 
 /** GDAL and ArcGIS keep what a format cannot hold in `<file>.aux.xml`. */

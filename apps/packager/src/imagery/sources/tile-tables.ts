@@ -1,9 +1,10 @@
-import type { DatabaseSync } from 'node:sqlite';
 import { detectTileMime, readTileWidth } from '@offline-mapper/core/formats/mbtiles/tile-image.ts';
+import { quoteIdentifier } from '@offline-mapper/core/io/sqlite.ts';
+import type { DatabaseSync } from 'node:sqlite';
 import { createFileError } from '../errors.ts';
 import type { PixelWindow } from '../pixels/patch.ts';
 import type { TileTableRaster } from '../pixels/raster.ts';
-import { quoteIdentifier, withDatabase } from '../pixels/tile-table.ts';
+import { withDatabase } from '../pixels/tile-table.ts';
 import { type Crs, type DeclaredCrs, parseCrs, selectCrs } from './crs.ts';
 import { createAffineTransform, type Point } from './pixel-transform.ts';
 import type { Source, SourceOptions } from './source.ts';

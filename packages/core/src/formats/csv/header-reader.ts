@@ -1,5 +1,5 @@
 import { parseCoordinates } from '../../geo/coordinate-text.ts';
-import { createCorruptFileError } from '../mbtiles/errors.ts';
+import { createCorruptFileError } from '../../model/errors.ts';
 import { createNameAllocator } from '../names.ts';
 import { QuestionError, type CoordinateColumns } from '../reading/questions.ts';
 import { DELIMITERS, isEmptyRow, parseSampleRows } from './row-reader.ts';

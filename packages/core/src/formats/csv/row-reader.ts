@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { createCorruptFileError } from '../mbtiles/errors.ts';
+import { createCorruptFileError } from '../../model/errors.ts';
 import { assertWithinLimit } from '../reading/limits.ts';
 import type { TextChunk } from '../reading/text.ts';
 

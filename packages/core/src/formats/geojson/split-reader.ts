@@ -1,4 +1,4 @@
-import { createCorruptFileError } from '../mbtiles/errors.ts';
+import { createCorruptFileError } from '../../model/errors.ts';
 import { assertWithinLimit } from '../reading/limits.ts';
 
 /** Everything up to the next brace outside a string. It stops at a string that does not end. */

@@ -1,6 +1,6 @@
-import type { SqlExecutor, SqliteConnection } from '../../io/sqlite.ts';
+import { quoteIdentifier, type SqlExecutor, type SqliteConnection } from '../../io/sqlite.ts';
 import type { Source, SourceAttachment } from '../reading/source.ts';
-import { ATTACHMENT_CHUNK_TABLE, quoteIdentifier } from './schema.ts';
+import { ATTACHMENT_CHUNK_TABLE } from './schema.ts';
 
 const SLICE_SIZE_BYTES = 16 * 1024 * 1024;
 

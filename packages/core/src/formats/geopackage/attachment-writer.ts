@@ -1,4 +1,4 @@
-import type { SqlExecutor } from '../../io/sqlite.ts';
+import { quoteIdentifier, type SqlExecutor } from '../../io/sqlite.ts';
 import type { DataAttachment, DataFeature } from '../dataset.ts';
 import { insertRows } from '../insert-rows.ts';
 import { concatenateBytes } from '../output.ts';
@@ -7,7 +7,6 @@ import {
   ATTACHMENT_CHUNK_TABLES,
   ATTACHMENT_TABLE,
   ATTACHMENT_TABLES,
-  quoteIdentifier,
   RELATED_TABLES_EXTENSION,
 } from './schema.ts';
 

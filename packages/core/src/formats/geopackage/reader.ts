@@ -1,5 +1,5 @@
 import { resolveCrs } from '../../geo/crs/crs.ts';
-import type { SqlExecutor } from '../../io/sqlite.ts';
+import { quoteIdentifier, type SqlExecutor } from '../../io/sqlite.ts';
 import { checkViews } from '../mbtiles/sqlite-file.ts';
 import type { ColumnKind } from '../reading/columns.ts';
 import { findTrackLineColumns, findTrackPointColumns } from '../reading/own-tracks.ts';
@@ -13,7 +13,7 @@ import {
 } from './attachment-reader.ts';
 import { decodeGeometry } from './geometry-reader.ts';
 import { readRowBatches, type TableLayout } from './row-reader.ts';
-import { ATTACHMENT_CHUNK_TABLE, quoteIdentifier } from './schema.ts';
+import { ATTACHMENT_CHUNK_TABLE } from './schema.ts';
 
 interface Content {
   name: string;

@@ -1,7 +1,6 @@
-import type { SqlExecutor } from '../../io/sqlite.ts';
+import { quoteIdentifier, type SqlExecutor } from '../../io/sqlite.ts';
+import { createCorruptFileError } from '../../model/errors.ts';
 import type { DataValue } from '../dataset.ts';
-import { createCorruptFileError } from '../mbtiles/errors.ts';
-import { quoteIdentifier } from './schema.ts';
 
 /** The number of rows in a query adapts, so that its result has about this size. */
 const TARGET_BATCH_BYTES = 96 * 1024;

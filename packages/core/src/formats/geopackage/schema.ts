@@ -111,10 +111,6 @@ INSERT OR IGNORE INTO gpkg_contents (table_name, data_type, identifier, descript
 );
 `;
 
-export function quoteIdentifier(name: string): string {
-  return `"${name.replaceAll('"', '""')}"`;
-}
-
 /** Replaces control characters: a NUL would end the statement. */
 export function toColumnName(name: string): string {
   return name.replace(/[\p{Cc}\p{Cs}]/gu, ' ').trim() || 'unnamed';

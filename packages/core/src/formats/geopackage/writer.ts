@@ -1,5 +1,5 @@
 import type { Bounds, Geometry, GeometryType } from '../../geo/types.ts';
-import type { SqlExecutor, SqlValue } from '../../io/sqlite.ts';
+import { quoteIdentifier, type SqlExecutor, type SqlValue } from '../../io/sqlite.ts';
 import { cutAtAntimeridian } from '../antimeridian.ts';
 import type { Checkpoint } from '../checkpoint.ts';
 import { buildRow, listColumns } from '../columns.ts';
@@ -14,7 +14,6 @@ import {
   ATTACHMENT_CHUNK_TABLE,
   ATTACHMENT_TABLE,
   CORE_TABLES,
-  quoteIdentifier,
   toColumnName,
   toTableName,
   WGS84_SRS_ID,

@@ -1,4 +1,4 @@
-import { createCorruptFileError } from '../mbtiles/errors.ts';
+import { createCorruptFileError } from '../../model/errors.ts';
 import { openFileRange } from '../reading/bytes.ts';
 import type { ReaderResult, RecordSink, Source } from '../reading/source.ts';
 import { readText } from '../reading/text.ts';

@@ -4,8 +4,7 @@ import {
   type ScryptParameters,
 } from '../../io/crypto.ts';
 import type { FileSystem } from '../../io/file-system.ts';
-import { AppError } from '../../model/errors.ts';
-import { createCorruptFileError } from '../mbtiles/errors.ts';
+import { AppError, createCorruptFileError } from '../../model/errors.ts';
 import { decodeAscii, openFileRange, readBytes, toDataView } from '../reading/bytes.ts';
 import { updateCrc32 } from '../reading/crc32.ts';
 

@@ -7,8 +7,7 @@ import {
 import type { FileReader, FileSystem } from '../../io/file-system.ts';
 import type { Platform } from '../../io/platform.ts';
 import { throwIfCancelled, type TaskOptions } from '../../io/task.ts';
-import { AppError } from '../../model/errors.ts';
-import { createCorruptFileError } from '../mbtiles/errors.ts';
+import { AppError, createCorruptFileError } from '../../model/errors.ts';
 import { concatenateBytes, writeChunks } from '../output.ts';
 import { toDataView } from '../reading/bytes.ts';
 import {

@@ -1,8 +1,7 @@
 import type { Bounds } from '../../geo/types.ts';
 import type { SqlExecutor } from '../../io/sqlite.ts';
-import { AppError } from '../../model/errors.ts';
+import { AppError, createCorruptFileError } from '../../model/errors.ts';
 import { FEATURE_ID_SEPARATOR } from '../../model/packaged-layer.ts';
-import { createCorruptFileError } from '../mbtiles/errors.ts';
 import { readMetadata } from '../mbtiles/metadata.ts';
 import { readPackageLayers, type PackageLayer } from './layers.ts';
 import { CONTRACT_PROBE_SQL, FORMAT_VERSION, VERSION_KEY } from './schema.ts';

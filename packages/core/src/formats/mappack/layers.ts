@@ -1,8 +1,8 @@
 import { type } from 'arktype';
 import type { Bounds, GeometryType } from '../../geo/types.ts';
 import type { SqlExecutor } from '../../io/sqlite.ts';
+import { createCorruptFileError } from '../../model/errors.ts';
 import type { DataFieldType } from '../dataset.ts';
-import { createCorruptFileError } from '../mbtiles/errors.ts';
 
 export interface PackageField {
   id: string;

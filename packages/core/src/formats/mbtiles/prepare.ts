@@ -1,7 +1,7 @@
 import type { SqlExecutor, SqliteDriver } from '../../io/sqlite.ts';
 import { throwIfCancelled, type TaskOptions } from '../../io/task.ts';
 import type { BaseMap } from '../../model/base-map.ts';
-import { createCorruptFileError } from './errors.ts';
+import { createCorruptFileError } from '../../model/errors.ts';
 import { calculateMapBounds } from './extent.ts';
 import { readMetadata } from './metadata.ts';
 import { checkIntegrity } from './sqlite-file.ts';

@@ -1,6 +1,5 @@
-import type { SqlExecutor } from '../../io/sqlite.ts';
-import { quoteIdentifier } from '../geopackage/schema.ts';
-import { createCorruptFileError } from './errors.ts';
+import { quoteIdentifier, type SqlExecutor } from '../../io/sqlite.ts';
+import { createCorruptFileError } from '../../model/errors.ts';
 
 const SQLITE_SIGNATURE = 'SQLite format 3\0';
 

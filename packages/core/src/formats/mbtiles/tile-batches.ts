@@ -1,5 +1,5 @@
 import type { SqlExecutor } from '../../io/sqlite.ts';
-import { createCorruptFileError } from './errors.ts';
+import { createCorruptFileError } from '../../model/errors.ts';
 import { SIGNATURE_SQL } from './tile-image.ts';
 import { flipRow, type TileAddress } from './tiles.ts';
 

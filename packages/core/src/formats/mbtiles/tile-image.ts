@@ -1,4 +1,4 @@
-import { createCorruptFileError } from './errors.ts';
+import { createCorruptFileError } from '../../model/errors.ts';
 
 export type TileMime = 'image/png' | 'image/jpeg' | 'image/webp';
 

@@ -1,6 +1,6 @@
-import type { SqlExecutor } from '../../io/sqlite.ts';
+import { quoteIdentifier, type SqlExecutor } from '../../io/sqlite.ts';
 import { throwIfCancelled } from '../../io/task.ts';
-import { createCorruptFileError } from './errors.ts';
+import { createCorruptFileError } from '../../model/errors.ts';
 import { BATCH_SQL, FIRST_KEY } from './tile-batches.ts';
 import { createLookupSql } from './tiles.ts';
 
@@ -26,10 +26,6 @@ const MATERIALIZE_VIEW_SQL = `
   CREATE INDEX materialized_tiles_index ON materialized_tiles (zoom_level, tile_column, tile_row);
   DROP VIEW tiles;
   CREATE VIEW tiles AS SELECT * FROM materialized_tiles;`;
-
-function quoteIdentifier(name: string): string {
-  return `"${name.replaceAll('"', '""')}"`;
-}
 
 /** Whether SQLite plans both a tile lookup and a batch without a scan, a sort or a new index. */
 async function isIndexed(sql: SqlExecutor): Promise<boolean> {

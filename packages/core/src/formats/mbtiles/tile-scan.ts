@@ -1,7 +1,6 @@
 import type { SqlExecutor } from '../../io/sqlite.ts';
 import { throwIfCancelled, yieldToEventLoop, type TaskOptions } from '../../io/task.ts';
-import { AppError } from '../../model/errors.ts';
-import { createCorruptFileError } from './errors.ts';
+import { AppError, createCorruptFileError } from '../../model/errors.ts';
 import { addToLevel, type TileLevel } from './extent.ts';
 import {
   FIRST_KEY,

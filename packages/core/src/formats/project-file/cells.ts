@@ -1,12 +1,11 @@
 import { getGeometryType } from '../../geo/geometry.ts';
 import type { Geometry, GeometryType } from '../../geo/types.ts';
-import type { SqlExecutor, SqlValue } from '../../io/sqlite.ts';
+import { quoteIdentifier, type SqlExecutor, type SqlValue } from '../../io/sqlite.ts';
 import { dateSchema } from '../../model/date-text.ts';
 import type { Field } from '../../model/field.ts';
 import { parseAttributeKey } from '../../model/row-values.ts';
 import { listColumns } from '../geopackage/attachment-reader.ts';
 import { decodeGeometry } from '../geopackage/geometry-reader.ts';
-import { quoteIdentifier } from '../geopackage/schema.ts';
 import { GeometryConverter } from '../reading/geometry.ts';
 import { selectPages } from '../select-pages.ts';
 import type { VisibleTable } from './schema.ts';

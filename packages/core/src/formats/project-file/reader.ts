@@ -1,3 +1,4 @@
+import { createCorruptFileError } from '../../model/errors.ts';
 import type { TrackPointsValue } from '../../model/row-values.ts';
 import { SHARED_TABLES, type SharedRow, type SharedTable } from '../../model/shared-row.ts';
 import type { Checkpoint } from '../checkpoint.ts';
@@ -13,7 +14,6 @@ import {
 } from './entries.ts';
 import { assertValidRow, revisionSchema } from './row-schemas.ts';
 import {
-  createCorruptFileError,
   DELETION_TABLE,
   idSchema,
   RECORD_TABLE,

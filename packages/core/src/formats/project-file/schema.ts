@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 import type { SqlExecutor } from '../../io/sqlite.ts';
-import { AppError } from '../../model/errors.ts';
+import { AppError, createCorruptFileError } from '../../model/errors.ts';
 import type { RowValues, SharedRow, SharedTable } from '../../model/shared-row.ts';
 import { listColumns } from '../geopackage/attachment-reader.ts';
 
@@ -113,10 +113,6 @@ const manifestSchema = type({
 export type VisibleTable = typeof visibleTableSchema.infer;
 
 export type Manifest = typeof manifestSchema.infer;
-
-export function createCorruptFileError(message: string, cause?: unknown): AppError {
-  return new AppError({ code: 'corruptFile' }, message, { cause });
-}
 
 /** Returns null for a GeoPackage that is not a project file. */
 export async function readManifest(sql: SqlExecutor): Promise<Manifest | null> {

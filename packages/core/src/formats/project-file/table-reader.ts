@@ -1,5 +1,6 @@
 import { listPaths } from '../../geo/geometry.ts';
 import type { Geometry } from '../../geo/types.ts';
+import { createCorruptFileError } from '../../model/errors.ts';
 import type { Field } from '../../model/field.ts';
 import { MARK_COLORS, MARK_WIDTHS_PX } from '../../model/mark.ts';
 import { fromLayerValues, parseAttributeKey } from '../../model/row-values.ts';
@@ -15,7 +16,7 @@ import {
 import { decodeRowValues, type TableCodec } from './extra-values.ts';
 import { hashCell, hashCells } from './hash.ts';
 import { assertValidRow } from './row-schemas.ts';
-import { createCorruptFileError, RECORD_TABLE, toSharedRow, type RowRecord } from './schema.ts';
+import { RECORD_TABLE, toSharedRow, type RowRecord } from './schema.ts';
 import type { FileContext, TableLayout } from './table-layout.ts';
 
 /** A row of a visible table. */

@@ -1,5 +1,5 @@
 import type { FileSystem } from '../../io/file-system.ts';
-import { createCorruptFileError } from '../mbtiles/errors.ts';
+import { createCorruptFileError } from '../../model/errors.ts';
 import { concatenateBytes } from '../output.ts';
 
 /** Parsing this much takes a few tens of milliseconds on Hermes. */

@@ -1,8 +1,7 @@
 import type { Geometry, Position } from '../../geo/types.ts';
-import { getFailure } from '../../model/errors.ts';
+import { getFailure, createCorruptFileError } from '../../model/errors.ts';
 import { createDataFeature } from '../dataset.ts';
 import type { DataFeature, DataLayer, DataTrack } from '../dataset.ts';
-import { createCorruptFileError } from '../mbtiles/errors.ts';
 import { createNameAllocator } from '../names.ts';
 import type { CollectedLayer, CollectedTrack, SpooledRecord } from './collector.ts';
 import { inferConventions, resolveColumnType, type ColumnType } from './columns.ts';

@@ -1,6 +1,6 @@
 import { AppError, type ImportLimit } from '../../model/errors.ts';
 
-export const IMPORT_LIMITS: Record<ImportLimit, number> = {
+const IMPORT_LIMITS: Record<ImportLimit, number> = {
   fileSizeBytes: 16e9,
   expandedSizeBytes: 32e9,
   zipEntryCount: 200_000,

@@ -1,5 +1,5 @@
 import { decodeXML } from 'entities';
-import { createCorruptFileError } from '../mbtiles/errors.ts';
+import { createCorruptFileError } from '../../model/errors.ts';
 import { assertWithinLimit } from './limits.ts';
 
 export interface XmlElement {

@@ -1,6 +1,5 @@
 import { Inflate, strFromU8 } from 'fflate';
-import { AppError } from '../../model/errors.ts';
-import { createCorruptFileError } from '../mbtiles/errors.ts';
+import { AppError, createCorruptFileError } from '../../model/errors.ts';
 import { ByteCursor, CHUNK_SIZE_BYTES, openFileRange, readBytes, toDataView } from './bytes.ts';
 import type { ByteSource } from './bytes.ts';
 import { updateCrc32 } from './crc32.ts';

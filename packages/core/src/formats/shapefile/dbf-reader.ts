@@ -1,5 +1,5 @@
+import { createCorruptFileError } from '../../model/errors.ts';
 import type { DataValue } from '../dataset.ts';
-import { createCorruptFileError } from '../mbtiles/errors.ts';
 import { toDataView, type ByteCursor } from '../reading/bytes.ts';
 import type { ColumnKind } from '../reading/columns.ts';
 import type { Decode } from '../reading/text.ts';

@@ -1,4 +1,4 @@
-import { createCorruptFileError } from '../mbtiles/errors.ts';
+import { createCorruptFileError } from '../../model/errors.ts';
 import { ByteCursor, decodeAscii, readBytes, toDataView } from '../reading/bytes.ts';
 import { assertWithinLimit } from '../reading/limits.ts';
 import { LAYER_COLUMN_NAME, memoizeTables } from '../reading/named-tables.ts';

@@ -174,3 +174,14 @@ test('links "Location needed" to the settings', async () => {
 
   expect(phone.services.location.openSettings).toHaveBeenCalledWith('switchedOff');
 });
+
+test('takes its toast along when the map closes at once', async () => {
+  const phone = await openSurvey();
+  await emitFix(phone);
+  await press('Quick Point');
+  await screen.findByText('Point saved');
+
+  await press('Back');
+
+  expect(screen.queryByText('Point saved')).toBeNull();
+});

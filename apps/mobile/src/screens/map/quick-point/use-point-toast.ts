@@ -34,6 +34,7 @@ export function usePointToast(): (point: SavedPoint) => void {
       title: isPoor ? 'Saved with poor accuracy' : title,
       detail: `${accuracy} · ${layer.name}${layer.isVisible ? '' : ' (hidden)'}`,
       action: { label: 'Edit', onPress: () => void editFeature(featureId).catch(showError) },
+      needsMap: true,
     });
     mapStore.getState().revealBounds(calculateBounds([getFixPosition(fix)]));
   };
