@@ -21,7 +21,10 @@ async function describePole(phone: Phone, values: Record<string, string>): Promi
   await openFeature(phone, POLE_POSITION);
   await app.getButton('Edit').last().click();
   for (const [label, text] of Object.entries(values)) await app.getTextField(label).fill(text);
-  await app.press('Save', 'Close');
+  await app.press('Save');
+  // The form has a Close button too, until it has saved.
+  await expect(app.getButton('Navigate')).toBeVisible();
+  await app.press('Close');
 }
 
 test('merge: a lead gets a colleague’s photo and decides a conflict', async ({

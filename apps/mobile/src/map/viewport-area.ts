@@ -19,11 +19,7 @@ function createViewportArea(camera: Camera, size: Size): ViewportArea {
 }
 
 /** Returns `area` itself while it still covers the view, and otherwise a new one around it. */
-function updateViewportArea(
-  area: ViewportArea | null,
-  camera: Camera,
-  size: Size,
-): ViewportArea {
+function updateViewportArea(area: ViewportArea | null, camera: Camera, size: Size): ViewportArea {
   const isCovered =
     area?.zoom === Math.floor(camera.zoom) &&
     containsBounds(area.bounds, getVisibleBounds(camera, size));

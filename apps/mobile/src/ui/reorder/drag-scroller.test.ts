@@ -42,3 +42,11 @@ test('stops scrolling when the row is dropped', () => {
 
   expect(scrollTo).not.toHaveBeenCalled();
 });
+
+test('keeps the row in view when the pointer goes below the list', () => {
+  const { scroller, onMove } = startDrag(430);
+
+  scroller.movePointer(1000);
+
+  expect(430 + onMove.mock.lastCall[0]).toBeLessThan(800);
+});

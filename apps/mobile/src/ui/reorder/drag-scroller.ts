@@ -37,8 +37,13 @@ export function createDragScroller(): DragScroller {
   let drag: (DragOptions & { scrollY: number }) | null = null;
   let frameId = 0;
 
+  /** The row stays in view when the pointer leaves the list, and scrolling carries it on. */
   function getOffsetY(): number {
-    return drag === null ? 0 : pointerY - drag.pointerY + scrollY - drag.scrollY;
+    if (drag === null) return 0;
+    const top = viewport ? viewport.top + EDGE_HEIGHT / 2 : -Infinity;
+    const bottom = viewport ? viewport.top + viewport.height - EDGE_HEIGHT / 2 : Infinity;
+    const rowY = clamp(pointerY, Math.min(top, drag.pointerY), Math.max(bottom, drag.pointerY));
+    return rowY - drag.pointerY + scrollY - drag.scrollY;
   }
 
   function reportMove(): void {
