@@ -185,3 +185,16 @@ test('takes its toast along when the map closes at once', async () => {
 
   expect(screen.queryByText('Point saved')).toBeNull();
 });
+
+test('offers no Edit for a save that finishes after the map has closed', async () => {
+  const phone = await openSurvey();
+  await emitFix(phone);
+  let releaseDatabase;
+  void phone.storage.database.read(() => new Promise((resolve) => (releaseDatabase = resolve)));
+  await press('Quick Point', 'Back');
+
+  await act(async () => releaseDatabase());
+
+  await screen.findByText('Point saved');
+  expect(screen.queryByText('Edit')).toBeNull();
+});

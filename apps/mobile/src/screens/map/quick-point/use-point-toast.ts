@@ -1,6 +1,7 @@
 import { calculateBounds } from '@offline-mapper/core/geo/bounds.ts';
 import { getFixPosition, isAccuracyPoor, type Fix } from '@offline-mapper/core/model/fix.ts';
 import type { Layer } from '@offline-mapper/core/model/layer.ts';
+import { useNavigation } from '@react-navigation/native';
 import { useFeatureEditor } from '../../../hooks/use-feature-editor.ts';
 import { useFormatter } from '../../../hooks/use-formatter.ts';
 import { useMapStore } from '../../../map/map-context.ts';
@@ -20,6 +21,7 @@ export function usePointToast(): (point: SavedPoint) => void {
   const { device } = useServices();
   const formatter = useFormatter();
   const mapStore = useMapStore();
+  const navigation = useNavigation();
   const { editFeature } = useFeatureEditor();
   const { showToast, showError } = useToasts();
 
@@ -28,12 +30,14 @@ export function usePointToast(): (point: SavedPoint) => void {
     const tone = isPoor ? 'warning' : 'success';
     const accuracy =
       fix.accuracyM === null ? 'Accuracy unknown' : formatter.formatAccuracy(fix.accuracyM);
+    const action = { label: 'Edit', onPress: () => void editFeature(featureId).catch(showError) };
     device.playHaptic(tone);
     showToast({
       tone,
       title: isPoor ? 'Saved with poor accuracy' : title,
       detail: `${accuracy} · ${layer.name}${layer.isVisible ? '' : ' (hidden)'}`,
-      action: { label: 'Edit', onPress: () => void editFeature(featureId).catch(showError) },
+      // The user can leave the map before the save has finished.
+      action: navigation.isFocused() ? action : undefined,
       needsMap: true,
     });
     mapStore.getState().revealBounds(calculateBounds([getFixPosition(fix)]));
