@@ -2,7 +2,7 @@
 // Prints the milliseconds from the press on a project until the preview's map draws its features.
 // The benchmark runs it.
 import { join } from 'node:path';
-import { DATABASE_FILE_NAME } from '@offline-mapper/core/storage/storage.ts';
+import { DATABASE_FILE_NAME } from '@offline-mapper/core/storage/database-file.ts';
 import { chromium, type Page } from '@playwright/test';
 import { findChromium } from './chromium.ts';
 import { DeviceDriver } from './device-driver.ts';

@@ -1,4 +1,4 @@
-import { DATABASE_FILE_NAME } from '@offline-mapper/core/storage/storage.ts';
+import { DATABASE_FILE_NAME } from '@offline-mapper/core/storage/database-file.ts';
 import { screen } from '@testing-library/react-native';
 import { writeFileSync } from 'node:fs';
 import { createPhone, launchApp, press } from '../testing/render-app.tsx';

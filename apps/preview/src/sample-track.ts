@@ -1,6 +1,6 @@
 import type { Position } from '@offline-mapper/core/geo/types.ts';
+import type { Storage } from '@offline-mapper/core/storage/context.ts';
 import { beginEdit } from '@offline-mapper/core/storage/revisions.ts';
-import type { Storage } from '@offline-mapper/core/storage/storage.ts';
 import {
   appendImportedPoints,
   insertStagedTrack,

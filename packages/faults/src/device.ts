@@ -2,7 +2,8 @@ import { copyFileSync, mkdirSync, rmSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import type { ExternalFile } from '@offline-mapper/core/io/file-system.ts';
 import type { Platform } from '@offline-mapper/core/io/platform.ts';
-import { createStorageProvider, type Storage } from '@offline-mapper/core/storage/storage.ts';
+import type { Storage } from '@offline-mapper/core/storage/context.ts';
+import { createStorageProvider } from '@offline-mapper/core/storage/storage.ts';
 import { createNodePlatform } from '@offline-mapper/node-adapters/platform.ts';
 import { interceptWrites, type WriteInterceptor } from './intercept-writes.ts';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { getFailure, type Failure } from '@offline-mapper/core/model/errors.ts';
+import type { Storage } from '@offline-mapper/core/storage/context.ts';
 import { listEntities } from '@offline-mapper/core/storage/entity-store.ts';
-import type { Storage } from '@offline-mapper/core/storage/storage.ts';
 import { assertRelaunch, withDevice, withDirectoryCopy, type Baseline } from './baseline.ts';
 import { describeDifference, readContent } from './content.ts';
 import type { Device } from './device.ts';

@@ -2,7 +2,7 @@ import { beginCapture, cancelCapture } from '@offline-mapper/core/collection/cap
 import { releaseSource } from '@offline-mapper/core/collection/store-attachment.ts';
 import type { AttachmentSource } from '@offline-mapper/core/model/attachment.ts';
 import type { CaptureTarget } from '@offline-mapper/core/model/capture.ts';
-import type { Storage } from '@offline-mapper/core/storage/storage.ts';
+import type { Storage } from '@offline-mapper/core/storage/context.ts';
 import type { CameraService, VisualMedia, VisualMediaKind } from '../services/media.ts';
 
 /**

@@ -1,5 +1,5 @@
 import { createReporter, type Diagnostics } from '@offline-mapper/core/diagnostics/reporter.ts';
-import type { Storage } from '@offline-mapper/core/storage/storage.ts';
+import type { Storage } from '@offline-mapper/core/storage/context.ts';
 import type { Services } from '../services/services.ts';
 
 export type { Diagnostics };

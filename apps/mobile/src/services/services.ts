@@ -1,6 +1,6 @@
 import type { DiagnosticsService } from '@offline-mapper/core/diagnostics/service.ts';
 import type { Platform } from '@offline-mapper/core/io/platform.ts';
-import type { Storage } from '@offline-mapper/core/storage/storage.ts';
+import type { Storage } from '@offline-mapper/core/storage/context.ts';
 import type { ComponentType } from 'react';
 import type { DatePickerProps, DeviceService } from './device.ts';
 import type { FilePickerService, IncomingFileService, SharingService } from './files.ts';

@@ -1,4 +1,4 @@
-import type { Storage } from '@offline-mapper/core/storage/storage.ts';
+import type { Storage } from '@offline-mapper/core/storage/context.ts';
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 import { createDiagnostics, type Diagnostics } from '../diagnostics/create-diagnostics.ts';

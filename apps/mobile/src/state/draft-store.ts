@@ -1,7 +1,7 @@
 import { commitDraft, discardDraft } from '@offline-mapper/core/collection/drafts.ts';
 import type { Draft } from '@offline-mapper/core/model/draft.ts';
+import type { Storage } from '@offline-mapper/core/storage/context.ts';
 import { createDraftSaver } from '@offline-mapper/core/storage/drafts.ts';
-import type { Storage } from '@offline-mapper/core/storage/storage.ts';
 import { createStore, type StoreApi } from 'zustand';
 
 export interface DraftState {

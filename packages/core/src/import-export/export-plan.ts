@@ -1,5 +1,5 @@
 import type { Dataset } from '../formats/dataset.ts';
-import { FILE_FORMATS } from '../formats/file-format.ts';
+import { FILE_FORMATS, type FileFormat } from '../formats/file-format.ts';
 import { createDbfColumns, MAX_TEXT_BYTES } from '../formats/shapefile/dbf-writer.ts';
 import { listShapefileSets } from '../formats/shapefile/sets.ts';
 import type { Storage } from '../storage/context.ts';
@@ -13,7 +13,7 @@ import {
   openFeatureSource,
   openProjectDataset,
 } from './export-dataset.ts';
-import type { ExportFormat, ExportSelection } from './export-project.ts';
+import type { ExportSelection } from './export-project.ts';
 
 /** Something in the selection that the format leaves out or cuts. */
 export type ExportNotice =
@@ -104,7 +104,7 @@ async function hasMixedAltitudes(storage: Storage, selection: ExportSelection): 
 export async function planExport(
   storage: Storage,
   selection: ExportSelection,
-  format: ExportFormat,
+  format: FileFormat,
 ): Promise<ExportPlan> {
   const { hasPolygons, hasAttachments, hasTrackTimes } = FILE_FORMATS[format];
   const layers = listSelectedLayers(storage, selection);

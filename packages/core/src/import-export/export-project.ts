@@ -6,8 +6,6 @@ import { exportDataset, removeOldExports, type ExportedFile } from './export-fil
 
 export type { ExportSelection };
 
-export type ExportFormat = FileFormat;
-
 export interface ExportResult extends ExportedFile {
   /** Features and tracks in the file. */
   featureCount: number;
@@ -17,7 +15,7 @@ export interface ExportResult extends ExportedFile {
 export async function exportProject(
   storage: Storage,
   selection: ExportSelection,
-  format: ExportFormat,
+  format: FileFormat,
   options: TaskOptions = {},
 ): Promise<ExportResult> {
   await removeOldExports(storage);

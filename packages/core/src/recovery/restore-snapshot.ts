@@ -2,14 +2,14 @@ import { copyFile } from '../io/copy-file.ts';
 import { requireFreeSpace } from '../io/free-space.ts';
 import type { Platform } from '../io/platform.ts';
 import { detachMissingFiles } from '../storage/attachment-files.ts';
-import { resolveDocumentPath } from '../storage/context.ts';
+import { resolveDocumentPath, type Storage } from '../storage/context.ts';
 import { sumSizeBytes, withConnection } from '../storage/database-file.ts';
 import { buildReplacementPath, REPLACEMENT_DIRECTORY } from '../storage/database-replacement.ts';
 import { clearDiagnostics } from '../storage/diagnostics.ts';
 import { deletePendingCapture } from '../storage/pending-capture.ts';
 import { updateSettings } from '../storage/settings.ts';
 import type { Snapshot } from '../storage/snapshots.ts';
-import { loadStorage, type Storage } from '../storage/storage.ts';
+import { loadStorage } from '../storage/storage.ts';
 import { reconcileMaps } from './reconcile-maps.ts';
 
 /** Files have come and gone since the snapshot, which holds only rows. */

@@ -7,8 +7,9 @@ import {
   reopenStorage,
 } from '../../testing/storage.ts';
 import { resolveDocumentPath } from './context.ts';
+import { DATABASE_FILE_NAME } from './database-file.ts';
 import { getEntity } from './entity-store.ts';
-import { createStorageProvider, DATABASE_FILE_NAME, openStorage } from './storage.ts';
+import { createStorageProvider, openStorage } from './storage.ts';
 
 test.each([
   ['journal_mode', 'wal'],

@@ -18,8 +18,6 @@ import { loadSettings } from './settings.ts';
 import { SNAPSHOT_DIRECTORY, takeMigrationSnapshot } from './snapshots.ts';
 import { TRACK_MIRROR } from './track-rows.ts';
 
-export { DATABASE_FILE_NAME, type Storage };
-
 /** Migrates the database of `connection` and loads the tables that screens subscribe to. */
 export async function loadStorage(
   platform: Platform,

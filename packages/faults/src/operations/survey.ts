@@ -5,9 +5,9 @@ import type { AttachmentOptions } from '@offline-mapper/core/collection/store-at
 import type { AttachmentSource } from '@offline-mapper/core/model/attachment.ts';
 import type { Fix } from '@offline-mapper/core/model/fix.ts';
 import type { Layer } from '@offline-mapper/core/model/layer.ts';
+import type { Storage } from '@offline-mapper/core/storage/context.ts';
 import { listEntities } from '@offline-mapper/core/storage/entity-store.ts';
 import { createProject } from '@offline-mapper/core/storage/projects.ts';
-import type { Storage } from '@offline-mapper/core/storage/storage.ts';
 import type { Device } from '../device.ts';
 
 /** With fixes 11 m apart, each one becomes a point under the default settings. */

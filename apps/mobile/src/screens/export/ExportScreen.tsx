@@ -1,8 +1,6 @@
+import type { FileFormat } from '@offline-mapper/core/formats/file-format.ts';
 import { planExport } from '@offline-mapper/core/import-export/export-plan.ts';
-import {
-  exportProject,
-  type ExportFormat,
-} from '@offline-mapper/core/import-export/export-project.ts';
+import { exportProject } from '@offline-mapper/core/import-export/export-project.ts';
 import { useCallback, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -31,7 +29,7 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactNode {
   const selectionState = useExportSelection(route.params);
   const { scope, selection } = selectionState;
   const canUndoMerge = useEntity('projects', selection.projectId)?.canUndoMerge ?? false;
-  const [format, setFormat] = useState<ExportFormat>(
+  const [format, setFormat] = useState<FileFormat>(
     route.params.trackId === undefined ? 'geopackage' : 'gpx',
   );
   const isProjectFile =
@@ -50,7 +48,7 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactNode {
     plan && (summarizePlan(plan, format) ?? (isProjectFile ? 'Layers and forms only' : null));
 
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const revealedFormatRef = useRef<ExportFormat | null>(null);
+  const revealedFormatRef = useRef<FileFormat | null>(null);
   const animated = !useReducedMotion();
 
   /** Scrolls once for each format, so that it does not interrupt checking layers above. */

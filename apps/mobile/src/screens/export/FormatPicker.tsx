@@ -1,15 +1,15 @@
-import type { ExportFormat } from '@offline-mapper/core/import-export/export-project.ts';
+import type { FileFormat } from '@offline-mapper/core/formats/file-format.ts';
 import type { ReactNode } from 'react';
 import { Labeled } from '../../ui/Labeled.tsx';
 import { RadioRow } from '../../ui/RadioRow.tsx';
 import { RowGroup } from '../../ui/RowGroup.tsx';
 import { FORMAT_TEXTS } from './export-text.ts';
 
-const FORMATS = Object.keys(FORMAT_TEXTS) as ExportFormat[];
+const FORMATS = Object.keys(FORMAT_TEXTS) as FileFormat[];
 
 interface FormatPickerProps {
-  selectedFormat: ExportFormat;
-  onSelect: (format: ExportFormat) => void;
+  selectedFormat: FileFormat;
+  onSelect: (format: FileFormat) => void;
 }
 
 export function FormatPicker({ selectedFormat, onSelect }: FormatPickerProps): ReactNode {

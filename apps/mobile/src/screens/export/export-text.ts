@@ -1,10 +1,10 @@
+import type { FileFormat } from '@offline-mapper/core/formats/file-format.ts';
 import type { ExportNotice, ExportPlan } from '@offline-mapper/core/import-export/export-plan.ts';
-import type { ExportFormat } from '@offline-mapper/core/import-export/export-project.ts';
 import type { Message } from '../../text/errors.ts';
 import { formatCount } from '../../text/numbers.ts';
 import { joinPhrases } from '../../text/phrases.ts';
 
-export const FORMAT_TEXTS: Record<ExportFormat, { name: string; purpose: string }> = {
+export const FORMAT_TEXTS: Record<FileFormat, { name: string; purpose: string }> = {
   geopackage: { name: 'GeoPackage', purpose: 'Everything, for colleagues and QGIS' },
   gpx: { name: 'GPX', purpose: 'For GPS devices and hiking apps' },
   kmz: { name: 'KMZ', purpose: 'For Google Earth, with attachments' },
@@ -24,7 +24,7 @@ function listNames(names: readonly string[]): string {
   return otherCount > 0 ? `${listedNames} and ${formatCount(otherCount, 'other')}` : listedNames;
 }
 
-export function describeNotice(notice: ExportNotice, format: ExportFormat): Message {
+export function describeNotice(notice: ExportNotice, format: FileFormat): Message {
   const { name } = FORMAT_TEXTS[format];
   switch (notice.code) {
     case 'polygonsSkipped':
@@ -71,7 +71,7 @@ export function describeNotice(notice: ExportNotice, format: ExportFormat): Mess
 }
 
 /** Returns "400 waypoints · 12 routes · 3 tracks", or null when the file would be empty. */
-export function summarizePlan(plan: ExportPlan, format: ExportFormat): string | null {
+export function summarizePlan(plan: ExportPlan, format: FileFormat): string | null {
   const counts: [number, string][] = [
     [plan.pointCount, format === 'gpx' ? 'waypoint' : 'point'],
     [plan.lineCount, format === 'gpx' ? 'route' : 'line'],

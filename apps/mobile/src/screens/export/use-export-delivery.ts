@@ -1,7 +1,5 @@
-import type {
-  ExportFormat,
-  ExportResult,
-} from '@offline-mapper/core/import-export/export-project.ts';
+import type { FileFormat } from '@offline-mapper/core/formats/file-format.ts';
+import type { ExportResult } from '@offline-mapper/core/import-export/export-project.ts';
 import { useServices } from '../../services/context.ts';
 import { useAppContext, useToasts } from '../../state/app-context.ts';
 import { formatFileSize } from '../../text/numbers.ts';
@@ -12,7 +10,7 @@ export type ExportDestination = 'share' | 'device';
 /** Resolves to false when the user dismisses the system's dialog. */
 type DeliverExport = (
   file: ExportResult,
-  format: ExportFormat,
+  format: FileFormat,
   destination: ExportDestination,
 ) => Promise<boolean>;
 

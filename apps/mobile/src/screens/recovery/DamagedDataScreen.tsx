@@ -1,7 +1,8 @@
 import { exportDatabaseFiles } from '@offline-mapper/core/recovery/export-damaged-data.ts';
 import { prepareRestore } from '@offline-mapper/core/recovery/restore-snapshot.ts';
+import type { Storage } from '@offline-mapper/core/storage/context.ts';
 import { findUsableSnapshot, type Snapshot } from '@offline-mapper/core/storage/snapshots.ts';
-import { closeStorage, type Storage } from '@offline-mapper/core/storage/storage.ts';
+import { closeStorage } from '@offline-mapper/core/storage/storage.ts';
 import { getActiveTrack } from '@offline-mapper/core/storage/tracks.ts';
 import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import DatabaseX from 'lucide-react-native/icons/database-x';

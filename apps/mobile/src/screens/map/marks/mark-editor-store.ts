@@ -6,6 +6,7 @@ import {
   type MarkKind,
   type MarkStyle,
 } from '@offline-mapper/core/model/mark.ts';
+import type { Storage } from '@offline-mapper/core/storage/context.ts';
 import { getEntity } from '@offline-mapper/core/storage/entity-store.ts';
 import {
   areMarksVisible,
@@ -15,7 +16,6 @@ import {
   updateMark,
   type MarkChanges,
 } from '@offline-mapper/core/storage/marks.ts';
-import type { Storage } from '@offline-mapper/core/storage/storage.ts';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { createMapScopedHook } from '../../../map/map-scoped-value.ts';
 import { useStorage } from '../../../state/app-context.ts';
