@@ -1,5 +1,6 @@
 import { openDraftForm, startDraft } from '@offline-mapper/core/collection/drafts.ts';
-import { createSketch, addVertex } from '@offline-mapper/core/geo/sketch.ts';
+import { addVertex } from '@offline-mapper/core/geo/sketch-edits.ts';
+import { createSketch } from '@offline-mapper/core/geo/sketch.ts';
 import type { Position } from '@offline-mapper/core/geo/types.ts';
 import type { Draft } from '@offline-mapper/core/model/draft.ts';
 import type { Layer } from '@offline-mapper/core/model/layer.ts';

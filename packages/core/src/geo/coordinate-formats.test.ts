@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { matchNumbers } from '../../testing/shapes.ts';
-import { COORDINATE_FORMATS, formatCoordinates, parseCoordinates } from './coordinate-text.ts';
+import { parseCoordinates } from './coordinate-parser.ts';
+import { COORDINATE_FORMATS, formatCoordinates } from './coordinate-text.ts';
 import { calculateDistanceM } from './distance.ts';
 
 /** Eastings and northings are from gdaltransform (GDAL 3.13), and squares from the mgrs package. */

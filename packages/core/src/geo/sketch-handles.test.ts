@@ -1,4 +1,5 @@
 import { createLine, createPolygon, matchNumbers, parsePath } from '../../testing/shapes.ts';
+import { addVertex } from './sketch-edits.ts';
 import {
   calculateActiveEdgeLengthM,
   dragHandle,
@@ -6,7 +7,7 @@ import {
   listAdjacentPositions,
   listHandles,
 } from './sketch-handles.ts';
-import { addVertex, convertToGeometry, convertToSketch } from './sketch.ts';
+import { convertToGeometry, convertToSketch } from './sketch.ts';
 
 const BOUNDS = [-10, -10, 10, 10];
 

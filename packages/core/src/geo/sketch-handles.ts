@@ -2,12 +2,11 @@ import { unwrapLongitude } from './angles.ts';
 import { calculatePathLengthM } from './distance.ts';
 import { calculateScreenDistancePx, projectToWorld, unprojectFromWorld } from './mercator.ts';
 import { getOrientation, interpolatePoint, type PlanePoint, type Segment } from './planar.ts';
+import { insertVertex, moveVertex } from './sketch-edits.ts';
 import {
   getActiveVertex,
   getOutline,
   getPath,
-  insertVertex,
-  moveVertex,
   type PathRef,
   type Sketch,
   type VertexRef,

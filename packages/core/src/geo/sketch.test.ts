@@ -1,20 +1,21 @@
 import { createPoint } from '../../testing/factories.ts';
 import { createLine, createPolygon, parseMetricPath, parsePath } from '../../testing/shapes.ts';
 import {
+  selectVertex,
+  moveVertex,
   addVertex,
-  calculateSketchAreaM2,
-  calculateSketchLengthM,
+  deleteVertex,
+  startHole,
+  finishHole,
+} from './sketch-edits.ts';
+import { calculateSketchLengthM, calculateSketchAreaM2 } from './sketch-measurements.ts';
+import {
   convertToGeometry,
   countVertices,
   convertToSketch,
   createSketch,
-  deleteVertex,
-  finishHole,
   getActivePosition,
   listDisplayGeometries,
-  moveVertex,
-  selectVertex,
-  startHole,
 } from './sketch.ts';
 
 const SHELL = '0 0, 8 0, 8 8';

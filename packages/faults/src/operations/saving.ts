@@ -1,6 +1,7 @@
 import { commitDraft, openDraftForm, startDraft } from '@offline-mapper/core/collection/drafts.ts';
 import { createQuickPoint } from '@offline-mapper/core/collection/quick-point.ts';
-import { addVertex, createSketch } from '@offline-mapper/core/geo/sketch.ts';
+import { addVertex } from '@offline-mapper/core/geo/sketch-edits.ts';
+import { createSketch } from '@offline-mapper/core/geo/sketch.ts';
 import { setDraftText } from '@offline-mapper/core/model/draft.ts';
 import { createDraftSaver } from '@offline-mapper/core/storage/drafts.ts';
 import { setFeatureDeleted, updateFeature } from '@offline-mapper/core/storage/features.ts';

@@ -1,11 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
-import {
-  COORDINATE_FORMATS,
-  formatCoordinates,
-  parseAngle,
-  parseCoordinates,
-} from '@offline-mapper/core/geo/coordinate-text.ts';
+import { parseAngle, parseCoordinates } from '@offline-mapper/core/geo/coordinate-parser.ts';
+import { COORDINATE_FORMATS, formatCoordinates } from '@offline-mapper/core/geo/coordinate-text.ts';
 import { getCrsName, resolveCrs } from '@offline-mapper/core/geo/crs/crs.ts';
 import { formatNumberInput, parseNumber } from '@offline-mapper/core/model/number-text.ts';
 import type { Check } from './check.ts';

@@ -1,7 +1,8 @@
 import { projectToScreen, unprojectFromScreen } from '@offline-mapper/core/geo/mercator.ts';
 import { calculatePlaneDistance } from '@offline-mapper/core/geo/planar.ts';
+import { insertVertex } from '@offline-mapper/core/geo/sketch-edits.ts';
 import { dragHandle, type SketchHandle } from '@offline-mapper/core/geo/sketch-handles.ts';
-import { insertVertex, type Sketch, type VertexRef } from '@offline-mapper/core/geo/sketch.ts';
+import type { Sketch, VertexRef } from '@offline-mapper/core/geo/sketch.ts';
 import type { Position, ScreenPoint } from '@offline-mapper/core/geo/types.ts';
 import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,5 @@
-import { addVertex, type VertexRef } from '@offline-mapper/core/geo/sketch.ts';
+import { addVertex } from '@offline-mapper/core/geo/sketch-edits.ts';
+import type { VertexRef } from '@offline-mapper/core/geo/sketch.ts';
 import { findSnap } from '@offline-mapper/core/geo/snap.ts';
 import type { Position } from '@offline-mapper/core/geo/types.ts';
 import { useCallback, useEffect, type ReactNode } from 'react';

@@ -1,11 +1,9 @@
+import { selectVertex, addVertex, deleteVertex } from '@offline-mapper/core/geo/sketch-edits.ts';
 import {
-  addVertex,
   countVertices,
-  deleteVertex,
   getActiveVertex,
   getSelectedVertex,
   isSameVertex,
-  selectVertex,
   type Sketch,
   type VertexRef,
 } from '@offline-mapper/core/geo/sketch.ts';

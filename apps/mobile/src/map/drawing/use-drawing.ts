@@ -1,11 +1,9 @@
 import { listHandles, type SketchHandle } from '@offline-mapper/core/geo/sketch-handles.ts';
 import {
-  calculateSketchAreaM2,
   calculateSketchLengthM,
-  convertToGeometry,
-  countVertices,
-  type Sketch,
-} from '@offline-mapper/core/geo/sketch.ts';
+  calculateSketchAreaM2,
+} from '@offline-mapper/core/geo/sketch-measurements.ts';
+import { convertToGeometry, countVertices, type Sketch } from '@offline-mapper/core/geo/sketch.ts';
 import { findGeometryProblem, type GeometryProblem } from '@offline-mapper/core/geo/validity.ts';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';

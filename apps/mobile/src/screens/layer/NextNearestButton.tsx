@@ -1,6 +1,6 @@
 import { getFixPosition } from '@offline-mapper/core/model/fix.ts';
 import type { Layer } from '@offline-mapper/core/model/layer.ts';
-import { findNextNearest } from '@offline-mapper/core/tracking/navigation.ts';
+import { findNextNearest } from '@offline-mapper/core/tracking/next-nearest.ts';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
 import { useAction } from '../../hooks/use-action.ts';

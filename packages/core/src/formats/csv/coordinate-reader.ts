@@ -1,4 +1,4 @@
-import { parseAngle, parseCoordinates, type Axis } from '../../geo/coordinate-text.ts';
+import { type Axis, parseAngle, parseCoordinates } from '../../geo/coordinate-parser.ts';
 import { parseNumber } from '../../model/number-text.ts';
 import { QuestionError, type DecimalSeparator, type ReadQuestion } from '../reading/questions.ts';
 import { parseNumberText } from '../reading/value-text.ts';

@@ -1,4 +1,4 @@
-import { parseCoordinates } from '../../geo/coordinate-text.ts';
+import { parseCoordinates } from '../../geo/coordinate-parser.ts';
 import { createCorruptFileError } from '../../model/errors.ts';
 import { createNameAllocator } from '../names.ts';
 import { QuestionError, type CoordinateColumns } from '../reading/questions.ts';

@@ -1,7 +1,7 @@
 import {
-  parseCoordinates,
   type CoordinateProblem,
-} from '@offline-mapper/core/geo/coordinate-text.ts';
+  parseCoordinates,
+} from '@offline-mapper/core/geo/coordinate-parser.ts';
 import type { Position } from '@offline-mapper/core/geo/types.ts';
 import { useState, type ReactNode } from 'react';
 import { useFormatter } from '../../../hooks/use-formatter.ts';

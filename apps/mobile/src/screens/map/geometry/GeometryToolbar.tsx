@@ -1,5 +1,6 @@
 import { calculateBounds } from '@offline-mapper/core/geo/bounds.ts';
-import { addVertex, getActivePosition } from '@offline-mapper/core/geo/sketch.ts';
+import { addVertex } from '@offline-mapper/core/geo/sketch-edits.ts';
+import { getActivePosition } from '@offline-mapper/core/geo/sketch.ts';
 import type { Position } from '@offline-mapper/core/geo/types.ts';
 import { getFixPosition, isAccuracyPoor } from '@offline-mapper/core/model/fix.ts';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';

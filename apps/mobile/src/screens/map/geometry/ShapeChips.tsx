@@ -1,4 +1,5 @@
-import { canStartHole, finishHole, getPath, startHole } from '@offline-mapper/core/geo/sketch.ts';
+import { canStartHole, startHole, finishHole } from '@offline-mapper/core/geo/sketch-edits.ts';
+import { getPath } from '@offline-mapper/core/geo/sketch.ts';
 import Check from 'lucide-react-native/icons/check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';

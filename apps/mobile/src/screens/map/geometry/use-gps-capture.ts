@@ -1,6 +1,7 @@
 import { shouldAddWalkedFix } from '@offline-mapper/core/collection/walk-filter.ts';
 import { addFixToAverage, type FixAverage } from '@offline-mapper/core/geo/fix-average.ts';
-import { addVertex, getActivePosition } from '@offline-mapper/core/geo/sketch.ts';
+import { addVertex } from '@offline-mapper/core/geo/sketch-edits.ts';
+import { getActivePosition } from '@offline-mapper/core/geo/sketch.ts';
 import { getFixPosition, isFixFresh, type Fix } from '@offline-mapper/core/model/fix.ts';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useLocationAccess } from '../../../location/use-location-access.tsx';

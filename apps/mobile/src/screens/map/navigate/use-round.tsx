@@ -1,7 +1,7 @@
 import { findLabelPosition } from '@offline-mapper/core/geo/label-position.ts';
 import type { Feature } from '@offline-mapper/core/model/feature.ts';
 import { getFixPosition } from '@offline-mapper/core/model/fix.ts';
-import { findNextNearest } from '@offline-mapper/core/tracking/navigation.ts';
+import { findNextNearest } from '@offline-mapper/core/tracking/next-nearest.ts';
 import { useAction } from '../../../hooks/use-action.ts';
 import { useAppContext, useSheets, useToasts } from '../../../state/app-context.ts';
 import { ConfirmSheet } from '../../../ui/ConfirmSheet.tsx';

@@ -1,7 +1,7 @@
 import {
-  parseCoordinates,
   type ParsedCoordinates,
-} from '@offline-mapper/core/geo/coordinate-text.ts';
+  parseCoordinates,
+} from '@offline-mapper/core/geo/coordinate-parser.ts';
 import type { Position } from '@offline-mapper/core/geo/types.ts';
 import { searchProject, type SearchResult } from '@offline-mapper/core/search/search-project.ts';
 import { useCallback, useMemo, useState } from 'react';
