@@ -66,6 +66,23 @@ test('a database stays readable after a write has failed', async ({ page, device
   expect(rows).toEqual([{ count: 0 }]);
 });
 
+test('a pending query gets its rows once reads resume', async ({ page, device }) => {
+  await device.setState({ databaseReads: 'pending' });
+  const rows = runSql(page, 'SELECT 1 AS value');
+  await page.evaluate(() => window.previewControl.waitUntilIdle());
+  expect(await Promise.race([rows, 'pending'])).toBe('pending');
+
+  await device.setState({ databaseReads: 'normal' });
+
+  expect(await rows).toEqual([{ value: 1 }]);
+});
+
+test('a query reports an I/O error while reads fail', async ({ page, device }) => {
+  await device.setState({ databaseReads: 'failing' });
+
+  await expect(runSql(page, 'SELECT 1')).rejects.toThrow('disk I/O error');
+});
+
 test('a file reports ENOSPC while writes fail', async ({ page, device }) => {
   await device.setState({ areWritesFailing: true });
 

@@ -20,6 +20,9 @@ export interface DeviceEvent {
   detail: string;
 }
 
+/** A `pending` read waits until the mode changes, so that a loading state stays on the screen. */
+export type ReadMode = 'normal' | 'pending' | 'failing';
+
 /** Everything about the simulated phone that outlives the app's process, except its files. */
 export interface DeviceState {
   position: Position;
@@ -40,6 +43,10 @@ export interface DeviceState {
   captureCount: number;
   freeBytes: number;
   areWritesFailing: boolean;
+  /** Applies to SQL queries that only read. Later tasks wait behind a pending one. */
+  databaseReads: ReadMode;
+  /** Applies to each chunk that a `FileReader` reads, and so to every copy and import. */
+  fileReads: ReadMode;
   isForeground: boolean;
   /** The system's text size: 1 is the default, and 2 is 200%. */
   fontScale: number;
@@ -70,6 +77,8 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
   captureCount: 0,
   freeBytes: 32e9,
   areWritesFailing: false,
+  databaseReads: 'normal',
+  fileReads: 'normal',
   isForeground: true,
   fontScale: 1,
   minActionTimeoutMs: 0,

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { updateDeviceState, useDeviceState } from '../device/device-store.ts';
-import { NumberControl, Section, SwitchControl } from './controls.tsx';
+import { NumberControl, Section, SelectControl, SwitchControl } from './controls.tsx';
 
 const BYTES_PER_MEGABYTE = 1e6;
+const READ_MODE_LABELS = { normal: 'Work', pending: 'Wait', failing: 'Fail' };
 
 export function PositionSection({
   onMoveToMapCenter,
@@ -56,7 +57,7 @@ export function PositionSection({
 }
 
 export function StorageSection(): ReactElement {
-  const { freeBytes, areWritesFailing } = useDeviceState();
+  const { freeBytes, areWritesFailing, databaseReads, fileReads } = useDeviceState();
   return (
     <Section title="Storage">
       <NumberControl
@@ -69,6 +70,18 @@ export function StorageSection(): ReactElement {
         label="Writes fail"
         value={areWritesFailing}
         onChange={(value) => updateDeviceState({ areWritesFailing: value })}
+      />
+      <SelectControl
+        label="Database reads"
+        value={databaseReads}
+        optionLabels={READ_MODE_LABELS}
+        onChange={(value) => updateDeviceState({ databaseReads: value })}
+      />
+      <SelectControl
+        label="File reads"
+        value={fileReads}
+        optionLabels={READ_MODE_LABELS}
+        onChange={(value) => updateDeviceState({ fileReads: value })}
       />
     </Section>
   );
