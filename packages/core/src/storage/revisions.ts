@@ -18,6 +18,26 @@ export interface Edit {
   author: string | null;
 }
 
+const REPLICA_KEY_PREFIX = 'replica:';
+
+/** Returns the key in `field_revisions` of a replica's latest revision of the row. */
+export function getReplicaKey(replicaId: string): string {
+  return REPLICA_KEY_PREFIX + replicaId;
+}
+
+export function isReplicaKey(key: string): boolean {
+  return key.startsWith(REPLICA_KEY_PREFIX);
+}
+
+/**
+ * Returns the patch for `field_revisions` that stamps `keys`. Its replica key outlasts the next edit
+ * of those values, so that a merge knows which edits the row has had.
+ */
+export function createStamps(keys: readonly string[], revision: string): Record<string, string> {
+  const [replicaId = ''] = revision.split(':');
+  return Object.fromEntries([...keys, getReplicaKey(replicaId)].map((key) => [key, revision]));
+}
+
 /** Replica ids by project id, where they differ from the process's. */
 const renewedReplicaIds = new WeakMap<EntityStore, Map<string, string>>();
 
