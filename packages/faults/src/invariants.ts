@@ -23,7 +23,7 @@ const VIOLATION_QUERIES = {
 
 const STAGED_ROWS_QUERY = `
   SELECT name FROM projects WHERE is_staged <> 0
-  UNION ALL SELECT name FROM layers WHERE is_staged = 1
+  UNION ALL SELECT name FROM layers WHERE is_staged <> 0
   UNION ALL SELECT name FROM tracks WHERE is_staged <> 0
     AND NOT EXISTS (SELECT 1 FROM merge_writes WHERE spare_track_id = tracks.id)
   UNION ALL SELECT id FROM merge_rows`;

@@ -13,7 +13,6 @@ import { stageMerge } from '@offline-mapper/core/merge/stage-merge.ts';
 import { undoMerge } from '@offline-mapper/core/merge/undo-merge.ts';
 import { runLaunchCleanup } from '@offline-mapper/core/recovery/launch-cleanup.ts';
 import { listAttachments } from '@offline-mapper/core/storage/attachments.ts';
-import { updateFeature } from '@offline-mapper/core/storage/features.ts';
 import {
   recordFixes,
   startTrack,
@@ -28,6 +27,7 @@ import {
   createSurvey,
   memoize,
   openSurvey,
+  saveName,
 } from './survey.ts';
 
 const FILE_NAME = 'Line 4.gpkg';
@@ -42,8 +42,7 @@ async function openFile(device: Device): Promise<ImportFile> {
 }
 
 async function renamePole(device: Device, featureId: string, name: string): Promise<void> {
-  const { storage, fieldId } = await openSurvey(device);
-  await updateFeature(storage, featureId, { attributes: { [fieldId]: name } });
+  await saveName(device, await startDraft(await device.getStorage(), { featureId }), name);
 }
 
 /** Renames the pole and removes its photo, then adds a point with a photo, and a track. */

@@ -4,10 +4,10 @@ import { addVertex } from '@offline-mapper/core/geo/sketch-edits.ts';
 import { createSketch } from '@offline-mapper/core/geo/sketch.ts';
 import { setDraftText } from '@offline-mapper/core/model/draft.ts';
 import { createDraftSaver } from '@offline-mapper/core/storage/drafts.ts';
-import { setFeatureDeleted, updateFeature } from '@offline-mapper/core/storage/features.ts';
+import { setFeatureDeleted } from '@offline-mapper/core/storage/features.ts';
 import type { Device } from '../device.ts';
 import type { Operation, Step } from '../operation.ts';
-import { createFix, createSurvey, memoize, openSurvey } from './survey.ts';
+import { createFix, createSurvey, memoize, openSurvey, saveName } from './survey.ts';
 
 function createSteps(device: Device): Step[] {
   const addQuickPoint = memoize(async () => {
@@ -25,6 +25,9 @@ function createSteps(device: Device): Step[] {
     return setDraftText(draft, fieldId, 'Pole 17');
   });
   const saveForm = memoize(async () => commitDraft(await device.getStorage(), await fillForm()));
+  const beginEditDraft = memoize(async () =>
+    startDraft(await device.getStorage(), { featureId: await saveForm() }),
+  );
 
   return [
     { name: 'add a quick point', run: addQuickPoint },
@@ -34,12 +37,10 @@ function createSteps(device: Device): Step[] {
       run: async () => createDraftSaver(await device.getStorage())(await fillForm()),
     },
     { name: 'save the form', run: saveForm },
+    { name: 'edit the feature', run: beginEditDraft },
     {
-      name: 'edit the feature',
-      async run() {
-        const { storage, fieldId } = await openSurvey(device);
-        await updateFeature(storage, await saveForm(), { attributes: { [fieldId]: 'Pole 18' } });
-      },
+      name: 'save its new name',
+      run: async () => saveName(device, await beginEditDraft(), 'Pole 18'),
     },
     {
       name: 'delete the quick point',

@@ -1,13 +1,15 @@
-import assert from 'node:assert/strict';
-import { writeFileSync } from 'node:fs';
 import { beginCapture, completeCapture } from '@offline-mapper/core/collection/capture.ts';
+import { commitDraft, openDraftForm } from '@offline-mapper/core/collection/drafts.ts';
 import type { AttachmentOptions } from '@offline-mapper/core/collection/store-attachment.ts';
 import type { AttachmentSource } from '@offline-mapper/core/model/attachment.ts';
+import { setDraftText, type Draft } from '@offline-mapper/core/model/draft.ts';
 import type { Fix } from '@offline-mapper/core/model/fix.ts';
 import type { Layer } from '@offline-mapper/core/model/layer.ts';
 import type { Storage } from '@offline-mapper/core/storage/context.ts';
 import { listEntities } from '@offline-mapper/core/storage/entity-store.ts';
 import { createProject } from '@offline-mapper/core/storage/projects.ts';
+import assert from 'node:assert/strict';
+import { writeFileSync } from 'node:fs';
 import type { Device } from '../device.ts';
 
 /** With fixes 11 m apart, each one becomes a point under the default settings. */
@@ -64,6 +66,12 @@ export async function openSurvey(device: Device): Promise<Survey> {
   const layer = listEntities(storage.store, 'layers').find(({ name }) => name === 'Poles');
   assert.ok(layer?.fields[0], 'createSurvey must run first');
   return { storage, projectId: layer.projectId, layer, fieldId: layer.fields[0].id };
+}
+
+/** Opens the form of `draft`, types `name` and saves it. */
+export async function saveName(device: Device, draft: Draft, name: string): Promise<void> {
+  const { storage, fieldId } = await openSurvey(device);
+  await commitDraft(storage, setDraftText(await openDraftForm(storage, draft), fieldId, name));
 }
 
 /** Returns a file that exists only as the system's temporary copy, as the camera's does. */
