@@ -8,6 +8,7 @@ import { addDraftAttachment, setDraftText } from '../src/model/draft.ts';
 import { resolveDocumentPath } from '../src/storage/context.ts';
 import { getEntity } from '../src/storage/entity-store.ts';
 import { createFeature, selectFeature } from '../src/storage/features.ts';
+import { isReplicaKey } from '../src/storage/revisions.ts';
 import { createFeatureContent } from './factories.ts';
 import { createTemporaryDirectory } from './platform.ts';
 import { createTestProject, queryRows } from './storage.ts';
@@ -31,9 +32,11 @@ export function createPointFeature(storage, layerId, attributes = {}) {
   return createFeature(storage, layerId, createFeatureContent({ attributes }));
 }
 
+/** Returns the revisions of the row's values, without its version vector. */
 export async function readFieldRevisions(storage, table, id) {
   const [row] = await queryRows(storage, `SELECT field_revisions FROM ${table} WHERE id = ?`, [id]);
-  return JSON.parse(row.field_revisions);
+  const stamps = Object.entries(JSON.parse(row.field_revisions));
+  return Object.fromEntries(stamps.filter(([key]) => !isReplicaKey(key)));
 }
 
 export async function listStampedKeys(storage, table, id) {

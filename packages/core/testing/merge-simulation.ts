@@ -38,6 +38,13 @@ function listRowTokens(rows) {
   return listTokens(Object.values(rows).map(({ values }) => values));
 }
 
+/** Returns the tokens in `rows` that are gone from a row that `nextRows` still has. */
+function listOverwrittenTokens(rows, nextRows) {
+  return Object.values(rows).flatMap(({ id, values }) =>
+    id in nextRows ? listMissing(listTokens(values), listTokens(nextRows[id].values)) : [],
+  );
+}
+
 function addAll(set, items) {
   for (const item of items) set.add(item);
 }
@@ -71,13 +78,14 @@ async function runEdit(world, replica, name, { target, choice }) {
   const row = pickItem(candidates, target);
   if (row === undefined) return;
   const token = `edit-${world.editCount++}`;
-  const previousTokens = listRowTokens(replica.rows);
+  const previousRows = replica.rows;
   await EDITS_BY_TABLE[table][name]({ storage: replica.storage, row, token, choice });
   const appearedIds = await refreshRows(world, replica);
   if (name.startsWith('restore')) addAll(world.keptIds, appearedIds);
   const tokens = listRowTokens(replica.rows);
   if (tokens.includes(token)) world.writtenTokens.push(token);
-  addAll(world.discardedTokens, listMissing(previousTokens, tokens));
+  addAll(world.discardedTokens, listMissing(listRowTokens(previousRows), tokens));
+  addAll(world.replacedTokens, listOverwrittenTokens(previousRows, replica.rows));
 }
 
 /** Returns the tokens in `rows` that go if the conflict's deletion stands. */
@@ -97,10 +105,10 @@ function recordDecision(world, conflict, side, rowsOfSides) {
   const rejected = conflict[side === 'local' ? 'incoming' : 'local'];
   if (rejected.kind === 'deleted') world.keptIds.add(conflict.id);
   else if (rejected.kind === 'kept') {
-    for (const rows of rowsOfSides)
-      addAll(world.discardedTokens, listDeletedTokens(conflict, rows));
+    const tokens = rowsOfSides.flatMap((rows) => listDeletedTokens(conflict, rows));
+    addAll(conflict.fieldLabel === null ? world.discardedTokens : world.replacedTokens, tokens);
   } else if (!/Order$|FieldId$/.test(conflict.property)) {
-    addAll(world.discardedTokens, listTokens([rejected.text, rejected.value]));
+    addAll(world.replacedTokens, listTokens([rejected.text, rejected.value]));
   }
 }
 
@@ -114,17 +122,20 @@ async function sendState(world, { storage, rows }) {
 /** Decides the conflicts by the bits of `choice`, and returns how much the review showed. */
 export async function receiveFile(world, replica, { path, rows }, choice) {
   const { storage } = replica;
+  const rowsOfSides = [replica.rows, rows];
   const { file, review, conflicts, changes } = await reviewFile(storage, path);
   for (const [index, conflict] of conflicts.entries()) {
     const side = (choice >> (index % 8)) & 1 ? 'local' : 'incoming';
     await resolveConflict(storage, review, conflict.key, side);
-    recordDecision(world, conflict, side, [replica.rows, rows]);
+    recordDecision(world, conflict, side, rowsOfSides);
   }
   await applyMerge(storage, file, review);
   for (const id of await refreshRows(world, replica)) {
     const isKept = listLineage(replica.rows, id).some((rowId) => world.keptIds.has(rowId));
     if (replica.removedIds.has(id) && !isKept) world.resurrectedRows.push(replica.rows[id]);
   }
+  const tokens = rowsOfSides.flatMap((sideRows) => listOverwrittenTokens(sideRows, replica.rows));
+  addAll(world.overwrittenTokens, listMissing(tokens, [...world.replacedTokens]));
   return conflicts.length + changes.length;
 }
 
@@ -173,8 +184,12 @@ export async function createWorld() {
     editCount: 0,
     writtenTokens: [],
     sentTokens: new Set(),
-    // Those that a user replaced, deleted or decided against.
+    // Those that a user saw and replaced, or decided against.
+    replacedTokens: new Set(),
+    // Those that went with their row, which can be restored, or with a device's unsent work.
     discardedTokens: new Set(),
+    // Those that a merge took from a row although no user had replaced them.
+    overwrittenTokens: new Set(),
     // The rows that a user restored, or kept against a deletion.
     keptIds: new Set(),
     resurrectedRows: [],

@@ -19,6 +19,7 @@ import {
   type SharedRow,
 } from '../model/shared-row.ts';
 import {
+  getRowVectors,
   mergeExistence,
   mergeRow,
   mergeRowExistence,
@@ -170,16 +171,17 @@ export function mergeLayer(
     return { state: mergeRow(context, states, options, existence), keepersByField };
   }
 
+  const formContext = { ...context, vectors: getRowVectors({ local, incoming }) };
   const sources = new Map<string, MergeSide | null>();
   const fieldRevisions: Record<string, string> = {};
   for (const field of listOneSidedFields({ local, incoming })) {
-    const { isKept, revision } = isFieldKept(context, { local, incoming }, field, edits);
+    const { isKept, revision } = isFieldKept(formContext, { local, incoming }, field, edits);
     sources.set(field[0], isKept ? field[1] : null);
     if (isKept) keepersByField.set(...field);
     fieldRevisions[getFieldKey(field[0])] = revision;
   }
   const deletedIds = [...sources.keys()].filter((id) => !keepersByField.has(id));
-  const rows = alignOrders(context, { local, incoming }, deletedIds);
+  const rows = alignOrders(formContext, { local, incoming }, deletedIds);
   const { row } = mergeRow(
     context,
     {

@@ -7,7 +7,9 @@ import {
   type RowValues,
   type SharedRow,
 } from '../model/shared-row.ts';
+import { isReplicaKey } from '../storage/revisions.ts';
 import { getOtherSide, hasUnseenEdit, mergeRevisions, type Vectors } from './revisions.ts';
+import { getRowVector, recordRowVector } from './row-vectors.ts';
 
 export type Sides<Value> = Record<MergeSide, Value>;
 
@@ -34,6 +36,10 @@ export interface RowOptions {
 interface Existence {
   isDeleted: boolean;
   revision: string;
+}
+
+export function getRowVectors({ local, incoming }: Sides<SharedRow>): Vectors {
+  return { local: getRowVector(local), incoming: getRowVector(incoming) };
 }
 
 /** Decides whether a row or a field, under `key`, is deleted. */
@@ -69,7 +75,7 @@ function mergeValue(
     return { side: 'local', revision };
   }
   if (winner === 'both') return null;
-  // A restored row can hold what it was created with, and every edit is later than that.
+  // A row that came back after a purge can hold what it was created with, which every edit replaces.
   if (localRevision === local.createdRevision)
     return { side: 'incoming', revision: incomingRevision };
   return incomingRevision === incoming.createdRevision ? { side: 'local', revision } : null;
@@ -113,6 +119,7 @@ function mergeValues(
 ): SharedRow {
   const { local, incoming } = rows;
   const result = { ...copyRow(local), ...getLastUpdate(context.vectors, rows) };
+  const vectors = getRowVectors(rows);
   const keys = Object.keys({
     ...local.values,
     ...incoming.values,
@@ -120,14 +127,14 @@ function mergeValues(
     ...incoming.fieldRevisions,
   });
   for (const key of keys) {
-    if (key === DELETION_FIELD) continue;
-    const { side, revision } = mergeValue(context.vectors, rows, key) ?? {
+    if (key === DELETION_FIELD || isReplicaKey(key)) continue;
+    const { side, revision } = mergeValue(vectors, rows, key) ?? {
       side: key in fixedValues ? 'local' : context.decideConflict({ kind: 'value', key }),
       revision: context.revision,
     };
     setValue(result, key, rows[side].values[key], revision);
   }
-  return result;
+  return recordRowVector(result, vectors.incoming);
 }
 
 function getExistence({ row, deletionRevision }: RowState): Existence | null {

@@ -5,6 +5,7 @@ import type {
   SharedTable,
   VersionVector,
 } from '../model/shared-row.ts';
+import { isReplicaKey } from '../storage/revisions.ts';
 
 /** What each side has seen. */
 export type Vectors = Record<MergeSide, VersionVector>;
@@ -62,7 +63,7 @@ export function hasUnseenEdit(
   return (
     !hasSeen(vector, row.createdRevision) ||
     Object.entries(row.fieldRevisions).some(
-      ([key, revision]) => isCounted(key) && !hasSeen(vector, revision),
+      ([key, revision]) => !isReplicaKey(key) && isCounted(key) && !hasSeen(vector, revision),
     )
   );
 }

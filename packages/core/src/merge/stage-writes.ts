@@ -20,6 +20,7 @@ import {
   type Planner,
   type RowPlan,
 } from './plan.ts';
+import { getRowVector, recordRowVector } from './row-vectors.ts';
 
 const WRITE_TARGET = `merge_writes (merge_key, table_name, id, spare_track_id,
   previous_tombstone, next_tombstone, previous_columns, next_columns)`;
@@ -55,9 +56,10 @@ async function toNextColumns(
   row: SharedRow,
   layer?: LayerDefinition,
 ): Promise<Columns> {
+  const stamps = recordRowVector(row, getRowVector(row)).fieldRevisions;
   const fieldRevisions = deletionRevision
-    ? { ...row.fieldRevisions, [DELETION_FIELD]: deletionRevision }
-    : row.fieldRevisions;
+    ? { ...stamps, [DELETION_FIELD]: deletionRevision }
+    : stamps;
   const columns = fromSharedRow({ ...row, fieldRevisions }, layer);
   columns.deleted_at_ms =
     deletionRevision && (local.columns?.deleted_at_ms ?? Math.round(planner.storage.clock.now()));

@@ -25,7 +25,7 @@ export interface SharedRow {
   parentId: string;
   values: RowValues;
   createdRevision: string;
-  /** Only for the keys that changed after creation. */
+  /** For the keys that changed after creation, and under `replica:ID` the row's version vector. */
   fieldRevisions: Record<string, string>;
   createdAtMs: number;
   updatedAtMs: number;

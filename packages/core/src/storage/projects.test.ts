@@ -1,10 +1,6 @@
+import { readFieldRevisions } from '../../testing/collection.ts';
 import { createBaseMap } from '../../testing/factories.ts';
-import {
-  createTestProject,
-  createTestStorage,
-  queryRows,
-  reopenStorage,
-} from '../../testing/storage.ts';
+import { createTestProject, createTestStorage, reopenStorage } from '../../testing/storage.ts';
 import { getEntity, listEntities } from './entity-store.ts';
 import { listLayers } from './layers.ts';
 import { insertMap } from './maps.ts';
@@ -64,8 +60,9 @@ test('stamps only the changed field with a new revision', async () => {
 
   await updateProjectDetails(storage, projectId, { name: 'Line 5', description: 'Spring' });
 
-  const [row] = await queryRows(storage, 'SELECT field_revisions FROM projects');
-  expect(JSON.parse(row.field_revisions)).toEqual({ name: `${storage.replicaId}:2` });
+  expect(await readFieldRevisions(storage, 'projects', projectId)).toEqual({
+    name: `${storage.replicaId}:2`,
+  });
 });
 
 test('does not count moving the map as an edit', async () => {

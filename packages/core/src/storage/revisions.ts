@@ -100,13 +100,12 @@ export async function updateVersionedRow(
   { table, id, columns, changedFields }: VersionedUpdate,
 ): Promise<void> {
   const allColumns = { ...columns, updated_at_ms: timeMs, updated_by: author };
-  const fieldRevisions = Object.fromEntries(changedFields.map((field) => [field, revision]));
   await queryOne(
     transaction,
     `UPDATE ${table}
      SET ${toAssignments(allColumns).join(', ')}, field_revisions = json_patch(field_revisions, ?)
      WHERE id = ? RETURNING id`,
-    [...Object.values(allColumns), JSON.stringify(fieldRevisions), id],
+    [...Object.values(allColumns), JSON.stringify(createStamps(changedFields, revision)), id],
   );
 }
 

@@ -4,6 +4,7 @@ import { DIAGNOSTICS_TABLES } from './diagnostics.ts';
  * The columns of every row that travels between devices. A revision is `replicaId:counter`.
  * `field_revisions` holds one for each field that changed after creation, deletion included.
  * Where devices wrote the same value independently, it holds their revisions, separated by spaces.
+ * Its `replica:ID` keys hold each replica's latest revision of the row.
  */
 export const VERSIONED_COLUMNS = `
   key INTEGER PRIMARY KEY,
