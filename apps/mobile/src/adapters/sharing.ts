@@ -1,14 +1,16 @@
 import { setStringAsync } from 'expo-clipboard';
 import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
 import Share, { type ShareOptions } from 'react-native-share';
 import type { SharingService } from '../services/files.ts';
 import { fileSystem } from './file-system.ts';
 import { toFileUri } from './file-uri.ts';
 import { saveFile } from './save-file.ts';
 
-async function openShareSheet(options: ShareOptions): Promise<boolean> {
+async function openShareSheet(options: ShareOptions): Promise<boolean | null> {
   const result = await Share.open({ ...options, failOnCancel: false });
-  return result.success;
+  // Android reports RESULT_CANCELED both for a dismissal and for an app that sets no result.
+  return result.success || (Platform.OS === 'android' ? null : false);
 }
 
 export const sharing: SharingService = {

@@ -23,12 +23,11 @@ export interface LocalFile {
 export interface SharingService {
   /**
    * Shows the share sheet for a file in the cache directory. True means that an app took the file,
-   * not that it reached anyone. False means only that this is unconfirmed: on iOS the user dismissed
-   * the sheet, but Android reports the same when the receiving app returns no result. After false,
-   * neither record a share nor tell the user that it failed. Keep the file either way, since the
-   * receiving app can read it later.
+   * not that it reached anyone, and false that the user dismissed the sheet. Null is either: Android
+   * reports a dismissal whenever the receiving app returns no result. Keep the file in every case,
+   * since the receiving app can read it later.
    */
-  shareFile(file: LocalFile): Promise<boolean>;
+  shareFile(file: LocalFile): Promise<boolean | null>;
   /**
    * Copies a file to where the user chooses in the system's dialog. Resolves to false when the user
    * cancels. Replaces no file without asking, and leaves none when it rejects.

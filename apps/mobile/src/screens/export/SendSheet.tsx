@@ -118,11 +118,7 @@ export function SendSheet({ project, isTemplate }: SendSheetProps): ReactNode {
       {/* The field comes first while typing, since a small phone then has room for little else. */}
       {!isKeyboardVisible && <Text color="textSecondary">{texts.purpose}</Text>}
       {authorName === '' && (
-        <AuthorNameField
-          placeholder="Shown with your changes"
-          value={name}
-          onChangeText={setName}
-        />
+        <AuthorNameField placeholder="A person or a crew" value={name} onChangeText={setName} />
       )}
       {project.canUndoMerge && <Notice tone="warning" title={UNDO_ENDS_TEXT} />}
       <SendContents

@@ -115,6 +115,30 @@ describe('Send project', () => {
     expect(await readSentAtMs(phone)).toBeNull();
   });
 
+  async function sendWithUnknownResult() {
+    const phone = await openOption(/^Send project/);
+    phone.services.sharing.shareFile.mockResolvedValue(null);
+    await press('Send');
+    await screen.findByText('Did you send the project?');
+    return phone;
+  }
+
+  test('shows as sent when the user confirms what the system left unknown', async () => {
+    await sendWithUnknownResult();
+
+    await press('Yes, I sent it');
+
+    expect(await screen.findByText(SENT_TEXT)).toBeOnTheScreen();
+  });
+
+  test('stays unsent when the user denies what the system left unknown', async () => {
+    const phone = await sendWithUnknownResult();
+
+    await press('Not yet');
+
+    expect(await readSentAtMs(phone)).toBeNull();
+  });
+
   test('explains a failed write, and can try again', async () => {
     const { platform } = await openOption(/^Send project/);
     platform.faults.isDiskFull = true;

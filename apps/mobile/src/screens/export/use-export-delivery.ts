@@ -7,12 +7,12 @@ import { FORMAT_TEXTS } from './export-text.ts';
 
 export type ExportDestination = 'share' | 'device';
 
-/** Resolves to false when the user dismisses the system's dialog. */
+/** Resolves to false when the user dismisses the system's dialog, and to null if that is unknown. */
 type DeliverExport = (
   file: ExportResult,
   format: FileFormat,
   destination: ExportDestination,
-) => Promise<boolean>;
+) => Promise<boolean | null>;
 
 /** Returns a function that records an export in diagnostics, then shares or saves its file. */
 export function useExportDelivery(): DeliverExport {
