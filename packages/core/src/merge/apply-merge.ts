@@ -5,20 +5,21 @@ import type { ImportFile } from '../import-export/import-file.ts';
 import { requireFreeSpace } from '../io/free-space.ts';
 import type { SqlExecutor } from '../io/sqlite.ts';
 import { throwIfCancelled, toSubtask } from '../io/task.ts';
-import { AppError } from '../model/errors.ts';
-import type { MergeReview, MergeSide } from '../model/merge.ts';
+import type { MergeReview } from '../model/merge.ts';
 import type { ProjectVersions } from '../model/shared-row.ts';
 import { deleteFiles } from '../storage/attachment-files.ts';
 import { linkMissingMaps } from '../storage/base-map-links.ts';
 import type { Storage } from '../storage/context.ts';
 import type { Transaction } from '../storage/database.ts';
+import { deleteHiddenLayers, revealHiddenLayers } from '../storage/hidden-layers.ts';
 import { publishProject, storeMergeWrites } from '../storage/merge-writes.ts';
 import { assertVersionsUnchanged, replaceVersions } from '../storage/project-versions.ts';
 import { renewReplicaId } from '../storage/revisions.ts';
 import { STAGED_BY_MERGE } from '../storage/shared-tables.ts';
 import { queryOne, updateRow, type Columns } from '../storage/sql.ts';
+import { deleteDecisions, loadDecisions } from './decisions.ts';
 import { clearMergeTable, discardMerge } from './discard-merge.ts';
-import { createPlanner, type DecideConflict } from './plan.ts';
+import { createPlanner } from './plan.ts';
 import { withProjectFile } from './project-file.ts';
 import { coversVector, getTableVector, joinVectors, toVector } from './revisions.ts';
 import { stageWrites, type WriteSummary } from './stage-writes.ts';
@@ -33,23 +34,6 @@ export interface UndoState {
   projectColumns: Columns;
 }
 
-async function loadDecisions({ storage, mergeKey }: StagedMerge): Promise<DecideConflict> {
-  const { decisions } = await storage.database.read((sql) =>
-    queryOne<{ decisions: string }>(
-      sql,
-      `SELECT json_group_object(row_id || ' ' || value_key, resolution) AS decisions
-       FROM merge_items WHERE merge_key = ? AND type = 'conflict'`,
-      [mergeKey],
-    ),
-  );
-  const sides: Record<string, MergeSide | null> = JSON.parse(decisions);
-  return (rowId, { key }) => {
-    const side = sides[`${rowId} ${key}`];
-    if (side) return side;
-    throw new AppError({ code: 'invalidInput' }, `the conflict in ${key} of ${rowId} is undecided`);
-  };
-}
-
 async function sumAttachmentBytes({ storage, mergeKey }: StagedMerge): Promise<number> {
   const { sizeBytes } = await storage.database.read((sql) =>
     queryOne<{ sizeBytes: number }>(
@@ -62,7 +46,7 @@ async function sumAttachmentBytes({ storage, mergeKey }: StagedMerge): Promise<n
   return sizeBytes;
 }
 
-/** A new project's tracks are staged before it is stored, and need a row to belong to. */
+/** A new project's layers and tracks are staged before it is stored, and need a row to belong to. */
 function insertHiddenProject({ storage, projectId }: StagedMerge): Promise<unknown> {
   return storage.database.write((sql) =>
     sql.query(
@@ -111,6 +95,7 @@ async function markMerged(
     unsent_change_count: Number(projectColumns.unsent_change_count) + changeCount,
     undoable_merge_key: mergeKey,
   });
+  await deleteDecisions(sql, projectId);
   const undoState: UndoState = { versions: versions.local, projectColumns };
   await sql.query('UPDATE merges SET state = ? WHERE key = ?', [
     JSON.stringify(undoState),
@@ -138,6 +123,7 @@ async function commitMerge(
   if (writeCount === 0 && hasSeenAll && projectColumns.deleted_at_ms === null) return;
 
   await storeMergeWrites(transaction, merge, 'next');
+  await revealHiddenLayers(transaction, projectId);
   const ownVector = isStamped ? toVector(revision) : {};
   await replaceVersions(transaction, projectId, {
     data: joinVectors(joinVectors(local.data, incoming.data), ownVector),
@@ -171,6 +157,7 @@ export async function applyMerge(
   const attachmentBytes = await sumAttachmentBytes(merge);
   await requireFreeSpace(storage.fileSystem, attachmentBytes);
   await clearMergeTable(storage, 'merge_writes', mergeKey);
+  await deleteHiddenLayers(storage, projectId);
   if (review.isNewProject) await insertHiddenProject(merge);
 
   const work = (await countStagedRows(merge)) + attachmentBytes / BYTES_PER_WORK_UNIT;
@@ -186,6 +173,8 @@ export async function applyMerge(
     await storage.database.write((transaction) => commitMerge(transaction, merge, review, summary));
   } catch (error) {
     await deleteFiles(storage, storedPaths);
+    // What a failure here leaves is hidden, and the next attempt or cleanup deletes it.
+    await deleteHiddenLayers(storage, projectId).catch(() => undefined);
     throw error;
   }
   await discardMerge(storage, review);

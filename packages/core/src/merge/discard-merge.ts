@@ -2,6 +2,7 @@ import { yieldToEventLoop } from '../io/task.ts';
 import type { MergeReview } from '../model/merge.ts';
 import type { Storage } from '../storage/context.ts';
 import type { EntityStore } from '../storage/entity-store.ts';
+import { deleteHiddenLayers } from '../storage/hidden-layers.ts';
 import { STAGED_BY_MERGE } from '../storage/shared-tables.ts';
 import { queryOne } from '../storage/sql.ts';
 
@@ -61,6 +62,10 @@ export async function removeFinishedMerges(storage: Storage): Promise<void> {
     await clearMergeTable(storage, 'merge_items', key);
     if (isUndoable) continue;
     await clearMergeTable(storage, 'merge_writes', key);
+    const isUnderReview = merges.some(
+      (merge) => merge.projectId === projectId && getOpenKeys(storage).has(merge.key),
+    );
+    if (!isUnderReview) await deleteHiddenLayers(storage, projectId);
     await storage.database.write(async (sql) => {
       await sql.query('DELETE FROM merges WHERE key = ?', [key]);
       const openKeys = JSON.stringify([...getOpenKeys(storage)]);

@@ -4,7 +4,12 @@ import type { Field } from '../model/field.ts';
 import { groupBy } from '../model/group-by.ts';
 import type { LayerDefinition } from '../model/layer.ts';
 import type { MergeSide } from '../model/merge.ts';
-import { fromLayerValues, getAttributeKey, parseAttributeKey } from '../model/row-values.ts';
+import {
+  fromLayerValues,
+  getAttributeKey,
+  isSameValue,
+  parseAttributeKey,
+} from '../model/row-values.ts';
 import type { RowState, RowValues, SharedTable } from '../model/shared-row.ts';
 import { PROJECT_ID_BY_TABLE } from '../storage/shared-tables.ts';
 import { mergeLayer, type LayerMerge, type UnseenEdits } from './merge-layer.ts';
@@ -43,6 +48,10 @@ export interface Planner extends EditFinder {
   vectors: Record<'data' | 'forms', Vectors>;
   /** By feature id. Deletions of attachments that this device does not have are under ''. */
   stagedAttachments: Map<string, StagedRow[]>;
+}
+
+export function isUnchanged({ local, next }: RowPlan): boolean {
+  return local.deletionRevision === next.deletionRevision && isSameValue(local.row, next.row);
 }
 
 function getParentId({ local, incoming }: StagedRow): string {

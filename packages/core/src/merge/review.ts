@@ -9,13 +9,15 @@ import type {
   MergeSide,
 } from '../model/merge.ts';
 import type { Storage } from '../storage/context.ts';
+import { queryOne } from '../storage/sql.ts';
+import { FROM_CONFLICTS } from './decisions.ts';
 
 const MAX_SHAPE_COUNT = 2000;
 
 /** About 50,000 vertices. */
 const MAX_SHAPE_SIZE_BYTES = 2_000_000;
 
-type Review = Pick<MergeReview, 'mergeKey'>;
+type Review = Pick<MergeReview, 'mergeKey' | 'projectId'>;
 
 export interface PageOptions {
   /** The `key` of the previous page's last item. */
@@ -23,33 +25,18 @@ export interface PageOptions {
   limit: number;
 }
 
-interface ItemRow {
-  key: number;
-  resolution: MergeSide | null;
-  description: string;
-  geometry: string | null;
-}
-
-function selectItems(
+export async function listMergeChanges(
   { database }: Storage,
   { mergeKey }: Review,
-  type: string,
-  { afterKey = 0, limit }: PageOptions,
-): Promise<ItemRow[]> {
-  return database.read((sql) =>
-    sql.query(
-      'SELECT * FROM merge_items WHERE merge_key = ? AND type = ? AND key > ? ORDER BY key LIMIT ?',
+  { type, afterKey = 0, limit }: PageOptions & { type: ChangeType },
+): Promise<MergeChange[]> {
+  const rows = await database.read((sql) =>
+    sql.query<{ key: number; description: string; geometry: string | null }>(
+      `SELECT key, description, geometry FROM merge_items
+       WHERE merge_key = ? AND type = ? AND key > ? ORDER BY key LIMIT ?`,
       [mergeKey, type, afterKey, limit],
     ),
   );
-}
-
-export async function listMergeChanges(
-  storage: Storage,
-  review: Review,
-  { type, ...page }: PageOptions & { type: ChangeType },
-): Promise<MergeChange[]> {
-  const rows = await selectItems(storage, review, type, page);
   return rows.map(({ key, description, geometry }) => ({
     ...JSON.parse(description),
     key,
@@ -58,11 +45,16 @@ export async function listMergeChanges(
 }
 
 export async function listMergeConflicts(
-  storage: Storage,
-  review: Review,
-  page: PageOptions,
+  { database }: Storage,
+  { mergeKey, projectId }: Review,
+  { afterKey = 0, limit }: PageOptions,
 ): Promise<MergeConflict[]> {
-  const rows = await selectItems(storage, review, 'conflict', page);
+  const rows = await database.read((sql) =>
+    sql.query<{ key: number; description: string; resolution: MergeSide | null }>(
+      `SELECT key, description, resolution ${FROM_CONFLICTS} AND key > ?3 ORDER BY key LIMIT ?4`,
+      [mergeKey, projectId, afterKey, limit],
+    ),
+  );
   return rows.map(({ key, description, resolution }) => ({
     ...JSON.parse(description),
     key,
@@ -101,38 +93,38 @@ async function storeResolution(
   condition: string,
   parameters: SqlValue[],
 ): Promise<void> {
-  const statement = `UPDATE merge_items SET resolution = ? WHERE type = 'conflict' AND ${condition}`;
+  const statement = `
+    REPLACE INTO merge_decisions (project_id, conflict_id, resolution)
+    SELECT ?2, conflict_id, ?3 FROM merge_items
+    WHERE merge_key = ?1 AND type = 'conflict' AND ${condition}`;
   await database.write((sql) => sql.query(statement, parameters));
 }
 
 export function resolveConflict(
   storage: Storage,
-  { mergeKey }: Review,
+  { mergeKey, projectId }: Review,
   conflictKey: number,
   side: MergeSide,
 ): Promise<void> {
-  return storeResolution(storage, 'merge_key = ? AND key = ?', [side, mergeKey, conflictKey]);
+  return storeResolution(storage, 'key = ?4', [mergeKey, projectId, side, conflictKey]);
 }
 
 /** Also replaces the decisions that were made one by one. */
 export function resolveAllConflicts(
   storage: Storage,
-  { mergeKey }: Review,
+  { mergeKey, projectId }: Review,
   side: MergeSide,
 ): Promise<void> {
-  return storeResolution(storage, 'merge_key = ?', [side, mergeKey]);
+  return storeResolution(storage, 'TRUE', [mergeKey, projectId, side]);
 }
 
 export async function countUnresolvedConflicts(
   { database }: Storage,
-  { mergeKey }: Review,
+  { mergeKey, projectId }: Review,
 ): Promise<number> {
-  const [row] = await database.read((sql) =>
-    sql.query<{ count: number }>(
-      `SELECT count(*) AS count FROM merge_items
-       WHERE merge_key = ? AND type = 'conflict' AND resolution IS NULL`,
-      [mergeKey],
-    ),
+  const statement = `SELECT count(*) AS count ${FROM_CONFLICTS} AND resolution IS NULL`;
+  const { count } = await database.read((sql) =>
+    queryOne<{ count: number }>(sql, statement, [mergeKey, projectId]),
   );
-  return row?.count ?? 0;
+  return count;
 }

@@ -31,3 +31,9 @@ export function recordRowVector(row: SharedRow, vector: VersionVector): SharedRo
   if (stamps.length === 0) return row;
   return { ...row, fieldRevisions: { ...row.fieldRevisions, ...Object.fromEntries(stamps) } };
 }
+
+/** Records the revisions that a merge or another program has stamped, before the row is stored. */
+export function recordOwnVector(row: SharedRow): SharedRow {
+  const isEdited = Object.keys(row.fieldRevisions).length > 0;
+  return isEdited ? recordRowVector(row, getRowVector(row)) : row;
+}

@@ -7,12 +7,12 @@ import { createCorruptFileError } from '../model/errors.ts';
 import { toImportedName, MAX_NAME_LENGTH } from '../model/name.ts';
 import { DELETION_FIELD, SHARED_TABLES, type SharedTable } from '../model/shared-row.ts';
 import type { Storage } from '../storage/context.ts';
+import { createCommitBuffer } from './commit-buffer.ts';
 import { readFromFile } from './project-file.ts';
 
 const COPY_SUFFIX = ' (copy)';
 
-/** Nearly every row of a commit changes another page of the index on ids, so commits are large. */
-const COMMIT_SIZE_BYTES = 2_000_000;
+const ROW_TARGET = 'merge_rows (merge_key, table_name, id, parent_id, incoming)';
 
 /** The project and its layers are always staged, since the other rows are merged against them. */
 const SKIPPABLE_TABLES = SHARED_TABLES.filter(
@@ -85,16 +85,6 @@ function toCopy(state: IncomingState, getCopyId: (id: string) => string): Incomi
   };
 }
 
-async function storeRecords(
-  { database }: Storage,
-  batches: readonly SqlValue[][][],
-): Promise<void> {
-  const target = 'merge_rows (merge_key, table_name, id, parent_id, incoming)';
-  await database.write(async (sql) => {
-    for (const records of batches) await insertRows(sql, target, records);
-  });
-}
-
 /**
  * Stores the file's rows and deletions that differ from this device's. Returns a digest of the
  * edits that another program made, or null when it made none.
@@ -106,8 +96,7 @@ export async function stageEntries(
   const { storage, mergeKey, getCopyId } = staging;
   const hash = storage.crypto.createSha256();
   const stagedIds = new Set<string>();
-  const pendingBatches: SqlValue[][][] = [];
-  let pendingSizeBytes = 0;
+  const records = createCommitBuffer(storage, (sql, rows) => insertRows(sql, ROW_TARGET, rows));
   let isEditedExternally = false;
 
   const toRecord = (entry: FileEntry): SqlValue[] => {
@@ -117,7 +106,6 @@ export async function stageEntries(
     if (loadedState.row) assertValidRow(loadedState.row);
     const state = getCopyId ? toCopy(loadedState, getCopyId) : loadedState;
     const incoming = JSON.stringify(state);
-    pendingSizeBytes += incoming.length;
     if (entry.isEditedExternally) {
       isEditedExternally = true;
       hash.update(new TextEncoder().encode(entry.id + incoming));
@@ -131,13 +119,9 @@ export async function stageEntries(
     const { done, value: entries } = await readFromFile(() => batches.next());
     if (done) break;
     const unknownEntries = await listUnknownEntries(staging, entries);
-    pendingBatches.push(await readFromFile(async () => unknownEntries.map(toRecord)));
-    if (pendingSizeBytes >= COMMIT_SIZE_BYTES) {
-      await storeRecords(storage, pendingBatches.splice(0));
-      pendingSizeBytes = 0;
-    }
+    await records.add(await readFromFile(async () => unknownEntries.map(toRecord)));
     await reader.checkpoint(entries.length);
   }
-  await storeRecords(storage, pendingBatches);
+  await records.flush();
   return isEditedExternally ? hash.digest() : null;
 }

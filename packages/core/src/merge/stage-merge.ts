@@ -7,12 +7,15 @@ import { toSubtask, type TaskOptions } from '../io/task.ts';
 import { createCorruptFileError } from '../model/errors.ts';
 import type { MergeReview } from '../model/merge.ts';
 import type { Storage } from '../storage/context.ts';
+import { deleteHiddenLayers } from '../storage/hidden-layers.ts';
 import { selectVersions } from '../storage/project-versions.ts';
 import { queryOne } from '../storage/sql.ts';
+import { sortUndecidedFirst } from './decisions.ts';
 import { discardMerge, openMerge } from './discard-merge.ts';
 import { summarizeProjectFile } from './inspect-project-file.ts';
 import { createPlanner } from './plan.ts';
 import { readFromFile, withProjectFile } from './project-file.ts';
+import { countUnresolvedConflicts } from './review.ts';
 import { hasSeen, joinVectors, toVector } from './revisions.ts';
 import { stageEntries, type EntryStaging } from './stage-entries.ts';
 import { decideProvisionally, stageReview } from './stage-review.ts';
@@ -148,6 +151,7 @@ export function stageMerge(
     const projectId = getCopyId?.(manifest.projectId) ?? manifest.projectId;
     const mergeKey = await openMerge(storage, projectId);
     try {
+      await deleteHiddenLayers(storage, projectId);
       const skippedTableNames = new Set<string>();
       const state = await stageFile(
         { storage, mergeKey, projectId, getCopyId },
@@ -161,11 +165,15 @@ export function stageMerge(
         toSubtask(options, READING_RATIO, 1),
       );
       const totals = await stageReview(await createPlanner(merge, decideProvisionally, checkpoint));
+      const keptDecisionCount =
+        totals.conflictCount - (await countUnresolvedConflicts(storage, merge));
+      if (keptDecisionCount > 0) await sortUndecidedFirst(merge);
       return {
         mergeKey,
         file,
         projectId,
         ...totals,
+        keptDecisionCount,
         isNewProject: isCopy || !file.isKnownProject,
         isEditedExternally: state.externalRevision !== null || skippedTableNames.size > 0,
         skippedTableNames: [...skippedTableNames],

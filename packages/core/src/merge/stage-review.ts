@@ -5,8 +5,11 @@ import type { Bounds } from '../geo/types.ts';
 import type { SqlValue } from '../io/sqlite.ts';
 import type { MergeReview } from '../model/merge.ts';
 import { getFieldKey } from '../model/row-values.ts';
+import { loadDraft } from '../storage/drafts.ts';
 import { getValuePath } from '../storage/field-values.ts';
 import { findChange, listNewAttachments } from './changes.ts';
+import { createCommitBuffer, type CommitBuffer } from './commit-buffer.ts';
+import { getConflictId } from './decisions.ts';
 import {
   describeConflictSide,
   describeItem,
@@ -16,6 +19,7 @@ import {
 import { addWarning, findDuplicateFeatures, findDuplicateNames } from './duplicates.ts';
 import { listOneSidedFields } from './merge-layer.ts';
 import {
+  isUnchanged,
   planFeatures,
   planLayers,
   planOtherRows,
@@ -28,7 +32,13 @@ import {
 
 export type ReviewTotals = Pick<
   MergeReview,
-  'changeCounts' | 'attachmentCount' | 'photoCount' | 'conflictCount' | 'bounds' | 'duplicates'
+  | 'changeCounts'
+  | 'attachmentCount'
+  | 'photoCount'
+  | 'conflictCount'
+  | 'bounds'
+  | 'duplicates'
+  | 'isBlockedByDraft'
 >;
 
 /** Keeping what one side deleted uncovers every conflict that any decision can lead to. */
@@ -37,18 +47,27 @@ export const decideProvisionally: DecideConflict = (_, conflict) =>
 
 type ReviewedPlan = RowPlan & Partial<Pick<FeaturePlan, 'layer' | 'attachments'>>;
 
-interface ItemBatch {
-  mergeKey: number;
+const ITEM_TARGET = `merge_items (merge_key, type, row_id, value_key, conflict_id, description,
+  geometry)`;
+
+interface ReviewStaging {
+  planner: Planner;
   totals: ReviewTotals;
-  shownBounds: Bounds[];
+  items: CommitBuffer;
+  /** Of the layer and the feature that have unsaved work. */
+  draftRowIds: readonly (string | null)[];
 }
 
-/** Returns the plan's rows for `merge_items`, and adds them to the batch's totals and bounds. */
-function toItems(batch: ItemBatch, plan: ReviewedPlan): SqlValue[][] {
-  const { mergeKey, totals, shownBounds } = batch;
+/** Returns the plan's rows for `merge_items`, and adds them to the totals and to `shownBounds`. */
+function toItems(staging: ReviewStaging, shownBounds: Bounds[], plan: ReviewedPlan): SqlValue[][] {
+  const { planner, totals, draftRowIds } = staging;
+  const { mergeKey } = planner;
   const { id, layer, attachments = [] } = plan;
+  if (draftRowIds.includes(id) && !isUnchanged(plan)) totals.isBlockedByDraft = true;
   const change = plan.table === 'attachments' ? null : findChange(plan, layer, attachments);
-  const attachmentItems = attachments.flatMap((attachment) => toItems(batch, attachment));
+  const attachmentItems = attachments.flatMap((attachment) =>
+    toItems(staging, shownBounds, attachment),
+  );
   for (const { values } of listNewAttachments(attachments)) {
     totals.attachmentCount++;
     if (values.kind === 'photo') totals.photoCount++;
@@ -66,34 +85,32 @@ function toItems(batch: ItemBatch, plan: ReviewedPlan): SqlValue[][] {
       local: describeConflictSide(plan, conflict, 'local', layer),
       incoming: describeConflictSide(plan, conflict, 'incoming', layer),
     };
-    return [mergeKey, 'conflict', id, conflict.key, JSON.stringify(description), geometryJson];
+    const conflictId = getConflictId(planner, plan, conflict);
+    return [
+      mergeKey,
+      'conflict',
+      id,
+      conflict.key,
+      conflictId,
+      JSON.stringify(description),
+      geometryJson,
+    ];
   });
   totals.conflictCount += items.length;
   if (change !== null) {
     totals.changeCounts[change.type]++;
-    items.push([
-      mergeKey,
-      change.type,
-      id,
-      null,
-      JSON.stringify({ ...item, ...change }),
-      geometryJson,
-    ]);
+    const description = JSON.stringify({ ...item, ...change });
+    items.push([mergeKey, change.type, id, null, null, description, geometryJson]);
   }
   return [...items, ...attachmentItems];
 }
 
-async function storeItems(
-  { storage, mergeKey }: Planner,
-  totals: ReviewTotals,
-  plans: readonly ReviewedPlan[],
-): Promise<void> {
+async function storeItems(staging: ReviewStaging, plans: readonly ReviewedPlan[]): Promise<void> {
+  const { totals } = staging;
   const shownBounds = totals.bounds ? [totals.bounds] : [];
-  const items = plans.flatMap((plan) => toItems({ mergeKey, totals, shownBounds }, plan));
+  const items = plans.flatMap((plan) => toItems(staging, shownBounds, plan));
   if (shownBounds.length > 0) totals.bounds = unionBounds(shownBounds);
-  if (items.length === 0) return;
-  const target = 'merge_items (merge_key, type, row_id, value_key, description, geometry)';
-  await storage.database.write((sql) => insertRows(sql, target, items));
+  await staging.items.add(items);
 }
 
 /** Stages the local features that have a value in a field that the merge may delete. */
@@ -123,19 +140,26 @@ export async function stageReview(planner: Planner): Promise<ReviewTotals> {
     conflictCount: 0,
     bounds: null,
     duplicates: findDuplicateNames([...layers.values()]),
+    isBlockedByDraft: false,
   };
+  const draft = await loadDraft(planner.storage, planner.projectId);
+  const draftRowIds = draft ? [draft.layerId, draft.featureId] : [];
+  const items = createCommitBuffer(planner.storage, (sql, rows) =>
+    insertRows(sql, ITEM_TARGET, rows),
+  );
+  const staging = { planner, totals, items, draftRowIds };
   for (const layer of layers.values()) await stageFieldValues(planner, layer);
   await storeItems(
-    planner,
-    totals,
+    staging,
     [...layers.values()].map((layer) => ({ ...layer, layer })),
   );
   const hasLocalLayers = [...layers.values()].some(({ local }) => local.row !== null);
   for await (const plans of planFeatures(planner, layers)) {
-    await storeItems(planner, totals, plans);
+    await storeItems(staging, plans);
     const warnings = hasLocalLayers ? await findDuplicateFeatures(planner, plans) : [];
     for (const warning of warnings) addWarning(totals.duplicates, warning);
   }
-  for await (const plans of planOtherRows(planner)) await storeItems(planner, totals, plans);
+  for await (const plans of planOtherRows(planner)) await storeItems(staging, plans);
+  await items.flush();
   return totals;
 }

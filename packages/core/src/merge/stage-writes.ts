@@ -3,15 +3,18 @@ import type { TrackSource } from '../formats/project-file/track-points.ts';
 import type { SqlValue } from '../io/sqlite.ts';
 import type { Field } from '../model/field.ts';
 import type { LayerDefinition } from '../model/layer.ts';
-import { getAttributeKey, getFieldKey, isSameValue } from '../model/row-values.ts';
+import { getAttributeKey, getFieldKey } from '../model/row-values.ts';
 import { DELETION_FIELD, type RowState, type SharedRow } from '../model/shared-row.ts';
 import { selectDistinctTexts } from '../storage/field-values.ts';
 import { fromSharedRow } from '../storage/shared-rows.ts';
 import type { Columns } from '../storage/sql.ts';
+import { createCommitBuffer, type CommitBuffer } from './commit-buffer.ts';
 import { storeAttachmentFile, storeSpareTrack, type ContentImport } from './incoming-content.ts';
 import { repairLayer } from './merge-layer.ts';
 import { isLive } from './merge-row.ts';
+import { stageNewLayers } from './new-layers.ts';
 import {
+  isUnchanged,
   planFeatures,
   planLayers,
   planOtherRows,
@@ -20,7 +23,7 @@ import {
   type Planner,
   type RowPlan,
 } from './plan.ts';
-import { getRowVector, recordRowVector } from './row-vectors.ts';
+import { recordOwnVector } from './row-vectors.ts';
 
 const WRITE_TARGET = `merge_writes (merge_key, table_name, id, spare_track_id,
   previous_tombstone, next_tombstone, previous_columns, next_columns)`;
@@ -34,12 +37,9 @@ export interface WriteSummary {
 interface WriteStaging extends WriteSummary {
   planner: Planner;
   content: ContentImport;
+  writes: CommitBuffer;
   /** The values that written features have in choice fields, by field id. */
   usedChoiceIds: Map<string, Set<string>>;
-}
-
-function isUnchanged({ local, next }: RowPlan): boolean {
-  return local.deletionRevision === next.deletionRevision && isSameValue(local.row, next.row);
 }
 
 function getTombstone({ row, deletionRevision }: RowState): string | null {
@@ -56,7 +56,7 @@ async function toNextColumns(
   row: SharedRow,
   layer?: LayerDefinition,
 ): Promise<Columns> {
-  const stamps = recordRowVector(row, getRowVector(row)).fieldRevisions;
+  const stamps = recordOwnVector(row).fieldRevisions;
   const fieldRevisions = deletionRevision
     ? { ...stamps, [DELETION_FIELD]: deletionRevision }
     : stamps;
@@ -112,8 +112,7 @@ async function storeWrites(
     if (!isUnchanged(plan))
       writes.push(await toWrite(staging, plan, plan.layer?.definition ?? undefined));
   }
-  if (writes.length === 0) return;
-  await staging.planner.storage.database.write((sql) => insertRows(sql, WRITE_TARGET, writes));
+  await staging.writes.add(writes);
 }
 
 function addUsedChoices({ usedChoiceIds }: WriteStaging, { next, layer }: FeaturePlan): void {
@@ -147,14 +146,28 @@ async function addMissingChoices(staging: WriteStaging, plan: LayerPlan): Promis
 
 /** Stores what each row will be, with the files and track points that it needs. */
 export async function stageWrites(planner: Planner, content: ContentImport): Promise<WriteSummary> {
-  const staging = { planner, content, usedChoiceIds: new Map(), writeCount: 0, isStamped: false };
+  const writes = createCommitBuffer(planner.storage, (sql, rows) =>
+    insertRows(sql, WRITE_TARGET, rows),
+  );
+  const staging = {
+    planner,
+    content,
+    writes,
+    usedChoiceIds: new Map(),
+    writeCount: 0,
+    isStamped: false,
+  };
   const layers = await planLayers(planner);
+  const newLayers = await stageNewLayers(planner, [...layers.values()]);
   for await (const plans of planFeatures(planner, layers)) {
     for (const plan of plans) addUsedChoices(staging, plan);
-    await storeWrites(staging, [...plans, ...plans.flatMap(({ attachments }) => attachments)]);
+    const otherPlans = await newLayers.storeFeatures(plans);
+    await storeWrites(staging, [...otherPlans, ...plans.flatMap(({ attachments }) => attachments)]);
   }
+  await newLayers.flush();
   for (const layer of layers.values())
     await storeWrites(staging, [await addMissingChoices(staging, layer)]);
   for await (const plans of planOtherRows(planner)) await storeWrites(staging, plans);
+  await writes.flush();
   return { writeCount: staging.writeCount, isStamped: staging.isStamped };
 }

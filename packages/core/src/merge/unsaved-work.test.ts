@@ -22,6 +22,22 @@ test('a merge does not change a feature that has unsaved work', async () => {
   await expect(mergeAtLead()).rejects.toMatchObject(DRAFT_EXISTS);
 });
 
+test('the review says that unsaved work is in the way', async () => {
+  const { lead, colleague, poleId, height, reviewAtLead } = await createTeam();
+  await setValue(colleague, poleId, height, 12);
+  await storeTypedText(lead, await startFormDraft(lead, poleId), height, '11');
+
+  expect((await reviewAtLead()).review.isBlockedByDraft).toBe(true);
+});
+
+test('the review ignores unsaved work that the file leaves alone', async () => {
+  const { lead, colleague, layerId, poleId, height, reviewAtLead } = await createTeam();
+  await createPointFeature(colleague, layerId);
+  await storeTypedText(lead, await startFormDraft(lead, poleId), height, '11');
+
+  expect((await reviewAtLead()).review.isBlockedByDraft).toBe(false);
+});
+
 test('a merge does not delete the layer of an unsaved feature', async () => {
   const { lead, colleague, layerId, name, mergeAtLead } = await createTeam();
   await setLayerDeleted(colleague, layerId, true);

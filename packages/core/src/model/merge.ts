@@ -116,6 +116,10 @@ export interface MergeReview {
   attachmentCount: number;
   photoCount: number;
   conflictCount: number;
+  /** Of the conflicts that an earlier review of the same file decided. */
+  keptDecisionCount: number;
+  /** True when the merge would change the feature or layer of a draft, which applying refuses. */
+  isBlockedByDraft: boolean;
   /** Of the features and marks that change or conflict. */
   bounds: Bounds | null;
   duplicates: DuplicateWarning[];

@@ -20,5 +20,5 @@ export const PARENT_ID_BY_TABLE: Record<SharedTable, string> = {
   attachments: 'feature_id',
 };
 
-/** The `is_staged` of a track or a project that a merge keeps hidden. An import's is 1. */
+/** The `is_staged` of a track, a layer or a project that a merge keeps hidden. An import's is 1. */
 export const STAGED_BY_MERGE = 2;

@@ -6,6 +6,7 @@ import { formatCount } from '../../text/numbers.ts';
 import { Button } from '../../ui/Button.tsx';
 import { ButtonRow } from '../../ui/ButtonRow.tsx';
 import { ConfirmSheet } from '../../ui/ConfirmSheet.tsx';
+import { Notice } from '../../ui/Notice.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { SIZE, SPACE } from '../../ui/tokens.ts';
 import { MERGE_SIDES } from './review-shapes.ts';
@@ -22,7 +23,7 @@ interface ConflictsHeaderProps {
 }
 
 export function ConflictsHeader({
-  review: { conflictCount },
+  review: { conflictCount, keptDecisionCount },
   decisionCount,
   onResolveAll,
 }: ConflictsHeaderProps): ReactNode {
@@ -43,6 +44,15 @@ export function ConflictsHeader({
 
   return (
     <View style={styles.header}>
+      {keptDecisionCount > 0 && (
+        <Notice
+          tone="neutral"
+          title={`${formatCount(keptDecisionCount, 'earlier decision')} kept`}
+          detail={
+            keptDecisionCount < conflictCount ? 'What is left to decide comes first.' : undefined
+          }
+        />
+      )}
       <Text role="heading" variant="captionStrong" color="textSecondary">
         You both changed {conflictCount === 1 ? 'this' : 'these'}. Choose what to keep.
       </Text>

@@ -59,7 +59,7 @@ export function MergeChangesScreen({ navigation, route }: ScreenProps<'MergeChan
 }
 
 const styles = StyleSheet.create({
-  options: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
-  content: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
+  options: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
+  content: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
   item: { marginBottom: SPACE.sm },
 });

@@ -41,7 +41,6 @@ export function NewProjectStep(props: StagedMergeProps): ReactNode {
         <SubmitFooter
           label={importAction.error === null ? label : 'Try again'}
           action={importAction}
-          hasInputError={false}
         />
       }
     >

@@ -4,6 +4,7 @@ import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { SubmitFooter } from '../../ui/SubmitFooter.tsx';
 import { ImportPage } from '../import/ImportPage.tsx';
+import { DraftFooter, isBlockedByDraft } from './DraftFooter.tsx';
 import { describeSkippedTables } from './merge-text.ts';
 import { PlainDataButton } from './PlainDataButton.tsx';
 import { useApplyMerge, type StagedMergeProps } from './use-apply-merge.ts';
@@ -19,19 +20,22 @@ export function NothingNewStep(props: StagedMergeProps): ReactNode {
       title="Merge changes"
       onBack={onBack}
       footer={
-        <>
-          {skippedTableNames.length > 0 && (
-            <>
-              <Notice tone="warning" {...describeSkippedTables(skippedTableNames)} />
-              <PlainDataButton onPress={onImportAsData} />
-            </>
-          )}
-          <SubmitFooter
-            label={merge.error === null ? 'Open project' : 'Try again'}
-            action={merge}
-            hasInputError={false}
-          />
-        </>
+        isBlockedByDraft(review, merge) ? (
+          <DraftFooter review={review} />
+        ) : (
+          <>
+            {skippedTableNames.length > 0 && (
+              <>
+                <Notice tone="warning" {...describeSkippedTables(skippedTableNames)} />
+                <PlainDataButton onPress={onImportAsData} />
+              </>
+            )}
+            <SubmitFooter
+              label={merge.error === null ? 'Open project' : 'Try again'}
+              action={merge}
+            />
+          </>
+        )
       }
     >
       <EmptyState

@@ -14,6 +14,7 @@ import { SIZE, SPACE } from '../../ui/tokens.ts';
 import { ImportPage } from '../import/ImportPage.tsx';
 import { ConflictCard } from './ConflictCard.tsx';
 import { ConflictsHeader } from './ConflictsHeader.tsx';
+import { DraftFooter, isBlockedByDraft } from './DraftFooter.tsx';
 import { FirstChanges } from './FirstChanges.tsx';
 import { CHANGE_LABELS, CHANGE_TYPES, countChanges } from './merge-text.ts';
 import { PageStatus } from './PageStatus.tsx';
@@ -22,7 +23,6 @@ import { ReviewNotices } from './ReviewNotices.tsx';
 import { listAttachmentFigures, SummaryCard } from './SummaryCard.tsx';
 import { useApplyMerge, type StagedMergeProps } from './use-apply-merge.ts';
 import { useConflicts } from './use-conflicts.ts';
-import { useDecisionGuard } from './use-decision-guard.tsx';
 
 /** Shows what a merge would change, and has the user decide its conflicts. */
 export function ReviewStep(props: StagedMergeProps): ReactNode {
@@ -31,8 +31,7 @@ export function ReviewStep(props: StagedMergeProps): ReactNode {
   const { pages, unresolvedCount, resolveOne, resolveAll } = useConflicts(review);
   const conflicts = pages.items ?? [];
   const decisionCount = review.conflictCount - unresolvedCount;
-  const guard = useDecisionGuard(decisionCount);
-  const merge = useApplyMerge(props, guard.release);
+  const merge = useApplyMerge(props);
   const listRef = useRef<FlashListRef<MergeConflict>>(null);
   const animated = !useReducedMotion();
 
@@ -61,7 +60,9 @@ export function ReviewStep(props: StagedMergeProps): ReactNode {
   }
 
   const changeCount = countChanges(review) + review.conflictCount;
-  const footer = (
+  const footer = isBlockedByDraft(review, merge) ? (
+    <DraftFooter review={review} />
+  ) : (
     <View>
       {renderStatus()}
       <Button
@@ -95,7 +96,7 @@ export function ReviewStep(props: StagedMergeProps): ReactNode {
     </View>
   );
   return (
-    <ImportPage title="Merge changes" onBack={() => guard.confirmLeaving(onBack)} footer={footer}>
+    <ImportPage title="Merge changes" onBack={onBack} footer={footer}>
       <FlashList
         ref={listRef}
         data={conflicts}
@@ -122,7 +123,7 @@ export function ReviewStep(props: StagedMergeProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xs },
+  content: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm, paddingBottom: SPACE.xs },
   header: { gap: SPACE.md, paddingBottom: 10 },
   item: { paddingBottom: 10 },
   status: { minHeight: SIZE.touchTarget, justifyContent: 'center', paddingVertical: SPACE.sm },

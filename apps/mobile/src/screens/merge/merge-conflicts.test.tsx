@@ -1,6 +1,9 @@
+import { setDraftText } from '@offline-mapper/core/model/draft.ts';
+import { createDraftSaver } from '@offline-mapper/core/storage/drafts.ts';
+import { startFormDraft } from '@offline-mapper/core/testing/collection.ts';
 import { createPoint } from '@offline-mapper/core/testing/factories.ts';
 import { queryRows } from '@offline-mapper/core/testing/storage.ts';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   createTeam,
   openReview,
@@ -8,7 +11,7 @@ import {
   finishMerge,
   readNotes,
 } from '../../../testing/merge-review.ts';
-import { setGeometry, setValues } from '../../../testing/project-files.ts';
+import { readFeatures, setGeometry, setValues } from '../../../testing/project-files.ts';
 import { getMapFeatures, press } from '../../../testing/render-app.tsx';
 
 /** Both sides change the notes of every point. */
@@ -90,14 +93,39 @@ describe('conflicts', () => {
     expect(await readNotes(team)).toEqual({ 'Pole 1': 'Broken 1' });
   });
 
-  test('ask before decisions are left behind', async () => {
+  test('keep their decisions when the review is closed and opened again', async () => {
     await openReview(await createTeamInConflict());
     await selectAndWait('Crew B: Broken 1');
-    await screen.findByText('1 conflict left to decide');
 
-    await press('Close');
+    await press('Close', 'Import', 'Review changes');
 
-    expect(await screen.findByText('Leave without merging?')).toBeOnTheScreen();
+    expect(await screen.findByRole('radio', { name: 'Crew B: Broken 1' })).toBeChecked();
+  });
+
+  test('keep their decisions when the project changed under the review', async () => {
+    const team = await createTeamInConflict();
+    await openReview(team);
+    await press('Keep all theirs');
+    await screen.findByText('You can undo this merge afterwards.');
+    await act(() => setValues(team.storage, 'Pole 2', { Notes: 'Fallen' }));
+
+    await press('Merge 2 changes');
+
+    await screen.findByRole('radio', { name: 'Mine: Fallen' });
+    const checked = screen.getByRole('radio', { checked: true });
+    expect(checked).toHaveAccessibleName('Crew B: Broken 1');
+  });
+
+  test('say before any decision that unsaved work is in the way, and lead to it', async () => {
+    const team = await createTeamInConflict();
+    const { id, layer } = (await readFeatures(team.storage))['Pole 1'];
+    const draft = await startFormDraft(team.storage, id);
+    await createDraftSaver(team.storage)(setDraftText(draft, layer.fields[0].id, 'Pole 1a'));
+    await openReview(team);
+
+    await press('Go to unsaved work');
+
+    expect(await screen.findByText('Continue your unsaved work?')).toBeOnTheScreen();
   });
 
   test('leave no staged merge after Close', async () => {

@@ -20,11 +20,8 @@ export interface StagedMergeProps {
   onImportAsData: () => void;
 }
 
-/** Applies the merge, then opens the project. `onApplied` runs before the screen closes. */
-export function useApplyMerge(
-  { file, review, onStageAgain }: StagedMergeProps,
-  onApplied?: () => void,
-): Action<[]> {
+/** Applies the merge, then opens the project. */
+export function useApplyMerge({ file, review, onStageAgain }: StagedMergeProps): Action<[]> {
   const storage = useStorage();
   const { images } = useServices();
   const { showToast, showError } = useToasts();
@@ -52,7 +49,6 @@ export function useApplyMerge(
       await runWithProgress({ title, subtitle: formatFileTitle(review.file) }, async (options) => {
         const { createThumbnail } = images;
         await applyMerge(storage, file, review, { ...options, createThumbnail });
-        onApplied?.();
         // Still under the progress sheet, so that the review cannot be used again.
         await showImported(projectId, review.bounds);
       });
@@ -63,7 +59,7 @@ export function useApplyMerge(
       showToast({
         tone: 'warning',
         title: 'Your project changed in the meantime',
-        detail: 'Nothing was merged. Review the changes again.',
+        detail: 'Nothing was merged yet. Check the changes again.',
       });
     }
   });

@@ -21,7 +21,9 @@ export interface Conflicts {
 export function useConflicts(review: MergeReview): Conflicts {
   const storage = useStorage();
   const pages = usePages((range) => listMergeConflicts(storage, review, range));
-  const [unresolvedCount, setUnresolvedCount] = useState(review.conflictCount);
+  const [unresolvedCount, setUnresolvedCount] = useState(
+    review.conflictCount - review.keptDecisionCount,
+  );
   return {
     pages,
     unresolvedCount,

@@ -28,14 +28,22 @@ CREATE TABLE merge_items (
   merge_key INTEGER NOT NULL,
   type TEXT NOT NULL,
   row_id TEXT NOT NULL,
-  -- Of a conflict: the key of its value, and the side that the user chose.
+  -- Of a conflict: the key of its value, and its id in merge_decisions.
   value_key TEXT,
-  resolution TEXT,
+  conflict_id TEXT,
   description TEXT NOT NULL,
   geometry TEXT
 ) STRICT;
 
 CREATE INDEX merge_items_by_type ON merge_items (merge_key, type);
+
+-- The side that the user chose. It stays when a review is left, until the project's next merge.
+CREATE TABLE merge_decisions (
+  project_id TEXT NOT NULL REFERENCES projects (id) ON DELETE CASCADE,
+  conflict_id TEXT NOT NULL,
+  resolution TEXT NOT NULL,
+  PRIMARY KEY (project_id, conflict_id)
+) STRICT, WITHOUT ROWID;
 
 -- Each row before and after the merge: its columns as JSON, or its tombstone's revision, or neither.
 CREATE TABLE merge_writes (
