@@ -1,7 +1,7 @@
 // The app's tests are only as good as these fakes, so they are checked against their interfaces.
+import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures.ts';
 import { writeSolidMbtiles } from './support/mbtiles.ts';
-import type { Page } from '@playwright/test';
 
 const DATABASE_PATH = '/documents/test.sqlite';
 
@@ -37,6 +37,19 @@ test('a force-close keeps committed rows and rolls back an open transaction', as
   await device.openApp();
 
   expect(await runSql(page, 'SELECT value FROM items')).toEqual([{ value: 'committed' }]);
+});
+
+test('a force-close keeps a commit that was made without syncing', async ({ page, device }) => {
+  await runSql(
+    page,
+    'PRAGMA journal_mode = OFF',
+    'PRAGMA synchronous = OFF',
+    'CREATE TABLE items AS SELECT 1 AS value',
+  );
+
+  await device.openApp();
+
+  expect(await runSql(page, 'SELECT value FROM items')).toEqual([{ value: 1 }]);
 });
 
 test('a second connection cannot write during a transaction', async ({ page }) => {

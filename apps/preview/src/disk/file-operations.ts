@@ -1,5 +1,11 @@
 import { DescriptorTable } from './descriptor-table.ts';
-import { acquireFile, closeFiles, findOpenFile, releaseFile, writeBytes } from './open-files.ts';
+import {
+  acquireFile,
+  assertWritable,
+  closeFiles,
+  findOpenFile,
+  releaseFile,
+} from './open-files.ts';
 import type { OpenFile } from './open-files.ts';
 import { deleteEntry, getDirectory, getFileHandle, getParent, ignoreMissingEntry } from './opfs.ts';
 
@@ -19,7 +25,7 @@ export async function listDirectory(path: string): Promise<string[]> {
   const names = directory === null ? [] : await Array.fromAsync(directory.keys());
   // The VFS keeps an empty journal beside each open database, where a phone has none.
   const isEmptyJournal = (name: string): boolean =>
-    name.endsWith('-journal') && findOpenFile(`${path}/${name}`)?.handle.getSize() === 0;
+    name.endsWith('-journal') && findOpenFile(`${path}/${name}`)?.content.sizeBytes === 0;
   return names.filter((name) => !isEmptyJournal(name));
 }
 
@@ -29,13 +35,13 @@ export async function createDirectory(path: string): Promise<void> {
 
 export async function openWriter(path: string): Promise<number> {
   const file = await acquireFile(path, { create: true });
-  file.handle.truncate(0);
+  file.content.truncate(0);
   return writers.add(file);
 }
 
 export function appendBytes(descriptor: number, bytes: Uint8Array): void {
-  const file = writers.get(descriptor);
-  writeBytes(file, bytes, file.handle.getSize());
+  assertWritable();
+  writers.get(descriptor).content.append(bytes);
 }
 
 export function closeWriter(descriptor: number): void {

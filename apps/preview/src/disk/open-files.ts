@@ -1,10 +1,11 @@
 // The browser allows one access handle for a file, so every user of a path shares one.
+import { CachedFile, createDiskFullError } from './cached-file.ts';
 import { getFileHandle } from './opfs.ts';
 import type { SyncAccessHandle } from './opfs.ts';
 
 export interface OpenFile {
   path: string;
-  handle: SyncAccessHandle;
+  content: CachedFile;
   referenceCount: number;
 }
 
@@ -30,7 +31,7 @@ async function createAccessHandle(path: string, create: boolean): Promise<SyncAc
 export async function acquireFile(path: string, options: { create: boolean }): Promise<OpenFile> {
   const file = openFilesByPath.get(path) ?? {
     path,
-    handle: await createAccessHandle(path, options.create),
+    content: new CachedFile(await createAccessHandle(path, options.create)),
     referenceCount: 0,
   };
   file.referenceCount++;
@@ -41,7 +42,7 @@ export async function acquireFile(path: string, options: { create: boolean }): P
 export function releaseFile(file: OpenFile): void {
   file.referenceCount--;
   if (file.referenceCount > 0 || openFilesByPath.get(file.path) !== file) return;
-  file.handle.close();
+  file.content.close();
   openFilesByPath.delete(file.path);
 }
 
@@ -53,7 +54,7 @@ export function findOpenFile(path: string): OpenFile | undefined {
 export function closeFiles(path: string): void {
   for (const file of openFilesByPath.values()) {
     if (file.path !== path && !file.path.startsWith(`${path}/`)) continue;
-    file.handle.close();
+    file.content.close();
     openFilesByPath.delete(file.path);
   }
 }
@@ -62,8 +63,6 @@ export function setWritesFailing(isFailing: boolean): void {
   areWritesFailing = isFailing;
 }
 
-export function writeBytes(file: OpenFile, bytes: Uint8Array, offsetBytes: number): void {
-  if (areWritesFailing || file.handle.write(bytes, { at: offsetBytes }) !== bytes.length) {
-    throw new DOMException(`ENOSPC: no space left on device, ${file.path}`, 'QuotaExceededError');
-  }
+export function assertWritable(): void {
+  if (areWritesFailing) throw createDiskFullError();
 }

@@ -34,7 +34,7 @@ export async function openDatabase(path: string): Promise<number> {
   const databaseFile = await acquireFile(path, { create: true });
   const journalFile = await acquireFile(`${path}-journal`, { create: true });
   const database = new oo1.DB({ filename: path, flags: 'c', vfs: VFS_NAME });
-  if (databaseFile.handle.getSize() === 0) database.exec(`PRAGMA page_size = ${PAGE_SIZE_BYTES}`);
+  if (databaseFile.content.sizeBytes === 0) database.exec(`PRAGMA page_size = ${PAGE_SIZE_BYTES}`);
   return connections.add({ database, databaseFile, journalFile });
 }
 
@@ -57,7 +57,7 @@ export async function closeDatabase(descriptor: number): Promise<void> {
   const isJournalUnused =
     findOpenFile(journalFile.path) === journalFile &&
     journalFile.referenceCount === 1 &&
-    journalFile.handle.getSize() === 0;
+    journalFile.content.sizeBytes === 0;
   releaseFile(databaseFile);
   releaseFile(journalFile);
   if (isJournalUnused) await deleteEntry(journalFile.path);

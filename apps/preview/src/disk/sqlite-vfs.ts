@@ -4,7 +4,7 @@
 // SQLite opens files synchronously and the browser does not, so a database and its rollback journal
 // are acquired before the connection opens, and an empty journal stands for a deleted one.
 import type { Sqlite3Static } from '@sqlite.org/sqlite-wasm';
-import { findOpenFile, writeBytes } from './open-files.ts';
+import { assertWritable, findOpenFile } from './open-files.ts';
 import type { OpenFile } from './open-files.ts';
 
 export const VFS_NAME = 'preview';
@@ -62,22 +62,23 @@ function createIoMethods({ capi, wasm }: Sqlite3Static, files: VfsFiles): object
     xRead: (filePointer: number, pointer: number, lengthBytes: number, offset: bigint) =>
       runOnFile(filePointer, ({ openFile, isDatabase }) => {
         const bytes = getHeapBytes(pointer, lengthBytes);
-        const readCount = openFile.handle.read(bytes, { at: Number(offset) });
-        bytes.fill(0, readCount);
+        openFile.content.read(bytes, Number(offset));
         if (isDatabase && Number(offset) === 0) hideWalMode(bytes);
-        return readCount < lengthBytes ? capi.SQLITE_IOERR_SHORT_READ : capi.SQLITE_OK;
+        const isShort = Number(offset) + lengthBytes > openFile.content.sizeBytes;
+        return isShort ? capi.SQLITE_IOERR_SHORT_READ : capi.SQLITE_OK;
       }),
     xWrite: (filePointer: number, pointer: number, lengthBytes: number, offset: bigint) =>
-      runOnFile(filePointer, ({ openFile }) =>
-        writeBytes(openFile, getHeapBytes(pointer, lengthBytes), Number(offset)),
-      ),
+      runOnFile(filePointer, ({ openFile }) => {
+        assertWritable();
+        openFile.content.write(getHeapBytes(pointer, lengthBytes), Number(offset));
+      }),
     xTruncate: (filePointer: number, sizeBytes: bigint) =>
-      runOnFile(filePointer, ({ openFile }) => openFile.handle.truncate(Number(sizeBytes))),
+      runOnFile(filePointer, ({ openFile }) => openFile.content.truncate(Number(sizeBytes))),
     xSync: (filePointer: number) =>
-      runOnFile(filePointer, ({ openFile }) => openFile.handle.flush()),
+      runOnFile(filePointer, ({ openFile }) => openFile.content.sync()),
     xFileSize: (filePointer: number, resultPointer: number) =>
       runOnFile(filePointer, ({ openFile }) => {
-        wasm.poke(resultPointer, openFile.handle.getSize(), 'i64');
+        wasm.poke(resultPointer, openFile.content.sizeBytes, 'i64');
       }),
     xLock: (filePointer: number, lockLevel: number) =>
       runOnFile(filePointer, (file) => {
@@ -94,7 +95,11 @@ function createIoMethods({ capi, wasm }: Sqlite3Static, files: VfsFiles): object
         const lockLevel = Math.max(file.lockLevel, getHighestOtherLockLevel(file));
         wasm.poke32(resultPointer, Number(lockLevel >= capi.SQLITE_LOCK_RESERVED));
       }),
-    xFileControl: () => capi.SQLITE_NOTFOUND,
+    // Every commit sends FCNTL_SYNC, also with `synchronous = OFF`, which never calls `xSync`.
+    xFileControl: (filePointer: number, opcode: number) =>
+      opcode === capi.SQLITE_FCNTL_SYNC
+        ? runOnFile(filePointer, ({ openFile }) => openFile.content.writeBack())
+        : capi.SQLITE_NOTFOUND,
     xSectorSize: () => SECTOR_SIZE_BYTES,
     xDeviceCharacteristics: () => 0,
   };
@@ -120,11 +125,11 @@ function createVfsMethods(
       return capi.SQLITE_OK;
     },
     xAccess(_vfs: number, path: number, _flags: number, resultPointer: number) {
-      wasm.poke32(resultPointer, Number((findFile(path)?.handle.getSize() ?? 0) > 0));
+      wasm.poke32(resultPointer, Number((findFile(path)?.content.sizeBytes ?? 0) > 0));
       return capi.SQLITE_OK;
     },
     xDelete(_vfs: number, path: number, _syncDirectory: number) {
-      findFile(path)?.handle.truncate(0);
+      findFile(path)?.content.truncate(0);
       return capi.SQLITE_OK;
     },
     xFullPathname: (_vfs: number, path: number, maxLength: number, resultPointer: number) =>
