@@ -1,3 +1,8 @@
+/* A phone keeps a covered screen of the stack laid out. Without a size, a list mounts every row. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
 /* Above the app's modals, which react-native-web places at 9999. */
 .system-bars,
 .screen-notice {
@@ -20,8 +25,13 @@
   filter: drop-shadow(0 0 1px var(--background)) drop-shadow(0 0 1px var(--background))
     drop-shadow(0 0 3px var(--background));
 }
-/* The map screen asks for a light status bar. The stack hides covered screens with this style. */
-body:has([data-testid='status-bar-shade']:not([style*='display: none'] *)) .status-bar {
+/* The map and the attachment viewer ask for a light status bar while they are not covered. */
+body:has(
+    :is([data-testid='status-bar-shade'], [data-testid='attachment-viewer']):not(
+      [style*='display: none'] *
+    )
+  )
+  .status-bar {
   color: #fff;
   filter: none;
 }

@@ -2,6 +2,7 @@ import type { Camera } from '@offline-mapper/core/geo/types.ts';
 import { MAX_CAMERA_ZOOM, MIN_CAMERA_ZOOM } from '@offline-mapper/mobile/services/map-view.ts';
 import type { MapLayerGroup, MapViewProps } from '@offline-mapper/mobile/services/map-view.ts';
 import { Map as MapLibreMap } from 'maplibre-gl';
+import type { MapEventType } from 'maplibre-gl';
 import { watchPresses } from './map-gestures.ts';
 import { GLYPHS_URL } from './map-protocols.ts';
 import { updateGroups } from './update-groups.ts';
@@ -12,7 +13,13 @@ const BACKGROUND_LAYER_ID = 'preview-background';
 const mountedMaps = new Set<MountedMap>();
 
 export function getVisibleMaps(): MountedMap[] {
-  return [...mountedMaps].filter(({ map }) => map.getContainer().checkVisibility());
+  return [...mountedMaps].filter(({ map }) =>
+    map.getContainer().checkVisibility({ visibilityProperty: true }),
+  );
+}
+
+function toCameraOptions({ center, zoom }: Camera): { center: [number, number]; zoom: number } {
+  return { center: [center[0], center[1]], zoom };
 }
 
 /** A maplibre-gl map that follows the props of a `MapView`. */
@@ -24,7 +31,6 @@ export class MountedMap {
 
   constructor(container: HTMLElement, props: MapViewProps) {
     this.props = props;
-    const { center, zoom } = props.initialCamera;
     const paint = { 'background-color': props.backgroundColor };
     this.map = new MapLibreMap({
       container,
@@ -34,8 +40,7 @@ export class MountedMap {
         sources: {},
         layers: [{ id: BACKGROUND_LAYER_ID, type: 'background', paint }],
       },
-      center: [center[0], center[1]],
-      zoom,
+      ...toCameraOptions(props.initialCamera),
       minZoom: MIN_CAMERA_ZOOM,
       maxZoom: MAX_CAMERA_ZOOM,
       attributionControl: false,
@@ -51,8 +56,8 @@ export class MountedMap {
       this.drawnGroups = [];
       this.setProps(this.props);
     });
-    this.map.on('move', (event) => this.reportCamera(event.originalEvent !== undefined, false));
-    this.map.on('moveend', (event) => this.reportCamera(event.originalEvent !== undefined, true));
+    this.map.on('move', (event) => this.reportCamera(event));
+    this.map.on('moveend', (event) => this.reportCamera(event));
     watchPresses(
       this.map,
       (position) => this.props.onPress(position),
@@ -74,16 +79,14 @@ export class MountedMap {
     return { center: this.map.getCenter().toArray(), zoom: this.map.getZoom() };
   }
 
-  moveCamera({ center, zoom }: Camera, durationMs: number): void {
-    const target = { center: { lng: center[0], lat: center[1] }, zoom };
-    if (durationMs === 0) this.map.jumpTo(target);
-    else this.map.easeTo({ ...target, duration: durationMs });
+  moveCamera(camera: Camera, durationMs: number): void {
+    if (durationMs === 0) this.map.jumpTo(toCameraOptions(camera));
+    else this.map.easeTo({ ...toCameraOptions(camera), duration: durationMs });
   }
 
   /** Moves the camera at once, and reports the movement as the user's. */
-  jumpAsGesture({ center, zoom }: Camera): void {
-    const originalEvent = new MouseEvent('mouseup');
-    this.map.jumpTo({ center: [center[0], center[1]], zoom }, { originalEvent });
+  jumpAsGesture(camera: Camera): void {
+    this.map.jumpTo(toCameraOptions(camera), { originalEvent: new MouseEvent('mouseup') });
   }
 
   isIdle(): boolean {
@@ -95,9 +98,13 @@ export class MountedMap {
     this.map.remove();
   }
 
-  private reportCamera(isUserGesture: boolean, isSettled: boolean): void {
+  private reportCamera({ type, originalEvent }: MapEventType['move' | 'moveend']): void {
+    const change = {
+      camera: this.getCamera(),
+      isUserGesture: originalEvent !== undefined,
+      isSettled: type === 'moveend',
+    };
     // The phone's map reports asynchronously, never from inside `moveCamera`.
-    const change = { camera: this.getCamera(), isUserGesture, isSettled };
     queueMicrotask(() => this.props.onCameraChange(change));
   }
 }
