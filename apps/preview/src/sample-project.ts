@@ -1,21 +1,15 @@
-import type { Geometry, Position } from '@offline-mapper/core/geo/types.ts';
-import type { ExternalFile } from '@offline-mapper/core/io/file-system.ts';
+import type { Geometry } from '@offline-mapper/core/geo/types.ts';
 import { importMap } from '@offline-mapper/core/map-catalog/import-map.ts';
 import type { AttributeValue, Attributes } from '@offline-mapper/core/model/field.ts';
 import type { LayerTemplate } from '@offline-mapper/core/model/layer-template.ts';
 import { LAYER_COLORS, type Layer } from '@offline-mapper/core/model/layer.ts';
+import type { Storage } from '@offline-mapper/core/storage/context.ts';
 import { createFeature } from '@offline-mapper/core/storage/features.ts';
 import { listLayers } from '@offline-mapper/core/storage/layers.ts';
 import { createProject, saveLastCamera } from '@offline-mapper/core/storage/projects.ts';
-import type { Services } from '@offline-mapper/mobile/services/services.ts';
-import { fetchSampleFile } from './device/samples.ts';
+import { fetchSampleFile, fetchSampleShapes, type SampleShapes } from './device/samples.ts';
+import { registerPickedFile } from './fakes/external-files.ts';
 import { addSampleTrack } from './sample-track.ts';
-
-interface SampleShapes {
-  poles: Position[];
-  walk: Position[];
-  fields: { name: string; crop: string; ring: Position[] }[];
-}
 
 /** The poles after this many are still to be inspected. */
 const INSPECTED_POLE_COUNT = 13;
@@ -81,15 +75,10 @@ function getPoleValues(index: number): Record<string, AttributeValue> {
 }
 
 /** Imports the sample map and creates a half-finished line inspection on it. */
-export async function loadSampleProject(
-  services: Services,
-  sampleMapFile: ExternalFile,
-): Promise<void> {
-  const storage = await services.getStorage();
-  const shapes: SampleShapes = JSON.parse(
-    await (await fetchSampleFile('sample-project.json')).text(),
-  );
-  const map = await importMap(storage, sampleMapFile);
+export async function loadSampleProject(storage: Storage): Promise<void> {
+  const shapes = await fetchSampleShapes();
+  const mapFile = registerPickedFile(await fetchSampleFile('sample-map.mbtiles'));
+  const map = await importMap(storage, mapFile);
   const projectId = await createProject(storage, {
     name: 'Line 4 inspection',
     description: 'A fictional project on the sample map',

@@ -9,16 +9,16 @@ import {
 
 const START_TIME_MS = new Date('2027-01-08T09:12').getTime();
 
-/** The walk's positions are 10 m apart, so this is 4.5 km/h. */
+/** The route's positions are 10 m apart, so this is 4.5 km/h. */
 const POINT_INTERVAL_MS = 8000;
 
-/** Stores `walk` as a saved track. */
+/** Stores `route` as a saved track. */
 export function addSampleTrack(
   storage: Storage,
   projectId: string,
-  walk: readonly Position[],
+  route: readonly Position[],
 ): Promise<void> {
-  const points = walk.map(([longitude, latitude, altitudeM = null], index) => ({
+  const points = route.map(([longitude, latitude, altitudeM = null], index) => ({
     segment: 0,
     longitude,
     latitude,

@@ -59,7 +59,7 @@ export function createFakeServices(disk: Disk): FakeServices {
     location: createFakeLocationService(locationReceiver),
     heading: createFakeHeadingService(),
     camera: createFakeCameraService(disk),
-    images: createFakeImageService(disk, platform.fileSystem),
+    images: createFakeImageService(disk, fileSystem),
     audio: createFakeAudioService(disk),
     filePicker: createFakeFilePickerService(),
     incomingFiles: createFakeIncomingFileService(),

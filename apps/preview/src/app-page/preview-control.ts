@@ -1,16 +1,14 @@
 import type { Camera, Position, ScreenPoint } from '@offline-mapper/core/geo/types.ts';
 import type { MapLayerGroup } from '@offline-mapper/mobile/services/map-view.ts';
-import { fetchSampleFile } from '../device/samples.ts';
 import { CACHE_DIRECTORY, DOCUMENT_DIRECTORY } from '../disk/disk.ts';
 import type { Disk } from '../disk/disk.ts';
-import { registerPickedFile } from '../fakes/external-files.ts';
 import { getVisibleMaps } from '../map/mounted-map.ts';
 import type { MountedMap } from '../map/mounted-map.ts';
 import { loadSampleProject } from '../sample-project.ts';
 import type { FakeServices } from './create-services.ts';
 
 const IDLE_POLL_INTERVAL_MS = 25;
-/** Longer than the pause between a camera movement and the app's query for the new viewport. */
+/** Together longer than the pause between a camera movement and the query for its viewport. */
 const IDLE_POLL_COUNT = 8;
 
 /** What the panel and the tests can do to the running app. Map members use the topmost map. */
@@ -68,10 +66,7 @@ export function createPreviewControl(services: FakeServices, disk: Disk): Previe
         idleCount = isIdle ? idleCount + 1 : 0;
       }
     },
-    async loadSampleProject() {
-      const sampleMapFile = registerPickedFile(await fetchSampleFile('sample-map.mbtiles'));
-      await loadSampleProject(services, sampleMapFile);
-    },
+    loadSampleProject: async () => loadSampleProject(await services.getStorage()),
     async eraseFiles() {
       await disk.call('deletePath', DOCUMENT_DIRECTORY);
       await disk.call('deletePath', CACHE_DIRECTORY);

@@ -1,3 +1,5 @@
+import type { Position } from '@offline-mapper/core/geo/types.ts';
+
 export const SAMPLE_FILES = [
   { name: 'sample-map.mbtiles', description: 'A topographic sheet' },
   { name: 'poles.csv', description: 'A spreadsheet of poles, which asks how to read its dates' },
@@ -9,8 +11,25 @@ export const SAMPLE_FILES = [
 
 export type SampleFileName = (typeof SAMPLE_FILES)[number]['name'];
 
-export async function fetchSampleFile(name: SampleFileName | 'sample-project.json'): Promise<File> {
+/** The geometries of the sample project. */
+export interface SampleShapes {
+  poles: Position[];
+  walk: Position[];
+  fields: { name: string; crop: string; ring: Position[] }[];
+}
+
+async function fetchSample(name: string): Promise<Response> {
   const response = await fetch(`/generated/samples/${name}`);
   if (!response.ok) throw new Error(`Sample ${name} returned HTTP ${response.status}`);
+  return response;
+}
+
+export async function fetchSampleFile(name: SampleFileName): Promise<File> {
+  const response = await fetchSample(name);
   return new File([await response.blob()], name);
+}
+
+export async function fetchSampleShapes(): Promise<SampleShapes> {
+  const response = await fetchSample('sample-project.json');
+  return response.json();
 }

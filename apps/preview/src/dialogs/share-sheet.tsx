@@ -5,6 +5,7 @@ import { showDialog } from './dialog-store.ts';
 async function downloadFile(file: File): Promise<void> {
   const href = URL.createObjectURL(await new Response(file.stream()).blob());
   Object.assign(document.createElement('a'), { href, download: file.name }).click();
+  URL.revokeObjectURL(href);
 }
 
 /** Resolves to true when the user downloads `file`. */

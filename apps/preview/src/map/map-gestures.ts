@@ -4,6 +4,14 @@ import type { Map as MapLibreMap, MapMouseEvent, MapTouchEvent } from 'maplibre-
 const LONG_PRESS_DELAY_MS = 500;
 const DOUBLE_TAP_TIMEOUT_MS = 250;
 const TOUCH_SLOP_PX = 8;
+const CANCELLING_EVENT_NAMES = [
+  'mouseup',
+  'mouseout',
+  'touchend',
+  'touchcancel',
+  'dragstart',
+  'remove',
+] as const;
 
 /** Recognizes presses and long presses as the phone's map does. A right click is a long press. */
 export function watchPresses(
@@ -38,16 +46,7 @@ export function watchPresses(
       if (startEvent && point.dist(startEvent.point) > TOUCH_SLOP_PX) cancelLongPress();
     });
   }
-  for (const eventName of [
-    'mouseup',
-    'mouseout',
-    'touchend',
-    'touchcancel',
-    'dragstart',
-    'remove',
-  ] as const) {
-    map.on(eventName, cancelLongPress);
-  }
+  for (const eventName of CANCELLING_EVENT_NAMES) map.on(eventName, cancelLongPress);
   map.on('contextmenu', reportLongPress);
 
   map.on('click', ({ lngLat }) => {

@@ -1,14 +1,18 @@
 // Serves the map's tiles and glyphs from the same files that the phone reads.
+import type { Platform } from '@offline-mapper/core/io/platform.ts';
 import type { SqliteConnection } from '@offline-mapper/core/io/sqlite.ts';
 import { MAP_FONT_STACK } from '@offline-mapper/mobile/services/map-view.ts';
 import { unzipSync } from 'fflate';
 import { addProtocol, setWorkerUrl } from 'maplibre-gl';
-import type { Platform } from '@offline-mapper/core/io/platform.ts';
 
 export const GLYPHS_URL = 'glyphs://{fontstack}/{range}.pbf';
 
 const TILE_QUERY =
   'SELECT tile_data FROM tiles WHERE zoom_level = ? AND tile_column = ? AND tile_row = ?';
+
+interface TileRow {
+  tile_data: Uint8Array | null;
+}
 
 export function getTileUrl(path: string): string {
   return `mbtiles://${encodeURIComponent(path)}/{z}/{x}/{y}`;
@@ -32,12 +36,11 @@ function addMbtilesProtocol({ sqlite, fileSystem }: Platform): void {
   addProtocol('mbtiles', async ({ url }) => {
     const [path = '', ...coordinates] = splitUrl(url);
     const [zoom = 0, column = 0, row = 0] = coordinates.map(Number);
-    const connection = connectionsByPath.get(path) ?? openMbtiles(path);
-    connectionsByPath.set(path, connection);
+    const connectionPromise = connectionsByPath.get(path) ?? openMbtiles(path);
+    connectionsByPath.set(path, connectionPromise);
+    const connection = await connectionPromise;
     const tmsRow = 2 ** zoom - 1 - row;
-    const [tile] = await (
-      await connection
-    ).query<{ tile_data: Uint8Array | null }>(TILE_QUERY, [zoom, column, tmsRow]);
+    const [tile] = await connection.query<TileRow>(TILE_QUERY, [zoom, column, tmsRow]);
     // Status 404 makes the map draw a parent tile instead of reporting an error.
     if (!tile?.tile_data?.length) throw Object.assign(new Error(`No tile ${url}`), { status: 404 });
     return { data: tile.tile_data.buffer };
@@ -45,17 +48,18 @@ function addMbtilesProtocol({ sqlite, fileSystem }: Platform): void {
 }
 
 function addGlyphsProtocol(): void {
-  let archive: Promise<ArrayBuffer> | undefined;
+  let archivePromise: Promise<ArrayBuffer> | undefined;
 
   addProtocol('glyphs', async ({ url }) => {
     const [fontStack, entryName = ''] = splitUrl(url);
-    archive ??= fetch('/generated/glyphs.zip').then((response) => response.arrayBuffer());
-    const entries = unzipSync(new Uint8Array(await archive), {
+    archivePromise ??= fetch('/generated/glyphs.zip').then((response) => response.arrayBuffer());
+    const entries = unzipSync(new Uint8Array(await archivePromise), {
       filter: ({ name }) => name === entryName,
     });
     const glyphs = fontStack === MAP_FONT_STACK ? entries[entryName] : undefined;
     // Rejecting would make the browser draw the text with a local font, which a phone cannot.
-    if (glyphs === undefined) console.error(`Missing glyphs ${url} blank their source on a phone`);
+    if (glyphs === undefined)
+      console.error(`No glyphs at ${url}, which on a phone hides every layer of their source`);
     return { data: glyphs?.slice().buffer ?? new ArrayBuffer(0) };
   });
 }

@@ -67,8 +67,8 @@ export function updateGroups(
 
   layers.forEach((layer, index) => {
     // The background is the map's first layer.
-    const occupantId = map.getLayersOrder()[index + 1];
-    if (map.getLayer(layer.id) === undefined) map.addLayer(layer as AddLayerObject, occupantId);
-    else if (occupantId !== layer.id) map.moveLayer(layer.id, occupantId);
+    const layerIdAtIndex = map.getLayersOrder()[index + 1];
+    if (map.getLayer(layer.id) === undefined) map.addLayer(layer as AddLayerObject, layerIdAtIndex);
+    else if (layerIdAtIndex !== layer.id) map.moveLayer(layer.id, layerIdAtIndex);
   });
 }

@@ -2,17 +2,11 @@ import type { Position } from '@offline-mapper/core/geo/types.ts';
 import { useEffect, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { updateDeviceState } from '../device/device-store.ts';
-import { fetchSampleFile } from '../device/samples.ts';
+import { fetchSampleShapes } from '../device/samples.ts';
 import { NumberControl, Section } from './controls.tsx';
 import { getRoutePoint } from './simulated-route.ts';
 
 const KMH_PER_MPS = 3.6;
-
-async function fetchSampleRoute(): Promise<Position[]> {
-  const file = await fetchSampleFile('sample-project.json');
-  const { walk }: { walk: Position[] } = JSON.parse(await file.text());
-  return walk;
-}
 
 /** Moves the device once a second. It runs in the panel, so it continues through a force-close. */
 export function RouteSection(): ReactElement {
@@ -39,7 +33,7 @@ export function RouteSection(): ReactElement {
     <Section title="Walk">
       <NumberControl label="Speed, km/h" min={0} value={speedKmh} onChange={setSpeedKmh} />
       {activeRoute === null ? (
-        <button onClick={() => fetchSampleRoute().then(setActiveRoute)}>
+        <button onClick={() => fetchSampleShapes().then(({ walk }) => setActiveRoute(walk))}>
           Walk the sample route
         </button>
       ) : (
