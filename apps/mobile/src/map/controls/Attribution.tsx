@@ -35,7 +35,7 @@ export const captionStyles = StyleSheet.create({
     paddingHorizontal: SPACE.sm,
     paddingVertical: SPACE.xs,
     borderRadius: SPACE.sm,
-    backgroundColor: 'rgba(20, 25, 31, 0.66)',
+    backgroundColor: 'rgba(20, 25, 31, 0.86)',
   },
 });
 

@@ -96,7 +96,12 @@ const useStyles = createStylesHook((colors) =>
       gap: SPACE.xs,
       borderRadius: RADIUS.sheet - TOOLBAR_PADDING,
     },
-    primaryItem: { flex: 1.5, paddingHorizontal: SPACE.xs, backgroundColor: colors.accent },
+    primaryItem: {
+      flex: 1.5,
+      marginHorizontal: 2,
+      paddingHorizontal: SPACE.xs,
+      backgroundColor: colors.accent,
+    },
     activeItem: { backgroundColor: colors.toolbarMuted },
     spinner: { height: 24 },
   }),

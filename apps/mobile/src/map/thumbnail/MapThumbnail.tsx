@@ -70,17 +70,14 @@ export function MapThumbnail({
   return (
     <View
       aria-hidden
-      style={[{ backgroundColor: colors.surfaceMuted, overflow: 'hidden' }, style]}
+      style={[{ backgroundColor: colors.land, overflow: 'hidden' }, style]}
       onLayout={({ nativeEvent: { layout } }) => {
         if (layout.width > 0 && (layout.width !== size?.width || layout.height !== size.height))
           setSize({ width: layout.width, height: layout.height });
       }}
     >
-      {map?.hasTiles ? (
-        <ContourArt color={colors.inputBorder} fit="cover" />
-      ) : (
-        <TerrainArt hasIcon={shapes?.length === 0} />
-      )}
+      {!map?.hasTiles && <TerrainArt hasIcon={shapes?.length === 0} />}
+      {map?.hasTiles && map.isLocked && <ContourArt color={colors.inputBorder} fit="cover" />}
       {size && camera && map?.hasTiles && (
         <TileMosaic key={map.id} map={map} camera={camera} size={size} />
       )}

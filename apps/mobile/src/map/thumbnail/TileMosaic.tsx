@@ -6,7 +6,6 @@ import { useCallback, type ReactNode } from 'react';
 import { Image, PixelRatio } from 'react-native';
 import { useAsyncValue } from '../../hooks/use-async-value.ts';
 import { useStorage } from '../../state/app-context.ts';
-import { useColors } from '../../ui/theme.ts';
 
 /** Hides the hairline that rounding leaves between two tiles. */
 const TILE_OVERLAP_PX = 0.5;
@@ -20,7 +19,6 @@ interface TileMosaicProps {
 /** Draws a view of the map from its own tiles, so a thumbnail needs no file and no map view. */
 export function TileMosaic({ map, camera, size }: TileMosaicProps): ReactNode {
   const storage = useStorage();
-  const colors = useColors();
   const { value: tiles } = useAsyncValue(
     useCallback(async () => {
       const mosaic = await loadTileMosaic(storage, map, {
@@ -40,8 +38,6 @@ export function TileMosaic({ map, camera, size }: TileMosaicProps): ReactNode {
       source={{ uri }}
       fadeDuration={0}
       style={{
-        // Hides the contour art behind transparent tiles.
-        backgroundColor: colors.land,
         position: 'absolute',
         left,
         top,
