@@ -1,4 +1,5 @@
 import type { Bounds } from '../geo/types.ts';
+import type { SqlValue } from '../io/sqlite.ts';
 import type { Feature } from '../model/feature.ts';
 import type { Storage } from './context.ts';
 import {
@@ -9,7 +10,6 @@ import {
 } from './feature-rows.ts';
 import { listFeatureSources, type FeatureSource } from './feature-sources.ts';
 import { buildSpatialFilter } from './spatial-filter.ts';
-import type { SqlValue } from '../io/sqlite.ts';
 
 const BATCH_SIZE = 500;
 

@@ -25,15 +25,16 @@ function selectCells(
   { clause, parameters }: SpatialFilter,
   pixelSizeDeg: SizeDeg,
 ): Promise<CellRow[]> {
+  // Sorting takes most of the time, and is quickest on one integer. It can exceed 2^53.
   return sql.query(
-    `SELECT x || ' ' || y AS cell, total(longitude) AS longitudeSum, total(latitude) AS latitudeSum,
-       count(*) AS featureCount
+    `SELECT CAST(cell_key AS TEXT) AS cell, total(longitude) AS longitudeSum,
+       total(latitude) AS latitudeSum, count(*) AS featureCount
      FROM (
        SELECT (west + east) / 2 AS longitude, (south + north) / 2 AS latitude,
-         CAST(((west + east) / 2 + 180) / ? AS INTEGER) AS x,
-         CAST(((south + north) / 2 + 90) / ? AS INTEGER) AS y
+         (CAST(((west + east) / 2 + 180) / ? AS INTEGER) << 32)
+           + CAST(((south + north) / 2 + 90) / ? AS INTEGER) AS cell_key
        ${clause})
-     GROUP BY x, y`,
+     GROUP BY cell_key`,
     [CLUSTER_SIZE_PX * pixelSizeDeg.width, CLUSTER_SIZE_PX * pixelSizeDeg.height, ...parameters],
   );
 }
