@@ -26,3 +26,16 @@ test('dragging a layer to the edge of a scrolling list moves it to the end', asy
   await app.press('Close', 'Layers');
   await expect(handles.last()).toHaveAccessibleName('Reorder Poles and towers');
 });
+
+test('saving a field scrolls to its first error', async ({ app, device, page }) => {
+  await app.startEmptyProject();
+  await device.setLayout('small');
+  await app.press('Layers', /^Points/, 'Add field');
+  await page.getByRole('radio', { name: /^Default value/ }).click();
+  await app.getTextField('Value').scrollIntoViewIfNeeded();
+  await expect(app.getTextField('Label')).not.toBeInViewport();
+
+  await app.press('Save field');
+
+  await expect(app.getTextField('Label')).toBeInViewport({ ratio: 1 });
+});

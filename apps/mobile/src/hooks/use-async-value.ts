@@ -7,9 +7,17 @@ export interface AsyncValue<Value> {
   error: unknown;
 }
 
-/** Runs `load` again whenever its identity changes, so wrap it in `useCallback`. */
-export function useAsyncValue<Value>(load: () => Promise<Value>): AsyncValue<Value> {
-  const [state, setState] = useState<AsyncValue<Value>>({ value: undefined, error: null });
+const INITIAL_STATE = { value: undefined, error: null };
+
+/**
+ * Runs `load` again whenever its identity changes, so wrap it in `useCallback`. `reload` drops
+ * the value and the error, and runs it again too.
+ */
+export function useAsyncValue<Value>(
+  load: () => Promise<Value>,
+): AsyncValue<Value> & { reload: () => void } {
+  const [state, setState] = useState<AsyncValue<Value>>(INITIAL_STATE);
+  const [reloadCount, setReloadCount] = useState(0);
   useEffect(() => {
     let isCurrent = true;
     load().then(
@@ -19,6 +27,12 @@ export function useAsyncValue<Value>(load: () => Promise<Value>): AsyncValue<Val
     return () => {
       isCurrent = false;
     };
-  }, [load]);
-  return state;
+  }, [load, reloadCount]);
+
+  function reload(): void {
+    setState(INITIAL_STATE);
+    setReloadCount((count) => count + 1);
+  }
+
+  return { ...state, reload };
 }

@@ -8,6 +8,7 @@ import Lock from 'lucide-react-native/icons/lock-keyhole';
 import { useState, type ReactNode } from 'react';
 import { useSheetAction } from '../hooks/use-action.ts';
 import { useSheets, useStorage, useToasts } from '../state/app-context.ts';
+import { quoteName } from '../text/phrases.ts';
 import { Button } from '../ui/Button.tsx';
 import { ButtonRow } from '../ui/ButtonRow.tsx';
 import { ErrorNotice } from '../ui/ErrorNotice.tsx';
@@ -86,7 +87,7 @@ export function ProtectSheet({ map }: { map: BaseMap }): ReactNode {
   const { showSheet } = useSheets();
   return (
     <MessageSheet
-      title={`Protect “${map.name}”?`}
+      title={`Protect ${quoteName(map.name)}?`}
       tone="warning"
       message={{
         title: 'A lost password can’t be recovered.',

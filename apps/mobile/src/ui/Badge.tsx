@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconComponent } from './Icon.tsx';
+import { useScaledIconSize } from './primitives.ts';
 import { Text } from './Text.tsx';
 import { useColors } from './theme.ts';
 import { RADIUS, SPACE, type ColorName } from './tokens.ts';
@@ -23,9 +24,10 @@ interface BadgeProps {
 
 export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode {
   const { background, foreground } = TONES[tone];
+  const iconSize = useScaledIconSize(14);
   return (
     <View style={[styles.badge, { backgroundColor: useColors()[background] }]}>
-      {icon && <Icon icon={icon} color={foreground} size={14} />}
+      {icon && <Icon icon={icon} color={foreground} size={iconSize} />}
       <Text variant="captionStrong" color={foreground} style={styles.label}>
         {label}
       </Text>
@@ -41,7 +43,8 @@ const styles = StyleSheet.create({
     gap: SPACE.xs,
     paddingHorizontal: 10,
     paddingVertical: 3,
-    borderRadius: RADIUS.pill,
+    // A pill's ends would cut into a label of two lines.
+    borderRadius: RADIUS.button,
   },
   label: { flexShrink: 1, fontSize: 13 },
 });

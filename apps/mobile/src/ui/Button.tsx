@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type IconComponent } from './Icon.tsx';
+import { useScaledIconSize } from './primitives.ts';
 import { Text } from './Text.tsx';
 import { useColors } from './theme.ts';
 import { RADIUS, SIZE, SPACE, type ColorName } from './tokens.ts';
@@ -36,7 +37,9 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const colors = useColors();
-  const { background, foreground } = VARIANTS[variant];
+  // Faded yellow is olive on a dark page, and still draws the eye.
+  const { background, foreground } = VARIANTS[isDisabled ? 'secondary' : variant];
+  const iconSize = useScaledIconSize(20);
   return (
     <Touchable
       aria-label={label}
@@ -46,7 +49,7 @@ export function Button({
       style={[styles.button, { backgroundColor: colors[background] }, style]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {!isBusy && icon && <Icon icon={icon} color={foreground} size={20} />}
+      {!isBusy && icon && <Icon icon={icon} color={foreground} size={iconSize} />}
       <Text variant="bodyStrong" color={foreground} isCentered style={styles.label}>
         {label}
       </Text>

@@ -13,5 +13,6 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  cell: { flexGrow: 1, maxWidth: '100%' },
+  // `minWidth` gives short labels, such as Cancel and Save, equal buttons.
+  cell: { flexGrow: 1, minWidth: 88, maxWidth: '100%' },
 });

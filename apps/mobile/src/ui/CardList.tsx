@@ -30,6 +30,6 @@ export function CardList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
+  content: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
   item: { paddingBottom: SPACE.md },
 });

@@ -34,7 +34,7 @@ export function ContourArt({ color, fit = 'contain' }: ContourArtProps): ReactNo
       aria-hidden
       width="100%"
       height="100%"
-      viewBox={fit === 'cover' ? '-110 -110 220 220' : '-170 -136 340 272'}
+      viewBox={fit === 'cover' ? '-170 -110 340 220' : '-170 -136 340 272'}
       preserveAspectRatio={fit === 'cover' ? 'xMidYMid slice' : 'xMidYMid meet'}
       style={StyleSheet.absoluteFill}
     >

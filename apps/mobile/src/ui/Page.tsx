@@ -11,6 +11,9 @@ import { ScreenToast } from './Toast.tsx';
 import { SIZE, SPACE } from './tokens.ts';
 import { useIsScreenLow } from './use-is-screen-low.ts';
 
+/** The header does not scroll, so it must leave room for the content. */
+const HEADER_TEXT_PROPS = { maxFontSizeMultiplier: 1.4 };
+
 interface PageProps {
   title: string;
   /** `root` and `section` have a large title; `detail` and `form` a small, centred one. */
@@ -23,20 +26,53 @@ interface PageProps {
   children: ReactNode;
 }
 
+type TitleProps = Pick<PageProps, 'title' | 'subtitle'>;
+
+function LargeTitle({ title, subtitle }: TitleProps): ReactNode {
+  return (
+    <>
+      <Text role="heading" variant="largeTitle" numberOfLines={2} {...HEADER_TEXT_PROPS}>
+        {title}
+      </Text>
+      {subtitle !== undefined && (
+        <Text color="textSecondary" numberOfLines={1} {...HEADER_TEXT_PROPS}>
+          {subtitle}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function CenteredTitle({ title, subtitle }: TitleProps): ReactNode {
+  return (
+    <>
+      <Text role="heading" variant="heading" isCentered numberOfLines={2} {...HEADER_TEXT_PROPS}>
+        {title}
+      </Text>
+      {subtitle !== undefined && (
+        <Text
+          variant="caption"
+          color="textSecondary"
+          isCentered
+          numberOfLines={1}
+          {...HEADER_TEXT_PROPS}
+        >
+          {subtitle}
+        </Text>
+      )}
+    </>
+  );
+}
+
 function PageHeader({
-  title,
   kind,
-  subtitle,
   action,
+  ...titleProps
 }: Omit<PageProps, 'footer' | 'children'>): ReactNode {
   const navigation = useNavigation();
   const isScreenLow = useIsScreenLow();
-  const hasSectionTitle = kind === 'section' && !isScreenLow;
-  const largeTitle = (
-    <Text role="heading" variant="largeTitle" numberOfLines={2} maxFontSizeMultiplier={1.4}>
-      {title}
-    </Text>
-  );
+  const isTitleBelowBar = kind === 'section' && !isScreenLow;
+  const BarTitle = kind === 'root' ? LargeTitle : CenteredTitle;
   return (
     <View style={styles.header}>
       <View style={styles.bar}>
@@ -44,32 +80,13 @@ function PageHeader({
         {(kind === 'section' || kind === 'detail') && (
           <IconButton icon={ChevronLeft} label="Back" onPress={navigation.goBack} />
         )}
-        <View style={styles.titleArea}>
-          {kind === 'root' && largeTitle}
-          {kind !== 'root' && !hasSectionTitle && (
-            <Text
-              role="heading"
-              variant="heading"
-              isCentered
-              numberOfLines={2}
-              maxFontSizeMultiplier={1.4}
-            >
-              {title}
-            </Text>
-          )}
-        </View>
+        <View style={styles.titleArea}>{!isTitleBelowBar && <BarTitle {...titleProps} />}</View>
         <View style={styles.action}>{action}</View>
       </View>
-      {hasSectionTitle && <View style={styles.sectionTitle}>{largeTitle}</View>}
-      {subtitle !== undefined && (
-        <Text
-          color="textSecondary"
-          isCentered={kind !== 'root' && !hasSectionTitle}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
-        >
-          {subtitle}
-        </Text>
+      {isTitleBelowBar && (
+        <View style={styles.sectionTitle}>
+          <LargeTitle {...titleProps} />
+        </View>
       )}
     </View>
   );
@@ -105,7 +122,7 @@ export function PageScrollView({ children }: { children: ReactNode }): ReactNode
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
+  header: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xs },
   bar: { minHeight: SIZE.touchTarget, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   titleArea: { flex: 1 },
   action: { minWidth: SIZE.touchTarget },

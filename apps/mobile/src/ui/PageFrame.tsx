@@ -33,6 +33,7 @@ export function PageFrame({ header, children, overlay, footer }: PageFrameProps)
           {header}
           <View style={styles.fill}>
             {children}
+            <Fade color={colors.background} edge="top" height={SPACE.sm} />
             <Fade color={colors.background} edge="bottom" height={SPACE.md} />
             <View style={styles.overlay}>{overlay}</View>
           </View>
@@ -50,8 +51,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: SPACE.lg,
     right: SPACE.lg,
-    bottom: SPACE.md,
+    bottom: SPACE.xs,
     pointerEvents: 'box-none',
   },
-  footer: { paddingHorizontal: SPACE.lg, gap: SPACE.md },
+  footer: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm, gap: SPACE.md },
 });

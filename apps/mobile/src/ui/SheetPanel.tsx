@@ -6,10 +6,11 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useBackButton } from '../hooks/use-back-button.ts';
+import { Fade } from './Fade.tsx';
 import { IconButton } from './IconButton.tsx';
 import { ENTER_FROM_BELOW, EXIT } from './motion.ts';
 import { Text } from './Text.tsx';
-import { createStylesHook } from './theme.ts';
+import { createStylesHook, useColors } from './theme.ts';
 import { FLOATING_SHADOW, RADIUS, SIZE, SPACE } from './tokens.ts';
 
 const CLOSE_DISTANCE_PX = 96;
@@ -17,6 +18,12 @@ const CLOSE_VELOCITY_PX_PER_S = 900;
 
 /** The header does not scroll, so it must leave room for the content. */
 const MAX_HEADER_FONT_SCALE = 1.5;
+
+/** The props that give a scroll view the size and padding of a sheet's content. */
+export const SHEET_SCROLL_STYLES = {
+  style: { flexGrow: 0 },
+  contentContainerStyle: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm, gap: SPACE.md },
+};
 
 export interface SheetPanelProps {
   title: string;
@@ -40,6 +47,7 @@ export function SheetPanel({
   children,
 }: SheetPanelProps): ReactNode {
   const styles = useStyles();
+  const colors = useColors();
   const insets = useSafeAreaInsets();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const dragOffset = useSharedValue(0);
@@ -96,20 +104,23 @@ export function SheetPanel({
             </View>
           </View>
         </GestureDetector>
-        {isScrollable ? (
-          <ScrollView
-            ref={scrollRef}
-            // Content that is cut between two rows gives no other sign that it scrolls.
-            onLayout={() => scrollRef.current?.flashScrollIndicators()}
-            keyboardShouldPersistTaps="handled"
-            style={styles.scroll}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          children
-        )}
+        <View style={styles.body}>
+          {isScrollable ? (
+            <ScrollView
+              ref={scrollRef}
+              // Content that is cut between two rows gives no other sign that it scrolls.
+              onLayout={() => scrollRef.current?.flashScrollIndicators()}
+              keyboardShouldPersistTaps="handled"
+              {...SHEET_SCROLL_STYLES}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          <Fade color={colors.surface} edge="top" height={SPACE.sm} />
+          <Fade color={colors.surface} edge="bottom" height={SPACE.sm} />
+        </View>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Animated.View>
     </Animated.View>
@@ -137,20 +148,14 @@ const useStyles = createStylesHook((colors) =>
     },
     hidden: { opacity: 0 },
     header: {
-      minHeight: SIZE.touchTarget,
       flexDirection: 'row',
-      alignItems: 'center',
+      alignItems: 'flex-start',
       gap: SPACE.md,
       paddingHorizontal: SPACE.lg,
-    },
-    titles: { flex: 1 },
-    scroll: { flexGrow: 0 },
-    content: {
-      paddingHorizontal: SPACE.lg,
-      paddingTop: SPACE.sm,
       paddingBottom: SPACE.xs,
-      gap: SPACE.md,
     },
-    footer: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md, gap: SPACE.sm },
+    titles: { flex: 1, minHeight: SIZE.touchTarget, justifyContent: 'center' },
+    body: { flexShrink: 1 },
+    footer: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm, gap: SPACE.sm },
   }),
 );

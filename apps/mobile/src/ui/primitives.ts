@@ -20,6 +20,8 @@ import {
 /** Text follows the system's text size up to this factor. */
 export const MAX_FONT_SCALE = 2;
 
+const MAX_ICON_SCALE = 1.4;
+
 /** The parts of React Native that serve accessibility: scaled text, touch areas and timeouts. */
 export interface Primitives {
   Text: ComponentType<TextProps>;
@@ -46,6 +48,11 @@ export function usePrimitives(): Primitives {
 export function useFontScale(): number {
   const window = useWindowDimensions();
   return Math.min(usePrimitives().fontScale ?? window.fontScale, MAX_FONT_SCALE);
+}
+
+/** Returns the size of an icon beside text. It grows less than the text, which needs the room. */
+export function useScaledIconSize(size: number): number {
+  return Math.round(size * Math.min(useFontScale(), MAX_ICON_SCALE));
 }
 
 /** True when text is so large that parts which share a row must stack. */

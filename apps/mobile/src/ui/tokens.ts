@@ -72,7 +72,9 @@ export const RADIUS = { input: 14, button: 16, card: 20, sheet: 28, pill: 999 };
 
 export const SIZE = { touchTarget: 48, control: 52, toolbar: 72, icon: 22, maxContentWidth: 640 };
 
-export const FLOATING_SHADOW = '0 2px 10px rgba(8, 11, 14, 0.28)';
+/** The light ring gives a dark control an edge over a dark map, where no shadow shows. */
+export const FLOATING_SHADOW =
+  '0 0 0 1px rgba(255, 255, 255, 0.1), 0 2px 10px rgba(8, 11, 14, 0.28)';
 
 const REGULAR = 'Inter-Regular';
 const SEMIBOLD = 'Inter-SemiBold';

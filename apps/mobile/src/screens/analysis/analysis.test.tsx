@@ -49,7 +49,7 @@ describe('Feature Card menu', () => {
   test('lists the points inside a polygon', async () => {
     await openCardMenu(HOME_FIELD_POSITION);
 
-    await press('Features inside');
+    await press(/^Features inside/);
 
     await expectPoleRows(['Pole 3', 'Pole 10']);
   });
@@ -57,15 +57,15 @@ describe('Feature Card menu', () => {
   test('does not offer the features inside a point', async () => {
     await openCardMenu(POLE_2_POSITION);
 
-    await screen.findByRole('button', { name: 'Features nearby' });
+    await screen.findByRole('button', { name: /^Features nearby/ });
 
-    expect(screen.queryByRole('button', { name: 'Features inside' })).toBeNull();
+    expect(screen.queryByRole('button', { name: /^Features inside/ })).toBeNull();
   });
 
   test('lists the other points within a distance', async () => {
     await openCardMenu(POLE_2_POSITION);
 
-    await press('Features nearby');
+    await press(/^Features nearby/);
     await typeText('Distance, m', '110');
     await press('Find features');
 
@@ -75,7 +75,7 @@ describe('Feature Card menu', () => {
   test('buffers the one feature of the card', async () => {
     await openCardMenu(POLE_2_POSITION);
 
-    await press('Buffer');
+    await press(/^Buffer/);
     await typeText('Distance, m', '25');
     await press('Create buffer');
 
@@ -100,6 +100,17 @@ describe('summary', () => {
     await press('Summary');
 
     expect(await screen.findByText('10.5')).toBeOnTheScreen();
+  });
+
+  test('loads the chart again after a failed read', async () => {
+    const { storage } = await openFeatureList();
+    jest.spyOn(storage.database, 'read').mockRejectedValueOnce(new Error('disk I/O error'));
+    await press('Summary');
+    await screen.findByText('The chart didn’t load.');
+
+    await press('Try again');
+
+    expect(await screen.findByRole('button', { name: /^Good, 2/ })).toBeOnTheScreen();
   });
 
   test('shows every area of a chart in one unit', async () => {

@@ -33,6 +33,7 @@ export function useAnalysisItems(feature: Feature, layer: Layer): MenuItem[] {
   const insideItem: MenuItem = {
     icon: SquareDashed,
     label: 'Features inside',
+    detail: 'Lists what lies in this polygon',
     onPress: () => listMatches({ kind: 'inside', featureId: feature.id }),
   };
   return [
@@ -40,6 +41,7 @@ export function useAnalysisItems(feature: Feature, layer: Layer): MenuItem[] {
     {
       icon: Radar,
       label: 'Features nearby',
+      detail: 'Lists what lies within a distance',
       onPress: () =>
         showSheet(
           <DistanceSheet
@@ -57,6 +59,7 @@ export function useAnalysisItems(feature: Feature, layer: Layer): MenuItem[] {
     {
       icon: Radius,
       label: 'Buffer',
+      detail: 'Draws a zone around it, in a new layer',
       onPress: () => startBuffer({ layer, featureIds: [feature.id], name: featureName }),
     },
   ];

@@ -1,6 +1,6 @@
 import { bufferLayer, MIN_BUFFER_DISTANCE_M } from '@offline-mapper/core/analysis/buffer-layer.ts';
 import { createFeatureQuery } from '@offline-mapper/core/analysis/feature-query.ts';
-import { AppError } from '@offline-mapper/core/model/errors.ts';
+import { getFailure } from '@offline-mapper/core/model/errors.ts';
 import type { Layer } from '@offline-mapper/core/model/layer.ts';
 import { MAX_NAME_LENGTH } from '@offline-mapper/core/model/name.ts';
 import { useFormatter } from '../../hooks/use-formatter.ts';
@@ -24,8 +24,8 @@ export interface BufferSource {
   name: string;
 }
 
-function describeFailure(error: unknown): Message {
-  const isTooWide = error instanceof AppError && error.failure.code === 'invalidGeometry';
+function describeBufferError(error: unknown): Message {
+  const isTooWide = getFailure(error)?.code === 'invalidGeometry';
   return isTooWide ? TOO_WIDE_MESSAGE : describeError(error);
 }
 
@@ -60,7 +60,7 @@ export function useBuffer(): (source: BufferSource) => void {
     } catch (error) {
       if (isCancellation(error)) return;
       diagnostics.recordError(error);
-      requestDistance(source, { initialText: text, failure: describeFailure(error) });
+      requestDistance(source, { initialText: text, failure: describeBufferError(error) });
     }
   }
 

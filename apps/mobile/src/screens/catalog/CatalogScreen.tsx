@@ -83,4 +83,4 @@ export function CatalogScreen({ navigation }: ScreenProps<'Catalog'>): ReactNode
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs } });
+const styles = StyleSheet.create({ header: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm } });

@@ -7,6 +7,7 @@ import { useAction } from '../../hooks/use-action.ts';
 import { useEntities } from '../../hooks/use-entities.ts';
 import { useSheets, useStorage, useToasts } from '../../state/app-context.ts';
 import { formatCount, formatFileSize } from '../../text/numbers.ts';
+import { quoteName } from '../../text/phrases.ts';
 import { Button } from '../../ui/Button.tsx';
 import { ButtonRow } from '../../ui/ButtonRow.tsx';
 import { ConfirmSheet } from '../../ui/ConfirmSheet.tsx';
@@ -71,7 +72,7 @@ export function DeleteMapSheet({ map }: { map: BaseMap }): ReactNode {
 
   return (
     <ConfirmSheet
-      title={`Delete “${map.name}”?`}
+      title={`Delete ${quoteName(map.name)}?`}
       message={`This frees ${formatFileSize(map.sizeBytes)}. To use the map again, you’ll need to import its file.`}
       confirmLabel="Delete map"
       isDestructive

@@ -8,8 +8,8 @@ import { MapThumbnail } from '../../map/thumbnail/MapThumbnail.tsx';
 import { UnlockSheet } from '../../protection/UnlockSheet.tsx';
 import { useServices } from '../../services/context.ts';
 import { useSheets } from '../../state/app-context.ts';
-import { formatRecentDay } from '../../text/dates.ts';
-import { formatCount, formatFileSize } from '../../text/numbers.ts';
+import { describeMapFile } from '../../text/maps.ts';
+import { formatCount } from '../../text/numbers.ts';
 import { Badge } from '../../ui/Badge.tsx';
 import { Card } from '../../ui/Card.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
@@ -34,11 +34,7 @@ export function MapCard({ map, projectCount }: MapCardProps): ReactNode {
   const { clock } = useServices();
   const { showSheet } = useSheets();
   const thumbnailStyle = useIsScreenLow() ? styles.lowThumbnail : styles.thumbnail;
-  const details = [
-    FORMAT_LABELS[map.format],
-    formatFileSize(map.sizeBytes),
-    `Added ${formatRecentDay(map.addedAtMs, clock.now())}`,
-  ].join(' · ');
+  const details = `${FORMAT_LABELS[map.format]} · ${describeMapFile(map, clock.now())}`;
 
   function openMap(): void {
     const showProjects = (): void => navigation.navigate('Projects', { mapId: map.id });

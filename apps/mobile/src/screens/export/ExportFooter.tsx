@@ -1,4 +1,3 @@
-import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +6,6 @@ import { Button } from '../../ui/Button.tsx';
 import { ButtonRow } from '../../ui/ButtonRow.tsx';
 import { ErrorNotice } from '../../ui/ErrorNotice.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { SPACE } from '../../ui/tokens.ts';
 import { UNDO_ENDS_TEXT } from './export-text.ts';
 import type { ExportDestination } from './use-export-delivery.ts';
 
@@ -17,6 +15,8 @@ const MAX_CAPTION_SCALE = 1.4;
 interface ExportFooterProps {
   /** What the file will hold. Undefined while that is checked, and null when it is nothing. */
   summary: string | null | undefined;
+  /** Says why the file would hold nothing. */
+  emptyText: string;
   isProjectFile: boolean;
   canUndoMerge: boolean;
   action: Action<[ExportDestination]>;
@@ -24,6 +24,7 @@ interface ExportFooterProps {
 
 export function ExportFooter({
   summary,
+  emptyText,
   isProjectFile,
   canUndoMerge,
   action,
@@ -39,20 +40,15 @@ export function ExportFooter({
             color={canUndoMerge ? 'warning' : 'textSecondary'}
             {...captionProps}
           >
-            {canUndoMerge ? UNDO_ENDS_TEXT : 'Also your backup. The base map is not in it.'}
+            {canUndoMerge ? UNDO_ENDS_TEXT : 'A full backup, except for the base map.'}
           </Text>
         )}
         <Text variant="caption" color="textSecondary" {...captionProps}>
-          {summary === undefined ? 'Checking…' : (summary ?? 'Nothing to export in this format.')}
+          {summary === undefined ? 'Checking…' : (summary ?? emptyText)}
         </Text>
       </View>
       <ButtonRow>
-        <Button
-          label="Save to device"
-          icon={Download}
-          isDisabled={!summary}
-          onPress={() => action.run('device')}
-        />
+        <Button label="Save to device" isDisabled={!summary} onPress={() => action.run('device')} />
         <Button
           label="Export and share"
           icon={Share}
@@ -66,4 +62,4 @@ export function ExportFooter({
   );
 }
 
-const styles = StyleSheet.create({ captions: { paddingTop: SPACE.sm, gap: 2 } });
+const styles = StyleSheet.create({ captions: { gap: 2 } });

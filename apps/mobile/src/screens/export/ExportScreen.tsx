@@ -10,10 +10,11 @@ import { useEntity } from '../../hooks/use-entities.ts';
 import { useProgressTask } from '../../hooks/use-progress-task.tsx';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { useStorage } from '../../state/app-context.ts';
+import { LoadFailure } from '../../ui/LoadFailure.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { Page, PAGE_CONTENT_STYLE } from '../../ui/Page.tsx';
 import { SPACE } from '../../ui/tokens.ts';
-import { describeNotice, FORMAT_TEXTS, summarizePlan } from './export-text.ts';
+import { describeNotice, explainEmptyExport, FORMAT_TEXTS, summarizePlan } from './export-text.ts';
 import { ExportFooter } from './ExportFooter.tsx';
 import { FormatPicker } from './FormatPicker.tsx';
 import { ScopePicker } from './ScopePicker.tsx';
@@ -28,14 +29,18 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactNode {
   const runWithProgress = useProgressTask();
   const selectionState = useExportSelection(route.params);
   const { scope, selection } = selectionState;
-  const canUndoMerge = useEntity('projects', selection.projectId)?.canUndoMerge ?? false;
+  const project = useEntity('projects', selection.projectId);
   const [format, setFormat] = useState<FileFormat>(
     route.params.trackId === undefined ? 'geopackage' : 'gpx',
   );
   const isProjectFile =
     format === 'geopackage' && scope === 'project' && route.params.features === undefined;
 
-  const { value: planned, error: planError } = useAsyncValue(
+  const {
+    value: planned,
+    error: planError,
+    reload: reloadPlan,
+  } = useAsyncValue(
     useCallback(
       async () => ({ format, selection, plan: await planExport(storage, selection, format) }),
       [storage, selection, format],
@@ -73,13 +78,19 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactNode {
     <Page
       kind="detail"
       title={route.params.features ? 'Export selection' : 'Export'}
+      subtitle={project?.name}
       footer={
-        <ExportFooter
-          summary={summary}
-          isProjectFile={isProjectFile}
-          canUndoMerge={canUndoMerge}
-          action={{ ...exportFile, error: exportFile.error ?? planError }}
-        />
+        planError === null ? (
+          <ExportFooter
+            summary={summary}
+            emptyText={explainEmptyExport(selectionState)}
+            isProjectFile={isProjectFile}
+            canUndoMerge={project?.canUndoMerge ?? false}
+            action={exportFile}
+          />
+        ) : (
+          <LoadFailure title="Your data wasn’t checked." error={planError} onRetry={reloadPlan} />
+        )
       }
     >
       <ScrollView ref={scrollRef} contentContainerStyle={PAGE_CONTENT_STYLE}>

@@ -3,6 +3,7 @@ import type { ExportNotice, ExportPlan } from '@offline-mapper/core/import-expor
 import type { Message } from '../../text/errors.ts';
 import { formatCount } from '../../text/numbers.ts';
 import { joinPhrases } from '../../text/phrases.ts';
+import type { ExportSelectionState } from './use-export-selection.ts';
 
 export const FORMAT_TEXTS: Record<FileFormat, { name: string; purpose: string }> = {
   geopackage: { name: 'GeoPackage', purpose: 'Everything, for colleagues and QGIS' },
@@ -18,9 +19,9 @@ export const UNDO_ENDS_TEXT = 'After this, the last merge can’t be undone.';
 
 const MAX_LISTED_NAME_COUNT = 4;
 
-function listNames(names: readonly string[]): string {
+function listNames(names: readonly string[], separator = '; '): string {
   const otherCount = names.length - MAX_LISTED_NAME_COUNT;
-  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join('; ');
+  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(separator);
   return otherCount > 0 ? `${listedNames} and ${formatCount(otherCount, 'other')}` : listedNames;
 }
 
@@ -50,12 +51,15 @@ export function describeNotice(notice: ExportNotice, format: FileFormat): Messag
     case 'altitudesFilled':
       return {
         title: 'Missing heights will be written as 0',
-        detail: `Only some of your positions have a height, which a ${name} can’t show. GeoJSON can.`,
+        detail: `${name} needs a height for every position or none. GeoJSON keeps the gaps.`,
       };
     case 'fieldsRenamed':
       return {
         title: `${formatCount(notice.fields.length, 'field name')} will change`,
-        detail: listNames(notice.fields.map((field) => `${field.name} → ${field.exportedName}`)),
+        detail: listNames(
+          notice.fields.map((field) => `${field.name} → ${field.exportedName}`),
+          '\n',
+        ),
       };
     case 'fieldsSkipped':
       return {
@@ -68,6 +72,13 @@ export function describeNotice(notice: ExportNotice, format: FileFormat): Messag
         detail: `In ${listNames(notice.fieldNames)}. GeoPackage keeps them whole.`,
       };
   }
+}
+
+export function explainEmptyExport({ scope, selection, ...items }: ExportSelectionState): string {
+  const isNothingChecked = selection.layerIds.length + selection.trackIds.length === 0;
+  return scope !== 'project' && items[scope].length > 0 && isNothingChecked
+    ? `Choose the ${scope} to export.`
+    : 'Nothing to export in this format.';
 }
 
 /** Returns "400 waypoints · 12 routes · 3 tracks", or null when the file would be empty. */

@@ -98,3 +98,23 @@ test('cannot export an empty project as GPX', async () => {
   await screen.findByText('Nothing to export in this format.');
   expect(screen.getByRole('button', { name: 'Export and share' })).toBeDisabled();
 });
+
+test('asks for a layer when all of them are unchecked', async () => {
+  await openExportWithFeatures();
+  await choose('radio', 'Layers');
+
+  for (const name of [/^Points/, /^Lines/, /^Polygons/]) await choose('checkbox', name);
+
+  expect(screen.getByText('Choose the layers to export.')).toBeOnTheScreen();
+});
+
+test('checks the data again after a failed read', async () => {
+  const { storage } = await openExportWithFeatures();
+  jest.spyOn(storage.database, 'read').mockRejectedValueOnce(new Error('disk I/O error'));
+  await choose('radio', /^GPX/);
+  await screen.findByText('Your data wasn’t checked.');
+
+  await press('Try again');
+
+  expect(await screen.findByText('1 waypoint')).toBeOnTheScreen();
+});

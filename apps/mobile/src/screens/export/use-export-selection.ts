@@ -36,13 +36,14 @@ export function useExportSelection({
   );
 
   const selection = useMemo((): ExportSelection => {
-    if (features)
+    if (features) {
       return {
         projectId,
         layerIds: [features.layerId],
         trackIds: [],
         featureIds: features.featureIds,
       };
+    }
     const selectIds = (items: readonly { id: string }[], itemScope: ExportScope): string[] =>
       items
         .map(({ id }) => id)

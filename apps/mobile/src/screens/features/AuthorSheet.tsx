@@ -3,16 +3,15 @@ import { listLayerAuthors } from '@offline-mapper/core/storage/feature-authors.t
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useCallback, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useAsyncValue } from '../../hooks/use-async-value.ts';
 import { useStorage } from '../../state/app-context.ts';
-import { ErrorNotice } from '../../ui/ErrorNotice.tsx';
 import { IconDisc } from '../../ui/IconDisc.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
+import { LoadFailure } from '../../ui/LoadFailure.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
-import { useColors } from '../../ui/theme.ts';
-import { SPACE } from '../../ui/tokens.ts';
+import { SkeletonRows } from '../../ui/Skeleton.tsx';
 import { formatFeatureCount } from '../analysis/analysis-text.ts';
 import { describeAuthor } from './query-text.ts';
 
@@ -24,17 +23,18 @@ interface AuthorSheetProps {
 /** Offers the people who added or last changed a feature of the layer. */
 export function AuthorSheet({ layer, onSelect }: AuthorSheetProps): ReactNode {
   const storage = useStorage();
-  const colors = useColors();
-  const { value: authorCounts, error } = useAsyncValue(
-    useCallback(() => listLayerAuthors(storage, layer.id), [storage, layer.id]),
-  );
+  const {
+    value: authorCounts,
+    error,
+    reload,
+  } = useAsyncValue(useCallback(() => listLayerAuthors(storage, layer.id), [storage, layer.id]));
 
   function renderContent(): ReactNode {
-    if (error !== null) return <ErrorNotice error={error} />;
+    if (error !== null) {
+      return <LoadFailure title="The names didn’t load." error={error} onRetry={reload} />;
+    }
     if (authorCounts === undefined) {
-      return (
-        <ActivityIndicator aria-label="Loading people" color={colors.text} style={styles.spinner} />
-      );
+      return <SkeletonRows isFlush label="Loading people" rowCount={2} />;
     }
     if (authorCounts.every(({ author }) => author === null)) {
       return (
@@ -67,5 +67,3 @@ export function AuthorSheet({ layer, onSelect }: AuthorSheetProps): ReactNode {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ spinner: { padding: SPACE.xl } });

@@ -3,15 +3,12 @@ import type { FeaturePreview } from '@offline-mapper/core/storage/feature-previe
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import ChartBar from 'lucide-react-native/icons/chart-bar';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import MapIcon from 'lucide-react-native/icons/map';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMapModeActions } from '../../state/app-context.ts';
 import { formatNumber } from '../../text/numbers.ts';
-import { Button } from '../../ui/Button.tsx';
-import { ButtonRow } from '../../ui/ButtonRow.tsx';
+import { CardSegment } from '../../ui/CardSegment.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { Page } from '../../ui/Page.tsx';
 import { Text } from '../../ui/Text.tsx';
@@ -19,6 +16,7 @@ import { SPACE } from '../../ui/tokens.ts';
 import { formatFeatureCount } from '../analysis/analysis-text.ts';
 import { useShowOnMap } from '../analysis/use-show-on-map.ts';
 import { FeatureRow } from './FeatureRow.tsx';
+import { ListFooter } from './ListFooter.tsx';
 import { ListPlaceholder } from './ListPlaceholder.tsx';
 import type { QueryProps } from './query-props.ts';
 import { QueryHeader } from './QueryHeader.tsx';
@@ -61,25 +59,13 @@ export function FeatureListPage(props: QueryProps): ReactNode {
         />
       );
     }
-    const isEmpty = !list?.totalCount;
     return (
-      <ButtonRow>
-        <Button
-          label="Select"
-          icon={ListChecks}
-          isDisabled={isEmpty}
-          onPress={() => changeSelection(new Set())}
-        />
-        <Button
-          label="Show on map"
-          icon={MapIcon}
-          variant="primary"
-          isDisabled={isEmpty}
-          onPress={() =>
-            list && showOnMap(layer.projectId, { name: 'result', query, filter: list.filter })
-          }
-        />
-      </ButtonRow>
+      <ListFooter
+        {...props}
+        list={list}
+        hasFailed={error !== null}
+        onStartSelection={() => changeSelection(new Set())}
+      />
     );
   }
 
@@ -115,19 +101,19 @@ export function FeatureListPage(props: QueryProps): ReactNode {
         data={list?.features ?? []}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
-          <FeatureRow
-            layer={layer}
-            feature={item}
-            sort={query.sort}
-            isSelected={selectedIds?.has(item.id)}
-            isFirst={index === 0}
-            isLast={index + 1 === list?.totalCount}
-            onPress={() => (selectedIds ? toggleSelected(item.id) : openFeature(item))}
-            onLongPress={() => toggleSelected(item.id)}
-          />
+          <CardSegment isFirst={index === 0} isLast={index + 1 === list?.totalCount}>
+            <FeatureRow
+              layer={layer}
+              feature={item}
+              sort={query.sort}
+              isSelected={selectedIds?.has(item.id)}
+              onPress={() => (selectedIds ? toggleSelected(item.id) : openFeature(item))}
+              onLongPress={() => toggleSelected(item.id)}
+            />
+          </CardSegment>
         )}
         ListHeaderComponent={header}
-        ListEmptyComponent={<ListPlaceholder {...props} isLoading={!list} error={error} />}
+        ListEmptyComponent={<ListPlaceholder layer={layer} isLoading={!list} error={error} />}
         onEndReached={loadNextPage}
         onEndReachedThreshold={4}
         maintainVisibleContentPosition={{ disabled: true }}
@@ -138,6 +124,6 @@ export function FeatureListPage(props: QueryProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.lg },
+  content: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm, paddingBottom: SPACE.lg },
   header: { gap: SPACE.xs, paddingBottom: SPACE.sm },
 });

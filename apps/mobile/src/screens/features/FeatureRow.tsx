@@ -12,8 +12,7 @@ import { IconDisc } from '../../ui/IconDisc.tsx';
 import { LayerTile } from '../../ui/LayerTile.tsx';
 import { useIsLargeText } from '../../ui/primitives.ts';
 import { Text } from '../../ui/Text.tsx';
-import { createStylesHook } from '../../ui/theme.ts';
-import { RADIUS, SPACE } from '../../ui/tokens.ts';
+import { SPACE } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 import { STATUS_LABELS } from '../analysis/analysis-text.ts';
 import { DistanceLabel } from '../map/search/DistanceLabel.tsx';
@@ -25,8 +24,6 @@ interface FeatureRowProps {
   sort: FeatureSort;
   /** Undefined outside selection mode. */
   isSelected: boolean | undefined;
-  isFirst: boolean;
-  isLast: boolean;
   onPress: () => void;
   onLongPress: () => void;
 }
@@ -39,18 +36,14 @@ function StatusTile({ layer, feature }: Pick<FeatureRowProps, 'layer' | 'feature
   return <LayerTile layer={{ geometryType: layer.geometryType, color }} />;
 }
 
-/** The rows of a list join into one card. */
 export function FeatureRow({
   layer,
   feature,
   sort,
   isSelected,
-  isFirst,
-  isLast,
   onPress,
   onLongPress,
 }: FeatureRowProps): ReactNode {
-  const styles = useStyles();
   const formatter = useFormatter();
   const isLargeText = useIsLargeText();
   const isComplete = feature.status === 'complete';
@@ -61,7 +54,7 @@ export function FeatureRow({
       aria-checked={isSelected}
       onPress={onPress}
       onLongPress={onLongPress}
-      style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}
+      style={styles.row}
     >
       {isSelected === undefined ? (
         <StatusTile layer={layer} feature={feature} />
@@ -88,26 +81,15 @@ export function FeatureRow({
   );
 }
 
-const useStyles = createStylesHook((colors) =>
-  StyleSheet.create({
-    row: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: SPACE.md,
-      padding: SPACE.md,
-      borderWidth: 1,
-      borderBottomWidth: 0,
-      borderColor: colors.border,
-      backgroundColor: colors.surface,
-    },
-    firstRow: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
-    lastRow: {
-      borderBottomWidth: 1,
-      borderBottomLeftRadius: RADIUS.card,
-      borderBottomRightRadius: RADIUS.card,
-    },
-    // As large as the tile that it replaces.
-    checkbox: { width: 44, height: 44, alignItems: 'center', justifyContent: 'center' },
-    texts: { flex: 1 },
-  }),
-);
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+  },
+  // As large as the tile that it replaces.
+  checkbox: { width: 44, height: 44, alignItems: 'center', justifyContent: 'center' },
+  texts: { flex: 1 },
+});

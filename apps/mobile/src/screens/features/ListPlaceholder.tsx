@@ -1,57 +1,56 @@
+import type { Layer } from '@offline-mapper/core/model/layer.ts';
 import FunnelX from 'lucide-react-native/icons/funnel-x';
+import ListX from 'lucide-react-native/icons/list-x';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Button } from '../../ui/Button.tsx';
-import { EmptyState } from '../../ui/EmptyState.tsx';
-import { ErrorNotice } from '../../ui/ErrorNotice.tsx';
+import { useWindowDimensions, View } from 'react-native';
+import { describeError } from '../../text/errors.ts';
+import { Card } from '../../ui/Card.tsx';
+import { Explanation, type ExplanationProps } from '../../ui/Explanation.tsx';
 import { GEOMETRY_ICONS } from '../../ui/LayerTile.tsx';
-import { useColors } from '../../ui/theme.ts';
-import { SPACE } from '../../ui/tokens.ts';
-import type { QueryProps } from './query-props.ts';
+import { SkeletonRows } from '../../ui/Skeleton.tsx';
 
-interface ListPlaceholderProps extends QueryProps {
+/** The header, the query's controls and the footer take about this much of the window. */
+const SURROUNDING_HEIGHT = 430;
+
+interface ListPlaceholderProps {
+  layer: Layer;
   isLoading: boolean;
   error: unknown;
 }
 
-/** Stands in for the rows while they load, when they fail to, and when there are none. */
-export function ListPlaceholder({
-  layer,
-  query,
-  onChange,
-  isLoading,
-  error,
-}: ListPlaceholderProps): ReactNode {
-  const colors = useColors();
+function explainMissingRows(layer: Layer, error: unknown): ExplanationProps {
   if (error !== null) {
-    return (
-      <View style={styles.failure}>
-        <ErrorNotice error={error} />
-        <Button label="Try again" onPress={() => onChange({ ...query })} />
-      </View>
-    );
+    const message = describeError(error).detail;
+    return { icon: ListX, title: 'The list didn’t load.', message, isFailure: true };
   }
-  if (isLoading) {
-    return (
-      <ActivityIndicator aria-label="Loading features" color={colors.text} style={styles.spinner} />
-    );
+  if (layer.statistics.featureCount === 0) {
+    return {
+      icon: GEOMETRY_ICONS[layer.geometryType],
+      title: 'Nothing in this layer yet.',
+      message: 'Add features on the map, import a file, or choose another layer above.',
+    };
   }
-  return layer.statistics.featureCount === 0 ? (
-    <EmptyState
-      icon={GEOMETRY_ICONS[layer.geometryType]}
-      title="Nothing in this layer yet."
-      message="Add features on the map, import a file, or choose another layer above."
-    />
-  ) : (
-    <EmptyState
-      icon={FunnelX}
-      title="Nothing matches."
-      message="Remove a filter or choose another layer."
-    />
-  );
+  return {
+    icon: FunnelX,
+    title: 'Nothing matches.',
+    message: 'Remove a filter or choose another layer.',
+  };
 }
 
-const styles = StyleSheet.create({
-  failure: { gap: SPACE.md },
-  spinner: { padding: SPACE.xxl },
-});
+/** Replaces the rows while they load, when they fail to, and when there are none. */
+export function ListPlaceholder({ layer, isLoading, error }: ListPlaceholderProps): ReactNode {
+  // A list does not stretch its empty component.
+  const minHeight = Math.max(0, useWindowDimensions().height - SURROUNDING_HEIGHT);
+  if (isLoading && error === null) {
+    return (
+      <Card>
+        <SkeletonRows label="Loading features" rowCount={6} />
+      </Card>
+    );
+  }
+  return (
+    <View style={{ minHeight }}>
+      <Explanation {...explainMissingRows(layer, error)} />
+    </View>
+  );
+}

@@ -77,6 +77,28 @@ describe('list', () => {
     expect(await screen.findByText('Nothing in this layer yet.')).toBeOnTheScreen();
   });
 
+  test('loads again after a failed read', async () => {
+    const { storage } = await openFeatureList();
+    jest.spyOn(storage.database, 'read').mockRejectedValueOnce(new Error('disk I/O error'));
+    await switchLayer(/^Fields/);
+    await screen.findByText('The list didn’t load.');
+
+    await press('Try again');
+
+    expect(await screen.findByText('Home field')).toBeOnTheScreen();
+  });
+
+  test('clears the filters that nothing matches', async () => {
+    await openFeatureList();
+    await press('Filter', 'Height');
+    await typeText('From', '500');
+    await press('Apply');
+
+    await press('Clear filters');
+
+    await expectPoleRows(ALL_POLES);
+  });
+
   test('filters by status', async () => {
     await openFeatureList();
 

@@ -8,8 +8,8 @@ import { useStorage } from '../../state/app-context.ts';
 import { describeLabelProblem } from '../../text/layers.ts';
 import { Button } from '../../ui/Button.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
+import { Labeled } from '../../ui/Labeled.tsx';
 import { useFontScale } from '../../ui/primitives.ts';
-import { Text } from '../../ui/Text.tsx';
 import { TextField } from '../../ui/TextField.tsx';
 import { SPACE, TEXT_STYLES } from '../../ui/tokens.ts';
 import type { FieldForm } from './use-field-form.ts';
@@ -71,10 +71,8 @@ export function ChoiceEditor({ form, storedChoices }: ChoiceEditorProps): ReactN
           </View>
         );
       })}
-      {isSubmitted && result.isChoiceMissing && (
-        <Text role="alert" variant="caption" color="danger">
-          Add at least one choice.
-        </Text>
+      {result.isChoiceMissing && (
+        <Labeled label="Choices" error={isSubmitted ? 'Add at least one choice.' : null} />
       )}
       <Button label="Add choice" icon={Plus} onPress={addChoice} />
     </View>

@@ -3,6 +3,7 @@ import { deleteField } from '@offline-mapper/core/storage/fields.ts';
 import type { ReactNode } from 'react';
 import { useStorage } from '../../state/app-context.ts';
 import { formatCount } from '../../text/numbers.ts';
+import { quoteName } from '../../text/phrases.ts';
 import { ConfirmSheet } from '../../ui/ConfirmSheet.tsx';
 
 interface DeleteFieldSheetProps {
@@ -21,7 +22,7 @@ export function DeleteFieldSheet({
   const storage = useStorage();
   return (
     <ConfirmSheet
-      title={`Delete “${field.label}”?`}
+      title={`Delete ${quoteName(field.label)}?`}
       message={
         valueCount === 0
           ? 'No feature on the map has a value in this field. This can’t be undone.'

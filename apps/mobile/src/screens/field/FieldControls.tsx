@@ -76,7 +76,7 @@ export function FieldControls({
       <RowGroup>
         <SwitchRow
           title="Required"
-          subtitle="Without it, a feature is saved as needing a description"
+          subtitle="A feature needs a description until this is filled in"
           isOn={draft.isRequired}
           onChange={(isRequired) => updateDraft({ isRequired })}
         />

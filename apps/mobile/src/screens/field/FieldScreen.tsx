@@ -12,8 +12,9 @@ import { useEntity } from '../../hooks/use-entities.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { useSheets, useStorage, useToasts } from '../../state/app-context.ts';
 import { ConfirmSheet } from '../../ui/ConfirmSheet.tsx';
+import { FormScrollView } from '../../ui/FormScrollView.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
-import { Page, PageScrollView } from '../../ui/Page.tsx';
+import { Page } from '../../ui/Page.tsx';
 import { SubmitFooter } from '../../ui/SubmitFooter.tsx';
 import { DeleteFieldSheet } from './DeleteFieldSheet.tsx';
 import { FieldControls } from './FieldControls.tsx';
@@ -88,22 +89,16 @@ function FieldPage({ layer, field, isNew }: FieldPageProps): ReactNode {
           />
         )
       }
-      footer={
-        <SubmitFooter
-          label="Save field"
-          action={save}
-          hasInputError={form.isSubmitted && !form.result.isValid}
-        />
-      }
+      footer={<SubmitFooter label="Save field" action={save} />}
     >
-      <PageScrollView>
+      <FormScrollView submitCount={form.submitCount}>
         <FieldControls
           form={form}
           storedField={isNew ? undefined : field}
           onConvertToChoice={confirmConversion}
         />
         <PrefillOptions form={form} />
-      </PageScrollView>
+      </FormScrollView>
     </Page>
   );
 }

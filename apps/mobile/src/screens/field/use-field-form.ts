@@ -13,6 +13,7 @@ export interface FieldForm {
   hasChanges: boolean;
   /** Problems are shown only after the first attempt to save. */
   isSubmitted: boolean;
+  submitCount: number;
   updateDraft: (changes: Partial<FieldDraft>) => void;
   /** Shows the problems, and returns the field when there are none. */
   validateField: () => Field | null;
@@ -20,16 +21,17 @@ export interface FieldForm {
 
 export function useFieldForm(field: Field, storedFields: readonly Field[]): FieldForm {
   const [draft, setDraft] = useState(() => toFieldDraft(field));
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [submitCount, setSubmitCount] = useState(0);
   const result = parseFieldDraft(draft, storedFields);
   return {
     draft,
     result,
     hasChanges: JSON.stringify(draft) !== JSON.stringify(toFieldDraft(field)),
-    isSubmitted,
+    isSubmitted: submitCount > 0,
+    submitCount,
     updateDraft: (changes) => setDraft((current) => ({ ...current, ...changes })),
     validateField() {
-      setIsSubmitted(true);
+      setSubmitCount(submitCount + 1);
       return result.isValid ? result.field : null;
     },
   };

@@ -110,10 +110,11 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): Reac
     }
     case 'dataset': {
       const { dataset } = step;
-      if (dataset.bounds === null)
+      if (dataset.bounds === null) {
         return (
           <FailureStep {...failureProps} message={describeEmptyDataset(dataset)} onRetry={null} />
         );
+      }
       return (
         <PreviewStep
           fileName={file.name}

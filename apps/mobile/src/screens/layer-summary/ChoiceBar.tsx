@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatPercent } from '../../text/numbers.ts';
+import { Skeleton, SkeletonBlock } from '../../ui/Skeleton.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { SIZE, SPACE } from '../../ui/tokens.ts';
+import { useColors } from '../../ui/theme.ts';
+import { RADIUS, SIZE, SPACE } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 
-const BAR_HEIGHT = 16;
+const BAR_HEIGHT = 12;
 
 interface ChoiceBarProps {
   label: string;
@@ -13,19 +15,11 @@ interface ChoiceBarProps {
   color: string;
   /** The value as a fraction of the chart's total. */
   share: number;
-  /** The value as a fraction of the chart's largest value. */
-  lengthFraction: number;
   onPress: () => void;
 }
 
-export function ChoiceBar({
-  label,
-  valueText,
-  color,
-  share,
-  lengthFraction,
-  onPress,
-}: ChoiceBarProps): ReactNode {
+export function ChoiceBar({ label, valueText, color, share, onPress }: ChoiceBarProps): ReactNode {
+  const colors = useColors();
   const shareText = formatPercent(share);
   return (
     <Touchable
@@ -44,17 +38,35 @@ export function ChoiceBar({
           {shareText}
         </Text>
       </View>
-      <View style={[styles.bar, { width: `${lengthFraction * 100}%`, backgroundColor: color }]} />
+      <View style={[styles.bar, { backgroundColor: colors.surfaceMuted }]}>
+        {share > 0 && (
+          <View style={[styles.bar, { width: `${share * 100}%`, backgroundColor: color }]} />
+        )}
+      </View>
     </Touchable>
+  );
+}
+
+export function ChoiceBarsSkeleton({ barCount }: { barCount: number }): ReactNode {
+  return (
+    <Skeleton label="Loading the chart">
+      {Array.from({ length: barCount }, (_, index) => (
+        <View key={index} style={[styles.row, styles.skeletonRow]}>
+          <SkeletonBlock width="36%" />
+          <SkeletonBlock height={BAR_HEIGHT} />
+        </View>
+      ))}
+    </Skeleton>
   );
 }
 
 const styles = StyleSheet.create({
   row: { minHeight: SIZE.control, paddingVertical: 6, gap: 6 },
+  skeletonRow: { justifyContent: 'flex-end', gap: 10 },
   texts: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.sm },
   label: { flex: 1 },
   figure: { fontVariant: ['tabular-nums'] },
   share: { minWidth: 40, textAlign: 'right' },
-  // Even zero leaves a stub, which marks the axis.
-  bar: { height: BAR_HEIGHT, minWidth: 2, borderRadius: SPACE.xs },
+  // `minWidth` keeps a tiny share visible.
+  bar: { height: BAR_HEIGHT, minWidth: SPACE.xs, borderRadius: RADIUS.pill },
 });

@@ -8,17 +8,16 @@ import { getFeatureColor, type Layer } from '@offline-mapper/core/model/layer.ts
 import type { Settings } from '@offline-mapper/core/model/settings.ts';
 import type { ValueCondition } from '@offline-mapper/core/storage/feature-list.ts';
 import { useCallback, useState, type ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { useAsyncValue } from '../../hooks/use-async-value.ts';
 import { useSettings } from '../../hooks/use-settings.ts';
 import { useStorage } from '../../state/app-context.ts';
 import { formatNumber } from '../../text/numbers.ts';
 import { createFormatter, joinQuantity, type Formatter } from '../../text/quantities.ts';
-import { ErrorNotice } from '../../ui/ErrorNotice.tsx';
+import { LoadFailure } from '../../ui/LoadFailure.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { OptionButtons } from '../../ui/OptionButtons.tsx';
-import { useColors } from '../../ui/theme.ts';
-import { ChoiceBar } from './ChoiceBar.tsx';
+import { ChoiceBar, ChoiceBarsSkeleton } from './ChoiceBar.tsx';
 import { SummaryCard } from './SummaryCard.tsx';
 
 type Metric = 'featureCount' | 'lengthM' | 'areaM2';
@@ -63,16 +62,20 @@ function ChoiceBars({
 }: ChoiceChartProps & { field: Field; metric: Metric }): ReactNode {
   const storage = useStorage();
   const settings = useSettings();
-  const colors = useColors();
-  const { value: rows, error } = useAsyncValue(
+  const {
+    value: rows,
+    error,
+    reload,
+  } = useAsyncValue(
     useCallback(() => summarizeChoices(storage, layer.id, field), [storage, layer, field]),
   );
-  if (error !== null) return <ErrorNotice error={error} />;
-  if (rows === undefined) return <ActivityIndicator aria-label="Loading" color={colors.text} />;
+  if (error !== null) {
+    return <LoadFailure title="The chart didn’t load." error={error} onRetry={reload} />;
+  }
+  if (rows === undefined) return <ChoiceBarsSkeleton barCount={field.choices.length} />;
 
   const formatter = createChartFormatter(settings, rows);
   const total = rows.reduce((sum, row) => sum + row[metric], 0);
-  const maxAmount = Math.max(...rows.map((row) => row[metric]));
   // Largest first, and the features without a choice last.
   const sortedRows = [...rows].sort(
     (first, second) =>
@@ -88,7 +91,6 @@ function ChoiceBars({
           valueText={formatAmount(amount, metric, formatter)}
           color={getFeatureColor({ ...layer, colorFieldId: field.id }, choice?.id)}
           share={total > 0 ? amount / total : 0}
-          lengthFraction={total > 0 ? amount / maxAmount : 0}
           onPress={() => onSelect({ kind: 'equals', fieldId: field.id, value: choice?.id ?? null })}
         />
       ))}

@@ -1,15 +1,14 @@
 import { summarizeLayer, type NumberSummary } from '@offline-mapper/core/analysis/layer-summary.ts';
 import type { Layer } from '@offline-mapper/core/model/layer.ts';
 import { useCallback, type ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { formatFieldValue } from '../../fields/field-text.ts';
 import { useAsyncValue } from '../../hooks/use-async-value.ts';
 import { useStorage } from '../../state/app-context.ts';
 import { formatNumber } from '../../text/numbers.ts';
 import type { Quantity } from '../../text/quantities.ts';
-import { ErrorNotice } from '../../ui/ErrorNotice.tsx';
+import { LoadFailure } from '../../ui/LoadFailure.tsx';
 import { Measurement } from '../../ui/Measurement.tsx';
-import { useColors } from '../../ui/theme.ts';
+import { Skeleton, SkeletonBlock } from '../../ui/Skeleton.tsx';
 import { formatFeatureCount } from '../analysis/analysis-text.ts';
 import { FigureRow, SummaryCard } from './SummaryCard.tsx';
 
@@ -44,15 +43,38 @@ function NumberCard({ layer, summary }: { layer: Layer; summary: NumberSummary }
   );
 }
 
+function LoadingNumberCard({ title }: { title: string }): ReactNode {
+  return (
+    <SummaryCard title={title} subtitle="Calculating…">
+      <Skeleton label={`Loading ${title}`}>
+        <FigureRow>
+          <SkeletonBlock width={64} height={48} />
+          <SkeletonBlock width={64} height={48} />
+          <SkeletonBlock width={64} height={48} />
+        </FigureRow>
+      </Skeleton>
+    </SummaryCard>
+  );
+}
+
 /** The minimum, mean and maximum of each number field. */
 export function NumberCards({ layer }: { layer: Layer }): ReactNode {
   const storage = useStorage();
-  const colors = useColors();
-  const { value, error } = useAsyncValue(
+  const { value, error, reload } = useAsyncValue(
     useCallback(() => summarizeLayer(storage, layer.id), [storage, layer]),
   );
-  if (error !== null) return <ErrorNotice error={error} />;
-  if (value === undefined) return <ActivityIndicator aria-label="Loading" color={colors.text} />;
+  const fields = layer.fields.filter(({ type }) => type === 'number');
+  if (fields.length === 0) return null;
+  if (error !== null) {
+    return (
+      <SummaryCard title="Number fields">
+        <LoadFailure title="The figures didn’t load." error={error} onRetry={reload} />
+      </SummaryCard>
+    );
+  }
+  if (value === undefined) {
+    return fields.map(({ id, label }) => <LoadingNumberCard key={id} title={label} />);
+  }
   return value.numbers.map((summary) => (
     <NumberCard key={summary.field.id} layer={layer} summary={summary} />
   ));

@@ -1,6 +1,5 @@
 import type { Layer } from '@offline-mapper/core/model/layer.ts';
 import { activateLayer, updateLayer } from '@offline-mapper/core/storage/layer-edits.ts';
-import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useActiveLayer } from '../../hooks/use-active-layer.ts';
@@ -51,10 +50,7 @@ export function LayerOverview({ layer }: { layer: Layer }): ReactNode {
         }
       />
       {isActive ? (
-        <ListRow
-          title={`New ${noun}s go here`}
-          trailing={<Badge label="Active" tone="success" icon={Check} />}
-        />
+        <ListRow title={`New ${noun}s go here`} trailing={<Badge label="Active" />} />
       ) : (
         <RadioRow
           title="Make this the active layer"

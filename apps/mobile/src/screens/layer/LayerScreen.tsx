@@ -10,8 +10,8 @@ import { useStorage } from '../../state/app-context.ts';
 import { Button } from '../../ui/Button.tsx';
 import { ErrorNotice } from '../../ui/ErrorNotice.tsx';
 import { Labeled } from '../../ui/Labeled.tsx';
-import { Page } from '../../ui/Page.tsx';
-import { DragPageScrollView } from './DragPageScrollView.tsx';
+import { Page, PAGE_CONTENT_STYLE } from '../../ui/Page.tsx';
+import { DragScrollView } from '../../ui/reorder/DragScrollView.tsx';
 import { FieldList } from './FieldList.tsx';
 import { LayerAppearance } from './LayerAppearance.tsx';
 import { LayerFooter } from './LayerFooter.tsx';
@@ -38,7 +38,7 @@ export function LayerScreen({ navigation, route }: ScreenProps<'Layer'>): ReactN
       }
     >
       {layer && (
-        <DragPageScrollView>
+        <DragScrollView contentContainerStyle={PAGE_CONTENT_STYLE}>
           <LayerOverview layer={layer} />
           <Labeled label="Fields">
             <FieldList
@@ -59,7 +59,7 @@ export function LayerScreen({ navigation, route }: ScreenProps<'Layer'>): ReactN
             isBusy={deletion.isRunning}
             onPress={() => deletion.run(layer.name)}
           />
-        </DragPageScrollView>
+        </DragScrollView>
       )}
     </Page>
   );

@@ -14,6 +14,7 @@ import { useSheets, useStorage, useToasts } from '../../state/app-context.ts';
 import { describeNameProblem } from '../../text/errors.ts';
 import { GEOMETRY_LABELS } from '../../text/features.ts';
 import { Card } from '../../ui/Card.tsx';
+import { FormScrollView } from '../../ui/FormScrollView.tsx';
 import { Labeled } from '../../ui/Labeled.tsx';
 import { GEOMETRY_ICONS } from '../../ui/LayerTile.tsx';
 import { Page } from '../../ui/Page.tsx';
@@ -23,7 +24,6 @@ import { TextField } from '../../ui/TextField.tsx';
 import { TileOptions } from '../../ui/TileOptions.tsx';
 import { SPACE } from '../../ui/tokens.ts';
 import { ColorOptions } from './ColorOptions.tsx';
-import { DragPageScrollView } from './DragPageScrollView.tsx';
 import { FieldList } from './FieldList.tsx';
 import { StartingFieldSheet } from './StartingFieldSheet.tsx';
 
@@ -45,12 +45,12 @@ export function NewLayerScreen({ navigation, route }: ScreenProps<'NewLayer'>): 
     BASIC_FIELDS.map((template) => instantiateField(template, storage.crypto)),
   );
   const [fields, setFields] = useState(initialFields);
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [submitCount, setSubmitCount] = useState(0);
   const allowLeaving = useDiscardGuard(name !== '' || fields !== initialFields);
   const nameProblem = describeNameProblem(name);
 
   const create = useAction(async () => {
-    setIsSubmitted(true);
+    setSubmitCount(submitCount + 1);
     if (nameProblem !== null) return;
     const template = { name, geometryType, color, fields: fields.map(toFieldTemplate) };
     const layerId = await createLayer(storage, projectId, template);
@@ -71,19 +71,13 @@ export function NewLayerScreen({ navigation, route }: ScreenProps<'NewLayer'>): 
     <Page
       kind="form"
       title="New layer"
-      footer={
-        <SubmitFooter
-          label="Create layer"
-          action={create}
-          hasInputError={isSubmitted && nameProblem !== null}
-        />
-      }
+      footer={<SubmitFooter label="Create layer" action={create} />}
     >
-      <DragPageScrollView>
+      <FormScrollView submitCount={submitCount}>
         <TextField
           label="Name"
           value={name}
-          error={isSubmitted ? nameProblem : null}
+          error={submitCount > 0 ? nameProblem : null}
           autoFocus
           returnKeyType="done"
           onChangeText={setName}
@@ -109,7 +103,7 @@ export function NewLayerScreen({ navigation, route }: ScreenProps<'NewLayer'>): 
             onReorder={(fieldIds) => setFields(sortByIds(fields, fieldIds))}
           />
         </Labeled>
-      </DragPageScrollView>
+      </FormScrollView>
     </Page>
   );
 }

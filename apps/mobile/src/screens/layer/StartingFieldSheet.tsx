@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import { useSheets } from '../../state/app-context.ts';
 import { Button } from '../../ui/Button.tsx';
 import { ButtonRow } from '../../ui/ButtonRow.tsx';
+import { FormScrollView } from '../../ui/FormScrollView.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
+import { SHEET_SCROLL_STYLES } from '../../ui/SheetPanel.tsx';
 import { FieldControls } from '../field/FieldControls.tsx';
 import { useFieldForm } from '../field/use-field-form.ts';
 
@@ -45,6 +47,7 @@ export function StartingFieldSheet({
       title={isNew ? 'New field' : field.label}
       // A stray tap beside the sheet must not drop typed text.
       onClose={form.hasChanges ? null : hideSheet}
+      isScrollable={false}
       footer={
         <ButtonRow>
           <Button label={form.hasChanges ? 'Discard' : 'Cancel'} onPress={hideSheet} />
@@ -52,10 +55,12 @@ export function StartingFieldSheet({
         </ButtonRow>
       }
     >
-      <FieldControls form={form} />
-      {!isNew && (
-        <Button label="Remove field" variant="danger" onPress={() => applyFields(otherFields)} />
-      )}
+      <FormScrollView submitCount={form.submitCount} {...SHEET_SCROLL_STYLES}>
+        <FieldControls form={form} />
+        {!isNew && (
+          <Button label="Remove field" variant="danger" onPress={() => applyFields(otherFields)} />
+        )}
+      </FormScrollView>
     </Sheet>
   );
 }

@@ -1,12 +1,10 @@
-import Earth from 'lucide-react-native/icons/earth';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useMaps } from '../../hooks/use-entities.ts';
-import { MapThumbnail } from '../../map/thumbnail/MapThumbnail.tsx';
-import { IconDisc } from '../../ui/IconDisc.tsx';
+import { useServices } from '../../services/context.ts';
+import { describeMapFile } from '../../text/maps.ts';
 import { RadioRow } from '../../ui/RadioRow.tsx';
 import { RowGroup } from '../../ui/RowGroup.tsx';
-import { SPACE } from '../../ui/tokens.ts';
+import { BaseMapTile } from './BaseMapTile.tsx';
 
 interface BaseMapOptionsProps {
   /** Null selects "No base map", and undefined selects nothing. */
@@ -21,6 +19,7 @@ export function BaseMapOptions({
   excludedMapId,
   onSelect,
 }: BaseMapOptionsProps): ReactNode {
+  const { clock } = useServices();
   const maps = useMaps().filter(({ id }) => id !== excludedMapId);
   return (
     <RowGroup role="radiogroup" aria-label="Base map">
@@ -28,8 +27,8 @@ export function BaseMapOptions({
         <RadioRow
           key={map.id}
           title={map.name}
-          subtitle={map.isLocked ? 'Needs its password' : undefined}
-          leading={<MapThumbnail map={map} style={styles.thumbnail} />}
+          subtitle={map.isLocked ? 'Needs its password' : describeMapFile(map, clock.now())}
+          leading={<BaseMapTile map={map} />}
           isSelected={map.id === selectedMapId}
           onPress={() => onSelect(map.id)}
         />
@@ -37,12 +36,10 @@ export function BaseMapOptions({
       <RadioRow
         title="No base map"
         subtitle="Country outlines only"
-        leading={<IconDisc icon={Earth} />}
+        leading={<BaseMapTile map={undefined} />}
         isSelected={selectedMapId === null}
         onPress={() => onSelect(null)}
       />
     </RowGroup>
   );
 }
-
-const styles = StyleSheet.create({ thumbnail: { width: 44, height: 44, borderRadius: SPACE.md } });

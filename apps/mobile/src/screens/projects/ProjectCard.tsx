@@ -80,7 +80,7 @@ export function ProjectCard({ project }: { project: Project }): ReactNode {
   const statistics = sumStatistics(layers);
   const missingMapText = describeMissingMap(project);
   const summary = joinPhrases([
-    formatCount(statistics.featureCount, 'feature'),
+    statistics.featureCount === 0 ? 'No features' : formatCount(statistics.featureCount, 'feature'),
     trackCount > 0
       ? formatCount(trackCount, 'track')
       : `Edited ${formatRecentDay(project.updatedAtMs, clock.now())}`,

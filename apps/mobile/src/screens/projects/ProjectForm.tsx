@@ -3,7 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { useAction } from '../../hooks/use-action.ts';
 import { useDiscardGuard } from '../../hooks/use-discard-guard.tsx';
 import { describeNameProblem } from '../../text/errors.ts';
-import { Page, PageScrollView } from '../../ui/Page.tsx';
+import { FormScrollView } from '../../ui/FormScrollView.tsx';
+import { Page } from '../../ui/Page.tsx';
 import { SubmitFooter } from '../../ui/SubmitFooter.tsx';
 import { TextField } from '../../ui/TextField.tsx';
 
@@ -28,15 +29,14 @@ export function ProjectForm<Result>({
 }: ProjectFormProps<Result>): ReactNode {
   const [name, setName] = useState(initialDetails.name);
   const [description, setDescription] = useState(initialDetails.description);
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [submitCount, setSubmitCount] = useState(0);
   const allowLeaving = useDiscardGuard(
     name !== initialDetails.name || description !== initialDetails.description,
   );
   const nameProblem = describeNameProblem(name);
-  const nameError = isSubmitted ? nameProblem : null;
 
   const save = useAction(async () => {
-    setIsSubmitted(true);
+    setSubmitCount(submitCount + 1);
     if (nameProblem !== null) return;
     const result = await onSave({ name, description });
     allowLeaving();
@@ -44,16 +44,12 @@ export function ProjectForm<Result>({
   });
 
   return (
-    <Page
-      kind="form"
-      title={title}
-      footer={<SubmitFooter label={submitLabel} action={save} hasInputError={nameError !== null} />}
-    >
-      <PageScrollView>
+    <Page kind="form" title={title} footer={<SubmitFooter label={submitLabel} action={save} />}>
+      <FormScrollView submitCount={submitCount}>
         <TextField
           label="Name"
           value={name}
-          error={nameError}
+          error={submitCount > 0 ? nameProblem : null}
           autoFocus
           returnKeyType="done"
           onChangeText={setName}
@@ -65,7 +61,7 @@ export function ProjectForm<Result>({
           onChangeText={setDescription}
         />
         {children}
-      </PageScrollView>
+      </FormScrollView>
     </Page>
   );
 }

@@ -8,6 +8,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useUndoableDeletion } from '../../hooks/use-undoable-deletion.ts';
 import { useSheets, useStorage } from '../../state/app-context.ts';
+import { quoteName } from '../../text/phrases.ts';
 import { describeMissingMap } from '../../text/projects.ts';
 import { ConfirmSheet } from '../../ui/ConfirmSheet.tsx';
 import { MenuSheet } from '../../ui/MenuSheet.tsx';
@@ -25,7 +26,7 @@ export function ProjectOptionsMenu({ project }: { project: Project }): ReactNode
   function confirmDeletion(): void {
     showSheet(
       <ConfirmSheet
-        title={`Delete “${project.name}”?`}
+        title={`Delete ${quoteName(project.name)}?`}
         message="Its layers, features, attachments, tracks, marks and bookmarks go with it. You can restore it from Recently deleted for 30 days."
         confirmLabel="Delete project"
         isDestructive

@@ -71,7 +71,11 @@ function TemplateCard({ template, trailingIcon, ...touchableProps }: TemplateCar
           title={template.name}
           subtitle={template.description}
           leading={<IconDisc icon={TEMPLATE_ICONS[template.id]} />}
-          trailing={trailingIcon && <Icon icon={trailingIcon} />}
+          trailing={
+            trailingIcon && (
+              <Icon icon={trailingIcon} color={isChecked ? 'text' : 'textSecondary'} />
+            )
+          }
         />
         <View style={styles.layers}>
           <ColorKeyList>

@@ -108,7 +108,7 @@ test('changes the base map', async () => {
   await openProjectList(phone);
   await press('Options for Survey', 'Change base map');
 
-  await fireEvent.press(await screen.findByRole('radio', { name: 'Orthophoto' }));
+  await fireEvent.press(await screen.findByRole('radio', { name: /^Orthophoto/ }));
 
   await waitFor(() =>
     expect(getEntity(phone.storage.store, 'projects', phone.projectId).mapId).toBe('map'),

@@ -1,14 +1,14 @@
+import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import licenses from '../../../assets/licenses.json';
 import { useSheets } from '../../state/app-context.ts';
-import { Card } from '../../ui/Card.tsx';
-import { CardList } from '../../ui/CardList.tsx';
+import { CardSegment } from '../../ui/CardSegment.tsx';
 import { LinkRow } from '../../ui/LinkRow.tsx';
 import { Page } from '../../ui/Page.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
 import { Text } from '../../ui/Text.tsx';
-
-const ENTRIES = licenses.map((entry) => ({ ...entry, id: entry.name }));
+import { SPACE } from '../../ui/tokens.ts';
 
 function LicenseSheet({ name, license, text }: (typeof licenses)[number]): ReactNode {
   return (
@@ -25,18 +25,22 @@ export function LicensesScreen(): ReactNode {
   const { showSheet } = useSheets();
   return (
     <Page kind="detail" title="Licences">
-      <CardList
-        items={ENTRIES}
-        renderItem={(entry) => (
-          <Card>
+      <FlashList
+        data={licenses}
+        keyExtractor={({ name }) => name}
+        renderItem={({ item, index }) => (
+          <CardSegment isFirst={index === 0} isLast={index === licenses.length - 1}>
             <LinkRow
-              title={entry.name}
-              subtitle={entry.license}
-              onPress={() => showSheet(<LicenseSheet {...entry} />)}
+              title={item.name}
+              subtitle={item.license}
+              onPress={() => showSheet(<LicenseSheet {...item} />)}
             />
-          </Card>
+          </CardSegment>
         )}
+        contentContainerStyle={styles.content}
       />
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ content: { padding: SPACE.lg, paddingTop: SPACE.sm } });

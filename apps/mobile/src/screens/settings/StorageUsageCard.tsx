@@ -2,17 +2,17 @@ import { LOW_SPACE_BYTES } from '@offline-mapper/core/io/free-space.ts';
 import { getFailure } from '@offline-mapper/core/model/errors.ts';
 import { LAYER_COLORS } from '@offline-mapper/core/model/layer.ts';
 import { measureStorageUsage, type StorageUsage } from '@offline-mapper/core/storage/usage.ts';
-import { useCallback, useState, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useCallback, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useAsyncValue } from '../../hooks/use-async-value.ts';
 import { useStorage } from '../../state/app-context.ts';
 import { formatDateTime } from '../../text/dates.ts';
 import { formatFileSize } from '../../text/numbers.ts';
 import { Card } from '../../ui/Card.tsx';
-import { ErrorNotice } from '../../ui/ErrorNotice.tsx';
 import { ColorDot } from '../../ui/LayerTile.tsx';
+import { LoadFailure } from '../../ui/LoadFailure.tsx';
+import { Skeleton, SkeletonBlock } from '../../ui/Skeleton.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { useColors } from '../../ui/theme.ts';
 import { RADIUS, SPACE } from '../../ui/tokens.ts';
 import { DamageRow } from '../recovery/DamageGuard.tsx';
 import { QuarantineRows } from '../recovery/QuarantineRows.tsx';
@@ -73,31 +73,49 @@ function UsageChart({ usage }: { usage: StorageUsage }): ReactNode {
   );
 }
 
-function MeasuredUsage({ onChange }: { onChange: () => void }): ReactNode {
-  const storage = useStorage();
-  const colors = useColors();
-  const { value: usage, error } = useAsyncValue(
-    useCallback(() => measureStorageUsage(storage), [storage]),
+function UsageSkeleton(): ReactNode {
+  return (
+    <Card style={styles.card}>
+      <Skeleton label="Measuring storage">
+        <View style={styles.skeleton}>
+          <SkeletonBlock width="30%" height={24} />
+          <SkeletonBlock height={10} />
+          <SkeletonBlock width="40%" />
+          <SkeletonBlock width="55%" />
+          <SkeletonBlock width="70%" />
+          <SkeletonBlock width="50%" />
+        </View>
+      </Skeleton>
+    </Card>
   );
+}
+
+function MeasuredUsage(): ReactNode {
+  const storage = useStorage();
+  const {
+    value: usage,
+    error,
+    reload,
+  } = useAsyncValue(useCallback(() => measureStorageUsage(storage), [storage]));
   // `DamageRow` explains this one.
   if (getFailure(error)?.code === 'databaseDamaged') return null;
-  if (error !== null) return <ErrorNotice error={error} />;
-  if (usage === undefined)
-    return <ActivityIndicator aria-label="Measuring storage" color={colors.text} />;
+  if (error !== null) {
+    return <LoadFailure title="Storage wasn’t measured." error={error} onRetry={reload} />;
+  }
+  if (usage === undefined) return <UsageSkeleton />;
   return (
     <>
       <UsageChart usage={usage} />
-      {usage.quarantineBytes > 0 && <QuarantineRows onDeleted={onChange} />}
+      {usage.quarantineBytes > 0 && <QuarantineRows onDeleted={reload} />}
     </>
   );
 }
 
 export function StorageUsageCard(): ReactNode {
-  const [changeCount, setChangeCount] = useState(0);
   return (
     <View style={styles.cards}>
       <DamageRow />
-      <MeasuredUsage key={changeCount} onChange={() => setChangeCount(changeCount + 1)} />
+      <MeasuredUsage />
     </View>
   );
 }
@@ -105,6 +123,7 @@ export function StorageUsageCard(): ReactNode {
 const styles = StyleSheet.create({
   cards: { gap: SPACE.md },
   card: { padding: SPACE.lg, gap: SPACE.md },
+  skeleton: { gap: SPACE.lg + SPACE.xs },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -13,6 +13,7 @@ import {
   sampleShapes,
   type ThumbnailShape,
 } from '../../../map/thumbnail/ShapeOverlay.tsx';
+import { joinPhrases } from '../../../text/phrases.ts';
 import { joinQuantity } from '../../../text/quantities.ts';
 import { Badge } from '../../../ui/Badge.tsx';
 import { Card } from '../../../ui/Card.tsx';
@@ -59,6 +60,7 @@ export function ExtentCard({
   const shapes = useMemo(() => listShapes(dataset, firstLayerIndex), [dataset, firstLayerIndex]);
   const [west, south, east, north] = bounds;
   const diagonalM = calculateDistanceM([west, south], [east, north]);
+  const extentText = `${joinQuantity(formatter.formatDistance(diagonalM))} across`;
   const center = formatter.formatPosition(getBoundsCenter(wrapBounds(bounds)));
   return (
     <Card>
@@ -77,7 +79,7 @@ export function ExtentCard({
         </View>
         <Text variant="caption" color="textSecondary">
           {describeContent(dataset)}
-          {diagonalM > 0 && ` · ${joinQuantity(formatter.formatDistance(diagonalM))} across`}
+          {diagonalM > 0 && ` · ${joinPhrases([extentText])}`}
         </Text>
         <Text variant="caption" color="textSecondary">
           {diagonalM > 0 ? 'Around' : 'At'} {center}

@@ -67,7 +67,6 @@ export function PreviewStep({
         <SubmitFooter
           label={importAction.error === null ? 'Import' : 'Try again'}
           action={importAction}
-          hasInputError={false}
         />
       }
     >

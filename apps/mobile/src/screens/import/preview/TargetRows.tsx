@@ -1,12 +1,17 @@
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import FolderPlus from 'lucide-react-native/icons/folder-plus';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useEntities } from '../../../hooks/use-entities.ts';
 import { useSheets } from '../../../state/app-context.ts';
+import { IconDisc } from '../../../ui/IconDisc.tsx';
 import { Labeled } from '../../../ui/Labeled.tsx';
 import { LinkRow } from '../../../ui/LinkRow.tsx';
 import { NameSheet } from '../../../ui/NameSheet.tsx';
 import { RowGroup } from '../../../ui/RowGroup.tsx';
 import { Sheet } from '../../../ui/Sheet.tsx';
 import { BaseMapOptions } from '../../projects/BaseMapOptions.tsx';
+import { BaseMapTile } from '../../projects/BaseMapTile.tsx';
 import { RadioSheet } from '../RadioOptions.tsx';
 import type { ResolvedTarget, TargetChoice } from './use-import-target.ts';
 
@@ -65,11 +70,24 @@ export function TargetRows({ target, onChange }: TargetRowsProps): ReactNode {
         <LinkRow
           title="Project"
           subtitle={project?.name ?? 'A new project'}
+          leading={<IconDisc icon={project ? FolderOpen : FolderPlus} />}
           onPress={chooseProject}
         />
-        {!project && <LinkRow title="Name" subtitle={name} onPress={chooseName} />}
         {!project && (
-          <LinkRow title="Base map" subtitle={map?.name ?? 'No base map'} onPress={chooseMap} />
+          <LinkRow
+            title="Name"
+            subtitle={name}
+            leading={<IconDisc icon={Pencil} />}
+            onPress={chooseName}
+          />
+        )}
+        {!project && (
+          <LinkRow
+            title="Base map"
+            subtitle={map?.name ?? 'No base map'}
+            leading={<BaseMapTile map={map} />}
+            onPress={chooseMap}
+          />
         )}
       </RowGroup>
     </Labeled>

@@ -28,8 +28,9 @@ export function CrsInput({
   const { showSheet } = useSheets();
   const selectCrs = (code: string): void => onChange({ sourceCrs: code });
   const options: RadioOption<string>[] = fitsWgs84 ? [WGS84_OPTION] : [];
-  if (sourceCrs !== undefined && sourceCrs !== options[0]?.value)
+  if (sourceCrs !== undefined && sourceCrs !== options[0]?.value) {
     options.push({ value: sourceCrs, title: getCrsName(sourceCrs), subtitle: sourceCrs });
+  }
   const [x, y] = sampleCoordinates.map((value) => Number(value.toPrecision(SAMPLE_DIGIT_COUNT)));
   return (
     <>

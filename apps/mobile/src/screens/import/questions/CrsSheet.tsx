@@ -1,7 +1,9 @@
 import { searchCrs } from '@offline-mapper/core/geo/crs/registry.ts';
+import Globe from 'lucide-react-native/icons/globe';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSheets } from '../../../state/app-context.ts';
+import { IconDisc } from '../../../ui/IconDisc.tsx';
 import { ListRow } from '../../../ui/ListRow.tsx';
 import { Sheet } from '../../../ui/Sheet.tsx';
 import { Text } from '../../../ui/Text.tsx';
@@ -12,8 +14,9 @@ const MAX_RESULT_COUNT = 40;
 
 function describeResults(query: string, resultCount: number): string | null {
   if (query === '') return 'For example “British National Grid”, “UTM zone 32N” or “28992”.';
-  if (resultCount === 0)
+  if (resultCount === 0) {
     return 'Nothing matches. Try fewer words, or ask for the file in WGS 84 instead.';
+  }
   return resultCount === MAX_RESULT_COUNT ? 'Type more to narrow the list.' : null;
 }
 
@@ -42,6 +45,7 @@ export function CrsSheet({ onSelect }: { onSelect: (code: string) => void }): Re
             key={code}
             title={name}
             subtitle={code}
+            leading={<IconDisc icon={Globe} />}
             onPress={() => {
               hideSheet();
               onSelect(code);

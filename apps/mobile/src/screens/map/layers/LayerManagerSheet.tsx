@@ -12,7 +12,7 @@ import { ListRow } from '../../../ui/ListRow.tsx';
 import { DragScrollView } from '../../../ui/reorder/DragScrollView.tsx';
 import { ReorderableList } from '../../../ui/ReorderableList.tsx';
 import { Sheet } from '../../../ui/Sheet.tsx';
-import { SPACE } from '../../../ui/tokens.ts';
+import { SIZE } from '../../../ui/tokens.ts';
 import { MarksLayerRow } from '../marks/MarksLayerRow.tsx';
 import { LayerManagerFooter } from './LayerManagerFooter.tsx';
 import { LayerRow } from './LayerRow.tsx';
@@ -28,7 +28,8 @@ export function LayerManagerSheet({ projectId }: { projectId: string }): ReactNo
   const { hideSheet } = useSheets();
   const layers = useLayers(projectId);
   const activeLayer = useActiveLayer(projectId);
-  const maxHeight = useWindowDimensions().height * MAX_LIST_HEIGHT_FRACTION;
+  const { width, height } = useWindowDimensions();
+  const maxHeight = height * MAX_LIST_HEIGHT_FRACTION;
 
   function openLayer(layerId: string): void {
     hideSheet();
@@ -44,7 +45,8 @@ export function LayerManagerSheet({ projectId }: { projectId: string }): ReactNo
   return (
     <Sheet
       title="Layers"
-      isDimmed={false}
+      // In a wider window the map's controls would stick out from behind the sheet.
+      isDimmed={width > SIZE.maxContentWidth}
       isScrollable={false}
       footer={<LayerManagerFooter projectId={projectId} />}
     >
@@ -76,4 +78,4 @@ export function LayerManagerSheet({ projectId }: { projectId: string }): ReactNo
   );
 }
 
-const styles = StyleSheet.create({ list: { flexGrow: 0, marginTop: SPACE.xs } });
+const styles = StyleSheet.create({ list: { flexGrow: 0 } });

@@ -7,6 +7,7 @@ import { useStorage, useToasts } from '../../../state/app-context.ts';
 import { describeLayerContent } from '../../../text/layers.ts';
 import { Badge } from '../../../ui/Badge.tsx';
 import { LayerTile } from '../../../ui/LayerTile.tsx';
+import { useIsLargeText } from '../../../ui/primitives.ts';
 import { Switch } from '../../../ui/Switch.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { SPACE } from '../../../ui/tokens.ts';
@@ -21,13 +22,14 @@ interface LayerRowProps {
 export function LayerRow({ layer, isActive, onPress }: LayerRowProps): ReactNode {
   const storage = useStorage();
   const formatter = useFormatter();
+  const isLargeText = useIsLargeText();
   const { showError } = useToasts();
   return (
     <View style={styles.row}>
       <Touchable accessibilityHint="Opens the layer" onPress={onPress} style={styles.summary}>
         <LayerTile layer={layer} />
         <View style={styles.texts}>
-          <View style={styles.title}>
+          <View style={[styles.title, isLargeText && styles.wrappingTitle]}>
             <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
               {layer.name}
             </Text>
@@ -58,6 +60,7 @@ const styles = StyleSheet.create({
     gap: SPACE.md,
   },
   texts: { flex: 1 },
-  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
-  name: { maxWidth: '100%' },
+  title: { flexDirection: 'row', alignItems: 'center', columnGap: SPACE.sm },
+  wrappingTitle: { flexWrap: 'wrap' },
+  name: { flexShrink: 1 },
 });
