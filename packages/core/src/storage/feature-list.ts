@@ -13,7 +13,7 @@ import {
 } from './feature-previews.ts';
 import { getValuePath } from './field-values.ts';
 import { selectLayerRow } from './layer-rows.ts';
-import { queryJson } from './sql.ts';
+import { queryJson, queryOne } from './sql.ts';
 
 /** The `fieldId` of a condition on the author, a value that every feature has beside its fields. */
 export const AUTHOR_FIELD_ID = 'author';
@@ -50,13 +50,14 @@ export type FeatureSort = { isDescending: boolean } &
 
 export const NEWEST_FIRST: FeatureSort = { by: 'added', isDescending: true };
 
-/** Collects the parameters of one statement. `bind` returns the value's numbered placeholder. */
+/** Adds a parameter to a statement, and returns its numbered placeholder. */
+type Bind = (value: SqlValue) => string;
+
+/** Collects the parameters of one statement. */
 function createBinder(): { parameters: SqlValue[]; bind: Bind } {
   const parameters: SqlValue[] = [];
   return { parameters, bind: (value) => `?${parameters.push(value)}` };
 }
-
-type Bind = (value: SqlValue) => string;
 
 function buildValueCondition(condition: ValueCondition, bind: Bind): string {
   if (condition.kind === 'author') {
@@ -178,10 +179,12 @@ export async function readFeatureGeometries(
   filter: FeatureFilter,
   maxVertexCount: number,
 ): Promise<Geometry[] | null> {
-  const vertexCount = await aggregateFeatures<number>(
-    storage,
-    filter,
-    () => 'json_quote(total(vertex_count))',
+  const { parameters, bind } = createBinder();
+  // Each feature has a vertex, so the scan can stop at the first feature too many.
+  const statement = `SELECT total(vertex_count) AS vertexCount
+    FROM (SELECT vertex_count ${buildFilterClause(filter, bind)} LIMIT ${bind(maxVertexCount + 1)})`;
+  const { vertexCount } = await storage.database.read((sql) =>
+    queryOne<{ vertexCount: number }>(sql, statement, parameters),
   );
   if (vertexCount > maxVertexCount) return null;
   return aggregateFeatures(storage, filter, () => 'json_group_array(json(geometry))');
