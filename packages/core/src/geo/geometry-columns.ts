@@ -2,6 +2,7 @@ import { wrapLongitude } from './angles.ts';
 import { calculateBounds, wrapBounds } from './bounds.ts';
 import { calculateAreaM2, calculateLengthM, listPositions } from './geometry.ts';
 import { getGridCell } from './spatial-grid.ts';
+import { runStepsAsync, type Steps } from './steps.ts';
 import type { Geometry, Position } from './types.ts';
 
 /** The columns that are derived from a geometry. */
@@ -21,6 +22,9 @@ export interface GeometryColumns extends GeometryMeasures {
   geometry: string;
 }
 
+/** Geometries are never changed in place. */
+const precomputedColumns = new WeakMap<Geometry, GeometryColumns>();
+
 /** Most features are points, and an import measures hundreds of thousands. */
 function measurePoint(position: Position): GeometryMeasures {
   const west = wrapLongitude(position[0]);
@@ -37,8 +41,7 @@ function measurePoint(position: Position): GeometryMeasures {
   };
 }
 
-export function measureGeometry(geometry: Geometry): GeometryMeasures {
-  if (geometry.type === 'Point') return measurePoint(geometry.coordinates);
+function buildMeasures(geometry: Geometry, lengthM: number, areaM2: number): GeometryMeasures {
   const positions = listPositions(geometry);
   const bounds = wrapBounds(calculateBounds(positions));
   const [west, south, east, north] = bounds;
@@ -49,11 +52,36 @@ export function measureGeometry(geometry: Geometry): GeometryMeasures {
     east,
     north,
     vertex_count: positions.length,
-    length_m: calculateLengthM(geometry),
-    area_m2: calculateAreaM2(geometry),
+    length_m: lengthM,
+    area_m2: areaM2,
   };
 }
 
+export function measureGeometry(geometry: Geometry): GeometryMeasures {
+  if (geometry.type === 'Point') return measurePoint(geometry.coordinates);
+  return buildMeasures(geometry, calculateLengthM(geometry), calculateAreaM2(geometry));
+}
+
 export function toGeometryColumns(geometry: Geometry): GeometryColumns {
-  return { geometry: JSON.stringify(geometry), ...measureGeometry(geometry) };
+  const columns = precomputedColumns.get(geometry);
+  return columns ?? { geometry: JSON.stringify(geometry), ...measureGeometry(geometry) };
+}
+
+export function* measureGeometryInSteps(geometry: Geometry): Steps<GeometryMeasures> {
+  const lengthM = calculateLengthM(geometry);
+  yield;
+  const areaM2 = calculateAreaM2(geometry);
+  yield;
+  return buildMeasures(geometry, lengthM, areaM2);
+}
+
+function* toGeometryColumnsInSteps(geometry: Geometry): Steps<GeometryColumns> {
+  const json = JSON.stringify(geometry);
+  yield;
+  return { geometry: json, ...(yield* measureGeometryInSteps(geometry)) };
+}
+
+/** Lets the UI run during the work. Afterwards `toGeometryColumns` has the result at once. */
+export async function precomputeGeometryColumns(geometry: Geometry): Promise<void> {
+  precomputedColumns.set(geometry, await runStepsAsync(toGeometryColumnsInSteps(geometry)));
 }
