@@ -11,7 +11,7 @@ import { buildStatusExpression, getValuePath } from './field-values.ts';
 import { LAYER_MIRROR, selectLayerRow, toLayer } from './layer-rows.ts';
 import { publishRow } from './mirror.ts';
 import { publishOpenFeatures } from './open-features.ts';
-import { beginEdit, type Edit } from './revisions.ts';
+import { beginEdit, createStamps, type Edit } from './revisions.ts';
 import { queryOne, type SqlFragment } from './sql.ts';
 
 /** A track point waits for at most one transaction of this many features. */
@@ -117,7 +117,7 @@ function buildValueAssignments(
     fields.filter(({ id }) => id !== field.id),
     value === null && field.isRequired ? 'FALSE' : 'TRUE',
   );
-  const revisions = { [getAttributeKey(field.id)]: revision };
+  const revisions = createStamps([getAttributeKey(field.id)], revision);
   // In a JSON patch, null removes the key.
   const patches = [
     { [field.id]: value },

@@ -3,7 +3,7 @@ import type { Field } from '../model/field.ts';
 import { getAttributeKey } from '../model/row-values.ts';
 import type { Storage } from './context.ts';
 import { FEATURES_WITH_LAYERS } from './feature-rows.ts';
-import type { Edit } from './revisions.ts';
+import { createStamps, type Edit } from './revisions.ts';
 import { queryJson, queryOne, type SqlFragment } from './sql.ts';
 
 /*
@@ -59,7 +59,13 @@ export async function removeFieldValues(
      SET attributes = json_remove(attributes, ?), search_texts = json_remove(search_texts, ?),
        field_revisions = json_patch(field_revisions, ?)
      WHERE layer_key = ? AND attributes -> ? IS NOT NULL`,
-    [path, path, JSON.stringify({ [getAttributeKey(fieldId)]: revision }), layerKey, path],
+    [
+      path,
+      path,
+      JSON.stringify(createStamps([getAttributeKey(fieldId)], revision)),
+      layerKey,
+      path,
+    ],
   );
 }
 
