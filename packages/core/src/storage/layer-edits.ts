@@ -138,7 +138,7 @@ export function setLayerDeleted(
   return storage.database.write(async (transaction) => {
     const row = await queryOne<{ project_id: string; deleted_at_ms: number | null }>(
       transaction,
-      'SELECT project_id, deleted_at_ms FROM layers WHERE id = ?',
+      'SELECT project_id, deleted_at_ms FROM layers WHERE id = ? AND is_staged = 0',
       [layerId],
     );
     if (isDeleted === (row.deleted_at_ms !== null)) return;

@@ -106,6 +106,10 @@ export function setProjectDeleted(
   isDeleted: boolean,
 ): Promise<void> {
   return storage.database.write(async (transaction) => {
+    // Throws `notFound` once a purge of the project has begun.
+    await queryOne(transaction, 'SELECT 1 FROM projects WHERE id = ? AND is_staged = 0', [
+      projectId,
+    ]);
     if (isDeleted) await assertNoActiveTrack(transaction, (row) => row.project_id === projectId);
     const edit = await beginEdit(storage, transaction, projectId);
     await setRowDeleted(edit, 'projects', projectId, isDeleted);

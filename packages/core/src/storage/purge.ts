@@ -1,79 +1,32 @@
-import type { SqlValue } from '../io/sqlite.ts';
+import type { SqlExecutor } from '../io/sqlite.ts';
+import type { TaskOptions } from '../io/task.ts';
 import { RETENTION_MS, type DeletedItem, type DeletedItemKind } from '../model/deleted-item.ts';
-import { DELETION_FIELD } from '../model/shared-row.ts';
+import type { SharedTable } from '../model/shared-row.ts';
 import { deleteFiles, selectReferencedPaths } from './attachment-files.ts';
 import type { Storage } from './context.ts';
 import type { Transaction } from './database.ts';
-import { listEntities, type EntityStore, type EntityTable } from './entity-store.ts';
-import { publishRow } from './mirror.ts';
-import { PROJECT_MIRROR } from './project-rows.ts';
+import { hideContainers, planPurge, type PurgeScope } from './purge-batches.ts';
 import { PROJECT_ID_BY_TABLE } from './shared-tables.ts';
+import type { SqlFragment } from './sql.ts';
 
-/** The versioned tables inside a project, children first. Only a merge keeps deleted attachments. */
+/** A purge cannot be cancelled, because its first commit already removes an item for good. */
+export type PurgeOptions = Pick<TaskOptions, 'onProgress'>;
+
 const CHILD_TABLES = ['attachments', 'features', 'layers', 'tracks', 'marks', 'bookmarks'] as const;
 
-type ChildTable = (typeof CHILD_TABLES)[number];
-
-const TABLE_BY_KIND: Record<Exclude<DeletedItemKind, 'project'>, ChildTable> = {
+const TABLE_BY_KIND: Record<DeletedItemKind, SharedTable> = {
   feature: 'features',
   layer: 'layers',
   track: 'tracks',
+  project: 'projects',
 };
 
-/** Replaces the deleted rows that meet `condition` with tombstones. Their children cascade. */
-async function purgeRows(
-  storage: Storage,
-  transaction: Transaction,
-  table: ChildTable,
-  condition: string,
-  parameter: SqlValue,
-): Promise<void> {
-  const rows = `FROM ${table} WHERE deleted_at_ms IS NOT NULL AND ${condition}`;
-  await transaction.query(
-    `REPLACE INTO tombstones (project_id, id, table_name, revision)
-     SELECT ${PROJECT_ID_BY_TABLE[table]}, id, '${table}', field_revisions ->> '${DELETION_FIELD}'
-     ${rows}`,
-    [parameter],
-  );
-  // Undoing a merge needs the rows that it deleted.
-  const projects = await transaction.query<{ id: string }>(
-    `UPDATE projects SET undoable_merge_key = NULL
-     WHERE undoable_merge_key IS NOT NULL AND id IN (SELECT ${PROJECT_ID_BY_TABLE[table]} ${rows})
-     RETURNING id`,
-    [parameter],
-  );
-  for (const { id } of projects) await publishRow(storage, transaction, PROJECT_MIRROR, id);
-  await transaction.query(`DELETE ${rows}`, [parameter]);
+async function selectUnusedPaths(sql: SqlExecutor, paths: ReadonlySet<string>): Promise<string[]> {
+  const referencedPaths = await selectReferencedPaths(sql);
+  return [...paths].filter((path) => !referencedPaths.has(path));
 }
 
-/** A project leaves no tombstones: without it, there is nothing to merge a file into. */
-async function purgeProjects(
-  { store }: Storage,
-  transaction: Transaction,
-  condition: string,
-  parameters: readonly SqlValue[],
-): Promise<void> {
-  const rows = await transaction.query<{ id: string }>(
-    `DELETE FROM projects WHERE deleted_at_ms IS NOT NULL AND ${condition} RETURNING id`,
-    parameters,
-  );
-  const projectIds = new Set(rows.map(({ id }) => id));
-  transaction.afterCommit(() => removeProjectEntities(store, projectIds));
-}
-
-/** Layers and tracks stay mirrored while their project is in "Recently deleted". */
-function removeProjectEntities(store: EntityStore, projectIds: ReadonlySet<string>): void {
-  store.transaction(() => {
-    for (const table of store.getTableIds() as EntityTable[]) {
-      for (const entity of listEntities(store, table)) {
-        if ('projectId' in entity && projectIds.has(entity.projectId))
-          store.delRow(table, entity.id);
-      }
-    }
-  });
-}
-
-/** Runs `deleteRows`, then deletes the files that only those rows referred to. */
+/** Runs `deleteRows` in one transaction, then deletes the files that only those rows referred to. */
 export async function purgeWithFiles(
   storage: Storage,
   deleteRows: (transaction: Transaction) => Promise<void>,
@@ -81,49 +34,72 @@ export async function purgeWithFiles(
   const unusedPaths = await storage.database.write(async (transaction) => {
     const previousPaths = await selectReferencedPaths(transaction);
     await deleteRows(transaction);
-    const remainingPaths = await selectReferencedPaths(transaction);
-    return [...previousPaths].filter((path) => !remainingPaths.has(path));
+    return selectUnusedPaths(transaction, previousPaths);
   });
   await deleteFiles(storage, unusedPaths);
+}
+
+/** Files go after their rows, so a crash leaves only orphans, which the next launch deletes. */
+async function purgeScope(
+  storage: Storage,
+  scope: PurgeScope,
+  { onProgress }: PurgeOptions = {},
+): Promise<void> {
+  await hideContainers(storage, scope);
+  const batches = await planPurge(storage, scope);
+  if (batches.length === 0) return;
+  const previousPaths = await storage.database.read(selectReferencedPaths);
+  try {
+    for (const [index, batch] of batches.entries()) {
+      await storage.database.write(batch);
+      onProgress?.((index + 1) / batches.length);
+    }
+  } finally {
+    // After a failure too: on a full disk, this makes room for the next attempt.
+    const unusedPaths = await storage.database.read((sql) => selectUnusedPaths(sql, previousPaths));
+    await deleteFiles(storage, unusedPaths);
+  }
+}
+
+function createChildScope(getCondition: (table: SharedTable) => SqlFragment): PurgeScope {
+  return Object.fromEntries(CHILD_TABLES.map((table) => [table, getCondition(table)]));
 }
 
 /** Deletes one entry of "Recently deleted" for good. It has no effect on a restored item. */
 export function purgeItem(
   storage: Storage,
   { kind, id }: Pick<DeletedItem, 'kind' | 'id'>,
+  options?: PurgeOptions,
 ): Promise<void> {
-  return purgeWithFiles(storage, async (transaction) => {
-    if (kind === 'project') return purgeProjects(storage, transaction, 'id = ?', [id]);
-    if (kind === 'layer') {
-      // A feature that was deleted on its own must stay deleted if a merge keeps its layer.
-      const isInLayer = `layer_key = (
-        SELECT key FROM layers WHERE layers.id = ? AND layers.deleted_at_ms IS NOT NULL)`;
-      await purgeRows(storage, transaction, 'features', isInLayer, id);
-    }
-    await purgeRows(storage, transaction, TABLE_BY_KIND[kind], 'id = ?', id);
-  });
+  const scope = { [TABLE_BY_KIND[kind]]: { text: 'id = ?', parameters: [id] } };
+  return purgeScope(storage, scope, options);
 }
 
 /** Empties the "Recently deleted" list of one project. */
-export function purgeDeletedItems(storage: Storage, projectId: string): Promise<void> {
-  return purgeWithFiles(storage, async (transaction) => {
-    for (const table of CHILD_TABLES) {
-      await purgeRows(storage, transaction, table, `${PROJECT_ID_BY_TABLE[table]} = ?`, projectId);
-    }
-  });
+export function purgeDeletedItems(
+  storage: Storage,
+  projectId: string,
+  options?: PurgeOptions,
+): Promise<void> {
+  const scope = createChildScope((table) => ({
+    text: `${PROJECT_ID_BY_TABLE[table]} = ?`,
+    parameters: [projectId],
+  }));
+  return purgeScope(storage, scope, options);
 }
 
-export function purgeDeletedProjects(storage: Storage): Promise<void> {
-  return purgeWithFiles(storage, (transaction) => purgeProjects(storage, transaction, 'TRUE', []));
+export function purgeDeletedProjects(storage: Storage, options?: PurgeOptions): Promise<void> {
+  return purgeScope(storage, { projects: { text: 'TRUE', parameters: [] } }, options);
 }
 
 /** Purges everything that was deleted 30 days ago or earlier. Runs at launch. */
 export function purgeExpiredItems(storage: Storage): Promise<void> {
   const cutoffMs = storage.clock.now() - RETENTION_MS;
-  return purgeWithFiles(storage, async (transaction) => {
-    for (const table of CHILD_TABLES) {
-      await purgeRows(storage, transaction, table, 'deleted_at_ms <= ?', cutoffMs);
-    }
-    await purgeProjects(storage, transaction, 'deleted_at_ms <= ?', [cutoffMs]);
-  });
+  const isExpired = { text: 'deleted_at_ms <= ?', parameters: [cutoffMs] };
+  return purgeScope(storage, { ...createChildScope(() => isExpired), projects: isExpired });
+}
+
+/** Deletes what a failed purge left hidden, whose ids a merge may want to store again. */
+export function finishInterruptedPurge(storage: Storage): Promise<void> {
+  return purgeScope(storage, {});
 }

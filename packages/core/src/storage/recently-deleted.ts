@@ -26,7 +26,7 @@ interface DeletedFeatureRow {
 /** Follows `SELECT` with the deleted features of the project with an id. */
 const FROM_DELETED_FEATURES = `
   FROM features INDEXED BY deleted_features CROSS JOIN layers ON layers.key = layer_key
-  WHERE features.deleted_at_ms IS NOT NULL AND project_id = ?`;
+  WHERE features.deleted_at_ms IS NOT NULL AND is_staged = 0 AND project_id = ?`;
 
 function selectDeletedFeatures(
   sql: SqlExecutor,
@@ -83,11 +83,11 @@ export function listDeletedItems(
     const tracks = await sql.query<UndatedItem>(
       `SELECT 'track' AS kind, id, name AS title, deleted_at_ms AS deletedAtMs, NULL AS layer,
          NULL AS featureCount
-       FROM tracks WHERE project_id = ? AND deleted_at_ms IS NOT NULL`,
+       FROM tracks WHERE project_id = ? AND deleted_at_ms IS NOT NULL AND is_staged = 0`,
       [projectId],
     );
     const layerRows = await sql.query<DeletableLayerRow>(
-      'SELECT * FROM layers WHERE project_id = ?',
+      'SELECT * FROM layers WHERE project_id = ? AND is_staged = 0',
       [projectId],
     );
     const features = await selectDeletedFeatures(sql, projectId, limit);
@@ -102,8 +102,9 @@ export async function countDeletedItems(storage: Storage, projectId: string): Pr
     queryOne<{ count: number }>(
       sql,
       `SELECT (SELECT count(*) ${FROM_DELETED_FEATURES})
-         + (SELECT count(deleted_at_ms) FROM layers WHERE project_id = ?)
-         + (SELECT count(deleted_at_ms) FROM tracks WHERE project_id = ?) AS count`,
+         + (SELECT count(deleted_at_ms) FROM layers WHERE project_id = ? AND is_staged = 0)
+         + (SELECT count(deleted_at_ms) FROM tracks WHERE project_id = ? AND is_staged = 0)
+         AS count`,
       [projectId, projectId, projectId],
     ),
   );
@@ -118,7 +119,7 @@ export async function listDeletedProjects(storage: Storage): Promise<DeletedItem
          (SELECT coalesce(sum(feature_count), 0) FROM layers
           WHERE project_id = projects.id AND layers.deleted_at_ms IS NULL AND layers.is_staged = 0
          ) AS featureCount
-       FROM projects WHERE deleted_at_ms IS NOT NULL`,
+       FROM projects WHERE deleted_at_ms IS NOT NULL AND is_staged = 0`,
     ),
   );
   return toDeletedItems(storage, items);

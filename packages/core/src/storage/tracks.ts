@@ -4,7 +4,7 @@ import type { Storage } from './context.ts';
 import { listEntities } from './entity-store.ts';
 import { publishRow } from './mirror.ts';
 import { beginEdit, setRowDeleted, updateVersionedRow } from './revisions.ts';
-import { updateRow, type Columns } from './sql.ts';
+import { queryOne, updateRow, type Columns } from './sql.ts';
 import { assertNoActiveTrack, selectTrackRow, TRACK_MIRROR } from './track-rows.ts';
 
 /** Returns the tracks of `projectId`, newest first. */
@@ -64,7 +64,11 @@ export function setTrackDeleted(
 ): Promise<void> {
   return storage.database.write(async (transaction) => {
     await assertNoActiveTrack(transaction, ({ id }) => id === trackId);
-    const row = await selectTrackRow(transaction, trackId);
+    const row = await queryOne<{ project_id: string }>(
+      transaction,
+      'SELECT project_id FROM tracks WHERE id = ? AND is_staged = 0',
+      [trackId],
+    );
     const edit = await beginEdit(storage, transaction, row.project_id);
     await setRowDeleted(edit, 'tracks', trackId, isDeleted);
     await updateRow(transaction, 'tracks', trackId, { is_interrupted: 0 });
