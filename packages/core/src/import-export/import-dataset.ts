@@ -13,7 +13,7 @@ import {
   beginStagedImport,
   deleteStagedRows,
   publishStagedImport,
-  withImportCache,
+  withImportPragmas,
   type ImportTarget,
   type StagedImport,
 } from '../storage/import-staging.ts';
@@ -92,7 +92,7 @@ async function stageAndPublish(
     dataset,
     createCheckpoint(estimateWork(dataset, 1), options),
   );
-  const layerIds = await withImportCache(context.storage, () =>
+  const layerIds = await withImportPragmas(context.storage, () =>
     stageLayers(context, observedDataset),
   );
   const trackIds: string[] = [];

@@ -1,16 +1,13 @@
-import type { DataFeature, DataLayer } from '../formats/dataset.ts';
+import type { DataLayer } from '../formats/dataset.ts';
+import { runStepsAsync } from '../geo/steps.ts';
 import type { Crypto } from '../io/crypto.ts';
 import { yieldToEventLoop } from '../io/task.ts';
 import type { AttachmentContent } from '../model/attachment.ts';
-import type { Attributes } from '../model/field.ts';
 import { instantiateLayer } from '../model/layer-template.ts';
+import type { LayerDefinition } from '../model/layer.ts';
 import { insertAttachment } from '../storage/attachments.ts';
-import {
-  createRowEncoder,
-  insertEncodedRows,
-  type EncodedRows,
-  type ImportedFeature,
-} from '../storage/import-rows.ts';
+import { createRowEncoder, type EncodedRows } from '../storage/import-encoding.ts';
+import { insertEncodedRows } from '../storage/import-rows.ts';
 import {
   insertStagedLayer,
   toStagedEdit,
@@ -19,9 +16,9 @@ import {
 } from '../storage/import-staging.ts';
 import { storeDataAttachment, type AttachmentImport } from './import-attachment.ts';
 
-/** A commit of this size spreads its cost well, and holds the database for 50 to 100 ms. */
-const COMMIT_FEATURE_COUNT = 2000;
-const COMMIT_JSON_LENGTH = 1_500_000;
+/** A commit of this size spreads its cost well, and holds the database for about 100 ms. */
+const COMMIT_FEATURE_COUNT = 5000;
+const COMMIT_JSON_LENGTH = 3_000_000;
 
 const COUNTER_DIGIT_COUNT = 8;
 
@@ -30,6 +27,8 @@ interface PendingRows {
   batches: EncodedRows[];
   attachments: { featureId: string; content: AttachmentContent }[];
 }
+
+type ColoredLayer = DataLayer & { color: string };
 
 export type LayerImport = StagedImport & AttachmentImport;
 
@@ -41,30 +40,6 @@ function createIdSequence(crypto: Crypto): () => string {
   const prefix = crypto.createUuid().slice(0, -COUNTER_DIGIT_COUNT);
   let counter = 0;
   return () => prefix + (counter++).toString(16).padStart(COUNTER_DIGIT_COUNT, '0');
-}
-
-/** Takes a new id, so that the same file can be imported twice. */
-function toImportedFeature(
-  { fields }: StagedLayer,
-  feature: DataFeature,
-  id: string,
-): ImportedFeature {
-  const attributes: Attributes = {};
-  let index = 0;
-  for (const field of fields) {
-    const value = feature.values[index++] ?? null;
-    if (value !== null) attributes[field.id] = value;
-  }
-  return {
-    id,
-    geometry: feature.geometry,
-    attributes,
-    isFormSaved: feature.status !== 'needs_description',
-    accuracyM: feature.accuracyM,
-    headingDeg: feature.headingDeg,
-    createdAtMs: feature.createdAtMs,
-    updatedAtMs: feature.updatedAtMs,
-  };
 }
 
 async function commitRows(
@@ -82,9 +57,14 @@ async function commitRows(
 }
 
 function isCommitDue({ batches, attachments }: PendingRows): boolean {
+  const featureCount = batches.reduce((count, { rowCount }) => count + rowCount, 0);
+  const jsonLength = batches.reduce(
+    (length, { json, tokensJson }) => length + json.length + tokensJson.length,
+    0,
+  );
   return (
-    batches.reduce((count, { rowCount }) => count + rowCount, 0) >= COMMIT_FEATURE_COUNT ||
-    batches.reduce((length, { json }) => length + json.length, 0) >= COMMIT_JSON_LENGTH ||
+    featureCount >= COMMIT_FEATURE_COUNT ||
+    jsonLength >= COMMIT_JSON_LENGTH ||
     attachments.length > 0
   );
 }
@@ -99,10 +79,11 @@ async function stageFeatures(
   let pending: PendingRows = { batches: [], attachments: [] };
   for await (const features of dataLayer.readFeatures()) {
     if (features.length === 0) continue;
-    const importedFeatures: ImportedFeature[] = [];
+    const featureIds: string[] = [];
     for (const feature of features) {
+      // A new id, so that the same file can be imported twice.
       const featureId = createId();
-      importedFeatures.push(toImportedFeature(layer, feature, featureId));
+      featureIds.push(featureId);
       for (const attachment of feature.attachments) {
         pending.attachments.push({
           featureId,
@@ -110,7 +91,7 @@ async function stageFeatures(
         });
       }
     }
-    pending.batches.push(encodeRows(importedFeatures));
+    pending.batches.push(await runStepsAsync(encodeRows(features, featureIds)));
     if (!isCommitDue(pending)) continue;
     await yieldToEventLoop();
     await commitRows(context, layer, pending);
@@ -119,22 +100,25 @@ async function stageFeatures(
   await commitRows(context, layer, pending);
 }
 
-/** Stores the layer hidden, in many short commits, and returns its id. */
-export async function stageLayer(
-  context: LayerImport,
-  dataLayer: DataLayer & { color: string },
-): Promise<string> {
-  const { name, geometryType, color, titleFieldIndex } = dataLayer;
-  const fields = dataLayer.fields.map(({ name: label, type }) => ({
+function toLayerDefinition(
+  { name, geometryType, color, fields: dataFields, titleFieldIndex }: ColoredLayer,
+  crypto: Crypto,
+): LayerDefinition {
+  const templates = dataFields.map(({ name: label, type }) => ({
     label,
     type: type === 'dateTime' ? ('text' as const) : type,
   }));
-  const definition = instantiateLayer(
-    { name, geometryType, color, fields },
-    context.storage.crypto,
-  );
-  const titleFieldId = definition.fields[titleFieldIndex ?? 0]?.id ?? null;
-  const layer = await insertStagedLayer(context, { ...definition, titleFieldId });
+  const definition = instantiateLayer({ name, geometryType, color, fields: templates }, crypto);
+  // Each value and search token repeats its field's id. No other device has this layer yet, so its
+  // first fields need no random ids.
+  const fields = definition.fields.map((field, index) => ({ ...field, id: `f${index}` }));
+  return { ...definition, fields, titleFieldId: fields[titleFieldIndex ?? 0]?.id ?? null };
+}
+
+/** Stores the layer hidden, in many short commits, and returns its id. */
+export async function stageLayer(context: LayerImport, dataLayer: ColoredLayer): Promise<string> {
+  const definition = toLayerDefinition(dataLayer, context.storage.crypto);
+  const layer = await insertStagedLayer(context, definition);
   await stageFeatures(context, layer, dataLayer);
   return layer.id;
 }

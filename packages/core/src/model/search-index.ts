@@ -22,3 +22,11 @@ export function formatTokens(layerKey: number, fieldId: string, words: string): 
 export function delimitValue(words: string): string {
   return `${VALUE_START} ${words} ${VALUE_END}`;
 }
+
+/** Returns a function that gives the tokens of a field's whole value, each after a space. */
+export function createValueTokenizer(layerKey: number, fieldId: string): (words: string) => string {
+  const separator = ` ${formatTokens(layerKey, fieldId, '')}`;
+  const start = separator + VALUE_START + separator;
+  const end = separator + VALUE_END;
+  return (words) => start + words.replaceAll(' ', separator) + end;
+}

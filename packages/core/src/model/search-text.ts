@@ -1,4 +1,4 @@
-import type { Attributes, AttributeValue } from './field.ts';
+import type { Attributes } from './field.ts';
 
 const LETTERS_AND_SPACES_PATTERN = /^[a-z\d ]*$/;
 const ASCII_SEPARATOR_PATTERN = /[^a-z\d\x80-\uFFFF]+/g;
@@ -30,9 +30,6 @@ const BASE_LETTERS: Record<string, string> = {
 
 const BASE_LETTER_PATTERN = new RegExp(`[${Object.keys(BASE_LETTERS).join('')}]`, 'g');
 
-const MAX_CACHED_VALUE_COUNT = 20_000;
-const MAX_CACHED_LENGTH = 100;
-
 function foldUnicodeText(text: string): string {
   return text
     .normalize('NFKD')
@@ -60,32 +57,9 @@ export function normalizeText(text: string): string {
   return foldText(text).trim();
 }
 
-function normalizeValue(value: AttributeValue | undefined): string {
-  return normalizeText(String(value));
-}
-
 /** Returns the normalized values by field id. A choice keeps its id, so its label can change. */
-export function normalizeAttributes(
-  attributes: Attributes,
-  normalize = normalizeValue,
-): Record<string, string> {
+export function normalizeAttributes(attributes: Attributes): Record<string, string> {
   const texts: Record<string, string> = {};
-  for (const fieldId in attributes) texts[fieldId] = normalize(attributes[fieldId]);
+  for (const fieldId in attributes) texts[fieldId] = normalizeText(String(attributes[fieldId]));
   return texts;
-}
-
-export type ValueNormalizer = typeof normalizeValue;
-
-/** Returns a normalizer for the features of a layer, which repeat most of their short values. */
-export function createCachingNormalizer(): ValueNormalizer {
-  const textsByValue = new Map<AttributeValue | undefined, string>();
-  return (value) => {
-    let text = textsByValue.get(value);
-    if (text !== undefined) return text;
-    text = normalizeValue(value);
-    if (textsByValue.size < MAX_CACHED_VALUE_COUNT && String(value).length <= MAX_CACHED_LENGTH) {
-      textsByValue.set(value, text);
-    }
-    return text;
-  };
 }

@@ -86,6 +86,15 @@ test('makes features searchable', async () => {
   expect(await searchProject(storage, projectId, 'beton')).toHaveLength(1);
 });
 
+test('finds the right feature in a database that already has features', async () => {
+  const project = await importFeatures([{ values: ['Ash'] }, { values: [null] }]);
+
+  await importFeatures([{ values: [null] }, { values: ['Oak'] }, { values: ['Elm'] }], project);
+
+  const results = await searchProject(project.storage, project.projectId, 'oak');
+  expect(results.map(({ title }) => title)).toEqual(['Oak']);
+});
+
 test('indexes the tokens that deleting the features removes', async () => {
   const { storage } = await importFeatures([{ values: [NON_LATIN_TEXT] }, { values: ['?'] }, {}]);
 
@@ -110,7 +119,7 @@ test('leaves the triggers as they were after a failed insert', async () => {
 
   const insertion = storage.database.write(async (transaction) =>
     insertEncodedRows(await beginEdit(storage, transaction, projectId), 1, [
-      { json: '[]', rowCount: 1, valueCount: 0 },
+      { json: '[]', tokensJson: '""', rowCount: 1, valueCount: 0 },
     ]),
   );
 

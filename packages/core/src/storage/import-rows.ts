@@ -1,33 +1,9 @@
-import { measureGeometry } from '../geo/geometry-columns.ts';
-import { getGeometryType } from '../geo/geometry.ts';
-import { deriveStatus, type FeatureContent } from '../model/feature.ts';
-import type { LayerDefinition } from '../model/layer.ts';
-import {
-  createCachingNormalizer,
-  normalizeAttributes,
-  type ValueNormalizer,
-} from '../model/search-text.ts';
+import type { EncodedRows } from './import-encoding.ts';
 import type { Edit } from './revisions.ts';
 import { ADD_STATISTICS_AFTER_KEY } from './schema/features.ts';
-import { INDEX_FEATURES_AFTER_KEY } from './schema/search.ts';
 import { queryOne } from './sql.ts';
 
 /* Stores what `toFeatureColumns` and the insert triggers would, for many features at once. */
-
-export interface ImportedFeature extends FeatureContent {
-  id: string;
-  createdAtMs: number | null;
-  updatedAtMs: number | null;
-}
-
-/** Features as JSON, which crosses into native code as one parameter. */
-export interface EncodedRows {
-  /** Arrays in the order of `COLUMNS`, separated by commas. */
-  json: string;
-  rowCount: number;
-  /** Of the longest row. */
-  valueCount: number;
-}
 
 interface Column {
   name: string;
@@ -60,53 +36,9 @@ const COLUMNS: readonly Column[] = [
 
 const INSERT_TRIGGER_NAMES = ['feature_inserted', 'search_feature_inserted'];
 
-function toRow(
-  layer: LayerDefinition,
-  feature: ImportedFeature,
-  normalize: ValueNormalizer,
-): unknown[] {
-  const { id, geometry, attributes, accuracyM, headingDeg, createdAtMs } = feature;
-  if (getGeometryType(geometry) !== layer.geometryType) {
-    throw new TypeError(`geometry must be a ${layer.geometryType}, received ${geometry.type}`);
-  }
-  const shape = measureGeometry(geometry);
-  const texts = normalizeAttributes(attributes, normalize);
-  const row: unknown[] = [
-    shape.west,
-    shape.south,
-    shape.grid_cell,
-    id,
-    attributes,
-    texts,
-    geometry,
-  ];
-
-  const status = deriveStatus(feature, layer.fields);
-  const updatedAtMs = feature.updatedAtMs ?? createdAtMs;
-  const hasMetadata = status !== 'complete' || (accuracyM ?? headingDeg ?? updatedAtMs) !== null;
-  if (hasMetadata || shape.vertex_count > 1) {
-    row.push(shape.east, shape.north, shape.vertex_count, shape.length_m, shape.area_m2);
-  }
-  if (hasMetadata) {
-    row.push(Number(feature.isFormSaved), status, accuracyM, headingDeg, createdAtMs, updatedAtMs);
-  }
-  return row;
-}
-
-/** Returns a function that derives features' columns, which is work to do before a transaction. */
-export function createRowEncoder(
-  layer: LayerDefinition,
-): (features: readonly ImportedFeature[]) => EncodedRows {
-  const normalize = createCachingNormalizer();
-  return (features) => {
-    const rows = features.map((feature) => toRow(layer, feature, normalize));
-    return {
-      json: JSON.stringify(rows).slice(1, -1),
-      rowCount: rows.length,
-      valueCount: rows.reduce((count, row) => Math.max(count, row.length), 0),
-    };
-  };
-}
+/** The new features have consecutive keys after `?1`, and `json_each.key` counts from 0. */
+const INDEX_TOKENS_AFTER_KEY = `
+  INSERT INTO feature_search (rowid, tokens) SELECT ?1 + 1 + key, value FROM json_each(?2)`;
 
 function buildInsertStatement(valueCount: number): string {
   const expressions = COLUMNS.map(({ isJson, fallback }, index) => {
@@ -132,6 +64,7 @@ export async function insertEncodedRows(
 ): Promise<void> {
   const statement = buildInsertStatement(Math.max(...batches.map((batch) => batch.valueCount)));
   const json = `[${batches.map((batch) => batch.json).join()}]`;
+  const tokensJson = `[${batches.map((batch) => batch.tokensJson).join()}]`;
   const { lastKey, triggers } = await queryOne<{ lastKey: number; triggers: string }>(
     transaction,
     `SELECT (SELECT coalesce(max(key), 0) FROM features) AS lastKey, group_concat(sql, ';') AS triggers
@@ -142,5 +75,5 @@ export async function insertEncodedRows(
   await transaction.query(statement, [layerKey, revision, Math.round(timeMs), author, json]);
   await transaction.execute(triggers);
   await transaction.query(ADD_STATISTICS_AFTER_KEY, [lastKey, layerKey]);
-  await transaction.query(INDEX_FEATURES_AFTER_KEY, [lastKey]);
+  await transaction.query(INDEX_TOKENS_AFTER_KEY, [lastKey, tokensJson]);
 }

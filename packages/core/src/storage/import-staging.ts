@@ -14,8 +14,16 @@ import { deleteStagedTracks, publishStagedTrack } from './track-import.ts';
 /** Deleting this many features holds the database for a few tens of milliseconds. */
 const DELETE_BATCH_SIZE = 1000;
 
-/** Nearly every row of a commit can change another page of the spatial index. */
-const IMPORT_CACHE_SIZE_KIB = 16 * 1024;
+/**
+ * Nearly every row of a commit can change another page of the spatial index. A cache of 16 MiB
+ * holds those pages, and with a WAL of 8,000 pages one checkpoint copies them for several commits.
+ */
+const IMPORT_PRAGMAS = `
+  PRAGMA cache_size = -16384; PRAGMA wal_autocheckpoint = 8000; PRAGMA journal_size_limit = -1`;
+
+/** SQLite's defaults, and a size limit that makes the WAL file shrink to 4 MiB again. */
+const NORMAL_PRAGMAS = `
+  PRAGMA cache_size = -2000; PRAGMA wal_autocheckpoint = 1000; PRAGMA journal_size_limit = 4194304`;
 
 export type ImportTarget = { projectId: string } | { name: string; mapId: string | null };
 
@@ -99,22 +107,16 @@ export function insertStagedLayer(
   });
 }
 
-/** Runs `task` with a page cache that holds what a commit of imported features changes. */
-export async function withImportCache<Result>(
+/** Runs `task` with the connection set up for large commits. */
+export async function withImportPragmas<Result>(
   { database }: Storage,
   task: () => Promise<Result>,
 ): Promise<Result> {
-  const setCacheSize = (size: number): Promise<void> =>
-    database.read((sql) => sql.execute(`PRAGMA cache_size = ${size}`));
-  const previous = await database.read((sql) =>
-    queryOne<{ cache_size: number }>(sql, 'PRAGMA cache_size'),
-  );
-  // A negative size counts kibibytes.
-  await setCacheSize(-IMPORT_CACHE_SIZE_KIB);
+  await database.read((sql) => sql.execute(IMPORT_PRAGMAS));
   try {
     return await task();
   } finally {
-    await setCacheSize(previous.cache_size);
+    await database.read((sql) => sql.execute(NORMAL_PRAGMAS));
   }
 }
 

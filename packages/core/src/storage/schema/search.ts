@@ -1,8 +1,9 @@
 import { SEARCH_INDEX_TABLE, VALUE_END, VALUE_START } from '../../model/search-index.ts';
 
-/* The index holds the features that are not deleted. The triggers do what `formatTokens` does. */
+/* The index holds the features that are not deleted. */
 
-function buildTokens(row: string): string {
+/** `createValueTokenizer` in SQL, over all values of the trigger's row. */
+function buildTokens(row: 'NEW' | 'OLD'): string {
   return `(
     SELECT group_concat(replace(
       ' ${VALUE_START} ' || value || ' ${VALUE_END}', ' ', ' ' || ${row}.layer_key || '_' || key || '_'
@@ -17,11 +18,6 @@ function buildIndexUpdate(row: 'NEW' | 'OLD'): string {
   SELECT ${row === 'OLD' ? `'delete'` : 'NULL'}, ${row}.key, ${buildTokens(row)}
   WHERE ${row}.deleted_at_ms IS NULL;`;
 }
-
-/** What `search_feature_inserted` does, for the new features after key `?`. */
-export const INDEX_FEATURES_AFTER_KEY = `
-INSERT INTO feature_search (rowid, tokens)
-SELECT key, ${buildTokens('features')} FROM features WHERE key > ?`;
 
 export const SEARCH_TABLES = `
 ${SEARCH_INDEX_TABLE}
