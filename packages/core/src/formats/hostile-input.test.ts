@@ -20,6 +20,7 @@ import { createPackageFile } from '../../testing/package-import.ts';
 import { createTestStorage } from '../../testing/storage.ts';
 import { resolveCrs } from '../geo/crs/crs.ts';
 import { importMap } from '../map-catalog/import-map.ts';
+import { runSteps } from '../geo/steps.ts';
 import { parseWkt } from './csv/wkt-reader.ts';
 import { readRowBatches } from './geopackage/row-reader.ts';
 import { createNameAllocator } from './names.ts';
@@ -65,6 +66,17 @@ describe('ZIP', () => {
     zip.writeUInt32LE(1e9, zip.indexOf('PK\x01\x02') + 24);
 
     await expect(readContent(zip)).rejects.toThrow('expands to 1000000000');
+  });
+
+  test.each([
+    ['another checksum', (zip, record) => zip.writeUInt32LE(1, record + 16)],
+    ['more content than it declares', (zip, record) => zip.writeUInt32LE(65_536, record + 24)],
+    ['a damaged deflate stream', (zip) => zip.fill(0xff, 40, 60)],
+  ])('refuses an entry with %s', async (_, damage) => {
+    const zip = Buffer.from(createZip({ 'doc.kml': `<kml>${' '.repeat(1e5)}</kml>` }));
+    damage(zip, zip.indexOf('PK\x01\x02'));
+
+    await expect(readContent(zip)).rejects.toMatchObject(CORRUPT_FILE);
   });
 
   test('reads a small archive however well it compresses', async () => {
@@ -189,7 +201,7 @@ describe('CSV', () => {
   });
 
   test('skips WKT with many spaces after its type', () => {
-    expect(parseWkt(`POINT${' '.repeat(500_000)}x`)).toBe(MALFORMED_GEOMETRY);
+    expect(runSteps(parseWkt(`POINT${' '.repeat(500_000)}x`))).toBe(MALFORMED_GEOMETRY);
   });
 });
 

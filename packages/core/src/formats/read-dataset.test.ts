@@ -1,7 +1,9 @@
 import {
+  createDataLayer,
   createDataTrack,
   createGeometryLayer,
   createRecordLayer,
+  createTestFeature,
   LINE,
   writeTestFile,
 } from '../../testing/datasets.ts';
@@ -10,6 +12,7 @@ import {
   createZip,
   loadContent,
   readContent,
+  writeAndLoad,
 } from '../../testing/imports.ts';
 import { createMbtilesFile } from '../../testing/map-import.ts';
 import { createTestPlatform } from '../../testing/platform.ts';
@@ -99,3 +102,18 @@ test('keeps a batch of features with long texts small', async () => {
 
   expect(Math.max(...batchSizes)).toBeLessThan(5);
 });
+
+test.each(['csv', 'geojson', 'geopackage', 'kml', 'shapefile'])(
+  'reads a line that takes several steps between its neighbours from %s',
+  async (format) => {
+    const geometries = [2, 5000, 3].map((length) => ({
+      type: 'LineString',
+      coordinates: Array.from({ length }, (_, index) => [index / 64, 50 + (index % 2)]),
+    }));
+    const features = geometries.map((geometry) => createTestFeature({ geometry }));
+
+    const { layers } = await writeAndLoad(format, { layers: [createDataLayer({ features })] });
+
+    expect(layers[0].geometries).toEqual(geometries);
+  },
+);

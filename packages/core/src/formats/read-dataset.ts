@@ -16,7 +16,7 @@ import { Collector } from './reading/collector.ts';
 import { toReadLayers, toReadTrack, type ReadLayer, type ReadTrack } from './reading/layers.ts';
 import { assertWithinLimit } from './reading/limits.ts';
 import { QuestionError, type ReadAnswers, type ReadQuestion } from './reading/questions.ts';
-import type { Reader, SkipReason, Source } from './reading/source.ts';
+import { SKIP_REASONS, type Reader, type SkipReason, type Source } from './reading/source.ts';
 import { Spool } from './reading/spool.ts';
 import { readText } from './reading/text.ts';
 import { findRootName } from './reading/xml-parser.ts';
@@ -112,7 +112,11 @@ async function collectDataset(
   const format = await detectFormat(source);
   const spool = await Spool.create(platform.sqlite, spoolPath);
   const collector = new Collector(spool, answers, createCheckpoint(1, options));
-  const result = await spool.fill(() => READERS[format](source, collector));
+  const result = await spool.fill(async () => {
+    const readerResult = await READERS[format](source, collector);
+    await collector.flush(1);
+    return readerResult;
+  });
   collector.assertAllPlaced();
   const tracks = collector.tracks.filter(({ sampler }) => sampler.count > 0);
   collector.skipRecords('emptyTrack', collector.tracks.length - tracks.length);
@@ -125,10 +129,10 @@ async function collectDataset(
     bounds: collector.overview.getBounds(),
     attachmentCount: collector.attachmentCount,
     attachmentSizeBytes: collector.attachmentSizeBytes,
-    skipped: Object.entries(collector.skippedCounts).map(([reason, count]) => ({
-      reason: reason as SkipReason,
-      count,
-    })),
+    skipped: SKIP_REASONS.map((reason) => ({
+      reason,
+      count: collector.skippedCounts[reason] ?? 0,
+    })).filter(({ count }) => count > 0),
   };
 }
 

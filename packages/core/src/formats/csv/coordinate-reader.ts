@@ -1,4 +1,5 @@
 import { type Axis, parseAngle, parseCoordinates } from '../../geo/coordinate-parser.ts';
+import type { Steps } from '../../geo/steps.ts';
 import { parseNumber } from '../../model/number-text.ts';
 import { QuestionError, type DecimalSeparator, type ReadQuestion } from '../reading/questions.ts';
 import { parseNumberText } from '../reading/value-text.ts';
@@ -70,15 +71,19 @@ export interface CoordinateNotation {
   hemispheres: Hemispheres;
 }
 
-/** Returns the row's GeoJSON geometry, yet to be validated, or null when its cells are empty. */
+export type RowGeometry =
+  { type: 'Point'; coordinates: number[] | null } | (() => Steps<object | null>) | null;
+
+/** Returns the `geometry` of the row's record, which is null when its cells are empty. */
 export function readRowGeometry(
   row: readonly string[],
   columns: GeometryColumns,
   { separator, hemispheres }: CoordinateNotation,
-): object | null {
+): RowGeometry {
   if (columns.kind !== 'axes') {
     const text = row[columns.index] ?? '';
-    if (columns.kind === 'wkt' || text.trim() === '') return parseWkt(text);
+    if (text.trim() === '') return null;
+    if (columns.kind === 'wkt') return () => parseWkt(text);
     const parsed = parseCoordinates(text);
     return { type: 'Point', coordinates: parsed.isValid ? parsed.position : null };
   }

@@ -207,3 +207,31 @@ test('reads coordinates in fullwidth digits', async () => {
 
   expect(geometries).toEqual([{ type: 'Point', coordinates: [-139.25, 35.5] }]);
 });
+
+describe('a last row', () => {
+  const ROWS = 'name,lat,lon\nOak,12.25,4.5\nElm,12.5,4.75\n';
+
+  test.each([
+    ['the exact sums', 'Total,24.75,9.25'],
+    ['rounded sums and a German label', 'Summe:,24.751,9.249'],
+  ])('is skipped as a total when it has %s', async (_, row) => {
+    const { layers, skipped } = await loadContent(ROWS + row);
+
+    expect([layers[0].records, skipped]).toEqual([
+      [{ name: 'Oak' }, { name: 'Elm' }],
+      [{ reason: 'malformedRecord', count: 1 }],
+    ]);
+  });
+
+  test.each([
+    ['only the label of a total', `${ROWS}Total,12.3,4.6`, 3],
+    ['only the sums', `${ROWS}Ash,24.75,9.25`, 3],
+    [
+      'the label and lies beside the only other row',
+      'name,lat,lon\nEsso,12.25,4.5\nTotal,12.251,4.5',
+      2,
+    ],
+  ])('is a point when it has %s', async (_, content, expectedCount) => {
+    expect((await loadLayer(content)).records).toHaveLength(expectedCount);
+  });
+});

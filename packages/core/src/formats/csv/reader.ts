@@ -8,6 +8,7 @@ import { unescapeFormula } from './formula.ts';
 import { detectLayout, type GeometryColumns } from './header-reader.ts';
 import { findHemispheres } from './hemispheres.ts';
 import { getNewline, isEmptyRow, readRows } from './row-reader.ts';
+import { createTotalRowDetector } from './total-row.ts';
 
 /** The columns that end the header of our writer. */
 const OWN_GEOMETRY_NAMES = ['longitude', 'latitude', 'altitude_m', 'WKT'];
@@ -57,6 +58,8 @@ export async function readCsv(source: Source, sink: RecordSink): Promise<ReaderR
     return table;
   });
 
+  const isTotalRow = createTotalRowDetector();
+
   function addRow(sourceRow: string[]): void {
     if (isEmptyRow(sourceRow)) return;
     // Extra cells mean that a delimiter inside a value has shifted the columns.
@@ -64,8 +67,10 @@ export async function readCsv(source: Source, sink: RecordSink): Promise<ReaderR
       return sink.skipRecords('malformedRecord');
     }
     const row = isOwnExport ? sourceRow.map(unescapeFormula) : sourceRow.map((cell) => cell.trim());
+    const rowGeometry = readRowGeometry(row, geometry, notation);
+    if (isTotalRow(row, rowGeometry)) return sink.skipRecords('malformedRecord');
     sink.addRecord(getTable((isOwnExport && row[0]) || source.name), {
-      geometry: readRowGeometry(row, geometry, notation),
+      geometry: rowGeometry,
       values: fieldIndexes.map((index) => row[index]),
     });
   }

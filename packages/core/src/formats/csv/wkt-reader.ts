@@ -1,3 +1,4 @@
+import type { Steps } from '../../geo/steps.ts';
 import { MALFORMED_GEOMETRY, UNSUPPORTED_GEOMETRY } from '../reading/geometry.ts';
 import { assertWithinLimit } from '../reading/limits.ts';
 
@@ -10,14 +11,18 @@ const GEOJSON_TYPES = new Map(
 const WKT_START =
   /^\s*(?:SRID=\d+;\s*)?((?:MULTI)?(?:POINT|LINESTRING|POLYGON|CURVE|SURFACE)|GEOMETRYCOLLECTION|CIRCULARSTRING|COMPOUNDCURVE|CURVEPOLYGON)\s*(?:(ZM|Z|M)\s*)?(?=\(|EMPTY)/i;
 
+const TOKENS_PER_STEP = 1000;
+
 export function isWkt(text: string): boolean {
   return WKT_START.test(text);
 }
 
 /** Returns the positions nested as the parentheses are, or null when those do not balance. */
-function parseNesting(body: string, ordinateCount: number): unknown[] | null {
+function* parseNesting(body: string, ordinateCount: number): Steps<unknown[] | null> {
   const stack: unknown[][] = [[]];
+  let tokenCount = 0;
   for (const token of body.match(/[()]|[^(),\s][^(),]*/g) ?? []) {
+    if (tokenCount++ % TOKENS_PER_STEP === 0) yield;
     const members = stack.at(-1);
     if (members === undefined) return null;
     if (token === '(') {
@@ -50,18 +55,20 @@ function splitMembers(body: string): string[] {
 }
 
 /** Returns WKT as a GeoJSON geometry that is yet to be validated, or null when it is empty. */
-export function parseWkt(text: string): object | null {
+export function* parseWkt(text: string): Steps<object | null> {
   if (text.trim() === '') return null;
   const [start, name = '', dimensions] = WKT_START.exec(text) ?? [];
   if (start === undefined) return MALFORMED_GEOMETRY;
   const body = text.slice(start.length);
   if (!body.startsWith('(')) return null;
   if (name.toUpperCase() === 'GEOMETRYCOLLECTION') {
-    return { type: 'GeometryCollection', geometries: splitMembers(body).map(parseWkt) };
+    const geometries: unknown[] = [];
+    for (const member of splitMembers(body)) geometries.push(yield* parseWkt(member));
+    return { type: 'GeometryCollection', geometries };
   }
   const type = GEOJSON_TYPES.get(name.toUpperCase());
   if (type === undefined) return UNSUPPORTED_GEOMETRY;
-  const coordinates = parseNesting(body, dimensions?.toUpperCase() === 'M' ? 2 : 3);
+  const coordinates = yield* parseNesting(body, dimensions?.toUpperCase() === 'M' ? 2 : 3);
   if (coordinates === null) return MALFORMED_GEOMETRY;
   if (type === 'Point') return { type, coordinates: coordinates[0] };
   // The points of a MULTIPOINT come with or without parentheses of their own.

@@ -4,7 +4,12 @@ import type { RecordSink, SourceRecord, SourceTable } from '../reading/source.ts
 import { findChild, getChildText, type XmlElement, type XmlHandler } from '../reading/xml.ts';
 import type { ZipEntry } from '../reading/zip.ts';
 import { listLinkedAttachments } from './attachment-reader.ts';
-import { addTrack, listTrackSegments, readPlacemarkGeometry } from './geometry-reader.ts';
+import {
+  addTrack,
+  findGeometryElement,
+  listTrackSegments,
+  readGeometry,
+} from './geometry-reader.ts';
 
 const OWN_STYLE_URL = /^#layer-\d+-style$/;
 const NUMBER_TYPE = /^(xsd:)?(u?int|u?short|float|double)$/;
@@ -117,11 +122,11 @@ export class KmlDocumentReader implements XmlHandler {
   }
 
   private addPlacemark(placemark: XmlElement, container: XmlElement): void {
-    const geometry = readPlacemarkGeometry(placemark);
-    const segments = geometry && 'coordinates' in geometry ? [] : listTrackSegments(placemark);
+    const shape = findGeometryElement(placemark);
+    const segments = shape && shape.name !== 'MultiGeometry' ? [] : listTrackSegments(placemark);
     if (segments.length > 0) {
       addTrack(this.sink, getChildText(placemark, 'name') ?? '', segments);
-      if (geometry === null) return;
+      if (shape === undefined) return;
     }
     const extendedData = findChild(placemark, 'ExtendedData');
     const styleUrl = getChildText(placemark, 'styleUrl') ?? '';
@@ -139,7 +144,7 @@ export class KmlDocumentReader implements XmlHandler {
       if (index >= 0) table.titleColumnIndex = index;
       table.color = this.colorsByStyleUrl.get(styleUrl) ?? null;
     }
-    const record: SourceRecord = { geometry, values };
+    const record: SourceRecord = { geometry: shape && (() => readGeometry(shape)), values };
     if (this.entriesByName.size > 1) {
       const html = getChildText(placemark, 'description') ?? '';
       record.attachments = listLinkedAttachments(html, this.entriesByName, isOwnExport);

@@ -1,7 +1,10 @@
+import { mapInSteps, type Steps } from '../../geo/steps.ts';
 import { UNSUPPORTED_GEOMETRY } from '../reading/geometry.ts';
 import type { RecordSink } from '../reading/source.ts';
 import { parseFloatStrictly, parseTimestamp } from '../reading/value-text.ts';
 import { findChild, type XmlElement } from '../reading/xml.ts';
+
+const GEOMETRY_NAME = /^(Point|LineString|LinearRing|Polygon|MultiGeometry|Model)$/;
 
 /** A tuple of more than three numbers has run into the next one, so it is no position. */
 function parseTuple(tuple: string): number[] {
@@ -10,35 +13,40 @@ function parseTuple(tuple: string): number[] {
 }
 
 /** Google Earth also accepts spaces beside the commas of a tuple. */
-function readCoordinates(element: XmlElement): number[][] {
-  const text = findChild(element, 'coordinates')?.text.trim() ?? '';
+function* readCoordinates(element: XmlElement): Steps<number[][]> {
+  let text = findChild(element, 'coordinates')?.text.trim() ?? '';
   if (text === '') return [];
-  const tuples = (
-    /\s,|,\s/.test(text) ? text.replace(/\s+/g, ' ').replace(/ ?, ?/g, ',') : text
-  ).split(/\s+/);
-  return tuples.map(parseTuple);
+  if (/\s,|,\s/.test(text)) text = text.replace(/\s+/g, ' ').replace(/ ?, ?/g, ',');
+  yield;
+  return yield* mapInSteps(text.split(/\s+/), parseTuple);
 }
 
-function readRings(polygon: XmlElement, boundaryName: string): number[][][] {
-  return polygon.children
-    .filter(({ name }) => name === boundaryName)
-    .flatMap(({ children }) => children.map(readCoordinates));
+function* readRings(polygon: XmlElement, boundaryName: string): Steps<number[][][]> {
+  const rings: number[][][] = [];
+  for (const boundary of polygon.children.filter(({ name }) => name === boundaryName)) {
+    for (const ring of boundary.children) rings.push(yield* readCoordinates(ring));
+  }
+  return rings;
 }
 
 /** Returns the element as a GeoJSON geometry, or null when it is not a geometry. */
-function readGeometry(element: XmlElement): object | null {
+export function* readGeometry(element: XmlElement): Steps<object | null> {
   switch (element.name) {
     case 'Point':
-      return { type: 'Point', coordinates: readCoordinates(element)[0] ?? [] };
+      return { type: 'Point', coordinates: (yield* readCoordinates(element))[0] ?? [] };
     case 'LineString':
     case 'LinearRing':
-      return { type: 'LineString', coordinates: readCoordinates(element) };
+      return { type: 'LineString', coordinates: yield* readCoordinates(element) };
     case 'Polygon': {
-      const [shell = []] = readRings(element, 'outerBoundaryIs');
-      return { type: 'Polygon', coordinates: [shell, ...readRings(element, 'innerBoundaryIs')] };
+      const [shell = []] = yield* readRings(element, 'outerBoundaryIs');
+      const holes = yield* readRings(element, 'innerBoundaryIs');
+      return { type: 'Polygon', coordinates: [shell, ...holes] };
     }
-    case 'MultiGeometry':
-      return { type: 'GeometryCollection', geometries: element.children.map(readGeometry) };
+    case 'MultiGeometry': {
+      const geometries: unknown[] = [];
+      for (const member of element.children) geometries.push(yield* readGeometry(member));
+      return { type: 'GeometryCollection', geometries };
+    }
     case 'Model':
       return UNSUPPORTED_GEOMETRY;
     default:
@@ -46,12 +54,8 @@ function readGeometry(element: XmlElement): object | null {
   }
 }
 
-export function readPlacemarkGeometry(placemark: XmlElement): object | null {
-  for (const child of placemark.children) {
-    const geometry = readGeometry(child);
-    if (geometry) return geometry;
-  }
-  return null;
+export function findGeometryElement(placemark: XmlElement): XmlElement | undefined {
+  return placemark.children.find(({ name }) => GEOMETRY_NAME.test(name));
 }
 
 /** Returns each `gx:Track` of a placemark, in a `gx:MultiTrack` or a `MultiGeometry` too. */

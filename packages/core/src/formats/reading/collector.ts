@@ -1,5 +1,6 @@
 import { getCrsName, resolveCrs, type CrsProblem } from '../../geo/crs/crs.ts';
 import { getGeometryType } from '../../geo/geometry.ts';
+import { runStepsAsync, type Steps } from '../../geo/steps.ts';
 import type { Geometry, GeometryType, Position } from '../../geo/types.ts';
 import { MAX_ATTACHMENT_SIZE_BYTES } from '../../model/attachment.ts';
 import type { Checkpoint } from '../checkpoint.ts';
@@ -43,6 +44,7 @@ export interface CollectedTrack extends SourceTrack {
 }
 
 interface TableState {
+  table: SourceTable;
   converter: GeometryConverter;
   /** The system in use, and why it cannot place the coordinates. */
   crs: string | null;
@@ -63,6 +65,7 @@ export class Collector implements RecordSink {
   attachmentSizeBytes = 0;
 
   private readonly states = new Map<SourceTable, TableState>();
+  private readonly queuedRecords: { state: TableState; record: SourceRecord }[] = [];
   private readonly spool: Spool;
   private readonly answers: ReadAnswers;
   private readonly checkpoint: Checkpoint;
@@ -82,29 +85,7 @@ export class Collector implements RecordSink {
 
   addRecord(table: SourceTable, record: SourceRecord): void {
     const state = this.states.get(table) ?? this.createState(table);
-    const geometries = state.converter.convert(record.geometry);
-    state.recordCount++;
-    if (geometries === 'coordinatesOutOfRange') {
-      state.outOfRangeCount++;
-      // Nothing more can be learned from a table that needs an answer and cannot be WGS84.
-      if (state.crsProblem !== null) this.assertPlaced(table, state);
-    }
-    if (typeof geometries === 'string') return this.skipRecords(geometries);
-    if (state.crsProblem !== null || state.restoreTrack?.(geometries, record.values)) return;
-    const textLength = table.columns.observe(record.values);
-    const weight =
-      VERTEX_WEIGHT * state.converter.vertexCount +
-      VALUE_WEIGHT * record.values.length +
-      CHARACTER_WEIGHT * textLength;
-    for (const geometry of geometries) {
-      const spooled: SpooledRecord = [geometry, record.values];
-      if (record.attachments) spooled.push(this.acceptAttachments(record.attachments));
-      const geometryType = getGeometryType(geometry);
-      const layer = (state.layers[geometryType] ??= this.createLayer(table, spooled));
-      layer.hasMultiGeometry ||= geometry.type.startsWith('Multi');
-      layer.records.append(spooled, weight);
-      this.overview.addGeometry(layer.sampler, geometry);
-    }
+    this.queuedRecords.push({ state, record });
   }
 
   createTrack(name: string): SourceTrack {
@@ -125,23 +106,65 @@ export class Collector implements RecordSink {
   }
 
   skipRecords(reason: SkipReason, count = 1): void {
-    if (count > 0) this.skippedCounts[reason] = (this.skippedCounts[reason] ?? 0) + count;
+    this.skippedCounts[reason] = (this.skippedCounts[reason] ?? 0) + count;
   }
 
   async flush(completedFraction: number): Promise<void> {
-    await this.spool.flush();
     await this.checkpoint(completedFraction - this.completedFraction);
     this.completedFraction = completedFraction;
+    await runStepsAsync(this.collectQueuedRecords());
+    await this.spool.flush();
   }
 
   /** Asks for the CRS if any table's coordinates could not be placed. */
   assertAllPlaced(): void {
-    for (const [table, state] of this.states) this.assertPlaced(table, state);
+    for (const state of this.states.values()) this.assertPlaced(state);
   }
 
-  private assertPlaced(table: SourceTable, state: TableState): void {
+  private *collectQueuedRecords(): Steps<void> {
+    for (const { state, record } of this.queuedRecords.splice(0)) {
+      const { geometry: source, values } = record;
+      const { converter } = state;
+      const geometries = yield* converter.convertInSteps(
+        typeof source === 'function' ? yield* source() : source,
+      );
+      state.recordCount++;
+      if (typeof geometries === 'string') {
+        this.skipRecord(state, geometries);
+        continue;
+      }
+      if (state.crsProblem !== null || state.restoreTrack?.(geometries, values)) continue;
+      const textLength = state.table.columns.observe(values);
+      const weight =
+        VERTEX_WEIGHT * converter.vertexCount +
+        VALUE_WEIGHT * values.length +
+        CHARACTER_WEIGHT * textLength;
+      for (const geometry of geometries) {
+        const spooled: SpooledRecord = [geometry, values];
+        if (record.attachments) spooled.push(this.acceptAttachments(record.attachments));
+        const geometryType = getGeometryType(geometry);
+        const layer = (state.layers[geometryType] ??= this.createLayer(state.table, spooled));
+        layer.hasMultiGeometry ||= geometry.type.startsWith('Multi');
+        this.overview.addGeometry(layer.sampler, geometry);
+        // Appending a large shape serializes it at once.
+        if (geometry.type !== 'Point') yield;
+        layer.records.append(spooled, weight);
+      }
+    }
+  }
+
+  private skipRecord(state: TableState, reason: SkipReason): void {
+    this.skipRecords(reason);
+    if (reason !== 'coordinatesOutOfRange') return;
+    state.outOfRangeCount++;
+    // Nothing more can be learned from a table that needs an answer and cannot be WGS84.
+    if (state.crsProblem !== null) this.assertPlaced(state);
+  }
+
+  private assertPlaced(state: TableState): void {
     const { firstCoordinates, outOfRangeCoordinates } = state.converter;
-    const isContradicted = table.isCrsAssumed && state.outOfRangeCount > state.recordCount / 2;
+    const isContradicted =
+      state.table.isCrsAssumed && state.outOfRangeCount > state.recordCount / 2;
     const reason = state.crsProblem ?? (isContradicted ? 'missing' : null);
     if (reason === null || firstCoordinates === null) return;
     throw new QuestionError({
@@ -160,6 +183,7 @@ export class Collector implements RecordSink {
     const resolved = crs === null ? ({ problem: 'missing' } as const) : resolveCrs(crs);
     const toWgs84 = 'toWgs84' in resolved ? resolved.toWgs84 : null;
     const state = {
+      table,
       // A reprojected shape has its longitudes wrapped, which only the shortest edges undo.
       converter: new GeometryConverter(toWgs84, table.hasShortestEdges ?? toWgs84 !== null),
       crs,

@@ -30,7 +30,7 @@ function createTables(): Tables {
 }
 
 /**
- * Continues a ZIP checksum, which starts at 0, as a signed integer. fflate checks none. An
+ * Continues a ZIP checksum, which starts at 0, as a signed integer. An
  * interpreter pays for each step, so this takes four bytes at a time. The host is little-endian.
  */
 export function updateCrc32(crc32: number, bytes: Uint8Array): number {

@@ -1,6 +1,7 @@
 import { unwrapLongitude } from '../../geo/angles.ts';
 import type { Transform } from '../../geo/crs/datum-shift.ts';
 import { closeRing, isSamePosition } from '../../geo/planar.ts';
+import { mapInSteps, runSteps, type Steps } from '../../geo/steps.ts';
 import type { Geometry, Position } from '../../geo/types.ts';
 import { assertWithinLimit } from './limits.ts';
 import type { SkipReason } from './source.ts';
@@ -59,6 +60,10 @@ export class GeometryConverter {
 
   /** Returns one geometry for each type in `source`. Parts without extent are left out. */
   convert(source: unknown): Geometry[] | SkipReason {
+    return runSteps(this.convertInSteps(source));
+  }
+
+  *convertInSteps(source: unknown): Steps<Geometry[] | SkipReason> {
     this.vertexCount = 0;
     this.problem = null;
     if (isPoint(source)) {
@@ -70,7 +75,7 @@ export class GeometryConverter {
     this.points = [];
     this.lines = [];
     this.polygons = [];
-    this.addGeometry(source, 0);
+    yield* this.addGeometry(source, 0);
     if (this.problem !== null) return this.problem;
     const geometries = this.listGeometries();
     if (geometries.length > 0) return geometries;
@@ -104,24 +109,27 @@ export class GeometryConverter {
     return geometries;
   }
 
-  private addGeometry(source: unknown, depth: number): void {
+  private *addGeometry(source: unknown, depth: number): Steps<void> {
     if (source === null || source === undefined) return;
     const { type, coordinates, geometries } = source as Record<string, unknown>;
-    if (type === 'Point') return this.addPoint(coordinates);
-    if (type === 'LineString') return this.addLine(coordinates);
-    if (type === 'Polygon') return this.addPolygon(coordinates);
     if (type === 'GeometryCollection') {
       assertWithinLimit('nestingDepth', depth);
-      return this.toArray(geometries).forEach((member) => this.addGeometry(member, depth + 1));
+      for (const member of this.toArray(geometries)) yield* this.addGeometry(member, depth + 1);
+      return;
     }
-    if (typeof type === 'string' && type.startsWith('Multi')) {
-      this.isMulti = true;
-      const parts = this.toArray(coordinates);
-      if (type === 'MultiPoint') return parts.forEach((part) => this.addPoint(part));
-      if (type === 'MultiLineString') return parts.forEach((part) => this.addLine(part));
-      if (type === 'MultiPolygon') return parts.forEach((part) => this.addPolygon(part));
+    const isMulti = typeof type === 'string' && type.startsWith('Multi');
+    const partType = isMulti ? type.slice('Multi'.length) : type;
+    if (partType !== 'Point' && partType !== 'LineString' && partType !== 'Polygon') {
+      this.problem ??= source === UNSUPPORTED_GEOMETRY ? 'unsupportedGeometry' : 'invalidGeometry';
+      return;
     }
-    this.problem ??= source === UNSUPPORTED_GEOMETRY ? 'unsupportedGeometry' : 'invalidGeometry';
+    this.isMulti ||= isMulti;
+    for (const part of isMulti ? this.toArray(coordinates) : [coordinates]) {
+      if (partType === 'Polygon') yield* this.addPolygon(part);
+      else if (partType === 'LineString') yield* this.addLine(part);
+      else this.addPoint(part);
+      yield;
+    }
   }
 
   private addPoint(source: unknown): void {
@@ -129,15 +137,15 @@ export class GeometryConverter {
     if (this.toArray(source).length > 0) this.points.push(this.toPosition(source));
   }
 
-  private addLine(source: unknown): void {
-    const path = this.toPath(source);
+  private *addLine(source: unknown): Steps<void> {
+    const path = yield* this.toPath(source);
     if (path.length >= 2) this.lines.push(path);
   }
 
-  private addPolygon(source: unknown): void {
+  private *addPolygon(source: unknown): Steps<void> {
     const rings: Position[][] = [];
     for (const sourceRing of this.toArray(source)) {
-      const path = this.toPath(sourceRing, rings[0]?.[0]?.[0]);
+      const path = yield* this.toPath(sourceRing, rings[0]?.[0]?.[0]);
       const [first, last] = [path[0], path.at(-1)];
       const ring = first && last && !isSamePosition(first, last) ? closeRing(path) : path;
       if (ring.length >= 4) rings.push(ring);
@@ -152,10 +160,10 @@ export class GeometryConverter {
     return [];
   }
 
-  private toPath(source: unknown, referenceLongitude?: number): Position[] {
+  private *toPath(source: unknown, referenceLongitude?: number): Steps<Position[]> {
     const vertices = this.toArray(source);
     assertWithinLimit('vertexCount', this.vertexCount + vertices.length);
-    const path = vertices.map((vertex) => this.toPosition(vertex));
+    const path = yield* mapInSteps(vertices, (vertex) => this.toPosition(vertex));
     return this.hasShortestEdges ? unwrapPath(path, referenceLongitude ?? path[0]?.[0] ?? 0) : path;
   }
 

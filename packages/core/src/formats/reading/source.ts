@@ -3,24 +3,28 @@ import type { DataAttachment, DataValue } from '../dataset.ts';
 import type { SourceColumns } from './columns.ts';
 import type { DecimalSeparator, ReadAnswers } from './questions.ts';
 
-export type SkipReason =
-  | 'noGeometry'
+/** In the order in which they are reported. */
+export const SKIP_REASONS = [
+  'noGeometry',
   /** Too few vertices, or coordinates that are not numbers. */
-  | 'invalidGeometry'
+  'invalidGeometry',
   /** Beyond longitude and latitude, or outside the area of the projection. */
-  | 'coordinatesOutOfRange'
-  /** Curves, 3D models and surfaces. */
-  | 'unsupportedGeometry'
+  'coordinatesOutOfRange',
   /** Such as a CSV row with more cells than the header. */
-  | 'malformedRecord'
+  'malformedRecord',
   /** A KML overlay, or a tile table of a GeoPackage. */
-  | 'imagery'
+  'imagery',
   /** A KML NetworkLink, which is never followed. */
-  | 'externalLink'
-  | 'emptyTrack'
-  | 'invalidTrackPoint'
+  'externalLink',
+  /** Curves, 3D models and surfaces. */
+  'unsupportedGeometry',
+  'invalidTrackPoint',
+  'emptyTrack',
   /** Larger than an attachment may be. Its feature is imported. */
-  | 'attachmentTooLarge';
+  'attachmentTooLarge',
+] as const;
+
+export type SkipReason = (typeof SKIP_REASONS)[number];
 
 /** The file that a reader reads. */
 export interface Source {
@@ -58,7 +62,10 @@ export interface SourceAttachment extends Omit<DataAttachment, 'readBytes'> {
 }
 
 export interface SourceRecord {
-  /** Shaped like a GeoJSON geometry, in the table's CRS, and not yet validated. */
+  /**
+   * Shaped like a GeoJSON geometry, in the table's CRS, and not yet validated. Where parsing it can
+   * take long, it is a function that returns the `Steps` to do that.
+   */
   geometry: unknown;
   /** By column index. Missing entries are empty. */
   values: (DataValue | undefined)[];
@@ -81,6 +88,7 @@ export interface SourceTrack {
 /** Receives what a reader finds, in a single pass over the file. */
 export interface RecordSink {
   createTable(options: TableOptions): SourceTable;
+  /** The record is queued until the next `flush`, or the end of the file. */
   addRecord(table: SourceTable, record: SourceRecord): void;
   createTrack(name: string): SourceTrack;
   skipRecords(reason: SkipReason, count?: number): void;

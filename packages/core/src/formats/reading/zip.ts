@@ -1,4 +1,4 @@
-import { Inflate, strFromU8 } from 'fflate';
+import { Inflate } from 'pako';
 import { AppError, createCorruptFileError } from '../../model/errors.ts';
 import { ByteCursor, CHUNK_SIZE_BYTES, openFileRange, readBytes, toDataView } from './bytes.ts';
 import type { ByteSource } from './bytes.ts';
@@ -31,6 +31,8 @@ const MIN_REFUSED_SIZE_BYTES = 32e6;
 
 /** Directories, and the resource forks that macOS adds. */
 const IGNORED_ENTRY_NAME = /\/$|(^|\/)(__MACOSX\/|\._)/;
+
+const NAME_DECODER = new TextDecoder();
 
 export interface ZipEntry extends ByteSource {
   /** Untrusted text with `/` separators. It never becomes a path. */
@@ -96,7 +98,10 @@ async function readEntryRecord(directory: ByteCursor): Promise<EntryRecord> {
   const method = header.getUint16(10, true);
   const isEncrypted = (header.getUint16(8, true) & ENCRYPTED_FLAG) !== 0;
   const record = {
-    name: strFromU8(await directory.read(header.getUint16(28, true))).replaceAll('\\', '/'),
+    name: NAME_DECODER.decode(await directory.read(header.getUint16(28, true))).replaceAll(
+      '\\',
+      '/',
+    ),
     isReadable: !isEncrypted && (method === STORED_METHOD || method === DEFLATE_METHOD),
     isDeflated: method === DEFLATE_METHOD,
     crc32: header.getInt32(16, true),
@@ -109,17 +114,16 @@ async function readEntryRecord(directory: ByteCursor): Promise<EntryRecord> {
   return record;
 }
 
+/** Ends with the deflate stream, or where that is damaged. */
 async function* inflateChunks(chunks: AsyncIterable<Uint8Array>): AsyncGenerator<Uint8Array> {
   const outputs: Uint8Array[] = [];
-  const inflater = new Inflate((output) => outputs.push(output));
+  const inflater = new Inflate({ raw: true, chunkSize: CHUNK_SIZE_BYTES });
+  inflater.onData = (output) => outputs.push(output);
   for await (const chunk of chunks) {
     for (let offset = 0; offset < chunk.length; offset += INFLATE_STEP_BYTES) {
       inflater.push(chunk.subarray(offset, offset + INFLATE_STEP_BYTES));
-      for (const output of outputs.splice(0)) {
-        for (let start = 0; start < output.length; start += CHUNK_SIZE_BYTES) {
-          yield output.subarray(start, start + CHUNK_SIZE_BYTES);
-        }
-      }
+      yield* outputs.splice(0);
+      if (inflater.ended) return;
     }
   }
 }
@@ -149,8 +153,6 @@ async function* readEntry(openRange: OpenRange, record: EntryRecord): AsyncGener
       throw createCorruptFileError(`${name} does not match its size and checksum`);
     }
     yield chunk;
-    // The inflater would buffer whatever follows its stream.
-    if (sizeBytes === record.sizeBytes) return;
   }
   if (sizeBytes < record.sizeBytes) {
     throw createCorruptFileError(`${name} has ${sizeBytes} bytes, expected ${record.sizeBytes}`);

@@ -13,7 +13,6 @@ const SHP_FILE_CODE = 9994;
 const SHP_HEADER_SIZE_BYTES = 100;
 const RECORD_HEADER_SIZE_BYTES = 8;
 const MAX_SIDECAR_SIZE_BYTES = 16 * 1024;
-const FLUSH_INTERVAL_BYTES = 32 * 1024;
 
 /** How our writer ends the name of a set. */
 const OWN_SET_NAME = /_(point|line|polygon)s$/;
@@ -60,7 +59,6 @@ interface SetReader {
   dbf: ByteCursor | null;
   text: DbfText;
   sink: RecordSink;
-  flush(fraction: number): Promise<void>;
 }
 
 async function readShpSizeBytes(shp: ByteCursor): Promise<number> {
@@ -70,10 +68,7 @@ async function readShpSizeBytes(shp: ByteCursor): Promise<number> {
   return 2 * header.getUint32(24);
 }
 
-async function readSet(
-  set: ShapefileSet,
-  { shp, dbf, text, sink, flush }: SetReader,
-): Promise<void> {
+async function readSet(set: ShapefileSet, { shp, dbf, text, sink }: SetReader): Promise<void> {
   const shpSizeBytes = await readShpSizeBytes(shp);
   const layout: DbfLayout | null = dbf && (await readDbfLayout(dbf, text));
   const { fields = [], recordSizeBytes = 0 } = layout ?? {};
@@ -87,7 +82,6 @@ async function readSet(
   });
 
   let recordCount = 0;
-  let unflushedBytes = 0;
   for (let offset = SHP_HEADER_SIZE_BYTES; offset < shpSizeBytes; recordCount++) {
     if (!shp.has(RECORD_HEADER_SIZE_BYTES)) await shp.fill(RECORD_HEADER_SIZE_BYTES);
     const contentSizeBytes = 2 * toDataView(shp.take(RECORD_HEADER_SIZE_BYTES)).getUint32(4);
@@ -101,10 +95,6 @@ async function readSet(
       sink.addRecord(getTable(String(layerName || set.name)), { geometry, values });
     }
     offset += RECORD_HEADER_SIZE_BYTES + contentSizeBytes;
-    unflushedBytes += contentSizeBytes + recordSizeBytes;
-    if (unflushedBytes < FLUSH_INTERVAL_BYTES) continue;
-    unflushedBytes = 0;
-    await flush(offset / shpSizeBytes);
   }
   // Shapes and attributes are paired by position alone.
   if (layout && layout.recordCount !== recordCount) {
@@ -115,20 +105,35 @@ async function readSet(
 /** Reads every Shapefile in a ZIP archive, in any directory. */
 export async function readShapefile(source: Source, sink: RecordSink): Promise<ReaderResult> {
   const sets = await listSets(await listZipEntries(source));
+  const totalBytes = sets.reduce(
+    (sum, { shp, dbf }) => sum + shp.sizeBytes + (dbf?.sizeBytes ?? 0),
+    0,
+  );
+  let completedBytes = 0;
+  // Flushing by chunks rather than by records also pauses inside a large shape.
+  const openCursor = (entry: ZipEntry): ByteCursor =>
+    new ByteCursor({
+      sizeBytes: entry.sizeBytes,
+      async *readChunks() {
+        for await (const chunk of entry.readChunks()) {
+          await sink.flush((completedBytes += chunk.length) / totalBytes);
+          yield chunk;
+        }
+      },
+    });
   // An answer is about the sets that declare nothing. Only without those does it overrule.
   const isAnswerOverruling = sets.every((set) => set.declaredEncoding !== undefined);
-  for (const [index, set] of sets.entries()) {
+  for (const set of sets) {
     const { encoding } = source.answers;
     const label = (isAnswerOverruling ? encoding : undefined) ?? set.declaredEncoding ?? encoding;
     const text = {
       decode: createDecoder(label ?? 'utf-8'),
       isDeclaredUtf8: /^utf-?8$/i.test(label ?? ''),
     };
-    const shp = new ByteCursor(set.shp);
-    const dbf = set.dbf ? new ByteCursor(set.dbf) : null;
-    const flush = (fraction: number): Promise<void> => sink.flush((index + fraction) / sets.length);
+    const shp = openCursor(set.shp);
+    const dbf = set.dbf ? openCursor(set.dbf) : null;
     try {
-      await readSet(set, { shp, dbf, text, sink, flush });
+      await readSet(set, { shp, dbf, text, sink });
     } finally {
       await shp.close();
       await dbf?.close();
