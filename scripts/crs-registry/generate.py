@@ -17,6 +17,8 @@ MOLODENSKY_BADEKAS_METHOD, LONGITUDE_ROTATION_METHOD = 9636, 9601
 ARC_SECOND_RAD = math.radians(1 / 3600)
 GRS80_SEMI_MAJOR_AXIS_M = 6378137
 COMMON_PROJECTION = re.compile(r"\+proj=(tmerc|utm|lcc|aea) (?!.*\+axis)")
+COINCIDES_WITH_WGS84 = f"""IN (SELECT source_crs_code FROM helmert_transformation_table
+  WHERE target_crs_code = {WGS84_CODE} AND tx = 0 AND ty = 0 AND tz = 0 AND NOT deprecated)"""
 
 database = sqlite3.connect(f"file:{sys.argv[1]}?mode=ro", uri=True)
 database.row_factory = sqlite3.Row
@@ -41,16 +43,21 @@ def to_position_vector(row):
     return translation + [angle / ARC_SECOND_RAD for angle in (rx, ry, rz)] + [scale * 1e6]
 
 
-def select_shifts(source_code, target_condition):
-    """Returns [west, south, east, north, *parameters] in PROJ's order: accuracy, then extent."""
+def select_shifts(code, other_condition, is_inverse=False):
+    """Returns [west, south, east, north, *parameters] in PROJ's order: accuracy, then extent.
+
+    With is_inverse, selects the shifts that end at code and negates them, which is exact to about 1 cm.
+    """
+    own_column, other_column = ("target", "source") if is_inverse else ("source", "target")
+    sign = -1 if is_inverse else 1
     rows = database.execute(
         f"""SELECT shift.*, west_lon, south_lat, east_lon, north_lat
         FROM helmert_transformation_table AS shift
         JOIN usage ON object_table_name = 'helmert_transformation'
           AND object_auth_name = shift.auth_name AND object_code = shift.code
         JOIN extent ON extent.auth_name = extent_auth_name AND extent.code = extent_code
-        WHERE shift.auth_name = 'EPSG' AND NOT shift.deprecated AND source_crs_code = ?
-          AND target_crs_code {target_condition} AND method_code IN (?, ?, ?, ?)
+        WHERE shift.auth_name = 'EPSG' AND NOT shift.deprecated AND {own_column}_crs_code = ?
+          AND {other_column}_crs_code {other_condition} AND method_code IN (?, ?, ?, ?)
           AND NOT EXISTS (
             SELECT 1 FROM supersession JOIN helmert_transformation_table AS replacement
               ON replacement.auth_name = replacement_auth_name AND replacement.code = replacement_code
@@ -58,17 +65,17 @@ def select_shifts(source_code, target_condition):
               AND same_source_target_crs)
         ORDER BY coalesce(accuracy, 999),
           (east_lon - west_lon + 360 * (east_lon < west_lon)) * (north_lat - south_lat), shift.code DESC""",
-        (source_code, TRANSLATION_METHOD, POSITION_VECTOR_METHOD, COORDINATE_FRAME_METHOD, MOLODENSKY_BADEKAS_METHOD),
+        (code, TRANSLATION_METHOD, POSITION_VECTOR_METHOD, COORDINATE_FRAME_METHOD, MOLODENSKY_BADEKAS_METHOD),
     )
     return [
         [row["west_lon"], row["south_lat"], row["east_lon"], row["north_lat"]]
-        + [round(value, 5) for value in to_position_vector(row)]
+        + [round(sign * value, 5) for value in to_position_vector(row)]
         for row in rows
     ]
 
 
 def list_shifts(code):
-    """Without a direct shift, uses those to a datum that coincides with WGS84, such as ETRS89."""
+    """Prefers shifts to WGS84, then to a datum that coincides with it, such as ETRS89, and then from WGS84."""
     if code == WGS84_CODE:
         return []
     rotation = database.execute(
@@ -79,10 +86,10 @@ def list_shifts(code):
     # Only a rotation that is the prime meridian gets applied, which excludes that of Tokyo 1892.
     has_own_meridian = float(load_system(code).GetAttrValue("PRIMEM", 1)) != 0
     greenwich_code = rotation[0] if rotation and has_own_meridian else code
-    return select_shifts(greenwich_code, f"= {WGS84_CODE}") or select_shifts(
-        greenwich_code,
-        f"""IN (SELECT source_crs_code FROM helmert_transformation_table
-          WHERE target_crs_code = {WGS84_CODE} AND tx = 0 AND ty = 0 AND tz = 0 AND NOT deprecated)""",
+    return (
+        select_shifts(greenwich_code, f"= {WGS84_CODE}")
+        or select_shifts(greenwich_code, COINCIDES_WITH_WGS84)
+        or select_shifts(greenwich_code, f"= {WGS84_CODE}", is_inverse=True)
     )
 
 
@@ -93,13 +100,15 @@ def load_system(code):
 
 
 def list_datum_names(row, system):
+    """Returns the names in WKT 1, ESRI's WKT and WKT 2, normalized as in registry.ts."""
     aliases = database.execute(
-        "SELECT alt_name FROM alias_name WHERE table_name = 'geodetic_datum' AND auth_name = 'EPSG'"
-        " AND code = ? AND source = 'ESRI'",
-        (row["datum_code"],),
+        """SELECT alt_name FROM alias_name
+        WHERE table_name = 'geodetic_datum' AND auth_name = 'EPSG' AND code = :code AND source = 'ESRI'
+        UNION SELECT name FROM geodetic_datum WHERE auth_name = 'EPSG' AND code = :code""",
+        {"code": row["datum_code"]},
     )
     names = [system.GetAttrValue("DATUM"), *(alias[0] for alias in aliases)]
-    return sorted({re.sub(r"^d_|[^a-z0-9]", "", name.lower()) for name in names})
+    return sorted({re.sub(r"^d_| ensemble$|[^a-z0-9]", "", name.lower()) for name in names})
 
 
 def format_projection(system):
@@ -111,6 +120,17 @@ def format_projection(system):
     definition = re.sub(r" \+((datum|ellps|towgs84|nadgrids|pm)=\S+|no_defs|wktext|units=m\b)", "", definition)
     meridian_deg = float(system.GetAttrValue("PRIMEM", 1))
     return definition + (f" +pm={meridian_deg}" if meridian_deg else "")
+
+
+def list_horizontal_codes():
+    """Returns (code, code of its horizontal part) for each compound and geographic 3D system."""
+    return database.execute(
+        """SELECT code, horiz_crs_code FROM compound_crs WHERE auth_name = 'EPSG' AND NOT deprecated
+        UNION SELECT crs_3d.code, min(crs_2d.code)
+        FROM geodetic_crs AS crs_3d JOIN geodetic_crs AS crs_2d USING (auth_name, datum_code, name, deprecated)
+        WHERE auth_name = 'EPSG' AND NOT deprecated AND crs_3d.type = 'geographic 3D' AND crs_2d.type = 'geographic 2D'
+        GROUP BY crs_3d.code"""
+    )
 
 
 def build_registry():
@@ -149,6 +169,7 @@ def build_registry():
         "datums": datums,
         "systems": systems,
         "codesByEsriName": codes_by_esri_name,
+        "horizontalCodes": {code: horizontal for code, horizontal in list_horizontal_codes() if horizontal in systems},
     }
 
 

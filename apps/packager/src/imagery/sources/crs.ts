@@ -1,7 +1,7 @@
 import { wrapLongitude } from '@offline-mapper/core/geo/angles.ts';
 import { findProjection, getCrsName, resolveCrs } from '@offline-mapper/core/geo/crs/crs.ts';
 import type { Transform } from '@offline-mapper/core/geo/crs/datum-shift.ts';
-import { searchCrs } from '@offline-mapper/core/geo/crs/registry.ts';
+import { findEpsgSystem } from '@offline-mapper/core/geo/crs/registry.ts';
 import proj4 from 'proj4';
 import { createFileError, ImageryError } from '../errors.ts';
 import type { Point } from './pixel-transform.ts';
@@ -79,7 +79,7 @@ export function createCrs(name: string, projection: string, toWgs84: Transform |
 export function parseCrs(text: string): DeclaredCrs {
   const { epsgCode, definition } = findProjection(text);
   const name =
-    epsgCode === null ? getCrsName(text) : `${searchCrs(epsgCode, 1)[0]?.name} (EPSG:${epsgCode})`;
+    epsgCode === null ? getCrsName(text) : `${findEpsgSystem(epsgCode)?.name} (EPSG:${epsgCode})`;
   const resolved = resolveCrs(text);
   return {
     name,

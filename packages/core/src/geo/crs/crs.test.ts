@@ -73,3 +73,60 @@ test('does not place a position far from every area that its datum has a shift f
 test('does not take Tokyo 1892 for Tokyo, whose longitudes differ by 10 seconds', () => {
   expect(resolveCrs('EPSG:5171')).toEqual({ problem: 'unknownCrs' });
 });
+
+test('inverts a shift that is published only from WGS84', () => {
+  // GDAL 3.13's result for Israeli Grid 05/12, which lies 78 m from the unshifted position.
+  const position = resolveCrs('EPSG:6991').toWgs84([200538.576, 564692.247]);
+
+  expect(calculateDistanceM(position, [35.006, 31.1735])).toBeLessThan(1);
+});
+
+describe('a system with heights', () => {
+  test('leaves coordinates in WGS84 untouched', () => {
+    expect(resolveCrs('urn:ogc:def:crs:EPSG::4979')).toEqual({ toWgs84: null });
+  });
+
+  const { ogcWkt, coordinates, wgs84 } = findSample('EPSG:28992');
+  const verticalWkt = 'VERT_CS["NAP height",VERT_DATUM["NAP",2005],UNIT["metre",1]]';
+
+  test.each([
+    ['its code', 'EPSG:7415'],
+    ['OGC WKT', `COMPD_CS["RD New + NAP height",${ogcWkt},${verticalWkt}]`],
+  ])('is placed by its horizontal part, given %s', (_, definition) => {
+    expect(calculateDistanceM(resolveCrs(definition).toWgs84(coordinates), wgs84)).toBeLessThan(5);
+  });
+});
+
+describe('WKT 2 without an EPSG code', () => {
+  const DEGREE = 'ANGLEUNIT["degree",0.0174532925199433]';
+  const METRE = 'LENGTHUNIT["metre",1]';
+  const WGS84 =
+    '"WGS 84",DATUM["World Geodetic System 1984",ELLIPSOID["WGS 84",6378137,298.257223563]]';
+  const createWkt = (baseSystem) => `PROJCRS["Custom",BASEGEOGCRS[${baseSystem}],
+    CONVERSION["Custom",METHOD["Transverse Mercator"],
+      PARAMETER["Latitude of natural origin",49,${DEGREE}],
+      PARAMETER["Longitude of natural origin",-2,${DEGREE}],
+      PARAMETER["Scale factor at natural origin",0.9996012717,SCALEUNIT["unity",1]],
+      PARAMETER["False easting",400000,${METRE}],PARAMETER["False northing",-100000,${METRE}]],
+    CS[Cartesian,2],AXIS["(E)",east],AXIS["(N)",north],${METRE}]`;
+
+  test('shifts a datum that proj4 also knows only once', () => {
+    const { coordinates, wgs84 } = findSample('EPSG:27700');
+    const wkt = createWkt(`"OSGB36",DATUM["Ordnance Survey of Great Britain 1936",
+      ELLIPSOID["Airy 1830",6377563.396,299.3249646]]`);
+
+    expect(calculateDistanceM(resolveCrs(wkt).toWgs84(coordinates), wgs84)).toBeLessThan(5);
+  });
+
+  test('knows WGS84 by its full name', () => {
+    const origin = resolveCrs(createWkt(WGS84)).toWgs84([400_000, -100_000]);
+
+    expect(calculateDistanceM(origin, [-2, 49])).toBeLessThan(0.01);
+  });
+
+  test('refuses parameters whose units are implied', () => {
+    const wkt = createWkt(WGS84).replaceAll(`,${DEGREE}`, '');
+
+    expect(resolveCrs(wkt)).toEqual({ problem: 'unknownCrs' });
+  });
+});

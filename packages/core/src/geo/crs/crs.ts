@@ -20,7 +20,9 @@ const CRS84_NAME = /^(?:.*[:/])?CRS:?84$/i;
 
 /** The identifier of the outermost WKT node, which is the last one in the text. */
 const WKT_EPSG_CODE = /(?:AUTHORITY|ID)\["EPSG",\s*"?(\d+)"?\]\s*\]$/;
-const WKT_DATUM_NAME = /\b(DATUM|ENSEMBLE)\["([^"]*)"/;
+const WKT_DATUM_NAME = /\b(?:DATUM|ENSEMBLE)\["([^"]*)"/;
+/** What proj4 looks a datum's shift up by: in WKT 1 the datum's name, and in WKT 2 the base system's. */
+const WKT_SHIFT_NAMES = /\b(DATUM|ENSEMBLE|BASEGEO[GD]CRS)\["[^"]*"/g;
 const WKT_ELLIPSOID = /(?:SPHEROID|ELLIPSOID)\["[^"]*",\s*([\d.]+),\s*([\d.]+)/;
 const WKT_SHIFT = /,\s*TOWGS84\[([^\]]*)\]/;
 const WKT_IDENTIFIERS = /,\s*(?:AUTHORITY|ID)\[[^\]]*\]/g;
@@ -32,15 +34,19 @@ const WKT_METHOD = /(?:PROJECTION|METHOD)\["([^"]*)"/;
  * and south-oriented ones, and silently misplaces them by kilometres.
  */
 const RELIABLE_METHOD =
-  /^(Transverse[_ ]Mercator|Gauss_Kruger|Lambert_Conformal_Conic(_[12]SP)?|Albers(_Conic_Equal_Area)?|(Double|Oblique)_Stereographic|Lambert_Azimuthal_Equal_Area|Hotine_Oblique_Mercator_Azimuth_Center|Cassini(_Soldner)?)$/i;
+  /^(Transverse[_ ]Mercator|Gauss_Kruger|Lambert_Conformal_Conic(_[12]SP)?|Lambert Conic Conformal \([12]SP\)|Albers(_Conic_Equal_Area| Equal Area)?|(Double|Oblique)[_ ]Stereographic|Lambert[_ ]Azimuthal[_ ]Equal[_ ]Area|Hotine_Oblique_Mercator_Azimuth_Center|Cassini(_Soldner)?)$/i;
+
+/** WKT 2 may leave out a parameter's unit, and proj4 then takes degrees for radians. */
+const WKT2_UNITLESS_PARAMETER = /METHOD\[.*PARAMETER\["[^"]*",[^,\]]*(\]|,\s*ID\[)/s;
 
 const GREENWICH_DEGREES = /^GEOG(CS|CRS).*PRIMEM\["Greenwich".*UNIT\["degree/is;
 
-/** ArcGIS appends the vertical system after the horizontal one. */
-const ESRI_VERTICAL_SYSTEM = /,\s*VERTCS\[.*$/s;
+/** OGC WKT wraps both systems in a compound node, and ArcGIS only appends the vertical one. */
+const WKT_COMPOUND_START = /^(?:COMPD_CS|COMPOUNDCRS)\["[^"]*",\s*/;
+const WKT_VERTICAL_SYSTEM = /,\s*VERT(?:CS|_CS|CRS)\[.*$/s;
 
 function removeVerticalSystem(text: string): string {
-  return text.trim().replace(ESRI_VERTICAL_SYSTEM, '');
+  return text.trim().replace(WKT_COMPOUND_START, '').replace(WKT_VERTICAL_SYSTEM, '');
 }
 
 function readEpsgCode(definition: string): string | undefined {
@@ -73,7 +79,7 @@ function resolveEpsgCode(code: string): ResolvedCrs | null {
 }
 
 function readWktDatum(wkt: string): Omit<Datum, 'names'> | null {
-  const registeredDatum = findDatum(WKT_DATUM_NAME.exec(wkt)?.[2] ?? '');
+  const registeredDatum = findDatum(WKT_DATUM_NAME.exec(wkt)?.[1] ?? '');
   if (registeredDatum) return registeredDatum;
   const [, parameters] = WKT_SHIFT.exec(wkt) ?? [];
   const [, semiMajorAxisM, inverseFlattening] = WKT_ELLIPSOID.exec(wkt) ?? [];
@@ -88,11 +94,11 @@ function resolveWkt(wkt: string): ResolvedCrs {
   const datum = readWktDatum(wkt);
   if (datum === null) return { problem: WKT_DATUM_NAME.test(wkt) ? 'unknownDatum' : 'unknownCrs' };
   if (GREENWICH_DEGREES.test(wkt)) return { toWgs84: createDatumShift(datum) };
-  if (!RELIABLE_METHOD.test(WKT_METHOD.exec(wkt)?.[1] ?? '')) {
+  if (!RELIABLE_METHOD.test(WKT_METHOD.exec(wkt)?.[1] ?? '') || WKT2_UNITLESS_PARAMETER.test(wkt)) {
     return resolveEpsgCode(findCodeByEsriName(getCrsName(wkt))) ?? { problem: 'unknownCrs' };
   }
   const definition = wkt
-    .replace(WKT_DATUM_NAME, '$1["unknown"')
+    .replace(WKT_SHIFT_NAMES, '$1["unknown"')
     .replace(WKT_SHIFT, '')
     .replace(WKT_IDENTIFIERS, '');
   return combineTransforms(createUnprojection(definition, false), datum);

@@ -1,7 +1,7 @@
 import registryJson from './registry.json' with { type: 'json' };
 
 export interface Datum {
-  /** The OGC and ESRI names, as `normalizeDatumName` returns them. */
+  /** The names in each dialect of WKT, as `normalizeDatumName` returns them. */
   names: string[];
   /** PROJ parameters. */
   ellipsoid: string;
@@ -24,12 +24,22 @@ const registry: {
   /** `[name, the key of its datum, a PROJ string without a datum]`. */
   systems: Record<string, (string | number)[]>;
   codesByEsriName: Record<string, number>;
+  /** For each system that adds heights to one of `systems`. */
+  horizontalCodes: Record<string, number>;
 } = registryJson;
 
-export function findEpsgSystem(code: string): { projection: string; datum: Datum } | null {
-  const [, datumCode = '', projection] = registry.systems[code] ?? [];
+interface EpsgSystem {
+  name: string;
+  projection: string;
+  datum: Datum;
+}
+
+/** Returns the horizontal part of a system that has heights. */
+export function findEpsgSystem(code: string): EpsgSystem | null {
+  const horizontalCode = registry.horizontalCodes[code] ?? code;
+  const [name, datumCode = '', projection] = registry.systems[horizontalCode] ?? [];
   const datum = registry.datums[datumCode];
-  return datum ? { projection: String(projection), datum } : null;
+  return datum ? { name: String(name), projection: String(projection), datum } : null;
 }
 
 /** Knows only the systems with an uncommon projection method. */
