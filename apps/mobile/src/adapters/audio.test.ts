@@ -30,17 +30,23 @@ async function createPlayer(service = createAudioService()) {
 
 beforeEach(() => jest.resetAllMocks());
 
-test('reports and requests the microphone permission', async () => {
-  const { microphonePermission } = createAudioService();
-
-  expect(await microphonePermission.getStatus()).toBe('undetermined');
-  expect(await microphonePermission.request()).toBe('denied');
+test('reports the microphone permission', async () => {
+  expect(await createAudioService().microphonePermission.getStatus()).toBe('undetermined');
 });
 
-test('plays a file by its encoded URI, also in silent mode', async () => {
+test('requests the microphone permission', async () => {
+  expect(await createAudioService().microphonePermission.request()).toBe('denied');
+});
+
+test('plays a file by its encoded URI', async () => {
   await createPlayer();
 
   expect(ExpoAudio.createAudioPlayer.mock.lastCall[0]).toBe('file:///files/a%20b.m4a');
+});
+
+test('plays in silent mode', async () => {
+  await createPlayer();
+
   expect(ExpoAudio.setAudioModeAsync).toHaveBeenCalledWith(PLAYBACK_MODE);
 });
 

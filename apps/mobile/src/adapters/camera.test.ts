@@ -20,11 +20,15 @@ function createResult(asset = {}) {
 
 beforeAll(() => new File(URI).write(new Uint8Array(3)));
 
-test('reports and requests the camera permission', async () => {
+test('reports the camera permission', async () => {
   ImagePicker.getCameraPermissionsAsync.mockResolvedValue({ status: 'undetermined' });
-  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ status: 'denied' });
 
   expect(await camera.permission.getStatus()).toBe('undetermined');
+});
+
+test('requests the camera permission', async () => {
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ status: 'denied' });
+
   expect(await camera.permission.request()).toBe('denied');
 });
 
@@ -71,10 +75,17 @@ test('rejects when the camera is denied', async () => {
   await expect(camera.capture('photo')).rejects.toThrow('User rejected permissions');
 });
 
-test('picks several items in a compatible format', async () => {
+test("keeps a library item's own name", async () => {
   ImagePicker.launchImageLibraryAsync.mockResolvedValue(createResult({ fileName: 'Pole.jpg' }));
 
   expect(await camera.pickFromLibrary('photo')).toMatchObject([{ name: 'Pole.jpg' }]);
+});
+
+test('asks the library for several items in a compatible format', async () => {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue(CANCELLED);
+
+  await camera.pickFromLibrary('photo');
+
   expect(ImagePicker.launchImageLibraryAsync.mock.lastCall[0]).toMatchObject({
     allowsMultipleSelection: true,
     preferredAssetRepresentationMode: 'compatible',

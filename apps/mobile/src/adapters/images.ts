@@ -13,14 +13,14 @@ function waitUntilLoaded(player: VideoPlayer): Promise<void> {
   if (player.status === 'readyToPlay') return Promise.resolve();
 
   return new Promise((resolve, reject) => {
-    const timeout = setTimeout(
+    const timer = setTimeout(
       () => reject(new Error(`video did not load within ${VIDEO_LOAD_TIMEOUT_MS} ms`)),
       VIDEO_LOAD_TIMEOUT_MS,
     );
     // Releasing the player removes the listener.
     player.addListener('statusChange', ({ status, error }) => {
       if (status !== 'readyToPlay' && status !== 'error') return;
-      clearTimeout(timeout);
+      clearTimeout(timer);
       if (status === 'readyToPlay') resolve();
       else reject(new Error(`video failed to load: ${error?.message}`));
     });

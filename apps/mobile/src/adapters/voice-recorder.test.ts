@@ -61,14 +61,19 @@ beforeEach(() => {
 
 afterEach(() => jest.clearAllTimers());
 
-test("records with metering in the platform's format, up to the limit", async () => {
-  const { native } = await startRecording();
+test("records with metering in the platform's format", async () => {
+  await startRecording();
 
   expect(AudioModule.AudioRecorder.mock.lastCall[0]).toMatchObject({
     extension: '.m4a',
     isMeteringEnabled: true,
     outputFormat: Platform.OS === 'android' ? 'mpeg4' : 'aac ',
   });
+});
+
+test('passes the duration limit to the recorder', async () => {
+  const { native } = await startRecording();
+
   expect(native.record).toHaveBeenCalledWith({ forDuration: 600 });
 });
 
