@@ -1,3 +1,4 @@
+import { unwrapLongitude } from '@offline-mapper/core/geo/angles.ts';
 import type { Feature, FeatureCollection, MultiPolygon, Polygon, Position } from 'geojson';
 import countryCodes from 'i18n-iso-countries';
 import { feature } from 'topojson-client';
@@ -61,7 +62,7 @@ function convertPolygon(rings: Position[][]): Position[][] {
 function unwrapLongitudes(ring: Position[]): Position[] {
   let previousLongitude = ring[0]?.[0] ?? 0;
   return ring.map(([longitude = 0, latitude = 0]) => {
-    previousLongitude = longitude + 360 * Math.round((previousLongitude - longitude) / 360);
+    previousLongitude = unwrapLongitude(longitude, previousLongitude);
     return [previousLongitude, latitude];
   });
 }

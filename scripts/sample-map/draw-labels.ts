@@ -1,5 +1,6 @@
+import { toDegrees } from '@offline-mapper/core/geo/angles.ts';
 import type { ContourLabel } from './contours.ts';
-import { type Point } from './geometry.ts';
+import type { Point } from './geometry.ts';
 import { sampleGrid } from './grid.ts';
 import type { Landscape } from './landscape.ts';
 import { HILLS, PLACE_NAMES, RIVER_NAME, type PlaceName } from './layout.ts';
@@ -48,7 +49,7 @@ export function drawLabels(landscape: Landscape, scale: Scale): string {
     ...listContourLabels(landscape, scale).map(({ x, y, angleRad, elevationM }) =>
       drawText(String(elevationM), TEXT_STYLES.contour, scale, {
         y: 3.6 * scale.unitM,
-        transform: `translate(${x} ${y}) rotate(${(angleRad * 180) / Math.PI})`,
+        transform: `translate(${x} ${y}) rotate(${toDegrees(angleRad)})`,
       }),
     ),
     ...HILLS.map((hill) => drawSpotHeight(landscape, hill, scale)),

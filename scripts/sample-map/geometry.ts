@@ -44,6 +44,10 @@ export function createRectangle(center: Station, lengthM: number, widthM: number
   ];
 }
 
+export function closeRing(ring: Path): Path {
+  return [...ring, ...ring.slice(0, 1)];
+}
+
 /** Returns a station every `spacingM` along `path`, the first at its start. */
 export function sampleStations(path: Path, spacingM: number): Station[] {
   const stations: Station[] = [];

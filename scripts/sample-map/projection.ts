@@ -1,37 +1,38 @@
+import {
+  getMetersPerPixel,
+  projectToWorld,
+  unprojectFromWorld,
+  WORLD_SIZE_PX,
+  type WorldPoint,
+} from '@offline-mapper/core/geo/mercator.ts';
 import type { Point } from './geometry.ts';
 
 export const CENTER = [10, 47.5] as const;
 /** West, south, east and north in degrees: 3 km square. */
 export const BOUNDS = [9.98, 47.4865, 10.02, 47.5135] as const;
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
-const EQUATOR_LENGTH_M = 2 * Math.PI * 6378137;
+const CENTER_POINT = projectToWorld([...CENTER]);
 
 /** Sheet coordinates are Web Mercator, scaled to be true at the centre's latitude. */
-export const WORLD_SIZE_M = EQUATOR_LENGTH_M * Math.cos(CENTER[1] * RADIANS_PER_DEGREE);
+export const WORLD_SIZE_M = WORLD_SIZE_PX * getMetersPerPixel({ center: [...CENTER], zoom: 0 });
 
-function projectLatitude(latitude: number): number {
-  return (-Math.asinh(Math.tan(latitude * RADIANS_PER_DEGREE)) / (2 * Math.PI)) * WORLD_SIZE_M;
+function convertToSheet({ x, y }: WorldPoint): Point {
+  return { x: (x - CENTER_POINT.x) * WORLD_SIZE_M, y: (y - CENTER_POINT.y) * WORLD_SIZE_M };
 }
 
 /** The north-west corner of tile 0/0/0. */
-export const WORLD_ORIGIN: Point = {
-  x: (-(CENTER[0] + 180) / 360) * WORLD_SIZE_M,
-  y: -WORLD_SIZE_M / 2 - projectLatitude(CENTER[1]),
-};
+export const WORLD_ORIGIN = convertToSheet({ x: 0, y: 0 });
 
 export function projectPosition(longitude: number, latitude: number): Point {
-  return {
-    x: ((longitude - CENTER[0]) / 360) * WORLD_SIZE_M,
-    y: projectLatitude(latitude) - projectLatitude(CENTER[1]),
-  };
+  return convertToSheet(projectToWorld([longitude, latitude]));
 }
 
 /** Returns `[longitude, latitude]`, rounded to about a centimetre. */
 export function unprojectPoint({ x, y }: Point): [number, number] {
-  const longitude = CENTER[0] + (x / WORLD_SIZE_M) * 360;
-  const mercatorY = (-(y + projectLatitude(CENTER[1])) / WORLD_SIZE_M) * 2 * Math.PI;
-  const latitude = Math.atan(Math.sinh(mercatorY)) / RADIANS_PER_DEGREE;
+  const [longitude, latitude] = unprojectFromWorld({
+    x: CENTER_POINT.x + x / WORLD_SIZE_M,
+    y: CENTER_POINT.y + y / WORLD_SIZE_M,
+  });
   return [Number(longitude.toFixed(7)), Number(latitude.toFixed(7))];
 }
 

@@ -1,5 +1,5 @@
 import { areaD } from 'clipper2-ts';
-import { measureClearanceM, sampleStations, type Path } from './geometry.ts';
+import { closeRing, measureClearanceM, sampleStations } from './geometry.ts';
 import { sampleGrid, type Grid } from './grid.ts';
 import type { Field, LandUse } from './land-cover.ts';
 import { POWER_LINE, WALK } from './layout.ts';
@@ -52,8 +52,4 @@ export function createSampleProject(terrain: Grid, fields: Field[]): SampleProje
       Number(sampleGrid(terrain, point).toFixed(1)),
     ]),
   };
-}
-
-function closeRing(ring: Path): Path {
-  return [...ring, ...ring.slice(0, 1)];
 }

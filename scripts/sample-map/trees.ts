@@ -1,6 +1,7 @@
 import { pointInPolygonD, PointInPolygonResult } from 'clipper2-ts';
 import type { Building } from './buildings.ts';
 import {
+  closeRing,
   measureClearanceM,
   measureDistanceM,
   offsetStation,
@@ -75,7 +76,7 @@ function scatterPoints(random: Random): Point[] {
 }
 
 function plantOrchard({ ring, center, angleRad }: Field): Point[] {
-  const boundary = sampleStations([...ring, ...ring.slice(0, 1)], 3);
+  const boundary = sampleStations(closeRing(ring), 3);
   return createLattice(center, angleRad, ORCHARD_SPACING_M, 300).filter(
     (point) => containsPoint(ring, point) && measureClearanceM(point, boundary) > 5,
   );
