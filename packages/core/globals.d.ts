@@ -8,6 +8,8 @@ interface AbortSignal {
 
 declare class TextEncoder {
   encode(text: string): Uint8Array;
+  /** Writes as many whole characters as fit. `read` counts UTF-16 code units. */
+  encodeInto(text: string, bytes: Uint8Array): { read: number; written: number };
 }
 
 /** Hermes has fewer encodings than Node and browsers. See formats/reading/text.ts. */

@@ -20,7 +20,15 @@ async function openReader(path: string): Promise<FileReader> {
 
 async function openWriter(path: string): Promise<FileWriter> {
   const handle = await open(path, 'w');
-  return { write: (bytes) => handle.appendFile(bytes), close: () => handle.close() };
+  return {
+    // `appendFile` would return to the event loop after every 512 KiB, and wait there for the caller.
+    async write(bytes) {
+      for (let offset = 0; offset < bytes.length;) {
+        offset += (await handle.write(bytes, offset)).bytesWritten;
+      }
+    },
+    close: () => handle.close(),
+  };
 }
 
 export function createNodeFileSystem(

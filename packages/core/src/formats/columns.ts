@@ -1,6 +1,6 @@
 import { calculateAreaM2, calculateLengthM } from '../geo/geometry.ts';
 import type { DataFeature, DataField, DataLayer, DataValue } from './dataset.ts';
-import { formatTimestamp } from './values.ts';
+import { formatTimestamp } from './timestamps.ts';
 
 const SQUARE_METERS_PER_HECTARE = 10_000;
 
@@ -42,8 +42,9 @@ export interface MeasuredFeature extends DataFeature {
 export function buildRow(layer: LayerSchema, feature: MeasuredFeature): DataValue[] {
   const row = feature.values.slice();
   if (layer.hasMetadata) {
-    const createdAt = formatTimestamp(feature.createdAtMs);
-    const updatedAt = formatTimestamp(feature.updatedAtMs);
+    const { createdAtMs, updatedAtMs } = feature;
+    const createdAt = formatTimestamp(createdAtMs);
+    const updatedAt = updatedAtMs === createdAtMs ? createdAt : formatTimestamp(updatedAtMs);
     row.push(feature.status, feature.accuracyM, feature.headingDeg, createdAt, updatedAt);
   }
   if (layer.geometryType !== 'point') {
@@ -55,4 +56,17 @@ export function buildRow(layer: LayerSchema, feature: MeasuredFeature): DataValu
     row.push(Number((areaM2 / SQUARE_METERS_PER_HECTARE).toFixed(6)));
   }
   return row;
+}
+
+/** Returns `buildRow` with its text escaped. Only a field can hold what `escapeText` changes. */
+export function buildEscapedRow(
+  layer: LayerSchema,
+  feature: MeasuredFeature,
+  escapeText: (text: string) => string,
+): DataValue[] {
+  const row = buildRow(layer, feature);
+  // Most features need no change, which one test of all their values shows sooner.
+  const allText = feature.values.join(' ');
+  if (escapeText(allText) === allText) return row;
+  return row.map((value) => (typeof value === 'string' ? escapeText(value) : value));
 }

@@ -3,6 +3,7 @@ import type { Platform } from '../io/platform.ts';
 import type { Checkpoint } from './checkpoint.ts';
 
 const CHUNK_SIZE_BYTES = 256 * 1024;
+const TEXT_BUFFER_SIZE_BYTES = 1024 * 1024;
 
 /** Where a writer puts its result. */
 export interface Output {
@@ -27,9 +28,26 @@ export function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array {
   return bytes;
 }
 
-export async function* encodeUtf8(chunks: AsyncIterable<string>): AsyncGenerator<Uint8Array> {
+/**
+ * Yields chunks for `writeChunks`. They take turns in two buffers, because a new one for each would
+ * cost a pass to measure the text, and frequent garbage collection.
+ */
+export async function* encodeUtf8(texts: AsyncIterable<string>): AsyncGenerator<Uint8Array> {
   const encoder = new TextEncoder();
-  for await (const chunk of chunks) yield encoder.encode(chunk);
+  let buffer = new Uint8Array(TEXT_BUFFER_SIZE_BYTES);
+  let otherBuffer = new Uint8Array(TEXT_BUFFER_SIZE_BYTES);
+  let sizeBytes = 0;
+  for await (let text of texts) {
+    for (;;) {
+      const { read, written } = encoder.encodeInto(text, buffer.subarray(sizeBytes));
+      sizeBytes += written;
+      if (read === text.length) break;
+      yield buffer.subarray(0, sizeBytes);
+      [buffer, otherBuffer, sizeBytes] = [otherBuffer, buffer, 0];
+      text = text.slice(read);
+    }
+  }
+  yield buffer.subarray(0, sizeBytes);
 }
 
 export async function* readChunks(
@@ -48,26 +66,41 @@ export async function* readChunks(
   }
 }
 
-/** A chunk must not change after it was yielded. */
-export async function writeChunks(
+/** Resolves once the previous chunk is written. `chunk` must not change until the next call has. */
+export type WriteChunk = (chunk: Uint8Array) => Promise<void>;
+
+/** Creates the file and lets `task` fill it. Each chunk is written while the next is produced. */
+export async function writeFile<Result>(
   fileSystem: FileSystem,
   path: string,
-  chunks: AsyncIterable<Uint8Array> | Iterable<Uint8Array>,
-): Promise<void> {
+  task: (writeChunk: WriteChunk) => Promise<Result>,
+): Promise<Result> {
   const writer = await fileSystem.openWriter(path);
   let pendingWrite = Promise.resolve();
   try {
-    for await (const chunk of chunks) {
+    const result = await task(async (chunk) => {
       await pendingWrite;
-      // The next chunk is produced during this write, whose failure the next `await` throws.
       pendingWrite = writer.write(chunk);
+      // The next `await` throws its failure.
       pendingWrite.catch(() => undefined);
-    }
+    });
     await pendingWrite;
+    return result;
   } finally {
     await pendingWrite.catch(() => undefined);
     await writer.close();
   }
+}
+
+/** A chunk must not change until the one after the next is requested. */
+export function writeChunks(
+  fileSystem: FileSystem,
+  path: string,
+  chunks: AsyncIterable<Uint8Array> | Iterable<Uint8Array>,
+): Promise<void> {
+  return writeFile(fileSystem, path, async (writeChunk) => {
+    for await (const chunk of chunks) await writeChunk(chunk);
+  });
 }
 
 export function writeText(output: Output, chunks: AsyncIterable<string>): Promise<void> {

@@ -2,7 +2,7 @@ import { calculateDistanceM } from '../geo/distance.ts';
 import type { Position } from '../geo/types.ts';
 import type { MeasuredFeature } from './columns.ts';
 import { createDataFeature, type DataLayer, type DataTrack } from './dataset.ts';
-import { formatTimestamp } from './values.ts';
+import { formatTimestamp } from './timestamps.ts';
 
 /** The red that tracks have on the map. */
 const TRACK_COLOR = '#F0413E';

@@ -1,21 +1,9 @@
-import type { MeasuredFeature } from '../formats/columns.ts';
-import type {
-  DataAttachment,
-  DataField,
-  DataLayer,
-  Dataset,
-  DataTrack,
-  DataValue,
-} from '../formats/dataset.ts';
+import type { DataField, DataLayer, Dataset, DataTrack } from '../formats/dataset.ts';
 import { FILE_FORMATS, type FileFormat } from '../formats/file-format.ts';
-import { readChunks } from '../formats/output.ts';
-import type { Attachment } from '../model/attachment.ts';
 import { AppError } from '../model/errors.ts';
-import { getValueText, type Attributes, type Field } from '../model/field.ts';
 import type { Layer } from '../model/layer.ts';
 import type { Mark } from '../model/mark.ts';
-import { listAttachmentsByFeature } from '../storage/attachments.ts';
-import { resolveDocumentPath, type Storage } from '../storage/context.ts';
+import type { Storage } from '../storage/context.ts';
 import { getEntity } from '../storage/entity-store.ts';
 import { readExportBatches, type ExportBatch } from '../storage/export-batches.ts';
 import {
@@ -28,6 +16,7 @@ import { listKeysByIds } from '../storage/feature-keys.ts';
 import { listLayers } from '../storage/layers.ts';
 import { listMarks } from '../storage/marks.ts';
 import { listTracks } from '../storage/tracks.ts';
+import { addAttachments, toDataFeatures } from './export-features.ts';
 import { toDataLayerSchema } from './export-layer-schema.ts';
 import { toMarkLayers } from './export-marks.ts';
 import { toDataTrack } from './export-tracks.ts';
@@ -89,58 +78,6 @@ export function listSelectedLayers(storage: Storage, selection: ExportSelection)
   );
 }
 
-function toDataAttachment(
-  storage: Storage,
-  { name, mime, sizeBytes, filePath }: Attachment,
-): DataAttachment {
-  const path = resolveDocumentPath(storage, filePath);
-  return {
-    name,
-    mime,
-    sizeBytes,
-    async *readBytes() {
-      if ((await storage.fileSystem.getSizeBytes(path)) === null) {
-        throw new AppError({ code: 'attachmentMissing', name }, `no file exists at ${filePath}`);
-      }
-      yield* readChunks(storage.fileSystem, path);
-    },
-  };
-}
-
-function listValues(fields: readonly Field[], attributes: Attributes = {}): DataValue[] {
-  return fields.map((field) => {
-    const value = attributes[field.id] ?? null;
-    return value !== null && field.type === 'choice' ? getValueText(field, value) : value;
-  });
-}
-
-function toDataFeatures(
-  storage: Storage,
-  { fields, hasAuthors }: { fields: readonly Field[]; hasAuthors: boolean },
-  batch: ExportBatch,
-  attachmentsByFeature: ReadonlyMap<string, Attachment[]> | null,
-): MeasuredFeature[] {
-  return batch.geometries.map((geometry, index) => {
-    const id = batch.ids[index] ?? '';
-    const attachments = attachmentsByFeature?.get(id);
-    const values = listValues(fields, batch.attributes[index]);
-    if (hasAuthors) values.push(batch.creators[index] ?? null, batch.updaters[index] ?? null);
-    return {
-      id,
-      geometry,
-      values,
-      status: batch.statuses[index] ?? null,
-      accuracyM: batch.accuraciesM[index] ?? null,
-      headingDeg: batch.headingsDeg[index] ?? null,
-      lengthM: batch.lengthsM[index],
-      areaM2: batch.areasM2[index],
-      createdAtMs: batch.creationTimesMs[index] ?? null,
-      updatedAtMs: batch.updateTimesMs[index] ?? null,
-      attachments: attachments?.map((attachment) => toDataAttachment(storage, attachment)) ?? [],
-    };
-  });
-}
-
 function toDataLayer(
   storage: Storage,
   layer: Layer,
@@ -156,10 +93,8 @@ function toDataLayer(
     featureCount: source.featureCount,
     async *readFeatures() {
       for await (const batch of source.readBatches()) {
-        const attachmentsByFeature = hasAttachments
-          ? await listAttachmentsByFeature(storage, batch.ids)
-          : null;
-        yield toDataFeatures(storage, { ...layer, hasAuthors }, batch, attachmentsByFeature);
+        const features = toDataFeatures(batch, layer.fields, hasAuthors);
+        yield hasAttachments ? await addAttachments(storage, features) : features;
       }
     },
   };

@@ -23,7 +23,9 @@ export interface ExportBatch {
   updateTimesMs: number[];
   creators: (string | null)[];
   updaters: (string | null)[];
+  /** Empty for points. */
   lengthsM: number[];
+  /** Empty for points and lines. */
   areasM2: number[];
   geometries: Geometry[];
   attributes: Attributes[];
@@ -41,8 +43,8 @@ const SELECT_BATCH = `
     json_group_array(features.updated_at_ms) AS updateTimesMs,
     json_group_array(features.created_by) AS creators,
     json_group_array(features.updated_by) AS updaters,
-    json_group_array(features.length_m) AS lengthsM,
-    json_group_array(features.area_m2) AS areasM2,
+    json_group_array(features.length_m) FILTER (WHERE geometry_type != 'point') AS lengthsM,
+    json_group_array(features.area_m2) FILTER (WHERE geometry_type = 'polygon') AS areasM2,
     concat('[', group_concat(geometry), ']') AS geometries,
     concat('[', group_concat(attributes), ']') AS attributes
   FROM json_each(?) AS selected

@@ -2,12 +2,13 @@ import { wrapLongitude } from '../../geo/angles.ts';
 import { listPaths } from '../../geo/geometry.ts';
 import type { Position } from '../../geo/types.ts';
 import type { Checkpoint } from '../checkpoint.ts';
-import { buildRow, listColumns } from '../columns.ts';
+import { buildEscapedRow, listColumns } from '../columns.ts';
 import type { DataFeature, DataLayer, Dataset, DataTrack, DataTrackPoint } from '../dataset.ts';
 import { createNameAllocator } from '../names.ts';
 import { writeText, type Output } from '../output.ts';
 import { joinSlices } from '../slices.ts';
-import { formatDecimal, formatTimestamp } from '../values.ts';
+import { formatTimestamp } from '../timestamps.ts';
+import { formatDecimal } from '../values.ts';
 import { escapeXml, formatElement, XML_DECLARATION } from '../xml.ts';
 
 // Attributes are extension elements in GDAL's namespace, which QGIS shows as fields.
@@ -50,17 +51,15 @@ function listExtensionColumns(layer: DataLayer): ExtensionColumn[] {
 function createDetailFormatter(layer: DataLayer): (feature: DataFeature) => string {
   const columns = listExtensionColumns(layer);
   const typeElement = formatElement('type', layer.name);
-  const fieldCount = layer.fields.length;
   return (feature) => {
-    const row = buildRow(layer, feature);
+    const row = buildEscapedRow(layer, feature, escapeXml);
     let title = '';
     let description = '';
     let extensions = '';
     columns.forEach((column, index) => {
       const value = row[index] ?? null;
       if (value === null) return;
-      // Only a field can hold markup.
-      const text = typeof value === 'string' && index < fieldCount ? escapeXml(value) : `${value}`;
+      const text = `${value}`;
       extensions += column.startTag + text + column.endTag;
       if (column.label !== null) description += (description && '\n') + column.label + text;
       else if (index === layer.titleFieldIndex) title = text;

@@ -5,8 +5,8 @@ import { joinParts, joinSlices } from '../slices.ts';
 
 /** Google Earth joins vertices the short way, so a shape crosses the antimeridian uncut. */
 function formatPosition(position: Position): string {
-  const text = `${wrapPosition(position)[0]},${position[1]}`;
-  return position[2] === undefined ? text : `${text},${position[2]}`;
+  // A tuple is a JSON array without its brackets, and one native call formats all of its numbers.
+  return JSON.stringify(wrapPosition(position)).slice(1, -1);
 }
 
 export function formatPoint(position: Position): string {

@@ -2,7 +2,8 @@ import type { Checkpoint } from '../checkpoint.ts';
 import type { DataAttachment, Dataset } from '../dataset.ts';
 import { encodeUtf8, writeText, type Output } from '../output.ts';
 import { writeZip, type ZipEntry } from '../zip-writer.ts';
-import { formatKml, type KmlArchive } from './document.ts';
+import { formatKml } from './document.ts';
+import type { KmlArchive } from './placemark.ts';
 
 const MAX_ENTRY_NAME_LENGTH = 60;
 

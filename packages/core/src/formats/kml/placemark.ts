@@ -1,0 +1,132 @@
+import { buildEscapedRow, METADATA_COLUMNS } from '../columns.ts';
+import type { DataAttachment, DataFeature, DataField, DataLayer, DataValue } from '../dataset.ts';
+import { escapeXml } from '../xml.ts';
+import { escapeHtml, formatAttachmentLink, formatDescription } from './balloon.ts';
+import { formatMarkStyle } from './styles.ts';
+
+/** The KMZ that the document goes into. */
+export interface KmlArchive {
+  /** Schedules the attachment for the archive and returns its relative URL. */
+  addAttachment(attachment: DataAttachment): string;
+}
+
+export interface KmlColumn {
+  /** Unique within the layer. */
+  name: string;
+  field: DataField;
+}
+
+/** A layer with the names that the document gives it. */
+export interface KmlLayer {
+  layer: DataLayer;
+  schemaId: string;
+  styleId: string;
+  /** One for each value of a row. */
+  columns: KmlColumn[];
+}
+
+type RowFormatter = (row: readonly DataValue[]) => string;
+
+/** The markup around the values of a row. */
+interface ListMarkup {
+  start: string;
+  /** One for each column, or null to leave it out. */
+  itemStarts: (string | null)[];
+  itemEnd: string;
+  end: string;
+}
+
+/**
+ * Returns a formatter of a row's values that are not null, which gives '' when there are none. The
+ * time goes with the number of concatenations, so adjacent markup is joined beforehand.
+ */
+function createListFormatter({ start, itemStarts, itemEnd, end }: ListMarkup): RowFormatter {
+  const indexes = itemStarts.flatMap((itemStart, index) => (itemStart === null ? [] : [index]));
+  const firstPrefixes = itemStarts.map((itemStart) => [start, itemStart].join(''));
+  const laterPrefixes = itemStarts.map((itemStart) => [itemEnd, itemStart].join(''));
+  const suffix = [itemEnd, end].join('');
+  return (row) => {
+    let text = '';
+    let prefixes = firstPrefixes;
+    for (let itemIndex = 0; itemIndex < indexes.length; itemIndex++) {
+      const index = indexes[itemIndex] as number;
+      const value = row[index];
+      if (value === null) continue;
+      text += (prefixes[index] as string) + value;
+      prefixes = laterPrefixes;
+    }
+    return text && text + suffix;
+  };
+}
+
+function createSchemaDataFormatter({ schemaId, columns }: KmlLayer): RowFormatter {
+  return createListFormatter({
+    start: `<ExtendedData><SchemaData schemaUrl="#${schemaId}">`,
+    itemStarts: columns.map(({ name }) => `<SimpleData name="${escapeXml(name)}">`),
+    itemEnd: '</SimpleData>',
+    end: '</SchemaData></ExtendedData>',
+  });
+}
+
+/**
+ * Inside a KMZ, GDAL, and so QGIS, drops typed SchemaData but reads plain Data. The types are then
+ * only in the Schema that has the Folder's name.
+ */
+function createPlainDataFormatter({ columns }: KmlLayer): RowFormatter {
+  return createListFormatter({
+    start: '<ExtendedData>',
+    itemStarts: columns.map(({ name }) => `<Data name="${escapeXml(name)}"><value>`),
+    itemEnd: '</value></Data>',
+    end: '</ExtendedData>',
+  });
+}
+
+/** The balloon's table has every column but the title and the metadata. */
+function createTableFormatter({ layer, columns }: KmlLayer): RowFormatter {
+  return createListFormatter({
+    start: '<table>',
+    itemStarts: columns.map(({ name, field }, index) =>
+      index === layer.titleFieldIndex || METADATA_COLUMNS.includes(field)
+        ? null
+        : `<tr><td>${escapeHtml(name)}</td><td>`,
+    ),
+    itemEnd: '</td></tr>',
+    end: '</table>',
+  });
+}
+
+function formatAttachmentLinks({ attachments }: DataFeature, archive: KmlArchive): string {
+  return attachments
+    .map((attachment) => formatAttachmentLink(attachment, archive.addAttachment(attachment)))
+    .join('');
+}
+
+/**
+ * Each placemark has its own balloon, rather than a template in the layer's style: a template would
+ * interpret the values as HTML, and viewers without templates would show no values.
+ */
+export function createPlacemarkFormatter(
+  kmlLayer: KmlLayer,
+  archive: KmlArchive | null,
+): (feature: DataFeature, geometryText: string) => string {
+  const { layer, styleId } = kmlLayer;
+  const formatData = (archive ? createPlainDataFormatter : createSchemaDataFormatter)(kmlLayer);
+  const formatTable = createTableFormatter(kmlLayer);
+  const styleUrl = `<styleUrl>#${styleId}</styleUrl>`;
+  return (feature, geometryText) => {
+    // What is escaped for the balloon is also XML for the same text.
+    const row = buildEscapedRow(layer, feature, escapeHtml);
+    const title = layer.titleFieldIndex === null ? '' : `${row[layer.titleFieldIndex] ?? ''}`;
+    const links = archive ? formatAttachmentLinks(feature, archive) : '';
+    const balloon = (title && `<h3>${title}</h3>`) + formatTable(row) + links;
+    return (
+      `<Placemark>${title && `<name>${title}</name>`}<Snippet maxLines="0"/>` +
+      formatDescription(balloon) +
+      styleUrl +
+      (feature.markStyle ? formatMarkStyle(feature.markStyle) : '') +
+      formatData(row) +
+      geometryText +
+      '</Placemark>\n'
+    );
+  };
+}
