@@ -5,8 +5,23 @@ const INITIAL_CAPACITY_BYTES = 64 * 1024;
 /** Appends binary values to a buffer that grows. Values are little-endian unless named otherwise. */
 export class ByteWriter {
   private bytes = new Uint8Array(INITIAL_CAPACITY_BYTES);
-  private view = new DataView(this.bytes.buffer);
-  private length = 0;
+  /** For writing what `reserve` has made room for. Read it after that call, which can replace it. */
+  view = new DataView(this.bytes.buffer);
+  /** The number of bytes since the last `takeBytes`. */
+  length = 0;
+
+  /** Returns the offset of the reserved bytes. One call for a record costs less than one a value. */
+  reserve(sizeBytes: number): number {
+    const offset = this.length;
+    this.length = offset + sizeBytes;
+    if (offset + sizeBytes > this.bytes.length) {
+      const bytes = new Uint8Array(this.length * 2);
+      bytes.set(this.bytes);
+      this.bytes = bytes;
+      this.view = new DataView(bytes.buffer);
+    }
+    return offset;
+  }
 
   writeUint8(value: number): void {
     const offset = this.reserve(1);
@@ -33,7 +48,8 @@ export class ByteWriter {
     const positionSizeBytes = hasZ ? 24 : 16;
     let offset = this.reserve(positions.length * positionSizeBytes);
     const { view } = this;
-    for (const position of positions) {
+    for (let index = 0; index < positions.length; index++) {
+      const position = positions[index] as Position;
       view.setFloat64(offset, position[0], true);
       view.setFloat64(offset + 8, position[1], true);
       if (hasZ) view.setFloat64(offset + 16, position[2] ?? 0, true);
@@ -46,18 +62,5 @@ export class ByteWriter {
     const bytes = this.bytes.slice(0, this.length);
     this.length = 0;
     return bytes;
-  }
-
-  /** Returns the offset of the reserved bytes. It can replace `view`. */
-  private reserve(sizeBytes: number): number {
-    const offset = this.length;
-    this.length += sizeBytes;
-    if (this.length > this.bytes.length) {
-      const bytes = new Uint8Array(this.length * 2);
-      bytes.set(this.bytes);
-      this.bytes = bytes;
-      this.view = new DataView(bytes.buffer);
-    }
-    return offset;
   }
 }

@@ -46,14 +46,15 @@ export function mergeLayers(layers: readonly DataLayer[]): MergedTable {
 
   async function* readRecords(): AsyncGenerator<TableRecord[]> {
     for (const { layer, fieldIndexes, derivedIndexes } of sources) {
-      const emptyRow = columns.map((_, index): DataValue => (index === 0 ? layer.name : null));
+      const layerCell: DataValue[] = [layer.name];
+      const emptyRow = columns.map((_, index) => layerCell[index] ?? null);
       const columnIndexes = [
         ...fieldIndexes.map((index) => 1 + index),
         ...derivedIndexes.map((index) => 1 + fields.length + index),
       ];
       const toRow = (values: DataValue[]): DataValue[] => {
         // The columns of a single layer are in the table's order already.
-        if (layers.length === 1) return emptyRow.slice(0, 1).concat(values);
+        if (layers.length === 1) return layerCell.concat(values);
         const row = emptyRow.slice();
         columnIndexes.forEach((columnIndex, index) => (row[columnIndex] = values[index] ?? null));
         return row;

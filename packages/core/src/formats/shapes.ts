@@ -42,11 +42,14 @@ export function createEmptyBounds(): Bounds {
   return [Infinity, Infinity, -Infinity, -Infinity];
 }
 
-function includePosition(bounds: Bounds, position: Position): void {
-  if (position[0] < bounds[0]) bounds[0] = position[0];
-  if (position[1] < bounds[1]) bounds[1] = position[1];
-  if (position[0] > bounds[2]) bounds[2] = position[0];
-  if (position[1] > bounds[3]) bounds[3] = position[1];
+/** Grows `bounds` in place so that it contains `position`. */
+export function includePosition(bounds: Bounds, position: Position): void {
+  const x = position[0];
+  const y = position[1];
+  if (x < bounds[0]) bounds[0] = x;
+  if (y < bounds[1]) bounds[1] = y;
+  if (x > bounds[2]) bounds[2] = x;
+  if (y > bounds[3]) bounds[3] = y;
 }
 
 /** Grows `bounds` in place so that it contains `innerBounds`. */

@@ -2,7 +2,13 @@ import { listPaths, listPolygons, listPositions } from '../../geo/geometry.ts';
 import type { Bounds, Geometry, Position } from '../../geo/types.ts';
 import { ByteWriter } from '../byte-writer.ts';
 import type { Checkpoint } from '../checkpoint.ts';
-import { createEmptyBounds, extendBounds, hasAltitude, includeBounds } from '../shapes.ts';
+import {
+  createEmptyBounds,
+  extendBounds,
+  hasAltitude,
+  includeBounds,
+  includePosition,
+} from '../shapes.ts';
 import { visitSlices } from '../slices.ts';
 import { WGS84_SRS_ID } from './schema.ts';
 
@@ -34,9 +40,12 @@ export function toMultiGeometry(geometry: Geometry): Geometry {
   }
 }
 
-/** Encodes GeoPackageBinary values, which are a header and then ISO WKB, and summarizes them. */
+/**
+ * Encodes GeoPackageBinary values, which are a header and then ISO WKB, one after the other, and
+ * summarizes them.
+ */
 export class GeometryEncoder {
-  private readonly writer = new ByteWriter();
+  readonly writer = new ByteWriter();
   private readonly checkpoint: Checkpoint;
   readonly bounds: Bounds = createEmptyBounds();
   /** The number of geometries that had an altitude. */
@@ -47,32 +56,32 @@ export class GeometryEncoder {
   }
 
   /** Synchronous, because awaiting would cost a point more than encoding it. */
-  encodePoint(point: Extract<Geometry, { type: 'Point' }>): Uint8Array {
-    const hasZ = this.detectZ(point);
-    extendBounds(this.bounds, point);
-    this.writer.writeInt32(HEADER_WITHOUT_ENVELOPE);
-    this.writer.writeInt32(WGS84_SRS_ID);
-    this.writeType('Point', hasZ);
-    this.writer.writePositions([point.coordinates], hasZ);
-    return this.writer.takeBytes();
+  writePoint(position: Position): void {
+    const hasZ = position.length > 2;
+    if (hasZ) this.zCount++;
+    includePosition(this.bounds, position);
+    const offset = this.writer.reserve(hasZ ? 37 : 29);
+    const { view } = this.writer;
+    view.setInt32(offset, HEADER_WITHOUT_ENVELOPE, true);
+    view.setInt32(offset + 4, WGS84_SRS_ID, true);
+    view.setUint8(offset + 8, WKB_LITTLE_ENDIAN);
+    view.setInt32(offset + 9, WKB_TYPE_CODES.Point + (hasZ ? WKB_Z_OFFSET : 0), true);
+    view.setFloat64(offset + 13, position[0], true);
+    view.setFloat64(offset + 21, position[1], true);
+    if (hasZ) view.setFloat64(offset + 29, position[2] ?? 0, true);
   }
 
-  async encodeShape(geometry: Geometry): Promise<Uint8Array> {
+  async writeShape(geometry: Geometry): Promise<void> {
     await this.checkpoint();
+    const hasZ = hasAltitude(geometry);
+    if (hasZ) this.zCount++;
     const envelope = extendBounds(createEmptyBounds(), geometry);
     includeBounds(this.bounds, envelope);
     this.writer.writeInt32(HEADER_WITH_ENVELOPE);
     this.writer.writeInt32(WGS84_SRS_ID);
     const [west, south, east, north] = envelope;
     for (const value of [west, east, south, north]) this.writer.writeFloat64(value);
-    await this.writeWkb(geometry, this.detectZ(geometry));
-    return this.writer.takeBytes();
-  }
-
-  private detectZ(geometry: Geometry): boolean {
-    const hasZ = hasAltitude(geometry);
-    if (hasZ) this.zCount++;
-    return hasZ;
+    await this.writeWkb(geometry, hasZ);
   }
 
   private writeType(type: Geometry['type'], hasZ: boolean): void {

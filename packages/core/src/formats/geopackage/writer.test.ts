@@ -102,7 +102,7 @@ test('keeps a line across the antimeridian in one piece', async () => {
   expect(feature.geometry).toEqual(line);
 });
 
-test('splits a batch that has more values than a statement can bind', async () => {
+test('writes a batch that has more values than a statement can bind', async () => {
   const fields = Array.from({ length: 100 }, (_, index) => ({ name: `f${index}`, type: 'number' }));
   const features = Array(500).fill(createTestFeature({ values: Array(100).fill(1) }));
   const layer = createDataLayer({
@@ -115,6 +115,29 @@ test('splits a batch that has more values than a statement can bind', async () =
   expect(await writeAndQuery([layer], 'SELECT sum(f99) AS total FROM Poles')).toEqual([
     { total: 500 },
   ]);
+});
+
+test.each([
+  ['a\ud83cb', 'a\ufffdb'],
+  ['C:\\ud83c\\🌲', 'C:\\ud83c\\🌲'],
+  ['a\u0000b', 'a\u0000b'],
+])('stores the text %j as valid UTF-8', async (text, expected) => {
+  const rows = await writeAndQuery(
+    [createRecordLayer({ Notes: text })],
+    'SELECT lower(hex(Notes)) AS bytes FROM Poles',
+  );
+
+  expect(rows).toEqual([{ bytes: Buffer.from(expected).toString('hex') }]);
+});
+
+test('stores numbers exactly', async () => {
+  const numbers = [0.1 + 0.2, -(2 ** 60), 1.2345678901234568e20, 5e-324, Number.MAX_VALUE];
+  const features = numbers.map((number) => createTestFeature({ values: [number] }));
+  const layer = createDataLayer({ fields: [{ name: 'n', type: 'number' }], features });
+
+  const rows = await writeAndQuery([layer], 'SELECT n FROM Poles');
+
+  expect(rows.map(({ n }) => n)).toEqual(numbers);
 });
 
 test('writes a track as a line with a part for each segment', async () => {

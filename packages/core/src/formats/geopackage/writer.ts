@@ -1,10 +1,10 @@
 import type { Bounds, Geometry, GeometryType } from '../../geo/types.ts';
-import { quoteIdentifier, type SqlExecutor, type SqlValue } from '../../io/sqlite.ts';
+import { quoteIdentifier, type SqlExecutor } from '../../io/sqlite.ts';
 import { cutAtAntimeridian } from '../antimeridian.ts';
 import type { Checkpoint } from '../checkpoint.ts';
 import { buildRow, listColumns } from '../columns.ts';
-import type { DataField, DataFieldType, DataLayer, Dataset } from '../dataset.ts';
-import { insertRows } from '../insert-rows.ts';
+import type { DataField, DataFieldType, DataLayer, Dataset, DataValue } from '../dataset.ts';
+import { JSON_ROWS, listJsonCells, toJsonRows } from '../json-rows.ts';
 import { createNameAllocator } from '../names.ts';
 import type { Output } from '../output.ts';
 import { toTrackLineLayers, toTrackPointLayers } from '../track-layers.ts';
@@ -78,6 +78,16 @@ function prepareGeometry(layer: DataLayer, geometry: Geometry): Geometry {
   return layer.hasMultiGeometry ? toMultiGeometry(wrapped) : wrapped;
 }
 
+/** `?1` has rows that end with the start and size of their geometry in the BLOB `?2`. */
+function buildInsertStatement(tableName: string, layer: DataLayer): string {
+  const columnNames = listTableColumns(layer).map(({ name }) => name);
+  const cells = listJsonCells(columnNames.length + 1);
+  const [start, size] = cells.splice(-2);
+  return `
+    INSERT INTO ${quoteIdentifier(tableName)} (${columnNames.join()})
+    SELECT ${[...cells, `substr(?2, 1 + ${start}, ${size})`].join()} FROM ${JSON_ROWS}`;
+}
+
 async function insertFeatures(
   sql: SqlExecutor,
   tableName: string,
@@ -86,23 +96,22 @@ async function insertFeatures(
   checkpoint: Checkpoint,
 ): Promise<TableSummary> {
   const encoder = new GeometryEncoder(checkpoint);
-  const columnNames = listTableColumns(layer).map(({ name }) => name);
-  const target = `${quoteIdentifier(tableName)} (${columnNames.join(', ')})`;
+  const { writer } = encoder;
+  const statement = buildInsertStatement(tableName, layer);
   let rowCount = 0;
   for await (const features of layer.readFeatures()) {
-    const rows: SqlValue[][] = [];
+    const rows: DataValue[][] = [];
     for (const feature of features) {
       const geometry = prepareGeometry(layer, feature.geometry);
-      const row: SqlValue[] = buildRow(layer, feature);
+      const startOffset = writer.length;
+      if (geometry.type === 'Point') encoder.writePoint(geometry.coordinates);
+      else await encoder.writeShape(geometry);
+      const row = buildRow(layer, feature);
       if (layer.hasMetadata) row.push(feature.id);
-      row.push(
-        geometry.type === 'Point'
-          ? encoder.encodePoint(geometry)
-          : await encoder.encodeShape(geometry),
-      );
+      row.push(startOffset, writer.length - startOffset);
       rows.push(row);
     }
-    await insertRows(sql, target, rows);
+    await sql.query(statement, [toJsonRows(rows), writer.takeBytes()]);
     await writeAttachments(tableName, rowCount + 1, features);
     rowCount += features.length;
   }

@@ -1,21 +1,32 @@
 import type { DataValue } from '../dataset.ts';
-import { getUtf8SizeBytes, truncateUtf8 } from '../values.ts';
-import { MAX_TEXT_BYTES, type DbfColumn } from './dbf-writer.ts';
+import { concatenateBytes } from '../output.ts';
+import { truncateUtf8 } from '../values.ts';
+import { getRecordSizeBytes, MAX_TEXT_BYTES, type DbfColumn } from './dbf-writer.ts';
+
+/*
+ * A column is as wide as its widest cell, which is known only after the last record. A batch is
+ * therefore packed without padding first, and padded into records later. A packed batch holds, for
+ * each column, one byte for the size of each cell and then the cells, with a separator between two.
+ */
 
 const MAX_DECIMAL_COUNT = 15;
 
 /** GDAL reads a blank date as an invalid one and zeros as null. */
 const NULL_DATE = '00000000';
 
-/** A space marks a record that is not deleted. */
-const RECORD_START = ' ';
+/** Pads the cells, and at the start of a record marks it as not deleted. */
+const SPACE = 0x20;
 
-const PADDINGS = Array.from({ length: MAX_TEXT_BYTES + 1 }, (_, length) => ' '.repeat(length));
+/** Keeps the unpaired surrogates of two cells from being encoded as one character. */
+const SEPARATOR = ' ';
 
-/** The unpadded cells of one column in a batch of records. */
-export interface DbfCells {
-  texts: string[];
-  sizesBytes: number[];
+const textEncoder = new TextEncoder();
+
+/** Holds a character more than a cell does, which is enough to tell that a text is too long. */
+const scratchBytes = new Uint8Array(MAX_TEXT_BYTES + 4);
+
+function measureText(text: string): number {
+  return textEncoder.encodeInto(text, scratchBytes).written;
 }
 
 /** Numbers keep their shortest exact text. Readers parse it whatever the decimal count says. */
@@ -30,50 +41,62 @@ function widenNumberColumn(column: DbfColumn, text: string): void {
   column.widthBytes = Math.max(column.widthBytes, text.length, integerLength + fractionLength);
 }
 
-function measureTexts(texts: string[]): number[] {
-  // Most columns are ASCII, which one test of the whole batch shows.
-  const joinedText = texts.join('');
-  return getUtf8SizeBytes(joinedText) === joinedText.length
-    ? texts.map((text) => text.length)
-    : texts.map(getUtf8SizeBytes);
+function listTexts({ type }: DbfColumn, index: number, rows: readonly DataValue[][]): string[] {
+  if (type !== 'date') return rows.map((row) => `${row[index] ?? ''}`);
+  return rows.map((row) => `${row[index] ?? ''}`.replaceAll('-', '') || NULL_DATE);
 }
 
-/** Converts the values at `columnIndex`, and widens `column` in place so that they fit. */
-export function toDbfCells(
-  column: DbfColumn,
-  columnIndex: number,
-  rows: readonly DataValue[][],
-): DbfCells {
-  let texts = rows.map((row) => `${row[columnIndex] ?? ''}`);
-  if (column.type === 'date') texts = texts.map((text) => text.replaceAll('-', '') || NULL_DATE);
-  let sizesBytes = measureTexts(texts);
-  if (Math.max(...sizesBytes) > MAX_TEXT_BYTES) {
-    texts = texts.map((text) =>
-      getUtf8SizeBytes(text) > MAX_TEXT_BYTES ? truncateUtf8(text, MAX_TEXT_BYTES) : text,
+/** Returns the sizes and the cells, and widens `column` in place so that they fit. */
+function packColumn(column: DbfColumn, texts: readonly string[]): Uint8Array[] {
+  const joinedText = texts.join(SEPARATOR);
+  const bytes = textEncoder.encode(joinedText);
+  const isAscii = bytes.length === joinedText.length;
+  const sizesBytes = texts.map(isAscii ? (text) => text.length : measureText);
+  const maxSizeBytes = Math.max(...sizesBytes);
+  if (maxSizeBytes > MAX_TEXT_BYTES) {
+    return packColumn(
+      column,
+      texts.map((text) => truncateUtf8(text, MAX_TEXT_BYTES)),
     );
-    sizesBytes = measureTexts(texts);
   }
-  column.widthBytes = Math.max(column.widthBytes, ...sizesBytes);
+  column.widthBytes = Math.max(column.widthBytes, maxSizeBytes);
   if (column.type === 'number') {
     for (const text of new Set(texts)) if (text) widenNumberColumn(column, text);
   }
-  return { texts, sizesBytes };
+  return [new Uint8Array(sizesBytes), bytes];
 }
 
-/** Returns text whose UTF-8 encoding is the records. `batch` has the cells of each column. */
-export function formatDbfRecords(
+/** Packs the rows, and widens `columns` in place so that they fit. */
+export function packBatch(columns: readonly DbfColumn[], rows: readonly DataValue[][]): Uint8Array {
+  return concatenateBytes(
+    columns.flatMap((column, index) => packColumn(column, listTexts(column, index, rows))),
+  );
+}
+
+/** Returns the records of a packed batch. */
+export function padBatch(
   columns: readonly DbfColumn[],
-  batch: readonly DbfCells[],
-): string {
-  const records = batch[0]?.texts.map(() => RECORD_START) ?? [];
-  columns.forEach(({ type, widthBytes }, columnIndex) => {
-    const { texts = [], sizesBytes = [] } = batch[columnIndex] ?? {};
+  batch: Uint8Array,
+  recordCount: number,
+): Uint8Array {
+  const recordSizeBytes = getRecordSizeBytes(columns);
+  // The batch and the records share a buffer, because `copyWithin` needs no view of each cell.
+  const bytes = new Uint8Array(batch.length + recordCount * recordSizeBytes).fill(SPACE);
+  bytes.set(batch);
+  let sizesOffset = 0;
+  let columnOffset = batch.length + 1;
+  for (const { type, widthBytes } of columns) {
     const isRightAligned = type === 'number';
-    for (let index = 0; index < texts.length; index++) {
-      const text = texts[index] ?? '';
-      const padding = PADDINGS[widthBytes - (sizesBytes[index] ?? 0)] ?? '';
-      records[index] += isRightAligned ? padding + text : text + padding;
+    let cellOffset = sizesOffset + recordCount;
+    for (let index = 0; index < recordCount; index++) {
+      const sizeBytes = bytes[sizesOffset + index] as number;
+      const offset = columnOffset + index * recordSizeBytes;
+      const target = isRightAligned ? offset + widthBytes - sizeBytes : offset;
+      bytes.copyWithin(target, cellOffset, cellOffset + sizeBytes);
+      cellOffset += sizeBytes + 1;
     }
-  });
-  return records.join('');
+    sizesOffset = cellOffset - 1;
+    columnOffset += widthBytes;
+  }
+  return bytes.subarray(batch.length);
 }

@@ -34,6 +34,11 @@ export function createDbfColumns(columns: readonly DataField[]): DbfColumn[] {
   }));
 }
 
+/** A record starts with one byte that marks its deletion. */
+export function getRecordSizeBytes(columns: readonly DbfColumn[]): number {
+  return columns.reduce((size, column) => size + column.widthBytes, 1);
+}
+
 export function encodeDbfHeader(
   columns: readonly DbfColumn[],
   recordCount: number,
@@ -41,11 +46,10 @@ export function encodeDbfHeader(
 ): Uint8Array {
   const bytes = new Uint8Array((1 + columns.length) * DESCRIPTOR_SIZE_BYTES + 1);
   const view = new DataView(bytes.buffer);
-  const recordSizeBytes = columns.reduce((size, column) => size + column.widthBytes, 1);
   bytes.set([DBASE_III_VERSION, date.getFullYear() - 1900, date.getMonth() + 1, date.getDate()]);
   view.setUint32(4, recordCount, true);
   view.setUint16(8, bytes.length, true);
-  view.setUint16(10, recordSizeBytes, true);
+  view.setUint16(10, getRecordSizeBytes(columns), true);
   columns.forEach(({ name, type, widthBytes, decimalCount }, index) => {
     const offset = (1 + index) * DESCRIPTOR_SIZE_BYTES;
     bytes.set(new TextEncoder().encode(name), offset);

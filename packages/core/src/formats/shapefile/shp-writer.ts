@@ -3,7 +3,13 @@ import type { Geometry, Position } from '../../geo/types.ts';
 import { AppError } from '../../model/errors.ts';
 import { ByteWriter } from '../byte-writer.ts';
 import type { Checkpoint } from '../checkpoint.ts';
-import { createEmptyBounds, extendBounds, includeBounds, orientPolygons } from '../shapes.ts';
+import {
+  createEmptyBounds,
+  extendBounds,
+  includeBounds,
+  includePosition,
+  orientPolygons,
+} from '../shapes.ts';
 import { visitSlices } from '../slices.ts';
 
 const SHAPE_TYPE_CODES = { point: 1, polyline: 3, polygon: 5, multipoint: 8 };
@@ -13,6 +19,7 @@ const FILE_CODE = 9994;
 const VERSION = 1000;
 const HEADER_SIZE_BYTES = 100;
 const RECORD_HEADER_SIZE_BYTES = 8;
+const TYPE_CODE_SIZE_BYTES = 4;
 
 /** Offsets and lengths are signed 32-bit counts of 16-bit words. */
 const BYTES_PER_WORD = 2;
@@ -40,6 +47,7 @@ function extendRange(range: Range, value: number): void {
 export class ShapeEncoder {
   private readonly kind: ShapeKind;
   private readonly hasZ: boolean;
+  private readonly typeCode: number;
   private readonly shp = new ByteWriter();
   private readonly shx = new ByteWriter();
   private readonly bounds = createEmptyBounds();
@@ -50,6 +58,7 @@ export class ShapeEncoder {
   constructor(kind: ShapeKind, hasZ: boolean) {
     this.kind = kind;
     this.hasZ = hasZ;
+    this.typeCode = SHAPE_TYPE_CODES[kind] + (hasZ ? Z_TYPE_OFFSET : 0);
   }
 
   async encodeRecords(
@@ -58,7 +67,6 @@ export class ShapeEncoder {
   ): Promise<ShapeBytes> {
     for (const geometry of geometries) {
       if (this.kind === 'point' && geometry.type === 'Point') {
-        extendBounds(this.bounds, geometry);
         this.writePoint(geometry.coordinates);
       } else {
         await this.writeParts(geometry, checkpoint);
@@ -80,17 +88,13 @@ export class ShapeEncoder {
     };
   }
 
-  private getTypeCode(): number {
-    return SHAPE_TYPE_CODES[this.kind] + (this.hasZ ? Z_TYPE_OFFSET : 0);
-  }
-
   private encodeHeader(fileSizeBytes: number): Uint8Array {
     const header = new ByteWriter();
     for (const value of [FILE_CODE, 0, 0, 0, 0, 0, fileSizeBytes / BYTES_PER_WORD]) {
       header.writeInt32BigEndian(value);
     }
     header.writeInt32(VERSION);
-    header.writeInt32(this.getTypeCode());
+    header.writeInt32(this.typeCode);
     // An extent that nothing contributed to is infinite, and is written as 0.
     for (const value of [...this.bounds, ...this.zRange, 0, 0]) {
       header.writeFloat64(Number.isFinite(value) ? value : 0);
@@ -100,23 +104,24 @@ export class ShapeEncoder {
 
   /** `shapeSizeBytes` excludes the type code. */
   private beginRecord(shapeSizeBytes: number): void {
-    const contentSizeBytes = 4 + shapeSizeBytes;
-    this.shx.writeInt32BigEndian(this.sizeBytes / BYTES_PER_WORD);
-    this.shx.writeInt32BigEndian(contentSizeBytes / BYTES_PER_WORD);
-    this.shp.writeInt32BigEndian(++this.recordCount);
-    this.shp.writeInt32BigEndian(contentSizeBytes / BYTES_PER_WORD);
-    this.shp.writeInt32(this.getTypeCode());
-    this.sizeBytes += RECORD_HEADER_SIZE_BYTES + contentSizeBytes;
+    const { shp, shx } = this;
+    const contentWordCount = (TYPE_CODE_SIZE_BYTES + shapeSizeBytes) / BYTES_PER_WORD;
+    const indexOffset = shx.reserve(RECORD_HEADER_SIZE_BYTES);
+    shx.view.setInt32(indexOffset, this.sizeBytes / BYTES_PER_WORD);
+    shx.view.setInt32(indexOffset + 4, contentWordCount);
+    const offset = shp.reserve(RECORD_HEADER_SIZE_BYTES + TYPE_CODE_SIZE_BYTES);
+    shp.view.setInt32(offset, ++this.recordCount);
+    shp.view.setInt32(offset + 4, contentWordCount);
+    shp.view.setInt32(offset + 8, this.typeCode, true);
+    this.sizeBytes += RECORD_HEADER_SIZE_BYTES + TYPE_CODE_SIZE_BYTES + shapeSizeBytes;
   }
 
   private writePoint(position: Position): void {
+    includePosition(this.bounds, position);
     this.beginRecord(this.hasZ ? 32 : 16);
-    this.shp.writeFloat64(position[0]);
-    this.shp.writeFloat64(position[1]);
+    this.shp.writePositions([position], this.hasZ);
     if (!this.hasZ) return;
-    const z = position[2] ?? 0;
-    extendRange(this.zRange, z);
-    this.shp.writeFloat64(z);
+    extendRange(this.zRange, position[2] ?? 0);
     this.shp.writeFloat64(NO_MEASURE);
   }
 

@@ -1,10 +1,17 @@
 import type { FileSystem } from '../../io/file-system.ts';
+import type { Checkpoint } from '../checkpoint.ts';
 import type { Dataset, DataTrack } from '../dataset.ts';
-import { concatenateBytes, readChunks, type Output } from '../output.ts';
+import {
+  concatenateBytes,
+  readChunks,
+  writeFile,
+  type Output,
+  type WriteChunk,
+} from '../output.ts';
 import { ByteCursor } from '../reading/bytes.ts';
 import { hasAltitude } from '../shapes.ts';
 import { writeZip, type ZipEntry } from '../zip-writer.ts';
-import { formatDbfRecords, toDbfCells } from './dbf-records.ts';
+import { packBatch, padBatch } from './dbf-records.ts';
 import { createDbfColumns, encodeDbfHeader, END_OF_FILE, type DbfColumn } from './dbf-writer.ts';
 import { listShapefileSets, type ShapefileSet } from './sets.ts';
 import { ShapeEncoder } from './shp-writer.ts';
@@ -19,8 +26,8 @@ const textEncoder = new TextEncoder();
 interface SpooledSet {
   columns: DbfColumn[];
   shapeEncoder: ShapeEncoder;
-  /** The size of each batch in the `cells` file, which holds `DbfCells[]` as JSON. */
-  batchSizesBytes: number[];
+  /** The packed batches in the `cells` file. */
+  batches: { sizeBytes: number; recordCount: number }[];
   /** The index stays in memory, at 8 bytes a record. */
   shxChunks: Uint8Array[];
 }
@@ -29,53 +36,54 @@ function getSpoolPath({ temporaryDirectory }: Output, name: 'shapes' | 'cells'):
   return `${temporaryDirectory}/${name}`;
 }
 
+/** Returns null if a record has an altitude although `hasZ` is false. */
+async function spoolRecords(
+  set: ShapefileSet,
+  hasZ: boolean,
+  writers: { writeShapes: WriteChunk; writeCells: WriteChunk },
+  checkpoint: Checkpoint,
+): Promise<SpooledSet | null> {
+  const columns = createDbfColumns(set.table.columns);
+  const shapeEncoder = new ShapeEncoder(set.kind, hasZ);
+  const spooledSet: SpooledSet = { columns, shapeEncoder, batches: [], shxChunks: [] };
+  for await (const records of set.table.readRecords()) {
+    const geometries = records.map(({ geometry }) => geometry);
+    const rows = records.map(({ row }) => row);
+    if (!hasZ && geometries.some(hasAltitude)) return null;
+    const { shp, shx } = await shapeEncoder.encodeRecords(geometries, checkpoint);
+    const cells = packBatch(columns, rows);
+    await writers.writeShapes(shp);
+    await writers.writeCells(cells);
+    spooledSet.batches.push({ sizeBytes: cells.length, recordCount: rows.length });
+    spooledSet.shxChunks.push(shx);
+  }
+  return spooledSet;
+}
+
 /** Without `hasZ`, it starts again at the first record that has an altitude. */
 async function spoolSet(set: ShapefileSet, output: Output, hasZ: boolean): Promise<SpooledSet> {
   const { fileSystem } = output.platform;
-  const columns = createDbfColumns(set.table.columns);
-  const shapeEncoder = new ShapeEncoder(set.kind, hasZ);
-  const spooledSet: SpooledSet = { columns, shapeEncoder, batchSizesBytes: [], shxChunks: [] };
-  let isZMissing = false;
-  const shapeWriter = await fileSystem.openWriter(getSpoolPath(output, 'shapes'));
-  try {
-    const cellWriter = await fileSystem.openWriter(getSpoolPath(output, 'cells'));
-    try {
-      for await (const records of set.table.readRecords()) {
-        const geometries = records.map(({ geometry }) => geometry);
-        isZMissing = !hasZ && geometries.some(hasAltitude);
-        if (isZMissing) break;
-        const { shp, shx } = await shapeEncoder.encodeRecords(geometries, output.checkpoint);
-        const rows = records.map(({ row }) => row);
-        const cells = columns.map((column, index) => toDbfCells(column, index, rows));
-        const cellBytes = textEncoder.encode(JSON.stringify(cells));
-        await Promise.all([shapeWriter.write(shp), cellWriter.write(cellBytes)]);
-        spooledSet.batchSizesBytes.push(cellBytes.length);
-        spooledSet.shxChunks.push(shx);
-      }
-    } finally {
-      await cellWriter.close();
-    }
-  } finally {
-    await shapeWriter.close();
-  }
-  return isZMissing ? spoolSet(set, output, true) : spooledSet;
+  const spooledSet = await writeFile(fileSystem, getSpoolPath(output, 'shapes'), (writeShapes) =>
+    writeFile(fileSystem, getSpoolPath(output, 'cells'), (writeCells) =>
+      spoolRecords(set, hasZ, { writeShapes, writeCells }, output.checkpoint),
+    ),
+  );
+  return spooledSet ?? spoolSet(set, output, true);
 }
 
 async function* encodeDbf(
-  { columns, shapeEncoder, batchSizesBytes }: SpooledSet,
+  { columns, shapeEncoder, batches }: SpooledSet,
   output: Output,
 ): AsyncGenerator<Uint8Array> {
   const { fileSystem, clock } = output.platform;
-  const textDecoder = new TextDecoder();
   yield encodeDbfHeader(columns, shapeEncoder.recordCount, new Date(clock.now()));
   const reader = new ByteCursor({
-    sizeBytes: batchSizesBytes.reduce((total, sizeBytes) => total + sizeBytes, 0),
+    sizeBytes: batches.reduce((total, { sizeBytes }) => total + sizeBytes, 0),
     readChunks: () => readChunks(fileSystem, getSpoolPath(output, 'cells')),
   });
   try {
-    for (const sizeBytes of batchSizesBytes) {
-      const cells = JSON.parse(textDecoder.decode(await reader.read(sizeBytes)));
-      yield textEncoder.encode(formatDbfRecords(columns, cells));
+    for (const { sizeBytes, recordCount } of batches) {
+      yield padBatch(columns, await reader.read(sizeBytes), recordCount);
       await output.checkpoint();
     }
   } finally {
