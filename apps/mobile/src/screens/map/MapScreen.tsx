@@ -19,6 +19,7 @@ import { MAP_COLORS, SPACE } from '../../ui/tokens.ts';
 import { CameraPersistence } from './CameraPersistence.tsx';
 import { CurrentMode } from './CurrentMode.tsx';
 import { DraftRecovery } from './geometry/DraftRecovery.tsx';
+import { GridLayer } from './grid/GridLayer.tsx';
 import { LandmarkLayer } from './landmarks/LandmarkLayer.tsx';
 import { MarkLayers } from './marks/MarkLayers.tsx';
 import { OpenProjectContext } from './project-context.ts';
@@ -50,6 +51,7 @@ export function MapScreen({ route }: ScreenProps<'Map'>): ReactNode {
       {/* Another base map starts from its own extent. */}
       <MapCanvas key={`${projectId} ${project.mapId}`} initialCamera={initialCamera}>
         <WorldLayer />
+        {map === undefined && <GridLayer />}
         {map && (map.isLocked ? <LockedBaseMap map={map} /> : <BaseMapLayer map={map} />)}
         <FeatureLayers projectId={projectId} />
         <TrackLayers />
@@ -61,7 +63,8 @@ export function MapScreen({ route }: ScreenProps<'Map'>): ReactNode {
         <Fade
           color={MAP_COLORS.ink}
           edge="top"
-          height={insets.top + SPACE.xxl}
+          // In landscape a phone may have no status bar.
+          height={insets.top === 0 ? 0 : insets.top + SPACE.xxl}
           opacity={0.7}
           testID="status-bar-shade"
         />
