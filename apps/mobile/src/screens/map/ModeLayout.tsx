@@ -7,7 +7,7 @@ import { ScaleBar } from '../../map/controls/ScaleBar.tsx';
 import { useMapState, useMapStore } from '../../map/map-context.ts';
 import { RecordingBanner } from '../../recording/RecordingBanner.tsx';
 import { ScreenToast } from '../../ui/Toast.tsx';
-import { SPACE } from '../../ui/tokens.ts';
+import { SIZE, SPACE } from '../../ui/tokens.ts';
 import { LandmarkChips } from './landmarks/LandmarkChips.tsx';
 import { useOpenProject } from './project-context.ts';
 import { ZoomToMapChip } from './ZoomToMapChip.tsx';
@@ -16,7 +16,12 @@ import { ZoomToMapChip } from './ZoomToMapChip.tsx';
 const MAX_SIDE_SHEET_WIDTH = 380;
 const MAX_SIDE_SHEET_FRACTION = 0.56;
 
-const MAX_CONTROLS_WIDTH = 520;
+/** In landscape, the panels at the top and the toolbar leave the rest of the width to the map. */
+const MAX_LANDSCAPE_STACK_WIDTH = 520;
+/** A wider toast would reach the map's centre, where the user's position is. */
+const MAX_LANDSCAPE_TOAST_WIDTH = 340;
+/** With less room beside the chips, the toolbar wraps onto a row of its own. */
+const MIN_LANDSCAPE_TOOLBAR_WIDTH = 366;
 
 interface ModeLayoutProps {
   /** Below the status bar. */
@@ -42,7 +47,8 @@ export function ModeLayout({
   const mapStore = useMapStore();
   const { map } = useOpenProject();
   const size = useMapState((state) => state.size);
-  const hasSideSheet = Boolean(sheet) && size.width > size.height;
+  const isLandscape = size.width > size.height;
+  const hasSideSheet = Boolean(sheet) && isLandscape;
   const hasBottomSheet = Boolean(sheet) && !hasSideSheet;
 
   const [freeArea, setFreeArea] = useState<LayoutRectangle | null>(null);
@@ -58,11 +64,6 @@ export function ModeLayout({
     notifyChange();
   }, [mapStore, freeArea, size, left]);
 
-  function handleFreeAreaLayout(layout: LayoutRectangle): void {
-    // A covered screen can report an empty layout.
-    if (layout.height > 0) setFreeArea(layout);
-  }
-
   const controlsInsets = {
     paddingTop: insets.top + SPACE.sm,
     paddingBottom: hasBottomSheet ? SPACE.sm : Math.max(insets.bottom, SPACE.md),
@@ -75,34 +76,41 @@ export function ModeLayout({
         { paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      <View style={[styles.controls, controlsInsets]}>
-        <View style={styles.stack}>
+      <View style={[styles.controls, !isLandscape && styles.column, controlsInsets]}>
+        <View style={[styles.stack, isLandscape && landscapeStyles.top]}>
           {top}
           <RecordingBanner isOverMap />
           <LandmarkChips />
         </View>
         <View
           style={styles.freeArea}
-          onLayout={({ nativeEvent }) => handleFreeAreaLayout(nativeEvent.layout)}
+          onLayout={({ nativeEvent }) => setFreeArea(nativeEvent.layout)}
         >
           {map && <ZoomToMapChip map={map} />}
           <View style={styles.spacer} />
-          <View style={styles.stack}>
+          <View style={[styles.stack, isLandscape && landscapeStyles.toast]}>
             <ScreenToast />
           </View>
-          <View style={styles.captions}>
-            <ScaleBar />
-            <Attribution text={map ? (map.attribution ?? map.name) : 'Made with Natural Earth'} />
-          </View>
         </View>
-        {chips ? (
-          <View style={styles.chips}>
-            {chips}
-            <View style={styles.spacer} />
-            <FollowButton />
+        <View style={styles.captions}>
+          <ScaleBar />
+          <Attribution text={map ? (map.attribution ?? map.name) : 'Made with Natural Earth'} />
+        </View>
+        {chips || toolbar ? (
+          <View style={[styles.stack, isLandscape && landscapeStyles.bottom]}>
+            {chips ? (
+              <View style={[styles.chips, isLandscape && landscapeStyles.chips]}>
+                {chips}
+                <View style={styles.followButton}>
+                  <FollowButton />
+                </View>
+              </View>
+            ) : null}
+            {toolbar ? (
+              <View style={[styles.stack, isLandscape && landscapeStyles.toolbar]}>{toolbar}</View>
+            ) : null}
           </View>
         ) : null}
-        {toolbar ? <View style={styles.stack}>{toolbar}</View> : null}
       </View>
       {sheet ? (
         <View
@@ -123,13 +131,9 @@ const styles = StyleSheet.create({
   root: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
   sideRoot: { flexDirection: 'row-reverse' },
   controls: { flex: 1, gap: SPACE.sm, paddingHorizontal: SPACE.md, pointerEvents: 'box-none' },
-  stack: {
-    width: '100%',
-    maxWidth: MAX_CONTROLS_WIDTH,
-    alignSelf: 'center',
-    gap: SPACE.sm,
-    pointerEvents: 'box-none',
-  },
+  // On a tablet the controls form one column, as wide as a sheet.
+  column: { width: '100%', maxWidth: SIZE.maxContentWidth, alignSelf: 'center' },
+  stack: { gap: SPACE.sm, pointerEvents: 'box-none' },
   // Where there is too little room, a toast overflows upwards and so stays clear of the sheet.
   freeArea: { flex: 1, justifyContent: 'flex-end', gap: SPACE.sm, pointerEvents: 'box-none' },
   spacer: { flexGrow: 1, pointerEvents: 'none' },
@@ -140,7 +144,32 @@ const styles = StyleSheet.create({
     gap: SPACE.lg,
     pointerEvents: 'box-none',
   },
-  chips: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, pointerEvents: 'box-none' },
+  chips: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    pointerEvents: 'box-none',
+  },
+  followButton: { marginLeft: 'auto' },
   bottomSheet: { maxHeight: '68%', pointerEvents: 'box-none' },
   sideSheet: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
+});
+
+// Height is scarce, so the chips and the toolbar share a row.
+const landscapeStyles = StyleSheet.create({
+  top: { maxWidth: MAX_LANDSCAPE_STACK_WIDTH },
+  toast: { width: '100%', maxWidth: MAX_LANDSCAPE_TOAST_WIDTH },
+  bottom: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  chips: { flexGrow: 1, maxWidth: '100%' },
+  // It takes the row's spare width before the chips do.
+  toolbar: {
+    flexBasis: MIN_LANDSCAPE_TOOLBAR_WIDTH,
+    flexGrow: 100,
+    maxWidth: MAX_LANDSCAPE_STACK_WIDTH,
+  },
 });

@@ -26,10 +26,10 @@ export function CaptureBar(): ReactNode {
 const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
     bar: {
-      // It grows before the row's spacer does, and leaves the accuracy chip whole on a small phone.
+      // It fills the row on a phone, and leaves the accuracy chip whole on a small one.
       flexBasis: 120,
-      flexGrow: 100,
-      maxWidth: 168,
+      flexGrow: 1,
+      maxWidth: 216,
       minHeight: 56,
       flexDirection: 'row',
       paddingRight: SPACE.sm,
