@@ -19,6 +19,7 @@ import { formatFeatureName } from '../../../text/features.ts';
 import { Button } from '../../../ui/Button.tsx';
 import { Icon, type IconComponent } from '../../../ui/Icon.tsx';
 import { MenuSheet } from '../../../ui/MenuSheet.tsx';
+import { useIsLargeText } from '../../../ui/primitives.ts';
 import { useColors } from '../../../ui/theme.ts';
 import { RADIUS, SIZE, SPACE } from '../../../ui/tokens.ts';
 import { Touchable } from '../../../ui/Touchable.tsx';
@@ -85,17 +86,18 @@ export function FeatureActions({ feature, layer, position }: FeatureActionsProps
   const { editFeature } = useFeatureEditor();
   const menuItems = useFeatureMenuItems(feature, layer);
   const hasIcon = useHasRoomForIcons();
+  const isLargeText = useIsLargeText();
   const edit = useAction(() => editFeature(feature.id).catch(showError));
   const name = formatFeatureName(layer, feature.attributes);
 
   return (
     <View style={styles.row}>
       <NavigateButton featureId={feature.id} />
-      <View style={styles.secondaryButtons}>
+      <View style={[styles.secondaryButtons, isLargeText && styles.ownRow]}>
         <Button
           label="Edit"
           icon={hasIcon ? Pencil : undefined}
-          style={styles.editButton}
+          style={[styles.editButton, isLargeText && styles.growing]}
           onPress={() => edit.run()}
         />
         <ShareButton name={name} position={position} />
@@ -130,9 +132,12 @@ export function PackagedFeatureActions({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  primaryButton: { flexGrow: 3, paddingHorizontal: SPACE.md },
-  secondaryButtons: { flexGrow: 1, flexDirection: 'row', gap: SPACE.sm },
-  editButton: { flexGrow: 1, paddingHorizontal: SPACE.md },
+  primaryButton: { flexGrow: 1, paddingHorizontal: SPACE.md },
+  secondaryButtons: { flexDirection: 'row', gap: SPACE.sm },
+  ownRow: { width: '100%' },
+  editButton: { paddingHorizontal: SPACE.md },
+  // Only in a row of its own: on a phone, a growing child makes its parent take the whole width.
+  growing: { flexGrow: 1 },
   square: {
     width: SIZE.touchTarget,
     borderRadius: RADIUS.button,

@@ -33,7 +33,9 @@ function Option({ label, isSelected, onSelect, children }: OptionProps): ReactNo
       role="radio"
       aria-label={label}
       aria-checked={isSelected}
-      onPress={() => isSelected || onSelect()}
+      onPress={() => {
+        if (!isSelected) onSelect();
+      }}
       style={styles.target}
     >
       <View style={[styles.ring, isSelected && styles.selectedRing]}>{children}</View>
@@ -100,14 +102,14 @@ const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
     group: {
       flexDirection: 'row',
+      justifyContent: 'space-around',
       paddingHorizontal: 2,
       borderRadius: RADIUS.pill,
       backgroundColor: colors.surface,
       boxShadow: FLOATING_SHADOW,
     },
     target: {
-      flexGrow: 1,
-      minWidth: SIZE.touchTarget,
+      width: SIZE.touchTarget,
       height: SIZE.touchTarget,
       alignItems: 'center',
       justifyContent: 'center',
