@@ -16,6 +16,8 @@ import { RADIUS, SIZE, SPACE } from '../ui/tokens.ts';
 import { Touchable } from '../ui/Touchable.tsx';
 import { useDisplayUri } from './use-display-uri.ts';
 
+/** Three tiles fill the row on a phone that is 390 wide. */
+const TILE_WIDTH = 114;
 export const TILE_HEIGHT = 88;
 
 function Thumbnail({ path }: { path: string }): ReactNode {
@@ -109,7 +111,7 @@ const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
     cell: { marginRight: SPACE.sm },
     tile: {
-      width: 112,
+      width: TILE_WIDTH,
       height: TILE_HEIGHT,
       paddingHorizontal: SPACE.sm,
       alignItems: 'center',

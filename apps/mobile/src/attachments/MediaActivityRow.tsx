@@ -5,17 +5,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { formatDuration } from '../text/dates.ts';
-import { describeError } from '../text/errors.ts';
-import { Button } from '../ui/Button.tsx';
-import { ButtonRow } from '../ui/ButtonRow.tsx';
 import { Card } from '../ui/Card.tsx';
 import { IconButton } from '../ui/IconButton.tsx';
-import { Notice } from '../ui/Notice.tsx';
 import { ProgressBar } from '../ui/ProgressBar.tsx';
 import { Text } from '../ui/Text.tsx';
 import { SPACE } from '../ui/tokens.ts';
-import { ATTACHMENT_LABELS, getAttachmentNoun } from './attachment-text.ts';
+import { getAttachmentNoun } from './attachment-text.ts';
 import type { DraftMediaStore } from './draft-media-store.ts';
+import { FailedCopyNotice } from './FailedCopyNotice.tsx';
 import { VoiceBar } from './VoiceBar.tsx';
 import { Waveform } from './Waveform.tsx';
 
@@ -58,24 +55,14 @@ export function MediaActivityRow({ mediaStore }: { mediaStore: DraftMediaStore }
         </Card>
       );
     }
-    case 'failed': {
-      const [file, ...otherFiles] = activity.files;
-      const subject =
-        file && otherFiles.length === 0 ? ATTACHMENT_LABELS[file.source.kind] : 'Files';
-      const { title, detail } = describeError(activity.error);
+    case 'failed':
       return (
-        <View style={styles.failure}>
-          <Notice tone="danger" title={`${subject} not added yet`} detail={`${title} ${detail}`} />
-          <ButtonRow>
-            <Button
-              label={`Discard ${subject.toLowerCase()}`}
-              onPress={() => void discardFailedFiles()}
-            />
-            <Button label="Try again" onPress={retryFailedFiles} />
-          </ButtonRow>
-        </View>
+        <FailedCopyNotice
+          activity={activity}
+          onDiscard={() => void discardFailedFiles()}
+          onRetry={retryFailedFiles}
+        />
       );
-    }
   }
 }
 
@@ -88,5 +75,4 @@ const styles = StyleSheet.create({
     gap: SPACE.sm,
   },
   progress: { flex: 1, gap: SPACE.xs },
-  failure: { gap: SPACE.sm },
 });

@@ -7,15 +7,14 @@ const DENIED_TEXTS = {
   camera: {
     title: 'Camera needed',
     message: {
-      title: 'Offline Mapper isn’t allowed to use your camera.',
-      detail:
-        'Allow it in Settings to take photos and videos. You can still attach them from your library.',
+      title: 'Camera access is off.',
+      detail: 'Allow it in Settings to take photos and videos. Your library works without it.',
     },
   },
   microphone: {
     title: 'Microphone needed',
     message: {
-      title: 'Offline Mapper isn’t allowed to use your microphone.',
+      title: 'Microphone access is off.',
       detail: 'Allow it in Settings to record voice comments and the sound of videos.',
     },
   },

@@ -5,7 +5,9 @@ import { useAsyncValue, type AsyncValue } from '../hooks/use-async-value.ts';
 import { useStorage } from '../state/app-context.ts';
 
 /** Reads a feature's attachments, and reads them again whenever `feature` is another object. */
-export function useStoredAttachments(feature: { id: string } | null): AsyncValue<Attachment[]> {
+export function useStoredAttachments(
+  feature: { id: string } | null,
+): AsyncValue<Attachment[]> & { reload: () => void } {
   const storage = useStorage();
   return useAsyncValue(
     useCallback(

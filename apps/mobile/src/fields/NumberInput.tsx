@@ -2,9 +2,8 @@ import { parseNumber } from '@offline-mapper/core/model/number-text.ts';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Button } from '../ui/Button.tsx';
-import { ButtonRow } from '../ui/ButtonRow.tsx';
 import { TextField } from '../ui/TextField.tsx';
-import { SPACE } from '../ui/tokens.ts';
+import { SIZE, SPACE } from '../ui/tokens.ts';
 import { formatFieldLabel } from './field-text.ts';
 import type { FieldInputProps } from './input-props.ts';
 
@@ -43,18 +42,24 @@ export function NumberInput({
         onBlur={onBlur}
       />
       {readings.length > 0 && (
-        <ButtonRow>
+        <View style={styles.readings}>
           {readings.map((reading) => (
             <Button
               key={reading.text}
               label={reading.label}
+              style={styles.reading}
               onPress={() => onChangeText(reading.text)}
             />
           ))}
-        </ButtonRow>
+        </View>
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ container: { gap: SPACE.sm } });
+const styles = StyleSheet.create({
+  container: { gap: SPACE.sm },
+  readings: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  // Both fit beside each other below a field that has half of a row.
+  reading: { flexGrow: 1, minHeight: SIZE.touchTarget, paddingHorizontal: SPACE.xs },
+});

@@ -39,7 +39,7 @@ export function describeFieldProblem(problem: FieldProblem): string {
     case 'thousandsSeparator':
       return 'Leave out the separators between thousands.';
     case 'ambiguousSeparator':
-      return 'This can be read two ways.';
+      return 'Which do you mean?';
     case 'tooLarge':
       return 'This number has too many digits to store exactly.';
     case 'notADate':

@@ -62,7 +62,7 @@ export function AttachmentViewerScreen({
     paddingRight: insets.right,
   };
   return (
-    <View style={[styles.fill, safeAreaStyle, { backgroundColor }]}>
+    <View testID="attachment-viewer" style={[styles.fill, safeAreaStyle, { backgroundColor }]}>
       <StatusBar style="light" />
       <View style={styles.bar}>
         <ViewerButton icon={X} label="Close" onPress={navigation.goBack} />

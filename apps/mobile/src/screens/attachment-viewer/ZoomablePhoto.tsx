@@ -1,7 +1,7 @@
 import type { Size } from '@offline-mapper/core/geo/types.ts';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useCallback, useState, type ReactNode } from 'react';
-import { Image, StyleSheet, View, type ImageStyle } from 'react-native';
+import { Image, StyleSheet, View, type ImageStyle, type LayoutChangeEvent } from 'react-native';
 import {
   GestureDetector,
   usePanGesture,
@@ -110,21 +110,16 @@ export function ZoomablePhoto({ filePath, label, onSwipe }: ZoomablePhotoProps):
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
 
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    const { width, height } = nativeEvent.layout;
+    setFrame({ width, height });
+    transform.set(FITTED_TRANSFORM);
+  }
+
   if (uriError !== null || sizeError !== null) return <UnreadablePhoto />;
   return (
     <GestureDetector gesture={gesture}>
-      <View
-        collapsable={false}
-        style={styles.frame}
-        onLayout={({
-          nativeEvent: {
-            layout: { width, height },
-          },
-        }) => {
-          setFrame({ width, height });
-          transform.set(FITTED_TRANSFORM);
-        }}
-      >
+      <View collapsable={false} style={styles.frame} onLayout={handleLayout}>
         <Animated.View style={[styles.photo, photoStyle]}>
           {uri !== undefined && photoSize !== undefined && frame.width > 0 && (
             <Image

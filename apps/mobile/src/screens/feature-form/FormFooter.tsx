@@ -27,9 +27,7 @@ function MissingFieldsHint(): ReactNode {
   const missingCount = useFormState(({ draft }) => listMissingFields(draft, layer).length);
   if (missingCount === 0) return null;
   const subject = formatCount(missingCount, 'required field is', 'required fields are');
-  return (
-    <IncompleteHint text={`${subject} empty. If you save now, it will still need a description.`} />
-  );
+  return <IncompleteHint text={`${subject} empty. You can finish later.`} />;
 }
 
 /** `commitError` is that of Save. Without one, it reports a failure to store the draft. */
@@ -117,7 +115,7 @@ export function FormFooter({ onProblem }: FormFooterProps): ReactNode {
 const styles = StyleSheet.create({
   footer: { gap: SPACE.sm },
   inert: { pointerEvents: 'none' },
-  buttons: { flexDirection: 'row', gap: SPACE.md },
+  buttons: { flexDirection: 'row', gap: SPACE.sm },
   cancelButton: { minWidth: 112 },
   saveButton: { flex: 1 },
 });

@@ -51,8 +51,9 @@ export function FormList({ ref }: { ref: Ref<FormListHandle> }): ReactNode {
     () =>
       formStore.subscribe(({ draft }, previous) => {
         const isAdded = draft.addedAttachments !== previous.draft.addedAttachments;
-        if (isAdded && !Keyboard.isVisible())
+        if (isAdded && !Keyboard.isVisible()) {
           listRef.current?.scrollToEnd({ animated: isAnimated });
+        }
       }),
     [formStore, isAnimated],
   );
@@ -88,7 +89,7 @@ export function FormList({ ref }: { ref: Ref<FormListHandle> }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.lg },
+  content: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm, paddingBottom: SPACE.lg },
   header: { paddingBottom: SPACE.lg },
   row: { flexDirection: 'row', gap: SPACE.md, paddingBottom: SPACE.lg },
   cell: { flex: 1 },
