@@ -7,16 +7,20 @@ import { joinQuantity } from '../text/quantities.ts';
 import { DetailRow } from '../ui/DetailRow.tsx';
 import { Notice } from '../ui/Notice.tsx';
 import { Sheet } from '../ui/Sheet.tsx';
+import { CoordinateButtons } from './CoordinateButtons.tsx';
 
 const SIGNAL_ADVICE = 'Move away from buildings and trees, and give it a moment.';
 
-const ALTITUDE_LABELS = { seaLevel: 'Above sea level', ellipsoid: 'Above the ellipsoid' };
+const ALTITUDE_LABELS = { seaLevel: 'Elevation', ellipsoid: 'Ellipsoid height' };
 
 export function GpsSheet(): ReactNode {
   const formatter = useFormatter();
   const fix = useLocation((state) => (state.hasSignal ? state.fix : null));
   return (
-    <Sheet title="Your position">
+    <Sheet
+      title="Your position"
+      footer={fix && <CoordinateButtons name="My position" position={getFixPosition(fix)} />}
+    >
       {fix === null && (
         <Notice tone="neutral" title="Looking for satellites" detail={SIGNAL_ADVICE} />
       )}

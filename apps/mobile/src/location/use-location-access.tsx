@@ -5,21 +5,21 @@ import type { Message } from '../text/errors.ts';
 import { MessageSheet } from '../ui/MessageSheet.tsx';
 
 const DENIED_MESSAGE: Message = {
-  title: 'Offline Mapper isn’t allowed to use your location.',
-  detail:
-    'Allow it in Settings to collect points, record tracks and navigate. The map works without it.',
+  title: 'Location access is off.',
+  detail: 'Allow it in Settings to collect points, record tracks and navigate.',
 };
 
 const ACCESS_MESSAGES: Record<Exclude<LocationAccess, 'granted'>, Message> = {
   undetermined: DENIED_MESSAGE,
   denied: DENIED_MESSAGE,
   approximate: {
-    title: 'Only your approximate location is allowed.',
-    detail: 'That can be kilometres off. Turn on precise location for Offline Mapper in Settings.',
+    title: 'Precise location is off.',
+    detail:
+      'An approximate one can be kilometres away. Turn on precise location for Offline Mapper in Settings.',
   },
   switchedOff: {
-    title: 'Location is switched off on this device.',
-    detail: 'Turn it on in Settings. GPS works without a connection.',
+    title: 'Location is switched off.',
+    detail: 'Turn it on in your device’s Settings. GPS works without a connection.',
   },
 };
 

@@ -79,7 +79,7 @@ const useStyles = createStylesHook((colors) =>
   StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', paddingLeft: 14, paddingRight: SPACE.xs },
     divided: { borderTopWidth: 1, borderTopColor: colors.toolbarMuted },
-    texts: { flex: 1, paddingLeft: 10, paddingVertical: SPACE.sm },
+    texts: { flex: 1, paddingLeft: 10, paddingRight: SPACE.xs, paddingVertical: SPACE.sm },
     target: { minWidth: SIZE.touchTarget, minHeight: SIZE.touchTarget, padding: SPACE.xs },
     button: {
       minHeight: SIZE.touchTarget - SPACE.sm,

@@ -50,13 +50,13 @@ export const STATUS_MESSAGES = {
     icon: Satellite,
     color: 'accent',
     title: 'No GPS signal',
-    detail: 'The track goes on when it returns.',
+    detail: 'Points are added when it returns.',
   },
   foregroundOnly: {
     icon: Smartphone,
     color: 'accent',
     title: 'Keep the app open',
-    detail: 'It can’t record in the background.',
+    detail: 'Background location is off.',
   },
 } satisfies Record<string, StatusMessage>;
 

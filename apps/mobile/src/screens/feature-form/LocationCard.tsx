@@ -17,6 +17,7 @@ import { Icon } from '../../ui/Icon.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { MAP_COLORS, RADIUS, SPACE } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
+import { getGeometryActionLabel } from '../map/feature-card/feature-text.ts';
 import { useFormContext, useFormState } from './form-context.ts';
 
 const SHAPE_STYLE = { color: MAP_COLORS.selection, outlineColor: MAP_COLORS.ink, radius: 7 };
@@ -56,7 +57,7 @@ export function LocationCard(): ReactNode {
     navigation.goBack();
   });
 
-  const actionLabel = layer.geometryType === 'point' ? 'Move point' : 'Edit shape';
+  const actionLabel = getGeometryActionLabel(layer);
   const caption =
     accuracyM === null ? layer.name : `${formatter.formatAccuracy(accuracyM)} · ${layer.name}`;
   return (

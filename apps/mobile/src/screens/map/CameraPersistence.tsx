@@ -23,8 +23,9 @@ export function CameraPersistence(): null {
 
   useEffect(() => {
     const project = getEntity(storage.store, 'projects', projectId);
-    if (project?.lastCamera === null && project.mapId === null)
+    if (project?.lastCamera === null && project.mapId === null) {
       mapStore.setState({ isFollowing: true });
+    }
 
     let savedCamera = mapStore.getState().settledCamera;
     return mapStore.subscribe(({ settledCamera }) => {

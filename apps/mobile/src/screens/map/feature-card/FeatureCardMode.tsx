@@ -1,21 +1,20 @@
 import { calculateBounds } from '@offline-mapper/core/geo/bounds.ts';
 import { listPositions } from '@offline-mapper/core/geo/geometry.ts';
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useEntity } from '../../../hooks/use-entities.ts';
-import { useOpenFeature } from '../../../hooks/use-open-feature.ts';
 import { useMapLayerGroup, useMapStore } from '../../../map/map-context.ts';
 import { buildSelectionGroup } from '../../../map/style/selection.ts';
-import { useMapModeActions } from '../../../state/app-context.ts';
+import { LoadingFeatureLayout } from '../LoadingFeatureLayout.tsx';
 import { ModeLayout } from '../ModeLayout.tsx';
 import { useLongPressPosition } from '../position/use-long-press-position.ts';
+import { useModeFeature } from '../use-mode-feature.ts';
 import { FeatureCard } from './FeatureCard.tsx';
 import { useFeatureTap } from './use-feature-tap.tsx';
 
 /** Highlights a feature, and keeps it visible above its card. */
 export function FeatureCardMode({ featureId }: { featureId: string }): ReactNode {
   const mapStore = useMapStore();
-  const { resetMode } = useMapModeActions();
-  const feature = useOpenFeature(featureId);
+  const feature = useModeFeature(featureId);
   const layer = useEntity('layers', feature?.layerId ?? null);
   const geometry = feature?.geometry;
 
@@ -25,11 +24,8 @@ export function FeatureCardMode({ featureId }: { featureId: string }): ReactNode
     'tool',
     useMemo(() => buildSelectionGroup('selected-feature', geometry ? [geometry] : []), [geometry]),
   );
-  useEffect(() => {
-    if (feature === null) resetMode();
-  }, [feature, resetMode]);
 
-  if (!feature || layer === undefined) return null;
+  if (feature === undefined || layer === undefined) return <LoadingFeatureLayout />;
   return (
     <ModeLayout
       onFreeAreaChange={() =>

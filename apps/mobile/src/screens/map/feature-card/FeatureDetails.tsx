@@ -1,4 +1,3 @@
-import { getCompassPoint } from '@offline-mapper/core/geo/bearing.ts';
 import type { Position } from '@offline-mapper/core/geo/types.ts';
 import type { Feature } from '@offline-mapper/core/model/feature.ts';
 import type { Field } from '@offline-mapper/core/model/field.ts';
@@ -10,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatFieldValue } from '../../../fields/field-text.ts';
 import { useEntity } from '../../../hooks/use-entities.ts';
 import { useFormatter } from '../../../hooks/use-formatter.ts';
+import { formatBearing } from '../../../location/bearing-text.ts';
 import { useCopyCoordinates } from '../../../sharing/use-copy-coordinates.ts';
 import { listMeasurements } from '../../../text/measurements.ts';
 import { joinQuantity } from '../../../text/quantities.ts';
@@ -50,10 +50,6 @@ function FieldRow({ field, text }: { field: Field; text: string }): ReactNode {
       <Divider />
     </>
   );
-}
-
-function formatHeading(headingDeg: number): string {
-  return `${Math.round(headingDeg) % 360}° ${getCompassPoint(headingDeg)}`;
 }
 
 interface FeatureDetailsProps {
@@ -107,7 +103,7 @@ export function FeatureDetails({ feature, layer, position }: FeatureDetailsProps
       {accuracyM !== null && (
         <DetailRow label="Accuracy" value={formatter.formatAccuracy(accuracyM)} />
       )}
-      {headingDeg !== null && <DetailRow label="Heading" value={formatHeading(headingDeg)} />}
+      {headingDeg !== null && <DetailRow label="Heading" value={formatBearing(headingDeg)} />}
       {map ? (
         <DetailRow label="From the map" value={map.name} isLast />
       ) : (

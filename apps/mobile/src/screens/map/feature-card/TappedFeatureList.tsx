@@ -10,6 +10,7 @@ import { Icon } from '../../../ui/Icon.tsx';
 import { LayerTile } from '../../../ui/LayerTile.tsx';
 import { ListRow } from '../../../ui/ListRow.tsx';
 import { useFontScale } from '../../../ui/primitives.ts';
+import { formatFeatureSubtitle } from './feature-text.ts';
 
 const ROW_HEIGHT = 68;
 
@@ -23,7 +24,7 @@ function FeatureRow({ feature, onPress }: { feature: Feature; onPress: () => voi
   return (
     <ListRow
       title={formatFeatureName(layer, feature.attributes)}
-      subtitle={feature.status === 'complete' ? layer.name : `${layer.name} · Needs description`}
+      subtitle={formatFeatureSubtitle(feature, layer)}
       leading={<LayerTile layer={{ geometryType: layer.geometryType, color }} />}
       trailing={<Icon icon={ChevronRight} color="textSecondary" />}
       onPress={onPress}

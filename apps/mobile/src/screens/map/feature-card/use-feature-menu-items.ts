@@ -11,6 +11,7 @@ import { formatFeatureName } from '../../../text/features.ts';
 import type { MenuItem } from '../../../ui/MenuSheet.tsx';
 import { useAnalysisItems } from '../../analysis/use-analysis-items.tsx';
 import { useLandmarkItem } from '../landmarks/use-landmark-item.ts';
+import { getGeometryActionLabel } from './feature-text.ts';
 
 /** Returns the entries of the Feature Card's menu. */
 export function useFeatureMenuItems(feature: Feature, layer: Layer): MenuItem[] {
@@ -35,7 +36,8 @@ export function useFeatureMenuItems(feature: Feature, layer: Layer): MenuItem[] 
   return [
     {
       icon: Move,
-      label: layer.geometryType === 'point' ? 'Move point' : 'Edit shape',
+      label: getGeometryActionLabel(layer),
+      detail: 'Corrects it on the map or by GPS',
       onPress: () => void editShape().catch(showError),
     },
     landmarkItem,

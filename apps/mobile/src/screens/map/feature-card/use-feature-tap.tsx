@@ -20,10 +20,12 @@ export function useFeatureTap(): void {
   const { projectId } = useOpenProject();
   const { setMode, resetMode } = useMapModeActions();
   const { showSheet, hideSheet } = useSheets();
-  const { showError } = useToasts();
+  const { showError, hideSettledToast } = useToasts();
 
   function openCard({ id }: Feature): void {
     hideSheet();
+    // Above the card, an earlier toast would cover the feature.
+    hideSettledToast();
     setMode({ name: 'feature', featureId: id });
   }
 

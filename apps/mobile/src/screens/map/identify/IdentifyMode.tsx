@@ -13,13 +13,15 @@ import { useMapLayerGroup, useMapPress, useMapStore } from '../../../map/map-con
 import { buildSelectionGroup } from '../../../map/style/selection.ts';
 import { useMapModeActions, useStorage } from '../../../state/app-context.ts';
 import { formatCount } from '../../../text/numbers.ts';
-import { ErrorNotice } from '../../../ui/ErrorNotice.tsx';
 import { IconDisc } from '../../../ui/IconDisc.tsx';
 import { ListRow } from '../../../ui/ListRow.tsx';
+import { LoadFailure } from '../../../ui/LoadFailure.tsx';
 import { SheetPanel } from '../../../ui/SheetPanel.tsx';
+import { SkeletonRows } from '../../../ui/Skeleton.tsx';
 import { TappedFeatureList } from '../feature-card/TappedFeatureList.tsx';
 import { ModeLayout } from '../ModeLayout.tsx';
 import { useOpenProject } from '../project-context.ts';
+import { useIsSlow } from '../use-is-slow.ts';
 
 interface Tap {
   position: Position;
@@ -30,20 +32,41 @@ interface IdentifyPanelProps {
   /** Null before the first tap. */
   result: { position: Position; features: Feature[] } | null;
   error: unknown;
+  isSlow: boolean;
   hasHiddenLayers: boolean;
+  onRetry: () => void;
 }
 
-function IdentifyPanel({ result, error, hasHiddenLayers }: IdentifyPanelProps): ReactNode {
+function IdentifyPanel({
+  result,
+  error,
+  isSlow,
+  hasHiddenLayers,
+  onRetry,
+}: IdentifyPanelProps): ReactNode {
   const formatter = useFormatter();
   const { setMode, resetMode } = useMapModeActions();
-  if (result === null || error !== null) {
+  if (error !== null) {
     return (
       <SheetPanel title="Identify" onClose={resetMode}>
-        <ErrorNotice error={error} />
+        <LoadFailure title="The features here didn’t load." error={error} onRetry={onRetry} />
+      </SheetPanel>
+    );
+  }
+  if (isSlow) {
+    return (
+      <SheetPanel title="Identify" onClose={resetMode}>
+        <SkeletonRows label="Loading the features here" rowCount={2} isFlush />
+      </SheetPanel>
+    );
+  }
+  if (result === null) {
+    return (
+      <SheetPanel title="Identify" onClose={resetMode}>
         <ListRow
           isFlush
           title="Tap anywhere on the map"
-          subtitle="Every feature there is listed, even where they overlap."
+          subtitle="Lists all features there, even covered ones."
           leading={<IconDisc icon={Pointer} color="onAccent" background="accent" />}
         />
       </SheetPanel>
@@ -86,7 +109,11 @@ export function IdentifyMode(): ReactNode {
   const mapStore = useMapStore();
   const layers = useMapLayers(useOpenProject().projectId);
   const [tap, setTap] = useState<Tap | null>(null);
-  const { value: result = null, error } = useAsyncValue(
+  const {
+    value: result = null,
+    error,
+    reload,
+  } = useAsyncValue(
     useCallback(async () => {
       if (tap === null) return null;
       const layerIds = getVisibleLayerIds(layers);
@@ -95,6 +122,7 @@ export function IdentifyMode(): ReactNode {
     }, [storage, layers, tap]),
   );
 
+  const isSlow = useIsSlow(error === null && result?.position !== tap?.position);
   useMapPress('tap', (position) => {
     setTap({ position, camera: mapStore.getState().camera });
     return true;
@@ -120,6 +148,8 @@ export function IdentifyMode(): ReactNode {
         <IdentifyPanel
           result={result}
           error={error}
+          isSlow={isSlow}
+          onRetry={reload}
           hasHiddenLayers={layers.some(({ isVisible }) => !isVisible)}
         />
       }

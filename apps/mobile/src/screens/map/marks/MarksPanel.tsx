@@ -67,10 +67,12 @@ export function MarksPanel({
         text: `${formatCount(failedCount, 'mark')} not saved. Storage may be full.`,
       };
     }
-    if (!areMarksVisible)
+    if (!areMarksVisible) {
       return { tone: 'warning', icon: EyeOff, text: 'Marks are hidden. Drawing shows them again.' };
-    if (selectedMark === undefined)
+    }
+    if (selectedMark === undefined) {
       return { tone: 'neutral', icon: Pointer, text: TOOL_HINTS[tool] };
+    }
     const text =
       selectedMark.kind === 'arrow'
         ? 'Drag the arrow, or one of its ends.'
@@ -83,7 +85,7 @@ export function MarksPanel({
       showSheet(
         <ConfirmSheet
           title="Discard unsaved marks?"
-          message={`${formatCount(store.getState().unsavedMarks.length, 'mark')} couldn’t be saved. Free some space on your phone and try again to keep your drawing.`}
+          message={`${formatCount(store.getState().unsavedMarks.length, 'mark')} couldn’t be saved. To keep your drawing, free up some space and try again.`}
           cancelLabel="Keep drawing"
           confirmLabel="Discard"
           isDestructive

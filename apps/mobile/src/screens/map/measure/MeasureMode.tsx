@@ -79,8 +79,8 @@ export function MeasureMode(): ReactNode {
   const handleVertexTap = useCallback(
     (ref: VertexRef) => {
       const state = store.getState();
-      if (ref.vertexIndex === 0 && canCloseShape(state.current.sketch))
-        state.editSketch(toggleClosure);
+      const isClosing = ref.vertexIndex === 0 && canCloseShape(state.current.sketch);
+      if (isClosing) state.editSketch(toggleClosure);
       else state.toggleSelection(ref);
     },
     [store],

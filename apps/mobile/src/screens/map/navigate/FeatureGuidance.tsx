@@ -15,6 +15,7 @@ import { ButtonRow } from '../../../ui/ButtonRow.tsx';
 import { Notice } from '../../../ui/Notice.tsx';
 import { ProgressBar } from '../../../ui/ProgressBar.tsx';
 import { SheetPanel } from '../../../ui/SheetPanel.tsx';
+import { LoadingFeatureLayout } from '../LoadingFeatureLayout.tsx';
 import { ModeLayout } from '../ModeLayout.tsx';
 import { GuidancePanel } from './GuidancePanel.tsx';
 import type { Round } from './use-round.tsx';
@@ -99,7 +100,7 @@ export function FeatureGuidance({
   round: Round;
 }): ReactNode {
   const { resetMode } = useMapModeActions();
-  const feature = useOpenFeature(featureId);
+  const feature = useOpenFeature(featureId, resetMode);
   // Outlives a deletion, so that the round can go on from there, and the load of the next feature.
   const [lastFeature, setLastFeature] = useState(feature ?? null);
   if (feature && feature !== lastFeature) setLastFeature(feature);
@@ -128,7 +129,7 @@ export function FeatureGuidance({
       />
     );
   }
-  if (lastFeature === null || layer === undefined) return <ModeLayout />;
+  if (lastFeature === null || layer === undefined) return <LoadingFeatureLayout />;
   return (
     <GuidancePanel
       key={lastFeature.id}

@@ -84,7 +84,7 @@ export function GuidancePanel({
             <Notice
               tone="warning"
               title="Location needed"
-              detail="The way there starts at your position."
+              detail="Allow it to see the direction and the distance."
             />
           ) : (
             <GuidanceReadout guidance={guidance} isArrived={isArrived} />

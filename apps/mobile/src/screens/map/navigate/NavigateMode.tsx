@@ -3,13 +3,13 @@ import { getPackagedLayerId } from '@offline-mapper/core/model/packaged-layer.ts
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useEntity } from '../../../hooks/use-entities.ts';
 import { useFormatter } from '../../../hooks/use-formatter.ts';
-import { useOpenFeature } from '../../../hooks/use-open-feature.ts';
 import { useServices } from '../../../services/context.ts';
 import { useMapModeActions } from '../../../state/app-context.ts';
 import type { Destination } from '../../../state/map-mode-store.ts';
 import { formatFeatureName } from '../../../text/features.ts';
 import { Button } from '../../../ui/Button.tsx';
-import { ModeLayout } from '../ModeLayout.tsx';
+import { LoadingFeatureLayout } from '../LoadingFeatureLayout.tsx';
+import { useModeFeature } from '../use-mode-feature.ts';
 import { FeatureGuidance } from './FeatureGuidance.tsx';
 import { GuidancePanel } from './GuidancePanel.tsx';
 import { useRound } from './use-round.tsx';
@@ -39,14 +39,10 @@ function PositionGuidance({ position, name }: { position: Position; name: string
 
 /** A packaged feature has no form to fill in, and guidance to it ends when its map is locked. */
 function PackagedFeatureGuidance({ featureId }: { featureId: string }): ReactNode {
-  const { resetMode } = useMapModeActions();
-  const feature = useOpenFeature(featureId);
+  const feature = useModeFeature(featureId);
   const layer = useEntity('layers', feature?.layerId ?? null);
-  useEffect(() => {
-    if (feature === null) resetMode();
-  }, [feature, resetMode]);
 
-  if (!feature || layer === undefined) return <ModeLayout />;
+  if (feature === undefined || layer === undefined) return <LoadingFeatureLayout />;
   return (
     <GuidancePanel
       key={feature.id}

@@ -39,7 +39,7 @@ export function useRound(skippedIds: readonly string[]): Round {
   function offerSkipped(featureId: string): void {
     showSheet(
       <ConfirmSheet
-        title="Only skipped features are left"
+        title="Only skipped ones are left"
         message="They still need a description. You can go back to them, nearest first."
         cancelLabel="Not now"
         confirmLabel="Go back to them"

@@ -154,8 +154,8 @@ test('retries a failed write with the original fix', async () => {
 });
 
 test.each([
-  ['denied', /isn’t allowed to use your location/],
-  ['approximate', /Only your approximate location/],
+  ['denied', /Location access is off/],
+  ['approximate', /Precise location is off/],
   ['switchedOff', /Location is switched off/],
 ])('explains that location is %s', async (access, expectedText) => {
   const phone = await openSurvey();

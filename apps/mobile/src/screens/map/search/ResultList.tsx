@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import Scan from 'lucide-react-native/icons/scan';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { formatCount } from '../../../text/numbers.ts';
 import { Icon } from '../../../ui/Icon.tsx';
 import { Divider } from '../../../ui/RowGroup.tsx';
@@ -33,6 +34,7 @@ export function ResultList({
   onShowAll,
 }: ResultListProps): ReactNode {
   const { openResult, openPosition } = useResultActions();
+  const insets = useSafeAreaInsets();
   const isTruncated = results.length >= SEARCH_RESULT_LIMIT;
   const countText = formatCount(results.length, 'result');
   const header = (
@@ -70,6 +72,7 @@ export function ResultList({
       keyExtractor={({ id }) => id}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      contentContainerStyle={{ paddingBottom: insets.bottom }}
       ListHeaderComponent={header}
       ListFooterComponent={
         isTruncated ? (

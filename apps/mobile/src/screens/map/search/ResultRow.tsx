@@ -17,6 +17,7 @@ import { Text } from '../../../ui/Text.tsx';
 import { useColors } from '../../../ui/theme.ts';
 import { FONT_FAMILY, LIGHT_COLORS, MAP_COLORS, SPACE } from '../../../ui/tokens.ts';
 import { Touchable } from '../../../ui/Touchable.tsx';
+import { formatFeatureSubtitle } from '../feature-card/feature-text.ts';
 import { DistanceLabel } from './DistanceLabel.tsx';
 
 interface Appearance {
@@ -33,7 +34,7 @@ function getAppearance(result: SearchResult, formatter: Formatter): Appearance {
       return {
         icon: GEOMETRY_ICONS[layer.geometryType],
         color: getFeatureColor(layer, feature.attributes[layer.colorFieldId ?? '']),
-        origin: feature.status === 'complete' ? layer.name : `${layer.name} · Needs description`,
+        origin: formatFeatureSubtitle(feature, layer),
       };
     }
     case 'layer':

@@ -4,19 +4,25 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormatter } from '../../../hooks/use-formatter.ts';
 import { useMapState } from '../../../map/map-context.ts';
-import { Button } from '../../../ui/Button.tsx';
 import { IconDisc } from '../../../ui/IconDisc.tsx';
 import { ListRow } from '../../../ui/ListRow.tsx';
+import { LoadFailure } from '../../../ui/LoadFailure.tsx';
 import { Notice } from '../../../ui/Notice.tsx';
+import { SkeletonRows } from '../../../ui/Skeleton.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { SPACE } from '../../../ui/tokens.ts';
 import type { SearchOutcome } from './use-search.ts';
 
 function MessageScrollView({ children }: { children: ReactNode }): ReactNode {
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACE.lg);
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    >
       {children}
     </ScrollView>
   );
@@ -51,18 +57,26 @@ export function SearchIntroduction(): ReactNode {
   );
 }
 
-export function NoResults({
-  outcome: { text, coordinates },
-}: {
-  outcome: SearchOutcome;
-}): ReactNode {
+export function SearchProgress(): ReactNode {
+  return (
+    <MessageScrollView>
+      <Text variant="captionStrong" color="textSecondary">
+        Searching…
+      </Text>
+      <SkeletonRows label="Loading results" rowCount={4} isFlush />
+    </MessageScrollView>
+  );
+}
+
+export function NoResults({ outcome }: { outcome: SearchOutcome }): ReactNode {
+  const { text, coordinates } = outcome;
   const hasInvalidCoordinates = !coordinates.isValid && coordinates.reason !== 'unrecognized';
   return (
     <MessageScrollView>
       <ListRow
         isFlush
         title={`Nothing found for “${text}”`}
-        subtitle="Check the spelling, or type only the start of a word."
+        subtitle="Check the spelling, or try fewer letters."
         leading={<IconDisc icon={SearchX} />}
       />
       {hasInvalidCoordinates && (
@@ -76,15 +90,15 @@ export function NoResults({
   );
 }
 
-export function SearchFailure({ onRetry }: { onRetry: () => void }): ReactNode {
+interface SearchFailureProps {
+  error: unknown;
+  onRetry: () => void;
+}
+
+export function SearchFailure(props: SearchFailureProps): ReactNode {
   return (
     <MessageScrollView>
-      <Notice
-        tone="danger"
-        title="Search didn’t work"
-        detail="The project couldn’t be read just now. Nothing was changed."
-      />
-      <Button label="Try again" variant="primary" onPress={onRetry} />
+      <LoadFailure title="The search didn’t finish." {...props} />
     </MessageScrollView>
   );
 }

@@ -1,7 +1,6 @@
 import { calculateBounds, unionBounds } from '@offline-mapper/core/geo/bounds.ts';
 import { useMemo, useRef, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMapLayerGroup, useMapState, useMapStore } from '../../../map/map-context.ts';
 import { buildSearchResultGroup } from '../../../map/style/search-results.ts';
 import { useMapModeActions } from '../../../state/app-context.ts';
@@ -9,9 +8,10 @@ import { createStylesHook } from '../../../ui/theme.ts';
 import { FLOATING_SHADOW, RADIUS, SIZE } from '../../../ui/tokens.ts';
 import { useFeatureTap } from '../feature-card/use-feature-tap.tsx';
 import { ModeLayout } from '../ModeLayout.tsx';
+import { useIsSlow } from '../use-is-slow.ts';
 import { ResultList } from './ResultList.tsx';
 import { SearchBar } from './SearchBar.tsx';
-import { NoResults, SearchFailure, SearchIntroduction } from './SearchMessages.tsx';
+import { NoResults, SearchFailure, SearchIntroduction, SearchProgress } from './SearchMessages.tsx';
 import { useSearch, type SearchOutcome } from './use-search.ts';
 
 /** The panel keeps one height, so that it does not jump with every letter. */
@@ -20,10 +20,10 @@ const PANEL_HEIGHT_FRACTION = 0.52;
 /** Lists the matches of a text below the map, and marks them on it. */
 export function SearchMode(): ReactNode {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const mapStore = useMapStore();
   const { resetMode } = useMapModeActions();
   const { text, setText, outcome, error, retry } = useSearch();
+  const isSlow = useIsSlow(error === null && outcome?.text !== text.trim());
   const panelHeight = useMapState(({ size }) =>
     size.width > size.height ? size.height : size.height * PANEL_HEIGHT_FRACTION,
   );
@@ -57,10 +57,14 @@ export function SearchMode(): ReactNode {
   }
 
   function renderContent(): ReactNode {
-    if (text.trim() === '' || outcome?.text === '') return <SearchIntroduction />;
+    if (error !== null) return <SearchFailure error={error} onRetry={retry} />;
+    if (text.trim() === '') return <SearchIntroduction />;
+    if (isSlow) return <SearchProgress />;
     if (outcome === undefined) return null;
-    if (outcome.results.length + outcome.typedPositions.length === 0)
+    if (outcome.text === '') return <SearchIntroduction />;
+    if (outcome.results.length + outcome.typedPositions.length === 0) {
       return <NoResults outcome={outcome} />;
+    }
     return (
       <ResultList outcome={outcome} onShowAll={positions.length > 0 ? showAllResults : null} />
     );
@@ -75,9 +79,7 @@ export function SearchMode(): ReactNode {
           onFreeAreaChange={() => fittedOutcomeRef.current === outcome && fitResults()}
           sheet={
             <View style={[styles.panel, { height: panelHeight }]}>
-              <View style={[styles.panelContent, { marginBottom: insets.bottom }]}>
-                {error === null ? renderContent() : <SearchFailure onRetry={retry} />}
-              </View>
+              <View style={styles.panelContent}>{renderContent()}</View>
             </View>
           }
         />

@@ -3,6 +3,7 @@ import type { Position } from '@offline-mapper/core/geo/types.ts';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import Navigation from 'lucide-react-native/icons/navigation';
+import Scan from 'lucide-react-native/icons/scan';
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../../hooks/use-formatter.ts';
@@ -50,7 +51,12 @@ export function TypedPositions({ positions, onOpen }: TypedPositionsProps): Reac
           />
           {!isAmbiguous && (
             <>
-              <Button label="Go there" variant="primary" onPress={() => onOpen(position)} />
+              <Button
+                label="Go there"
+                icon={Scan}
+                variant="primary"
+                onPress={() => onOpen(position)}
+              />
               <ButtonRow>
                 <Button label="Navigate" icon={Navigation} onPress={() => navigateTo(position)} />
                 <Button label="Add point" icon={MapPinPlus} onPress={() => addPointAt(position)} />

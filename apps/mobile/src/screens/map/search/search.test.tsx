@@ -53,6 +53,12 @@ async function searchFor(text) {
   await typeQuery(text);
 }
 
+async function searchSurvey(text) {
+  const phone = await openSurvey();
+  await searchFor(text);
+  return phone;
+}
+
 /** The app stores each view that the map comes to rest at. */
 function expectCamera({ storage, projectId }, center) {
   return waitFor(() =>
@@ -75,9 +81,7 @@ describe('search', () => {
   });
 
   test('marks the results on the map with a valid style', async () => {
-    await openSurvey();
-
-    await searchFor('pole');
+    await searchSurvey('pole');
 
     await waitFor(() => expect(getMapFeatures('search-results')).toHaveLength(2));
     expect(validateMapStyle()).toEqual([]);
@@ -95,8 +99,7 @@ describe('search', () => {
   });
 
   test('has the same results on reopening', async () => {
-    await openSurvey();
-    await searchFor('pole');
+    await searchSurvey('pole');
 
     await press(/^Pole 170/, 'Close', 'Search');
 
@@ -123,6 +126,16 @@ describe('search', () => {
     expect(screen.getByText('1 result')).toBeOnTheScreen();
   });
 
+  test('says that a slow search is running', async () => {
+    const { storage } = await openSurvey();
+    await press('Search');
+    jest.spyOn(storage.database, 'read').mockReturnValueOnce(new Promise(() => undefined));
+
+    await typeQuery('pole');
+
+    expect(await screen.findByText('Searching…')).toBeOnTheScreen();
+  });
+
   test('retries a search that failed', async () => {
     const { storage } = await openSurvey();
     await press('Search');
@@ -134,10 +147,18 @@ describe('search', () => {
     expect(await screen.findByText('2 results')).toBeOnTheScreen();
   });
 
-  test('says when nothing matches', async () => {
-    await openSurvey();
+  test('returns to browsing when the opened feature cannot be read', async () => {
+    const { storage } = await searchSurvey('170');
+    await screen.findByText('1 result');
+    jest.spyOn(storage.database, 'read').mockRejectedValue(new Error('disk I/O error'));
 
-    await searchFor('tower');
+    await press(/^Pole 170/);
+
+    expect(await screen.findByRole('button', { name: 'Project menu' })).toBeOnTheScreen();
+  });
+
+  test('says when nothing matches', async () => {
+    await searchSurvey('tower');
 
     expect(await screen.findByText('Nothing found for “tower”')).toBeOnTheScreen();
   });
@@ -162,8 +183,7 @@ describe('search', () => {
   });
 
   test('goes to typed coordinates', async () => {
-    await openSurvey();
-    await searchFor('geo:51.5,4.25');
+    await searchSurvey('geo:51.5,4.25');
 
     await press('Go there');
 
@@ -171,8 +191,7 @@ describe('search', () => {
   });
 
   test('adds a point at typed coordinates', async () => {
-    const phone = await openSurvey();
-    await searchFor('51.5, 4.25');
+    const phone = await searchSurvey('51.5, 4.25');
 
     await press('Add point', 'Save');
 
@@ -182,8 +201,7 @@ describe('search', () => {
   });
 
   test('lets the user choose what the S of a UTM text means', async () => {
-    await openSurvey();
-    await searchFor('18S 323478 4306483');
+    await searchSurvey('18S 323478 4306483');
 
     await press(/^Southern hemisphere/);
 

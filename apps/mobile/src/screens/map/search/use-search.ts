@@ -4,7 +4,7 @@ import {
 } from '@offline-mapper/core/geo/coordinate-parser.ts';
 import type { Position } from '@offline-mapper/core/geo/types.ts';
 import { searchProject, type SearchResult } from '@offline-mapper/core/search/search-project.ts';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 import { createStore, useStore } from 'zustand';
 import { useAsyncValue } from '../../../hooks/use-async-value.ts';
 import { usePackagedLayers } from '../../../hooks/use-packaged-layers.ts';
@@ -39,14 +39,17 @@ export function useSearch(): Search {
   const { projectId } = useOpenProject();
   const queryStore = useQueryStore();
   const text = useStore(queryStore, (state) => state.text);
-  const [attemptIndex, setAttemptIndex] = useState(0);
   const packagedLayerCount = usePackagedLayers(projectId).length;
-  // A retry makes a new request for the same text, and so does locking or unlocking the base map.
+  // Locking or unlocking the base map makes a new request for the same text.
   const request = useMemo(
-    () => ({ text: text.trim(), attemptIndex, packagedLayerCount }),
-    [text, attemptIndex, packagedLayerCount],
+    () => ({ text: text.trim(), packagedLayerCount }),
+    [text, packagedLayerCount],
   );
-  const { value: outcome, error } = useAsyncValue(
+  const {
+    value: outcome,
+    error,
+    reload,
+  } = useAsyncValue(
     useCallback(async (): Promise<SearchOutcome> => {
       const coordinates = parseCoordinates(request.text);
       return {
@@ -64,6 +67,6 @@ export function useSearch(): Search {
     setText: (newText) => queryStore.setState({ text: newText }),
     outcome,
     error,
-    retry: () => setAttemptIndex(attemptIndex + 1),
+    retry: reload,
   };
 }

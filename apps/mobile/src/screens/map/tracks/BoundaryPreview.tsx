@@ -26,8 +26,8 @@ import { ListRow } from '../../../ui/ListRow.tsx';
 import { Notice } from '../../../ui/Notice.tsx';
 import { SheetPanel } from '../../../ui/SheetPanel.tsx';
 import { ModeLayout } from '../ModeLayout.tsx';
+import { FigureGrid } from './FigureGrid.tsx';
 import { PolygonLayerSheet } from './PolygonLayerSheet.tsx';
-import { FigureGrid } from './TrackFigures.tsx';
 
 function BoundarySummary({ boundary }: { boundary: Boundary }): ReactNode {
   const { formatArea, formatDistance } = useFormatter();

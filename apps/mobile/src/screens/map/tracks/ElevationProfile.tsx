@@ -63,9 +63,7 @@ export function ElevationProfile({ samples }: { samples: readonly ProfileSample[
       onAccessibilityAction={({ nativeEvent: { actionName } }) =>
         moveMarker(x + (actionName === 'increment' ? 1 : -1) * ACCESSIBILITY_STEP * width)
       }
-      onLayout={({ nativeEvent: { layout } }) => {
-        if (layout.width > 0) setWidth(layout.width);
-      }}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false} style={styles.chart}>

@@ -11,6 +11,7 @@ import { Button } from '../../../ui/Button.tsx';
 import { ButtonRow } from '../../../ui/ButtonRow.tsx';
 import { IconButton } from '../../../ui/IconButton.tsx';
 import { MenuSheet } from '../../../ui/MenuSheet.tsx';
+import { useIsLargeText } from '../../../ui/primitives.ts';
 import { SheetPanel } from '../../../ui/SheetPanel.tsx';
 import { SPACE } from '../../../ui/tokens.ts';
 import { useTrackActions } from '../../tracks/use-track-actions.tsx';
@@ -26,6 +27,7 @@ export function TrackDetail({ track, onConvert }: TrackDetailProps): ReactNode {
   const mapStore = useMapStore();
   const { resetMode } = useMapModeActions();
   const { showSheet } = useSheets();
+  const isLargeText = useIsLargeText();
   const actions = useTrackActions(track);
   const subtitle = [
     formatTrackStart(track),
@@ -37,7 +39,7 @@ export function TrackDetail({ track, onConvert }: TrackDetailProps): ReactNode {
     <View style={styles.row}>
       <Button
         label="Convert to Polygon"
-        icon={Pentagon}
+        icon={isLargeText ? undefined : Pentagon}
         variant="primary"
         onPress={onConvert}
         style={styles.convert}

@@ -19,7 +19,7 @@ import { useTracks } from '../../../recording/use-tracks.ts';
 import { useAppContext, useStorage, useToasts } from '../../../state/app-context.ts';
 import { useOpenProject } from '../project-context.ts';
 
-function useTrackChunks(tracks: readonly Track[], selectedTrackId: string | null): void {
+function useTrackChunks(tracks: readonly Track[], highlightedTrackId: string | null): void {
   const storage = useStorage();
   const area = useViewportArea();
   const { showError } = useToasts();
@@ -38,7 +38,7 @@ function useTrackChunks(tracks: readonly Track[], selectedTrackId: string | null
   }, [error, showError]);
   useMapLayerGroup(
     'tracks',
-    useMemo(() => buildTrackGroup(chunks ?? [], selectedTrackId), [chunks, selectedTrackId]),
+    useMemo(() => buildTrackGroup(chunks ?? [], highlightedTrackId), [chunks, highlightedTrackId]),
   );
 }
 
@@ -91,8 +91,10 @@ export function TrackLayers(): null {
   const tracks = useTracks(useOpenProject().projectId).filter(
     ({ id, isVisible }) => isVisible || id === selectedTrackId,
   );
-  useTrackChunks(tracks, selectedTrackId);
-  useTrackTail(tracks.find(({ status }) => status !== 'saved'));
+  const activeTrack = tracks.find(({ status }) => status !== 'saved');
+  // All tracks have one colour, so only dimming the others makes the growing one stand out.
+  useTrackChunks(tracks, selectedTrackId ?? activeTrack?.id ?? null);
+  useTrackTail(activeTrack);
   useTrackTap(tracks);
   return null;
 }

@@ -2,6 +2,8 @@ import type { ScreenPoint } from '@offline-mapper/core/geo/types.ts';
 import type { ProfileSample } from '@offline-mapper/core/tracking/elevation-profile.ts';
 
 export const CHART_HEIGHT = 96;
+/** Of the chart with its distance axis, at the default text size. */
+export const PROFILE_HEIGHT = CHART_HEIGHT + 22;
 
 /** Room for the marker's text above the curve, and for its disc at the other edges. */
 const TOP_INSET = 26;

@@ -50,6 +50,12 @@ async function openDetail(...trackArguments) {
   return phone;
 }
 
+async function convertTrack(path = SQUARE) {
+  const phone = await openDetail(path);
+  await press('Convert to Polygon');
+  return phone;
+}
+
 const getClimb = (index) => ({ timeMs: 1e12 + index * 60_000, altitudeM: 500 + 20 * index });
 const listPolygons = ({ storage, layers }) => listNewestFeatures(storage, layers[2].id, 10);
 
@@ -59,6 +65,16 @@ test('starting a track makes the map follow the user', async () => {
   await press('Track');
 
   expect(await screen.findByRole('button', { name: 'Stop following my position' })).toBeVisible();
+});
+
+test('starting a track dims the saved ones', async () => {
+  await openMapWithTrack();
+
+  await press('Track');
+
+  await waitFor(() =>
+    expect(getMapFeatures('tracks')).toMatchObject([{ properties: { isDimmed: true } }]),
+  );
 });
 
 describe('Track Detail', () => {
@@ -99,6 +115,21 @@ describe('Track Detail', () => {
     await openDetail();
 
     expect(await screen.findByText('This track has no altitudes and no times.')).toBeVisible();
+  });
+
+  test('calculates the figures again after a failed read', async () => {
+    const { storage } = await openMapWithTrack(SQUARE, getClimb);
+    await press('Project menu', 'Tracks');
+    const read = jest
+      .spyOn(storage.database, 'read')
+      .mockRejectedValue(new Error('disk I/O error'));
+    await press(/^Imported/);
+    await screen.findByRole('button', { name: 'Try again' });
+    read.mockRestore();
+
+    await press('Try again');
+
+    expect(await screen.findByLabelText('Elevation profile')).toBeVisible();
   });
 
   test('renames the track', async () => {
@@ -145,17 +176,15 @@ describe('Track Detail', () => {
 
 describe('Convert to Polygon', () => {
   test('previews the area', async () => {
-    await openDetail();
-
-    await press('Convert to Polygon');
+    await convertTrack();
 
     expect(await screen.findByText('1.23 ha')).toBeVisible();
   });
 
   test('stores the polygon under the track’s name and keeps the track', async () => {
-    const phone = await openDetail();
+    const phone = await convertTrack();
 
-    await press('Convert to Polygon', 'Save polygon');
+    await press('Save polygon');
 
     await waitFor(async () => expect(await listPolygons(phone)).toHaveLength(1));
     const [polygon] = await listPolygons(phone);
@@ -164,32 +193,27 @@ describe('Convert to Polygon', () => {
   });
 
   test('offers the repaired ring of a track that crosses itself', async () => {
-    const phone = await openDetail(BOW_TIE);
+    const phone = await convertTrack(BOW_TIE);
 
-    await press('Convert to Polygon', 'Save repaired polygon');
+    await press('Save repaired polygon');
 
     await waitFor(async () => expect(await listPolygons(phone)).toHaveLength(1));
   });
 
   test('warns about a large closing gap', async () => {
-    await openDetail(SQUARE.slice(0, 4));
-
-    await press('Convert to Polygon');
+    await convertTrack(SQUARE.slice(0, 4));
 
     expect(await screen.findByText('The track ends 111 m from its start')).toBeVisible();
   });
 
   test('refuses a track of two points', async () => {
-    await openDetail(SQUARE.slice(0, 2));
-
-    await press('Convert to Polygon');
+    await convertTrack(SQUARE.slice(0, 2));
 
     expect(await screen.findByText('A polygon needs at least 3 points.')).toBeVisible();
   });
 
   test('keeps the preview when saving fails', async () => {
-    const phone = await openDetail();
-    await press('Convert to Polygon');
+    const phone = await convertTrack();
     phone.platform.faults.isDiskFull = true;
 
     await press('Save polygon');

@@ -14,12 +14,16 @@ const REFRESH_POINT_COUNT = 20;
 const LONG_TRACK_POINT_COUNT = 10_000;
 const LONG_TRACK_REFRESH_POINT_COUNT = 500;
 
-export function useTrackStatistics(track: Track): AsyncValue<TrackStatistics> {
+const LOADING: AsyncValue<TrackStatistics> = { value: undefined, error: null };
+
+interface TrackStatisticsResult extends AsyncValue<TrackStatistics> {
+  retry: () => void;
+}
+
+export function useTrackStatistics(track: Track): TrackStatisticsResult {
   const storage = useStorage();
-  const [state, setState] = useState<AsyncValue<TrackStatistics>>({
-    value: undefined,
-    error: null,
-  });
+  const [state, setState] = useState(LOADING);
+  const [attemptIndex, setAttemptIndex] = useState(0);
   const calculateStatistics = useEffectEvent((signal: AbortSignal) =>
     calculateTrackStatistics(storage, track, { signal }),
   );
@@ -31,11 +35,20 @@ export function useTrackStatistics(track: Track): AsyncValue<TrackStatistics> {
   useEffect(() => {
     const controller = new AbortController();
     const { signal } = controller;
+    function publishResult(result: AsyncValue<TrackStatistics>): void {
+      if (!signal.aborted) setState(result);
+    }
     calculateStatistics(signal).then(
-      (value) => signal.aborted || setState({ value, error: null }),
-      (error: unknown) => signal.aborted || setState({ value: undefined, error }),
+      (value) => publishResult({ value, error: null }),
+      (error: unknown) => publishResult({ value: undefined, error }),
     );
     return () => controller.abort();
-  }, [track.status, refreshIndex]);
-  return state;
+  }, [track.status, refreshIndex, attemptIndex]);
+
+  function retry(): void {
+    setState(LOADING);
+    setAttemptIndex(attemptIndex + 1);
+  }
+
+  return { ...state, retry };
 }
