@@ -23,7 +23,7 @@ async function launchProcess(): Promise<Services | null> {
   updateDeviceState({ isForeground: true });
 
   const services = createFakeServices(disk);
-  configureMapLibre(services);
+  configureMapLibre(disk);
   window.previewControl = createPreviewControl(services, disk);
   return services;
 }

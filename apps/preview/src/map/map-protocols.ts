@@ -1,9 +1,8 @@
 // Serves the map's tiles and glyphs from the same files that the phone reads.
-import type { Platform } from '@offline-mapper/core/io/platform.ts';
-import type { SqliteConnection } from '@offline-mapper/core/io/sqlite.ts';
 import { MAP_FONT_STACK } from '@offline-mapper/mobile/services/map-view.ts';
 import { unzipSync } from 'fflate';
 import { addProtocol, setWorkerUrl } from 'maplibre-gl';
+import type { Disk } from '../disk/disk.ts';
 
 export const GLYPHS_URL = 'glyphs://{fontstack}/{range}.pbf';
 
@@ -22,25 +21,30 @@ function splitUrl(url: string): string[] {
   return url.split('/').slice(2).map(decodeURIComponent);
 }
 
-function addMbtilesProtocol({ sqlite, fileSystem }: Platform): void {
+/** Bypasses the app's `SqliteDriver`, as the phone's map does, so held reads leave it drawing. */
+function addMbtilesProtocol(disk: Disk): void {
   // Like MapLibre Native, this keeps one connection for each path until the process ends.
-  const connectionsByPath = new Map<string, Promise<SqliteConnection>>();
+  const descriptorsByPath = new Map<string, Promise<number>>();
 
-  async function openMbtiles(path: string): Promise<SqliteConnection> {
-    if ((await fileSystem.getSizeBytes(path)) === null) {
+  async function openMbtiles(path: string): Promise<number> {
+    if ((await disk.call('getSizeBytes', path)) === null) {
       throw new Error(`MBTiles file ${path} does not exist, which aborts the process on a phone`);
     }
-    return sqlite.open(path);
+    return disk.call('openDatabase', path);
   }
 
   addProtocol('mbtiles', async ({ url }) => {
     const [path = '', ...coordinates] = splitUrl(url);
     const [zoom = 0, column = 0, row = 0] = coordinates.map(Number);
-    const connectionPromise = connectionsByPath.get(path) ?? openMbtiles(path);
-    connectionsByPath.set(path, connectionPromise);
-    const connection = await connectionPromise;
+    const descriptorPromise = descriptorsByPath.get(path) ?? openMbtiles(path);
+    descriptorsByPath.set(path, descriptorPromise);
     const tmsRow = 2 ** zoom - 1 - row;
-    const [tile] = await connection.query<TileRow>(TILE_QUERY, [zoom, column, tmsRow]);
+    const rows = await disk.call('querySql', await descriptorPromise, TILE_QUERY, [
+      zoom,
+      column,
+      tmsRow,
+    ]);
+    const [tile] = rows as TileRow[];
     // Status 404 makes the map draw a parent tile instead of reporting an error.
     if (!tile?.tile_data?.length) throw Object.assign(new Error(`No tile ${url}`), { status: 404 });
     return { data: tile.tile_data.buffer };
@@ -64,8 +68,8 @@ function addGlyphsProtocol(): void {
   });
 }
 
-export function configureMapLibre(platform: Platform): void {
+export function configureMapLibre(disk: Disk): void {
   setWorkerUrl(`${location.origin}/generated/maplibre-gl-worker.mjs`);
-  addMbtilesProtocol(platform);
+  addMbtilesProtocol(disk);
   addGlyphsProtocol();
 }
