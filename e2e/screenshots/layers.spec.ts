@@ -32,7 +32,7 @@ test('layers', async ({ app, page, capture }) => {
   await capture('layers-7-active');
 });
 
-test('fields', async ({ app, page, capture }) => {
+test('fields', async ({ app, device, page, capture }) => {
   await app.startSampleProject();
   await app.press('Layers', /^Poles/, /^Pole number/);
   await capture('fields-1-text');
@@ -45,7 +45,13 @@ test('fields', async ({ app, page, capture }) => {
   await app.getTextField('Choice 4').fill('good');
   await app.press('Save field');
   await capture('fields-3-choices');
-  await captureLayouts(page, 'fieldSizes-choices', ['small', 'largeText']);
+  for (const layout of ['small', 'largeText'] as const) {
+    await device.setLayout(layout);
+    await app.press('Save field');
+    await expect(app.getText('Another choice has this label.')).toBeInViewport();
+    await capture(`fieldSizes-choices-${layout}`);
+  }
+  await device.setLayout('phone');
 
   await app.press('Close', 'Discard', 'Add field');
   await app.getTextField('Label').fill('Depth, m');
@@ -61,6 +67,12 @@ test('fields', async ({ app, page, capture }) => {
 
   await app.press(/^Notes/);
   await capture('fields-6-starting-field');
+
+  await app.press('Remove field', /^Name/, 'Remove field');
+  await device.setState({ areWritesFailing: true });
+  await app.press('Create layer');
+  await expect(app.getText('Your device is full.')).toBeVisible();
+  await capture('fields-7-failed-write');
 });
 
 test('templates and deleted items', async ({ app, device, page, capture }) => {
@@ -83,7 +95,10 @@ test('templates and deleted items', async ({ app, device, page, capture }) => {
   await app.press('Layers');
   await capture('templates-4-no-layers');
 
-  await app.press('Close', 'Project menu', 'Recently deleted');
+  await app.press('Close', 'Project menu', /^Features/);
+  await capture('templates-4a-no-layers-to-list');
+
+  await app.press('Back', 'Project menu', 'Recently deleted');
   await capture('templates-5-deleted');
 
   await app.press('Empty the list');

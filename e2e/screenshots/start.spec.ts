@@ -5,6 +5,7 @@ import { expect, test } from '../support/fixtures.ts';
 test('catalog', async ({ page, app, device, system, capture }) => {
   await device.openApp({ locationAccess: 'granted' });
   await capture('catalog-1-empty');
+  await captureLayouts(page, 'startlayout-0-empty', ['small', 'largeText', 'landscape']);
 
   await app.press('Import');
   await system.pickSample('vector-tiles.mbtiles');
@@ -78,10 +79,21 @@ test('projects', async ({ page, app, device, system, capture }) => {
 
   await app.press('Close', 'Options for Line 4 inspection', 'Delete');
   await capture('projects-7-delete');
+
+  await app.press('Cancel', 'Options for Line 4 inspection', 'Rename');
+  await app.getTextField('Name').fill('');
+  await app.press('Save');
+  await capture('projects-8-rename');
+
+  await app.press('Close');
+  await capture('projects-9-discard');
 });
 
 test('long names and large counts', async ({ page, app, device, capture }) => {
   await app.startEmptyProject();
+  await device.openApp();
+  await capture('catalog-9-only-projects');
+
   await device.loadSampleProject();
   await executeSql(
     page,
@@ -91,20 +103,24 @@ test('long names and large counts', async ({ page, app, device, capture }) => {
      UPDATE layers SET feature_count = 128400, complete_count = 27310 WHERE name = 'Poles'`,
   );
   await device.openApp();
-  await capture('overfull-1-catalog');
+  await capture('longnames-1-catalog');
 
   await app.press(/^All projects/);
-  await capture('overfull-2-projects');
-  await captureLayouts(page, 'overfull-2-projects', ['largeText']);
+  await capture('longnames-2-projects');
+  await captureLayouts(page, 'longnames-2-projects', ['largeText']);
 
-  await app.press('Recently deleted');
-  await capture('overfull-3-nothing-deleted');
+  await app.press(/^Options for Annual/, 'Export');
+  await page.getByRole('radio', { name: 'Layers' }).click();
+  await capture('longnames-2a-export');
+
+  await app.press('Back', 'Recently deleted');
+  await capture('longnames-3-nothing-deleted');
 
   await app.press('Back', /^Options for Annual/, 'Delete');
-  await capture('overfull-4-delete');
+  await capture('longnames-4-delete');
 
   await app.press('Delete project', 'Recently deleted');
   await expect(app.getButton(/^Restore Annual/)).toBeVisible();
-  await capture('overfull-5-deleted');
-  await captureLayouts(page, 'overfull-6-deleted', ['small', 'largeText']);
+  await capture('longnames-5-deleted');
+  await captureLayouts(page, 'longnames-6-deleted', ['small', 'largeText']);
 });

@@ -33,8 +33,9 @@ export function LockedBaseMap({ map }: { map: BaseMap }): null {
     const listenerId = storage.store.addRowListener('maps', map.id, () => {
       const currentMap = getEntity(storage.store, 'maps', map.id);
       const { camera, size, jumpCamera } = mapStore.getState();
-      if (currentMap?.isLocked === false && camera.zoom <= MAX_OVERVIEW_ZOOM)
+      if (currentMap?.isLocked === false && camera.zoom <= MAX_OVERVIEW_ZOOM) {
         jumpCamera(fitCameraToMap(currentMap, { size }));
+      }
     });
     return () => void storage.store.delListener(listenerId);
   }, [storage, mapStore, map.id]);

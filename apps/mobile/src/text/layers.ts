@@ -4,6 +4,7 @@ import type { Layer } from '@offline-mapper/core/model/layer.ts';
 import { MAX_NAME_LENGTH } from '@offline-mapper/core/model/name.ts';
 import { GEOMETRY_LABELS } from './features.ts';
 import { formatCount } from './numbers.ts';
+import { joinPhrases } from './phrases.ts';
 import { joinQuantity, type Formatter } from './quantities.ts';
 
 export const FIELD_TYPE_LABELS: Record<FieldType, string> = {
@@ -44,7 +45,7 @@ export function describeField({ type, choices, isRequired, prefill }: Field): st
   ];
   if (isRequired) parts.push('Required');
   if (prefill.kind !== 'none') parts.push(PREFILL_LABELS[prefill.kind]);
-  return parts.join(' · ');
+  return joinPhrases(parts);
 }
 
 export function describeLabelProblem(problem: LabelProblem, subject: 'field' | 'choice'): string {

@@ -27,7 +27,8 @@ export function formatCount(count: number, singular: string, plural = `${singula
 /** Uses decimal units, as the phone's own storage settings do. */
 export function formatFileSize(sizeBytes: number): string {
   if (sizeBytes < 999_500) return `${formatNumber(Math.ceil(sizeBytes / 1e3))} kB`;
-  if (sizeBytes < 999_500_000)
+  if (sizeBytes < 999_500_000) {
     return `${formatNumber(sizeBytes / 1e6, sizeBytes < 1e8 ? 1 : 0)} MB`;
+  }
   return `${formatNumber(sizeBytes / 1e9, 1)} GB`;
 }

@@ -1,6 +1,6 @@
-/** Returns "24 points · 1 track", with no-break spaces so that a line breaks only between phrases. */
+/** Returns "24 points · 1 track", with no-break spaces so that a line breaks only after a dot. */
 export function joinPhrases(phrases: readonly string[]): string {
-  return phrases.map((phrase) => phrase.replaceAll(' ', '\u00A0')).join(' · ');
+  return phrases.map((phrase) => phrase.replaceAll(' ', '\u00A0')).join('\u00A0· ');
 }
 
 const MAX_QUOTED_LENGTH = 32;

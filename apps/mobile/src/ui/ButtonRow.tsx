@@ -6,13 +6,22 @@ import { SPACE } from './tokens.ts';
 export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
   return (
     <View style={styles.row}>
-      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+      {Children.map(
+        children,
+        (child) =>
+          child && (
+            <View style={styles.cell}>
+              <View style={styles.button}>{child}</View>
+            </View>
+          ),
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  // `minWidth` gives short labels, such as Cancel and Save, equal buttons.
-  cell: { flexGrow: 1, minWidth: 88, maxWidth: '100%' },
+  cell: { flexGrow: 1, maxWidth: '100%' },
+  // Short labels, such as Cancel and Save, get equal buttons. On `cell` it would apply after growing.
+  button: { minWidth: 88 },
 });

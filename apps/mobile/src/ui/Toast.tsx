@@ -10,7 +10,7 @@ import { ENTER_FROM_BELOW, EXIT } from './motion.ts';
 import { TONE_ICONS } from './Notice.tsx';
 import { usePrimitives } from './primitives.ts';
 import { Text } from './Text.tsx';
-import { createStylesHook, useColors } from './theme.ts';
+import { createStylesHook, useColors, useIsDark } from './theme.ts';
 import { FLOATING_SHADOW, RADIUS, SIZE, SPACE } from './tokens.ts';
 import { Touchable } from './Touchable.tsx';
 
@@ -23,6 +23,7 @@ const MAX_TOAST_FONT_SCALE = 1.4;
 export function Toast(): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const isDark = useIsDark();
   const { toast, hideToast } = useStore(useAppContext().toastStore);
   const { getRecommendedTimeoutMs } = usePrimitives();
 
@@ -42,14 +43,14 @@ export function Toast(): ReactNode {
       entering={ENTER_FROM_BELOW}
       exiting={EXIT}
       role={tone === 'danger' ? 'alert' : 'status'}
-      style={styles.toast}
+      style={[styles.toast, isDark && styles.darkToast]}
     >
       {tone === 'pending' ? (
         <ActivityIndicator aria-hidden color={colors.text} />
       ) : (
         <Icon icon={TONE_ICONS[tone]} color={TONES[tone].foreground} />
       )}
-      <View style={styles.texts}>
+      <View style={[styles.texts, !action && styles.textsWithoutAction]}>
         <Text variant="bodyStrong" numberOfLines={3} maxFontSizeMultiplier={MAX_TOAST_FONT_SCALE}>
           {title}
         </Text>
@@ -102,7 +103,10 @@ const useStyles = createStylesHook((colors) =>
       backgroundColor: colors.surface,
       boxShadow: FLOATING_SHADOW,
     },
+    // A shadow does not separate it from a dark card.
+    darkToast: { borderColor: colors.inputBorder },
     texts: { flex: 1, paddingVertical: SPACE.xs },
+    textsWithoutAction: { paddingRight: 10 },
     action: {
       maxWidth: '45%',
       minHeight: SIZE.touchTarget,

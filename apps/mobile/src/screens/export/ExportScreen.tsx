@@ -89,7 +89,7 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactNode {
             action={exportFile}
           />
         ) : (
-          <LoadFailure title="Your data wasn’t checked." error={planError} onRetry={reloadPlan} />
+          <LoadFailure title="The export wasn’t prepared." error={planError} onRetry={reloadPlan} />
         )
       }
     >

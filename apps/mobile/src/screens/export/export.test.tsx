@@ -112,7 +112,7 @@ test('checks the data again after a failed read', async () => {
   const { storage } = await openExportWithFeatures();
   jest.spyOn(storage.database, 'read').mockRejectedValueOnce(new Error('disk I/O error'));
   await choose('radio', /^GPX/);
-  await screen.findByText('Your data wasn’t checked.');
+  await screen.findByText('The export wasn’t prepared.');
 
   await press('Try again');
 

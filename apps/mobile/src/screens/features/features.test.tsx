@@ -11,8 +11,10 @@ import {
   switchLayer,
 } from '../../../testing/analysis.ts';
 import {
+  createPhoneWithProject,
   emitFix,
   getMapFeatures,
+  openProject,
   press,
   typeText,
   validateMapStyle,
@@ -73,6 +75,16 @@ describe('list', () => {
     await openFeatureList();
 
     await switchLayer(/^Spans/);
+
+    expect(await screen.findByText('Nothing in this layer yet.')).toBeOnTheScreen();
+  });
+
+  test('shows the first layer of a project once it is created', async () => {
+    await openProject(await createPhoneWithProject({ layers: [] }));
+    await press('Project menu', /^Features/, 'New layer');
+    await typeText('Name', 'Wells');
+
+    await press('Create layer');
 
     expect(await screen.findByText('Nothing in this layer yet.')).toBeOnTheScreen();
   });

@@ -26,7 +26,7 @@ export function ChoiceEditor({ form, storedChoices }: ChoiceEditorProps): ReactN
   const { draft, result, isSubmitted, updateDraft } = form;
   const { choices } = draft;
   // Levels a remove button with its input, which is below a label.
-  const paddingTop = TEXT_STYLES.captionStrong.lineHeight * useFontScale() + SPACE.sm;
+  const paddingTop = (TEXT_STYLES.captionStrong.lineHeight + SPACE.sm) * useFontScale();
 
   function addChoice(): void {
     const choice = createChoice('', crypto);

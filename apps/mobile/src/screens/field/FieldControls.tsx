@@ -76,7 +76,7 @@ export function FieldControls({
       <RowGroup>
         <SwitchRow
           title="Required"
-          subtitle="A feature needs a description until this is filled in"
+          subtitle="While it is empty, a feature needs a description"
           isOn={draft.isRequired}
           onChange={(isRequired) => updateDraft({ isRequired })}
         />

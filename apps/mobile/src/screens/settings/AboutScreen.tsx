@@ -1,5 +1,6 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { useServices } from '../../services/context.ts';
 import { Explanation } from '../../ui/Explanation.tsx';
@@ -8,6 +9,7 @@ import { LinkRow } from '../../ui/LinkRow.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { Page, PageScrollView } from '../../ui/Page.tsx';
 import { RowGroup } from '../../ui/RowGroup.tsx';
+import { useIsScreenLow } from '../../ui/use-is-screen-low.ts';
 
 const CREDITS = [
   { title: 'Natural Earth', subtitle: 'Country outlines' },
@@ -19,14 +21,17 @@ const CREDITS = [
 
 export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactNode {
   const { appVersion } = useServices();
+  const isScreenLow = useIsScreenLow();
   return (
     <Page kind="detail" title="About">
       <PageScrollView>
-        <Explanation
-          icon={MapPin}
-          title="Offline Mapper"
-          message={`Version ${appVersion}\nNo account or connection needed.`}
-        />
+        <View style={!isScreenLow && styles.introduction}>
+          <Explanation
+            icon={MapPin}
+            title="Offline Mapper"
+            message={`Version ${appVersion}\nNo account or connection needed.`}
+          />
+        </View>
         <Labeled label="Made with">
           <RowGroup>
             {CREDITS.map((credit) => (
@@ -39,3 +44,6 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactNode {
     </Page>
   );
 }
+
+// The picture takes the height that the texts leave.
+const styles = StyleSheet.create({ introduction: { minHeight: 254 } });

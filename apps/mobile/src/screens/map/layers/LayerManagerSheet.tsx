@@ -12,7 +12,7 @@ import { ListRow } from '../../../ui/ListRow.tsx';
 import { DragScrollView } from '../../../ui/reorder/DragScrollView.tsx';
 import { ReorderableList } from '../../../ui/ReorderableList.tsx';
 import { Sheet } from '../../../ui/Sheet.tsx';
-import { SIZE } from '../../../ui/tokens.ts';
+import { useIsScreenLow } from '../../../ui/use-is-screen-low.ts';
 import { MarksLayerRow } from '../marks/MarksLayerRow.tsx';
 import { LayerManagerFooter } from './LayerManagerFooter.tsx';
 import { LayerRow } from './LayerRow.tsx';
@@ -28,8 +28,8 @@ export function LayerManagerSheet({ projectId }: { projectId: string }): ReactNo
   const { hideSheet } = useSheets();
   const layers = useLayers(projectId);
   const activeLayer = useActiveLayer(projectId);
-  const { width, height } = useWindowDimensions();
-  const maxHeight = height * MAX_LIST_HEIGHT_FRACTION;
+  const isScreenLow = useIsScreenLow();
+  const maxHeight = useWindowDimensions().height * MAX_LIST_HEIGHT_FRACTION;
 
   function openLayer(layerId: string): void {
     hideSheet();
@@ -45,8 +45,8 @@ export function LayerManagerSheet({ projectId }: { projectId: string }): ReactNo
   return (
     <Sheet
       title="Layers"
-      // In a wider window the map's controls would stick out from behind the sheet.
-      isDimmed={width > SIZE.maxContentWidth}
+      // On a low screen the sheet hides the map anyway, and half of each control.
+      isDimmed={isScreenLow}
       isScrollable={false}
       footer={<LayerManagerFooter projectId={projectId} />}
     >
