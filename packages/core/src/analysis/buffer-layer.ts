@@ -1,7 +1,8 @@
 import { type } from 'arktype';
 import { createCheckpoint } from '../formats/checkpoint.ts';
 import { createDataFeature, type DataFeature, type DataLayer } from '../formats/dataset.ts';
-import { bufferGeometry } from '../geo/buffer.ts';
+import { bufferGeometryInSteps } from '../geo/buffer.ts';
+import { runStepsAsync } from '../geo/steps.ts';
 import { openProjectDataset } from '../import-export/export-dataset.ts';
 import { importDataset } from '../import-export/import-dataset.ts';
 import type { TaskOptions } from '../io/task.ts';
@@ -26,8 +27,12 @@ export interface BufferRequest {
   name: string;
 }
 
-function bufferFeature({ id, geometry, values }: DataFeature, distanceM: number): DataFeature {
-  const polygon = bufferGeometry(geometry, distanceM);
+async function bufferFeature(
+  { id, geometry, values }: DataFeature,
+  distanceM: number,
+  signal: AbortSignal | undefined,
+): Promise<DataFeature> {
+  const polygon = await runStepsAsync(bufferGeometryInSteps(geometry, distanceM), signal);
   if (polygon === null) {
     throw new AppError(
       { code: 'invalidGeometry' },
@@ -52,7 +57,7 @@ function toBufferLayer(
       for await (const features of source.readFeatures()) {
         const buffers: DataFeature[] = [];
         for (const feature of features) {
-          buffers.push(bufferFeature(feature, distanceM));
+          buffers.push(await bufferFeature(feature, distanceM, options.signal));
           await checkpoint(1);
         }
         yield buffers;

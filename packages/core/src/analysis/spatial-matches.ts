@@ -41,7 +41,7 @@ export async function findSpatialMatches(
       `geometry must be a polygon, received ${geometry.type}`,
     );
   }
-  const reference = prepareGeometry(geometry);
+  const reference = await prepareGeometry(geometry);
   const isMatch = (candidate: Geometry): boolean =>
     condition.kind === 'inside'
       ? isInsidePolygon(reference, candidate)
@@ -56,8 +56,9 @@ export async function findSpatialMatches(
   const matchingKeys: number[] = [];
   for await (const rows of readRowBatches(storage, candidateKeys)) {
     for (const row of rows) {
-      if (row.id !== condition.featureId && isMatch(JSON.parse(row.geometry)))
+      if (row.id !== condition.featureId && isMatch(JSON.parse(row.geometry))) {
         matchingKeys.push(row.key);
+      }
     }
     await checkpoint(rows.length);
   }

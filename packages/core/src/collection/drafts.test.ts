@@ -13,6 +13,7 @@ import {
   startPointDraft,
 } from '../../testing/collection.ts';
 import { createFix } from '../../testing/factories.ts';
+import { parsePath } from '../../testing/shapes.ts';
 import { createTestProject, queryRows, reopenStorage } from '../../testing/storage.ts';
 import { removeDraftAttachment } from '../model/draft.ts';
 import { listAttachments } from '../storage/attachments.ts';
@@ -83,12 +84,7 @@ describe('committing', () => {
 
   test('refuses a self-intersecting polygon and keeps the draft', async () => {
     const { storage, projectId, polygonLayer } = await createTestProject();
-    const sketch = drawSketch('polygon', [
-      [0, 0],
-      [1, 1],
-      [1, 0],
-      [0, 1],
-    ]);
+    const sketch = drawSketch('polygon', parsePath('0 0, 1 1, 1 0, 0 1'));
     const draft = { ...(await startDraft(storage, { layerId: polygonLayer.id })), sketch };
     await createDraftSaver(storage)(draft);
 

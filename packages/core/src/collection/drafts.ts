@@ -1,5 +1,7 @@
+import { precomputeGeometryColumns } from '../geo/geometry-columns.ts';
 import { convertToGeometry } from '../geo/sketch.ts';
 import type { Geometry } from '../geo/types.ts';
+import { findGeometryProblemAsync } from '../geo/validity.ts';
 import type { SqlExecutor } from '../io/sqlite.ts';
 import { listAttachmentPaths } from '../model/attachment.ts';
 import { applyForm, listDraftAttachments, type Draft } from '../model/draft.ts';
@@ -158,6 +160,11 @@ async function writeAttachments(
  * the draft remains. Committing it a second time throws `notFound`.
  */
 export async function commitDraft(storage: Storage, draft: Draft): Promise<string> {
+  const geometry = draft.sketch && convertToGeometry(draft.sketch);
+  // A large shape takes seconds to check and measure, which the transaction must not wait for.
+  if (geometry && (await findGeometryProblemAsync(geometry)) === null) {
+    await precomputeGeometryColumns(geometry);
+  }
   const { featureId, removedPaths } = await storage.database.write(async (transaction) => {
     if (!(await deleteDraft(transaction, draft.id))) {
       throw new AppError({ code: 'notFound' }, `draft ${draft.id} has ended`);

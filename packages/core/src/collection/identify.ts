@@ -2,6 +2,7 @@ import { calculateBounds } from '../geo/bounds.ts';
 import { getGeometryType, listPositions } from '../geo/geometry.ts';
 import { calculateScreenDistancePx, getBoundsAround } from '../geo/mercator.ts';
 import { findNearestPosition } from '../geo/nearest.ts';
+import { mapInSteps, runStepsAsync } from '../geo/steps.ts';
 import type { Camera, Geometry, GeometryType, Position } from '../geo/types.ts';
 import type { Feature } from '../model/feature.ts';
 import type { Storage } from '../storage/context.ts';
@@ -19,9 +20,26 @@ export interface IdentifyQuery {
   camera: Camera;
 }
 
+interface Candidate {
+  feature: Feature;
+  typeRank: number;
+  distancePx: number;
+  extentDeg2: number;
+}
+
 function calculateExtentDeg2(geometry: Geometry): number {
   const [west, south, east, north] = calculateBounds(listPositions(geometry));
   return (east - west) * (north - south);
+}
+
+function toCandidate(feature: Feature, position: Position, zoom: number): Candidate {
+  const nearest = findNearestPosition(feature.geometry, position);
+  return {
+    feature,
+    typeRank: TYPE_RANK[getGeometryType(feature.geometry)],
+    distancePx: calculateScreenDistancePx(position, nearest.position, zoom),
+    extentDeg2: calculateExtentDeg2(feature.geometry),
+  };
 }
 
 /**
@@ -35,16 +53,10 @@ export async function identifyFeatures(
   const bounds = getBoundsAround(position, TAP_RADIUS_PX, camera.zoom);
   // Above the budget the map draws clusters, so the limit never omits a drawn feature.
   const features = await listFeaturesInBounds(storage, { layerIds, bounds, limit: FEATURE_BUDGET });
-  return features
-    .map((feature) => {
-      const nearest = findNearestPosition(feature.geometry, position);
-      return {
-        feature,
-        typeRank: TYPE_RANK[getGeometryType(feature.geometry)],
-        distancePx: calculateScreenDistancePx(position, nearest.position, camera.zoom),
-        extentDeg2: calculateExtentDeg2(feature.geometry),
-      };
-    })
+  const candidates = await runStepsAsync(
+    mapInSteps(features, (feature) => toCandidate(feature, position, camera.zoom)),
+  );
+  return candidates
     .filter(({ distancePx }) => distancePx <= TAP_RADIUS_PX)
     .sort(
       (first, second) =>

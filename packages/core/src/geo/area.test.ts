@@ -1,7 +1,20 @@
 import * as fc from 'fast-check';
 import geographiclib from 'geographiclib-geodesic';
-import { createPolygon } from '../../testing/shapes.ts';
+import { createPolygon, parsePath } from '../../testing/shapes.ts';
 import { calculatePolygonAreaM2, calculateRingAreaM2 } from './area.ts';
+
+function calculateReferenceAreaM2(ring) {
+  const polygon = geographiclib.Geodesic.WGS84.Polygon(false);
+  for (const [longitude, latitude] of ring) polygon.AddPoint(latitude, longitude);
+  return Math.abs(polygon.Compute(false, true).area);
+}
+
+function createHalfCircle(vertexCount, radiusDeg) {
+  return Array.from({ length: vertexCount }, (_, index) => {
+    const angleRad = (Math.PI * index) / (vertexCount - 1);
+    return [10 + radiusDeg * Math.cos(angleRad), 60 + radiusDeg * Math.sin(angleRad)];
+  });
+}
 
 // Expected values are from GDAL 3.13's `OGRGeometry::GeodesicArea`, which uses GeographicLib in C.
 test.each([
@@ -22,6 +35,14 @@ test.each([
   expect(Math.abs(areaM2 / expectedM2 - 1)).toBeLessThan(1e-5);
 });
 
+test.each([
+  ['short edges and one long edge', createHalfCircle(100, 0.05)],
+  ['thousands of edges of a few kilometres', createHalfCircle(2000, 20)],
+  ['a pole inside', parsePath('0 80, 120 80, 240 80')],
+])('agrees with GeographicLib on a ring with %s', (_, ring) => {
+  expect(calculateRingAreaM2(ring) / calculateReferenceAreaM2(ring)).toBeCloseTo(1, 8);
+});
+
 test('agrees with GeographicLib within 0.001% on rings with short edges, anywhere', async () => {
   const property = fc.property(
     fc.integer({ min: -180, max: 180 }),
@@ -35,9 +56,7 @@ test('agrees with GeographicLib within 0.001% on rings with short edges, anywher
           latitude + (radius * Math.sin(angle)) / 1e6,
         ];
       });
-      const polygon = geographiclib.Geodesic.WGS84.Polygon(false);
-      for (const [x, y] of ring) polygon.AddPoint(y, x);
-      const expectedAreaM2 = polygon.Compute(false, true).area;
+      const expectedAreaM2 = calculateReferenceAreaM2(ring);
 
       expect(Math.abs(calculateRingAreaM2(ring) / expectedAreaM2 - 1)).toBeLessThan(1e-5);
     },

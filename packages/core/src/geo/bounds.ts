@@ -4,14 +4,18 @@ import type { Bounds, Position } from './types.ts';
 
 export function calculateBounds(positions: readonly Position[]): Bounds {
   if (positions.length === 0) throw new RangeError('positions must not be empty');
-  const bounds: Bounds = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const [longitude, latitude] of positions) {
-    bounds[0] = Math.min(bounds[0], longitude);
-    bounds[1] = Math.min(bounds[1], latitude);
-    bounds[2] = Math.max(bounds[2], longitude);
-    bounds[3] = Math.max(bounds[3], latitude);
+  let west = Infinity;
+  let south = Infinity;
+  let east = -Infinity;
+  let north = -Infinity;
+  // On an interpreter, destructuring and `Math.min` would make this loop five times slower.
+  for (const position of positions) {
+    if (position[0] < west) west = position[0];
+    if (position[0] > east) east = position[0];
+    if (position[1] < south) south = position[1];
+    if (position[1] > north) north = position[1];
   }
-  return bounds;
+  return [west, south, east, north];
 }
 
 export function getBoundsCenter([west, south, east, north]: Bounds): Position {

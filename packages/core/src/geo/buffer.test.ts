@@ -1,10 +1,15 @@
 import geographiclib from 'geographiclib-geodesic';
 import { createPoint } from '../../testing/factories.ts';
-import { bufferGeometry } from './buffer.ts';
+import { bufferGeometryInSteps } from './buffer.ts';
 import { calculateAreaM2 } from './geometry.ts';
+import { runSteps } from './steps.ts';
 import { findGeometryProblem } from './validity.ts';
 
 const { WGS84 } = geographiclib.Geodesic;
+
+function bufferGeometry(geometry, distanceM) {
+  return runSteps(bufferGeometryInSteps(geometry, distanceM));
+}
 
 /** Returns the position `x` metres east and `y` metres north of 10.4°E 47.5°N. */
 function getPosition(x, y) {
@@ -25,6 +30,13 @@ function createSquareRing(half) {
     [1, -1],
     [-1, -1],
   ].map(([x, y]) => getPosition(x * half, y * half));
+}
+
+function createCircleRing(radiusM) {
+  return Array.from({ length: 2001 }, (_, index) => {
+    const angleRad = (2 * Math.PI * (index % 2000)) / 2000;
+    return getPosition(radiusM * Math.cos(angleRad), radiusM * Math.sin(angleRad));
+  });
 }
 
 const DISC_M2 = Math.PI * 10 ** 2;
@@ -52,6 +64,24 @@ test.each([
     'a polygon with a hole',
     { type: 'Polygon', coordinates: [createSquareRing(50), createSquareRing(30)] },
     100 ** 2 + 400 * 10 + DISC_M2 - 40 ** 2,
+  ],
+  [
+    'a closed line of many vertices',
+    { type: 'LineString', coordinates: createCircleRing(100) },
+    Math.PI * (110 ** 2 - 90 ** 2),
+  ],
+  [
+    'a polygon of many vertices with a hole',
+    { type: 'Polygon', coordinates: [createCircleRing(100), createCircleRing(50)] },
+    Math.PI * (110 ** 2 - 40 ** 2),
+  ],
+  [
+    'a polygon of many vertices with an island in its hole',
+    {
+      type: 'MultiPolygon',
+      coordinates: [[createCircleRing(100), createCircleRing(70)], [createCircleRing(30)]],
+    },
+    Math.PI * (110 ** 2 - 60 ** 2 + 40 ** 2),
   ],
 ])('buffers %s by 10 m to within 0.5%% of the exact area', (_, geometry, expectedAreaM2) => {
   const buffer = bufferGeometry(geometry, 10);

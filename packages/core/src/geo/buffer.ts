@@ -7,12 +7,17 @@ import {
   isPositive,
   JoinType,
   PolyTree64,
+  union,
   type PolyPath64,
 } from 'clipper2-ts';
 import { calculateBounds, getBoundsCenter, padBoundsM } from './bounds.ts';
 import { listChildren, MILLIMETERS_PER_METER, toMeters, toMillimeters } from './clipper.ts';
 import { listPaths, listPolygons, listPositions } from './geometry.ts';
+import { isInsideGeometry } from './nearest.ts';
+import { splitPath } from './path-sections.ts';
 import { closeRing, listSegments, openRing, type PlanePoint } from './planar.ts';
+import { simplifyPathInSteps } from './simplify.ts';
+import { mapInSteps, type Steps } from './steps.ts';
 import { getTransverseMercator } from './transverse-mercator.ts';
 import type { Geometry, Position } from './types.ts';
 
@@ -26,7 +31,33 @@ const MAX_EDGE_DEG = 0.01;
 const MAX_WIDTH_DEG = 16;
 
 /** About a millimetre. More digits would only make the stored geometry larger. */
-const STEPS_PER_DEGREE = 1e8;
+const UNITS_PER_DEGREE = 1e8;
+
+/** Clipper cannot pause, and its time grows up to the square of the edges that it gets at once. */
+const PIECE_EDGE_COUNT = 32;
+
+/** A shape with fewer vertices is buffered in one piece. */
+const LARGE_VERTEX_COUNT = 100;
+
+/** A conformal plane in whole millimetres. */
+interface Plane {
+  toPoint: (position: Position) => PlanePoint;
+  toPosition: (point: PlanePoint) => Position;
+}
+
+function createPlane(centralLongitude: number): Plane {
+  const projection = getTransverseMercator(centralLongitude);
+  return {
+    toPoint: (position) => toMillimeters(projection.project(position)),
+    toPosition(point) {
+      const [longitude, latitude] = projection.unproject(toMeters(point));
+      return [
+        Math.round(longitude * UNITS_PER_DEGREE) / UNITS_PER_DEGREE,
+        Math.round(latitude * UNITS_PER_DEGREE) / UNITS_PER_DEGREE,
+      ];
+    },
+  };
+}
 
 function densifyPath(path: readonly Position[]): Position[] {
   const positions = listSegments(path).flatMap(([[startX, startY], [endX, endY]]) => {
@@ -59,43 +90,81 @@ function orientRing(ring: PlanePoint[], ringIndex: number): PlanePoint[] {
   return isPositive(ring) === (ringIndex === 0) ? ring : ring.reverse();
 }
 
+function inflate(paths: PlanePoint[][], distanceM: number, endType: EndType): PlanePoint[][] {
+  const distanceMm = distanceM * MILLIMETERS_PER_METER;
+  const arcToleranceMm = distanceMm * ARC_TOLERANCE_RATIO;
+  return inflatePaths(paths, distanceMm, JoinType.Round, endType, undefined, arcToleranceMm);
+}
+
+function bufferSmallGeometry(geometry: Geometry, distanceM: number, plane: Plane): PlanePoint[][] {
+  const rings = listPolygons(geometry).flatMap((polygon) =>
+    polygon.map((ring) => openRing(densifyPath(ring)).map(plane.toPoint)).map(orientRing),
+  );
+  if (rings.length > 0) return inflate(rings, distanceM, EndType.Polygon);
+  const paths = listPaths(geometry).map((path) => densifyPath(path).map(plane.toPoint));
+  return inflate(paths, distanceM, EndType.Round);
+}
+
+/** Unites the buffers of the two halves of `pieces`, which discards their overlap early. */
+function* bufferPieces(
+  pieces: Position[][],
+  distanceM: number,
+  plane: Plane,
+): Steps<PlanePoint[][]> {
+  if (pieces.length === 1) {
+    return bufferSmallGeometry({ type: 'MultiLineString', coordinates: pieces }, distanceM, plane);
+  }
+  const middleIndex = Math.floor(pieces.length / 2);
+  const first = yield* bufferPieces(pieces.slice(0, middleIndex), distanceM, plane);
+  yield;
+  const second = yield* bufferPieces(pieces.slice(middleIndex), distanceM, plane);
+  yield;
+  return union(first.concat(second), FillRule.NonZero);
+}
+
+/** Buffers each path as a line. Dropping the outlines inside a polygon then adds its interior. */
+function* bufferLargeGeometry(
+  geometry: Geometry,
+  distanceM: number,
+  plane: Plane,
+): Steps<PlanePoint[][]> {
+  const pieceLists: Position[][][] = [];
+  for (const path of listPaths(geometry)) {
+    const simplifiedPath = yield* simplifyPathInSteps(path, distanceM * ARC_TOLERANCE_RATIO);
+    pieceLists.push(splitPath(simplifiedPath, PIECE_EDGE_COUNT));
+  }
+  const outlines: PlanePoint[][] = [];
+  for (const outline of yield* bufferPieces(pieceLists.flat(), distanceM, plane)) {
+    yield;
+    const [point] = outline;
+    if (point && !isInsideGeometry(plane.toPosition(point), geometry)) outlines.push(outline);
+  }
+  return outlines;
+}
+
 /**
  * Returns the area within `distanceM` of `geometry`, measured on the WGS84 ellipsoid. Returns null
  * when that area reaches a pole or spans more than 16° of longitude, or the geometry is degenerate.
  */
-export function bufferGeometry(geometry: Geometry, distanceM: number): Geometry | null {
-  const bounds = padBoundsM(calculateBounds(listPositions(geometry)), distanceM);
+export function* bufferGeometryInSteps(
+  geometry: Geometry,
+  distanceM: number,
+): Steps<Geometry | null> {
+  const positions = listPositions(geometry);
+  const bounds = padBoundsM(calculateBounds(positions), distanceM);
   if (bounds[2] - bounds[0] > MAX_WIDTH_DEG) return null;
   // Whole degrees let the features of a layer share a projection.
-  const projection = getTransverseMercator(Math.round(getBoundsCenter(bounds)[0]));
-  const toLocal = (position: Position): PlanePoint => toMillimeters(projection.project(position));
-  const toPosition = (point: PlanePoint): Position => {
-    const [longitude, latitude] = projection.unproject(toMeters(point));
-    return [
-      Math.round(longitude * STEPS_PER_DEGREE) / STEPS_PER_DEGREE,
-      Math.round(latitude * STEPS_PER_DEGREE) / STEPS_PER_DEGREE,
-    ];
-  };
-
-  const rings = listPolygons(geometry).flatMap((polygon) =>
-    polygon.map((ring) => openRing(densifyPath(ring)).map(toLocal)).map(orientRing),
-  );
-  const [paths, endType] =
-    rings.length > 0
-      ? [rings, EndType.Polygon]
-      : [listPaths(geometry).map((path) => densifyPath(path).map(toLocal)), EndType.Round];
-  const distanceMm = distanceM * MILLIMETERS_PER_METER;
-  const outlines = inflatePaths(
-    paths,
-    distanceMm,
-    JoinType.Round,
-    endType,
-    undefined,
-    distanceMm * ARC_TOLERANCE_RATIO,
-  );
-  const polygons = nestRings(outlines).map((polygon) =>
-    polygon.map((ring) => closeRing(ring.map(toPosition))),
-  );
+  const plane = createPlane(Math.round(getBoundsCenter(bounds)[0]));
+  const outlines =
+    positions.length < LARGE_VERTEX_COUNT
+      ? bufferSmallGeometry(geometry, distanceM, plane)
+      : yield* bufferLargeGeometry(geometry, distanceM, plane);
+  const polygons: Position[][][] = [];
+  for (const polygon of nestRings(outlines)) {
+    const rings: Position[][] = [];
+    for (const ring of polygon) rings.push(closeRing(yield* mapInSteps(ring, plane.toPosition)));
+    polygons.push(rings);
+  }
   if (polygons.length > 1) return { type: 'MultiPolygon', coordinates: polygons };
   return polygons[0] ? { type: 'Polygon', coordinates: polygons[0] } : null;
 }

@@ -1,7 +1,13 @@
 import * as fc from 'fast-check';
 import { matchNumbers } from '../../testing/shapes.ts';
 import { parseAngle, parseCoordinates } from './coordinate-parser.ts';
-import { buildGeoUri, formatDecimalDegrees } from './coordinate-text.ts';
+import {
+  buildGeoUri,
+  COORDINATE_FORMATS,
+  formatCoordinates,
+  formatDecimalDegrees,
+} from './coordinate-text.ts';
+import { calculateDistanceM } from './distance.ts';
 
 test.each([
   ['51.5, 4.25', [4.25, 51.5]],
@@ -77,3 +83,58 @@ test.each([
 ])('reads the single angle "%s" as a %s', (text, axis, expected) => {
   expect(parseAngle(text, axis)).toEqual(expected);
 });
+
+test.each([
+  ['32t 575313 5261214', [10, 47.5], 1],
+  ['32 T 575313mE 5261214mN', [10, 47.5], 1],
+  ['32N 575313.1, 5261214.3', [10, 47.5], 0.1],
+  ['56S 334901 6252289', [151.2153, -33.8568], 1],
+  ['32TNT7531361214', [10, 47.5], 1],
+  ['32t nt 753 612', [10, 47.5], 71],
+])('parses %s', (text, expected, toleranceM) => {
+  expect(calculateDistanceM(parseCoordinates(text).position, expected)).toBeLessThan(toleranceM);
+});
+
+test('offers both readings of an S that can be a band or a hemisphere', () => {
+  // From gdaltransform, as EPSG:32618 and EPSG:32718.
+  const candidates = [
+    [-77.0353, 38.8895],
+    [-77.5358, -51.36544],
+  ].map((position) => matchNumbers(position, 4));
+
+  expect(parseCoordinates('18S 323478 4306483')).toEqual({
+    isValid: false,
+    reason: 'ambiguous',
+    candidates,
+  });
+});
+
+test.each([
+  '61T 575313 5261214',
+  '32U 575313 4261214',
+  '32T AT 75313 61214',
+  '32T NT 753 61214',
+  '32TNT753136121',
+  '32T NG 75313 61214',
+])('rejects %s', (text) => {
+  expect(parseCoordinates(text)).toEqual({ isValid: false, reason: 'unrecognized' });
+});
+
+test.each(COORDINATE_FORMATS)(
+  'parses %s to within 0.75 m of where it was written',
+  async (format) => {
+    const createAngle = (limit) =>
+      fc.oneof(
+        fc.integer({ min: -limit, max: limit }),
+        fc.integer({ min: -limit * 1e7, max: limit * 1e7 }).map((value) => value / 1e7),
+      );
+
+    await fc.assert(
+      fc.property(fc.tuple(createAngle(180), createAngle(90)), (position) => {
+        const parsed = parseCoordinates(formatCoordinates(position, format));
+        expect(calculateDistanceM(parsed.position, position)).toBeLessThan(0.75);
+      }),
+      { seed: 6, numRuns: 1000 },
+    );
+  },
+);

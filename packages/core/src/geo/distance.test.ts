@@ -15,3 +15,9 @@ test.each([
 test('the length of a path is the sum of its segments', () => {
   expect(calculatePathLengthM(parseMetricPath('0 0, 30 0, 30 40'))).toBeCloseTo(70, 3);
 });
+
+test('a path of short edges is as long as the great circle that it follows', () => {
+  const path = Array.from({ length: 101 }, (_, index) => [10 + index / 10_000, 47.5]);
+
+  expect(calculatePathLengthM(path)).toBeCloseTo(751.2231, 3);
+});

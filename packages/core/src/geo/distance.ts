@@ -1,8 +1,13 @@
-import { toRadians, unwrapLongitude } from './angles.ts';
+import { RADIANS_PER_DEGREE, unwrapLongitude } from './angles.ts';
 import type { Bounds, Position } from './types.ts';
 
 /** The IUGG mean Earth radius. */
 export const EARTH_RADIUS_M = 6_371_008.8;
+
+export const METERS_PER_DEGREE = RADIANS_PER_DEGREE * EARTH_RADIUS_M;
+
+/** About 110 m. Up to here a plane gives the haversine distance to within 0.001 mm, and faster. */
+const MAX_PLANAR_EDGE_DEG = 0.001;
 
 function calculateHaversineM(
   widthDeg: number,
@@ -10,12 +15,12 @@ function calculateHaversineM(
   fromLatitude: number,
   toLatitude: number,
 ): number {
-  const latitudeTerm = Math.sin(toRadians(heightDeg) / 2) ** 2;
-  const longitudeTerm = Math.sin(toRadians(widthDeg) / 2) ** 2;
-  const haversine =
-    latitudeTerm +
-    Math.cos(toRadians(fromLatitude)) * Math.cos(toRadians(toLatitude)) * longitudeTerm;
-  return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
+  const heightSine = Math.sin((heightDeg * RADIANS_PER_DEGREE) / 2);
+  const widthSine = Math.sin((widthDeg * RADIANS_PER_DEGREE) / 2);
+  const cosineProduct =
+    Math.cos(fromLatitude * RADIANS_PER_DEGREE) * Math.cos(toLatitude * RADIANS_PER_DEGREE);
+  const haversine = heightSine * heightSine + cosineProduct * widthSine * widthSine;
+  return 2 * EARTH_RADIUS_M * Math.asin(haversine > 1 ? 1 : Math.sqrt(haversine));
 }
 
 /** Returns the haversine distance. Altitude is ignored. */
@@ -37,11 +42,21 @@ export function calculateMinDistanceM(
   );
 }
 
+function calculateEdgeLengthM(start: Position, end: Position): number {
+  const widthDeg = end[0] - start[0];
+  const heightDeg = end[1] - start[1];
+  if (Math.abs(widthDeg) + Math.abs(heightDeg) > MAX_PLANAR_EDGE_DEG) {
+    return calculateDistanceM(start, end);
+  }
+  const eastDeg = widthDeg * Math.cos((start[1] + heightDeg / 2) * RADIANS_PER_DEGREE);
+  return Math.sqrt(eastDeg * eastDeg + heightDeg * heightDeg) * METERS_PER_DEGREE;
+}
+
 export function calculatePathLengthM(path: readonly Position[]): number {
   let lengthM = 0;
   let previous: Position | undefined;
   for (const position of path) {
-    if (previous) lengthM += calculateDistanceM(previous, position);
+    if (previous) lengthM += calculateEdgeLengthM(previous, position);
     previous = position;
   }
   return lengthM;

@@ -17,3 +17,10 @@ test('keeps a polygon that surrounds the bounds', () => {
 
   expect(generalizeGeometry(polygon, BOUNDS, 0.5)).toEqual(polygon);
 });
+
+test('keeps only the ends of a run that spans many sections beyond one side', () => {
+  const run = Array.from({ length: 1000 }, (_, index) => [11 + index, 5]);
+  const line = { type: 'LineString', coordinates: [[5, 5], ...run, [5, 9]] };
+
+  expect(generalizeGeometry(line, BOUNDS, 0.5)).toEqual(createLine('5 5, 11 5, 1010 5, 5 9'));
+});

@@ -1,30 +1,43 @@
 import { mapPaths } from './geometry.ts';
+import { listPathSections } from './path-sections.ts';
 import type { Bounds, Geometry, Position } from './types.ts';
 
 /** Returns one bit for each side of `bounds` that `position` lies beyond (Cohen-Sutherland). */
-function getOutcode([longitude, latitude]: Position, [west, south, east, north]: Bounds): number {
+function getOutcode(position: Position, bounds: Bounds): number {
   return (
-    (longitude < west ? 1 : 0) |
-    (longitude > east ? 2 : 0) |
-    (latitude < south ? 4 : 0) |
-    (latitude > north ? 8 : 0)
+    (position[0] < bounds[0] ? 1 : position[0] > bounds[2] ? 2 : 0) |
+    (position[1] < bounds[1] ? 4 : position[1] > bounds[3] ? 8 : 0)
   );
 }
 
+/** Reduces each section that lies beyond one side of `bounds` to its ends, without reading it. */
+function dropHiddenSections(path: Position[], bounds: Bounds): Position[] {
+  const keptPositions = path.slice(0, 1);
+  for (const section of listPathSections(path)) {
+    const [west, south, east, north] = section.bounds;
+    const isHidden = (getOutcode([west, south], bounds) & getOutcode([east, north], bounds)) !== 0;
+    keptPositions.push(...section.positions.slice(isHidden ? -1 : 1));
+  }
+  return keptPositions;
+}
+
 function generalizePath(path: Position[], bounds: Bounds, toleranceDeg: number): Position[] {
-  const keptPositions: Position[] = [];
-  for (const [index, position] of path.entries()) {
-    const previous = keptPositions.at(-1);
+  let [previous] = path;
+  if (previous === undefined) return [];
+  let previousOutcode = getOutcode(previous, bounds);
+  const keptPositions = [previous];
+  for (let index = 1; index < path.length; index++) {
+    const position: Position = path[index] ?? previous;
     const next = path[index + 1];
-    if (previous && next) {
-      const isTooClose =
-        Math.abs(position[0] - previous[0]) < toleranceDeg &&
-        Math.abs(position[1] - previous[1]) < toleranceDeg;
-      const sharedOutcode =
-        getOutcode(previous, bounds) & getOutcode(position, bounds) & getOutcode(next, bounds);
-      if (isTooClose || sharedOutcode !== 0) continue;
-    }
+    const isTooClose =
+      Math.abs(position[0] - previous[0]) < toleranceDeg &&
+      Math.abs(position[1] - previous[1]) < toleranceDeg;
+    if (next && isTooClose) continue;
+    const outcode = getOutcode(position, bounds);
+    if (next && (previousOutcode & outcode & getOutcode(next, bounds)) !== 0) continue;
     keptPositions.push(position);
+    previous = position;
+    previousOutcode = outcode;
   }
   return keptPositions;
 }
@@ -38,5 +51,7 @@ export function generalizeGeometry(
   bounds: Bounds,
   toleranceDeg: number,
 ): Geometry {
-  return mapPaths(geometry, (path) => generalizePath(path, bounds, toleranceDeg));
+  return mapPaths(geometry, (path) =>
+    generalizePath(dropHiddenSections(path, bounds), bounds, toleranceDeg),
+  );
 }

@@ -1,8 +1,17 @@
 import { wrapLongitude } from './angles.ts';
+import { calculateRingAreaInSteps } from './area.ts';
 import { calculateBounds, wrapBounds } from './bounds.ts';
-import { calculateAreaM2, calculateLengthM, listPositions } from './geometry.ts';
+import { calculatePathLengthM } from './distance.ts';
+import {
+  calculateAreaM2,
+  calculateLengthM,
+  listPaths,
+  listPolygons,
+  listPositions,
+} from './geometry.ts';
+import { splitPath } from './path-sections.ts';
 import { getGridCell } from './spatial-grid.ts';
-import { runStepsAsync, type Steps } from './steps.ts';
+import { runStepsAsync, STEP_EDGE_COUNT, type Steps } from './steps.ts';
 import type { Geometry, Position } from './types.ts';
 
 /** The columns that are derived from a geometry. */
@@ -68,10 +77,17 @@ export function toGeometryColumns(geometry: Geometry): GeometryColumns {
 }
 
 export function* measureGeometryInSteps(geometry: Geometry): Steps<GeometryMeasures> {
-  const lengthM = calculateLengthM(geometry);
-  yield;
-  const areaM2 = calculateAreaM2(geometry);
-  yield;
+  let lengthM = 0;
+  for (const part of listPaths(geometry).flatMap((path) => splitPath(path, STEP_EDGE_COUNT))) {
+    lengthM += calculatePathLengthM(part);
+    yield;
+  }
+  let areaM2 = 0;
+  for (const rings of listPolygons(geometry)) {
+    for (const [ringIndex, ring] of rings.entries()) {
+      areaM2 += (ringIndex === 0 ? 1 : -1) * (yield* calculateRingAreaInSteps(ring));
+    }
+  }
   return buildMeasures(geometry, lengthM, areaM2);
 }
 

@@ -42,8 +42,13 @@ export function listPolygons(geometry: Geometry): Position[][][] {
   return geometry.type === 'MultiPolygon' ? geometry.coordinates : [];
 }
 
+/** Like `paths.flat()`, which is slow on an interpreter. Most geometries have one path. */
+export function joinPaths(paths: readonly Position[][]): Position[] {
+  return paths.length === 1 && paths[0] ? paths[0].slice() : paths.flat();
+}
+
 export function listPositions(geometry: Geometry): Position[] {
-  return listPaths(geometry).flat();
+  return joinPaths(listPaths(geometry));
 }
 
 /** Returns a copy with each line or ring replaced by `transform`'s result. Points are kept. */

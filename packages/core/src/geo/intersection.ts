@@ -29,8 +29,11 @@ function isOnSegment(position: Position, segment: Segment): boolean {
   return position[0] >= west && position[0] <= east && position[1] >= south && position[1] <= north;
 }
 
-function straddlesLine([start, end]: Segment, line: Segment): boolean {
-  return getOrientation(line[0], line[1], start) * getOrientation(line[0], line[1], end) < 0;
+/** Returns -1 when `segment` straddles `line`, 1 when it lies on one side, and 0 when it meets it. */
+function compareSides(segment: Segment, line: Segment): number {
+  return (
+    getOrientation(line[0], line[1], segment[0]) * getOrientation(line[0], line[1], segment[1])
+  );
 }
 
 function calculateCrossing([start, end]: Segment, [lineStart, lineEnd]: Segment): Position {
@@ -40,11 +43,17 @@ function calculateCrossing([start, end]: Segment, [lineStart, lineEnd]: Segment)
   return [start[0] + (end[0] - start[0]) * fraction, start[1] + (end[1] - start[1]) * fraction];
 }
 
+/** Returns where the segments pass through each other's interior, or null. */
+export function findCrossing(first: Segment, second: Segment): Position | null {
+  const isCrossing = compareSides(first, second) < 0 && compareSides(second, first) < 0;
+  return isCrossing ? calculateCrossing(first, second) : null;
+}
+
 /** Classifies exactly, with edges straight in longitude and latitude as in GeoJSON. */
 export function findIntersection(first: Segment, second: Segment): Intersection | null {
-  if (straddlesLine(first, second) && straddlesLine(second, first)) {
-    return { kind: 'crossing', position: calculateCrossing(first, second) };
-  }
+  if (compareSides(first, second) > 0) return null;
+  const crossing = findCrossing(first, second);
+  if (crossing) return { kind: 'crossing', position: crossing };
   const contacts = [
     ...first.filter((position) => isOnSegment(position, second)),
     ...second.filter((position) => isOnSegment(position, first)),

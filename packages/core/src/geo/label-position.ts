@@ -1,11 +1,12 @@
 import { calculateBounds, getBoundsCenter } from './bounds.ts';
-import { getGeometryType, listPaths, listPolygons } from './geometry.ts';
+import { getGeometryType, joinPaths, listPaths, listPolygons } from './geometry.ts';
 import type { Geometry, Position } from './types.ts';
 
 function findLargest<Item>(
   items: readonly Item[],
   getSize: (item: Item) => number,
 ): Item | undefined {
+  if (items.length === 1) return items[0];
   let largest: { item: Item; size: number } | undefined;
   for (const item of items) {
     const size = getSize(item);
@@ -19,18 +20,26 @@ function getExtentDeg(positions: readonly Position[]): number {
   return east - west + north - south;
 }
 
+/** Returns the longitudes at which the closed `ring` crosses `latitude`. */
+function listCrossings(ring: readonly Position[], latitude: number): number[] {
+  const longitudes: number[] = [];
+  let start: Position | undefined;
+  for (const end of ring) {
+    if (start && start[1] > latitude !== end[1] > latitude) {
+      const fraction = (latitude - start[1]) / (end[1] - start[1]);
+      longitudes.push(start[0] + fraction * (end[0] - start[0]));
+    }
+    start = end;
+  }
+  return longitudes;
+}
+
 /** Returns the middle of the widest stretch of the polygon along its middle latitude. */
 function findInteriorPosition(rings: readonly Position[][]): Position {
-  const center = getBoundsCenter(calculateBounds(rings.flat()));
+  const center = getBoundsCenter(calculateBounds(joinPaths(rings)));
   const latitude = center[1];
   const crossings = rings
-    .flatMap((ring) =>
-      ring.flatMap((end, index) => {
-        const start = ring[index - 1];
-        if (start === undefined || start[1] > latitude === end[1] > latitude) return [];
-        return [start[0] + ((latitude - start[1]) / (end[1] - start[1])) * (end[0] - start[0])];
-      }),
-    )
+    .flatMap((ring) => listCrossings(ring, latitude))
     .sort((first, second) => first - second);
   // Each even crossing enters the polygon, and the next one leaves it.
   const spans = crossings.flatMap((west, index) =>
@@ -43,7 +52,9 @@ function findInteriorPosition(rings: readonly Position[][]): Position {
 /** Returns one position on the geometry's largest part: inside a polygon, or halfway along a line. */
 export function findLabelPosition(geometry: Geometry): Position {
   if (getGeometryType(geometry) === 'polygon') {
-    const rings = findLargest(listPolygons(geometry), (polygon) => getExtentDeg(polygon.flat()));
+    const rings = findLargest(listPolygons(geometry), (polygon) =>
+      getExtentDeg(joinPaths(polygon)),
+    );
     return findInteriorPosition(rings ?? []);
   }
   const path = findLargest(listPaths(geometry), getExtentDeg) ?? [];

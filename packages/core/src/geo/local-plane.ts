@@ -1,9 +1,7 @@
 import { toRadians, unwrapLongitude } from './angles.ts';
-import { EARTH_RADIUS_M } from './distance.ts';
+import { METERS_PER_DEGREE } from './distance.ts';
 import type { PlanePoint } from './planar.ts';
 import type { Position } from './types.ts';
-
-export const METERS_PER_DEGREE = toRadians(1) * EARTH_RADIUS_M;
 
 export function getMetersPerLongitudeDegree(origin: Position): number {
   return METERS_PER_DEGREE * Math.cos(toRadians(origin[1]));

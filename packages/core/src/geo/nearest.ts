@@ -37,7 +37,7 @@ function isInsideSections(position: Position, ring: readonly Position[]): boolea
   return crossingCount % 2 === 1;
 }
 
-function isInsidePolygon(position: Position, [shell, ...holes]: Position[][]): boolean {
+function isInsideRings(position: Position, [shell, ...holes]: Position[][]): boolean {
   if (shell === undefined) return false;
   const corners = listPathSections(shell).flatMap(({ bounds }): Position[] => [
     [bounds[0], bounds[1]],
@@ -50,11 +50,14 @@ function isInsidePolygon(position: Position, [shell, ...holes]: Position[][]): b
   );
 }
 
+/** False for points and lines. A position on the boundary gives either result. */
+export function isInsideGeometry(position: Position, geometry: Geometry): boolean {
+  return listPolygons(geometry).some((rings) => isInsideRings(position, rings));
+}
+
 /** Returns the position on `geometry` nearest to `origin`, which is `origin` inside a polygon. */
 export function findNearestPosition(geometry: Geometry, origin: Position): NearestPosition {
-  if (listPolygons(geometry).some((rings) => isInsidePolygon(origin, rings))) {
-    return { position: origin, distanceM: 0 };
-  }
+  if (isInsideGeometry(origin, geometry)) return { position: origin, distanceM: 0 };
   const sections = listPaths(geometry)
     .flatMap(listPathSections)
     .map(({ positions, bounds }) => ({

@@ -1,7 +1,7 @@
 import { calculateBounds } from './bounds.ts';
 import type { Bounds, Position } from './types.ts';
 
-const SECTION_EDGE_COUNT = 256;
+const SECTION_EDGE_COUNT = 128;
 
 /** Consecutive edges of a path. Its last position is the first of the next section. */
 export interface PathSection {

@@ -22,7 +22,7 @@ export function removeRepeatedPositions(path: readonly Position[]): Position[] {
 
 /** Appends the first vertex. */
 export function closeRing(vertices: readonly Position[]): Position[] {
-  return [...vertices, ...vertices.slice(0, 1)];
+  return vertices.concat(vertices.slice(0, 1));
 }
 
 /** Drops the last position if it repeats the first. */
@@ -30,7 +30,7 @@ export function openRing(ring: readonly Position[]): Position[] {
   const [first] = ring;
   const last = ring.at(-1);
   const isClosed = first && last && ring.length > 1 && isSamePosition(first, last);
-  return isClosed ? ring.slice(0, -1) : [...ring];
+  return isClosed ? ring.slice(0, -1) : ring.slice();
 }
 
 export function listSegments(path: readonly Position[]): Segment[] {

@@ -1,5 +1,8 @@
 import { unwrapLongitude } from './angles.ts';
-import { getMetersPerLongitudeDegree, METERS_PER_DEGREE, projectToLocal } from './local-plane.ts';
+import { METERS_PER_DEGREE } from './distance.ts';
+import { getMetersPerLongitudeDegree, projectToLocal } from './local-plane.ts';
+import { splitPath } from './path-sections.ts';
+import { STEP_EDGE_COUNT, type Steps } from './steps.ts';
 import type { Position } from './types.ts';
 
 /** Returns the index of the position farthest from the range's chord, if beyond `toleranceM`. */
@@ -47,4 +50,17 @@ export function simplifyPath(path: readonly Position[], toleranceM: number): Pos
     pendingRanges.push([range[0], splitIndex], [splitIndex, range[1]]);
   }
   return path.filter((_, index) => keptIndexes.has(index));
+}
+
+/** Like `simplifyPath`, but also keeps the position at which each step ends. */
+export function* simplifyPathInSteps(
+  path: readonly Position[],
+  toleranceM: number,
+): Steps<Position[]> {
+  const simplifiedPath = path.slice(0, 1);
+  for (const part of splitPath(path, STEP_EDGE_COUNT)) {
+    simplifiedPath.push(...simplifyPath(part, toleranceM).slice(1));
+    yield;
+  }
+  return simplifiedPath;
 }

@@ -18,7 +18,7 @@ export function selectVertex(sketch: Sketch, ref: VertexRef | null): Sketch {
 }
 
 function spliceItems<Item>(items: Item[], index: number, count: number, added: Item[]): Item[] {
-  return [...items.slice(0, index), ...added, ...items.slice(index + count)];
+  return items.slice(0, index).concat(added, items.slice(index + count));
 }
 
 function spliceVertices(sketch: Sketch, ref: VertexRef, count: number, added: Position[]): Sketch {

@@ -35,15 +35,10 @@ export interface MidpointHandle {
 
 export type SketchHandle = VertexHandle | MidpointHandle;
 
-function containsLongitude([west, , east]: Bounds, longitude: number): boolean {
-  const nearestLongitude = unwrapLongitude(longitude, (west + east) / 2);
-  return nearestLongitude >= west && nearestLongitude <= east;
-}
-
 function containsPosition(bounds: Bounds, position: Position): boolean {
-  return (
-    position[1] >= bounds[1] && position[1] <= bounds[3] && containsLongitude(bounds, position[0])
-  );
+  if (position[1] < bounds[1] || position[1] > bounds[3]) return false;
+  const longitude = unwrapLongitude(position[0], (bounds[0] + bounds[2]) / 2);
+  return longitude >= bounds[0] && longitude <= bounds[2];
 }
 
 function listPathRefs({ parts }: Sketch): PathRef[] {
@@ -62,8 +57,10 @@ function calculateMidpoint([start, end]: Segment): Position {
 function listVertexHandles(sketch: Sketch, bounds: Bounds): VertexHandle[] | null {
   const handles: VertexHandle[] = [];
   for (const pathRef of listPathRefs(sketch)) {
-    for (const [vertexIndex, position] of getPath(sketch, pathRef).entries()) {
-      if (!containsPosition(bounds, position)) continue;
+    const path = getPath(sketch, pathRef);
+    for (let vertexIndex = 0; vertexIndex < path.length; vertexIndex++) {
+      const position = path[vertexIndex];
+      if (!position || !containsPosition(bounds, position)) continue;
       if (handles.length === MAX_VERTEX_HANDLE_COUNT) return null;
       handles.push({ kind: 'vertex', ref: { ...pathRef, vertexIndex }, position });
     }
@@ -76,8 +73,9 @@ function listMidpointHandles(sketch: Sketch, bounds: Bounds, zoom: number): Midp
   for (const pathRef of listPathRefs(sketch)) {
     getOutline(sketch, getPath(sketch, pathRef)).forEach((end, vertexIndex, outline) => {
       const start = outline[vertexIndex - 1];
-      // The longitude needs no projection, so it rejects most edges of a large shape cheaply.
-      if (!start || !containsLongitude(bounds, (start[0] + end[0]) / 2)) return;
+      // This needs no projection, so it rejects most edges of a large shape cheaply.
+      if (!start || (start[1] < bounds[1] && end[1] < bounds[1])) return;
+      if (start[1] > bounds[3] && end[1] > bounds[3]) return;
       const segment: Segment = [start, end];
       const position = calculateMidpoint(segment);
       if (!containsPosition(bounds, position)) return;

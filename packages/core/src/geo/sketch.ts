@@ -26,6 +26,9 @@ export interface Sketch {
 
 export const FIRST_PATH: PathRef = { partIndex: 0, pathIndex: 0 };
 
+/** A sketch always gives the same geometry object, so that its validity is checked only once. */
+const geometryBySketch = new WeakMap<Sketch, Geometry>();
+
 export function createSketch(geometryType: GeometryType): Sketch {
   const parts = [[[]]];
   return { geometryType, isMultipart: false, parts, currentPath: FIRST_PATH, selectedIndex: null };
@@ -40,8 +43,7 @@ export function convertToSketch(geometry: Geometry): Sketch {
   return { ...createSketch(geometryType), isMultipart: geometry.type.startsWith('Multi'), parts };
 }
 
-/** Returns null without a vertex. Check the result with `findGeometryProblem` before storing it. */
-export function convertToGeometry({ geometryType, isMultipart, parts }: Sketch): Geometry | null {
+function buildGeometry({ geometryType, isMultipart, parts }: Sketch): Geometry | null {
   const paths = parts.flat().filter((path) => path.length > 0);
   const [firstPath] = paths;
   if (firstPath?.[0] === undefined) return null;
@@ -61,6 +63,13 @@ export function convertToGeometry({ geometryType, isMultipart, parts }: Sketch):
         : { type: 'Polygon', coordinates: polygons.flat() };
     }
   }
+}
+
+/** Returns null without a vertex. Check the result with `findGeometryProblem` before storing it. */
+export function convertToGeometry(sketch: Sketch): Geometry | null {
+  const geometry = geometryBySketch.get(sketch) ?? buildGeometry(sketch);
+  if (geometry) geometryBySketch.set(sketch, geometry);
+  return geometry;
 }
 
 export function getPath(sketch: Sketch, { partIndex, pathIndex }: PathRef): Position[] {

@@ -23,13 +23,20 @@ function packCell(level: number, column: number, row: number): number {
 
 /** `offsetDeg` is measured from 180°W for a column and from 90°S for a row. */
 function getAxisIndex(offsetDeg: number, level: number): number {
-  return Math.max(0, Math.min(2 ** level - 1, Math.floor((offsetDeg / 360) * 2 ** level)));
+  const cellCount = 1 << level;
+  return Math.max(0, Math.min(cellCount - 1, Math.floor((offsetDeg / 360) * cellCount)));
+}
+
+function getLevel(extentDeg: number): number {
+  if (extentDeg === 0) return MAX_LEVEL;
+  return Math.max(0, Math.min(MAX_LEVEL, Math.floor(Math.log2(360 / extentDeg))));
 }
 
 /** `bounds` must be wrapped, with `west` in [-180, 180). */
-export function getGridCell([west, south, east, north]: Bounds): number {
-  const extentDeg = Math.max(east - west, north - south);
-  const level = Math.max(0, Math.min(MAX_LEVEL, Math.floor(Math.log2(360 / extentDeg))));
+export function getGridCell(bounds: Bounds): number {
+  const west = bounds[0];
+  const south = bounds[1];
+  const level = getLevel(Math.max(bounds[2] - west, bounds[3] - south));
   return packCell(level, getAxisIndex(west + 180, level), getAxisIndex(south + 90, level));
 }
 

@@ -23,13 +23,16 @@ test.each([
   ['a polygon that is partly outside', createRectangle([-1, 1, 2, 2]), false],
   ['a polygon around the hole', createRectangle([3, 3, 7, 7]), false],
   ['the same polygon', RING_POLYGON, true],
-])('tests whether a polygon with a hole contains %s', (_, geometry, expected) => {
-  expect(isInsidePolygon(prepareGeometry(RING_POLYGON), geometry)).toBe(expected);
+])('tests whether a polygon with a hole contains %s', async (_, geometry, expected) => {
+  expect(isInsidePolygon(await prepareGeometry(RING_POLYGON), geometry)).toBe(expected);
 });
 
-test('finds a point inside a polygon that crosses the antimeridian', () => {
+test('finds a point inside a polygon that crosses the antimeridian', async () => {
   expect(
-    isInsidePolygon(prepareGeometry(createRectangle([179, 0, 181, 1])), createPoint(-179.5, 0.5)),
+    isInsidePolygon(
+      await prepareGeometry(createRectangle([179, 0, 181, 1])),
+      createPoint(-179.5, 0.5),
+    ),
   ).toBe(true);
 });
 
@@ -49,10 +52,13 @@ test.each([
     createLine([-1, 1.001], [2, 1.001]),
     111.2,
   ],
-])('measures between %s', (_, first, second, distanceM) => {
+])('measures between %s', async (_, first, second, distanceM) => {
+  const preparedFirst = await prepareGeometry(first);
+  const preparedSecond = await prepareGeometry(second);
+
   const results = [distanceM - 0.1, distanceM + 0.1].flatMap((limitM) => [
-    isWithinDistance(prepareGeometry(first), second, limitM),
-    isWithinDistance(prepareGeometry(second), first, limitM),
+    isWithinDistance(preparedFirst, second, limitM),
+    isWithinDistance(preparedSecond, first, limitM),
   ]);
 
   expect(results).toEqual([false, false, true, true]);
@@ -62,6 +68,6 @@ test.each([
   ['two crossing lines', createLine([-1, 0], [1, 0]), createLine([0, -1], [0, 1])],
   ['a polygon and a point inside it', createRectangle([0, 0, 2, 2]), createPoint(1, 1)],
   ['a point and a polygon around it', createPoint(1, 1), createRectangle([0, 0, 2, 2])],
-])('finds no distance between %s', (_, reference, geometry) => {
-  expect(isWithinDistance(prepareGeometry(reference), geometry, 0)).toBe(true);
+])('finds no distance between %s', async (_, reference, geometry) => {
+  expect(isWithinDistance(await prepareGeometry(reference), geometry, 0)).toBe(true);
 });

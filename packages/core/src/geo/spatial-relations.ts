@@ -1,5 +1,5 @@
 import { unwrapLongitude } from './angles.ts';
-import { buildBoundsTree, searchBoundsTree, type BoundsTree } from './bounds-tree.ts';
+import { buildBoundsTreeInSteps, searchBoundsTree, type BoundsTree } from './bounds-tree.ts';
 import { calculateBounds, getBoundsCenter, padBoundsM } from './bounds.ts';
 import { calculateDistanceM } from './distance.ts';
 import { getGeometryType, listPaths, listPolygons, listPositions } from './geometry.ts';
@@ -7,6 +7,7 @@ import { findIntersection, getSegmentBounds } from './intersection.ts';
 import { findLabelPosition } from './label-position.ts';
 import { findNearestOnSegment, findNearestPosition } from './nearest.ts';
 import { crossesEastwardRay, listEdges, listSegments, type Segment } from './planar.ts';
+import { runStepsAsync } from './steps.ts';
 import type { Geometry, Position } from './types.ts';
 
 /** A vertex that was snapped to an edge lies this close to it, on either side. */
@@ -18,8 +19,10 @@ export interface PreparedGeometry {
   edges: BoundsTree<Segment>;
 }
 
-export function prepareGeometry(geometry: Geometry): PreparedGeometry {
-  return { geometry, edges: buildBoundsTree(listEdges(listPaths(geometry)), getSegmentBounds) };
+export async function prepareGeometry(geometry: Geometry): Promise<PreparedGeometry> {
+  const segments = listEdges(listPaths(geometry));
+  const edges = await runStepsAsync(buildBoundsTreeInSteps(segments, getSegmentBounds));
+  return { geometry, edges };
 }
 
 /** Returns the edges of `geometry` on the same side of the antimeridian as `reference`. */

@@ -6,7 +6,10 @@ export type Steps<Result> = Generator<void, Result, void>;
 /** Leaves room for one long step, and for the caller's own work, within 100 ms. */
 const TIME_SLICE_MS = 20;
 
-const MAP_STEP_SIZE = 1000;
+/** Measuring or simplifying this many edges takes up to about 10 ms on an interpreter. */
+export const STEP_EDGE_COUNT = 1000;
+
+const MAP_STEP_SIZE = 250;
 
 export function runSteps<Result>(steps: Steps<Result>): Result {
   let step = steps.next();

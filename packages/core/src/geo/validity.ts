@@ -1,5 +1,5 @@
 import {
-  buildBoundsTree,
+  buildBoundsTreeInSteps,
   findInOverlappingPairs,
   searchBoundsTree,
   type BoundsTree,
@@ -15,6 +15,7 @@ import {
   removeRepeatedPositions,
   type Segment,
 } from './planar.ts';
+import { mapInSteps, runSteps, runStepsAsync, type Steps } from './steps.ts';
 import type { Geometry, Position } from './types.ts';
 
 export type GeometryProblemKind =
@@ -49,6 +50,9 @@ interface Edge {
 /** About 0.1 mm: decimal coordinates on one line are not exactly collinear in binary. */
 const COLLINEAR_TOLERANCE_DEG = 1e-9;
 
+/** Geometries are never changed in place, and the editor and the save both check the same one. */
+const problemByGeometry = new WeakMap<Geometry, GeometryProblem | null>();
+
 function hasDistinctPositions(path: readonly Position[], minCount: number): boolean {
   const distinctPositions: Position[] = [];
   for (const position of path) {
@@ -75,20 +79,25 @@ function isCollinear({ vertices }: Ring): boolean {
   );
 }
 
-function listRings(geometry: Geometry): Ring[] {
-  return listPolygons(geometry)
-    .flatMap((rings, partIndex) =>
-      rings.map((ring, ringIndex) => ({
-        partIndex,
-        isHole: ringIndex > 0,
-        vertices: openRing(removeRepeatedPositions(ring)),
-      })),
-    )
-    .map((ring, id) => ({ ...ring, id }));
+function* listRings(geometry: Geometry): Steps<Ring[]> {
+  const rings: Ring[] = [];
+  for (const [partIndex, paths] of listPolygons(geometry).entries()) {
+    for (const [pathIndex, path] of paths.entries()) {
+      const vertices = openRing(removeRepeatedPositions(path));
+      rings.push({ id: rings.length, partIndex, isHole: pathIndex > 0, vertices });
+      yield;
+    }
+  }
+  return rings;
 }
 
-function listEdges(ring: Ring): Edge[] {
-  return listSegments(closeRing(ring.vertices)).map((segment, index) => ({ ring, index, segment }));
+function* indexEdges(rings: readonly Ring[]): Steps<BoundsTree<Edge>> {
+  const edgeLists: Edge[][] = [];
+  for (const ring of rings) {
+    const segments = listSegments(closeRing(ring.vertices));
+    edgeLists.push(yield* mapInSteps(segments, (segment, index) => ({ ring, index, segment })));
+  }
+  return yield* buildBoundsTreeInSteps(edgeLists.flat(), (edge) => getSegmentBounds(edge.segment));
 }
 
 function areAdjacent(first: Edge, second: Edge): boolean {
@@ -104,7 +113,7 @@ function formsAcuteAngle(first: Segment, second: Segment): boolean {
   return productX + productY <= 0;
 }
 
-function findIntersectionProblem(edgeTree: BoundsTree<Edge>): GeometryProblem | null {
+function findIntersectionProblem(edgeTree: BoundsTree<Edge>): Steps<GeometryProblem | null> {
   const touchByRingPair = new Map<string, Position>();
 
   return findInOverlappingPairs(edgeTree, (first, second): GeometryProblem | null => {
@@ -157,24 +166,47 @@ function findNestingProblem(hole: Ring, edgeTree: BoundsTree<Edge>): GeometryPro
   return enclosingRings.some((ring) => ring.isHole) ? { kind: 'holes_overlap', position } : null;
 }
 
-/** Returns the first reason that `geometry` cannot be saved, or null. A line may cross itself. */
-export function findGeometryProblem(geometry: Geometry | null): GeometryProblem | null {
+function* findPolygonProblem(geometry: Geometry): Steps<GeometryProblem | null> {
+  const rings = yield* listRings(geometry);
+  for (const ring of rings) {
+    if (isCollinear(ring)) return { kind: 'zero_area', position: null };
+    yield;
+  }
+  const edgeTree = yield* indexEdges(rings);
+  let problem = yield* findIntersectionProblem(edgeTree);
+  for (const hole of rings.filter(({ isHole }) => isHole)) {
+    problem ??= findNestingProblem(hole, edgeTree);
+    yield;
+  }
+  return problem;
+}
+
+export function* findGeometryProblemInSteps(
+  geometry: Geometry | null,
+): Steps<GeometryProblem | null> {
   const paths = geometry === null ? [] : listPaths(geometry);
   if (geometry === null || paths.length === 0) return { kind: 'too_few_vertices', position: null };
+  let problem = problemByGeometry.get(geometry);
+  if (problem !== undefined) return problem;
   const geometryType = getGeometryType(geometry);
   if (!paths.every((path) => hasDistinctPositions(path, MIN_VERTEX_COUNT[geometryType]))) {
     return { kind: 'too_few_vertices', position: null };
   }
   if (geometryType !== 'polygon') return null;
-
-  const rings = listRings(geometry);
-  if (rings.some(isCollinear)) return { kind: 'zero_area', position: null };
-  const edgeTree = buildBoundsTree(rings.flatMap(listEdges), ({ segment }) =>
-    getSegmentBounds(segment),
-  );
-  let problem = findIntersectionProblem(edgeTree);
-  for (const ring of rings) {
-    if (ring.isHole) problem ??= findNestingProblem(ring, edgeTree);
-  }
+  problem = yield* findPolygonProblem(geometry);
+  problemByGeometry.set(geometry, problem);
   return problem;
+}
+
+/** Returns the first reason that `geometry` cannot be saved, or null. A line may cross itself. */
+export function findGeometryProblem(geometry: Geometry | null): GeometryProblem | null {
+  return runSteps(findGeometryProblemInSteps(geometry));
+}
+
+/** Lets the UI run during the check. Afterwards `findGeometryProblem` has the result at once. */
+export function findGeometryProblemAsync(
+  geometry: Geometry | null,
+  signal?: AbortSignal,
+): Promise<GeometryProblem | null> {
+  return runStepsAsync(findGeometryProblemInSteps(geometry), signal);
 }

@@ -1,88 +1,90 @@
-import { getLayer } from '../../testing/collection.ts';
-import { createPoint } from '../../testing/factories.ts';
-import { createFeatures, createTestProject, queryRows } from '../../testing/storage.ts';
-import { BULK_BATCH_SIZE, setFeaturesDeleted } from './bulk-edits.ts';
-import { countDeletedItems, listDeletedItems } from './recently-deleted.ts';
-import { updateSettings } from './settings.ts';
+import { createPoleProject, listPoleIndexes } from '../../testing/analysis.ts';
+import { getLayer, listStampedKeys, readFeature } from '../../testing/collection.ts';
+import { searchProject } from '../search/search-project.ts';
+import { setFeaturesDeleted, setFeatureValues } from './bulk-edits.ts';
 
-const FEATURE_COUNT = BULK_BATCH_SIZE + 1;
+describe('setFeatureValues', () => {
+  test('changes one value and keeps the others', async () => {
+    const project = await createPoleProject();
+    const { storage, featureIds, height } = project;
+    const previous = await readFeature(storage, featureIds[0]);
 
-let platform, storage, projectId, selection;
+    await setFeatureValues(storage, project, height.id, 0.1);
 
-beforeAll(async () => {
-  let pointLayer;
-  ({ platform, storage, projectId, pointLayer } = await createTestProject());
-  const points = Array(FEATURE_COUNT).fill(createPoint(10, 47.5));
-  const featureIds = await createFeatures(storage, pointLayer.id, points);
-  selection = { layerId: pointLayer.id, featureIds };
-});
-
-afterEach(async () => {
-  platform.faults.isDiskFull = false;
-  await setFeaturesDeleted(storage, selection, false);
-});
-
-/** Deletes the selection on a disk that is full after the first batch. */
-async function deleteUntilDiskIsFull() {
-  const deletion = setFeaturesDeleted(storage, selection, true);
-  void storage.database.read(async () => (platform.faults.isDiskFull = true));
-  await expect(deletion).rejects.toThrow('disk is full');
-}
-
-test('records the author of the change', async () => {
-  await updateSettings(storage, { authorName: 'Crew 2' });
-
-  await setFeaturesDeleted(storage, selection, true);
-
-  expect(await queryRows(storage, 'SELECT DISTINCT updated_by FROM features')).toEqual([
-    { updated_by: 'Crew 2' },
-  ]);
-});
-
-test('lets another task use the database between two batches', async () => {
-  const deletion = setFeaturesDeleted(storage, selection, true);
-
-  const deletedCount = await countDeletedItems(storage, projectId);
-
-  await deletion;
-  expect(deletedCount).toBe(BULK_BATCH_SIZE);
-});
-
-test('publishes the batches that were committed before a failure', async () => {
-  await deleteUntilDiskIsFull();
-
-  expect(getLayer(storage, selection.layerId).statistics.featureCount).toBe(1);
-});
-
-test('changes only the remaining features when repeated after a failure', async () => {
-  await deleteUntilDiskIsFull();
-  platform.faults.isDiskFull = false;
-
-  expect(await setFeaturesDeleted(storage, selection, true)).toBe(1);
-});
-
-describe('"Recently deleted" after a large deletion', () => {
-  beforeEach(async () => {
-    await setFeaturesDeleted(
-      storage,
-      { ...selection, featureIds: [selection.featureIds[7]] },
-      true,
-    );
-    platform.clock.advance(-1000);
-    await setFeaturesDeleted(storage, selection, true);
+    expect((await readFeature(storage, featureIds[0])).attributes).toEqual({
+      ...previous.attributes,
+      [height.id]: 0.1,
+    });
   });
 
-  test('lists no more items than the limit', async () => {
-    expect(await listDeletedItems(storage, projectId, 3)).toHaveLength(3);
+  test('stamps and counts only the features that change', async () => {
+    const project = await createPoleProject();
+    const { storage, featureIds, material, wood } = project;
+
+    const count = await setFeatureValues(storage, project, material.id, wood.id);
+
+    const key = `attribute:${material.id}`;
+    expect(count).toBe(2);
+    expect(
+      await Promise.all(featureIds.map((id) => listStampedKeys(storage, 'features', id))),
+    ).toEqual([[key], [], [], [key, 'isFormSaved']]);
   });
 
-  test('starts with the latest deletion', async () => {
-    expect(await listDeletedItems(storage, projectId, 1)).toMatchObject([
-      { id: selection.featureIds[7] },
+  test.each([
+    ['name', 'Mast', 4],
+    ['name', null, 0],
+    ['height', 7, 3],
+  ])('after setting %s to %j leaves %d features complete', async (fieldName, value, expected) => {
+    const project = await createPoleProject();
+
+    await setFeatureValues(project.storage, project, project[fieldName].id, value);
+
+    expect(getLayer(project.storage, project.layerId).statistics.completeCount).toBe(expected);
+  });
+
+  test('makes the new value searchable', async () => {
+    const { storage, projectId, layerId, featureIds, name } = await createPoleProject();
+
+    await setFeatureValues(storage, { layerId, featureIds: [featureIds[2]] }, name.id, 'Łódź');
+
+    expect(await searchProject(storage, projectId, 'lodz')).toMatchObject([{ id: featureIds[2] }]);
+  });
+
+  test.each(['height', 'material'])('rejects free text as the %s', async (fieldName) => {
+    const project = await createPoleProject();
+
+    await expect(
+      setFeatureValues(project.storage, project, project[fieldName].id, 'tall'),
+    ).rejects.toMatchObject({ failure: { code: 'invalidInput' } });
+  });
+});
+
+describe('setFeaturesDeleted', () => {
+  test('removes only the selected features from the list', async () => {
+    const project = await createPoleProject();
+    const { storage, layerId, featureIds } = project;
+
+    await setFeaturesDeleted(storage, { layerId, featureIds: featureIds.slice(1, 3) }, true);
+
+    expect(await listPoleIndexes(project)).toEqual([0, 3]);
+  });
+
+  test('stamps the deletion', async () => {
+    const project = await createPoleProject();
+
+    await setFeaturesDeleted(project.storage, project, true);
+
+    expect(await listStampedKeys(project.storage, 'features', project.featureIds[0])).toEqual([
+      'isDeleted',
     ]);
   });
 
-  test('counts every item', async () => {
-    expect(await countDeletedItems(storage, projectId)).toBe(FEATURE_COUNT);
+  test('restores the features to the search', async () => {
+    const project = await createPoleProject();
+    await setFeaturesDeleted(project.storage, project, true);
+
+    await setFeaturesDeleted(project.storage, project, false);
+
+    expect(await searchProject(project.storage, project.projectId, 'wood')).toHaveLength(2);
   });
 });

@@ -23,6 +23,20 @@ export interface FeatureSelection {
   featureIds: readonly string[];
 }
 
+/** A bulk edit failed after it had changed some features. Repeating it for the rest completes it. */
+export class PartialEditError extends Error {
+  readonly changedCount: number;
+  /** The features that the edit did not reach, all of them unchanged. */
+  readonly remainingIds: readonly string[];
+
+  constructor(changedCount: number, remainingIds: readonly string[], cause: unknown) {
+    super(`bulk edit failed after ${changedCount} changes: ${String(cause)}`, { cause });
+    this.name = 'PartialEditError';
+    this.changedCount = changedCount;
+    this.remainingIds = remainingIds;
+  }
+}
+
 interface Update {
   /** False for a feature that the update would not change, so that it can be repeated. */
   condition: SqlFragment;
@@ -69,8 +83,8 @@ function publishCommittedLayer(storage: Storage, layerId: string): Promise<void>
 }
 
 /**
- * Commits `BULK_BATCH_SIZE` features at a time, and returns how many changed. After a failure the
- * earlier batches stay, and the same call completes the rest.
+ * Commits `BULK_BATCH_SIZE` features at a time, and returns how many changed. Throws a
+ * `PartialEditError` if any had changed before a failure.
  */
 async function updateSelection(
   storage: Storage,
@@ -78,18 +92,22 @@ async function updateSelection(
   buildUpdate: BuildUpdate,
 ): Promise<number> {
   let changedCount = 0;
-  try {
-    for (let index = 0; index < featureIds.length; index += BULK_BATCH_SIZE) {
-      const batch = { layerId, featureIds: featureIds.slice(index, index + BULK_BATCH_SIZE) };
+  for (let index = 0; index < featureIds.length; index += BULK_BATCH_SIZE) {
+    const batch = { layerId, featureIds: featureIds.slice(index, index + BULK_BATCH_SIZE) };
+    try {
       changedCount += await storage.database.write((transaction) =>
         updateBatch(storage, transaction, batch, buildUpdate),
       );
+    } catch (error) {
+      if (changedCount === 0) throw error;
+      // A second failure must not hide how far the edit got.
+      await publishCommittedLayer(storage, layerId).catch(() => undefined);
+      throw new PartialEditError(changedCount, featureIds.slice(index), error);
     }
-    return changedCount;
-  } finally {
-    // Only once, because each publication makes the map and the lists query the layer again.
-    if (changedCount > 0) await publishCommittedLayer(storage, layerId);
   }
+  // Only once, because each publication makes the map and the lists query the layer again.
+  if (changedCount > 0) await publishCommittedLayer(storage, layerId);
+  return changedCount;
 }
 
 /** Returns `value` as a form would store it, or throws `invalidInput`. */

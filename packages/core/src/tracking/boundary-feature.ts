@@ -1,4 +1,5 @@
 import type { Boundary } from '../geo/boundary.ts';
+import { precomputeGeometryColumns } from '../geo/geometry-columns.ts';
 import type { Attributes } from '../model/field.ts';
 import { BASIC_FIELDS } from '../model/layer-template.ts';
 import { suggestLayerColor, type Layer } from '../model/layer.ts';
@@ -31,6 +32,7 @@ export async function createBoundaryFeature(
   { geometry }: Boundary,
   name: string,
 ): Promise<string> {
+  await precomputeGeometryColumns(geometry);
   if (!layer.isVisible) await setLayerVisible(storage, layer.id, true);
   return createFeature(storage, layer.id, {
     geometry,

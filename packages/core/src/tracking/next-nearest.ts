@@ -1,7 +1,7 @@
-import { toDegrees, toRadians } from '../geo/angles.ts';
-import { EARTH_RADIUS_M } from '../geo/distance.ts';
+import { calculateBounds, padBoundsM } from '../geo/bounds.ts';
+import { METERS_PER_DEGREE } from '../geo/distance.ts';
 import { findNearestPosition } from '../geo/nearest.ts';
-import type { Bounds, Position } from '../geo/types.ts';
+import type { Bounds } from '../geo/types.ts';
 import type { Feature } from '../model/feature.ts';
 import type { Storage } from '../storage/context.ts';
 import { listUndescribedFeatures, type NearestQuery } from '../storage/nearest-features.ts';
@@ -14,17 +14,6 @@ const PAGE_SIZE = 32;
 export interface NearestFeature {
   feature: Feature;
   distanceM: number;
-}
-
-/** Returns the box around the spherical cap of `radiusM`. */
-function calculateCircleBounds([longitude, latitude]: Position, radiusM: number): Bounds {
-  const radiusRad = radiusM / EARTH_RADIUS_M;
-  const heightDeg = toDegrees(radiusRad);
-  const containsPole = Math.abs(latitude) + heightDeg >= 90;
-  const widthDeg = containsPole
-    ? 180
-    : toDegrees(Math.asin(Math.sin(radiusRad) / Math.cos(toRadians(latitude))));
-  return [longitude - widthDeg, latitude - heightDeg, longitude + widthDeg, latitude + heightDeg];
 }
 
 async function findNearestInBounds(
@@ -41,8 +30,7 @@ async function findNearestInBounds(
     });
     for (const { feature, boxDistanceDeg } of page) {
       // No feature is nearer than its bounding box.
-      if (nearest && toRadians(boxDistanceDeg) * EARTH_RADIUS_M >= nearest.distanceM)
-        return nearest;
+      if (nearest && boxDistanceDeg * METERS_PER_DEGREE >= nearest.distanceM) return nearest;
       const { distanceM } = findNearestPosition(feature.geometry, query.position);
       if (nearest === null || distanceM < nearest.distanceM) nearest = { feature, distanceM };
     }
@@ -56,7 +44,7 @@ export async function findNextNearest(
   query: NearestQuery,
 ): Promise<NearestFeature | null> {
   for (const radiusM of SEARCH_RADII_M) {
-    const bounds = calculateCircleBounds(query.position, radiusM);
+    const bounds = padBoundsM(calculateBounds([query.position]), radiusM);
     const nearest = await findNearestInBounds(storage, query, bounds);
     if (nearest && nearest.distanceM <= radiusM) return nearest;
   }

@@ -26,12 +26,13 @@ const SNAPPED_TOLERANCE_PX = 0.05;
 /** A smaller shape is sent whole, so that it stays right while the map pans or zooms. */
 const MAX_UNGENERALIZED_VERTEX_COUNT = 2000;
 
-function listShapes(sketch: Sketch, area: ViewportArea | null): Geometry[] {
+/** The handles draw the vertices of lines and polygons. */
+function listShapes(sketch: Sketch): Geometry[] {
   const geometries = listDisplayGeometries(sketch);
-  // The handles draw the vertices of lines and polygons.
-  const shapes = geometries.filter(
-    ({ type }) => type !== 'Point' || sketch.geometryType === 'point',
-  );
+  return geometries.filter(({ type }) => type !== 'Point' || sketch.geometryType === 'point');
+}
+
+function generalizeShapes(shapes: Geometry[], area: ViewportArea | null): Geometry[] {
   if (area === null) return shapes;
   const toleranceDeg = getDegreesPerPixel(area.zoom + 1);
   return shapes.map((shape) => generalizeForView(shape, area.bounds, toleranceDeg));
@@ -58,9 +59,10 @@ export function SketchLayers({ drawing, snapIndex }: SketchLayersProps): null {
     activePosition && findSnap(activePosition, snapOptions) ? activePosition : null;
   const problemPosition = problem?.position ?? null;
 
+  const shapes = useMemo(() => listShapes(sketch), [sketch]);
   const shapeGroup = useMemo(
-    () => buildSelectionGroup('sketch', listShapes(sketch, area)),
-    [sketch, area],
+    () => buildSelectionGroup('sketch', generalizeShapes(shapes, area)),
+    [shapes, area],
   );
   const activeGroup = useMemo(() => {
     const geometries: Geometry[] = [];

@@ -37,8 +37,9 @@ function analyzeSketch(
   sketch: Sketch,
 ): Pick<Drawing, 'vertexCount' | 'lengthM' | 'areaM2' | 'problem'> {
   const size = { vertexCount: countVertices(sketch), lengthM: calculateSketchLengthM(sketch) };
-  if (size.vertexCount > MAX_LIVE_CHECK_VERTEX_COUNT)
+  if (size.vertexCount > MAX_LIVE_CHECK_VERTEX_COUNT) {
     return { ...size, areaM2: null, problem: null };
+  }
   const problem = findGeometryProblem(convertToGeometry(sketch));
   const hasArea = problem === null || problem.position === null;
   return { ...size, problem, areaM2: hasArea ? calculateSketchAreaM2(sketch) : null };

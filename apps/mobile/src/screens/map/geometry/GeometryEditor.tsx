@@ -1,4 +1,5 @@
 import { calculateBounds } from '@offline-mapper/core/geo/bounds.ts';
+import { joinPaths } from '@offline-mapper/core/geo/geometry.ts';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { AccuracyChip } from '../../../map/controls/AccuracyChip.tsx';
 import { SketchCanvas } from '../../../map/drawing/SketchCanvas.tsx';
@@ -18,7 +19,7 @@ export function GeometryEditor(editedFeature: EditedFeature): ReactNode {
   const mapStore = useMapStore();
   const store = useDraftSketch(editedFeature);
   const capture = useGpsCapture(store);
-  const { save, openForm, cancel, refusal } = useGeometryActions(store, editedFeature);
+  const { save, openForm, cancel, isBusy, refusal } = useGeometryActions(store, editedFeature);
   const liveDrawing = useDrawing(store);
   const isRefused = refusal?.sketch.parts === liveDrawing.sketch.parts;
   const drawing = isRefused ? { ...liveDrawing, problem: refusal.problem } : liveDrawing;
@@ -33,7 +34,7 @@ export function GeometryEditor(editedFeature: EditedFeature): ReactNode {
   function revealShape(): void {
     if (hasRevealedRef.current) return;
     hasRevealedRef.current = true;
-    const positions = drawing.sketch.parts.flat(2);
+    const positions = joinPaths(drawing.sketch.parts.flat());
     if (positions.length > 0) mapStore.getState().revealBounds(calculateBounds(positions));
   }
 
@@ -56,6 +57,7 @@ export function GeometryEditor(editedFeature: EditedFeature): ReactNode {
               isNew={draft.featureId === null}
               drawing={drawing}
               capture={capture}
+              isBusy={isBusy}
               onSave={stopCaptureBefore(save)}
               onCancel={cancel}
             />

@@ -96,6 +96,7 @@ interface GeometryPanelProps extends Pick<EditedFeature, 'layer'> {
   isNew: boolean;
   drawing: Drawing;
   capture: GpsCapture;
+  isBusy: boolean;
   onSave: () => void;
   onCancel: () => void;
 }
@@ -105,6 +106,7 @@ export function GeometryPanel({
   isNew,
   drawing,
   capture,
+  isBusy,
   onSave,
   onCancel,
 }: GeometryPanelProps): ReactNode {
@@ -125,7 +127,7 @@ export function GeometryPanel({
     <DrawingPanel
       title={`${isNew ? 'New' : 'Edit'} ${sketch.geometryType} in ${layer.name}`}
       leading={<ColorDot color={layer.color} />}
-      action={<Button label="Save" style={styles.saveButton} onPress={onSave} />}
+      action={<Button label="Save" isBusy={isBusy} style={styles.saveButton} onPress={onSave} />}
       figures={listFigures(drawing, capture, formatter)}
       note={note}
       closeLabel="Cancel"

@@ -1,9 +1,12 @@
 import { calculateBounds } from '@offline-mapper/core/geo/bounds.ts';
 import { convertToGeometry, type Sketch } from '@offline-mapper/core/geo/sketch.ts';
-import { findGeometryProblem, type GeometryProblem } from '@offline-mapper/core/geo/validity.ts';
+import {
+  findGeometryProblemAsync,
+  type GeometryProblem,
+} from '@offline-mapper/core/geo/validity.ts';
 import { hasDraftWork } from '@offline-mapper/core/model/draft.ts';
 import { getFailure } from '@offline-mapper/core/model/errors.ts';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useAction } from '../../../hooks/use-action.ts';
 import { useFeatureEditor } from '../../../hooks/use-feature-editor.ts';
 import { describeProblem } from '../../../map/drawing/drawing-text.ts';
@@ -20,6 +23,8 @@ export interface GeometryActions {
   save: () => void;
   openForm: () => void;
   cancel: () => void;
+  /** True while the shape is being checked or stored. */
+  isBusy: boolean;
   /** The latest refusal. It marks the problem of a shape that is too large to check live. */
   refusal: { sketch: Sketch; problem: GeometryProblem; toastId: number } | null;
 }
@@ -36,6 +41,7 @@ export function useGeometryActions(
   const { showToast, hideToast, showError } = useToasts();
   const { commitOpenDraft, discardOpenDraft, closeDraft } = useAppContext().draftStore.getState();
   const [refusal, setRefusal] = useState<GeometryActions['refusal']>(null);
+  const checkControllerRef = useRef<AbortController | null>(null);
   const typeLabel = GEOMETRY_LABELS[layer.geometryType];
 
   // The warning describes the refused shape, so the next edit ends it.
@@ -46,11 +52,17 @@ export function useGeometryActions(
     });
   }, [refusal, store, hideToast]);
 
+  useEffect(() => () => checkControllerRef.current?.abort(), []);
+
   /** Returns false after a warning. A stored shape that was not edited passes as it is. */
-  function checkShape(): boolean {
+  async function checkShape(): Promise<boolean> {
     const { sketch, isEdited } = store.getState().current;
     if (draft.featureId !== null && !isEdited) return true;
-    const problem = findGeometryProblem(convertToGeometry(sketch));
+    checkControllerRef.current = new AbortController();
+    const { signal } = checkControllerRef.current;
+    const problem = await findGeometryProblemAsync(convertToGeometry(sketch), signal);
+    // A large shape can be edited while it is being checked.
+    if (store.getState().current.sketch !== sketch) return checkShape();
     if (problem === null) return true;
     device.playHaptic('warning');
     const toastId = showToast({
@@ -64,15 +76,14 @@ export function useGeometryActions(
   }
 
   async function openForm(): Promise<void> {
-    if (checkShape()) await showForm();
+    if (await checkShape()) await showForm();
   }
 
-  /** The commit validates the shape, so `checkShape` runs only to explain a refusal. */
   async function saveShape(): Promise<void> {
+    if (!(await checkShape())) return;
     try {
       await commitOpenDraft();
     } catch (error) {
-      if (!checkShape()) return;
       // The value to correct was typed before coming back to the map.
       if (getFailure(error)?.code === 'invalidInput') await showForm();
       throw error;
@@ -116,6 +127,7 @@ export function useGeometryActions(
     save: () => finishStep.run(saveShape),
     openForm: () => finishStep.run(openForm),
     cancel,
+    isBusy: finishStep.isRunning,
     refusal,
   };
 }
