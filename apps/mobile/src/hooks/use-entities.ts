@@ -1,30 +1,45 @@
 import type { BaseMap } from '@offline-mapper/core/model/base-map.ts';
 import type { Layer } from '@offline-mapper/core/model/layer.ts';
 import {
-  ENTITY_CELL,
+  getEntity,
+  listEntities,
   type EntityTable,
   type EntityTables,
 } from '@offline-mapper/core/storage/entity-store.ts';
 import { filterProjectLayers } from '@offline-mapper/core/storage/layers.ts';
-import { useMemo } from 'react';
-import { useCell, useTable } from 'tinybase/ui-react';
+import { useMemo, useSyncExternalStore } from 'react';
 import { useStorage } from '../state/app-context.ts';
+import { createStoreSnapshot } from './store-snapshot.ts';
 
 /** Subscribes to one entity. Undefined for a null `id`, and once the entity is deleted. */
 export function useEntity<Table extends EntityTable>(
   table: Table,
   id: string | null,
 ): EntityTables[Table] | undefined {
-  return useCell(table, id ?? '', ENTITY_CELL, useStorage().store) as
-    EntityTables[Table] | undefined;
+  const { store } = useStorage();
+  const { subscribe, getValue } = useMemo(() => {
+    const rowId = id ?? '';
+    return createStoreSnapshot(
+      store,
+      () => getEntity(store, table, rowId),
+      (listener) => store.addRowListener(table, rowId, listener),
+    );
+  }, [store, table, id]);
+  return useSyncExternalStore(subscribe, getValue);
 }
 
 export function useEntities<Table extends EntityTable>(table: Table): EntityTables[Table][] {
-  const rows = useTable(table, useStorage().store);
-  return useMemo(
-    () => Object.values(rows).map((row) => row[ENTITY_CELL] as unknown as EntityTables[Table]),
-    [rows],
+  const { store } = useStorage();
+  const { subscribe, getValue } = useMemo(
+    () =>
+      createStoreSnapshot(
+        store,
+        () => listEntities(store, table),
+        (listener) => store.addTableListener(table, listener),
+      ),
+    [store, table],
   );
+  return useSyncExternalStore(subscribe, getValue);
 }
 
 /** Returns the catalog, newest first. */
