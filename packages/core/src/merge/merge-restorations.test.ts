@@ -1,4 +1,4 @@
-import { getLayer } from '../../testing/collection.ts';
+import { createPointFeature, getLayer } from '../../testing/collection.ts';
 import { createTeam, readValue, setValue } from '../../testing/merge.ts';
 import { setFeatureDeleted } from '../storage/features.ts';
 import { deleteField } from '../storage/fields.ts';
@@ -69,6 +69,34 @@ test('a restored feature receives the value that it missed', async () => {
   await team.mergeAtColleague();
 
   expect(await readValue(team.colleague, team.poleId, team.height)).toBe(12);
+});
+
+test.each([
+  ['changed', (team) => setValue(team.lead, team.poleId, team.height, 12)],
+  ['added', (team) => createPointFeature(team.lead, team.layerId, { [team.height.id]: 12 })],
+])('deleting a restored field conflicts with a value that was %s unseen', async (_, edit) => {
+  const team = await createTeam();
+  await edit(team);
+  await deleteAndRestore(team, setLayerDeleted, team.layerId);
+  await team.mergeAtLead();
+  await deleteField(team.colleague, team.layerId, team.height.id);
+
+  const { conflicts } = await team.reviewAtLead();
+
+  expect(conflicts).toMatchObject([{ fieldLabel: 'Height', incoming: { kind: 'deleted' } }]);
+});
+
+test('deleting a field conflicts with the value of a feature that was restored elsewhere', async () => {
+  const { lead, colleague, layerId, poleId, height, ...team } = await createTeam();
+  await setValue(lead, poleId, height, 12);
+  await setFeatureDeleted(lead, poleId, true);
+  await team.mergeAtColleague();
+  await setFeatureDeleted(lead, poleId, false);
+  await deleteField(colleague, layerId, height.id);
+
+  const { conflicts } = await team.reviewAtLead();
+
+  expect(conflicts).toMatchObject([{ fieldLabel: 'Height', incoming: { kind: 'deleted' } }]);
 });
 
 test('a restored layer does not bring back a field that was deleted before it', async () => {

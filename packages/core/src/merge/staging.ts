@@ -140,6 +140,21 @@ export async function* readStagedRows(
   }
 }
 
+/** Returns the features with `ids`, each with what the file has of it if that is staged. */
+export function selectStagedFeatures(
+  merge: StagedMerge,
+  ids: readonly string[],
+): Promise<StagedRow[]> {
+  return merge.storage.database.read(async (sql) => {
+    const records = await sql.query<{ id: string; incoming: string | null }>(
+      `SELECT value AS id, incoming FROM json_each(?)
+       LEFT JOIN merge_rows ON merge_key = ? AND merge_rows.id = value`,
+      [JSON.stringify(ids), merge.mergeKey],
+    );
+    return toStagedRows(merge, sql, 'features', records);
+  });
+}
+
 export async function listStagedRows(merge: StagedMerge, table: SharedTable): Promise<StagedRow[]> {
   const rows: StagedRow[] = [];
   for await (const page of readStagedRows(merge, table)) rows.push(...page);

@@ -1,13 +1,18 @@
 import type { Checkpoint } from '../formats/checkpoint.ts';
 import type { MergeSide } from '../model/merge.ts';
 import { getFieldKey, parseAttributeKey } from '../model/row-values.ts';
-import { getFieldRevision, type SharedRow } from '../model/shared-row.ts';
-import { buildSharedColumns, toSharedRow } from '../storage/shared-rows.ts';
-import type { Columns } from '../storage/sql.ts';
+import { getFieldRevision, type SharedRow, type VersionVector } from '../model/shared-row.ts';
 import { listOneSidedFields, type UnseenEdits } from './merge-layer.ts';
 import { isLive, type Sides } from './merge-row.ts';
 import { getOtherSide, hasSeen, hasUnseenEdit } from './revisions.ts';
-import { readStagedRows, selectStoredPages, type StagedMerge, type StagedRow } from './staging.ts';
+import { getRowVector } from './row-vectors.ts';
+import {
+  readStagedRows,
+  selectStagedFeatures,
+  selectStoredPages,
+  type StagedMerge,
+  type StagedRow,
+} from './staging.ts';
 
 /* A deletion conflicts with whatever the other side did under it that the deleter had not seen. */
 
@@ -34,26 +39,36 @@ export function isFeatureEdited(
   );
 }
 
+/** Yields the features that `side` has in the layer, or those of them that can differ. */
 async function* readFeatures(
   finder: EditFinder,
   side: MergeSide,
   layerId: string,
-): AsyncGenerator<SharedRow[]> {
-  if (side === 'incoming') {
-    for await (const rows of readStagedRows(finder, 'features', layerId)) {
-      yield rows.flatMap(({ incoming }) => incoming.row ?? []);
-    }
-    return;
-  }
-  const pages = selectStoredPages<Columns>(finder.storage, {
-    columns: buildSharedColumns('features'),
+): AsyncGenerator<StagedRow[]> {
+  if (side === 'incoming') return yield* readStagedRows(finder, 'features', layerId);
+  const pages = selectStoredPages<{ id: string }>(finder.storage, {
+    columns: 'id',
     from: 'features',
     condition: 'layer_key = (SELECT key FROM layers WHERE id = ?2) AND deleted_at_ms IS NULL',
     parameters: [layerId],
     key: 'key',
     largeColumn: 'geometry',
   });
-  for await (const rows of pages) yield rows.map((columns) => toSharedRow('features', columns));
+  for await (const rows of pages)
+    yield await selectStagedFeatures(
+      finder,
+      rows.map(({ id }) => id),
+    );
+}
+
+/** Returns the edits of the feature whose values `side` had when it deleted a field. */
+function getReceivedVector(finder: EditFinder, feature: StagedRow, side: MergeSide): VersionVector {
+  const { row, deletionRevision } = feature[side];
+  if (deletionRevision !== null) return {};
+  if (row !== null) return getRowVector(row);
+  // Another program drops a column without stamping its rows, which are then not staged.
+  const isUnstaged = side === 'incoming' && finder.externalRevision !== null;
+  return isUnstaged ? finder.versions.incoming.data : {};
 }
 
 /** Returns whether the other side deleted the layer, or a field that `side` has. */
@@ -76,14 +91,18 @@ export async function countUnseenEdits(
 ): Promise<UnseenEdits> {
   const edits: UnseenEdits = { featureCount: 0, countsByField: {} };
   if (!isOpposed(layer, side)) return edits;
-  const otherVector = finder.versions[getOtherSide(side)].data;
+  const otherSide = getOtherSide(side);
   for await (const features of readFeatures(finder, side, layer.id)) {
     for (const feature of features) {
-      if (!isFeatureEdited(finder, side, feature, layer[side].row)) continue;
-      edits.featureCount++;
-      for (const key of Object.keys(feature.values)) {
+      const { row } = feature[side];
+      if (row === null) continue;
+      if (isFeatureEdited(finder, side, row, layer[side].row)) edits.featureCount++;
+      // Unedited, the feature follows the other side's deletion with all of its values.
+      else if (feature[otherSide].deletionRevision !== null) continue;
+      const otherVector = getReceivedVector(finder, feature, otherSide);
+      for (const key of Object.keys(row.values)) {
         const fieldId = parseAttributeKey(key);
-        if (fieldId === null || hasSeen(otherVector, getFieldRevision(feature, key))) continue;
+        if (fieldId === null || hasSeen(otherVector, getFieldRevision(row, key))) continue;
         edits.countsByField[fieldId] = (edits.countsByField[fieldId] ?? 0) + 1;
       }
     }

@@ -132,7 +132,7 @@ export function fromSharedRow(row: SharedRow, layer?: LayerDefinition): Columns 
 }
 
 /** The columns that `toSharedRow` reads. */
-export function buildSharedColumns(table: SharedTable): string {
+function buildSharedColumns(table: SharedTable): string {
   return `${table === 'features' ? SHARED_FEATURE_COLUMNS : '*'}, ${PARENT_ID_BY_TABLE[table]} AS parent_id`;
 }
 
