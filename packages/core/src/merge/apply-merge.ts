@@ -12,6 +12,7 @@ import { linkMissingMaps } from '../storage/base-map-links.ts';
 import type { Storage } from '../storage/context.ts';
 import type { Transaction } from '../storage/database.ts';
 import { deleteHiddenLayers, revealHiddenLayers } from '../storage/hidden-layers.ts';
+import { withImportPragmas } from '../storage/import-staging.ts';
 import { publishProject, storeMergeWrites } from '../storage/merge-writes.ts';
 import { assertVersionsUnchanged, replaceVersions } from '../storage/project-versions.ts';
 import { renewReplicaId } from '../storage/revisions.ts';
@@ -167,7 +168,7 @@ export async function applyMerge(
   try {
     const content = { storage, createThumbnail, storedPaths, file, projectId, checkpoint };
     const summary = await withProjectFile(storage, file, (fileSql) =>
-      stageWrites(planner, { ...content, fileSql }),
+      withImportPragmas(storage, () => stageWrites(planner, { ...content, fileSql })),
     );
     throwIfCancelled(options.signal);
     await storage.database.write((transaction) => commitMerge(transaction, merge, review, summary));

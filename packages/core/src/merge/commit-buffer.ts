@@ -1,43 +1,39 @@
-import type { SqlValue } from '../io/sqlite.ts';
 import { yieldToEventLoop } from '../io/task.ts';
 import type { Storage } from '../storage/context.ts';
-import type { Transaction } from '../storage/database.ts';
 
-/** A commit of this size spreads its cost well, and holds the database for under 100 ms. */
-const COMMIT_SIZE_BYTES = 1_500_000;
+/** A commit of this size spreads its cost well, and holds the database for about 100 ms. */
+const COMMIT_JSON_LENGTH = 1_500_000;
 
-/** Collects rows and stores them in few commits. */
+export type BufferedRow = readonly (string | number | null)[];
+
+/** Collects rows and inserts them in few commits. */
 export interface CommitBuffer {
-  add(rows: readonly SqlValue[][]): Promise<void>;
-  /** Stores what is left. */
+  add(rows: readonly BufferedRow[]): Promise<void>;
+  /** Inserts what is left. */
   flush(): Promise<void>;
-}
-
-function estimateSizeBytes(row: readonly SqlValue[]): number {
-  let sizeBytes = 0;
-  for (const value of row) sizeBytes += typeof value === 'string' ? value.length : 8;
-  return sizeBytes;
 }
 
 export function createCommitBuffer(
   { database }: Storage,
-  storeRows: (transaction: Transaction, rows: SqlValue[][]) => Promise<void>,
+  table: string,
+  columnNames: readonly string[],
 ): CommitBuffer {
-  const pendingRows: SqlValue[][] = [];
-  let sizeBytes = 0;
+  // The phone's driver converts each parameter on the JavaScript thread, so the rows are one text.
+  const cells = columnNames.map((_, index) => `value ->> '$[${index}]'`);
+  const statement = `
+    INSERT INTO ${table} (${columnNames.join()})
+    SELECT ${cells.join()} FROM jsonb_each(?)`;
+  const batches: string[] = [];
 
   async function flush(): Promise<void> {
-    const rows = pendingRows.splice(0);
-    sizeBytes = 0;
-    if (rows.length > 0) await database.write((transaction) => storeRows(transaction, rows));
+    if (batches.length === 0) return;
+    const json = `[${batches.splice(0).join()}]`;
+    await database.write((sql) => sql.query(statement, [json]));
   }
 
-  async function add(rows: readonly SqlValue[][]): Promise<void> {
-    for (const row of rows) {
-      pendingRows.push(row);
-      sizeBytes += estimateSizeBytes(row);
-    }
-    if (sizeBytes < COMMIT_SIZE_BYTES) return;
+  async function add(rows: readonly BufferedRow[]): Promise<void> {
+    if (rows.length > 0) batches.push(JSON.stringify(rows).slice(1, -1));
+    if (batches.reduce((length, batch) => length + batch.length, 0) < COMMIT_JSON_LENGTH) return;
     await yieldToEventLoop();
     await flush();
   }

@@ -8,7 +8,8 @@ import {
   sendFile,
   setValue,
 } from '../../testing/merge.ts';
-import { queryRows } from '../../testing/storage.ts';
+import { createFeatures, queryRows, reopenStorage } from '../../testing/storage.ts';
+import { setFeatureValues } from '../storage/bulk-edits.ts';
 import { setFeatureDeleted, updateFeature } from '../storage/features.ts';
 import { setProjectDeleted } from '../storage/projects.ts';
 import { purgeDeletedProjects } from '../storage/purge.ts';
@@ -51,6 +52,28 @@ test("the review's map has the changed shapes", async () => {
   const shapes = await listMergeShapes(lead, (await reviewAtLead()).review);
 
   expect(shapes).toEqual([{ type: 'updated', geometry: createPoint(11, 48), color: '#7C4DFF' }]);
+});
+
+test('a value from a bulk edit stays replaced when an older copy comes back', async () => {
+  const { lead, colleague, projectId, layerId, poleId, height, ...team } = await createTeam();
+  await setFeatureValues(lead, { layerId, featureIds: [poleId] }, height.id, 12);
+  await team.mergeAtColleague();
+  const restartedLead = await reopenStorage(lead);
+  await setValue(restartedLead, poleId, height, 11);
+
+  await mergeFile(restartedLead, await sendFile(colleague, projectId));
+
+  expect(await readValue(restartedLead, poleId, height)).toBe(11);
+});
+
+test('a sample of many new shapes keeps the one updated shape', async () => {
+  const { lead, colleague, layerId, poleId, height, reviewAtLead } = await createTeam();
+  await setValue(colleague, poleId, height, 12);
+  await createFeatures(colleague, layerId, Array(1000).fill(createPoint(11, 48)));
+
+  const shapes = await listMergeShapes(lead, (await reviewAtLead()).review);
+
+  expect(shapes.map(({ type }) => type)).toEqual(['updated', ...Array(500).fill('new')]);
 });
 
 test('the review changes nothing', async () => {

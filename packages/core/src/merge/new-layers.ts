@@ -1,8 +1,7 @@
-import { insertRows } from '../formats/insert-rows.ts';
-import type { SqlValue } from '../io/sqlite.ts';
 import { insertHiddenLayer } from '../storage/hidden-layers.ts';
 import { fromSharedRow } from '../storage/shared-rows.ts';
-import { createCommitBuffer } from './commit-buffer.ts';
+import type { Columns } from '../storage/sql.ts';
+import { createCommitBuffer, type BufferedRow, type CommitBuffer } from './commit-buffer.ts';
 import { isLive } from './merge-row.ts';
 import type { FeaturePlan, LayerPlan } from './plan.ts';
 import { recordOwnVector } from './row-vectors.ts';
@@ -29,12 +28,9 @@ export async function stageNewLayers(
     const columns = fromSharedRow(next.row);
     layerKeys.set(id, await storage.database.write((sql) => insertHiddenLayer(sql, id, columns)));
   }
-  let columnNames: string[] = [];
-  const features = createCommitBuffer(storage, (sql, rows) =>
-    insertRows(sql, `features (${columnNames.join()})`, rows),
-  );
+  let features: CommitBuffer | undefined;
 
-  function toRow({ id, layer, local, next }: FeaturePlan): SqlValue[] | null {
+  function toColumns({ id, layer, local, next }: FeaturePlan): Columns | null {
     const layerKey = layerKeys.get(layer?.id ?? '');
     if (layerKey === undefined || !layer?.definition || next.row === null) return null;
     // A tombstone or the merge's own revision needs a write, by which the merge keeps track of it.
@@ -43,17 +39,20 @@ export async function stageNewLayers(
     const columns = fromSharedRow(recordOwnVector(next.row), layer.definition);
     columns.id = id;
     columns.layer_key = layerKey;
-    // Every feature has the same columns.
-    if (columnNames.length === 0)
-      columnNames = Object.keys(columns).filter((name) => name !== 'parent_id');
-    return columnNames.map((name) => columns[name] ?? null);
+    return columns;
   }
 
   async function storeFeatures(plans: readonly FeaturePlan[]): Promise<FeaturePlan[]> {
-    const rows = plans.map(toRow);
-    await features.add(rows.filter((row) => row !== null));
-    return plans.filter((_, index) => rows[index] === null);
+    const results = plans.map(toColumns);
+    const rows = results.filter((columns) => columns !== null);
+    if (rows[0] !== undefined) {
+      // Every feature has the same columns, and none is a blob.
+      const names = Object.keys(rows[0]).filter((name) => name !== 'parent_id');
+      features ??= createCommitBuffer(storage, 'features', names);
+      await features.add(rows.map((columns) => names.map((name) => columns[name]) as BufferedRow));
+    }
+    return plans.filter((_, index) => results[index] === null);
   }
 
-  return { storeFeatures, flush: features.flush };
+  return { storeFeatures, flush: async () => features?.flush() };
 }

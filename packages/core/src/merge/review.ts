@@ -12,10 +12,11 @@ import type { Storage } from '../storage/context.ts';
 import { queryOne } from '../storage/sql.ts';
 import { FROM_CONFLICTS } from './decisions.ts';
 
-const MAX_SHAPE_COUNT = 2000;
+/** For each of the four types. */
+const MAX_SHAPE_COUNT = 1000;
 
-/** About 50,000 vertices. */
-const MAX_SHAPE_SIZE_BYTES = 2_000_000;
+/** About 25,000 vertices, for each type. */
+const MAX_SHAPE_SIZE_BYTES = 1_000_000;
 
 type Review = Pick<MergeReview, 'mergeKey' | 'projectId'>;
 
@@ -62,7 +63,7 @@ export async function listMergeConflicts(
   }));
 }
 
-/** Returns the shapes that change or conflict, or an even sample of them when they are many. */
+/** Returns the shapes that change or conflict. A type with many is sampled, so a rare one stays. */
 export async function listMergeShapes(
   { database }: Storage,
   { mergeKey }: Review,
@@ -70,14 +71,15 @@ export async function listMergeShapes(
   const rows = await database.read((sql) =>
     sql.query<{ type: MergeShape['type']; color: string | null; geometry: string }>(
       `WITH shapes AS MATERIALIZED (
-         SELECT key, octet_length(geometry) AS size FROM merge_items
-         WHERE merge_key = ? AND geometry IS NOT NULL
-       ), sample AS (
-         SELECT 1 + max(count(*) / ${MAX_SHAPE_COUNT}, sum(size) / ${MAX_SHAPE_SIZE_BYTES}) AS step
-         FROM shapes
+         SELECT key, type, octet_length(geometry) AS size FROM merge_items
+         WHERE merge_key = ? AND octet_length(geometry) < ${MAX_SHAPE_SIZE_BYTES}
+       ), samples AS (
+         SELECT type, min(key) AS first_key,
+           1 + max(count(*) / ${MAX_SHAPE_COUNT}, sum(size) / ${MAX_SHAPE_SIZE_BYTES}) AS step
+         FROM shapes GROUP BY type
        )
        SELECT type, description ->> 'color' AS color, geometry FROM merge_items WHERE key IN (
-         SELECT key FROM shapes, sample WHERE key % step = 0 AND size < ${MAX_SHAPE_SIZE_BYTES})`,
+         SELECT key FROM shapes JOIN samples USING (type) WHERE (key - first_key) % step = 0)`,
       [mergeKey],
     ),
   );

@@ -1,18 +1,17 @@
-import { insertRows } from '../formats/insert-rows.ts';
 import type { FileEntry, IncomingState } from '../formats/project-file/entries.ts';
 import { readProjectEntries, type ProjectReader } from '../formats/project-file/reader.ts';
 import { assertValidRow } from '../formats/project-file/row-schemas.ts';
-import type { SqlExecutor, SqlValue } from '../io/sqlite.ts';
+import type { SqlExecutor } from '../io/sqlite.ts';
 import { createCorruptFileError } from '../model/errors.ts';
 import { toImportedName, MAX_NAME_LENGTH } from '../model/name.ts';
 import { DELETION_FIELD, SHARED_TABLES, type SharedTable } from '../model/shared-row.ts';
 import type { Storage } from '../storage/context.ts';
-import { createCommitBuffer } from './commit-buffer.ts';
+import { createCommitBuffer, type BufferedRow } from './commit-buffer.ts';
 import { readFromFile } from './project-file.ts';
 
 const COPY_SUFFIX = ' (copy)';
 
-const ROW_TARGET = 'merge_rows (merge_key, table_name, id, parent_id, incoming)';
+const ROW_COLUMNS = ['merge_key', 'table_name', 'id', 'parent_id', 'incoming'];
 
 /** The project and its layers are always staged, since the other rows are merged against them. */
 const SKIPPABLE_TABLES = SHARED_TABLES.filter(
@@ -96,10 +95,10 @@ export async function stageEntries(
   const { storage, mergeKey, getCopyId } = staging;
   const hash = storage.crypto.createSha256();
   const stagedIds = new Set<string>();
-  const records = createCommitBuffer(storage, (sql, rows) => insertRows(sql, ROW_TARGET, rows));
+  const records = createCommitBuffer(storage, 'merge_rows', ROW_COLUMNS);
   let isEditedExternally = false;
 
-  const toRecord = (entry: FileEntry): SqlValue[] => {
+  const toRecord = (entry: FileEntry): BufferedRow => {
     if (stagedIds.has(entry.id)) throw createCorruptFileError(`id ${entry.id} is repeated`);
     stagedIds.add(entry.id);
     const loadedState = entry.load();

@@ -1,14 +1,12 @@
-import { insertRows } from '../formats/insert-rows.ts';
 import { calculateBounds, unionBounds } from '../geo/bounds.ts';
 import { listPositions } from '../geo/geometry.ts';
 import type { Bounds } from '../geo/types.ts';
-import type { SqlValue } from '../io/sqlite.ts';
 import type { MergeReview } from '../model/merge.ts';
 import { getFieldKey } from '../model/row-values.ts';
 import { loadDraft } from '../storage/drafts.ts';
 import { getValuePath } from '../storage/field-values.ts';
 import { findChange, listNewAttachments } from './changes.ts';
-import { createCommitBuffer, type CommitBuffer } from './commit-buffer.ts';
+import { createCommitBuffer, type BufferedRow, type CommitBuffer } from './commit-buffer.ts';
 import { getConflictId } from './decisions.ts';
 import {
   describeConflictSide,
@@ -36,6 +34,7 @@ export type ReviewTotals = Pick<
   | 'attachmentCount'
   | 'photoCount'
   | 'conflictCount'
+  | 'shapeCount'
   | 'bounds'
   | 'duplicates'
   | 'isBlockedByDraft'
@@ -47,8 +46,15 @@ export const decideProvisionally: DecideConflict = (_, conflict) =>
 
 type ReviewedPlan = RowPlan & Partial<Pick<FeaturePlan, 'layer' | 'attachments'>>;
 
-const ITEM_TARGET = `merge_items (merge_key, type, row_id, value_key, conflict_id, description,
-  geometry)`;
+const ITEM_COLUMNS = [
+  'merge_key',
+  'type',
+  'row_id',
+  'value_key',
+  'conflict_id',
+  'description',
+  'geometry',
+];
 
 interface ReviewStaging {
   planner: Planner;
@@ -59,7 +65,7 @@ interface ReviewStaging {
 }
 
 /** Returns the plan's rows for `merge_items`, and adds them to the totals and to `shownBounds`. */
-function toItems(staging: ReviewStaging, shownBounds: Bounds[], plan: ReviewedPlan): SqlValue[][] {
+function toItems(staging: ReviewStaging, shownBounds: Bounds[], plan: ReviewedPlan): BufferedRow[] {
   const { planner, totals, draftRowIds } = staging;
   const { mergeKey } = planner;
   const { id, layer, attachments = [] } = plan;
@@ -78,7 +84,7 @@ function toItems(staging: ReviewStaging, shownBounds: Bounds[], plan: ReviewedPl
   const geometry = getShownGeometry(plan);
   const geometryJson = geometry && JSON.stringify(geometry);
   if (geometry) shownBounds.push(calculateBounds(listPositions(geometry)));
-  const items: SqlValue[][] = plan.conflicts.map((conflict) => {
+  const items: BufferedRow[] = plan.conflicts.map((conflict) => {
     const description = {
       ...item,
       ...describeSubject(conflict.key, layer),
@@ -102,6 +108,7 @@ function toItems(staging: ReviewStaging, shownBounds: Bounds[], plan: ReviewedPl
     const description = JSON.stringify({ ...item, ...change });
     items.push([mergeKey, change.type, id, null, null, description, geometryJson]);
   }
+  if (geometry) totals.shapeCount += items.length;
   return [...items, ...attachmentItems];
 }
 
@@ -138,15 +145,14 @@ export async function stageReview(planner: Planner): Promise<ReviewTotals> {
     attachmentCount: 0,
     photoCount: 0,
     conflictCount: 0,
+    shapeCount: 0,
     bounds: null,
     duplicates: findDuplicateNames([...layers.values()]),
     isBlockedByDraft: false,
   };
   const draft = await loadDraft(planner.storage, planner.projectId);
   const draftRowIds = draft ? [draft.layerId, draft.featureId] : [];
-  const items = createCommitBuffer(planner.storage, (sql, rows) =>
-    insertRows(sql, ITEM_TARGET, rows),
-  );
+  const items = createCommitBuffer(planner.storage, 'merge_items', ITEM_COLUMNS);
   const staging = { planner, totals, items, draftRowIds };
   for (const layer of layers.values()) await stageFieldValues(planner, layer);
   await storeItems(

@@ -1,6 +1,4 @@
-import { insertRows } from '../formats/insert-rows.ts';
 import type { TrackSource } from '../formats/project-file/track-points.ts';
-import type { SqlValue } from '../io/sqlite.ts';
 import type { Field } from '../model/field.ts';
 import type { LayerDefinition } from '../model/layer.ts';
 import { getAttributeKey, getFieldKey } from '../model/row-values.ts';
@@ -8,7 +6,7 @@ import { DELETION_FIELD, type RowState, type SharedRow } from '../model/shared-r
 import { selectDistinctTexts } from '../storage/field-values.ts';
 import { fromSharedRow } from '../storage/shared-rows.ts';
 import type { Columns } from '../storage/sql.ts';
-import { createCommitBuffer, type CommitBuffer } from './commit-buffer.ts';
+import { createCommitBuffer, type BufferedRow, type CommitBuffer } from './commit-buffer.ts';
 import { storeAttachmentFile, storeSpareTrack, type ContentImport } from './incoming-content.ts';
 import { repairLayer } from './merge-layer.ts';
 import { isLive } from './merge-row.ts';
@@ -25,8 +23,16 @@ import {
 } from './plan.ts';
 import { recordOwnVector } from './row-vectors.ts';
 
-const WRITE_TARGET = `merge_writes (merge_key, table_name, id, spare_track_id,
-  previous_tombstone, next_tombstone, previous_columns, next_columns)`;
+const WRITE_COLUMNS = [
+  'merge_key',
+  'table_name',
+  'id',
+  'spare_track_id',
+  'previous_tombstone',
+  'next_tombstone',
+  'previous_columns',
+  'next_columns',
+];
 
 export interface WriteSummary {
   writeCount: number;
@@ -83,7 +89,7 @@ async function toWrite(
   staging: WriteStaging,
   plan: RowPlan,
   layer?: LayerDefinition,
-): Promise<SqlValue[]> {
+): Promise<BufferedRow> {
   const { table, id, local, next } = plan;
   const spareTrackId = table === 'tracks' ? await stageTrackPoints(staging, plan) : null;
   const nextColumns = next.row && (await toNextColumns(staging, plan, next.row, layer));
@@ -107,7 +113,7 @@ async function storeWrites(
   staging: WriteStaging,
   plans: readonly (RowPlan & Partial<FeaturePlan>)[],
 ): Promise<void> {
-  const writes: SqlValue[][] = [];
+  const writes: BufferedRow[] = [];
   for (const plan of plans) {
     if (!isUnchanged(plan))
       writes.push(await toWrite(staging, plan, plan.layer?.definition ?? undefined));
@@ -146,9 +152,7 @@ async function addMissingChoices(staging: WriteStaging, plan: LayerPlan): Promis
 
 /** Stores what each row will be, with the files and track points that it needs. */
 export async function stageWrites(planner: Planner, content: ContentImport): Promise<WriteSummary> {
-  const writes = createCommitBuffer(planner.storage, (sql, rows) =>
-    insertRows(sql, WRITE_TARGET, rows),
-  );
+  const writes = createCommitBuffer(planner.storage, 'merge_writes', WRITE_COLUMNS);
   const staging = {
     planner,
     content,

@@ -120,6 +120,8 @@ export interface MergeReview {
   keptDecisionCount: number;
   /** True when the merge would change the feature or layer of a draft, which applying refuses. */
   isBlockedByDraft: boolean;
+  /** Of the changes and conflicts that have a geometry. */
+  shapeCount: number;
   /** Of the features and marks that change or conflict. */
   bounds: Bounds | null;
   duplicates: DuplicateWarning[];
