@@ -165,6 +165,19 @@ test.each(['existing', 'new'])('leaves nothing in the %s project after a failure
   expect(await dumpStorage(storage)).toEqual(before);
 });
 
+test('restores the cache size and the checkpoint interval', async () => {
+  const { storage, projectId } = await createTestProject();
+  const readPragmas = () =>
+    Promise.all(
+      ['cache_size', 'wal_autocheckpoint'].map((name) => queryRows(storage, `PRAGMA ${name}`)),
+    );
+  const pragmas = await readPragmas();
+
+  await importDataset(storage, createDataset({ layers: [createDataLayer()] }), { projectId });
+
+  expect(await readPragmas()).toEqual(pragmas);
+});
+
 test('leaves nothing after cancellation', async () => {
   const { storage, projectId } = await createTestProject();
   const before = await dumpStorage(storage);

@@ -99,4 +99,9 @@ END;
 CREATE TRIGGER feature_deleted AFTER DELETE ON features BEGIN
   ${buildStatisticsUpdate('OLD')}
 END;
+
+-- The features that are pinned on this device.
+CREATE TABLE landmarks (
+  feature_key INTEGER PRIMARY KEY REFERENCES features (key) ON DELETE CASCADE
+) STRICT;
 `;

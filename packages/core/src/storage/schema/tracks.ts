@@ -64,9 +64,4 @@ CREATE TABLE track_chunks (
 -- Covers the search for a viewport, which then never reads geometry that it does not draw.
 CREATE INDEX track_chunks_by_bounds
   ON track_chunks (track_key, tolerance_m, west, south, east, north, vertex_count);
-
--- The features that are pinned on this device.
-CREATE TABLE landmarks (
-  feature_key INTEGER PRIMARY KEY REFERENCES features (key) ON DELETE CASCADE
-) STRICT;
 `;
