@@ -1,4 +1,5 @@
 import type { FileSystem } from '../io/file-system.ts';
+import { runOverlapped } from '../io/overlap.ts';
 import type { Platform } from '../io/platform.ts';
 import type { Checkpoint } from './checkpoint.ts';
 
@@ -76,18 +77,11 @@ export async function writeFile<Result>(
   task: (writeChunk: WriteChunk) => Promise<Result>,
 ): Promise<Result> {
   const writer = await fileSystem.openWriter(path);
-  let pendingWrite = Promise.resolve();
   try {
-    const result = await task(async (chunk) => {
-      await pendingWrite;
-      pendingWrite = writer.write(chunk);
-      // The next `await` throws its failure.
-      pendingWrite.catch(() => undefined);
-    });
-    await pendingWrite;
-    return result;
+    return await runOverlapped((startOperation) =>
+      task((chunk) => startOperation(() => writer.write(chunk))),
+    );
   } finally {
-    await pendingWrite.catch(() => undefined);
     await writer.close();
   }
 }

@@ -1,4 +1,5 @@
 import type { Geometry } from '../geo/types.ts';
+import { readAhead } from '../io/overlap.ts';
 import type { FeatureStatus } from '../model/feature.ts';
 import type { Attributes } from '../model/field.ts';
 import type { Layer } from '../model/layer.ts';
@@ -106,8 +107,8 @@ export async function* readExportBatches(
 ): AsyncGenerator<ExportBatch> {
   const vertexCounts = await getLargeVertexCounts(storage, layer.id);
   const maxFeatureCount = MAX_BATCH_VALUE_COUNT / layer.fields.length;
-  for (const batchKeys of splitKeys(keys, vertexCounts, maxFeatureCount)) {
-    const batch = await selectBatch(storage, batchKeys);
+  const keyBatches = splitKeys(keys, vertexCounts, maxFeatureCount);
+  for await (const batch of readAhead(keyBatches, (keys) => selectBatch(storage, keys))) {
     if (batch.ids.length > 0) yield batch;
   }
 }

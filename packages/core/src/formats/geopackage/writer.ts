@@ -1,9 +1,17 @@
 import type { Bounds, Geometry, GeometryType } from '../../geo/types.ts';
-import { quoteIdentifier, type SqlExecutor } from '../../io/sqlite.ts';
+import { runOverlapped } from '../../io/overlap.ts';
+import { quoteIdentifier, type SqlExecutor, type SqlValue } from '../../io/sqlite.ts';
 import { cutAtAntimeridian } from '../antimeridian.ts';
 import type { Checkpoint } from '../checkpoint.ts';
 import { buildRow, listColumns } from '../columns.ts';
-import type { DataField, DataFieldType, DataLayer, Dataset, DataValue } from '../dataset.ts';
+import type {
+  DataFeature,
+  DataField,
+  DataFieldType,
+  DataLayer,
+  Dataset,
+  DataValue,
+} from '../dataset.ts';
 import { JSON_ROWS, listJsonCells, toJsonRows } from '../json-rows.ts';
 import { createNameAllocator } from '../names.ts';
 import type { Output } from '../output.ts';
@@ -88,6 +96,27 @@ function buildInsertStatement(tableName: string, layer: DataLayer): string {
     SELECT ${[...cells, `substr(?2, 1 + ${start}, ${size})`].join()} FROM ${JSON_ROWS}`;
 }
 
+/** Returns the parameters of `buildInsertStatement`. */
+async function encodeBatch(
+  layer: DataLayer,
+  features: readonly DataFeature[],
+  encoder: GeometryEncoder,
+): Promise<SqlValue[]> {
+  const { writer } = encoder;
+  const rows: DataValue[][] = [];
+  for (const feature of features) {
+    const geometry = prepareGeometry(layer, feature.geometry);
+    const startOffset = writer.length;
+    if (geometry.type === 'Point') encoder.writePoint(geometry.coordinates);
+    else await encoder.writeShape(geometry);
+    const row = buildRow(layer, feature);
+    if (layer.hasMetadata) row.push(feature.id);
+    row.push(startOffset, writer.length - startOffset);
+    rows.push(row);
+  }
+  return [toJsonRows(rows), writer.takeBytes()];
+}
+
 async function insertFeatures(
   sql: SqlExecutor,
   tableName: string,
@@ -96,25 +125,19 @@ async function insertFeatures(
   checkpoint: Checkpoint,
 ): Promise<TableSummary> {
   const encoder = new GeometryEncoder(checkpoint);
-  const { writer } = encoder;
   const statement = buildInsertStatement(tableName, layer);
   let rowCount = 0;
-  for await (const features of layer.readFeatures()) {
-    const rows: DataValue[][] = [];
-    for (const feature of features) {
-      const geometry = prepareGeometry(layer, feature.geometry);
-      const startOffset = writer.length;
-      if (geometry.type === 'Point') encoder.writePoint(geometry.coordinates);
-      else await encoder.writeShape(geometry);
-      const row = buildRow(layer, feature);
-      if (layer.hasMetadata) row.push(feature.id);
-      row.push(startOffset, writer.length - startOffset);
-      rows.push(row);
+  await runOverlapped(async (startOperation) => {
+    for await (const features of layer.readFeatures()) {
+      const parameters = await encodeBatch(layer, features, encoder);
+      const firstFid = rowCount + 1;
+      await startOperation(async () => {
+        await sql.query(statement, parameters);
+        await writeAttachments(tableName, firstFid, features);
+      });
+      rowCount += features.length;
     }
-    await sql.query(statement, [toJsonRows(rows), writer.takeBytes()]);
-    await writeAttachments(tableName, rowCount + 1, features);
-    rowCount += features.length;
-  }
+  });
   return { bounds: encoder.bounds, rowCount, zRowCount: encoder.zCount };
 }
 
