@@ -1,3 +1,4 @@
+import { bufferLayer } from '../src/analysis/buffer-layer.ts';
 import { listFeaturePage } from '../src/storage/feature-list.ts';
 import { createFeature } from '../src/storage/features.ts';
 import { createFormProject } from './collection.ts';
@@ -51,4 +52,8 @@ export async function listPoleIndexes(
 ) {
   const features = await listFeaturePage(storage, { layerId, ...filter }, sort, page);
   return features.map(({ id }) => featureIds.indexOf(id));
+}
+
+export function bufferPoles({ storage, layerId }, request = {}, options = {}) {
+  return bufferLayer(storage, { layerId, distanceM: 150, name: 'Zone', ...request }, options);
 }

@@ -1,13 +1,8 @@
-import { createPoleProject } from '../../testing/analysis.ts';
+import { bufferPoles, createPoleProject } from '../../testing/analysis.ts';
 import { getLayer } from '../../testing/collection.ts';
 import { createPoint } from '../../testing/factories.ts';
 import { createFeatures, queryRows } from '../../testing/storage.ts';
 import { searchProject } from '../search/search-project.ts';
-import { bufferLayer } from './buffer-layer.ts';
-
-function bufferPoles({ storage, layerId }, request = {}, options = {}) {
-  return bufferLayer(storage, { layerId, distanceM: 150, name: 'Zone', ...request }, options);
-}
 
 test('adds a polygon layer with a disc for each point', async () => {
   const project = await createPoleProject();

@@ -1,4 +1,4 @@
-import { createPoleProject, listPoleIndexes } from '../../testing/analysis.ts';
+import { bufferPoles, createPoleProject, listPoleIndexes } from '../../testing/analysis.ts';
 import { queryRows } from '../../testing/storage.ts';
 import { findSpatialMatches } from './spatial-matches.ts';
 
