@@ -1,6 +1,7 @@
-import { calculateBounds, unwrapBounds } from './bounds.ts';
+import { unwrapBounds } from './bounds.ts';
 import { generalizeGeometry } from './generalize.ts';
-import { listPositions } from './geometry.ts';
+import { listPaths } from './geometry.ts';
+import { calculatePathBounds } from './path-sections.ts';
 import type { Bounds, Geometry } from './types.ts';
 
 /** Like `generalizeGeometry`, for a `viewBounds` that may lie whole turns away from `geometry`. */
@@ -9,6 +10,6 @@ export function generalizeForView(
   viewBounds: Bounds,
   toleranceDeg: number,
 ): Geometry {
-  const bounds = unwrapBounds(viewBounds, calculateBounds(listPositions(geometry)));
+  const bounds = unwrapBounds(viewBounds, calculatePathBounds(listPaths(geometry)));
   return generalizeGeometry(geometry, bounds, toleranceDeg);
 }

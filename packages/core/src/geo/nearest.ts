@@ -1,9 +1,9 @@
 import { unwrapLongitude } from './angles.ts';
-import { calculateBounds, getBoundsCenter } from './bounds.ts';
+import { getBoundsCenter } from './bounds.ts';
 import { calculateDistanceM, calculateMinDistanceM } from './distance.ts';
 import { listPaths, listPolygons } from './geometry.ts';
 import { projectToWorld, unprojectFromWorld } from './mercator.ts';
-import { listPathSections } from './path-sections.ts';
+import { calculatePathBounds, listPathSections } from './path-sections.ts';
 import {
   countEastwardCrossings,
   getNearestFraction,
@@ -39,11 +39,7 @@ function isInsideSections(position: Position, ring: readonly Position[]): boolea
 
 function isInsideRings(position: Position, [shell, ...holes]: Position[][]): boolean {
   if (shell === undefined) return false;
-  const corners = listPathSections(shell).flatMap(({ bounds }): Position[] => [
-    [bounds[0], bounds[1]],
-    [bounds[2], bounds[3]],
-  ]);
-  const [centerLongitude] = getBoundsCenter(calculateBounds(corners));
+  const [centerLongitude] = getBoundsCenter(calculatePathBounds([shell]));
   const unwrapped: Position = [unwrapLongitude(position[0], centerLongitude), position[1]];
   return (
     isInsideSections(unwrapped, shell) && !holes.some((hole) => isInsideSections(unwrapped, hole))

@@ -32,3 +32,12 @@ export function listPathSections(path: readonly Position[]): PathSection[] {
   if (sections.length > 1) sectionsByPath.set(path, sections);
   return sections;
 }
+
+/** Reads only the sections, so it is cheap for a long path that was divided before. */
+export function calculatePathBounds(paths: readonly Position[][]): Bounds {
+  const corners = paths.flatMap(listPathSections).flatMap(({ bounds }): Position[] => [
+    [bounds[0], bounds[1]],
+    [bounds[2], bounds[3]],
+  ]);
+  return calculateBounds(corners);
+}
