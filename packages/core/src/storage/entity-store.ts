@@ -27,7 +27,7 @@ export type EntityTable = keyof EntityTables;
  * The one cell of each row, which holds the whole entity. As a cell of its own, user text that
  * starts with U+FFFD would be dropped, because TinyBase reserves that prefix.
  */
-export const ENTITY_CELL = 'entity';
+const ENTITY_CELL = 'entity';
 
 export type EntityStore = Store;
 
