@@ -14,6 +14,7 @@ import {
 import { selectMapReference } from '../storage/base-map-links.ts';
 import type { Storage } from '../storage/context.ts';
 import { getEntity } from '../storage/entity-store.ts';
+import { selectSentFeatures } from '../storage/export-sent-features.ts';
 import { listLayers } from '../storage/layers.ts';
 import { listMarks } from '../storage/marks.ts';
 import { getAuthor } from '../storage/settings.ts';
@@ -150,6 +151,7 @@ export async function openProjectSource(
     async readRows(table, ids) {
       return new Map((await selectRows(table, 'id', ids)).map((row) => [row.id, row]));
     },
+    readFeatures: (ids) => database.read((sql) => selectSentFeatures(sql, ids)),
     async readAttachments(featureIds) {
       const rows = await selectRows('attachments', 'feature_id', featureIds);
       const rowsByFeature = groupBy(rows, ({ parentId }) => parentId);

@@ -12,6 +12,9 @@ const WGS84_DEFINITION =
   'AUTHORITY["EPSG","8901"]],UNIT["degree",0.0174532925199433,AUTHORITY["EPSG","9122"]],' +
   'AUTHORITY["EPSG","4326"]]';
 
+/** An export is discarded on failure, so it needs no journal or sync. Its connection is private. */
+export const BEGIN_WITHOUT_JOURNAL = 'PRAGMA journal_mode = OFF; PRAGMA synchronous = OFF; BEGIN;';
+
 /** The tables that OGC 12-128 requires. Validators compare the defaults letter by letter. */
 export const CORE_TABLES = `
 PRAGMA application_id = ${APPLICATION_ID};

@@ -21,6 +21,7 @@ import { GeometryEncoder, toMultiGeometry } from './geometry-writer.ts';
 import {
   ATTACHMENT_CHUNK_TABLE,
   ATTACHMENT_TABLE,
+  BEGIN_WITHOUT_JOURNAL,
   CORE_TABLES,
   toColumnName,
   toTableName,
@@ -177,8 +178,7 @@ export async function writeGeoPackage(dataset: Dataset, output: Output): Promise
   }));
   const sql = await output.platform.sqlite.open(output.path);
   try {
-    // The file is discarded on failure, so it needs no journal or sync. Its connection is private.
-    await sql.execute(`PRAGMA journal_mode = OFF; PRAGMA synchronous = OFF; BEGIN; ${CORE_TABLES}`);
+    await sql.execute(BEGIN_WITHOUT_JOURNAL + CORE_TABLES);
     const writeAttachments = createAttachmentWriter(sql, allocateTableName);
     for (const { layer, name } of tables) {
       await createFeatureTable(sql, name, layer);

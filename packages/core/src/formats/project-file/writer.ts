@@ -1,17 +1,16 @@
 import type { GeometryType } from '../../geo/types.ts';
-import type { SqlExecutor, SqlValue } from '../../io/sqlite.ts';
-import { AppError } from '../../model/errors.ts';
+import type { SqlExecutor } from '../../io/sqlite.ts';
 import type { Field } from '../../model/field.ts';
 import { getAttributeKey, type TrackPointsValue } from '../../model/row-values.ts';
-import type { Deletion, RowValues, SharedRow } from '../../model/shared-row.ts';
+import type { SentFeature } from '../../model/sent-feature.ts';
+import type { Deletion, SharedRow } from '../../model/shared-row.ts';
 import type { Checkpoint } from '../checkpoint.ts';
 import { listDerivedColumns } from '../columns.ts';
 import { listColumns } from '../geopackage/attachment-reader.ts';
-import { ATTACHMENT_TABLE } from '../geopackage/schema.ts';
-import { insertRows } from '../insert-rows.ts';
-import { createCellDecoders, readVisibleRows, TRACK_LINE_KEY } from './cells.ts';
-import { listExtraValues } from './extra-values.ts';
-import { hashCells } from './hash.ts';
+import { ATTACHMENT_TABLE, BEGIN_WITHOUT_JOURNAL } from '../geopackage/schema.ts';
+import { createCellDecoders, readVisibleRows, TRACK_LINE_KEY, type VisibleRow } from './cells.ts';
+import type { TableCodec } from './extra-values.ts';
+import { appendRows, toFeatureRecords, toRecord, toVisibleRecord } from './records.ts';
 import {
   DELETION_TABLE,
   DISTANCE_TABLE,
@@ -41,6 +40,8 @@ export interface ProjectSource {
   /** In the order of the GeoPackage's feature tables, which `track_points` follows. */
   tables: readonly TableSource[];
   readRows(kind: VisibleTable['kind'], ids: readonly string[]): Promise<Map<string, SharedRow>>;
+  /** In the order of `ids`, without those that are deleted. */
+  readFeatures(ids: readonly string[]): Promise<SentFeature[]>;
   /** In the order of `featureIds`, then as the GeoPackage has them. */
   readAttachments(featureIds: readonly string[]): Promise<SharedRow[]>;
   readDeletions(): AsyncIterable<Deletion[]>;
@@ -52,39 +53,6 @@ interface Writer {
   source: ProjectSource;
   checkpoint: Checkpoint;
   attachmentCount: number;
-}
-
-type Location = [tableName: string | null, rowId: number | null];
-
-/** Inserts into one of the extra tables, whose first column is a key that SQLite assigns. */
-function appendRows(sql: SqlExecutor, table: string, rows: readonly SqlValue[][]): Promise<void> {
-  return insertRows(
-    sql,
-    table,
-    rows.map((row) => [null, ...row]),
-  );
-}
-
-function toRecord(
-  row: SharedRow,
-  location: Location,
-  hashes: string,
-  extra: RowValues,
-): SqlValue[] {
-  return [
-    row.id,
-    row.table,
-    row.parentId,
-    ...location,
-    row.createdRevision,
-    JSON.stringify(row.fieldRevisions),
-    row.createdAtMs,
-    row.updatedAtMs,
-    row.createdBy,
-    row.updatedBy,
-    hashes,
-    JSON.stringify(extra),
-  ];
 }
 
 /** Returns the key of each column between `fid` and `geom`, up to the last that is not derived. */
@@ -127,27 +95,49 @@ async function writeAttachmentRecords(writer: Writer, featureIds: string[]): Pro
 }
 
 /** Reads the table back, so that the hashes are of what the file really holds. */
-async function writeTableRecords(
-  writer: Writer,
+function openTable(
+  sql: SqlExecutor,
   table: VisibleTable,
-  { ids: orderedIds, fields }: TableSource,
-  adjustRow: (row: SharedRow, fid: number) => SharedRow = (row) => row,
-): Promise<void> {
-  const { sql, source, checkpoint } = writer;
-  const codec = { table, decoders: createCellDecoders(table, fields) };
+  fields: readonly Field[],
+): { codec: TableCodec; pages: AsyncIterable<VisibleRow[]> } {
   const columnNames = table.columns.map(({ name }) => name);
   const query = { tableName: table.name, columnNames, uuidColumn: table.uuidColumn };
-  for await (const visibleRows of readVisibleRows(sql, query)) {
-    const ids = visibleRows.map(({ fid, uuid }) => String(orderedIds?.[fid - 1] ?? uuid));
+  const codec = { table, decoders: createCellDecoders(table, fields) };
+  return { codec, pages: readVisibleRows(sql, query) };
+}
+
+async function writeFeatureRecords(
+  writer: Writer,
+  table: VisibleTable,
+  { fields }: TableSource,
+): Promise<void> {
+  const { sql, source, checkpoint } = writer;
+  const { codec, pages } = openTable(sql, table, fields);
+  for await (const visibleRows of pages) {
+    const ids = visibleRows.map(({ uuid }) => String(uuid));
+    const features = await source.readFeatures(ids);
+    await appendRows(sql, RECORD_TABLE, toFeatureRecords(codec, visibleRows, features));
+    await writeAttachmentRecords(writer, ids);
+    await checkpoint(visibleRows.length);
+  }
+}
+
+/** For marks and tracks, which are identified by their fid. */
+async function writeTableRecords(
+  { sql, source, checkpoint }: Writer,
+  table: VisibleTable,
+  { ids: orderedIds }: TableSource,
+  adjustRow: (row: SharedRow, fid: number) => SharedRow = (row) => row,
+): Promise<void> {
+  const { codec, pages } = openTable(sql, table, []);
+  for await (const visibleRows of pages) {
+    const ids = visibleRows.map(({ fid }) => orderedIds?.[fid - 1] ?? '');
     const rows = await source.readRows(table.kind, ids);
-    const records = visibleRows.map(({ fid, cells }, index) => {
-      const storedRow = rows.get(ids[index] ?? '');
-      if (!storedRow) throw new AppError({ code: 'projectChanged' }, `row ${ids[index]} is gone`);
-      const row = adjustRow(storedRow, fid);
-      return toRecord(row, [table.name, fid], hashCells(cells), listExtraValues(codec, row, cells));
+    const records = visibleRows.map((visibleRow, index) => {
+      const row = rows.get(ids[index] ?? '');
+      return toVisibleRecord(codec, visibleRow, row && adjustRow(row, visibleRow.fid));
     });
     await appendRows(sql, RECORD_TABLE, records);
-    if (table.kind === 'features') await writeAttachmentRecords(writer, ids);
     await checkpoint(visibleRows.length);
   }
 }
@@ -183,8 +173,7 @@ export async function writeProjectTables(
   source: ProjectSource,
   checkpoint: Checkpoint,
 ): Promise<void> {
-  // The file is discarded on failure, so it needs no journal.
-  await sql.execute(`PRAGMA journal_mode = OFF; BEGIN; ${EXTENSION_TABLES}`);
+  await sql.execute(BEGIN_WITHOUT_JOURNAL + EXTENSION_TABLES);
   const writer = { sql, source, checkpoint, attachmentCount: 0 };
   const hiddenRecords = source.hiddenRows.map((row) => toRecord(row, [null, null], '', row.values));
   await appendRows(sql, RECORD_TABLE, hiddenRecords);
@@ -196,7 +185,9 @@ export async function writeProjectTables(
   for (const [index, tableSource] of source.tables.entries()) {
     const table = await describeTable(sql, contents[index]?.name ?? '', tableSource);
     manifest.tables.push(table);
-    if (table.kind === 'tracks') {
+    if (table.kind === 'features') {
+      await writeFeatureRecords(writer, table, tableSource);
+    } else if (table.kind === 'tracks') {
       const pointTableName = contents[index + 1]?.name ?? '';
       manifest.trackPoints = await writeTrackRecords(writer, table, tableSource, pointTableName);
     } else {
