@@ -1,6 +1,5 @@
 import type { FeatureList } from '@offline-mapper/core/analysis/feature-query.ts';
 import type { Layer } from '@offline-mapper/core/model/layer.ts';
-import { setFeaturesDeleted } from '@offline-mapper/core/storage/bulk-edits.ts';
 import { listFeatureIds } from '@offline-mapper/core/storage/feature-list.ts';
 import { useNavigation } from '@react-navigation/native';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -12,12 +11,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useAction } from '../../hooks/use-action.ts';
 import { useBackButton } from '../../hooks/use-back-button.ts';
-import { useUndoableDeletion } from '../../hooks/use-undoable-deletion.ts';
 import { Toolbar, ToolbarItem } from '../../map/controls/Toolbar.tsx';
 import { useSheets, useStorage, useToasts } from '../../state/app-context.ts';
-import { formatFeatureCount } from '../analysis/analysis-text.ts';
 import { useBuffer } from '../analysis/use-buffer.tsx';
 import { SetValueSheet } from './SetValueSheet.tsx';
+import { useBulkDeletion } from './use-bulk-deletion.ts';
 
 interface SelectionToolbarProps {
   layer: Layer;
@@ -36,8 +34,8 @@ export function SelectionToolbar({
   const storage = useStorage();
   const navigation = useNavigation();
   const { showSheet } = useSheets();
-  const { showToast, hideToast, showError } = useToasts();
-  const deleteWithUndo = useUndoableDeletion();
+  const { showError } = useToasts();
+  const deleteFeatures = useBulkDeletion(layer, onChange);
   const startBuffer = useBuffer();
   const getSelection = (): { layerId: string; featureIds: string[] } => ({
     layerId: layer.id,
@@ -50,20 +48,8 @@ export function SelectionToolbar({
     onChange(new Set(await listFeatureIds(storage, list.filter)));
   }
 
-  async function deleteSelection(): Promise<void> {
-    const selection = getSelection();
-    const countText = formatFeatureCount(layer, selectedIds.size);
-    await deleteWithUndo(`${countText} deleted`, (isDeleted) => {
-      // A large selection takes seconds, and Undo has no button that could show it.
-      const title = `${isDeleted ? 'Deleting' : 'Restoring'} ${countText}…`;
-      const toastId = showToast({ tone: 'pending', title });
-      return setFeaturesDeleted(storage, selection, isDeleted).finally(() => hideToast(toastId));
-    });
-    endSelection();
-  }
-
   const selecting = useAction(() => selectAll().catch(showError));
-  const deletion = useAction(() => deleteSelection().catch(showError));
+  const deletion = useAction(() => deleteFeatures([...selectedIds]).catch(showError));
   const isAllSelected = selectedIds.size >= list.totalCount;
   const isDisabled = selectedIds.size === 0 || selecting.isRunning || deletion.isRunning;
   return (

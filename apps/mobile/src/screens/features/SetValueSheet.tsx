@@ -8,6 +8,7 @@ import { ConfirmSheet } from '../../ui/ConfirmSheet.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
 import { formatFeatureCount } from '../analysis/analysis-text.ts';
 import { FieldRows } from './FieldRows.tsx';
+import { useBulkEdit } from './use-bulk-edit.tsx';
 import { ValueSheet } from './ValueSheet.tsx';
 
 interface SetValueSheetProps {
@@ -21,11 +22,10 @@ export function SetValueSheet({ layer, featureIds, onSaved }: SetValueSheetProps
   const storage = useStorage();
   const { showSheet } = useSheets();
   const { showToast } = useToasts();
+  const runBulkEdit = useBulkEdit(layer);
   const countText = formatFeatureCount(layer, featureIds.length);
 
-  async function saveValue(field: Field, value: AttributeValue | null): Promise<void> {
-    const selection = { layerId: layer.id, featureIds };
-    const changedCount = await setFeatureValues(storage, selection, field.id, value);
+  function reportCompletion(changedCount: number): void {
     onSaved();
     showToast({
       tone: 'success',
@@ -34,6 +34,12 @@ export function SetValueSheet({ layer, featureIds, onSaved }: SetValueSheetProps
           ? 'Nothing needed changing'
           : `${formatFeatureCount(layer, changedCount)} changed`,
     });
+  }
+
+  function saveValue(field: Field, value: AttributeValue | null): Promise<void> {
+    const apply = (ids: readonly string[]): Promise<number> =>
+      setFeatureValues(storage, { layerId: layer.id, featureIds: ids }, field.id, value);
+    return runBulkEdit({ participle: 'changed', apply, onComplete: reportCompletion }, featureIds);
   }
 
   function confirmClearing(field: Field): void {
