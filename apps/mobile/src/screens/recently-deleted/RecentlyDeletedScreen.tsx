@@ -3,34 +3,36 @@ import {
   purgeDeletedItems,
   purgeDeletedProjects,
   purgeItem,
+  type PurgeOptions,
 } from '@offline-mapper/core/storage/purge.ts';
 import { countDeletedItems, restoreItem } from '@offline-mapper/core/storage/recently-deleted.ts';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAction } from '../../hooks/use-action.ts';
 import { useEntity } from '../../hooks/use-entities.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { useSheets, useStorage, useToasts } from '../../state/app-context.ts';
 import { describeError } from '../../text/errors.ts';
 import { formatCount } from '../../text/numbers.ts';
+import { quoteName } from '../../text/phrases.ts';
 import { Button } from '../../ui/Button.tsx';
+import { Card } from '../../ui/Card.tsx';
 import { CardList } from '../../ui/CardList.tsx';
-import { ConfirmSheet } from '../../ui/ConfirmSheet.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Page } from '../../ui/Page.tsx';
-import { Text } from '../../ui/Text.tsx';
-import { useColors } from '../../ui/theme.ts';
+import { SkeletonRows } from '../../ui/Skeleton.tsx';
+import { SPACE } from '../../ui/tokens.ts';
 import { describePurge, formatItemName } from './deleted-item-text.ts';
 import { DeletedItemCard } from './DeletedItemCard.tsx';
 import { NextPageLoader } from './NextPageLoader.tsx';
+import { PurgeSheet } from './PurgeSheet.tsx';
 import { useDeletedItems } from './use-deleted-items.ts';
 
 export function RecentlyDeletedScreen({ route }: ScreenProps<'RecentlyDeleted'>): ReactNode {
   const { projectId } = route.params;
   const storage = useStorage();
-  const colors = useColors();
   const { showSheet } = useSheets();
   const { showToast, showError } = useToasts();
   const project = useEntity('projects', projectId ?? null);
@@ -44,22 +46,23 @@ export function RecentlyDeletedScreen({ route }: ScreenProps<'RecentlyDeleted'>)
     showToast({ tone: 'success', title: `${formatItemName(item)} restored` });
   }
 
-  function confirmPurge(title: string, message: string, purge: () => Promise<void>): void {
+  function confirmPurge(
+    title: string,
+    message: string,
+    purge: (options: PurgeOptions) => Promise<void>,
+  ): void {
     showSheet(
-      <ConfirmSheet
+      <PurgeSheet
         title={title}
         message={message}
-        confirmLabel="Delete for good"
-        isDestructive
-        onConfirm={() => purge().finally(reloadItems)}
+        purge={(options) => purge(options).finally(reloadItems)}
       />,
     );
   }
 
   function confirmItemPurge(item: DeletedItem): void {
-    confirmPurge(`Delete “${formatItemName(item)}” for good?`, describePurge(item), () =>
-      purgeItem(storage, item),
-    );
+    const title = `Delete ${quoteName(formatItemName(item))} for good?`;
+    confirmPurge(title, describePurge(item), (options) => purgeItem(storage, item, options));
   }
 
   async function confirmListPurge(loadedCount: number): Promise<void> {
@@ -67,7 +70,10 @@ export function RecentlyDeletedScreen({ route }: ScreenProps<'RecentlyDeleted'>)
     confirmPurge(
       `Delete ${formatCount(itemCount, project ? 'item' : 'project')} for good?`,
       'Everything in this list will be removed from this device, with its attachments. This can’t be undone.',
-      () => (projectId ? purgeDeletedItems(storage, projectId) : purgeDeletedProjects(storage)),
+      (options) =>
+        projectId
+          ? purgeDeletedItems(storage, projectId, options)
+          : purgeDeletedProjects(storage, options),
     );
   }
 
@@ -81,19 +87,18 @@ export function RecentlyDeletedScreen({ route }: ScreenProps<'RecentlyDeleted'>)
       return <EmptyState isFailure icon={CircleAlert} title={title} message={detail} />;
     }
     if (items === undefined) {
-      return <ActivityIndicator aria-label="Loading" color={colors.text} style={styles.spinner} />;
+      return (
+        <Card style={styles.skeleton}>
+          <SkeletonRows label="Loading" rowCount={3} />
+        </Card>
+      );
     }
     if (items.length === 0) {
-      return <EmptyState icon={Trash} title="Nothing here." message={retentionNote} />;
+      return <EmptyState icon={Trash} title="Nothing deleted." message={retentionNote} />;
     }
     return (
       <CardList
         items={items}
-        header={
-          <Text variant="caption" color="textSecondary">
-            {retentionNote}
-          </Text>
-        }
         renderItem={(item) => (
           <>
             <DeletedItemCard
@@ -136,4 +141,4 @@ export function RecentlyDeletedScreen({ route }: ScreenProps<'RecentlyDeleted'>)
   );
 }
 
-const styles = StyleSheet.create({ spinner: { flex: 1 } });
+const styles = StyleSheet.create({ skeleton: { marginHorizontal: SPACE.lg, marginTop: SPACE.sm } });

@@ -42,7 +42,7 @@ test('restores a feature into its layer', async () => {
 
   await press('Restore Gate');
 
-  await screen.findByText('Nothing here.');
+  await screen.findByText('Nothing deleted.');
   expect(listLayers(storage, projectId)[0].statistics.featureCount).toBe(1);
 });
 
@@ -61,8 +61,21 @@ test('empties the list after confirmation', async () => {
 
   await press('Empty the list', 'Delete for good');
 
-  await screen.findByText('Nothing here.');
+  await screen.findByText('Nothing deleted.');
   expect(await listDeletedTitles(phone)).toEqual([]);
+});
+
+test('empties the list on a second attempt after a full disk', async () => {
+  const phone = await openDeletedPoints(['Gate']);
+  await press('Empty the list');
+  phone.platform.faults.isDiskFull = true;
+  await press('Delete for good');
+  await screen.findByText('Your device is full.');
+  phone.platform.faults.isDiskFull = false;
+
+  await press('Delete for good');
+
+  expect(await screen.findByText('Nothing deleted.')).toBeOnTheScreen();
 });
 
 test('keeps the list when emptying is cancelled', async () => {
