@@ -3,6 +3,7 @@ import { createStorageProvider } from '@offline-mapper/core/storage/storage.ts';
 import { recordFixes } from '@offline-mapper/core/tracking/track-recorder.ts';
 import { version } from '@offline-mapper/mobile/package.json';
 import type { Services } from '@offline-mapper/mobile/services/services.ts';
+import type { WorldOverview } from '@offline-mapper/mobile/services/world-overview.ts';
 import { deviceClock, updateDeviceState } from '../device/device-store.ts';
 import type { Disk } from '../disk/disk.ts';
 import { createFakeArchiver } from '../fakes/archiver.ts';
@@ -35,6 +36,11 @@ export interface FakeServices extends Services {
   locationReceiver: LocationReceiver;
 }
 
+async function fetchWorldOverview(): Promise<WorldOverview> {
+  const response = await fetch('/generated/world-overview.json');
+  return response.json();
+}
+
 export function createFakeServices(disk: Disk): FakeServices {
   const fileSystem = createFakeFileSystem(disk);
   const platform: Platform = {
@@ -44,6 +50,8 @@ export function createFakeServices(disk: Disk): FakeServices {
     crypto: createFakeCrypto(),
     clock: deviceClock,
   };
+  // The phone's bundle also yields the same object each time.
+  let worldPromise: Promise<WorldOverview> | undefined;
   const getStorage = createStorageProvider(platform);
   const locationReceiver = startLocationReceiver(async (fixes) => {
     const { isRecording } = await recordFixes(await getStorage(), fixes);
@@ -55,7 +63,7 @@ export function createFakeServices(disk: Disk): FakeServices {
     appVersion: version,
     getStorage,
     locationReceiver,
-    loadWorldOverview: async () => (await fetch('/generated/world-overview.json')).json(),
+    loadWorldOverview: () => (worldPromise ??= fetchWorldOverview()),
     location: createFakeLocationService(locationReceiver),
     heading: createFakeHeadingService(),
     camera: createFakeCameraService(disk),

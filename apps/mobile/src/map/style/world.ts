@@ -1,16 +1,49 @@
 import { calculateBounds } from '@offline-mapper/core/geo/bounds.ts';
 import { listPolygons } from '@offline-mapper/core/geo/geometry.ts';
 import { findLabelPosition } from '@offline-mapper/core/geo/label-position.ts';
-import { MAP_FONT_STACK, type MapLayerGroup } from '../../services/map-view.ts';
+import { MAP_FONT_STACK, type MapLayerGroup, type MapSource } from '../../services/map-view.ts';
 import type { WorldOverview } from '../../services/world-overview.ts';
 import type { Colors } from '../../ui/tokens.ts';
 import { createGeoJsonSource, createPointFeature } from './geojson.ts';
+
+interface WorldSources {
+  land: MapSource;
+  labels: MapSource;
+}
+
+/** Building the sources takes about 80 ms on an interpreter, so every map shares them. */
+const sourcesByWorld = new WeakMap<WorldOverview, WorldSources>();
+
+function buildLabelSource(world: WorldOverview): MapSource {
+  const labels = world.features.map(({ geometry, properties }) => {
+    const areasDeg2 = listPolygons(geometry).map((rings) => {
+      const [west, south, east, north] = calculateBounds(rings.flat());
+      return (east - west) * (north - south);
+    });
+    return createPointFeature(findLabelPosition(geometry), {
+      name: properties.NAME,
+      // Natural Earth writes -99 for a territory without a code.
+      code: properties.ISO_A2 === '-99' ? '' : properties.ISO_A2,
+      sortKey: -Math.max(...areasDeg2),
+    });
+  });
+  return createGeoJsonSource(labels);
+}
+
+function getSources(world: WorldOverview): WorldSources {
+  const sources = sourcesByWorld.get(world) ?? {
+    land: createGeoJsonSource(world.features.map(({ geometry }) => ({ geometry }))),
+    labels: buildLabelSource(world),
+  };
+  sourcesByWorld.set(world, sources);
+  return sources;
+}
 
 export function buildWorldGroup(world: WorldOverview, colors: Colors): MapLayerGroup {
   const id = 'world';
   return {
     id,
-    source: createGeoJsonSource(world.features.map(({ geometry }) => ({ geometry }))),
+    source: getSources(world).land,
     layers: [
       { id: 'world-land', type: 'fill', source: id, paint: { 'fill-color': colors.land } },
       {
@@ -25,21 +58,9 @@ export function buildWorldGroup(world: WorldOverview, colors: Colors): MapLayerG
 
 export function buildWorldLabelGroup(world: WorldOverview, colors: Colors): MapLayerGroup {
   const id = 'world-labels';
-  const labels = world.features.map(({ geometry, properties }) => {
-    const areasDeg2 = listPolygons(geometry).map((rings) => {
-      const [west, south, east, north] = calculateBounds(rings.flat());
-      return (east - west) * (north - south);
-    });
-    return createPointFeature(findLabelPosition(geometry), {
-      name: properties.NAME,
-      // Natural Earth writes -99 for a territory without a code.
-      code: properties.ISO_A2 === '-99' ? '' : properties.ISO_A2,
-      sortKey: -Math.max(...areasDeg2),
-    });
-  });
   return {
     id,
-    source: createGeoJsonSource(labels),
+    source: getSources(world).labels,
     layers: [
       {
         id,
