@@ -79,6 +79,12 @@ export function readEntries(
       text: "SQLite's authors have dedicated it to the public domain.",
     },
     { name: 'OpenSSL', license: 'Apache-2.0', text: readStandardText(rootDirectory, 'Apache-2.0') },
+    { name: 'Zip4j', license: 'Apache-2.0', text: readStandardText(rootDirectory, 'Apache-2.0') },
+    {
+      name: 'ZipArchive',
+      license: 'MIT',
+      text: `Copyright (c) ZipArchive, https://github.com/ZipArchive\n\n${readStandardText(rootDirectory, 'MIT')}`,
+    },
     ...packages.map((bundledPackage) => readPackageEntry(rootDirectory, bundledPackage)),
   ];
 }
