@@ -1,7 +1,7 @@
 import type { SkipReason } from '@offline-mapper/core/formats/reading/source.ts';
 import { getFailure, type Failure } from '@offline-mapper/core/model/errors.ts';
 
-export const SKIP_REASONS: Record<SkipReason, string> = {
+const SKIP_REASONS: Record<SkipReason, string> = {
   noGeometry: 'no coordinates',
   invalidGeometry: 'coordinates that are not numbers, or too few of them',
   coordinatesOutOfRange: 'coordinates that are not on Earth',
@@ -29,6 +29,10 @@ const FAILURE_MESSAGES: Partial<Record<Failure['code'], string>> = {
 
 export function formatCount(count: number, noun: string): string {
   return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+export function describeSkipped({ reason, count }: { reason: SkipReason; count: number }): string {
+  return `Skipped ${formatCount(count, 'record')}: ${SKIP_REASONS[reason]}.`;
 }
 
 export function describeError(error: unknown): string {

@@ -1,6 +1,6 @@
-import { existsSync, statSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { basename, dirname, extname, parse, resolve } from 'node:path';
+import { basename, extname, parse, resolve } from 'node:path';
 import { MAP_PACKAGE_EXTENSION } from '@offline-mapper/core/formats/mappack/schema.ts';
 import type { ReadAnswers } from '@offline-mapper/core/formats/reading/questions.ts';
 import type { WorkerPool } from '../imagery/render/pool.ts';
@@ -10,6 +10,7 @@ import { buildPackage, type BuildSummary } from '../package/build-package.ts';
 import { excludeSidecars } from '../package/file-kinds.ts';
 import { readInput, type Input } from '../package/read-input.ts';
 import { withTemporaryDirectory } from '../temporary-directory.ts';
+import { checkOutputPath } from './check-paths.ts';
 import { UsageError, type CliContext } from './context.ts';
 import { withProgressBar } from './progress-bar.ts';
 import { toReadAnswers } from './read-answers.ts';
@@ -25,27 +26,14 @@ export interface BuildOptions extends ReadOptions, Partial<TileOptions> {
   overwrite?: boolean;
 }
 
-/** Also true through a link, or through another spelling on a case-insensitive file system. */
-function isSameFile(firstPath: string, secondPath: string): boolean {
-  const first = statSync(firstPath, { bigint: true });
-  const second = statSync(secondPath, { bigint: true });
-  return first.dev === second.dev && first.ino === second.ino;
-}
-
 function checkPaths(inputPaths: string[], outputPath: string, canOverwrite: boolean): void {
+  // An input can be a directory, as a File Geodatabase is.
   const missingPath = inputPaths.find((path) => !existsSync(path));
   if (missingPath !== undefined) throw new UsageError(`There is no file at ${missingPath}.`);
   if (extname(outputPath).toLowerCase() !== `.${MAP_PACKAGE_EXTENSION}`) {
     throw new UsageError(`--output must end in .${MAP_PACKAGE_EXTENSION}.`);
   }
-  if (!existsSync(dirname(outputPath))) {
-    throw new UsageError(`The folder ${dirname(outputPath)} does not exist.`);
-  }
-  if (!existsSync(outputPath)) return;
-  if (inputPaths.some((path) => isSameFile(path, outputPath))) {
-    throw new UsageError(`${outputPath} is one of the inputs. Choose another --output.`);
-  }
-  if (!canOverwrite) throw new UsageError(`${outputPath} exists. Add --overwrite to replace it.`);
+  checkOutputPath(outputPath, inputPaths, canOverwrite);
 }
 
 async function readInputs(

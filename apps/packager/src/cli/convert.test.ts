@@ -89,6 +89,19 @@ test('replaces an existing output on request', async () => {
   expect(String(readFile('out.kml'))).toContain('Опора');
 });
 
+test('never replaces the input', async () => {
+  const { readFile } = await runConvert({ 'wells.csv': WELLS }, ['wells.csv', '--overwrite']);
+
+  expect(String(readFile('wells.csv'))).toBe(WELLS);
+});
+
+test("refuses an output whose directory doesn't exist", async () => {
+  expect(await runConvert({ 'wells.csv': WELLS }, ['missing/out.kml'])).toMatchObject({
+    exitCode: 2,
+    fileNames: ['wells.csv'],
+  });
+});
+
 test('names the extensions that it can write', async () => {
   expect((await runConvert({ 'wells.csv': WELLS }, ['out.dxf'])).errorText).toContain('.gpkg');
 });

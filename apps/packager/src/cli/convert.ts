@@ -1,4 +1,3 @@
-import { existsSync, mkdtempSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { basename, extname, join, resolve } from 'node:path';
 import { FILE_FORMATS, type FileFormat } from '@offline-mapper/core/formats/file-format.ts';
@@ -6,7 +5,10 @@ import { readDataset, type ReadDataset } from '@offline-mapper/core/formats/read
 import { writeDataset } from '@offline-mapper/core/formats/write-dataset.ts';
 import { createNodePlatform } from '@offline-mapper/node-adapters/platform.ts';
 import type { Command } from 'commander';
-import { formatCount, SKIP_REASONS } from '../messages.ts';
+import { InputError } from '../errors.ts';
+import { describeSkipped, formatCount } from '../messages.ts';
+import { withTemporaryDirectory } from '../temporary-directory.ts';
+import { checkInputFile, checkOutputPath } from './check-paths.ts';
 import { UsageError, type CliContext } from './context.ts';
 import { listShapefileNotices } from './convert-shapefile-notices.ts';
 import { describeQuestion } from './questions.ts';
@@ -39,9 +41,7 @@ function selectContent(
 ): { content: ReadDataset; notices: string[] } {
   const { hasPolygons, hasAttachments, hasTrackTimes, extension } = FILE_FORMATS[format];
   const layers = dataset.layers.filter((layer) => hasPolygons || layer.geometryType !== 'polygon');
-  const notices = dataset.skipped.map(
-    ({ reason, count }) => `Skipped ${formatCount(count, 'record')}: ${SKIP_REASONS[reason]}.`,
-  );
+  const notices = dataset.skipped.map(describeSkipped);
   for (const { name } of dataset.layers.filter((layer) => !layers.includes(layer))) {
     notices.push(`Left out the layer "${name}": .${extension} holds no polygons.`);
   }
@@ -72,13 +72,9 @@ async function convertFile(
   const outputPath = resolve(context.workingDirectory, output);
   const format = getOutputFormat(outputPath);
   const answers = toReadAnswers(options);
-  if (!statSync(path, { throwIfNoEntry: false })?.isFile())
-    throw new UsageError(`There is no file at ${path}.`);
-  if (existsSync(outputPath) && !options.overwrite) {
-    throw new UsageError(`${outputPath} exists. Add --overwrite to replace it.`);
-  }
-  const temporaryDirectory = mkdtempSync(join(tmpdir(), 'map-packager-'));
-  try {
+  checkInputFile(path);
+  checkOutputPath(outputPath, [path], options.overwrite ?? false);
+  await withTemporaryDirectory(tmpdir(), async (temporaryDirectory) => {
     const platform = createNodePlatform(temporaryDirectory);
     const taskOptions = { signal: context.signal };
     const spoolPath = join(temporaryDirectory, 'spool.sqlite');
@@ -92,12 +88,10 @@ async function convertFile(
     if (format === 'shapefile') notices.push(...(await listShapefileNotices(content)));
     for (const notice of notices) context.writeError(`${notice}\n`);
     if (content.layers.length + content.tracks.length === 0)
-      throw new Error('There is nothing to convert.');
+      throw new InputError('There is nothing to convert.');
     await writeDataset(platform, content, { format, path: outputPath }, taskOptions);
     context.writeOutput(`Wrote ${describeContent(content)} to ${outputPath}.\n`);
-  } finally {
-    rmSync(temporaryDirectory, { recursive: true, force: true });
-  }
+  });
 }
 
 export function addConvertCommand(program: Command, context: CliContext): void {

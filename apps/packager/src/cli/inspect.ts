@@ -6,7 +6,8 @@ import type { Command } from 'commander';
 import { formatCount, formatMegabytes } from '../messages.ts';
 import { openPackage, readProtectedName } from '../package/open-package.ts';
 import { withTemporaryDirectory } from '../temporary-directory.ts';
-import { UsageError, type CliContext } from './context.ts';
+import { checkInputFile } from './check-paths.ts';
+import type { CliContext } from './context.ts';
 import { withProgressBar } from './progress-bar.ts';
 
 const EXAMPLES = `
@@ -32,12 +33,11 @@ async function createReport(
   path: string,
   { passwordStdin }: InspectOptions,
 ): Promise<Report> {
-  const stats = statSync(path, { throwIfNoEntry: false });
-  if (!stats?.isFile()) throw new UsageError(`There is no file at ${path}.`);
+  checkInputFile(path);
   const password = passwordStdin ? await context.readPassword() : null;
   return withTemporaryDirectory(tmpdir(), async (temporaryDirectory) => {
     const protectedName = await readProtectedName(path, temporaryDirectory);
-    const file = { isProtected: protectedName !== null, sizeBytes: stats.size };
+    const file = { isProtected: protectedName !== null, sizeBytes: statSync(path).size };
     if (protectedName !== null && password === null) {
       return { ...file, name: protectedName, info: null };
     }

@@ -40,7 +40,7 @@ function getTileSizeBytes(
   return format === 'png' ? sizeBytes : sizeBytes * Math.sqrt(23 / (103 - quality));
 }
 
-/** Takes no time, so it can follow a slider. */
+/** Reads no pixels, so the window can call it for every poll. */
 export function estimateTiles({ layers, bounds }: Imagery, options: TileOptions): TileEstimate {
   let tileCount = 0;
   let sizeBytes = 0;

@@ -44,7 +44,7 @@ function convertToPixel({ crs, transform }: Source, position: Point): Point {
   return applyTransform(invertTransform(transform), crs.fromWgs84(position));
 }
 
-/** Returns null where the pixel shows no place on Earth, as in the corners of a Robinson map. */
+/** Returns null where the pixel has no position on Earth, as in the corners of a Robinson map. */
 function locatePixel(source: Source, pixel: Point): Point | null {
   const { crs, transform, raster } = source;
   const coordinates = applyTransform(transform, pixel);

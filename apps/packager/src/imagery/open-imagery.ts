@@ -3,7 +3,7 @@ import { unionBounds } from '@offline-mapper/core/geo/bounds.ts';
 import type { Bounds } from '@offline-mapper/core/geo/types.ts';
 import { createFileError, guardRead, ImageryError } from './errors.ts';
 import { createLayer, type Layer } from './layer.ts';
-import { detectFileFormat } from './sources/file-format.ts';
+import { detectImageryFormat } from './sources/imagery-format.ts';
 import type { Source, SourceOptions } from './sources/source.ts';
 import { detectPhotograph, fitStretch } from './sources/statistics.ts';
 import { getSingleTileZoom, MAX_ZOOM } from './zoom.ts';
@@ -47,13 +47,14 @@ interface OpenFile {
  * too. Also true for known formats that `openImagery` rejects by name, such as ECW.
  */
 export async function isImageryFile(path: string): Promise<boolean> {
-  return guardRead(path, async () => {
-    return (await stat(path)).isFile() && (await detectFileFormat(path)) !== null;
-  });
+  return guardRead(
+    path,
+    async () => (await stat(path)).isFile() && (await detectImageryFormat(path)) !== null,
+  );
 }
 
 async function openFile(path: string, options: SourceOptions): Promise<OpenFile> {
-  const format = await detectFileFormat(path);
+  const format = await detectImageryFormat(path);
   if (format === null) {
     const problem =
       'holds no imagery. Use a GeoTIFF, a PNG or JPEG with a world file, a KMZ with overlays, a GeoPackage with tiles or MBTiles.';

@@ -1,7 +1,7 @@
-import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { type TaskOptions, throwIfCancelled } from '@offline-mapper/core/io/task.ts';
+import { withTemporaryDirectory } from '../temporary-directory.ts';
 import { ImageryError } from './errors.ts';
 import type { Layer } from './layer.ts';
 import type { Imagery } from './open-imagery.ts';
@@ -21,11 +21,6 @@ export interface RenderControls extends TaskOptions {
   temporaryDirectory?: string;
   /** A pool that was started while the inputs were opened. Rendering closes it. */
   workerPool?: WorkerPool;
-}
-
-export interface RenderSummary {
-  tileCount: number;
-  sizeBytes: number;
 }
 
 /** Staging this many pixels takes about as long as rendering one metatile. */
@@ -81,36 +76,34 @@ export async function renderTiles(
   imagery: Imagery,
   options: TileOptions,
   { signal, onProgress, onTiles, temporaryDirectory = tmpdir(), workerPool }: RenderControls,
-): Promise<RenderSummary> {
+): Promise<{ tileCount: number }> {
   validateTileOptions(imagery, options);
   throwIfCancelled(signal);
-  const summary = { tileCount: 0, sizeBytes: 0 };
-  const directory = await mkdtemp(join(temporaryDirectory, '.map-packager-'));
-  let pool = workerPool;
-  try {
+  let tileCount = 0;
+  await withTemporaryDirectory(temporaryDirectory, async (directory) => {
     const { layers, stageTasks } = await prepareLayers(imagery.layers, directory);
     const metatiles = listMetatiles(layers, options.maxZoom);
     const totalWork =
       stageTasks.reduce((sum, task) => sum + getStageWork(task), 0) + metatiles.length;
     let completedWork = 0;
-    pool ??= createWorkerPool(metatiles.length);
-    for await (const { tiles, work } of runTasks(pool, stageTasks, metatiles, options)) {
-      throwIfCancelled(signal);
-      if (tiles.length > 0) await onTiles(tiles);
-      summary.tileCount += tiles.length;
-      summary.sizeBytes += tiles.reduce((sum, { data }) => sum + data.length, 0);
-      completedWork += work;
-      onProgress?.(work === 0 ? 1 : Math.min(1, completedWork / totalWork));
+    const pool = workerPool ?? createWorkerPool(metatiles.length);
+    try {
+      for await (const { tiles, work } of runTasks(pool, stageTasks, metatiles, options)) {
+        throwIfCancelled(signal);
+        if (tiles.length > 0) await onTiles(tiles);
+        tileCount += tiles.length;
+        completedWork += work;
+        onProgress?.(work === 0 ? 1 : Math.min(1, completedWork / totalWork));
+      }
+    } finally {
+      await pool.close();
     }
-  } finally {
-    await pool?.close();
-    await rm(directory, { recursive: true, force: true });
-  }
-  if (summary.tileCount === 0) {
+  });
+  if (tileCount === 0) {
     throw new ImageryError(
       'emptyImagery',
       'The imagery is completely transparent, so the map would be empty.',
     );
   }
-  return summary;
+  return { tileCount };
 }

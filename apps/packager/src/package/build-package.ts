@@ -139,13 +139,9 @@ async function writePackage(
 
 /** Makes the content durable, so that a power cut cannot leave a partial output. Returns its size. */
 async function syncFile(path: string): Promise<number> {
-  const file = await open(path, 'r+');
-  try {
-    await file.sync();
-    return (await file.stat()).size;
-  } finally {
-    await file.close();
-  }
+  await using file = await open(path, 'r+');
+  await file.sync();
+  return (await file.stat()).size;
 }
 
 /** Creates `outputPath` only once the package is complete. Leaves no other file, however it ends. */

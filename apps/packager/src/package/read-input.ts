@@ -4,10 +4,9 @@ import type { TaskOptions } from '@offline-mapper/core/io/task.ts';
 import { InputError } from '../errors.ts';
 import type { GeodataRequest } from '../geodata/read-geodata.ts';
 import { isImageryFile } from '../imagery/open-imagery.ts';
-import { withDatabase } from '../imagery/pixels/tile-table.ts';
-import { detectFileFormat } from '../imagery/sources/file-format.ts';
-import { hasTable } from '../imagery/sources/tile-tables.ts';
-import { formatCount, SKIP_REASONS } from '../messages.ts';
+import { detectImageryFormat } from '../imagery/sources/imagery-format.ts';
+import { describeSkipped, formatCount } from '../messages.ts';
+import { hasTable, withDatabase } from '../sqlite-file.ts';
 import { describeUnsupportedFormat, needsGdal } from './file-kinds.ts';
 
 /** One file of a map. It has imagery, a dataset or both. */
@@ -20,7 +19,7 @@ export interface Input {
 }
 
 async function canHoldFeatures(imageryPath: string): Promise<boolean> {
-  const formatName = (await detectFileFormat(imageryPath))?.name;
+  const formatName = (await detectImageryFormat(imageryPath))?.name;
   if (formatName !== 'GeoPackage') return formatName === 'KMZ';
   return withDatabase(imageryPath, (database) => hasTable(database, 'gpkg_geometry_columns'));
 }
@@ -28,9 +27,7 @@ async function canHoldFeatures(imageryPath: string): Promise<boolean> {
 function listNotices({ skipped, attachmentCount }: ReadDataset, hasImagery: boolean): string[] {
   const notices = skipped
     .filter(({ reason }) => reason !== 'imagery' || !hasImagery)
-    .map(
-      ({ reason, count }) => `Skipped ${formatCount(count, 'record')}: ${SKIP_REASONS[reason]}.`,
-    );
+    .map(describeSkipped);
   if (attachmentCount === 0) return notices;
   return [...notices, `Left out ${formatCount(attachmentCount, 'attachment')}: a map holds none.`];
 }

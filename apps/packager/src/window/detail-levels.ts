@@ -1,14 +1,14 @@
 import type { ReadDataset } from '@offline-mapper/core/formats/read-dataset.ts';
 import { listPositions } from '@offline-mapper/core/geo/geometry.ts';
+import { getMetersPerPixel, WORLD_SIZE_PX } from '@offline-mapper/core/geo/mercator.ts';
+import type { Position } from '@offline-mapper/core/geo/types.ts';
 import { estimateTiles } from '../imagery/estimate.ts';
 import type { Imagery } from '../imagery/open-imagery.ts';
+import { TILE_SIZE_PX } from '../imagery/render/tile.ts';
 import { resolveTileOptions } from '../imagery/tile-options.ts';
 import type { DetailLevel } from './protocol.ts';
 
 const LEVEL_COUNT = 3;
-
-/** The ground size of a pixel at zoom 0, on the equator. */
-const EQUATOR_PIXEL_SIZE_M = 156_543;
 
 /** Typical sizes in a package, with its indexes. */
 const SIZE_BYTES = { emptyPackage: 50_000, feature: 300, field: 30, vertex: 38 };
@@ -26,8 +26,8 @@ function estimateDatasetSizeBytes({ layers, tracks }: ReadDataset): number {
 
 /** A tile's pixel can be finer than the source's, but shows no more. */
 function getResolutionM({ bounds, inputs }: Imagery, zoom: number): number {
-  const latitudeRad = (((bounds[1] + bounds[3]) / 2) * Math.PI) / 180;
-  const pixelSizeM = (EQUATOR_PIXEL_SIZE_M * Math.cos(latitudeRad)) / 2 ** zoom;
+  const center: Position = [0, (bounds[1] + bounds[3]) / 2];
+  const pixelSizeM = (getMetersPerPixel({ center, zoom }) * WORLD_SIZE_PX) / TILE_SIZE_PX;
   return Math.max(pixelSizeM, Math.min(...inputs.map(({ resolutionM }) => resolutionM)));
 }
 

@@ -6,7 +6,6 @@ import type { GeodataRequest } from '../geodata/read-geodata.ts';
 import { ImageryError } from '../imagery/errors.ts';
 import { openImagery, type Imagery } from '../imagery/open-imagery.ts';
 import { parseCrs } from '../imagery/sources/crs.ts';
-import { describeErrorBriefly } from '../messages.ts';
 import { readInput, type Input } from '../package/read-input.ts';
 import type { InputProgress } from './protocol.ts';
 
@@ -73,7 +72,7 @@ async function examineImagery(
   }
 }
 
-/** Reads a chosen file as far as the build's settings need it. Never throws. */
+/** Reads a chosen file as far as the build's settings need it. Throws for one that cannot be used. */
 export async function examineInput(
   request: GeodataRequest,
   imageryCrs: string | undefined,
@@ -88,6 +87,6 @@ export async function examineInput(
     if (error instanceof AmbiguousInputError) {
       return { progress: { status: 'question', question: error.question, isForImagery: false } };
     }
-    return { progress: { status: 'failed', message: describeErrorBriefly(error) } };
+    throw error;
   }
 }

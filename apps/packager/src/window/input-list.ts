@@ -17,6 +17,14 @@ interface Entry {
   abortController: AbortController;
 }
 
+/** The row shows the file's name already. */
+function describeFailure(path: string, error: unknown): string {
+  const name = basename(path);
+  const message = describeErrorBriefly(error);
+  if (message.startsWith(`${name}: `)) return message.slice(`${name}: `.length);
+  return message.startsWith(`${name} `) ? `This file${message.slice(name.length)}` : message;
+}
+
 function mayUseImageryCrs({ examination }: Entry): boolean {
   return examination.needsImageryCrs === true || examination.progress.status === 'reading';
 }
@@ -107,7 +115,7 @@ export class InputList {
       .then(() => this.read(entry))
       .catch((error: unknown) => {
         entry.examination = {
-          progress: { status: 'failed', message: describeErrorBriefly(error) },
+          progress: { status: 'failed', message: describeFailure(path, error) },
         };
       });
   }

@@ -45,11 +45,16 @@ async function postAndWait(path, body, url = server.url) {
   return state;
 }
 
-test('serves the page on the loopback address', async () => {
-  expect([new URL(server.url).hostname, await getStatusCode(server.url)]).toEqual([
-    '127.0.0.1',
-    200,
-  ]);
+test('listens on the loopback address', () => {
+  expect(new URL(server.url).hostname).toBe('127.0.0.1');
+});
+
+test('serves the page', async () => {
+  expect(await getStatusCode(server.url)).toBe(200);
+});
+
+test('redirects an address without its last slash, from which relative paths would lose the token', async () => {
+  expect((await fetch(server.url.slice(0, -1))).url).toBe(server.url);
 });
 
 test.each([
@@ -75,6 +80,12 @@ test('refuses to build while a file cannot be used', async () => {
   await postAndWait('inputs', ['wells.csv', 'plan.dwg']);
 
   expect((await callApi('POST', 'build', { name: 'Farm', password: null })).status).toBe(400);
+});
+
+test("says why a file can't be used without repeating its name", async () => {
+  const { inputs } = await postAndWait('inputs', ['plan.dwg']);
+
+  expect(inputs[0].message).toMatch(/^This file is an AutoCAD DWG drawing/);
 });
 
 test('applies one answer to every image without a coordinate system', async () => {

@@ -71,10 +71,10 @@ export async function startServer(options: {
     )
     .use(createGuard(host, token))
     .route(`/${token}/api`, createApiRoutes(session, options.workingDirectory))
+    .get(`/${token}`, (context) => context.redirect(`/${token}/`))
     .get(`/${token}/*`, (context) => {
       const name = context.req.path.slice(`/${token}/`.length) || 'index.html';
       const file = filesByName.get(name);
-      if (context.req.path === `/${token}`) return context.redirect(`/${token}/`);
       if (file === undefined) return context.notFound();
       return context.body(file, 200, { 'Content-Type': getMimeType(name) ?? 'text/plain' });
     });

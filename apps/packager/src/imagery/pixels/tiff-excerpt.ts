@@ -86,7 +86,10 @@ function getValueSizeBytes(value: number[] | Uint8Array): number {
 /** Returns a file that has its header and directory, and room for blocks before `directoryOffset`. */
 function createFile(tags: Tags, directoryOffset: number, isLittleEndian: boolean): Uint8Array {
   let valueOffset = directoryOffset + 2 + tags.size * ENTRY_SIZE_BYTES + 4;
-  const valueSizeBytes = [...tags.values()].reduce((sum, v) => sum + getValueSizeBytes(v), 0);
+  const valueSizeBytes = [...tags.values()].reduce(
+    (sum, value) => sum + getValueSizeBytes(value),
+    0,
+  );
   const file = new Uint8Array(valueOffset + valueSizeBytes);
   const view = new DataView(file.buffer);
   view.setUint16(0, isLittleEndian ? 0x4949 : 0x4d4d);

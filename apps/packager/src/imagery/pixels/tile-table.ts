@@ -1,21 +1,9 @@
 import { quoteIdentifier } from '@offline-mapper/core/io/sqlite.ts';
-import { DatabaseSync } from 'node:sqlite';
 import sharp from 'sharp';
+import { withDatabase } from '../../sqlite-file.ts';
 import { drawSamples, RGBA_COLORS } from './colors.ts';
 import { getBlockRange, type Patch, type PixelWindow } from './patch.ts';
 import type { TileTableRaster } from './raster.ts';
-
-export async function withDatabase<T>(
-  path: string,
-  read: (database: DatabaseSync) => T | Promise<T>,
-): Promise<T> {
-  const database = new DatabaseSync(path, { readOnly: true });
-  try {
-    return await read(database);
-  } finally {
-    database.close();
-  }
-}
 
 export function drawTileTable(
   raster: TileTableRaster,

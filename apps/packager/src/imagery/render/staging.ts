@@ -28,17 +28,11 @@ export interface Staging {
 export async function prepareStaging(raster: Raster, pathStem: string): Promise<Staging | null> {
   const { width, height } = raster;
   if (width * height <= MAX_UNSTAGED_PIXEL_COUNT) return null;
+  const staged = { kind: 'staged', width, height } as const;
   if (raster.kind === 'sequential') {
     const path = `${pathStem}.v`;
     return {
-      raster: {
-        kind: 'staged',
-        path,
-        width,
-        height,
-        headerSizeBytes: VIPS_HEADER_SIZE_BYTES,
-        colors: raster.colors,
-      },
+      raster: { ...staged, path, headerSizeBytes: VIPS_HEADER_SIZE_BYTES, colors: raster.colors },
       tasks: [{ raster, top: 0, height, outputPath: path }],
     };
   }
@@ -48,14 +42,7 @@ export async function prepareStaging(raster: Raster, pathStem: string): Promise<
   const { blockHeight } = raster.layout;
   const rowCount = blockHeight * Math.ceil(TASK_PIXEL_COUNT / (width * blockHeight));
   return {
-    raster: {
-      kind: 'staged',
-      path,
-      width,
-      height,
-      headerSizeBytes: 0,
-      colors: PREMULTIPLIED_COLORS,
-    },
+    raster: { ...staged, path, headerSizeBytes: 0, colors: PREMULTIPLIED_COLORS },
     tasks: Array.from({ length: Math.ceil(height / rowCount) }, (_, index) => {
       const top = index * rowCount;
       return { raster, top, height: Math.min(rowCount, height - top), outputPath: path };

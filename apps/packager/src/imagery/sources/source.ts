@@ -3,7 +3,7 @@ import type { Raster } from '../pixels/raster.ts';
 import type { Crs } from './crs.ts';
 import type { PixelTransform } from './pixel-transform.ts';
 
-/** A raster with its place on Earth. A file holds one, or one for each overlay or tile table. */
+/** A raster with its georeference. A file holds one, or one for each overlay or tile table. */
 export interface Source {
   raster: Raster;
   /** Maps pixels to the coordinates of `crs`. */

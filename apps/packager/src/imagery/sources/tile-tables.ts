@@ -1,10 +1,10 @@
 import { detectTileMime, readTileWidth } from '@offline-mapper/core/formats/mbtiles/tile-image.ts';
 import { quoteIdentifier } from '@offline-mapper/core/io/sqlite.ts';
 import type { DatabaseSync } from 'node:sqlite';
+import { withDatabase } from '../../sqlite-file.ts';
 import { createFileError } from '../errors.ts';
 import type { PixelWindow } from '../pixels/patch.ts';
 import type { TileTableRaster } from '../pixels/raster.ts';
-import { withDatabase } from '../pixels/tile-table.ts';
 import { type Crs, type DeclaredCrs, parseCrs, selectCrs } from './crs.ts';
 import { createAffineTransform, type Point } from './pixel-transform.ts';
 import type { Source, SourceOptions } from './source.ts';
@@ -111,12 +111,6 @@ export function openMbtiles(path: string): Promise<Source[]> {
     };
     return [createSource(path, database, matrix)];
   });
-}
-
-export function hasTable(database: DatabaseSync, name: string): boolean {
-  return (
-    database.prepare('SELECT 1 FROM sqlite_schema WHERE lower(name) = ?').get(name) !== undefined
-  );
 }
 
 export function listGeoPackageTileTables(database: DatabaseSync): string[] {

@@ -1,20 +1,20 @@
 import { open } from 'node:fs/promises';
 import { extname } from 'node:path';
+import { hasTable, withDatabase } from '../../sqlite-file.ts';
 import { createFileError } from '../errors.ts';
-import { withDatabase } from '../pixels/tile-table.ts';
 import { openImage } from './image.ts';
 import type { Source, SourceOptions } from './source.ts';
 import { openTiff } from './tiff.ts';
-import { hasTable, listGeoPackageTileTables, openGeoPackage, openMbtiles } from './tile-tables.ts';
+import { listGeoPackageTileTables, openGeoPackage, openMbtiles } from './tile-tables.ts';
 
-export interface FileFormat {
+export interface ImageryFormat {
   name: string;
   open(path: string, options: SourceOptions): Promise<Source[]>;
 }
 
 const SIGNATURE_SIZE_BYTES = 32;
 
-const SUPPORTED_SIGNATURES: [RegExp, FileFormat][] = [
+const SUPPORTED_SIGNATURES: [RegExp, ImageryFormat][] = [
   [/^(II\*\0|MM\0\*)/, { name: 'GeoTIFF', open: openTiff }],
   [/^(II\+\0|MM\0\+)/, { name: 'GeoTIFF (BigTIFF)', open: openTiff }],
   [/^\x89PNG/, { name: 'PNG', open: openImage }],
@@ -39,16 +39,12 @@ const UNSUPPORTED_EXTENSIONS: [RegExp, string][] = [
 ];
 
 async function readSignature(path: string): Promise<string> {
-  const file = await open(path);
-  try {
-    const { buffer } = await file.read(Buffer.alloc(SIGNATURE_SIZE_BYTES));
-    return buffer.toString('latin1');
-  } finally {
-    await file.close();
-  }
+  await using file = await open(path);
+  const { buffer } = await file.read(Buffer.alloc(SIGNATURE_SIZE_BYTES));
+  return buffer.toString('latin1');
 }
 
-function detectDatabaseFormat(path: string): Promise<FileFormat | null> {
+function detectDatabaseFormat(path: string): Promise<ImageryFormat | null> {
   return withDatabase(path, (database) => {
     if (!hasTable(database, 'gpkg_contents')) {
       return hasTable(database, 'tiles') ? { name: 'MBTiles', open: openMbtiles } : null;
@@ -58,7 +54,7 @@ function detectDatabaseFormat(path: string): Promise<FileFormat | null> {
   });
 }
 
-function createUnsupportedFormat(name: string): FileFormat {
+function createUnsupportedFormat(name: string): ImageryFormat {
   const problem = `is in the ${name} format, which isn't supported. Convert it to a GeoTIFF, as with QGIS (Export > Save As).`;
   return {
     name,
@@ -67,7 +63,7 @@ function createUnsupportedFormat(name: string): FileFormat {
 }
 
 /** Returns null for a file without imagery. Opening a format that is only recognized throws. */
-export async function detectFileFormat(path: string): Promise<FileFormat | null> {
+export async function detectImageryFormat(path: string): Promise<ImageryFormat | null> {
   const signature = await readSignature(path);
   if (signature.startsWith('SQLite format 3\0')) return detectDatabaseFormat(path);
   if (signature.startsWith('PK\x03\x04')) {
