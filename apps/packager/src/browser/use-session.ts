@@ -35,6 +35,7 @@ export function useSession(): Session {
   const [state, setState] = useState<WindowState | null>(null);
   const [isConnected, setIsConnected] = useState(true);
   const [refusal, setRefusal] = useState<string | null>(null);
+  const [settledCount, setSettledCount] = useState(0);
   const queue = useRef(Promise.resolve());
 
   // One request at a time, so that an older state never replaces a newer one.
@@ -49,14 +50,20 @@ export function useSession(): Session {
         if (isAction && error instanceof ApiError) setRefusal(error.message);
         else setIsConnected(false);
       }
+      setSettledCount((count) => count + 1);
     });
   }, []);
 
+  // Polling goes on after a failure, which can be as brief as the computer waking up.
+  const intervalMs =
+    isConnected && state && isBusy(state) ? BUSY_POLL_INTERVAL_MS : IDLE_POLL_INTERVAL_MS;
   useEffect(() => {
-    const intervalMs = state && isBusy(state) ? BUSY_POLL_INTERVAL_MS : IDLE_POLL_INTERVAL_MS;
-    const timer = setTimeout(() => sendRequest('GET', 'state'), state === null ? 0 : intervalMs);
+    const timer = setTimeout(
+      () => sendRequest('GET', 'state'),
+      settledCount === 0 ? 0 : intervalMs,
+    );
     return () => clearTimeout(timer);
-  }, [state, sendRequest]);
+  }, [settledCount, intervalMs, sendRequest]);
 
   const actions: SessionActions = {
     addInputs: (paths) => sendRequest('POST', 'inputs', paths),

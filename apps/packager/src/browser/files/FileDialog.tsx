@@ -1,9 +1,19 @@
 import { formatCount, formatFileSize } from '@offline-mapper/mobile/text/numbers.ts';
-import { ArrowUp, ChevronRight, File, Folder, Image, Shapes } from 'lucide-react';
+import {
+  ArrowUp,
+  ChevronRight,
+  File,
+  Folder,
+  FolderOpen,
+  FolderX,
+  Image,
+  Shapes,
+} from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import type { DirectoryEntry, DirectoryListing } from '../../window/protocol.ts';
 import { Dialog } from '../ui/Dialog.tsx';
 import { useQuery } from '../use-query.ts';
+import { ListMessage } from './ListMessage.tsx';
 
 const ICONS = { directory: Folder, imagery: Image, geodata: Shapes, other: File };
 
@@ -33,6 +43,11 @@ function EntryRow({ entry, isSelected, onPress }: EntryRowProps): ReactNode {
       <input type="checkbox" aria-label={name} checked={isSelected} onChange={onPress} />
     </label>
   );
+}
+
+/** The end of a long path tells most. The frame lets the dialog open first, which gives it a width. */
+function scrollToEnd(input: HTMLInputElement | null): void {
+  requestAnimationFrame(() => input?.scrollTo({ left: input.scrollWidth }));
 }
 
 interface FileDialogProps {
@@ -83,6 +98,7 @@ export function FileDialog(props: FileDialogProps): ReactNode {
         </button>
         <input
           key={listing?.path}
+          ref={scrollToEnd}
           className="input"
           aria-label="Folder"
           spellCheck={false}
@@ -118,9 +134,10 @@ export function FileDialog(props: FileDialogProps): ReactNode {
           />
         ))}
         {entries.length === 0 && (
-          <p role="status" className="entries-message">
-            {errorMessage ?? (listing ? 'This folder is empty.' : 'Loading…')}
-          </p>
+          <ListMessage
+            icon={errorMessage === null ? FolderOpen : FolderX}
+            text={errorMessage ?? (listing ? 'This folder is empty.' : 'Loading…')}
+          />
         )}
       </div>
       <footer className="spread">

@@ -19,6 +19,11 @@ import { useViewportContent } from './use-viewport-content.ts';
 
 const WORLD_BOUNDS: Bounds = [-130, -45, 150, 70];
 const FIT_OPTIONS = { padding: 64, maxZoom: 19, animate: false };
+/** Keeps the extents from under the locator, whose size is in layout.css. */
+const LOCATOR_FIT_OPTIONS = {
+  ...FIT_OPTIONS,
+  padding: { top: 176, right: 80, bottom: 64, left: 80 },
+};
 
 interface MapViewProps {
   colors: Colors;
@@ -33,18 +38,18 @@ function useStableValue<Value>(value: Value): Value {
   return useMemo((): Value => JSON.parse(json), [json]);
 }
 
-function MapControls({ map, bounds }: { map: MapLibreMap; bounds: Bounds | null }): ReactNode {
+interface MapControlsProps {
+  map: MapLibreMap;
+  /** Null while there is nothing to show. */
+  onFit: (() => void) | null;
+}
+
+function MapControls({ map, onFit }: MapControlsProps): ReactNode {
   const controls = [
-    { label: 'Zoom in', icon: Plus, onClick: () => map.zoomIn() },
-    { label: 'Zoom out', icon: Minus, onClick: () => map.zoomOut() },
+    { label: 'Zoom in', icon: Plus, onClick: (): void => void map.zoomIn() },
+    { label: 'Zoom out', icon: Minus, onClick: (): void => void map.zoomOut() },
   ];
-  if (bounds !== null) {
-    controls.push({
-      label: 'Show the whole map',
-      icon: Maximize,
-      onClick: () => map.fitBounds(bounds, FIT_OPTIONS),
-    });
-  }
+  if (onFit) controls.push({ label: 'Show the whole map', icon: Maximize, onClick: onFit });
   return (
     <div className="map-controls">
       {controls.map(({ label, icon: Icon, onClick }) => (
@@ -90,18 +95,20 @@ export function MapView(props: MapViewProps): ReactNode {
     map?.setStyle(buildStyle(colors.sea, [...worldGroups, ...imageryGroups, ...groups]));
   }, [map, colors, worldGroups, builtMap, extents, content, hiddenLayerIds]);
 
+  // Over a built map the locator would hide the features that are being checked.
+  const hasLocator = bounds !== null && builtMap === null;
+  const fitOptions = hasLocator ? LOCATOR_FIT_OPTIONS : FIT_OPTIONS;
   useEffect(() => {
-    map?.fitBounds(bounds ?? WORLD_BOUNDS, FIT_OPTIONS);
-  }, [map, bounds]);
+    map?.fitBounds(bounds ?? WORLD_BOUNDS, fitOptions);
+  }, [map, bounds, fitOptions]);
 
   return (
     <div className="map">
       <div ref={container} className="map-canvas" />
-      {/* Over a built map it would hide the features that are being checked. */}
-      {map && bounds && builtMap === null && (
+      {map && hasLocator && (
         <LocatorMap bounds={bounds} colors={colors} worldGroups={worldGroups} />
       )}
-      {map && <MapControls map={map} bounds={bounds} />}
+      {map && <MapControls map={map} onFit={bounds && (() => map.fitBounds(bounds, fitOptions))} />}
       {isUnavailable && (
         <p className="map-message">
           This browser can’t draw maps. You can still build and save one.

@@ -35,6 +35,11 @@ export function toStyleGroup({ id, source, layers }: MapLayerGroup): StyleGroup 
   };
 }
 
+/** A file name has no spaces at which a label could wrap. Its two ends tell it from others. */
+function shortenName(name: string): string {
+  return name.replace(/^(.{12}).{2,}(.{14})$/su, '$1…$2');
+}
+
 export function buildExtentGroup(extents: Extent[], colors: Colors): StyleGroup {
   const id = 'extents';
   const features = extents.flatMap(({ name, bounds: [west, south, east, north] }) => [
@@ -52,7 +57,7 @@ export function buildExtentGroup(extents: Extent[], colors: Colors): StyleGroup 
         ],
       }),
     },
-    createPointFeature([(west + east) / 2, (south + north) / 2], { name }),
+    createPointFeature([(west + east) / 2, (south + north) / 2], { name: shortenName(name) }),
   ]);
   return toStyleGroup({
     id,
@@ -145,6 +150,8 @@ export function buildFeatureGroups({ layers }: BuiltMap, content: ViewportConten
 export function buildStyle(backgroundColor: string, groups: StyleGroup[]): StyleSpecification {
   return {
     version: 8,
+    // The map changes its colours at the same moment as the page.
+    transition: { duration: 0 },
     sources: Object.fromEntries(groups.map(({ id, source }) => [id, source])),
     layers: [
       { id: 'background', type: 'background', paint: { 'background-color': backgroundColor } },

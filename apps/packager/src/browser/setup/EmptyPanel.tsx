@@ -1,4 +1,4 @@
-import { FolderOpen, Image, Map, Shapes } from 'lucide-react';
+import { FolderOpen, Image, Map as MapIcon, Shapes } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Panel, PanelMessage } from '../ui/Panel.tsx';
 import { Tile } from '../ui/Tile.tsx';
@@ -25,7 +25,7 @@ export function EmptyPanel({ onChooseFiles }: { onChooseFiles: () => void }): Re
   );
   return (
     <Panel footer={footer}>
-      <PanelMessage icon={Map} tone="accent" title="Make a map for the field">
+      <PanelMessage icon={MapIcon} tone="accent" title="Make a map for the field">
         Turn aerial photos and your office’s layers into one file that works offline. Nothing leaves
         this computer.
       </PanelMessage>

@@ -25,7 +25,7 @@ interface SetupPanelProps {
 function describeBlocker(inputs: InputState[]): string | null {
   const statuses = inputs.map(({ status }) => status);
   if (statuses.includes('failed')) return 'Remove the files that can’t be used.';
-  if (statuses.includes('question')) return 'Answer the question about your file.';
+  if (statuses.includes('question')) return 'Answer each question about your files.';
   return statuses.includes('reading') ? 'Reading your files…' : null;
 }
 

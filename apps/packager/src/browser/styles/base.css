@@ -52,6 +52,10 @@ button {
   background: none;
   cursor: pointer;
 }
+code {
+  color: var(--text);
+  white-space: nowrap;
+}
 svg {
   flex: none;
 }

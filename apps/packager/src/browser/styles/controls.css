@@ -114,6 +114,20 @@ button:disabled {
   outline: 2px solid var(--danger);
   outline-offset: -1px;
 }
+.select-field {
+  position: relative;
+}
+.select-field select {
+  padding-right: 44px;
+  appearance: none;
+  text-overflow: ellipsis;
+}
+.select-field svg {
+  position: absolute;
+  right: 14px;
+  bottom: 14px;
+  pointer-events: none;
+}
 .password-fields {
   display: grid;
   grid-template-columns: 1fr 1fr;

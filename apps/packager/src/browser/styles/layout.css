@@ -34,7 +34,7 @@
   gap: 12px;
   padding: 16px 24px 24px;
 }
-.panel-footer:has([type='submit']) {
+.panel-footer:has([type='submit'], [download]) {
   border-top: 1px solid var(--border);
 }
 
@@ -179,6 +179,7 @@
 
 dialog {
   width: min(34rem, 100vw - 32px);
+  max-height: min(42rem, 100dvh - 32px);
   margin: auto;
   padding: 24px;
   border: 1px solid var(--border);

@@ -66,6 +66,9 @@ label.row {
   border-radius: 16px;
 }
 .entries-message {
+  display: grid;
+  justify-items: center;
+  gap: 12px;
   margin: auto;
   padding: 24px;
   color: var(--textSecondary);
@@ -89,7 +92,11 @@ label.row {
 .entry-name {
   flex: 1;
 }
+.entry-name + .caption {
+  flex: none;
+}
 .entry input {
+  flex: none;
   width: 20px;
   height: 20px;
 }
