@@ -12,6 +12,9 @@ import { SkeletonRows } from '../../ui/Skeleton.tsx';
 /** The header, the query's controls and the footer take about this much of the window. */
 const SURROUNDING_HEIGHT = 430;
 
+/** With less, the picture would push the message out of view. */
+const MIN_HEIGHT_FOR_ART = 270;
+
 interface ListPlaceholderProps {
   layer: Layer;
   isLoading: boolean;
@@ -48,9 +51,10 @@ export function ListPlaceholder({ layer, isLoading, error }: ListPlaceholderProp
       </Card>
     );
   }
+  const { icon, ...texts } = explainMissingRows(layer, error);
   return (
     <View style={{ minHeight }}>
-      <Explanation {...explainMissingRows(layer, error)} />
+      <Explanation {...texts} icon={minHeight >= MIN_HEIGHT_FOR_ART ? icon : undefined} />
     </View>
   );
 }

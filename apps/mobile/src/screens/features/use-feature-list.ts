@@ -5,10 +5,13 @@ import {
 } from '@offline-mapper/core/analysis/feature-query.ts';
 import type { Layer } from '@offline-mapper/core/model/layer.ts';
 import { listFeaturePage } from '@offline-mapper/core/storage/feature-list.ts';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useStorage, useToasts } from '../../state/app-context.ts';
 
-const PAGE_SIZE = 100;
+const FIRST_PAGE_SIZE = 100;
+
+/** With a sort or a filter each page scans the layer again, and saves wait meanwhile. */
+const NEXT_PAGE_SIZE = 500;
 
 interface LoadState {
   query: FeatureQuery;
@@ -30,8 +33,10 @@ export function useFeatureList(layer: Layer, query: FeatureQuery): PagedFeatureL
   const { showError } = useToasts();
   const [state, setState] = useState<LoadState>({ query, error: null });
   const { list, error } = state.query === query ? state : { list: undefined, error: null };
+  // The list whose next page has been requested.
+  const extendedListRef = useRef<FeatureList>(null);
   // Loading as many rows as before keeps the scroll position after an edit.
-  const getRowCount = useEffectEvent(() => Math.max(PAGE_SIZE, list?.features.length ?? 0));
+  const getRowCount = useEffectEvent(() => Math.max(FIRST_PAGE_SIZE, list?.features.length ?? 0));
 
   useEffect(() => {
     const controller = new AbortController();
@@ -45,7 +50,7 @@ export function useFeatureList(layer: Layer, query: FeatureQuery): PagedFeatureL
 
   async function appendPage(previousList: FeatureList): Promise<void> {
     const { filter, features } = previousList;
-    const range = { offset: features.length, limit: PAGE_SIZE };
+    const range = { offset: features.length, limit: NEXT_PAGE_SIZE };
     const page = await listFeaturePage(storage, filter, query.sort, range);
     const nextList = { ...previousList, features: [...features, ...page] };
     setState((current) =>
@@ -54,7 +59,13 @@ export function useFeatureList(layer: Layer, query: FeatureQuery): PagedFeatureL
   }
 
   function loadNextPage(): void {
-    if (list && list.features.length < list.totalCount) appendPage(list).catch(showError);
+    if (!list || list.features.length >= list.totalCount || extendedListRef.current === list)
+      return;
+    extendedListRef.current = list;
+    appendPage(list).catch((pageError: unknown) => {
+      extendedListRef.current = null;
+      showError(pageError);
+    });
   }
 
   return { list, error, loadNextPage };

@@ -8,6 +8,7 @@ import { RADIUS, SIZE, SPACE } from '../../ui/tokens.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 
 const BAR_HEIGHT = 12;
+const MAX_SKELETON_BAR_COUNT = 8;
 
 interface ChoiceBarProps {
   label: string;
@@ -50,7 +51,7 @@ export function ChoiceBar({ label, valueText, color, share, onPress }: ChoiceBar
 export function ChoiceBarsSkeleton({ barCount }: { barCount: number }): ReactNode {
   return (
     <Skeleton label="Loading the chart">
-      {Array.from({ length: barCount }, (_, index) => (
+      {Array.from({ length: Math.min(barCount, MAX_SKELETON_BAR_COUNT) }, (_, index) => (
         <View key={index} style={[styles.row, styles.skeletonRow]}>
           <SkeletonBlock width="36%" />
           <SkeletonBlock height={BAR_HEIGHT} />
