@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { formatDuration } from '../text/dates.ts';
+import { formatPercent } from '../text/numbers.ts';
 import { Card } from '../ui/Card.tsx';
 import { IconButton } from '../ui/IconButton.tsx';
 import { ProgressBar } from '../ui/ProgressBar.tsx';
@@ -48,7 +49,14 @@ export function MediaActivityRow({ mediaStore }: { mediaStore: DraftMediaStore }
       return (
         <Card style={styles.copy}>
           <View style={styles.progress}>
-            <Text variant="captionStrong">{label}</Text>
+            <View style={styles.labels}>
+              <Text variant="captionStrong" style={styles.label}>
+                {label}
+              </Text>
+              <Text variant="caption" color="textSecondary">
+                {formatPercent(activity.fraction)}
+              </Text>
+            </View>
             <ProgressBar label={label} fraction={activity.fraction} />
           </View>
           <IconButton icon={X} label="Stop adding" variant="plain" onPress={cancelCopy} />
@@ -74,5 +82,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.sm,
   },
+  labels: { flexDirection: 'row', gap: SPACE.sm },
+  label: { flex: 1 },
   progress: { flex: 1, gap: SPACE.xs },
 });

@@ -8,7 +8,7 @@ const DENIED_TEXTS = {
     title: 'Camera needed',
     message: {
       title: 'Camera access is off.',
-      detail: 'Allow it in Settings to take photos and videos. Your library works without it.',
+      detail: 'Allow it in Settings to take photos and videos, or choose them from your library.',
     },
   },
   microphone: {

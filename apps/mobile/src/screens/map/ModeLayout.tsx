@@ -16,8 +16,9 @@ import { ZoomToMapChip } from './ZoomToMapChip.tsx';
 const MAX_SIDE_SHEET_WIDTH = 380;
 const MAX_SIDE_SHEET_FRACTION = 0.56;
 
-/** In landscape, the panels at the top and the toolbar leave the rest of the width to the map. */
-const MAX_LANDSCAPE_STACK_WIDTH = 520;
+/** The panels at the top span a phone in landscape, but not a tablet. */
+const MAX_LANDSCAPE_PANEL_WIDTH = 840;
+const MAX_LANDSCAPE_TOOLBAR_WIDTH = 520;
 /** A wider toast would reach the map's centre, where the user's position is. */
 const MAX_LANDSCAPE_TOAST_WIDTH = 340;
 /** With less room beside the chips, the toolbar wraps onto a row of its own. */
@@ -157,7 +158,7 @@ const styles = StyleSheet.create({
 
 // Height is scarce, so the chips and the toolbar share a row.
 const landscapeStyles = StyleSheet.create({
-  top: { maxWidth: MAX_LANDSCAPE_STACK_WIDTH },
+  top: { maxWidth: MAX_LANDSCAPE_PANEL_WIDTH },
   toast: { width: '100%', maxWidth: MAX_LANDSCAPE_TOAST_WIDTH },
   bottom: {
     flexDirection: 'row',
@@ -170,6 +171,6 @@ const landscapeStyles = StyleSheet.create({
   toolbar: {
     flexBasis: MIN_LANDSCAPE_TOOLBAR_WIDTH,
     flexGrow: 100,
-    maxWidth: MAX_LANDSCAPE_STACK_WIDTH,
+    maxWidth: MAX_LANDSCAPE_TOOLBAR_WIDTH,
   },
 });

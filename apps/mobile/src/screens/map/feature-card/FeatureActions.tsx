@@ -97,7 +97,7 @@ export function FeatureActions({ feature, layer, position }: FeatureActionsProps
         <Button
           label="Edit"
           icon={hasIcon ? Pencil : undefined}
-          style={[styles.editButton, isLargeText && styles.growing]}
+          style={isLargeText && styles.growing}
           onPress={() => edit.run()}
         />
         <ShareButton name={name} position={position} />
@@ -135,7 +135,6 @@ const styles = StyleSheet.create({
   primaryButton: { flexGrow: 1, paddingHorizontal: SPACE.md },
   secondaryButtons: { flexDirection: 'row', gap: SPACE.sm },
   ownRow: { width: '100%' },
-  editButton: { paddingHorizontal: SPACE.md },
   // Only in a row of its own: on a phone, a growing child makes its parent take the whole width.
   growing: { flexGrow: 1 },
   square: {
