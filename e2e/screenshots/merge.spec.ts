@@ -1,3 +1,4 @@
+import { insertFeature } from '@offline-mapper/core/storage/features.ts';
 import { createLayer } from '@offline-mapper/core/storage/layer-edits.ts';
 import {
   addPoint,
@@ -47,7 +48,27 @@ async function inspectPoles(storage) {
   await deleteFeature(storage, 'Pole 20');
 }
 
-test('review', async ({ page, app, system, map, capture }) => {
+/** Adds poles on a grid next to the sample's. */
+async function addPoleGrid(storage, count) {
+  const { layer, geometry } = (await readFeatures(storage))['Pole 16'];
+  const [longitude, latitude] = geometry.coordinates;
+  await storage.database.write(async (transaction) => {
+    for (let index = 0; index < count; index++) {
+      const offsets = [(index % 113) * 0.00005, Math.floor(index / 113) * 0.00003];
+      await insertFeature(storage, transaction, layer.id, {
+        geometry: { type: 'Point', coordinates: [longitude + offsets[0], latitude - offsets[1]] },
+        attributes: {
+          [layer.titleFieldId]: `Pole ${index} of the northern district’s relief line`,
+        },
+        isFormSaved: true,
+        accuracyM: null,
+        headingDeg: null,
+      });
+    }
+  });
+}
+
+test('review', async ({ page, app, device, system, map, capture }) => {
   const openDevice = await shareSampleProject(app, system);
   const [crewA, crewB] = [await openDevice('Crew A'), await openDevice('Crew B')];
   await setValues(crewA, 'Pole 18', { Condition: 'Leaning' });
@@ -55,6 +76,17 @@ test('review', async ({ page, app, system, map, capture }) => {
   await setValues(crewB, 'Pole 18', { Condition: 'Broken' });
   await setValues(crewB, 'Pole 19', { 'Height, m': 12 });
   await inspectPoles(crewB);
+
+  async function captureSlowAndFailedRead(name, buttonName) {
+    await device.setState({ databaseReads: 'pending' });
+    await app.press(buttonName);
+    await capture(`${name}-loading`);
+    await device.setState({ databaseReads: 'failing' });
+    await expect(app.getButton('Try again')).toBeVisible();
+    await capture(`${name}-failed`);
+    await device.setState({ databaseReads: 'normal' });
+    await app.press('Back');
+  }
 
   await system.openWith(await writeProjectFile(crewA));
   await expect(app.getButton('Review changes')).toBeVisible();
@@ -65,7 +97,8 @@ test('review', async ({ page, app, system, map, capture }) => {
   await app.press(/^Merge \d/);
   await expect(app.getText('Changes merged')).toBeVisible();
 
-  await system.openWith(await writeProjectFile(crewB));
+  const crewBPath = await writeProjectFile(crewB);
+  await system.openWith(crewBPath);
   await app.press('Review changes');
   await expect(page.getByRole('radio', { name: 'Crew B: Broken' })).toBeVisible();
   await capture('merge-3-undecided');
@@ -84,10 +117,17 @@ test('review', async ({ page, app, system, map, capture }) => {
   await map.waitUntilIdle();
   await capture('merge-7-change');
 
-  await app.press('Back', 'Back', 'Close');
-  await capture('mergestate-1-leave');
+  await app.press('Back', 'Back');
+  await captureSlowAndFailedRead('mergeload-1-list', '4 Updated');
+  await captureSlowAndFailedRead('mergeload-2-map', 'Show on the map');
+
+  await app.press('Close');
+  await system.openWith(crewBPath);
+  await app.press('Review changes');
+  await expect(app.getText('2 earlier decisions kept')).toBeVisible();
+  await capture('mergestate-1-kept');
   const resumeMerge = await suspendFileSystem(page, 'getFreeBytes');
-  await app.press('Keep reviewing', /^Merge \d/);
+  await app.press(/^Merge \d/);
   await expect(app.getText('Merging')).toBeVisible();
   await capture('mergestate-7-progress');
   await resumeMerge();
@@ -145,6 +185,52 @@ test('conflicts and warnings', async ({ page, app, device, system, map, capture 
   await app.press(/^Merge \d/);
   await expect(app.getButton('Try again')).toBeVisible();
   await capture('mergestate-2-failed');
+});
+
+test('many changes', async ({ page, app, system, map, capture }) => {
+  const crew = await (await shareSampleProject(app, system))('Northern district maintenance crew');
+  await inspectPoles(crew);
+  await addPoleGrid(crew, 10_250);
+
+  await system.openWith(await writeProjectFile(crew));
+  await app.press('Review changes');
+  await expect(app.getText(/^No conflicts/)).toBeVisible({ timeout: 120_000 });
+  await capture('mergefull-1-review');
+  await captureLayouts(page, 'mergefull-1-review', ['small']);
+  await app.press('Show on the map');
+  await expect(app.getText(/^Showing/)).toBeVisible();
+  await map.waitUntilIdle();
+  await capture('mergefull-2-map');
+  await app.press('Back', '10,252 New');
+  await capture('mergefull-3-list');
+  await captureLayouts(page, 'mergefull-3-list', ['small', 'largeText']);
+});
+
+test('unsaved work', async ({ page, app, device, system, capture }) => {
+  const crew = await (await shareSampleProject(app, system))('Crew A');
+  await inspectPoles(crew);
+  await app.press('Project menu', /^Features/);
+  await app.press(/^Pole 17/, 'Edit');
+  await app.getTextField('Height, m').fill('13');
+  await page.evaluate(() => window.previewControl.waitUntilIdle());
+  await device.openApp();
+
+  await system.openWith(await writeProjectFile(crew));
+  await app.press('Review changes');
+  await expect(app.getButton('Go to unsaved work')).toBeVisible();
+  await capture('mergestate-8-unsaved');
+  await captureLayouts(page, 'mergelayout-3-unsaved', ['small', 'largeText', 'landscape']);
+});
+
+test('unknown result of sending', async ({ page, app, capture }) => {
+  await app.startSampleProject();
+  // As on Android, when the receiving app returns no result.
+  await page.evaluate(() => {
+    window.previewControl.services.sharing.shareFile = async () => null;
+  });
+  await app.press('Project menu', /^Send project/, 'Send');
+  await expect(app.getText('Did you send the project?')).toBeVisible();
+  await capture('send-4-unknown');
 });
 
 test('new project', async ({ page, app, system, capture, secondPhone }) => {

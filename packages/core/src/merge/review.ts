@@ -63,7 +63,7 @@ export async function listMergeConflicts(
   }));
 }
 
-/** Returns the shapes that change or conflict. A type with many is sampled, so a rare one stays. */
+/** Returns the shapes that change or conflict. A type with many is sampled, and is drawn first. */
 export async function listMergeShapes(
   { database }: Storage,
   { mergeKey }: Review,
@@ -78,8 +78,9 @@ export async function listMergeShapes(
            1 + max(count(*) / ${MAX_SHAPE_COUNT}, sum(size) / ${MAX_SHAPE_SIZE_BYTES}) AS step
          FROM shapes GROUP BY type
        )
-       SELECT type, description ->> 'color' AS color, geometry FROM merge_items WHERE key IN (
-         SELECT key FROM shapes JOIN samples USING (type) WHERE (key - first_key) % step = 0)`,
+       SELECT samples.type, description ->> 'color' AS color, geometry
+       FROM shapes JOIN samples USING (type) CROSS JOIN merge_items USING (key)
+       WHERE (key - first_key) % step = 0 ORDER BY step DESC, key`,
       [mergeKey],
     ),
   );

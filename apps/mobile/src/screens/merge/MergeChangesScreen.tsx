@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { RouteParams, ScreenProps } from '../../navigation/routes.ts';
 import { useStorage } from '../../state/app-context.ts';
 import { formatNumber } from '../../text/numbers.ts';
-import { Card } from '../../ui/Card.tsx';
+import { CardSegment } from '../../ui/CardSegment.tsx';
 import { OptionButtons } from '../../ui/OptionButtons.tsx';
 import { Page } from '../../ui/Page.tsx';
 import { SPACE } from '../../ui/tokens.ts';
@@ -17,16 +17,17 @@ import { usePages } from './use-pages.ts';
 function ChangeList({ review, type }: RouteParams['MergeChanges']): ReactNode {
   const storage = useStorage();
   const pages = usePages((range) => listMergeChanges(storage, review, { type, ...range }));
+  const changes = pages.items ?? [];
   return (
     <FlashList
-      data={pages.items ?? []}
+      data={changes}
       keyExtractor={({ key }) => String(key)}
-      renderItem={({ item: change }) => (
-        <Card style={styles.item}>
+      renderItem={({ item: change, index }) => (
+        <CardSegment isFirst={index === 0} isLast={index === changes.length - 1}>
           <ChangeRow review={review} change={change} />
-        </Card>
+        </CardSegment>
       )}
-      ListFooterComponent={<PageStatus {...pages} />}
+      ListFooterComponent={<PageStatus pages={pages} noun="changes" />}
       onEndReached={pages.loadNextPage}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={{ disabled: true }}
@@ -59,7 +60,6 @@ export function MergeChangesScreen({ navigation, route }: ScreenProps<'MergeChan
 }
 
 const styles = StyleSheet.create({
-  options: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
+  options: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm, paddingBottom: SPACE.xs },
   content: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
-  item: { marginBottom: SPACE.sm },
 });

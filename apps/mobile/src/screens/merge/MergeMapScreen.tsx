@@ -1,14 +1,17 @@
 import { listMergeShapes } from '@offline-mapper/core/merge/review.ts';
-import type { ProjectFileSummary } from '@offline-mapper/core/model/merge.ts';
+import type { MergeReview, ProjectFileSummary } from '@offline-mapper/core/model/merge.ts';
 import { useCallback, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAsyncValue } from '../../hooks/use-async-value.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { useStorage } from '../../state/app-context.ts';
+import { formatNumber } from '../../text/numbers.ts';
 import { Card } from '../../ui/Card.tsx';
 import { ColorKeyList } from '../../ui/ColorKey.tsx';
-import { ErrorNotice } from '../../ui/ErrorNotice.tsx';
+import { LoadFailure } from '../../ui/LoadFailure.tsx';
+import { Notice } from '../../ui/Notice.tsx';
 import { Page } from '../../ui/Page.tsx';
+import { Skeleton, SkeletonBlock } from '../../ui/Skeleton.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { SPACE } from '../../ui/tokens.ts';
 import {
@@ -35,11 +38,25 @@ function formatShapeType(type: ShapeType, file: ProjectFileSummary): string {
   return type === 'conflict' ? 'Conflict' : CHANGE_LABELS[type];
 }
 
+/** Returns null when the map shows every shape. */
+function describeSample(
+  { shapeCount }: MergeReview,
+  shapes?: readonly ReviewShape[],
+): string | null {
+  if (shapes === undefined || shapes.length >= shapeCount) return null;
+  return `Showing ${formatNumber(shapes.length)} of ${formatNumber(shapeCount)}. The list has them all.`;
+}
+
 export function MergeMapScreen({ route }: ScreenProps<'MergeMap'>): ReactNode {
   const { review, change, conflict } = route.params;
   const storage = useStorage();
+  const { height } = useWindowDimensions();
   const map = useReviewMap(review);
-  const { value: shapes = [], error } = useAsyncValue(
+  const {
+    value: shapes,
+    error,
+    reload,
+  } = useAsyncValue(
     useCallback(async (): Promise<ReviewShape[]> => {
       if (conflict) return listConflictShapes(conflict);
       if (change?.geometry) return [{ type: change.type, geometry: change.geometry }];
@@ -47,10 +64,12 @@ export function MergeMapScreen({ route }: ScreenProps<'MergeMap'>): ReactNode {
     }, [storage, review, change, conflict]),
   );
   const item = change ?? conflict;
-  const types = LEGEND_ORDER.filter((type) => shapes.some((shape) => shape.type === type));
+  const types = LEGEND_ORDER.filter((type) => shapes?.some((shape) => shape.type === type));
+  const caption = change
+    ? describeChange(change)
+    : describeSample(review, conflict ? undefined : shapes);
   const footer = (
     <View style={styles.legend}>
-      <ErrorNotice error={error} />
       <ColorKeyList>
         {types.map((type) => (
           <ShapeKey
@@ -61,21 +80,51 @@ export function MergeMapScreen({ route }: ScreenProps<'MergeMap'>): ReactNode {
           />
         ))}
       </ColorKeyList>
-      {change && (
+      {caption !== null && (
         <Text variant="caption" color="textSecondary" numberOfLines={3} isCentered>
-          {describeChange(change)}
+          {caption}
         </Text>
       )}
     </View>
   );
+
+  function renderMap(): ReactNode {
+    if (error !== null)
+      return <LoadFailure title="The map didn’t load." error={error} onRetry={reload} />;
+    if (shapes === undefined) {
+      return (
+        <Card style={styles.map}>
+          <Skeleton label="Loading the map">
+            <SkeletonBlock height={height} />
+          </Skeleton>
+        </Card>
+      );
+    }
+    if (shapes.length === 0) {
+      return (
+        <Notice
+          tone="neutral"
+          title="These shapes are too detailed to show together"
+          detail="Open them one by one from the list."
+        />
+      );
+    }
+    return (
+      <Card style={styles.map}>
+        <ReviewMap map={map} shapes={shapes} />
+      </Card>
+    );
+  }
+
   return (
     <Page kind="detail" title={item ? formatItemTitle(item) : 'On the map'} footer={footer}>
-      <Card style={styles.map}>{shapes.length > 0 && <ReviewMap map={map} shapes={shapes} />}</Card>
+      <View style={styles.content}>{renderMap()}</View>
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  map: { flex: 1, marginHorizontal: SPACE.lg, marginBottom: SPACE.md },
+  content: { flex: 1, marginHorizontal: SPACE.lg, marginVertical: SPACE.sm },
+  map: { flex: 1 },
   legend: { minHeight: SPACE.xl, alignItems: 'center', gap: SPACE.xs },
 });

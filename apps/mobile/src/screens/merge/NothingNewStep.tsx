@@ -4,9 +4,9 @@ import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { SubmitFooter } from '../../ui/SubmitFooter.tsx';
 import { ImportPage } from '../import/ImportPage.tsx';
-import { DraftFooter, isBlockedByDraft } from './DraftFooter.tsx';
 import { describeSkippedTables } from './merge-text.ts';
 import { PlainDataButton } from './PlainDataButton.tsx';
+import { isBlockedByDraft, UnsavedWorkButton, UnsavedWorkNotice } from './UnsavedWork.tsx';
 import { useApplyMerge, type StagedMergeProps } from './use-apply-merge.ts';
 
 export function NothingNewStep(props: StagedMergeProps): ReactNode {
@@ -21,7 +21,10 @@ export function NothingNewStep(props: StagedMergeProps): ReactNode {
       onBack={onBack}
       footer={
         isBlockedByDraft(review, merge) ? (
-          <DraftFooter review={review} />
+          <>
+            <UnsavedWorkNotice />
+            <UnsavedWorkButton review={review} />
+          </>
         ) : (
           <>
             {skippedTableNames.length > 0 && (

@@ -1,27 +1,32 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Button } from '../../ui/Button.tsx';
-import { ErrorNotice } from '../../ui/ErrorNotice.tsx';
-import { useColors } from '../../ui/theme.ts';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../ui/Card.tsx';
+import { LoadFailure } from '../../ui/LoadFailure.tsx';
+import { SkeletonRows } from '../../ui/Skeleton.tsx';
 import { SPACE } from '../../ui/tokens.ts';
 import type { Pages } from './use-pages.ts';
 
-type PageStatusProps = Pick<Pages<unknown>, 'isComplete' | 'error' | 'loadNextPage'>;
+interface PageStatusProps {
+  pages: Pick<Pages<unknown>, 'items' | 'isComplete' | 'error' | 'loadNextPage'>;
+  /** In the plural. */
+  noun: string;
+}
 
 /** Ends a paged list that has more to load. */
-export function PageStatus({ isComplete, error, loadNextPage }: PageStatusProps): ReactNode {
-  const colors = useColors();
+export function PageStatus({ pages, noun }: PageStatusProps): ReactNode {
+  const { items, isComplete, error, loadNextPage } = pages;
   if (isComplete) return null;
   return (
-    <View style={styles.status}>
-      <ErrorNotice error={error} />
+    <View style={items && styles.belowItems}>
       {error === null ? (
-        <ActivityIndicator aria-label="Loading" color={colors.textSecondary} />
+        <Card>
+          <SkeletonRows label={`Loading ${noun}`} rowCount={items ? 1 : 4} />
+        </Card>
       ) : (
-        <Button label="Load again" onPress={loadNextPage} />
+        <LoadFailure title={`The ${noun} didn’t load.`} error={error} onRetry={loadNextPage} />
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ status: { paddingVertical: SPACE.lg, gap: SPACE.md } });
+const styles = StyleSheet.create({ belowItems: { paddingTop: SPACE.sm } });

@@ -11,16 +11,17 @@ import { ErrorNotice } from '../../ui/ErrorNotice.tsx';
 import { Notice } from '../../ui/Notice.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { SIZE, SPACE } from '../../ui/tokens.ts';
+import { useIsScreenLow } from '../../ui/use-is-screen-low.ts';
 import { ImportPage } from '../import/ImportPage.tsx';
 import { ConflictCard } from './ConflictCard.tsx';
 import { ConflictsHeader } from './ConflictsHeader.tsx';
-import { DraftFooter, isBlockedByDraft } from './DraftFooter.tsx';
 import { FirstChanges } from './FirstChanges.tsx';
 import { CHANGE_LABELS, CHANGE_TYPES, countChanges } from './merge-text.ts';
 import { PageStatus } from './PageStatus.tsx';
 import { QuietButton } from './QuietButton.tsx';
 import { ReviewNotices } from './ReviewNotices.tsx';
 import { listAttachmentFigures, SummaryCard } from './SummaryCard.tsx';
+import { isBlockedByDraft, UnsavedWorkButton, UnsavedWorkNotice } from './UnsavedWork.tsx';
 import { useApplyMerge, type StagedMergeProps } from './use-apply-merge.ts';
 import { useConflicts } from './use-conflicts.ts';
 
@@ -33,6 +34,7 @@ export function ReviewStep(props: StagedMergeProps): ReactNode {
   const decisionCount = review.conflictCount - unresolvedCount;
   const merge = useApplyMerge(props);
   const listRef = useRef<FlashListRef<MergeConflict>>(null);
+  const isScreenLow = useIsScreenLow();
   const animated = !useReducedMotion();
 
   function showNextConflict(): void {
@@ -60,17 +62,19 @@ export function ReviewStep(props: StagedMergeProps): ReactNode {
   }
 
   const changeCount = countChanges(review) + review.conflictCount;
-  const footer = isBlockedByDraft(review, merge) ? (
-    <DraftFooter review={review} />
+  const isBlocked = isBlockedByDraft(review, merge);
+  const footer = isBlocked ? (
+    <UnsavedWorkButton review={review} />
   ) : (
-    <View>
-      {renderStatus()}
+    <View style={isScreenLow && styles.footerRow}>
+      <View style={isScreenLow && styles.footerCell}>{renderStatus()}</View>
       <Button
         label={merge.error === null ? `Merge ${formatCount(changeCount, 'change')}` : 'Try again'}
         variant="primary"
         isDisabled={unresolvedCount > 0}
         isBusy={merge.isRunning}
         onPress={() => merge.run()}
+        style={isScreenLow && styles.footerCell}
       />
     </View>
   );
@@ -81,13 +85,14 @@ export function ReviewStep(props: StagedMergeProps): ReactNode {
   }));
   const header = (
     <View style={styles.header}>
+      {isBlocked && <UnsavedWorkNotice />}
       <SummaryCard review={review} figures={[...changeFigures, ...listAttachmentFigures(review)]} />
       <ReviewNotices review={review} />
       {review.conflictCount > 0 ? (
         <ConflictsHeader review={review} decisionCount={decisionCount} onResolveAll={resolveAll} />
       ) : (
         <>
-          <Notice tone="success" title="No conflicts with your own work" />
+          {!isBlocked && <Notice tone="success" title="No conflicts with your own work" />}
           {CHANGE_TYPES.map((type) => (
             <FirstChanges key={type} review={review} type={type} />
           ))}
@@ -112,7 +117,9 @@ export function ReviewStep(props: StagedMergeProps): ReactNode {
           </View>
         )}
         ListHeaderComponent={header}
-        ListFooterComponent={review.conflictCount > 0 ? <PageStatus {...pages} /> : null}
+        ListFooterComponent={
+          review.conflictCount > 0 ? <PageStatus pages={pages} noun="conflicts" /> : null
+        }
         onEndReached={pages.loadNextPage}
         onEndReachedThreshold={2}
         maintainVisibleContentPosition={{ disabled: true }}
@@ -126,5 +133,7 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm, paddingBottom: SPACE.xs },
   header: { gap: SPACE.md, paddingBottom: 10 },
   item: { paddingBottom: 10 },
+  footerRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  footerCell: { flex: 1 },
   status: { minHeight: SIZE.touchTarget, justifyContent: 'center', paddingVertical: SPACE.sm },
 });

@@ -4,6 +4,13 @@ import { Text } from '../../ui/Text.tsx';
 import { MAP_COLORS, RADIUS, type ColorName } from '../../ui/tokens.ts';
 import { SHAPE_STYLES, type ShapeType } from './review-shapes.ts';
 
+/** The dot or ring that stands for `type` on the map. */
+export function ShapeDot({ type }: { type: ShapeType }): ReactNode {
+  const { color, isHollow } = SHAPE_STYLES[type];
+  const backgroundColor = isHollow ? MAP_COLORS.paper : color;
+  return <View style={[styles.dot, { borderColor: color, backgroundColor }]} />;
+}
+
 interface ShapeKeyProps {
   /** Without it there is only the label. */
   type?: ShapeType;
@@ -11,22 +18,10 @@ interface ShapeKeyProps {
   color?: ColorName;
 }
 
-/** A caption behind the dot or ring that stands for `type` on the map. */
 export function ShapeKey({ type, label, color = 'textSecondary' }: ShapeKeyProps): ReactNode {
-  const style = type && SHAPE_STYLES[type];
   return (
     <View style={styles.key}>
-      {style && (
-        <View
-          style={[
-            styles.dot,
-            {
-              borderColor: style.color,
-              backgroundColor: style.isHollow ? MAP_COLORS.paper : style.color,
-            },
-          ]}
-        />
-      )}
+      {type && <ShapeDot type={type} />}
       <Text variant="caption" color={color} numberOfLines={1} style={styles.label}>
         {label}
       </Text>

@@ -19,8 +19,11 @@ import { useIsScreenLow } from '../../ui/use-is-screen-low.ts';
 import { MapPreview } from './MapPreview.tsx';
 import { CHANGE_TYPES, formatFileTitle } from './merge-text.ts';
 import { toThumbnailShape } from './review-shapes.ts';
-import { ShapeKey } from './ShapeKey.tsx';
+import { ShapeDot } from './ShapeKey.tsx';
 import { useReviewMap } from './use-review-map.ts';
+
+/** Four figures of this length do not fit in one row on a phone. */
+const MIN_WIDE_COUNT = 10_000;
 
 export interface SummaryFigure {
   label: string;
@@ -65,6 +68,8 @@ export function SummaryCard({ review, figures }: SummaryCardProps): ReactNode {
       );
     }, [storage, review]),
   );
+  const hasTwoColumns =
+    isLargeText || (figures.length > 3 && figures.some(({ count }) => count >= MIN_WIDE_COUNT));
   const firstType = CHANGE_TYPES.find((type) => review.changeCounts[type] > 0);
 
   function showChanges(type: ChangeType): void {
@@ -74,11 +79,16 @@ export function SummaryCard({ review, figures }: SummaryCardProps): ReactNode {
   function renderFigure({ label, count, type }: SummaryFigure): ReactNode {
     const content = (
       <>
-        <Measurement quantity={{ value: formatNumber(count), unit: '' }} />
-        <ShapeKey type={type} label={label} />
+        <View style={styles.count}>
+          {type && <ShapeDot type={type} />}
+          <Measurement quantity={{ value: formatNumber(count), unit: '' }} />
+        </View>
+        <Text variant="caption" color="textSecondary">
+          {label}
+        </Text>
       </>
     );
-    const style = [styles.figure, isLargeText && styles.halfRow];
+    const style = [styles.figure, hasTwoColumns && styles.halfRow];
     const props = { 'aria-label': `${formatNumber(count)} ${label}`, style };
     return type && count > 0 ? (
       <Touchable key={label} {...props} onPress={() => showChanges(type)}>
@@ -109,16 +119,20 @@ export function SummaryCard({ review, figures }: SummaryCardProps): ReactNode {
         <Touchable onPress={() => showChanges(firstType)} style={styles.title}>
           {title}
           <View style={styles.link}>
-            <Text variant="captionStrong" color="textSecondary">
-              List
-            </Text>
+            {!isLargeText && (
+              <Text variant="captionStrong" color="textSecondary">
+                List
+              </Text>
+            )}
             <Icon icon={ChevronRight} color="textSecondary" size={18} />
           </View>
         </Touchable>
       ) : (
         <View style={styles.title}>{title}</View>
       )}
-      <View style={styles.figures}>{figures.map(renderFigure)}</View>
+      <View style={figures.length > 0 ? styles.figures : styles.noFigures}>
+        {figures.map(renderFigure)}
+      </View>
     </Card>
   );
 }
@@ -130,7 +144,7 @@ const styles = StyleSheet.create({
     minHeight: SIZE.touchTarget,
     paddingHorizontal: SPACE.lg,
     paddingTop: SPACE.md,
-    paddingBottom: SPACE.xs,
+    paddingBottom: SPACE.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
@@ -140,10 +154,12 @@ const styles = StyleSheet.create({
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: SPACE.xs,
+    gap: SPACE.sm,
     paddingHorizontal: SPACE.lg,
     paddingBottom: 14,
   },
+  noFigures: { height: SPACE.xs },
   figure: { flexGrow: 1, minWidth: SIZE.touchTarget },
-  halfRow: { width: '48%' },
+  halfRow: { width: '45%' },
+  count: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

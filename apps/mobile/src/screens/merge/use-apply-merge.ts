@@ -30,6 +30,7 @@ export function useApplyMerge({ file, review, onStageAgain }: StagedMergeProps):
   const { projectId, isNewProject } = review;
 
   function undo(): void {
+    showToast({ tone: 'neutral', title: 'Undoing the merge…' });
     undoMerge(storage, projectId).then(
       () => showToast({ tone: 'success', title: 'Merge undone' }),
       showError,
