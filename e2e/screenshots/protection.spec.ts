@@ -1,5 +1,6 @@
 import { PASSWORD } from '@offline-mapper/core/testing/protected-map.ts';
 import { captureLayouts } from '../support/capture.ts';
+import { suspendFileSystem } from '../support/device-storage.ts';
 import { expect, test } from '../support/fixtures.ts';
 import {
   SCRYPT_TIMEOUT_MS,
@@ -45,7 +46,7 @@ test('unlock', async ({ page, app, device, system, capture }, testInfo) => {
   await capture('unlock-7-menu');
 });
 
-test('protect', async ({ app, device, capture }) => {
+test('protect', async ({ page, app, device, capture }) => {
   test.slow();
   await device.openApp({ locationAccess: 'granted' });
   await device.loadSampleProject();
@@ -57,8 +58,13 @@ test('protect', async ({ app, device, capture }) => {
   await app.press('Show password', 'Protect');
   await capture('protect-2-password');
 
+  const resumeProtecting = await suspendFileSystem(page, 'move');
   await app.getTextField('Password again').fill(PASSWORD);
   await app.press('Protect');
+  await expect(app.getText('Protecting map')).toBeVisible({ timeout: SCRYPT_TIMEOUT_MS });
+  await capture('protect-2a-progress');
+
+  await resumeProtecting();
   await expect(app.getText('Map protected')).toBeVisible({ timeout: SCRYPT_TIMEOUT_MS });
   await capture('protect-3-card');
 
