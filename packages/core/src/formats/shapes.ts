@@ -1,3 +1,4 @@
+import { calculateBounds } from '../geo/bounds.ts';
 import { listPaths } from '../geo/geometry.ts';
 import type { Bounds, Geometry, Position } from '../geo/types.ts';
 
@@ -63,9 +64,7 @@ export function extendBounds(bounds: Bounds, geometry: Geometry): Bounds {
   if (geometry.type === 'Point') {
     includePosition(bounds, geometry.coordinates);
   } else {
-    for (const path of listPaths(geometry)) {
-      for (const position of path) includePosition(bounds, position);
-    }
+    for (const path of listPaths(geometry)) includeBounds(bounds, calculateBounds(path));
   }
   return bounds;
 }

@@ -54,10 +54,13 @@ const SELECT_BATCH = `
   CROSS JOIN layers ON layers.key = features.layer_key
   WHERE ${IS_FEATURE_LIVE}`;
 
-async function selectBatch({ database }: Storage, keys: readonly number[]): Promise<ExportBatch> {
-  const row = await database.read((sql) =>
-    queryOne<Record<keyof ExportBatch, string>>(sql, SELECT_BATCH, [JSON.stringify(keys)]),
-  );
+type BatchRow = Record<keyof ExportBatch, string>;
+
+function selectBatch({ database }: Storage, keys: readonly number[]): Promise<BatchRow> {
+  return database.read((sql) => queryOne(sql, SELECT_BATCH, [JSON.stringify(keys)]));
+}
+
+function parseBatch(row: BatchRow): ExportBatch {
   const entries = Object.entries(row).map(([name, json]) => [name, JSON.parse(json)]);
   return Object.fromEntries(entries);
 }
@@ -108,7 +111,8 @@ export async function* readExportBatches(
   const vertexCounts = await getLargeVertexCounts(storage, layer.id);
   const maxFeatureCount = MAX_BATCH_VALUE_COUNT / layer.fields.length;
   const keyBatches = splitKeys(keys, vertexCounts, maxFeatureCount);
-  for await (const batch of readAhead(keyBatches, (keys) => selectBatch(storage, keys))) {
+  for await (const row of readAhead(keyBatches, (batchKeys) => selectBatch(storage, batchKeys))) {
+    const batch = parseBatch(row);
     if (batch.ids.length > 0) yield batch;
   }
 }

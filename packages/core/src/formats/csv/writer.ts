@@ -1,6 +1,7 @@
 import type { Geometry } from '../../geo/types.ts';
 import type { Checkpoint } from '../checkpoint.ts';
 import type { DataLayer, Dataset, DataValue } from '../dataset.ts';
+import { formatBatches } from '../format-batches.ts';
 import { mergeLayers } from '../merged-table.ts';
 import { createNameAllocator } from '../names.ts';
 import { writeText, type Output } from '../output.ts';
@@ -52,15 +53,11 @@ async function* formatCsv(dataset: Dataset, checkpoint: Checkpoint): AsyncGenera
   const allocateName = createNameAllocator([...COORDINATE_COLUMNS, WKT_COLUMN]);
   const columnNames = table.columns.map(({ name }) => allocateName(name));
   yield BYTE_ORDER_MARK + formatLine([...columnNames, ...geometryColumns]);
-  for await (const records of table.readRecords()) {
-    let text = '';
-    for (const { geometry, row } of records) {
-      if (hasCoordinates) row.push(...listCoordinates(geometry));
-      if (hasWkt) row.push(await formatWkt(geometry, checkpoint));
-      text += formatLine(row);
-    }
-    yield text;
-  }
+  yield* formatBatches(table.readRecords(), ({ geometry, row }) => {
+    if (hasCoordinates) row.push(...listCoordinates(geometry));
+    if (!hasWkt) return formatLine(row);
+    return formatWkt(geometry, checkpoint).then((wkt) => formatLine([...row, wkt]));
+  });
 }
 
 /** Writes one RFC 4180 table with a row for each feature and each track point. */

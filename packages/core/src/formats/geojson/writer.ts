@@ -2,6 +2,7 @@ import { cutAtAntimeridian } from '../antimeridian.ts';
 import type { Checkpoint } from '../checkpoint.ts';
 import { buildRow, listColumns } from '../columns.ts';
 import type { DataFeature, DataLayer, Dataset } from '../dataset.ts';
+import { formatBatches } from '../format-batches.ts';
 import { createNameAllocator } from '../names.ts';
 import { writeText, type Output } from '../output.ts';
 import { orientPolygons } from '../shapes.ts';
@@ -33,23 +34,21 @@ function createFeatureFormatter(
 
 async function* formatGeoJson(dataset: Dataset, checkpoint: Checkpoint): AsyncGenerator<string> {
   yield `{"type":"FeatureCollection","name":${JSON.stringify(dataset.name)},"features":[`;
-  let separator = '\n';
+  let featureCount = 0;
   for (const layer of [...dataset.layers, ...toTrackLineLayers(dataset.tracks)]) {
     const formatFeature = createFeatureFormatter(layer);
-    for await (const features of layer.readFeatures()) {
-      let text = '';
-      for (const feature of features) {
-        const geometry = orientPolygons(cutAtAntimeridian(feature.geometry), 'counterclockwise');
-        const coordinates =
-          geometry.type === 'Point'
-            ? JSON.stringify(geometry.coordinates)
-            : await formatNestedPaths(geometry.coordinates, JSON_SYNTAX, checkpoint);
-        const geometryJson = `{"type":"${geometry.type}","coordinates":${coordinates}}`;
-        text += separator + formatFeature(feature, geometryJson);
-        separator = ',\n';
-      }
-      yield text;
-    }
+    yield* formatBatches(layer.readFeatures(), (feature) => {
+      const { type, coordinates } = orientPolygons(
+        cutAtAntimeridian(feature.geometry),
+        'counterclockwise',
+      );
+      const separator = featureCount++ === 0 ? '\n' : ',\n';
+      const formatItem = (coordinatesJson: string): string =>
+        separator + formatFeature(feature, `{"type":"${type}","coordinates":${coordinatesJson}}`);
+      return type === 'Point'
+        ? formatItem(JSON.stringify(coordinates))
+        : formatNestedPaths(coordinates, JSON_SYNTAX, checkpoint).then(formatItem);
+    });
   }
   yield '\n]}\n';
 }

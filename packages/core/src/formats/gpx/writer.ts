@@ -4,9 +4,10 @@ import type { Position } from '../../geo/types.ts';
 import type { Checkpoint } from '../checkpoint.ts';
 import { buildEscapedRow, listColumns } from '../columns.ts';
 import type { DataFeature, DataLayer, Dataset, DataTrack, DataTrackPoint } from '../dataset.ts';
+import { formatBatches } from '../format-batches.ts';
 import { createNameAllocator } from '../names.ts';
 import { writeText, type Output } from '../output.ts';
-import { joinSlices } from '../slices.ts';
+import { joinParts, joinSlices } from '../slices.ts';
 import { formatTimestamp } from '../timestamps.ts';
 import { formatDecimal } from '../values.ts';
 import { escapeXml, formatElement, XML_DECLARATION } from '../xml.ts';
@@ -88,28 +89,27 @@ function formatRoutePoints(path: readonly Position[]): string {
   return path.map((position) => formatPoint('rtept', position, '')).join('');
 }
 
+async function formatRoute(
+  path: readonly Position[],
+  details: string,
+  checkpoint: Checkpoint,
+): Promise<string> {
+  return `<rte>${details}\n${await joinSlices(path, '', formatRoutePoints, checkpoint)}</rte>\n`;
+}
+
 /** GPX has no multi-part geometry, so each part becomes a waypoint or a route of its own. */
-async function* formatLayer(layer: DataLayer, checkpoint: Checkpoint): AsyncGenerator<string> {
+function formatLayer(layer: DataLayer, checkpoint: Checkpoint): AsyncIterable<string> {
   const formatDetails = createDetailFormatter(layer);
-  for await (const features of layer.readFeatures()) {
-    let text = '';
-    for (const feature of features) {
-      const { geometry } = feature;
-      const time = layer.geometryType === 'point' ? formatTime(feature.createdAtMs) : '';
-      const details = time + formatDetails(feature);
-      if (geometry.type === 'Point') {
-        text += formatPoint('wpt', geometry.coordinates, details);
-      } else if (geometry.type === 'MultiPoint') {
-        for (const position of geometry.coordinates) text += formatPoint('wpt', position, details);
-      } else {
-        for (const path of listPaths(geometry)) {
-          const points = await joinSlices(path, '', formatRoutePoints, checkpoint);
-          text += `<rte>${details}\n${points}</rte>\n`;
-        }
-      }
+  return formatBatches(layer.readFeatures(), (feature) => {
+    const { geometry } = feature;
+    const time = layer.geometryType === 'point' ? formatTime(feature.createdAtMs) : '';
+    const details = time + formatDetails(feature);
+    if (geometry.type === 'Point') return formatPoint('wpt', geometry.coordinates, details);
+    if (geometry.type === 'MultiPoint') {
+      return geometry.coordinates.map((position) => formatPoint('wpt', position, details)).join('');
     }
-    yield text;
-  }
+    return joinParts(listPaths(geometry), '', (path) => formatRoute(path, details, checkpoint));
+  });
 }
 
 function formatTrackPoint({ position, timestampMs, accuracyM }: DataTrackPoint): string {
@@ -123,16 +123,11 @@ function formatTrackPoint({ position, timestampMs, accuracyM }: DataTrackPoint):
 async function* formatTrack(track: DataTrack): AsyncGenerator<string> {
   yield `<trk>${formatElement('name', track.name)}<trkseg>\n`;
   let segmentIndex: number | undefined;
-  for await (const points of track.readPoints()) {
-    let text = '';
-    for (const point of points) {
-      if (point.segmentIndex !== (segmentIndex ?? point.segmentIndex))
-        text += '</trkseg><trkseg>\n';
-      segmentIndex = point.segmentIndex;
-      text += formatTrackPoint(point);
-    }
-    yield text;
-  }
+  yield* formatBatches(track.readPoints(), (point) => {
+    const isNewSegment = point.segmentIndex !== (segmentIndex ?? point.segmentIndex);
+    segmentIndex = point.segmentIndex;
+    return (isNewSegment ? '</trkseg><trkseg>\n' : '') + formatTrackPoint(point);
+  });
   yield '</trkseg></trk>\n';
 }
 

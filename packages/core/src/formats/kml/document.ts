@@ -1,6 +1,7 @@
 import type { Checkpoint } from '../checkpoint.ts';
 import { listColumns } from '../columns.ts';
 import type { DataLayer, Dataset } from '../dataset.ts';
+import { formatBatches } from '../format-batches.ts';
 import { createNameAllocator } from '../names.ts';
 import { toTrackLineLayers } from '../track-layers.ts';
 import { escapeXml, formatElement, XML_DECLARATION } from '../xml.ts';
@@ -32,19 +33,12 @@ async function* formatFolder(
 ): AsyncGenerator<string> {
   const formatPlacemark = createPlacemarkFormatter(kmlLayer, archive);
   yield `<Folder>${formatElement('name', kmlLayer.layer.name)}\n`;
-  for await (const features of kmlLayer.layer.readFeatures()) {
-    let text = '';
-    for (const feature of features) {
-      const { geometry } = feature;
-      // Awaiting would cost a point more than formatting it.
-      const geometryText =
-        geometry.type === 'Point'
-          ? formatPoint(geometry.coordinates)
-          : await formatGeometry(geometry, checkpoint);
-      text += formatPlacemark(feature, geometryText);
-    }
-    yield text;
-  }
+  yield* formatBatches(kmlLayer.layer.readFeatures(), (feature) => {
+    const { geometry } = feature;
+    return geometry.type === 'Point'
+      ? formatPlacemark(feature, formatPoint(geometry.coordinates))
+      : formatGeometry(geometry, checkpoint).then((text) => formatPlacemark(feature, text));
+  });
   yield '</Folder>\n';
 }
 
