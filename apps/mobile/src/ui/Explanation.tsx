@@ -6,7 +6,7 @@ import { useFontScale } from './primitives.ts';
 import { Text } from './Text.tsx';
 import { SPACE } from './tokens.ts';
 
-const MAX_MESSAGE_WIDTH = 330;
+const MAX_MESSAGE_WIDTH = 344;
 
 export interface ExplanationProps {
   /** Without it there is no picture. */

@@ -40,7 +40,7 @@ const UNOPENED_TEXTS = {
 
 const OPEN_TEXTS = {
   title: 'Some of your data is damaged.',
-  message: 'Nothing has been erased. Choose “Not now” to export what still opens.',
+  message: 'Nothing has been erased. Choose “Not\u00A0now” to export what still opens.',
   declineLabel: 'Not now',
 };
 

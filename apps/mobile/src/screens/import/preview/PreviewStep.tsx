@@ -45,6 +45,7 @@ export function PreviewStep({
   const showImported = useShowImported();
   const target = useImportTarget(choice, dataset, bounds);
   const { project, name, map } = target;
+  const isOutsideMap = map !== undefined && !intersectsBounds(map.bounds, bounds);
   const firstLayerIndex = useLayers(project?.id ?? '').length;
 
   const importAction = useAction(async () => {
@@ -75,10 +76,10 @@ export function PreviewStep({
           fileName={fileName}
           dataset={dataset}
           bounds={bounds}
-          map={map}
+          map={isOutsideMap ? undefined : map}
           firstLayerIndex={firstLayerIndex}
         />
-        {map && !intersectsBounds(map.bounds, bounds) && (
+        {isOutsideMap && (
           <Notice
             tone="warning"
             title={`This lies outside “${map.name}”`}
