@@ -1,5 +1,7 @@
 // The app's tests are only as good as these fakes, so they are checked against their interfaces.
 import type { Page } from '@playwright/test';
+import { readFileSync } from 'node:fs';
+import { DatabaseSync } from 'node:sqlite';
 import { expect, test } from './support/fixtures.ts';
 import { writeSolidMbtiles } from './support/mbtiles.ts';
 
@@ -18,6 +20,22 @@ function runSql(page: Page, ...statements: string[]) {
   );
 }
 
+/** Returns a database and its journal, by path, as a process killed during a write leaves them. */
+function createInterruptedDatabase(path: string) {
+  const database = new DatabaseSync(path);
+  // The small cache makes SQLite write the uncommitted pages to the file.
+  database.exec(`
+    CREATE TABLE items (value); INSERT INTO items VALUES ('committed');
+    CREATE TABLE padding (value); PRAGMA cache_size = 1;
+    BEGIN; UPDATE items SET value = 'uncommitted'; INSERT INTO padding VALUES (zeroblob(100000));`);
+  const files = {
+    [DATABASE_PATH]: readFileSync(path),
+    [`${DATABASE_PATH}-journal`]: readFileSync(`${path}-journal`),
+  };
+  database.close();
+  return files;
+}
+
 test.beforeEach(({ device }) => device.openApp());
 
 test('a force-close keeps committed rows and rolls back an open transaction', async ({
@@ -28,13 +46,29 @@ test('a force-close keeps committed rows and rolls back an open transaction', as
     page,
     'CREATE TABLE items (value)',
     `INSERT INTO items VALUES ('committed')`,
-    // The small cache makes SQLite write the uncommitted pages to the file.
-    'PRAGMA cache_size = 10',
     'BEGIN',
-    'UPDATE items SET value = zeroblob(2000000)',
+    'UPDATE items SET value = NULL',
   );
 
   await device.openApp();
+
+  expect(await runSql(page, 'SELECT value FROM items')).toEqual([{ value: 'committed' }]);
+});
+
+test('SQLite rolls back a transaction that had reached the file', async ({ page }, testInfo) => {
+  const files = createInterruptedDatabase(testInfo.outputPath('interrupted.sqlite'));
+  expect(files[DATABASE_PATH].includes('uncommitted')).toBe(true);
+
+  for (const [path, bytes] of Object.entries(files)) {
+    await page.evaluate(
+      async ({ path, bytes }) => {
+        const writer = await window.previewControl.services.fileSystem.openWriter(path);
+        await writer.write(bytes);
+        await writer.close();
+      },
+      { path, bytes: new Uint8Array(bytes) },
+    );
+  }
 
   expect(await runSql(page, 'SELECT value FROM items')).toEqual([{ value: 'committed' }]);
 });
