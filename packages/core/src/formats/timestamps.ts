@@ -1,4 +1,4 @@
-/* `toISOString` takes four times as long as joining a timestamp from parts that are looked up. */
+/* `toISOString` takes several times as long as joining a timestamp from parts that are looked up. */
 
 const MS_PER_DAY = 86_400_000;
 const MS_PER_MINUTE = 60_000;
