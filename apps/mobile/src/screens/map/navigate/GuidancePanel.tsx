@@ -84,7 +84,7 @@ export function GuidancePanel({
             <Notice
               tone="warning"
               title="Location needed"
-              detail="Allow it to see the direction and the distance."
+              detail="Allow it to get the direction and distance."
             />
           ) : (
             <GuidanceReadout guidance={guidance} isArrived={isArrived} />

@@ -3,7 +3,7 @@ import {
   type ProfileSample,
 } from '@offline-mapper/core/tracking/elevation-profile.ts';
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -14,17 +14,22 @@ import { joinQuantity } from '../../../text/quantities.ts';
 import { Text } from '../../../ui/Text.tsx';
 import { useColors } from '../../../ui/theme.ts';
 import { MAP_COLORS, SPACE } from '../../../ui/tokens.ts';
-import { CHART_HEIGHT, createProfileChart } from './profile-chart.ts';
+import { CHART_HEIGHTS, createProfileChart } from './profile-chart.ts';
 
 /** A screen reader's swipe moves the marker by this share of the track. */
 const ACCESSIBILITY_STEP = 0.05;
+
+/** In a lower window, the sheet's footer would cover the regular chart's axis. */
+const MIN_REGULAR_WINDOW_HEIGHT = 600;
 
 /** The altitude along the track. Touching it moves a marker here and on the map. */
 export function ElevationProfile({ samples }: { samples: readonly ProfileSample[] }): ReactNode {
   const colors = useColors();
   const { formatDistance, formatHeight } = useFormatter();
   const [width, setWidth] = useState(0);
-  const chart = useMemo(() => createProfileChart(samples, width), [samples, width]);
+  const isWindowLow = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  const height = CHART_HEIGHTS[isWindowLow ? 'compact' : 'regular'];
+  const chart = useMemo(() => createProfileChart(samples, width, height), [samples, width, height]);
   const [markerDistanceM, setMarkerDistanceM] = useState(chart.summitDistanceM);
   const marker = findProfileSample(samples, markerDistanceM);
 
@@ -66,8 +71,8 @@ export function ElevationProfile({ samples }: { samples: readonly ProfileSample[
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       <GestureDetector gesture={dragGesture}>
-        <View collapsable={false} style={styles.chart}>
-          <Svg width={width} height={CHART_HEIGHT} style={styles.drawing}>
+        <View collapsable={false} style={{ height }}>
+          <Svg width={width} height={height} style={styles.drawing}>
             <Path d={chart.gridPath} stroke={colors.border} />
             <Path d={chart.areaPath} fill={MAP_COLORS.track} fillOpacity={0.14} />
             <Path
@@ -77,7 +82,7 @@ export function ElevationProfile({ samples }: { samples: readonly ProfileSample[
               strokeWidth={2.2}
               strokeLinejoin="round"
             />
-            <Path d={`M${x} 0V${CHART_HEIGHT}`} stroke={colors.text} strokeWidth={1.4} />
+            <Path d={`M${x} 0V${height}`} stroke={colors.text} strokeWidth={1.4} />
             <Circle
               cx={x}
               cy={y}
@@ -111,7 +116,6 @@ export function ElevationProfile({ samples }: { samples: readonly ProfileSample[
 }
 
 const styles = StyleSheet.create({
-  chart: { height: CHART_HEIGHT },
   drawing: { pointerEvents: 'none' },
   markerText: { position: 'absolute', top: -2, fontVariant: ['tabular-nums'], userSelect: 'none' },
   axis: { flexDirection: 'row', justifyContent: 'space-between', paddingTop: 2 },
