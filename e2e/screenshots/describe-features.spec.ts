@@ -1,4 +1,5 @@
 import { captureLayouts } from '../support/capture.ts';
+import { executeSql } from '../support/device-storage.ts';
 import { expect, test } from '../support/fixtures.ts';
 
 const POLE_13 = [10.0006826, 47.4995972];
@@ -6,6 +7,15 @@ const MILL_FIELD = [9.9986, 47.49868];
 const NEAR_THE_LINE = [10.0008, 47.4988];
 
 const PERMIT = { name: 'permit.pdf', mimeType: 'application/pdf', buffer: Buffer.alloc(84_000) };
+
+const DAMAGED_PHOTO = { name: 'damaged.jpg', mimeType: 'image/jpeg', buffer: Buffer.alloc(9000) };
+
+const COPY_PHOTO_SQL = `
+  CREATE TEMP TABLE copies AS
+    WITH RECURSIVE numbers (value) AS (SELECT 1 UNION ALL SELECT value + 1 FROM numbers LIMIT 999)
+    SELECT attachments.* FROM attachments, numbers;
+  UPDATE copies SET key = NULL, id = id || rowid;
+  INSERT INTO attachments SELECT * FROM copies`;
 
 const MEDIA_ACCESS = { cameraPermission: 'granted', microphonePermission: 'granted' } as const;
 
@@ -109,4 +119,43 @@ test('tapped features and failures', async ({ app, device, map, system, capture 
   await app.press('Open project');
   await map.waitUntilIdle();
   await capture('card-6-needs-description');
+});
+
+test('slow, failed and many attachments', async ({ app, device, map, page, system, capture }) => {
+  await app.startSampleProject({ ...MEDIA_ACCESS, position: NEAR_THE_LINE });
+  await app.press('Camera');
+  await expect(system.dialog).toBeVisible();
+  await device.setState({ areWritesFailing: true });
+  await system.pressShutter();
+  await expect(app.getText('Photo not saved')).toBeVisible();
+  await capture('attachments-1-photo-not-saved');
+
+  await device.setState({ areWritesFailing: false });
+  await app.press('Try again');
+  await expect(app.getText('Photo point saved')).toBeVisible();
+  await executeSql(page, COPY_PHOTO_SQL);
+  await map.pressAt(NEAR_THE_LINE);
+  await app.press('Open photo 2');
+  await capture('attachments-2-many');
+
+  await app.press('Close', 'Edit', 'Document');
+  await device.setState({ fileReads: 'pending' });
+  await system.pickFile(PERMIT);
+  await expect(app.getText('Adding document…')).toBeVisible();
+  await capture('attachments-3-adding');
+
+  await device.setState({ fileReads: 'normal' });
+  await app.press('Photo', 'Choose from library');
+  await system.pickFile(DAMAGED_PHOTO);
+  await app.press('Open photo 1001');
+  await expect(app.getText('This photo can’t be shown.')).toBeVisible();
+  await capture('attachments-4-unreadable');
+
+  await app.press('Close', 'Save');
+  await expect(app.getButton('Navigate')).toBeVisible();
+  await app.press('Close', 'Camera');
+  await expect(system.dialog).toBeVisible();
+  await device.openApp();
+  await expect(app.getText('Nothing came back from the camera')).toBeVisible();
+  await capture('attachments-5-lost');
 });

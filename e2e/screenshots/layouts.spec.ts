@@ -22,7 +22,10 @@ test('shared parts in every layout', async ({ app, device, map, page }) => {
 
   for (const layout of ['small', 'largeText'] as const) {
     await device.setLayout(layout);
-    await app.getButton('Increase Minimum distance').scrollIntoViewIfNeeded();
+    // The new layout replaces the stepper, possibly while it is being scrolled to.
+    await expect(() =>
+      app.getButton('Increase Minimum distance').scrollIntoViewIfNeeded(),
+    ).toPass();
     await captureLayouts(page, 'layouts-6-steppers', [layout]);
   }
 });

@@ -3,6 +3,7 @@ import { expect, test } from '../support/fixtures.ts';
 import { dragPointer } from '../support/marks.ts';
 
 const DEVICE_STATE = { position: [10.0008, 47.4988], accuracyM: 6 };
+const POLE_13 = [10.0006826, 47.4995972];
 
 test('marks', async ({ app, device, page, capture }) => {
   const choose = (name) => page.getByRole('radio', { name }).click();
@@ -39,6 +40,10 @@ test('marks', async ({ app, device, page, capture }) => {
   await expect(app.getButton('Try again')).toBeVisible();
   await capture('marks-5-failed-write');
   await captureLayouts(page, 'toolSizes-marks');
+
+  await app.press('Close');
+  await expect(app.getText('Discard unsaved marks?')).toBeVisible();
+  await capture('marks-6-discard');
 });
 
 test('search', async ({ app, page, capture }) => {
@@ -62,7 +67,41 @@ test('search', async ({ app, page, capture }) => {
   }
 });
 
-test('bookmarks and identify', async ({ app, map, page, capture }) => {
+test('slow and failed reads', async ({ app, device, map, capture }) => {
+  await app.startSampleProject(DEVICE_STATE);
+  await app.press('Search');
+  await device.setState({ databaseReads: 'pending' });
+  await app.getTextField('Search this project').fill('pole 13');
+  await expect(app.getText('Searching…')).toBeVisible();
+  await capture('reading-1-search');
+
+  await device.setState({ databaseReads: 'failing' });
+  await expect(app.getButton('Try again')).toBeVisible();
+  await capture('reading-2-search-failed');
+
+  await device.setState({ databaseReads: 'normal' });
+  await app.press('Try again');
+  await expect(app.getButton(/^Pole 13/)).toBeVisible();
+  await device.setState({ databaseReads: 'pending' });
+  await app.press(/^Pole 13/);
+  await expect(app.getText('Opening…')).toBeVisible();
+  await capture('reading-3-card');
+
+  await device.setState({ databaseReads: 'failing' });
+  await expect(app.getButton('Tools')).toBeVisible();
+  await capture('reading-4-card-failed');
+
+  await device.setState({ databaseReads: 'pending' });
+  await app.press('Tools', /^Identify/);
+  await map.pressAt(POLE_13);
+  await capture('reading-5-identify');
+
+  await device.setState({ databaseReads: 'failing' });
+  await expect(app.getButton('Try again')).toBeVisible();
+  await capture('reading-6-identify-failed');
+});
+
+test('bookmarks and identify', async ({ app, device, map, page, capture }) => {
   await app.startSampleProject(DEVICE_STATE);
   await app.press('Tools', /^Bookmarks/);
   await capture('tools-1-no-bookmarks');
@@ -75,16 +114,22 @@ test('bookmarks and identify', async ({ app, map, page, capture }) => {
   await capture('tools-2-bookmarks');
   await captureLayouts(page, 'toolSizes-bookmarks', ['small', 'largeText']);
 
-  await app.press(/^View 1/, 'Tools', /^Identify/);
-  await capture('tools-3-identify');
-  await map.pressAt([10.0006826, 47.4995972]);
+  await device.setState({ areWritesFailing: true });
+  await app.press('Add this view', 'Save');
+  await expect(app.getText('Your device is full.')).toBeVisible();
+  await capture('tools-3-failed-write');
+
+  await device.setState({ areWritesFailing: false });
+  await app.press('Cancel', /^View 1/, 'Tools', /^Identify/);
+  await capture('tools-4-identify');
+  await map.pressAt(POLE_13);
   await expect(app.getText(/features here$/)).toBeVisible();
-  await capture('tools-4-identified');
+  await capture('tools-5-identified');
 
   await app.press('Close');
   await map.jumpCamera({ center: [10.1, 47.6], zoom: 16 });
   await app.press('Tools', /^Identify/);
   await map.pressAt([10.1, 47.6]);
   await expect(app.getText('Nothing here')).toBeVisible();
-  await capture('tools-5-nothing-identified');
+  await capture('tools-6-nothing-identified');
 });

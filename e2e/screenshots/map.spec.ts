@@ -13,6 +13,7 @@ test('map', async ({ app, device, map, page, capture }) => {
   await device.setState({ hasSignal: false });
   await device.advanceClock(60_000);
   await app.press('Quick Point');
+  await expect(app.getButton('No GPS')).toBeVisible();
   await capture('map-3-waiting');
 
   await device.setState({ hasSignal: true, accuracyM: 38 });
@@ -32,9 +33,12 @@ test('map', async ({ app, device, map, page, capture }) => {
   await app.press('Discard point', 'Project menu');
   await capture('map-7-menu');
 
+  await app.press('Close', 'Tools');
+  await capture('map-8-tools');
+
   await app.press('Close');
   await map.jumpCamera({ center: [10, 50], zoom: 3.2 });
-  await capture('map-8-world');
+  await capture('map-9-world');
 });
 
 test('location', async ({ app, device, system, capture }) => {
@@ -53,4 +57,26 @@ test('location', async ({ app, device, system, capture }) => {
   await app.press('No location');
   await expect(app.getText('Coordinates')).toBeVisible();
   await capture('location-4-details');
+
+  await device.setState({ accuracyM: 38 });
+  await expect(app.getText('Accuracy is poor')).toBeVisible();
+  await capture('location-5-poor');
+
+  await device.setState({ hasSignal: false });
+  await expect(app.getText('Looking for satellites')).toBeVisible();
+  await capture('location-6-no-signal');
+});
+
+test('project without a base map', async ({ app, device, page, capture }) => {
+  await device.openApp({ locationAccess: 'granted' });
+  await app.press('Start without a map');
+  await app.submitNewProject('Drainage survey of the lower meadows, spring campaign');
+  await capture('blankMap-1-empty');
+
+  await app.press('Add', /^Point/, 'At GPS', 'Next');
+  await expect(app.getText('Attachments')).toBeVisible();
+  await capture('blankMap-2-empty-form');
+
+  await app.press('Save', 'Track');
+  await captureLayouts(page, 'blankMap-3-recording', ['small', 'landscape']);
 });

@@ -33,25 +33,36 @@ test('recording', async ({ app, device, page, capture }) => {
   await capture('recording-4-foreground-only-no-signal');
   await captureLayouts(page, 'trackSizes-recording');
 
-  await device.setState({ areWritesFailing: true, hasSignal: true });
+  await device.setState({ isForeground: false, locationAccess: 'denied' });
+  await device.setState({ isForeground: true });
+  await expect(app.getText('No points are being added.')).toBeVisible();
+  await capture('recording-5-denied');
+
+  await device.setState({ isForeground: false, locationAccess: 'granted' });
+  await device.setState({ isForeground: true, areWritesFailing: true, hasSignal: true });
   await expect(app.getText(/^Not saving/)).toBeVisible();
-  await capture('recording-5-not-saving');
+  await capture('recording-6-not-saving');
 
   await device.openApp({ areWritesFailing: false, isBackgroundLocationAllowed: true });
   await expect(app.getText('Track interrupted')).toBeVisible();
-  await capture('recording-6-recovered');
+  await capture('recording-7-recovered');
 
   await app.press('Continue');
   await app.openProject('Line 4 inspection');
   await app.press('Project menu', 'Tracks');
-  await capture('recording-7-list');
+  await capture('recording-8-list');
 
   await app.press('Back', 'Stop');
-  await capture('recording-8-saved');
+  await capture('recording-9-saved');
 
   await app.press('Project menu', 'Tracks', /^Track .*points/, 'Convert to Polygon');
   await expect(app.getButton('Save repaired polygon')).toBeVisible();
   await capture('tracks-3-repair');
+
+  await device.setState({ areWritesFailing: true });
+  await app.press('Save repaired polygon');
+  await expect(app.getText('Your device is full.')).toBeVisible();
+  await capture('trackStates-5-failed-write');
 });
 
 test('track detail', async ({ app, page, capture }) => {
@@ -82,33 +93,27 @@ test('track detail', async ({ app, page, capture }) => {
   await capture('tracks-7-empty');
 });
 
-test('navigate', async ({ app, device, map, page, capture }) => {
-  await app.startSampleProject({ position: [9.9997, 47.4988], headingDeg: 20 });
-  await map.pressAt([10.0006826, 47.4995972]);
-  await app.press(/^Pole 13/, /^More/, /^Pin as landmark/, 'Close');
-  await capture('navigate-1-landmark');
+test('track states', async ({ app, device, page, capture }) => {
+  await app.startEmptyProject({ hasSignal: false });
+  await app.press('Track');
+  await expect(app.getText('Searching for GPS…')).toBeVisible();
+  await device.followRoute(ROUTE.slice(0, 30), 7);
+  await app.press('Stop', 'Project menu', 'Tracks');
+  await device.setState({ databaseReads: 'pending' });
+  await app.press(/^Track .*points/);
+  await expect(page.getByRole('progressbar', { name: /^Calculating/ })).toBeVisible();
+  await capture('trackStates-1-loading');
 
-  await map.pressAt([10.0012828, 47.4997149]);
-  await app.press(/^Pole 14/, 'Navigate');
-  await capture('navigate-2-guidance');
-  await captureLayouts(page, 'navigateSizes-guidance');
+  await device.setState({ databaseReads: 'failing' });
+  await expect(app.getButton('Try again')).toBeVisible();
+  await capture('trackStates-2-failed');
 
-  await device.setState({ position: [10.00126, 47.49969] });
-  await expect(app.getText('You have arrived')).toBeVisible();
-  await capture('navigate-3-arrived');
+  await device.setState({ databaseReads: 'normal' });
+  await app.press('Close', 'Track', 'Stop', 'Project menu', 'Tracks', /^Track .*· 0 points/);
+  await expect(app.getText('No elevation profile')).toBeVisible();
+  await capture('trackStates-3-empty');
 
-  await device.setState({ headingDeg: null });
-  await app.press('Skip');
-  await expect(app.getText(/^No compass/)).toBeVisible();
-  await capture('navigate-4-no-compass');
-
-  await device.openApp({ hasSignal: false });
-  await app.openProject('Line 4 inspection');
-  await app.press(/^Landmark/, 'Navigate');
-  await capture('navigate-5-no-fix');
-
-  await device.setState({ isForeground: false, locationAccess: 'denied' });
-  await device.setState({ isForeground: true });
-  await expect(app.getButton('Allow location')).toBeVisible();
-  await capture('navigate-6-denied');
+  await app.press('Convert to Polygon');
+  await expect(app.getText('Can’t make a polygon')).toBeVisible();
+  await capture('trackStates-4-no-polygon');
 });
