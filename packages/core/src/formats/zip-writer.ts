@@ -1,5 +1,6 @@
 import type { ArchiveFile } from '../io/archiver.ts';
 import { requireFreeSpace } from '../io/free-space.ts';
+import { convertToClassicZip } from './classic-zip.ts';
 import { writeChunks, type Output } from './output.ts';
 
 /** One level applies to the whole archive. Below this share, deflating saves too little. */
@@ -20,11 +21,12 @@ export interface ZipEntry {
  */
 export async function writeZip(output: Output, entries: AsyncIterable<ZipEntry>): Promise<void> {
   const { fileSystem, archiver } = output.platform;
+  const entryDirectory = `${output.temporaryDirectory}/entries`;
   const files: ArchiveFile[] = [];
   let totalBytes = 0;
   let compressibleBytes = 0;
   for await (const { name, isCompressible, chunks } of entries) {
-    const directory = `${output.temporaryDirectory}/${files.length === 0 ? 'first' : 'other'}-entries`;
+    const directory = `${entryDirectory}/${files.length === 0 ? 'first' : 'other'}`;
     const path = `${directory}/${name}`;
     await fileSystem.createDirectory(path.slice(0, path.lastIndexOf('/')));
     await writeChunks(fileSystem, path, chunks);
@@ -36,5 +38,9 @@ export async function writeZip(output: Output, entries: AsyncIterable<ZipEntry>)
   // The native libraries do not report a full disk as such.
   await requireFreeSpace(fileSystem, totalBytes);
   const isCompressed = compressibleBytes >= MIN_COMPRESSIBLE_RATIO * totalBytes;
-  await archiver.createZip(files, output.path, { isCompressed, signal: output.signal });
+  const archivePath = `${output.temporaryDirectory}/platform-archive.zip`;
+  await archiver.createZip(files, archivePath, { isCompressed, signal: output.signal });
+  // This makes room for the converted copy.
+  await fileSystem.delete(entryDirectory);
+  await convertToClassicZip(output, archivePath);
 }
