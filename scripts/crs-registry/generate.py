@@ -111,6 +111,13 @@ def list_datum_names(row, system):
     return sorted({re.sub(r"^d_| ensemble$|[^a-z0-9]", "", name.lower()) for name in names})
 
 
+def calculate_authalic_radius(system):
+    """Returns the radius, in metres, of the sphere that has the area of the system's ellipsoid."""
+    a, b = system.GetSemiMajor(), system.GetSemiMinor()
+    eccentricity = math.sqrt(1 - (b / a) ** 2)
+    return math.sqrt((a**2 + b**2 * math.atanh(eccentricity) / eccentricity) / 2)
+
+
 def format_projection(system):
     """Returns a PROJ string without a datum, or None when the method has no such string."""
     try:
@@ -118,6 +125,9 @@ def format_projection(system):
     except RuntimeError:
         return None
     definition = re.sub(r" \+((datum|ellps|towgs84|nadgrids|pm)=\S+|no_defs|wktext|units=m\b)", "", definition)
+    # proj4 throws on +R_A in an azimuthal projection.
+    if "+R_A" in definition:
+        definition = definition.replace("+R_A", f"+R={calculate_authalic_radius(system):.2f}")
     meridian_deg = float(system.GetAttrValue("PRIMEM", 1))
     return definition + (f" +pm={meridian_deg}" if meridian_deg else "")
 

@@ -55,6 +55,22 @@ test('refuses a custom system whose projection is not read reliably', () => {
   expect(resolveCrs(wkt)).toEqual({ problem: 'unknownCrs' });
 });
 
+test('places a system on the authalic sphere within 15 m of GDAL', () => {
+  const position = resolveCrs('EPSG:9311').toWgs84([1_500_000, -1_200_000]);
+
+  expect(calculateDistanceM(position, [-83.904524, 32.908823])).toBeLessThan(15);
+});
+
+test('refuses a custom system whose method has no name in WKT 1', () => {
+  const wkt = `PROJCS["Custom",GEOGCS["GCS_North_American_1927",DATUM["D_North_American_1927",
+    SPHEROID["Clarke_1866",6378206.4,294.978698213898]],PRIMEM["Greenwich",0.0],
+    UNIT["Degree",0.0174532925199433]],PROJECTION["Lambert_Azimuthal_Equal_Area"],
+    PARAMETER["Latitude of natural origin",45.0],PARAMETER["Longitude of natural origin",-100.0],
+    PARAMETER["False easting",0.0],PARAMETER["False northing",0.0],UNIT["Meter",1.0]]`;
+
+  expect(resolveCrs(wkt)).toEqual({ problem: 'unknownCrs' });
+});
+
 test.each(['EPSG:999999', 'LOCAL_CS["Site"]', ''])('does not know %j', (definition) => {
   expect(resolveCrs(definition)).toEqual({ problem: 'unknownCrs' });
 });

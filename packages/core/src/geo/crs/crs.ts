@@ -39,6 +39,9 @@ const RELIABLE_METHOD =
 /** WKT 2 may leave out a parameter's unit, and proj4 then takes degrees for radians. */
 const WKT2_UNITLESS_PARAMETER = /METHOD\[.*PARAMETER\["[^"]*",[^,\]]*(\]|,\s*ID\[)/s;
 
+/** GDAL keeps EPSG's parameter names, with their spaces, for a method that WKT 1 cannot express. */
+const WKT1_EPSG_PARAMETER = /PROJECTION\[.*PARAMETER\["[^" ]+ /s;
+
 const GREENWICH_DEGREES = /^GEOG(CS|CRS).*PRIMEM\["Greenwich".*UNIT\["degree/is;
 
 /** OGC WKT wraps both systems in a compound node, and ArcGIS only appends the vertical one. */
@@ -90,11 +93,19 @@ function readWktDatum(wkt: string): Omit<Datum, 'names'> | null {
   };
 }
 
+function hasReliableProjection(wkt: string): boolean {
+  return (
+    RELIABLE_METHOD.test(WKT_METHOD.exec(wkt)?.[1] ?? '') &&
+    !WKT1_EPSG_PARAMETER.test(wkt) &&
+    !WKT2_UNITLESS_PARAMETER.test(wkt)
+  );
+}
+
 function resolveWkt(wkt: string): ResolvedCrs {
   const datum = readWktDatum(wkt);
   if (datum === null) return { problem: WKT_DATUM_NAME.test(wkt) ? 'unknownDatum' : 'unknownCrs' };
   if (GREENWICH_DEGREES.test(wkt)) return { toWgs84: createDatumShift(datum) };
-  if (!RELIABLE_METHOD.test(WKT_METHOD.exec(wkt)?.[1] ?? '') || WKT2_UNITLESS_PARAMETER.test(wkt)) {
+  if (!hasReliableProjection(wkt)) {
     return resolveEpsgCode(findCodeByEsriName(getCrsName(wkt))) ?? { problem: 'unknownCrs' };
   }
   const definition = wkt
