@@ -7,6 +7,7 @@ const SKIP_REASONS: Record<SkipReason, string> = {
   coordinatesOutOfRange: 'coordinates that are not on Earth',
   unsupportedGeometry: 'curves or 3D models',
   malformedRecord: 'not laid out like the other records',
+  totalRow: 'totals of the rows above',
   imagery: 'images rather than features',
   externalLink: 'links to other files',
   emptyTrack: 'tracks without points',

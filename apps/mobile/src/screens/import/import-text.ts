@@ -28,6 +28,7 @@ const SKIP_TEXTS: Record<SkipReason, { noun: string; detail: string }> = {
     detail: 'Curves and 3D models can’t be imported. Convert them to lines or polygons.',
   },
   malformedRecord: { noun: 'record', detail: 'The values are damaged or don’t fit the columns.' },
+  totalRow: { noun: 'total row', detail: 'Its coordinates are the sums of the rows above it.' },
   imagery: { noun: 'map image', detail: 'Images are not data. Ask for them as a map file.' },
   externalLink: { noun: 'link', detail: 'Links to other files and websites are never opened.' },
   emptyTrack: { noun: 'track', detail: 'A track needs at least one point.' },

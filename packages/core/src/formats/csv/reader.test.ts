@@ -219,7 +219,7 @@ describe('a last row', () => {
 
     expect([layers[0].records, skipped]).toEqual([
       [{ name: 'Oak' }, { name: 'Elm' }],
-      [{ reason: 'malformedRecord', count: 1 }],
+      [{ reason: 'totalRow', count: 1 }],
     ]);
   });
 
@@ -230,6 +230,11 @@ describe('a last row', () => {
       'the label and lies beside the only other row',
       'name,lat,lon\nEsso,12.25,4.5\nTotal,12.251,4.5',
       2,
+    ],
+    [
+      'the label and lies beside the only other row with a position',
+      'name,lat,lon\nUnknown,0,0\nEsso,12.25,4.5\nTotal,12.251,4.5',
+      3,
     ],
   ])('is a point when it has %s', async (_, content, expectedCount) => {
     expect((await loadLayer(content)).records).toHaveLength(expectedCount);

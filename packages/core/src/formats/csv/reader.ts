@@ -68,7 +68,7 @@ export async function readCsv(source: Source, sink: RecordSink): Promise<ReaderR
     }
     const row = isOwnExport ? sourceRow.map(unescapeFormula) : sourceRow.map((cell) => cell.trim());
     const rowGeometry = readRowGeometry(row, geometry, notation);
-    if (isTotalRow(row, rowGeometry)) return sink.skipRecords('malformedRecord');
+    if (!isOwnExport && isTotalRow(row, rowGeometry)) return sink.skipRecords('totalRow');
     sink.addRecord(getTable((isOwnExport && row[0]) || source.name), {
       geometry: rowGeometry,
       values: fieldIndexes.map((index) => row[index]),

@@ -29,7 +29,8 @@ export function createTotalRowDetector(): (
     const coordinates = typeof geometry === 'function' ? null : geometry?.coordinates;
     const x = coordinates?.[0] ?? NaN;
     const y = coordinates?.[1] ?? NaN;
-    if (Number.isNaN(x + y)) return false;
+    // 0, 0 stands for a missing position, and adds nothing to the sums.
+    if (Number.isNaN(x + y) || (x === 0 && y === 0)) return false;
     const hasSums = rowCount >= MIN_SUMMED_ROW_COUNT && isNearSum(x, sumX) && isNearSum(y, sumY);
     if (hasSums && row.some((cell) => TOTAL_LABEL.test(cell))) return true;
     sumX += x;

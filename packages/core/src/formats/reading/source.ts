@@ -12,6 +12,8 @@ export const SKIP_REASONS = [
   'coordinatesOutOfRange',
   /** Such as a CSV row with more cells than the header. */
   'malformedRecord',
+  /** A spreadsheet's row of sums. */
+  'totalRow',
   /** A KML overlay, or a tile table of a GeoPackage. */
   'imagery',
   /** A KML NetworkLink, which is never followed. */
