@@ -2,7 +2,6 @@ import type { Bounds } from '../geo/types.ts';
 import type { Platform } from '../io/platform.ts';
 import type { TaskOptions } from '../io/task.ts';
 import { AppError, getFailure, createCorruptFileError } from '../model/errors.ts';
-import { createCheckpoint } from './checkpoint.ts';
 import { readCsv } from './csv/reader.ts';
 import type { Dataset } from './dataset.ts';
 import { detectContentType } from './detect-format.ts';
@@ -111,7 +110,7 @@ async function collectDataset(
   const { platform, answers } = source;
   const format = await detectFormat(source);
   const spool = await Spool.create(platform.sqlite, spoolPath);
-  const collector = new Collector(spool, answers, createCheckpoint(1, options));
+  const collector = new Collector(spool, answers, options);
   const result = await spool.fill(async () => {
     const readerResult = await READERS[format](source, collector);
     await collector.flush(1);

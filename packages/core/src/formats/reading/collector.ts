@@ -2,8 +2,9 @@ import { getCrsName, resolveCrs, type CrsProblem } from '../../geo/crs/crs.ts';
 import { getGeometryType } from '../../geo/geometry.ts';
 import { runStepsAsync, type Steps } from '../../geo/steps.ts';
 import type { Geometry, GeometryType, Position } from '../../geo/types.ts';
+import type { TaskOptions } from '../../io/task.ts';
 import { MAX_ATTACHMENT_SIZE_BYTES } from '../../model/attachment.ts';
-import type { Checkpoint } from '../checkpoint.ts';
+import { createCheckpoint, type Checkpoint } from '../checkpoint.ts';
 import type { DataTrackPoint } from '../dataset.ts';
 import { SourceColumns } from './columns.ts';
 import { GeometryConverter, isLongitudeLatitude } from './geometry.ts';
@@ -69,13 +70,14 @@ export class Collector implements RecordSink {
   private readonly spool: Spool;
   private readonly answers: ReadAnswers;
   private readonly checkpoint: Checkpoint;
+  private readonly signal: AbortSignal | undefined;
   private completedFraction = 0;
 
-  /** The total work of `checkpoint` must be 1. */
-  constructor(spool: Spool, answers: ReadAnswers, checkpoint: Checkpoint) {
+  constructor(spool: Spool, answers: ReadAnswers, options: TaskOptions) {
     this.spool = spool;
     this.answers = answers;
-    this.checkpoint = checkpoint;
+    this.checkpoint = createCheckpoint(1, options);
+    this.signal = options.signal;
   }
 
   createTable(options: TableOptions): SourceTable {
@@ -112,7 +114,7 @@ export class Collector implements RecordSink {
   async flush(completedFraction: number): Promise<void> {
     await this.checkpoint(completedFraction - this.completedFraction);
     this.completedFraction = completedFraction;
-    await runStepsAsync(this.collectQueuedRecords());
+    await runStepsAsync(this.collectQueuedRecords(), this.signal);
     await this.spool.flush();
   }
 
