@@ -1,4 +1,8 @@
-import { commitDraft, discardDraft } from '@offline-mapper/core/collection/drafts.ts';
+import {
+  commitDraft,
+  discardDraft,
+  prepareSketch,
+} from '@offline-mapper/core/collection/drafts.ts';
 import type { Draft } from '@offline-mapper/core/model/draft.ts';
 import type { Storage } from '@offline-mapper/core/storage/context.ts';
 import { createDraftSaver } from '@offline-mapper/core/storage/drafts.ts';
@@ -53,6 +57,12 @@ export function createDraftStore(storage: Storage): DraftStore {
         );
       },
       async commitOpenDraft() {
+        // The user can go on editing while a large shape is prepared.
+        let preparedSketch: Draft['sketch'];
+        do {
+          preparedSketch = getOpenDraft().sketch;
+          await prepareSketch(preparedSketch);
+        } while (getOpenDraft().sketch !== preparedSketch);
         const featureId = await commitDraft(storage, getOpenDraft());
         get().closeDraft();
         return featureId;

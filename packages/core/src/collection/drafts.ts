@@ -156,15 +156,22 @@ async function writeAttachments(
 }
 
 /**
+ * Checks and measures the shape, and caches the results. A large shape takes seconds, which the
+ * transaction of `commitDraft` must not wait for.
+ */
+export async function prepareSketch(sketch: Draft['sketch']): Promise<void> {
+  const geometry = sketch && convertToGeometry(sketch);
+  if (geometry && (await findGeometryProblemAsync(geometry)) === null) {
+    await precomputeGeometryColumns(geometry);
+  }
+}
+
+/**
  * Stores the draft as a feature in one transaction, and returns the feature's id. After a failure
  * the draft remains. Committing it a second time throws `notFound`.
  */
 export async function commitDraft(storage: Storage, draft: Draft): Promise<string> {
-  const geometry = draft.sketch && convertToGeometry(draft.sketch);
-  // A large shape takes seconds to check and measure, which the transaction must not wait for.
-  if (geometry && (await findGeometryProblemAsync(geometry)) === null) {
-    await precomputeGeometryColumns(geometry);
-  }
+  await prepareSketch(draft.sketch);
   const { featureId, removedPaths } = await storage.database.write(async (transaction) => {
     if (!(await deleteDraft(transaction, draft.id))) {
       throw new AppError({ code: 'notFound' }, `draft ${draft.id} has ended`);

@@ -99,5 +99,6 @@ function* toGeometryColumnsInSteps(geometry: Geometry): Steps<GeometryColumns> {
 
 /** Lets the UI run during the work. Afterwards `toGeometryColumns` has the result at once. */
 export async function precomputeGeometryColumns(geometry: Geometry): Promise<void> {
+  if (precomputedColumns.has(geometry)) return;
   precomputedColumns.set(geometry, await runStepsAsync(toGeometryColumnsInSteps(geometry)));
 }
