@@ -128,7 +128,7 @@ export function setFeatureDeleted(
       transaction,
       `SELECT project_id, layers.id AS layer_id, features.deleted_at_ms IS NOT NULL AS is_deleted,
          layers.deleted_at_ms IS NOT NULL AS is_layer_deleted
-       FROM ${FEATURES_WITH_LAYERS} WHERE features.id = ?`,
+       FROM ${FEATURES_WITH_LAYERS} WHERE features.id = ? AND layers.is_staged = 0`,
       [featureId],
     );
     if (isDeleted === (row.is_deleted === 1)) return;

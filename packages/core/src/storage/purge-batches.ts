@@ -20,13 +20,13 @@ const STAGED_BY_PURGE = 3;
 /** Deleting this many features holds the database for a few tens of milliseconds. */
 export const PURGE_BATCH_SIZE = 1000;
 
-const IS_HIDDEN = `is_staged = ${STAGED_BY_PURGE}`;
-const HIDDEN_PROJECT_IDS = `(SELECT id FROM projects WHERE ${IS_HIDDEN})`;
+const IS_STAGED_BY_PURGE = `is_staged = ${STAGED_BY_PURGE}`;
+const HIDDEN_PROJECT_IDS = `(SELECT id FROM projects WHERE ${IS_STAGED_BY_PURGE})`;
 const IS_IN_HIDDEN_PROJECT = `project_id IN ${HIDDEN_PROJECT_IDS}`;
 const IS_IN_HIDDEN_LAYER = `layer_key IN (
-  SELECT key FROM layers WHERE ${IS_HIDDEN} OR ${IS_IN_HIDDEN_PROJECT})`;
+  SELECT key FROM layers WHERE ${IS_STAGED_BY_PURGE} OR ${IS_IN_HIDDEN_PROJECT})`;
 const IS_IN_HIDDEN_TRACK = `track_key IN (
-  SELECT key FROM tracks WHERE ${IS_HIDDEN} OR ${IS_IN_HIDDEN_PROJECT})`;
+  SELECT key FROM tracks WHERE ${IS_STAGED_BY_PURGE} OR ${IS_IN_HIDDEN_PROJECT})`;
 
 /** The rows that hidden rows can hold in large numbers. They leave no tombstones. */
 const HIDDEN_CONTENTS = [
@@ -81,7 +81,7 @@ export function hideContainers(storage: Storage, scope: PurgeScope): Promise<voi
       const text = `deleted_at_ms IS NOT NULL AND ${condition.text}`;
       await endMergeUndo(storage, transaction, table, { ...condition, text });
       await transaction.query(
-        `UPDATE ${table} SET ${IS_HIDDEN} WHERE ${text}`,
+        `UPDATE ${table} SET ${IS_STAGED_BY_PURGE} WHERE ${text}`,
         condition.parameters,
       );
     }
@@ -152,20 +152,20 @@ function removeProjectEntities(store: EntityStore, projectIds: ReadonlySet<strin
 
 async function deleteHiddenContainers({ store }: Storage, transaction: Transaction): Promise<void> {
   const projects = await transaction.query<{ id: string }>(
-    `DELETE FROM projects WHERE ${IS_HIDDEN} RETURNING id`,
+    `DELETE FROM projects WHERE ${IS_STAGED_BY_PURGE} RETURNING id`,
   );
   transaction.afterCommit(() =>
     removeProjectEntities(store, new Set(projects.map(({ id }) => id))),
   );
   for (const table of ['layers', 'tracks'] as const) {
-    await replaceWithTombstones(transaction, table, { text: IS_HIDDEN, parameters: [] });
+    await replaceWithTombstones(transaction, table, { text: IS_STAGED_BY_PURGE, parameters: [] });
   }
 }
 
 async function hasHiddenContainers(sql: SqlExecutor): Promise<boolean> {
   const rows = await sql.query(
-    `SELECT 1 FROM projects WHERE ${IS_HIDDEN} UNION SELECT 1 FROM layers WHERE ${IS_HIDDEN}
-     UNION SELECT 1 FROM tracks WHERE ${IS_HIDDEN}`,
+    `SELECT 1 FROM projects WHERE ${IS_STAGED_BY_PURGE} UNION SELECT 1 FROM layers WHERE ${IS_STAGED_BY_PURGE}
+     UNION SELECT 1 FROM tracks WHERE ${IS_STAGED_BY_PURGE}`,
   );
   return rows.length > 0;
 }

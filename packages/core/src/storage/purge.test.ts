@@ -189,3 +189,13 @@ describe.each([
     expect(await countRows(reopened, 'tombstones')).toBe(tombstoneCount);
   });
 });
+
+test('a deleted feature cannot be restored once the purge of its layer has begun', async () => {
+  const { platform, storage, layerId, item } = await createDeletedFeature();
+  await setLayerDeleted(storage, layerId, true);
+  const layer = { kind: 'layer', id: layerId };
+  await purgeItem(storage, layer, fillDiskAfterFirstBatch(platform)).catch(() => undefined);
+  platform.faults.isDiskFull = false;
+
+  await expect(restoreItem(storage, item)).rejects.toMatchObject({ failure: { code: 'notFound' } });
+});

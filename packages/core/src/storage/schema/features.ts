@@ -40,7 +40,8 @@ CREATE TABLE layers (
   color_field_id TEXT,
   sort_order INTEGER NOT NULL,
   is_visible INTEGER NOT NULL DEFAULT 1,
-  -- A staged layer belongs to an import that has not finished, and is hidden with its features.
+  -- Unless it is 0, the layer and its features are hidden: 1 by an unfinished import, 2 by an
+  -- unfinished merge, and 3 by a purge.
   is_staged INTEGER NOT NULL DEFAULT 0,
   feature_count INTEGER NOT NULL DEFAULT 0,
   complete_count INTEGER NOT NULL DEFAULT 0,
