@@ -44,7 +44,8 @@ export async function* encodeUtf8(texts: AsyncIterable<string>): AsyncGenerator<
       sizeBytes += written;
       if (read === text.length) break;
       yield buffer.subarray(0, sizeBytes);
-      [buffer, otherBuffer, sizeBytes] = [otherBuffer, buffer, 0];
+      [buffer, otherBuffer] = [otherBuffer, buffer];
+      sizeBytes = 0;
       text = text.slice(read);
     }
   }
@@ -67,7 +68,7 @@ export async function* readChunks(
   }
 }
 
-/** Resolves once the previous chunk is written. `chunk` must not change until the next call has. */
+/** Resolves once the previous chunk is written. `chunk` must not change until the next call resolves. */
 export type WriteChunk = (chunk: Uint8Array) => Promise<void>;
 
 /** Creates the file and lets `task` fill it. Each chunk is written while the next is produced. */

@@ -42,19 +42,17 @@ function passesThroughCell(segment: Segment, position: Position): boolean {
   return Math.abs(offsetX * height - offsetY * width) < maxCrossProduct;
 }
 
-/** Returns null, so that the search for pairs continues. */
-function addSplits(first: Edge, second: Edge): null {
+function addSplits(first: Edge, second: Edge): void {
   const previousCount = first.splits.length + second.splits.length;
   for (const end of second.segment) if (passesThroughCell(first.segment, end)) addSplit(first, end);
   for (const end of first.segment)
     if (passesThroughCell(second.segment, end)) addSplit(second, end);
   // Existing vertices come first, or nearly parallel edges would cross again after each rounding.
-  if (first.splits.length + second.splits.length > previousCount) return null;
+  if (first.splits.length + second.splits.length > previousCount) return;
   const crossing = findCrossing(first.segment, second.segment);
-  if (crossing === null) return null;
+  if (crossing === null) return;
   addSplit(first, roundToGrid(crossing));
   addSplit(second, roundToGrid(crossing));
-  return null;
 }
 
 /** Returns the edge's splits from its start on, followed by its end. */
@@ -69,7 +67,11 @@ function listEdgePositions({ segment, splits }: Edge): Position[] {
 function* splitEdges(path: readonly Position[]): Steps<Position[]> {
   const edges = yield* mapInSteps(listSegments(path), (segment): Edge => ({ segment, splits: [] }));
   const tree = yield* buildBoundsTreeInSteps(edges, ({ segment }) => getSegmentBounds(segment));
-  yield* findInOverlappingPairs(tree, addSplits);
+  yield* findInOverlappingPairs(tree, (first, second) => {
+    addSplits(first, second);
+    // Without a result, the search visits every pair.
+    return null;
+  });
   const splitPath = path.slice(0, 1);
   for (const edge of edges) {
     splitPath.push(...listEdgePositions(edge));

@@ -30,11 +30,12 @@ export async function* readAhead<Key, Value>(
 ): AsyncGenerator<Value> {
   let pendingRead: Promise<Value> | null = null;
   for (const key of keys) {
-    const previousValues = pendingRead === null ? [] : [await pendingRead];
+    const previousRead: Promise<Value> | null = pendingRead;
+    await previousRead;
     pendingRead = read(key);
     // The next `await` throws its failure, unless the caller stops first.
     pendingRead.catch(() => undefined);
-    yield* previousValues;
+    if (previousRead !== null) yield await previousRead;
   }
   if (pendingRead !== null) yield await pendingRead;
 }

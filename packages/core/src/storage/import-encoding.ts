@@ -94,13 +94,13 @@ function toRow(
   id: string | undefined,
   feature: ImportedFeature,
   { attributes, texts }: EncodedValues,
-  shape: GeometryMeasures,
+  measures: GeometryMeasures,
 ): unknown[] {
   const { geometry, accuracyM, headingDeg, createdAtMs } = feature;
   const row: unknown[] = [
-    shape.west,
-    shape.south,
-    shape.grid_cell,
+    measures.west,
+    measures.south,
+    measures.grid_cell,
     id,
     attributes,
     texts,
@@ -110,8 +110,14 @@ function toRow(
   const isComplete = status === 'complete';
   const updatedAtMs = feature.updatedAtMs ?? createdAtMs;
   const hasMetadata = !isComplete || (accuracyM ?? headingDeg ?? updatedAtMs) !== null;
-  if (hasMetadata || shape.vertex_count > 1) {
-    row.push(shape.east, shape.north, shape.vertex_count, shape.length_m, shape.area_m2);
+  if (hasMetadata || measures.vertex_count > 1) {
+    row.push(
+      measures.east,
+      measures.north,
+      measures.vertex_count,
+      measures.length_m,
+      measures.area_m2,
+    );
   }
   if (hasMetadata) {
     row.push(Number(isComplete), status, accuracyM, headingDeg, createdAtMs, updatedAtMs);
@@ -132,12 +138,12 @@ export function createRowEncoder(
       if (getGeometryType(geometry) !== layer.geometryType) {
         throw new TypeError(`geometry must be a ${layer.geometryType}, received ${geometry.type}`);
       }
-      const shape =
+      const measures =
         geometry.type === 'Point'
           ? measureGeometry(geometry)
           : yield* measureGeometryInSteps(geometry);
       const values = encodeValues(fields, feature);
-      rows.push(toRow(ids[rows.length], feature, values, shape));
+      rows.push(toRow(ids[rows.length], feature, values, measures));
       rowTokens.push(values.tokens);
     }
     yield;

@@ -40,6 +40,10 @@ export function toMultiGeometry(geometry: Geometry): Geometry {
   }
 }
 
+/** The header (4 bytes), the SRS id (4), the byte order (1), the WKB type (4), x (8) and y (8). */
+const POINT_SIZE_BYTES = 29;
+const Z_SIZE_BYTES = 8;
+
 /**
  * Encodes GeoPackageBinary values, which are a header and then ISO WKB, one after the other, and
  * summarizes them.
@@ -60,7 +64,7 @@ export class GeometryEncoder {
     const hasZ = position.length > 2;
     if (hasZ) this.zCount++;
     includePosition(this.bounds, position);
-    const offset = this.writer.reserve(hasZ ? 37 : 29);
+    const offset = this.writer.reserve(POINT_SIZE_BYTES + (hasZ ? Z_SIZE_BYTES : 0));
     const { view } = this.writer;
     view.setInt32(offset, HEADER_WITHOUT_ENVELOPE, true);
     view.setInt32(offset + 4, WGS84_SRS_ID, true);

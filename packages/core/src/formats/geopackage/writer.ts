@@ -90,11 +90,13 @@ function prepareGeometry(layer: DataLayer, geometry: Geometry): Geometry {
 /** `?1` has rows that end with the start and size of their geometry in the BLOB `?2`. */
 function buildInsertStatement(tableName: string, layer: DataLayer): string {
   const columnNames = listTableColumns(layer).map(({ name }) => name);
-  const cells = listJsonCells(columnNames.length + 1);
-  const [start, size] = cells.splice(-2);
+  const valueCount = columnNames.length - 1;
+  const cells = listJsonCells(valueCount + 2);
+  const [startOffset, sizeBytes] = cells.slice(valueCount);
+  const geometry = `substr(?2, 1 + ${startOffset}, ${sizeBytes})`;
   return `
     INSERT INTO ${quoteIdentifier(tableName)} (${columnNames.join()})
-    SELECT ${[...cells, `substr(?2, 1 + ${start}, ${size})`].join()} FROM ${JSON_ROWS}`;
+    SELECT ${[...cells.slice(0, valueCount), geometry].join()} FROM ${JSON_ROWS}`;
 }
 
 /** Returns the parameters of `buildInsertStatement`. */

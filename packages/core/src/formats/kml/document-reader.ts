@@ -122,11 +122,14 @@ export class KmlDocumentReader implements XmlHandler {
   }
 
   private addPlacemark(placemark: XmlElement, container: XmlElement): void {
-    const shape = findGeometryElement(placemark);
-    const segments = shape && shape.name !== 'MultiGeometry' ? [] : listTrackSegments(placemark);
+    const geometryElement = findGeometryElement(placemark);
+    const segments =
+      geometryElement && geometryElement.name !== 'MultiGeometry'
+        ? []
+        : listTrackSegments(placemark);
     if (segments.length > 0) {
       addTrack(this.sink, getChildText(placemark, 'name') ?? '', segments);
-      if (shape === undefined) return;
+      if (geometryElement === undefined) return;
     }
     const extendedData = findChild(placemark, 'ExtendedData');
     const styleUrl = getChildText(placemark, 'styleUrl') ?? '';
@@ -144,7 +147,10 @@ export class KmlDocumentReader implements XmlHandler {
       if (index >= 0) table.titleColumnIndex = index;
       table.color = this.colorsByStyleUrl.get(styleUrl) ?? null;
     }
-    const record: SourceRecord = { geometry: shape && (() => readGeometry(shape)), values };
+    const record: SourceRecord = {
+      geometry: geometryElement && (() => readGeometry(geometryElement)),
+      values,
+    };
     if (this.entriesByName.size > 1) {
       const html = getChildText(placemark, 'description') ?? '';
       record.attachments = listLinkedAttachments(html, this.entriesByName, isOwnExport);

@@ -16,16 +16,18 @@ const NULL_DATE = '00000000';
 
 /** Pads the cells, and at the start of a record marks it as not deleted. */
 const SPACE = 0x20;
+const DELETION_FLAG_SIZE_BYTES = 1;
 
 /** Keeps the unpaired surrogates of two cells from being encoded as one character. */
 const SEPARATOR = ' ';
+const SEPARATOR_SIZE_BYTES = 1;
 
 const textEncoder = new TextEncoder();
 
 /** Holds a character more than a cell does, which is enough to tell that a text is too long. */
 const scratchBytes = new Uint8Array(MAX_TEXT_BYTES + 4);
 
-function measureText(text: string): number {
+function getCappedSizeBytes(text: string): number {
   return textEncoder.encodeInto(text, scratchBytes).written;
 }
 
@@ -51,7 +53,7 @@ function packColumn(column: DbfColumn, texts: readonly string[]): Uint8Array[] {
   const joinedText = texts.join(SEPARATOR);
   const bytes = textEncoder.encode(joinedText);
   const isAscii = bytes.length === joinedText.length;
-  const sizesBytes = texts.map(isAscii ? (text) => text.length : measureText);
+  const sizesBytes = texts.map(isAscii ? (text) => text.length : getCappedSizeBytes);
   const maxSizeBytes = Math.max(...sizesBytes);
   if (maxSizeBytes > MAX_TEXT_BYTES) {
     return packColumn(
@@ -84,7 +86,7 @@ export function padBatch(
   const bytes = new Uint8Array(batch.length + recordCount * recordSizeBytes).fill(SPACE);
   bytes.set(batch);
   let sizesOffset = 0;
-  let columnOffset = batch.length + 1;
+  let columnOffset = batch.length + DELETION_FLAG_SIZE_BYTES;
   for (const { type, widthBytes } of columns) {
     const isRightAligned = type === 'number';
     let cellOffset = sizesOffset + recordCount;
@@ -93,9 +95,9 @@ export function padBatch(
       const offset = columnOffset + index * recordSizeBytes;
       const target = isRightAligned ? offset + widthBytes - sizeBytes : offset;
       bytes.copyWithin(target, cellOffset, cellOffset + sizeBytes);
-      cellOffset += sizeBytes + 1;
+      cellOffset += sizeBytes + SEPARATOR_SIZE_BYTES;
     }
-    sizesOffset = cellOffset - 1;
+    sizesOffset = cellOffset - SEPARATOR_SIZE_BYTES;
     columnOffset += widthBytes;
   }
   return bytes.subarray(batch.length);
