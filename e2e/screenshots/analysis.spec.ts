@@ -34,6 +34,14 @@ function createTreeRegister() {
   };
 }
 
+test('sorting by distance without location', async ({ app, page, capture }) => {
+  await app.startSampleProject({ locationAccess: 'denied' });
+  await app.press('Project menu', /^Features/, /^Sort/);
+  await page.getByRole('radio', { name: 'Distance from you' }).click();
+  await expect(app.getText('Location needed')).toBeVisible();
+  await capture('features-0-denied');
+});
+
 test('features list', async ({ app, page, capture }) => {
   const choose = (name: string | RegExp) => page.getByRole('radio', { name }).click();
   await app.startSampleProject();

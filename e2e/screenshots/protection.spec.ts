@@ -46,6 +46,15 @@ test('unlock', async ({ page, app, device, system, capture }, testInfo) => {
   await capture('unlock-7-menu');
 });
 
+test('a long name to unlock', async ({ app, device, system, capture }, testInfo) => {
+  const name = 'Substation and underground cable plan of the northern district, revision 12';
+  await device.openApp();
+  await app.press('Import');
+  await system.pickFile(await writeProtectedPackage(testInfo.outputPath('plain.mappack'), name));
+  await app.press(/^Substation and/);
+  await capture('unlock-8-long-name');
+});
+
 test('protect', async ({ page, app, device, capture }) => {
   test.slow();
   await device.openApp({ locationAccess: 'granted' });

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { captureLayouts } from '../support/capture.ts';
-import { executeSql } from '../support/device-storage.ts';
+import { executeSql, suspendFileSystem } from '../support/device-storage.ts';
 import { expect, test } from '../support/fixtures.ts';
 
 /** Overwrites the open database, and runs a query that meets the damage. */
@@ -30,7 +30,12 @@ test('damaged data with a snapshot', async ({ page, app, device, capture }) => {
     .poll(() => listSnapshotNames(page), { timeout: 40_000 })
     .toEqual([expect.stringMatching(/\.sqlite$/)]);
 
+  const resumeSearch = await suspendFileSystem(page, 'listDirectory');
   await destroyDatabase(page);
+  await expect(app.getText('Checking safety copies')).toBeVisible();
+  await capture('recovery-0-checking');
+
+  await resumeSearch();
   await expect(app.getText('Safety copy found')).toBeVisible();
   await capture('recovery-1-found-later');
 

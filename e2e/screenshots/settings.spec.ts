@@ -31,6 +31,18 @@ test('settings', async ({ page, app, device, capture }) => {
   await capture('settings-5-recovery');
 });
 
+test('a long name in settings', async ({ app, device, capture }) => {
+  await device.openApp();
+  await app.press('Settings', /^Add your name/);
+  await app
+    .getTextField(/^Your name/)
+    .fill('Overhead line inspection crew of the northern district, second shift');
+  await capture('settings-6-name');
+
+  await app.press('Save');
+  await capture('settings-7-long-name');
+});
+
 test('export', async ({ page, app, device, system, capture }) => {
   const choose = (name: string | RegExp) => page.getByRole('radio', { name }).click();
   await device.openApp({ locationAccess: 'granted' });

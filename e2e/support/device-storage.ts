@@ -11,7 +11,7 @@ export async function executeSql(page: Page, statements: string): Promise<void> 
 /** Holds a task at its next call of `method`, until the returned function is called. */
 export async function suspendFileSystem(
   page: Page,
-  method: 'getFreeBytes' | 'move' | 'openReader',
+  method: 'getFreeBytes' | 'listDirectory' | 'move' | 'openReader',
 ): Promise<() => Promise<void>> {
   const suspension = await page.evaluateHandle((method) => {
     const { fileSystem } = window.previewControl.services;

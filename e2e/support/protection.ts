@@ -6,9 +6,12 @@ import type { AppDriver } from './app-driver.ts';
 /** A map that is protected by the app or by Map Packager has the full scrypt cost. */
 export const SCRYPT_TIMEOUT_MS = 60_000;
 
-/** Writes a plain package and returns the path of its protected copy, named "Substation plan". */
-export async function writeProtectedPackage(plainPath: string): Promise<string> {
-  return (await createProtectedFile(await writeMapPackage(plainPath))).uri;
+/** Writes a plain package and returns the path of its protected copy. */
+export async function writeProtectedPackage(
+  plainPath: string,
+  name = 'Substation plan',
+): Promise<string> {
+  return (await createProtectedFile(await writeMapPackage(plainPath), { name })).uri;
 }
 
 export async function submitPassword(app: AppDriver, password: string): Promise<void> {

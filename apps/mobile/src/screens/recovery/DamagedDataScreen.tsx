@@ -45,7 +45,9 @@ const OPEN_TEXTS = {
 };
 
 function BusyRow({ title }: { title: string }): ReactNode {
-  const spinner = <ActivityIndicator color={useColors().text} style={{ width: 44, height: 44 }} />;
+  const spinner = (
+    <ActivityIndicator aria-hidden color={useColors().text} style={{ width: 44, height: 44 }} />
+  );
   return <ListRow leading={spinner} title={title} subtitle="This can take a moment." />;
 }
 
