@@ -68,7 +68,8 @@ function createPointRestorer(indexes: readonly number[], sink: RecordSink): Trac
       previousTrackNumber = trackNumber;
       segmentIndex = 0;
     }
-    segmentIndex = Math.max(segmentIndex, Math.floor(Number(segmentNumber)) - 1 || 0);
+    const statedIndex = Number(segmentNumber) - 1;
+    if (Number.isSafeInteger(statedIndex)) segmentIndex = Math.max(segmentIndex, statedIndex);
     const accuracyM = Number.parseFloat(String(accuracy));
     track.addPoint({
       position: geometry.coordinates,
