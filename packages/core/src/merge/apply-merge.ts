@@ -5,6 +5,7 @@ import type { ImportFile } from '../import-export/import-file.ts';
 import { requireFreeSpace } from '../io/free-space.ts';
 import type { SqlExecutor } from '../io/sqlite.ts';
 import { throwIfCancelled, toSubtask } from '../io/task.ts';
+import { AppError } from '../model/errors.ts';
 import type { MergeReview } from '../model/merge.ts';
 import type { ProjectVersions } from '../model/shared-row.ts';
 import { deleteFiles } from '../storage/attachment-files.ts';
@@ -19,7 +20,7 @@ import { renewReplicaId } from '../storage/revisions.ts';
 import { STAGED_BY_MERGE } from '../storage/shared-tables.ts';
 import { queryOne, updateRow, type Columns } from '../storage/sql.ts';
 import { deleteDecisions, loadDecisions } from './decisions.ts';
-import { clearMergeTable, discardMerge } from './discard-merge.ts';
+import { clearMergeTable, discardMerge, isMergeOpen } from './discard-merge.ts';
 import { createPlanner } from './plan.ts';
 import { withProjectFile } from './project-file.ts';
 import { coversVector, getTableVector, joinVectors, toVector } from './revisions.ts';
@@ -108,9 +109,13 @@ async function commitMerge(
   transaction: Transaction,
   merge: StagedMerge,
   review: MergeReview,
-  { writeCount, isStamped }: WriteSummary,
+  { writeCount, hiddenFeatureCount, isStamped }: WriteSummary,
 ): Promise<void> {
-  const { storage, projectId, revision, versions } = merge;
+  const { storage, mergeKey, projectId, revision, versions } = merge;
+  // Discarding deletes the staged rows, so what was planned from them can be incomplete.
+  if (!isMergeOpen(storage, mergeKey)) {
+    throw new AppError({ code: 'cancelled' }, `merge ${mergeKey} was discarded`);
+  }
   const { local, incoming } = versions;
   await assertVersionsUnchanged(transaction, projectId, local);
   const projectColumns = await queryOne<Columns>(
@@ -123,8 +128,8 @@ async function commitMerge(
     coversVector(getTableVector(local, 'layers'), incoming.forms);
   if (writeCount === 0 && hasSeenAll && projectColumns.deleted_at_ms === null) return;
 
+  await revealHiddenLayers(transaction, projectId, hiddenFeatureCount);
   await storeMergeWrites(transaction, merge, 'next');
-  await revealHiddenLayers(transaction, projectId);
   const ownVector = isStamped ? toVector(revision) : {};
   await replaceVersions(transaction, projectId, {
     data: joinVectors(joinVectors(local.data, incoming.data), ownVector),

@@ -81,6 +81,21 @@ test.each([
   expect(await listResolutions(team.lead, path)).toEqual([null]);
 });
 
+test('a decision to delete a layer does not cover an edit that follows an undo', async () => {
+  const team = await createTeam();
+  const { lead, colleague, projectId, layerId, poleId, height } = team;
+  await setValue(lead, poleId, height, 11);
+  await createPointFeature(colleague, layerId);
+  await team.mergeAtLead();
+  await setLayerDeleted(colleague, layerId, true);
+  const path = await decideAndLeave(team);
+  await undoMerge(lead, projectId);
+
+  await createPointFeature(lead, layerId);
+
+  expect(await listResolutions(lead, path)).toEqual([null]);
+});
+
 test('undecided conflicts are listed first', async () => {
   const team = await createTeam();
   const { lead, colleague, layerId, poleId, height } = team;

@@ -10,11 +10,12 @@ import type { StagedMerge } from './staging.ts';
 
 /* A decision outlasts its review. It holds whenever the same file brings the same conflict again. */
 
-/** Follows `SELECT` with the conflicts of merge `?1`, and their decisions in project `?2`. */
+/** Follows `SELECT` with the conflicts of merge `?` and their decisions. */
 export const FROM_CONFLICTS = `
   FROM merge_items LEFT JOIN merge_decisions AS decisions
-    ON project_id = ?2 AND decisions.conflict_id = merge_items.conflict_id
-  WHERE merge_key = ?1 AND type = 'conflict'`;
+    ON project_id = (SELECT project_id FROM merges WHERE merges.key = merge_key)
+      AND decisions.conflict_id = merge_items.conflict_id
+  WHERE merge_key = ? AND type = 'conflict'`;
 
 /** Returns a value that changes with whatever this device can lose by the conflict. */
 function getLocalVersion(planner: Planner, plan: RowPlan, conflict: Conflict): unknown {
@@ -23,9 +24,8 @@ function getLocalVersion(planner: Planner, plan: RowPlan, conflict: Conflict): u
   if (conflict.kind === 'value') return getFieldRevision(row, conflict.key);
   if (conflict.keeper === 'incoming') return null;
   const hasChildren = row.table === 'layers' || planner.unseenAttachmentParents.local.has(row.id);
-  if (!hasChildren) return getRowVector(row);
-  // Any edit of the project can be one of a child, and every edit raises this sum.
-  return Object.values(planner.versions.local.data).reduce((sum, counter) => sum + counter, 0);
+  // Any edit of the project can be one of a child.
+  return hasChildren ? planner.versions.local.data : getRowVector(row);
 }
 
 export function getConflictId(planner: Planner, plan: RowPlan, conflict: Conflict): string {
@@ -34,31 +34,26 @@ export function getConflictId(planner: Planner, plan: RowPlan, conflict: Conflic
   return JSON.stringify([fileVersion, plan.id, conflict.key, localVersion]);
 }
 
-/** Moves the conflicts that an earlier review decided to the end of the list. */
-export async function sortUndecidedFirst({
-  storage,
-  mergeKey,
-  projectId,
-}: StagedMerge): Promise<void> {
+/**
+ * Moves the conflicts that an earlier review decided to the end of the list. It rewrites their keys
+ * because the list is paged by key, and must keep its order while the user decides the rest.
+ */
+export async function sortUndecidedFirst({ storage, mergeKey }: StagedMerge): Promise<void> {
   await storage.database.write((sql) =>
     sql.query(
       `UPDATE merge_items SET key = key + (SELECT max(key) FROM merge_items)
        WHERE key IN (SELECT key ${FROM_CONFLICTS} AND resolution IS NOT NULL)`,
-      [mergeKey, projectId],
+      [mergeKey],
     ),
   );
 }
 
-export async function loadDecisions({
-  storage,
-  mergeKey,
-  projectId,
-}: StagedMerge): Promise<DecideConflict> {
+export async function loadDecisions({ storage, mergeKey }: StagedMerge): Promise<DecideConflict> {
   const sides = await storage.database.read((sql) =>
     queryJson<Record<string, MergeSide | null>>(
       sql,
       `SELECT json_group_object(row_id || ' ' || value_key, resolution) AS json ${FROM_CONFLICTS}`,
-      [mergeKey, projectId],
+      [mergeKey],
     ),
   );
   return (rowId, { key }) => {

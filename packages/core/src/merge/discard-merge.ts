@@ -18,6 +18,17 @@ function getOpenKeys({ store }: Storage): Set<number> {
   return keys;
 }
 
+export function isMergeOpen(storage: Storage, mergeKey: number): boolean {
+  return getOpenKeys(storage).has(mergeKey);
+}
+
+async function hasOpenMerge(storage: Storage, projectId: string): Promise<boolean> {
+  const merges = await storage.database.read((sql) =>
+    sql.query<{ key: number }>('SELECT key FROM merges WHERE project_id = ?', [projectId]),
+  );
+  return merges.some(({ key }) => isMergeOpen(storage, key));
+}
+
 /** Returns the key of a new merge, which stays until `discardMerge`. */
 export function openMerge(storage: Storage, projectId: string): Promise<number> {
   return storage.database.write(async (transaction) => {
@@ -56,16 +67,14 @@ export async function removeFinishedMerges(storage: Storage): Promise<void> {
        FROM merges`,
     ),
   );
-  for (const { key, projectId, isUndoable } of merges) {
-    if (getOpenKeys(storage).has(key)) continue;
+  // A merge that is open now can become undoable while the others are deleted.
+  const finishedMerges = merges.filter(({ key }) => !isMergeOpen(storage, key));
+  for (const { key, projectId, isUndoable } of finishedMerges) {
     await clearMergeTable(storage, 'merge_rows', key);
     await clearMergeTable(storage, 'merge_items', key);
     if (isUndoable) continue;
     await clearMergeTable(storage, 'merge_writes', key);
-    const isUnderReview = merges.some(
-      (merge) => merge.projectId === projectId && getOpenKeys(storage).has(merge.key),
-    );
-    if (!isUnderReview) await deleteHiddenLayers(storage, projectId);
+    if (!(await hasOpenMerge(storage, projectId))) await deleteHiddenLayers(storage, projectId);
     await storage.database.write(async (sql) => {
       await sql.query('DELETE FROM merges WHERE key = ?', [key]);
       const openKeys = JSON.stringify([...getOpenKeys(storage)]);

@@ -11,7 +11,7 @@ import {
 import { queryRows, reopenStorage } from '../../testing/storage.ts';
 import { createLayer } from '../storage/layer-edits.ts';
 import { applyMerge } from './apply-merge.ts';
-import { removeFinishedMerges } from './discard-merge.ts';
+import { discardMerge, removeFinishedMerges } from './discard-merge.ts';
 import { undoMerge } from './undo-merge.ts';
 
 async function createFileWithLayer() {
@@ -34,6 +34,51 @@ async function interruptMerge(storage, path) {
   await expect(applyMerge(failingStorage, file, review)).rejects.toThrow('interrupted');
   return { file, review };
 }
+
+/** Applies the file, and calls `interfere` between storing the layer's feature and the commit. */
+async function applyWithInterference(storage, path, interfere) {
+  const { file, review } = await reviewFile(storage, path);
+  let hasInterfered = false;
+  async function write(task) {
+    if (!hasInterfered && (await queryRows(storage, 'SELECT 1 FROM features')).length > 1) {
+      hasInterfered = true;
+      await interfere(review);
+    }
+    return storage.database.write(task);
+  }
+  return applyMerge({ ...storage, database: { ...storage.database, write } }, file, review);
+}
+
+test('a merge that is discarded while it is applied does not commit', async () => {
+  const { lead, path } = await createFileWithLayer();
+
+  const merging = applyWithInterference(lead, path, (review) => discardMerge(lead, review));
+
+  await expect(merging).rejects.toMatchObject({ failure: { code: 'cancelled' } });
+});
+
+test('a merge does not commit once a second review has deleted its features', async () => {
+  const { lead, path } = await createFileWithLayer();
+
+  const merging = applyWithInterference(lead, path, () => reviewFile(lead, path));
+
+  await expect(merging).rejects.toMatchObject({ failure: { code: 'projectChanged' } });
+});
+
+test('the slow cleanup of an earlier review leaves a later merge whole', async () => {
+  const { lead, layerId, path } = await createFileWithLayer();
+  const { promise: resumed, resolve: resume } = Promise.withResolvers();
+  const write = (task) => resumed.then(() => lead.database.write(task));
+  const slowStorage = { ...lead, database: { ...lead.database, write } };
+  const cleanup = discardMerge(slowStorage, (await reviewFile(lead, path)).review);
+
+  await applyWithInterference(lead, path, () => {
+    resume();
+    return cleanup;
+  });
+
+  expect(countFeatures(lead, layerId)).toBe(1);
+});
 
 test('undoing removes a received layer with its features', async () => {
   const { lead, projectId, path } = await createFileWithLayer();

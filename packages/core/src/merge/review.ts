@@ -47,13 +47,13 @@ export async function listMergeChanges(
 
 export async function listMergeConflicts(
   { database }: Storage,
-  { mergeKey, projectId }: Review,
+  { mergeKey }: Review,
   { afterKey = 0, limit }: PageOptions,
 ): Promise<MergeConflict[]> {
   const rows = await database.read((sql) =>
     sql.query<{ key: number; description: string; resolution: MergeSide | null }>(
-      `SELECT key, description, resolution ${FROM_CONFLICTS} AND key > ?3 ORDER BY key LIMIT ?4`,
-      [mergeKey, projectId, afterKey, limit],
+      `SELECT key, description, resolution ${FROM_CONFLICTS} AND key > ? ORDER BY key LIMIT ?`,
+      [mergeKey, afterKey, limit],
     ),
   );
   return rows.map(({ key, description, resolution }) => ({
@@ -123,11 +123,11 @@ export function resolveAllConflicts(
 
 export async function countUnresolvedConflicts(
   { database }: Storage,
-  { mergeKey, projectId }: Review,
+  { mergeKey }: Review,
 ): Promise<number> {
   const statement = `SELECT count(*) AS count ${FROM_CONFLICTS} AND resolution IS NULL`;
   const { count } = await database.read((sql) =>
-    queryOne<{ count: number }>(sql, statement, [mergeKey, projectId]),
+    queryOne<{ count: number }>(sql, statement, [mergeKey]),
   );
   return count;
 }

@@ -36,6 +36,8 @@ const WRITE_COLUMNS = [
 
 export interface WriteSummary {
   writeCount: number;
+  /** Of the features that were stored ahead in hidden layers, without a write. */
+  hiddenFeatureCount: number;
   /** True when a write has the merge's own revision, which then joins the version vector. */
   isStamped: boolean;
 }
@@ -159,6 +161,7 @@ export async function stageWrites(planner: Planner, content: ContentImport): Pro
     writes,
     usedChoiceIds: new Map(),
     writeCount: 0,
+    hiddenFeatureCount: 0,
     isStamped: false,
   };
   const layers = await planLayers(planner);
@@ -166,6 +169,7 @@ export async function stageWrites(planner: Planner, content: ContentImport): Pro
   for await (const plans of planFeatures(planner, layers)) {
     for (const plan of plans) addUsedChoices(staging, plan);
     const otherPlans = await newLayers.storeFeatures(plans);
+    staging.hiddenFeatureCount += plans.length - otherPlans.length;
     await storeWrites(staging, [...otherPlans, ...plans.flatMap(({ attachments }) => attachments)]);
   }
   await newLayers.flush();
@@ -173,5 +177,6 @@ export async function stageWrites(planner: Planner, content: ContentImport): Pro
     await storeWrites(staging, [await addMissingChoices(staging, layer)]);
   for await (const plans of planOtherRows(planner)) await storeWrites(staging, plans);
   await writes.flush();
-  return { writeCount: staging.writeCount, isStamped: staging.isStamped };
+  const { writeCount, hiddenFeatureCount, isStamped } = staging;
+  return { writeCount, hiddenFeatureCount, isStamped };
 }
