@@ -5,15 +5,12 @@ import { stageMerge } from '@offline-mapper/core/merge/stage-merge.ts';
 import { getFeatureTitle } from '@offline-mapper/core/model/feature.ts';
 import { listEntities } from '@offline-mapper/core/storage/entity-store.ts';
 import { listNewestFeatures } from '@offline-mapper/core/storage/feature-queries.ts';
-import {
-  createFeature,
-  setFeatureDeleted,
-  updateFeature,
-} from '@offline-mapper/core/storage/features.ts';
+import { createFeature, setFeatureDeleted } from '@offline-mapper/core/storage/features.ts';
 import { updateSettings } from '@offline-mapper/core/storage/settings.ts';
 import { openStorage } from '@offline-mapper/core/storage/storage.ts';
 import { createExternalFile } from '@offline-mapper/core/testing/mbtiles.ts';
 import { DatabaseSync } from 'node:sqlite';
+import { updateFeature } from '@offline-mapper/core/testing/storage.ts';
 
 const MAX_FEATURE_COUNT = 1000;
 

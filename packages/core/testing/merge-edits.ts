@@ -3,7 +3,7 @@ import { commitDraft } from '../src/collection/drafts.ts';
 import { storeAttachment } from '../src/collection/store-attachment.ts';
 import { addDraftAttachment, removeDraftAttachment } from '../src/model/draft.ts';
 import { instantiateField } from '../src/model/layer-template.ts';
-import { createFeature, setFeatureDeleted, updateFeature } from '../src/storage/features.ts';
+import { createFeature, setFeatureDeleted } from '../src/storage/features.ts';
 import { deleteField, reorderFields, saveField } from '../src/storage/fields.ts';
 import { createLayer, setLayerDeleted, updateLayer } from '../src/storage/layer-edits.ts';
 import { createMark, setMarkDeleted, updateMark } from '../src/storage/marks.ts';
@@ -14,7 +14,7 @@ import { createAttachmentSource, getLayer, startFormDraft } from './collection.t
 import { createFeatureContent, createPoint } from './factories.ts';
 import { createTextMark } from './marks.ts';
 import { POLE_FIELDS, setValue } from './merge.ts';
-import { queryRows } from './storage.ts';
+import { queryRows, updateFeature } from './storage.ts';
 import { recordPoints } from './tracks.ts';
 
 export function pickItem(items, index) {

@@ -9,13 +9,13 @@ import { stageMerge } from '../src/merge/stage-merge.ts';
 import { SHARED_TABLES } from '../src/model/shared-row.ts';
 import { resolveDocumentPath } from '../src/storage/context.ts';
 import { getEntity } from '../src/storage/entity-store.ts';
-import { createFeature, updateFeature } from '../src/storage/features.ts';
+import { createFeature } from '../src/storage/features.ts';
 import { selectSharedRows } from '../src/storage/shared-rows.ts';
 import { PROJECT_ID_BY_TABLE } from '../src/storage/shared-tables.ts';
 import { createFormProject, getLayer, readFeature } from './collection.ts';
 import { createFeatureContent } from './factories.ts';
 import { createTemporaryDirectory } from './platform.ts';
-import { createTestStorage, queryRows } from './storage.ts';
+import { createTestStorage, queryRows, updateFeature } from './storage.ts';
 
 export async function createDevice() {
   return (await createTestStorage()).storage;

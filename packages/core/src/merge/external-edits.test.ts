@@ -11,8 +11,9 @@ import {
   sendFile,
   setValue,
 } from '../../testing/merge.ts';
+import { updateFeature } from '../../testing/storage.ts';
 import { getValueText } from '../model/field.ts';
-import { createFeature, updateFeature } from '../storage/features.ts';
+import { createFeature } from '../storage/features.ts';
 import { listLayers } from '../storage/layers.ts';
 import { createMark, listMarks } from '../storage/marks.ts';
 

@@ -8,9 +8,9 @@ import {
   sendFile,
   setValue,
 } from '../../testing/merge.ts';
-import { createFeatures, queryRows, reopenStorage } from '../../testing/storage.ts';
+import { createFeatures, queryRows, reopenStorage, updateFeature } from '../../testing/storage.ts';
 import { setFeatureValues } from '../storage/bulk-edits.ts';
-import { setFeatureDeleted, updateFeature } from '../storage/features.ts';
+import { setFeatureDeleted } from '../storage/features.ts';
 import { setProjectDeleted } from '../storage/projects.ts';
 import { purgeDeletedProjects } from '../storage/purge.ts';
 import { updateSettings } from '../storage/settings.ts';

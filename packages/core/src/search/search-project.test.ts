@@ -1,10 +1,10 @@
 import { createFormProject, createPointFeature, getLayer } from '../../testing/collection.ts';
 import { createPoint } from '../../testing/factories.ts';
 import { createTextMark } from '../../testing/marks.ts';
-import { queryRows } from '../../testing/storage.ts';
+import { queryRows, updateFeature } from '../../testing/storage.ts';
 import { createTrackPoint, importTrack } from '../../testing/tracks.ts';
 import { createBookmark } from '../storage/bookmarks.ts';
-import { setFeatureDeleted, updateFeature } from '../storage/features.ts';
+import { setFeatureDeleted } from '../storage/features.ts';
 import { convertToChoiceField, deleteField, saveField } from '../storage/fields.ts';
 import { setLayerDeleted } from '../storage/layer-edits.ts';
 import { createMark } from '../storage/marks.ts';

@@ -1,8 +1,8 @@
 import { createPoint } from '../../testing/factories.ts';
-import { createFeatures, createTestProject } from '../../testing/storage.ts';
+import { createFeatures, createTestProject, updateFeature } from '../../testing/storage.ts';
 import { findFeatureAuthors, listLayerAuthors } from './feature-authors.ts';
 import { AUTHOR_FIELD_ID, listFeatureIds } from './feature-list.ts';
-import { setFeatureDeleted, updateFeature } from './features.ts';
+import { setFeatureDeleted } from './features.ts';
 import { updateSettings } from './settings.ts';
 
 /** Point 0 has no author. Zoë created points 1 and 2, then ben moved point 2 and created point 3. */

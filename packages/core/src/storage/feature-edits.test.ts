@@ -5,9 +5,9 @@ import {
   readFeature,
 } from '../../testing/collection.ts';
 import { createFeatureContent, createPoint, createRectangle } from '../../testing/factories.ts';
-import { createFeatures, createTestProject } from '../../testing/storage.ts';
+import { createFeatures, createTestProject, updateFeature } from '../../testing/storage.ts';
 import { listFeaturesInBounds } from './feature-queries.ts';
-import { createFeature, updateFeature } from './features.ts';
+import { createFeature } from './features.ts';
 
 const SELF_INTERSECTING_POLYGON = {
   type: 'Polygon',

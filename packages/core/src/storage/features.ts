@@ -102,16 +102,6 @@ export async function applyFeatureChanges(
   await publishLayer(edit, layer.id);
 }
 
-export function updateFeature(
-  storage: Storage,
-  featureId: string,
-  changes: FeatureChanges,
-): Promise<void> {
-  return storage.database.write(async (transaction) =>
-    applyFeatureChanges(storage, transaction, await selectFeature(transaction, featureId), changes),
-  );
-}
-
 /** Moves the feature into or out of "Recently deleted". Restoring it restores its layer too. */
 export function setFeatureDeleted(
   storage: Storage,

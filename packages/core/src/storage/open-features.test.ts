@@ -1,6 +1,7 @@
 import { createFormProject, createPointFeature } from '../../testing/collection.ts';
+import { updateFeature } from '../../testing/storage.ts';
 import { getEntity } from './entity-store.ts';
-import { setFeatureDeleted, updateFeature } from './features.ts';
+import { setFeatureDeleted } from './features.ts';
 import { saveField } from './fields.ts';
 import { setLayerDeleted } from './layer-edits.ts';
 import { openFeature } from './open-features.ts';
