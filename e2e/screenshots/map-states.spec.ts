@@ -167,6 +167,6 @@ test('the viewer while a photo loads', async ({ app, page, system, capture }) =>
     window.previewControl.services.images.getDisplayUri = () => new Promise(() => {});
   });
   await app.press('Open photo 1');
-  await expect(page.getByTestId('attachment-viewer')).toBeVisible();
+  await expect(page.getByLabel('Loading the photo')).toBeVisible();
   await capture('mapstate-12-photo-loading');
 });

@@ -46,7 +46,8 @@ export function getShapeNote({ sketch, problem, handles }: Drawing): PanelNote |
   if (problem && problem.kind !== 'too_few_vertices') {
     return { tone: 'warning', text: describeProblem(problem, sketch.geometryType).title };
   }
-  return handles === null ? { tone: 'neutral', text: 'Zoom in to move or remove points.' } : null;
+  const noun = sketch.geometryType === 'polygon' ? 'corners' : 'points';
+  return handles === null ? { tone: 'neutral', text: `Zoom in to move or remove ${noun}.` } : null;
 }
 
 export function createCountFigure(label: string, count: number): Figure {

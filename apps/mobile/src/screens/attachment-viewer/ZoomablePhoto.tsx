@@ -1,7 +1,14 @@
 import type { Size } from '@offline-mapper/core/geo/types.ts';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useCallback, useState, type ReactNode } from 'react';
-import { Image, StyleSheet, View, type ImageStyle, type LayoutChangeEvent } from 'react-native';
+import {
+  ActivityIndicator,
+  Image,
+  StyleSheet,
+  View,
+  type ImageStyle,
+  type LayoutChangeEvent,
+} from 'react-native';
 import {
   GestureDetector,
   usePanGesture,
@@ -13,8 +20,10 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets';
 import { useDisplayUri } from '../../attachments/use-display-uri.ts';
 import { useAsyncValue } from '../../hooks/use-async-value.ts';
+import { useIsSlow } from '../../hooks/use-is-slow.ts';
 import { Icon } from '../../ui/Icon.tsx';
 import { Text } from '../../ui/Text.tsx';
+import { useColors } from '../../ui/theme.ts';
 import { SPACE } from '../../ui/tokens.ts';
 import { clampTransform, FITTED_TRANSFORM, zoomTransform } from './photo-transform.ts';
 
@@ -74,6 +83,9 @@ export function ZoomablePhoto({ filePath, label, onSwipe }: ZoomablePhotoProps):
   const layout = { frame, aspectRatio: photoSize ? photoSize.width / photoSize.height : 1 };
   const transform = useSharedValue(FITTED_TRANSFORM);
   const canSwipe = useSharedValue(false);
+  const colors = useColors();
+  const [isLoading, setIsLoading] = useState(true);
+  const isSlow = useIsSlow(isLoading);
 
   const pinch = usePinchGesture({
     onUpdate: ({ scaleChange, focalX, focalY }) => {
@@ -127,10 +139,19 @@ export function ZoomablePhoto({ filePath, label, onSwipe }: ZoomablePhotoProps):
               accessibilityLabel={label}
               source={{ uri }}
               resizeMode="contain"
+              onLoadEnd={() => setIsLoading(false)}
               style={getOversizedStyle(frame)}
             />
           )}
         </Animated.View>
+        {isSlow && (
+          <ActivityIndicator
+            aria-label="Loading the photo"
+            size="large"
+            color={colors.onToolbarSecondary}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
       </View>
     </GestureDetector>
   );

@@ -8,6 +8,7 @@ import Pointer from 'lucide-react-native/icons/pointer';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useAsyncValue } from '../../../hooks/use-async-value.ts';
 import { useFormatter } from '../../../hooks/use-formatter.ts';
+import { useIsSlow } from '../../../hooks/use-is-slow.ts';
 import { useMapLayers } from '../../../hooks/use-packaged-layers.ts';
 import { useMapLayerGroup, useMapPress, useMapStore } from '../../../map/map-context.ts';
 import { buildSelectionGroup } from '../../../map/style/selection.ts';
@@ -21,7 +22,6 @@ import { SkeletonRows } from '../../../ui/Skeleton.tsx';
 import { TappedFeatureList } from '../feature-card/TappedFeatureList.tsx';
 import { ModeLayout } from '../ModeLayout.tsx';
 import { useOpenProject } from '../project-context.ts';
-import { useIsSlow } from '../use-is-slow.ts';
 
 interface Tap {
   position: Position;

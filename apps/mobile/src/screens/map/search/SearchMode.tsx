@@ -1,6 +1,7 @@
 import { calculateBounds, unionBounds } from '@offline-mapper/core/geo/bounds.ts';
 import { useMemo, useRef, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useIsSlow } from '../../../hooks/use-is-slow.ts';
 import { useMapLayerGroup, useMapState, useMapStore } from '../../../map/map-context.ts';
 import { buildSearchResultGroup } from '../../../map/style/search-results.ts';
 import { useMapModeActions } from '../../../state/app-context.ts';
@@ -8,7 +9,6 @@ import { createStylesHook } from '../../../ui/theme.ts';
 import { FLOATING_SHADOW, RADIUS, SIZE } from '../../../ui/tokens.ts';
 import { useFeatureTap } from '../feature-card/use-feature-tap.tsx';
 import { ModeLayout } from '../ModeLayout.tsx';
-import { useIsSlow } from '../use-is-slow.ts';
 import { ResultList } from './ResultList.tsx';
 import { SearchBar } from './SearchBar.tsx';
 import { NoResults, SearchFailure, SearchIntroduction, SearchProgress } from './SearchMessages.tsx';
