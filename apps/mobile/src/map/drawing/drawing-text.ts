@@ -55,10 +55,11 @@ export function createCountFigure(label: string, count: number): Figure {
 }
 
 export function listPolygonFigures(drawing: Drawing, formatter: Formatter): Figure[] {
-  const { areaM2, lengthM, vertexCount } = drawing;
+  const { areaM2, lengthM, vertexCount, problem } = drawing;
   const area = areaM2 === null ? { value: '–', unit: '' } : formatter.formatArea(areaM2);
+  const isTooLargeToMeasure = areaM2 === null && problem === null;
   return [
-    { label: 'Area', quantity: area, isMain: true },
+    { label: isTooLargeToMeasure ? 'Area on save' : 'Area', quantity: area, isMain: true },
     { label: 'Perimeter', quantity: formatter.formatDistance(lengthM) },
     createCountFigure('Corners', vertexCount),
   ];
