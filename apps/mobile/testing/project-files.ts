@@ -10,7 +10,7 @@ import { updateSettings } from '@offline-mapper/core/storage/settings.ts';
 import { openStorage } from '@offline-mapper/core/storage/storage.ts';
 import { createExternalFile } from '@offline-mapper/core/testing/mbtiles.ts';
 import { DatabaseSync } from 'node:sqlite';
-import { updateFeature } from '@offline-mapper/core/testing/storage.ts';
+import { updateFeature } from '@offline-mapper/core/testing/update-feature.ts';
 
 const MAX_FEATURE_COUNT = 1000;
 

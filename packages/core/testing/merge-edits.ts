@@ -14,8 +14,9 @@ import { createAttachmentSource, getLayer, startFormDraft } from './collection.t
 import { createFeatureContent, createPoint } from './factories.ts';
 import { createTextMark } from './marks.ts';
 import { POLE_FIELDS, setValue } from './merge.ts';
-import { queryRows, updateFeature } from './storage.ts';
+import { queryRows } from './storage.ts';
 import { recordPoints } from './tracks.ts';
+import { updateFeature } from './update-feature.ts';
 
 export function pickItem(items, index) {
   return items[index % items.length];

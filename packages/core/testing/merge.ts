@@ -15,7 +15,8 @@ import { PROJECT_ID_BY_TABLE } from '../src/storage/shared-tables.ts';
 import { createFormProject, getLayer, readFeature } from './collection.ts';
 import { createFeatureContent } from './factories.ts';
 import { createTemporaryDirectory } from './platform.ts';
-import { createTestStorage, queryRows, updateFeature } from './storage.ts';
+import { createTestStorage, queryRows } from './storage.ts';
+import { updateFeature } from './update-feature.ts';
 
 export async function createDevice() {
   return (await createTestStorage()).storage;

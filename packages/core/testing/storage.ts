@@ -1,4 +1,4 @@
-import { applyFeatureChanges, insertFeature, selectFeature } from '../src/storage/features.ts';
+import { insertFeature } from '../src/storage/features.ts';
 import { listLayers } from '../src/storage/layers.ts';
 import { createProject } from '../src/storage/projects.ts';
 import { openStorage } from '../src/storage/storage.ts';
@@ -51,11 +51,4 @@ export function createFeatures(storage, layerId, geometries) {
     }
     return ids;
   });
-}
-
-/** Stores what saving a form or a shape would, without a draft. */
-export function updateFeature(storage, featureId, changes) {
-  return storage.database.write(async (transaction) =>
-    applyFeatureChanges(storage, transaction, await selectFeature(transaction, featureId), changes),
-  );
 }

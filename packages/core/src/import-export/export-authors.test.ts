@@ -2,7 +2,8 @@ import { readFileSync } from 'node:fs';
 import { createLayerProject, selectProject } from '../../testing/exports.ts';
 import { createPoint } from '../../testing/factories.ts';
 import { readWithGdal } from '../../testing/gdal.ts';
-import { createFeatures, updateFeature } from '../../testing/storage.ts';
+import { createFeatures } from '../../testing/storage.ts';
+import { updateFeature } from '../../testing/update-feature.ts';
 import { updateSettings } from '../storage/settings.ts';
 import { exportProject } from './export-project.ts';
 

@@ -11,7 +11,7 @@ import {
   sendFile,
   setValue,
 } from '../../testing/merge.ts';
-import { updateFeature } from '../../testing/storage.ts';
+import { updateFeature } from '../../testing/update-feature.ts';
 import { getValueText } from '../model/field.ts';
 import { createFeature } from '../storage/features.ts';
 import { listLayers } from '../storage/layers.ts';

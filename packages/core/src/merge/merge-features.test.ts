@@ -8,7 +8,8 @@ import {
   sendFile,
   setValue,
 } from '../../testing/merge.ts';
-import { createFeatures, queryRows, reopenStorage, updateFeature } from '../../testing/storage.ts';
+import { createFeatures, queryRows, reopenStorage } from '../../testing/storage.ts';
+import { updateFeature } from '../../testing/update-feature.ts';
 import { setFeatureValues } from '../storage/bulk-edits.ts';
 import { setFeatureDeleted } from '../storage/features.ts';
 import { setProjectDeleted } from '../storage/projects.ts';

@@ -1,8 +1,9 @@
 import { createFormProject, createPointFeature, getLayer } from '../../testing/collection.ts';
 import { createPoint } from '../../testing/factories.ts';
 import { createTextMark } from '../../testing/marks.ts';
-import { queryRows, updateFeature } from '../../testing/storage.ts';
+import { queryRows } from '../../testing/storage.ts';
 import { createTrackPoint, importTrack } from '../../testing/tracks.ts';
+import { updateFeature } from '../../testing/update-feature.ts';
 import { createBookmark } from '../storage/bookmarks.ts';
 import { setFeatureDeleted } from '../storage/features.ts';
 import { convertToChoiceField, deleteField, saveField } from '../storage/fields.ts';

@@ -55,7 +55,7 @@ export async function getLayerTraits(storage: Storage, layerId: string): Promise
   return { hasMultiGeometry: multi === 1, hasAuthors: authors === 1 };
 }
 
-/** Counts the values that have more than `maxBytes` of UTF-8, for each field that has any. */
+/** Counts the values that have more than `maxBytes` of UTF-8, for each field with such a value. */
 export function countLongValues(
   storage: Storage,
   layerId: string,

@@ -1,5 +1,6 @@
 import { createPoint } from '../../testing/factories.ts';
-import { createFeatures, createTestProject, updateFeature } from '../../testing/storage.ts';
+import { createFeatures, createTestProject } from '../../testing/storage.ts';
+import { updateFeature } from '../../testing/update-feature.ts';
 import { findFeatureAuthors, listLayerAuthors } from './feature-authors.ts';
 import { AUTHOR_FIELD_ID, listFeatureIds } from './feature-list.ts';
 import { setFeatureDeleted } from './features.ts';

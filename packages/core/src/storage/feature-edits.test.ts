@@ -5,7 +5,8 @@ import {
   readFeature,
 } from '../../testing/collection.ts';
 import { createFeatureContent, createPoint, createRectangle } from '../../testing/factories.ts';
-import { createFeatures, createTestProject, updateFeature } from '../../testing/storage.ts';
+import { createFeatures, createTestProject } from '../../testing/storage.ts';
+import { updateFeature } from '../../testing/update-feature.ts';
 import { listFeaturesInBounds } from './feature-queries.ts';
 import { createFeature } from './features.ts';
 

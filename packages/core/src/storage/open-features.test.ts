@@ -1,5 +1,5 @@
 import { createFormProject, createPointFeature } from '../../testing/collection.ts';
-import { updateFeature } from '../../testing/storage.ts';
+import { updateFeature } from '../../testing/update-feature.ts';
 import { getEntity } from './entity-store.ts';
 import { setFeatureDeleted } from './features.ts';
 import { saveField } from './fields.ts';

@@ -58,7 +58,7 @@ function ReassignSheet({
   );
 }
 
-/** Offers to reassign the map's projects while it has any, and then asks for confirmation. */
+/** Offers to reassign the map's projects while it has some, and then asks for confirmation. */
 export function DeleteMapSheet({ map }: { map: BaseMap }): ReactNode {
   const storage = useStorage();
   const { showToast } = useToasts();

@@ -22,7 +22,7 @@ export interface AnsweredQuestion {
   answer: ReadAnswers;
 }
 
-/** What to do with a project file. `data` reads it as any other GeoPackage. */
+/** What to do with a project file. `data` reads it as an ordinary GeoPackage. */
 export type ProjectFileMode = 'merge' | 'copy' | 'data';
 
 type ProgressKind = 'copying' | 'reading' | 'comparing';

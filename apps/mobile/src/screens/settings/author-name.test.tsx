@@ -1,7 +1,7 @@
 import { createFeature } from '@offline-mapper/core/storage/features.ts';
 import { getSettings, updateSettings } from '@offline-mapper/core/storage/settings.ts';
 import { createFeatureContent, createPoint } from '@offline-mapper/core/testing/factories.ts';
-import { updateFeature } from '@offline-mapper/core/testing/storage.ts';
+import { updateFeature } from '@offline-mapper/core/testing/update-feature.ts';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   createPhoneWithSurvey,

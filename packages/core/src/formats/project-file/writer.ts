@@ -62,7 +62,7 @@ function listColumnKeys(
 ): (string | null)[] {
   if (kind === 'tracks') return ['name'];
   if (kind === 'marks') return ['text', null, 'color', 'widthPx'];
-  // The names of people follow the fields, if the layer has any.
+  // The names of people follow the fields, if the layer has such names.
   const statusIndex =
     columnCount - listDerivedColumns({ fields: [], geometryType, hasMetadata: true }).length;
   const fieldKeys = Array.from({ length: statusIndex }, (_, index) =>

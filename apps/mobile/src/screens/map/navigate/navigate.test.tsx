@@ -1,7 +1,7 @@
 import { createFeature, setFeatureDeleted } from '@offline-mapper/core/storage/features.ts';
 import { setLandmarkPinned } from '@offline-mapper/core/storage/landmarks.ts';
 import { createFeatureContent, createPoint } from '@offline-mapper/core/testing/factories.ts';
-import { updateFeature } from '@offline-mapper/core/testing/storage.ts';
+import { updateFeature } from '@offline-mapper/core/testing/update-feature.ts';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   createPhoneWithProject,
