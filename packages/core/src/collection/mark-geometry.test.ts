@@ -1,7 +1,13 @@
 import { createArrowMark, createTextMark } from '../../testing/marks.ts';
 import { calculateScreenDistancePx } from '../geo/mercator.ts';
 import { translatePosition } from '../geo/stroke.ts';
-import { dragMark, findMarkAt, listMarkPaths, translateMark } from './mark-geometry.ts';
+import {
+  dragMark,
+  findCoveredMarkIds,
+  findMarkAt,
+  listMarkPaths,
+  translateMark,
+} from './mark-geometry.ts';
 
 const ZOOM = 16;
 
@@ -45,4 +51,23 @@ test('shrinks the head of an arrow to half its length', () => {
   const [, [barbEnd, tip]] = listMarkPaths(createArrowMark(), 10);
 
   expect(calculateScreenDistancePx(barbEnd, tip, 10)).toBeCloseTo(7.28, 1);
+});
+
+describe('findCoveredMarkIds', () => {
+  // "Gate" is about 40 px wide.
+  const createLabel = (id, x) => ({
+    mark: { id, kind: 'text', text: 'Gate', widthPx: 4 },
+    x,
+    y: 0,
+  });
+
+  test('gives way to the later of two texts that overlap', () => {
+    expect(findCoveredMarkIds([createLabel('a', 0), createLabel('b', 10)])).toEqual(new Set(['a']));
+  });
+
+  test('keeps a text that only a covered one overlaps', () => {
+    const labels = [createLabel('a', 0), createLabel('b', 30), createLabel('c', 60)];
+
+    expect(findCoveredMarkIds(labels)).toEqual(new Set(['b']));
+  });
 });

@@ -26,6 +26,23 @@ function estimateTextSize(text: string, fontSizePx: number): Size {
   };
 }
 
+/** Returns the ids of the text marks whose text a later, legible one would cover in part. */
+export function findCoveredMarkIds(labels: readonly (ScreenPoint & { mark: Mark })[]): Set<string> {
+  const coveredIds = new Set<string>();
+  const legibleBoxes: (ScreenPoint & Size)[] = [];
+  for (const { mark, x, y } of [...labels].reverse()) {
+    const { width, height } = estimateTextSize(mark.text ?? '', getMarkFontSizePx(mark));
+    const isCovered = legibleBoxes.some(
+      (box) =>
+        Math.abs(box.x - x) < (box.width + width) / 2 &&
+        Math.abs(box.y - y) < (box.height + height) / 2,
+    );
+    if (isCovered) coveredIds.add(mark.id);
+    else legibleBoxes.push({ x, y, width, height });
+  }
+  return coveredIds;
+}
+
 function calculateMarkDistancePx(mark: Mark, position: Position, zoom: number): number {
   if (mark.kind !== 'text') {
     const nearest = findNearestPosition(mark.geometry, position);

@@ -1,4 +1,7 @@
-import { MAX_MARK_TEXT_WIDTH_PX } from '@offline-mapper/core/collection/mark-geometry.ts';
+import {
+  findCoveredMarkIds,
+  MAX_MARK_TEXT_WIDTH_PX,
+} from '@offline-mapper/core/collection/mark-geometry.ts';
 import { projectToScreen } from '@offline-mapper/core/geo/mercator.ts';
 import { getMarkFontSizePx, type Mark } from '@offline-mapper/core/model/mark.ts';
 import { memo, type ReactNode } from 'react';
@@ -43,6 +46,15 @@ const Label = memo(function Label({
   );
 });
 
+/** Stands for a text that another would cover, until the user zooms in. */
+function Dot({ mark: { color } }: { mark: Mark }): ReactNode {
+  return (
+    <View
+      style={[styles.dot, { backgroundColor: color, borderColor: getMarkOutlineColor(color) }]}
+    />
+  );
+}
+
 interface TextMarksProps {
   /** Marks of other kinds are ignored. */
   marks: readonly Mark[];
@@ -61,6 +73,7 @@ export function TextMarks({ marks, isSelected = false }: TextMarksProps): ReactN
     )
     .filter(({ x, y }) => Math.min(x, y, size.width - x, size.height - y) > -VIEW_MARGIN_PX)
     .slice(-MAX_LABEL_COUNT);
+  const coveredIds = findCoveredMarkIds(labels);
   return (
     <View style={styles.overlay}>
       {labels.map(({ mark, x, y }) => (
@@ -68,10 +81,15 @@ export function TextMarks({ marks, isSelected = false }: TextMarksProps): ReactN
           key={mark.id}
           style={[
             styles.frame,
+            !coveredIds.has(mark.id) && styles.aboveDots,
             { transform: [{ translateX: x }, { translateY: y }, { translateY: '-50%' }] },
           ]}
         >
-          <Label mark={mark} isSelected={isSelected} />
+          {coveredIds.has(mark.id) ? (
+            <Dot mark={mark} />
+          ) : (
+            <Label mark={mark} isSelected={isSelected} />
+          )}
         </View>
       ))}
     </View>
@@ -79,7 +97,7 @@ export function TextMarks({ marks, isSelected = false }: TextMarksProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  overlay: { position: 'absolute', inset: 0, isolation: 'isolate', pointerEvents: 'none' },
   frame: {
     position: 'absolute',
     top: 0,
@@ -87,6 +105,8 @@ const styles = StyleSheet.create({
     width: FRAME_WIDTH,
     alignItems: 'center',
   },
+  aboveDots: { zIndex: 1 },
+  dot: { width: 10, height: 10, borderRadius: 5, borderWidth: 1.5 },
   plate: { paddingHorizontal: SPACE.sm, paddingVertical: 2, borderRadius: 10, borderWidth: 1.5 },
   selectedPlate: {
     borderColor: MAP_COLORS.ink,
