@@ -120,6 +120,11 @@ function describeFailure(failure: Failure): Message {
         title: 'This shape can’t be saved.',
         detail: 'Correct it on the map and try again.',
       };
+    case 'bufferTooDetailed':
+      return {
+        title: 'This buffer would be too detailed.',
+        detail: `Its outline can have up to ${formatCount(failure.maxVertexCount, 'point')}. Try a longer distance, or a shorter or simpler feature.`,
+      };
     case 'tooManyChoices':
       return {
         title: `This field has ${formatCount(failure.valueCount, 'different value')}.`,

@@ -34,6 +34,7 @@ export type Failure =
   | { code: 'attachmentMissing'; name: string }
   | { code: 'shapefileTooLarge' }
   | { code: 'invalidGeometry' }
+  | { code: 'bufferTooDetailed'; maxVertexCount: number }
   | { code: 'tooManyChoices'; valueCount: number }
   | { code: 'draftExists' }
   | { code: 'projectFileTooNew' }
