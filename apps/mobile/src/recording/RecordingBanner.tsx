@@ -59,6 +59,6 @@ const useStyles = createStylesHook((colors) =>
       backgroundColor: colors.toolbar,
     },
     overMap: { boxShadow: FLOATING_SHADOW },
-    onPage: { marginHorizontal: SPACE.lg, marginBottom: SPACE.sm },
+    onPage: { marginHorizontal: SPACE.lg, marginVertical: SPACE.sm },
   }),
 );
