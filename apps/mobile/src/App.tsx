@@ -7,6 +7,7 @@ import { launchApp } from './launch.ts';
 import { Navigator } from './navigation/Navigator.tsx';
 import { LaunchFailureScreen } from './screens/launch/LaunchFailureScreen.tsx';
 import { useDailySnapshot } from './screens/launch/use-daily-snapshot.ts';
+import { useInterruptedEdit } from './screens/launch/use-interrupted-edit.ts';
 import { DamagedDataScreen } from './screens/recovery/DamagedDataScreen.tsx';
 import { DamageGuard } from './screens/recovery/DamageGuard.tsx';
 import { ServicesContext, useServices } from './services/context.ts';
@@ -33,6 +34,7 @@ function ThemedApp({ onRelaunch }: Pick<LauncherProps, 'onRelaunch'>): ReactNode
   const { theme } = useSettings();
   useEffect(() => device.setColorScheme(theme), [device, theme]);
   useDailySnapshot();
+  useInterruptedEdit();
   return (
     <ThemeProvider theme={theme}>
       <DamageGuard onRestored={onRelaunch}>

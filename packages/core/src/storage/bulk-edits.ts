@@ -1,76 +1,105 @@
-import { AppError } from '../model/errors.ts';
-import type { AttributeValue, Field } from '../model/field.ts';
-import { formatFieldText, parseFieldText } from '../model/form.ts';
-import { getAttributeKey } from '../model/row-values.ts';
-import { normalizeText } from '../model/search-text.ts';
-import { DELETION_FIELD } from '../model/shared-row.ts';
+import pLimit from 'p-limit';
+import { getFailure } from '../model/errors.ts';
+import type { AttributeValue } from '../model/field.ts';
+import {
+  deleteBulkEdit,
+  insertBulkEdit,
+  selectBulkEdit,
+  updateBulkEditCounts,
+  type BulkEdit,
+  type FeatureSelection,
+} from './bulk-edit-rows.ts';
+import { buildUneditedCondition, buildUpdate, type BulkChange } from './bulk-updates.ts';
 import type { Storage } from './context.ts';
 import type { Transaction } from './database.ts';
 import { FROM_SELECTED_FEATURES } from './feature-keys.ts';
-import { buildStatusExpression, getValuePath } from './field-values.ts';
-import { LAYER_MIRROR, selectLayerRow, toLayer } from './layer-rows.ts';
+import { LAYER_MIRROR, toLayer, type LayerRow } from './layer-rows.ts';
 import { publishRow } from './mirror.ts';
 import { publishOpenFeatures } from './open-features.ts';
-import { beginEdit, createStamps, type Edit } from './revisions.ts';
-import { queryOne, type SqlFragment } from './sql.ts';
+import { selectVersions } from './project-versions.ts';
+import { beginEdit } from './revisions.ts';
+import { queryOne } from './sql.ts';
+
+/*
+ * A bulk edit is many short transactions, so that a recording never waits long. The first stores
+ * the edit, and the last deletes it, so one that has begun can always be finished. It counts as made
+ * at its first commit: a feature keeps whatever conflicts with it and was done after that.
+ */
 
 /** A track point waits for at most one transaction of this many features. */
 export const BULK_BATCH_SIZE = 2000;
 
-/** Features of one layer. Ids of other features are ignored. */
-export interface FeatureSelection {
-  layerId: string;
-  featureIds: readonly string[];
-}
+const NOT_STARTED = { startVersions: null, processedCount: 0, changedCount: 0 };
 
-/** A bulk edit failed after it had changed some features. Repeating it for the rest completes it. */
+/** Two edits at once would each take the other's batches for later edits, and skip features. */
+const enqueue = pLimit(1);
+
+/** A bulk edit failed after its first commit. It is stored, and `runBulkEdit` finishes it. */
 export class PartialEditError extends Error {
-  readonly changedCount: number;
-  /** The features that the edit did not reach, all of them unchanged. */
-  readonly remainingIds: readonly string[];
+  readonly edit: BulkEdit;
 
-  constructor(changedCount: number, remainingIds: readonly string[], cause: unknown) {
-    super(`bulk edit failed after ${changedCount} changes: ${String(cause)}`, { cause });
+  constructor(edit: BulkEdit, cause: unknown) {
+    super(`bulk edit failed after ${edit.processedCount} features: ${String(cause)}`, { cause });
     this.name = 'PartialEditError';
-    this.changedCount = changedCount;
-    this.remainingIds = remainingIds;
+    this.edit = edit;
   }
 }
 
-interface Update {
-  /** False for a feature that the update would not change, so that it can be repeated. */
-  condition: SqlFragment;
-  buildAssignments: (edit: Edit) => SqlFragment;
-}
-
-/** Receives the layer's fields as they are at the start of each transaction. */
-type BuildUpdate = (fields: readonly Field[]) => Update;
-
-/** Updates the features with one statement, and counts those that changed. */
+/** Updates the next features with one statement, and returns the edit with its new progress. */
 async function updateBatch(
   storage: Storage,
   transaction: Transaction,
-  { layerId, featureIds }: FeatureSelection,
-  buildUpdate: BuildUpdate,
-): Promise<number> {
-  const layer = toLayer(await selectLayerRow(transaction, layerId));
-  const { condition, buildAssignments } = buildUpdate(layer.fields);
+  bulkEdit: BulkEdit,
+): Promise<BulkEdit> {
+  const { layerId, featureIds, change, processedCount, changedCount } = bulkEdit;
+  // An edit goes on in a layer that was deleted meanwhile, so that the layer is restored whole.
+  const layerRow = await queryOne<LayerRow>(
+    transaction,
+    'SELECT * FROM layers WHERE id = ? AND (deleted_at_ms IS NULL OR ? > 0)',
+    [layerId, processedCount],
+  );
+  const { projectId, fields } = toLayer(layerRow);
+  const startVersions =
+    bulkEdit.startVersions ?? (await selectVersions(transaction, projectId)).data;
+  const { condition, conflictKeys, buildAssignments } = buildUpdate(change, fields);
+  const isUnedited = buildUneditedCondition(conflictKeys, startVersions);
+  const batchIds = featureIds.slice(processedCount, processedCount + BULK_BATCH_SIZE);
   const { keys, count } = await queryOne<{ keys: string; count: number }>(
     transaction,
     `SELECT json_group_array(features.key) AS keys, count(DISTINCT features.key) AS count
-     ${FROM_SELECTED_FEATURES} AND ${condition.text}`,
-    [JSON.stringify(featureIds), layerId, ...condition.parameters],
+     ${FROM_SELECTED_FEATURES} AND ${condition.text} AND ${isUnedited.text}`,
+    [JSON.stringify(batchIds), layerId, ...condition.parameters, ...isUnedited.parameters],
   );
-  if (count === 0) return 0;
-  const edit = await beginEdit(storage, transaction, layer.projectId);
-  const assignments = buildAssignments(edit);
-  // By key, because the search index writes a segment each time that row numbers decrease.
-  await transaction.query(
-    `UPDATE features SET updated_at_ms = ?, updated_by = ?, ${assignments.text}
-     WHERE key IN (SELECT value FROM json_each(?))`,
-    [edit.timeMs, edit.author, ...assignments.parameters, keys],
-  );
-  return count;
+  if (count > 0) {
+    const edit = await beginEdit(storage, transaction, projectId);
+    const assignments = buildAssignments(edit);
+    // By key, because the search index writes a segment each time that row numbers decrease.
+    await transaction.query(
+      `UPDATE features SET updated_at_ms = ?, updated_by = ?, ${assignments.text}
+       WHERE key IN (SELECT value FROM json_each(?))`,
+      [edit.timeMs, edit.author, ...assignments.parameters, keys],
+    );
+  }
+  return {
+    ...bulkEdit,
+    startVersions,
+    processedCount: processedCount + batchIds.length,
+    changedCount: changedCount + count,
+  };
+}
+
+function isFinished({ processedCount, featureIds }: BulkEdit): boolean {
+  return processedCount === featureIds.length;
+}
+
+function commitBatch(storage: Storage, previous: BulkEdit): Promise<BulkEdit> {
+  return storage.database.write(async (transaction) => {
+    const next = await updateBatch(storage, transaction, previous);
+    if (isFinished(next)) await deleteBulkEdit(transaction, next.id);
+    else if (previous.processedCount === 0) await insertBulkEdit(transaction, next);
+    else await updateBulkEditCounts(transaction, next);
+    return next;
+  });
 }
 
 /** Needs no commit of its own, so it succeeds on a full disk too. */
@@ -82,115 +111,93 @@ function publishCommittedLayer(storage: Storage, layerId: string): Promise<void>
   });
 }
 
-/**
- * Commits `BULK_BATCH_SIZE` features at a time, and returns how many changed. Throws a
- * `PartialEditError` if any had changed before a failure.
- */
-async function updateSelection(
-  storage: Storage,
-  { layerId, featureIds }: FeatureSelection,
-  buildUpdate: BuildUpdate,
-): Promise<number> {
-  let changedCount = 0;
-  for (let index = 0; index < featureIds.length; index += BULK_BATCH_SIZE) {
-    const batch = { layerId, featureIds: featureIds.slice(index, index + BULK_BATCH_SIZE) };
-    try {
-      changedCount += await storage.database.write((transaction) =>
-        updateBatch(storage, transaction, batch, buildUpdate),
-      );
-    } catch (error) {
-      if (changedCount === 0) throw error;
+/** True when the edit's layer, field or choice is gone, which leaves nothing to finish. */
+function isTargetMissing(error: unknown): boolean {
+  const code = getFailure(error)?.code;
+  return code === 'notFound' || code === 'invalidInput';
+}
+
+async function commitBatches(storage: Storage, initialEdit: BulkEdit): Promise<BulkEdit> {
+  let edit = initialEdit;
+  try {
+    while (!isFinished(edit)) edit = await commitBatch(storage, edit);
+  } catch (error) {
+    if (edit.processedCount === 0) throw error;
+    if (!isTargetMissing(error)) {
       // A second failure must not hide how far the edit got.
-      await publishCommittedLayer(storage, layerId).catch(() => undefined);
-      throw new PartialEditError(changedCount, featureIds.slice(index), error);
+      await publishCommittedLayer(storage, edit.layerId).catch(() => undefined);
+      throw new PartialEditError(edit, error);
     }
+    await storage.database.write((sql) => deleteBulkEdit(sql, edit.id));
   }
   // Only once, because each publication makes the map and the lists query the layer again.
-  if (changedCount > 0) await publishCommittedLayer(storage, layerId);
-  return changedCount;
+  if (edit.changedCount > 0) await publishCommittedLayer(storage, edit.layerId);
+  return edit;
 }
 
-/** Returns `value` as a form would store it, or throws `invalidInput`. */
-function parseValue(field: Field, value: AttributeValue | null): AttributeValue | null {
-  if (value === null) return null;
-  const result = parseFieldText(
-    field,
-    field.type === 'choice' ? String(value) : formatFieldText(field, value),
-  );
-  if ('value' in result) return result.value;
-  throw new AppError(
-    { code: 'invalidInput' },
-    `value of field ${field.id} is invalid: ${result.problem.reason}`,
-  );
+export function readInterruptedBulkEdit({ database }: Storage): Promise<BulkEdit | null> {
+  return database.read(selectBulkEdit);
 }
 
-function buildValueAssignments(
-  { revision }: Edit,
-  fields: readonly Field[],
-  field: Field,
-  value: AttributeValue | null,
-): SqlFragment {
-  // The statement reads the attributes from before the update, so `field` is judged here.
-  const status = buildStatusExpression(
-    fields.filter(({ id }) => id !== field.id),
-    value === null && field.isRequired ? 'FALSE' : 'TRUE',
-  );
-  const revisions = createStamps([getAttributeKey(field.id)], revision);
-  // In a JSON patch, null removes the key.
-  const patches = [
-    { [field.id]: value },
-    { [field.id]: value === null ? null : normalizeText(String(value)) },
-    revisions,
-    { ...revisions, isFormSaved: revision },
-  ];
-  return {
-    text: `
-      attributes = json_patch(attributes, ?),
-      search_texts = json_patch(search_texts, ?),
-      field_revisions = json_patch(field_revisions, iif(is_form_saved, ?, ?)),
-      is_form_saved = 1,
-      status = ${status.text}`,
-    parameters: [...patches.map((patch) => JSON.stringify(patch)), ...status.parameters],
-  };
+/** Throws the cause of a failure, because the caller's own work has not begun. */
+async function finishStoredEdit(storage: Storage, exceptId?: string): Promise<void> {
+  const edit = await readInterruptedBulkEdit(storage);
+  if (edit === null || edit.id === exceptId) return;
+  await commitBatches(storage, edit).catch((error: unknown) => {
+    throw error instanceof PartialEditError ? error.cause : error;
+  });
+}
+
+/** Waits for the running bulk edit, and finishes one that was interrupted. */
+export function finishInterruptedBulkEdit(storage: Storage): Promise<void> {
+  return enqueue(finishStoredEdit, storage);
+}
+
+export function createBulkEdit(
+  { crypto }: Storage,
+  { layerId, featureIds }: FeatureSelection,
+  change: BulkChange,
+): BulkEdit {
+  return { id: crypto.createUuid(), layerId, featureIds, change, ...NOT_STARTED };
+}
+
+/** Returns the edit that undoes `deletion`. It has the same id, and so cancels an unfinished rest. */
+export function createRestoration(deletion: BulkEdit): BulkEdit {
+  const featureIds = deletion.featureIds.slice(0, deletion.processedCount);
+  return { ...deletion, featureIds, change: { kind: 'restore' }, ...NOT_STARTED };
+}
+
+/**
+ * Starts or continues `edit` once any earlier one is finished, and returns it with its final
+ * counts. Any failure but a `PartialEditError` means that it has changed nothing.
+ */
+export function runBulkEdit(storage: Storage, edit: BulkEdit): Promise<BulkEdit> {
+  return enqueue(async () => {
+    await finishStoredEdit(storage, edit.id);
+    return commitBatches(storage, edit);
+  });
 }
 
 /**
  * Sets one field, or empties it with null, and returns how many features changed. For each of them
  * this counts as saving its form, so Quick Points can be completed together.
  */
-export function setFeatureValues(
+export async function setFeatureValues(
   storage: Storage,
   selection: FeatureSelection,
   fieldId: string,
-  input: AttributeValue | null,
+  value: AttributeValue | null,
 ): Promise<number> {
-  return updateSelection(storage, selection, (fields) => {
-    const field = fields.find(({ id }) => id === fieldId);
-    if (field === undefined) throw new AppError({ code: 'notFound' }, `no field ${fieldId}`);
-    const value = parseValue(field, input);
-    const condition = {
-      text: 'deleted_at_ms IS NULL AND attributes ->> ? IS NOT ?',
-      parameters: [getValuePath(fieldId), value],
-    };
-    return {
-      condition,
-      buildAssignments: (edit) => buildValueAssignments(edit, fields, field, value),
-    };
-  });
+  const edit = createBulkEdit(storage, selection, { kind: 'setValue', fieldId, value });
+  return (await runBulkEdit(storage, edit)).changedCount;
 }
 
 /** Moves the features into or out of "Recently deleted", and returns how many moved. */
-export function setFeaturesDeleted(
+export async function setFeaturesDeleted(
   storage: Storage,
   selection: FeatureSelection,
   isDeleted: boolean,
 ): Promise<number> {
-  const condition = { text: `deleted_at_ms IS ${isDeleted ? '' : 'NOT'} NULL`, parameters: [] };
-  return updateSelection(storage, selection, () => ({
-    condition,
-    buildAssignments: ({ revision, timeMs }) => ({
-      text: 'deleted_at_ms = ?, field_revisions = json_patch(field_revisions, ?)',
-      parameters: [isDeleted ? timeMs : null, JSON.stringify({ [DELETION_FIELD]: revision })],
-    }),
-  }));
+  const edit = createBulkEdit(storage, selection, { kind: isDeleted ? 'delete' : 'restore' });
+  return (await runBulkEdit(storage, edit)).changedCount;
 }

@@ -1,5 +1,6 @@
 import type { FeatureList } from '@offline-mapper/core/analysis/feature-query.ts';
 import type { Layer } from '@offline-mapper/core/model/layer.ts';
+import { createBulkEdit } from '@offline-mapper/core/storage/bulk-edits.ts';
 import { listFeatureIds } from '@offline-mapper/core/storage/feature-list.ts';
 import { useNavigation } from '@react-navigation/native';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -15,7 +16,7 @@ import { Toolbar, ToolbarItem } from '../../map/controls/Toolbar.tsx';
 import { useSheets, useStorage, useToasts } from '../../state/app-context.ts';
 import { useBuffer } from '../analysis/use-buffer.tsx';
 import { SetValueSheet } from './SetValueSheet.tsx';
-import { useBulkDeletion } from './use-bulk-deletion.ts';
+import { useBulkEdit } from './use-bulk-edit.tsx';
 
 interface SelectionToolbarProps {
   layer: Layer;
@@ -35,7 +36,7 @@ export function SelectionToolbar({
   const navigation = useNavigation();
   const { showSheet } = useSheets();
   const { showError } = useToasts();
-  const deleteFeatures = useBulkDeletion(layer, onChange);
+  const { applyEdit } = useBulkEdit();
   const startBuffer = useBuffer();
   const getSelection = (): { layerId: string; featureIds: string[] } => ({
     layerId: layer.id,
@@ -48,8 +49,13 @@ export function SelectionToolbar({
     onChange(new Set(await listFeatureIds(storage, list.filter)));
   }
 
+  async function deleteSelection(): Promise<void> {
+    await applyEdit(createBulkEdit(storage, getSelection(), { kind: 'delete' }));
+    endSelection();
+  }
+
   const selecting = useAction(() => selectAll().catch(showError));
-  const deletion = useAction(() => deleteFeatures([...selectedIds]).catch(showError));
+  const deletion = useAction(() => deleteSelection().catch(showError));
   const isAllSelected = selectedIds.size >= list.totalCount;
   const isDisabled = selectedIds.size === 0 || selecting.isRunning || deletion.isRunning;
   return (

@@ -1,8 +1,8 @@
 import type { AttributeValue, Field } from '@offline-mapper/core/model/field.ts';
 import type { Layer } from '@offline-mapper/core/model/layer.ts';
-import { setFeatureValues } from '@offline-mapper/core/storage/bulk-edits.ts';
+import { createBulkEdit } from '@offline-mapper/core/storage/bulk-edits.ts';
 import type { ReactNode } from 'react';
-import { useSheets, useStorage, useToasts } from '../../state/app-context.ts';
+import { useSheets, useStorage } from '../../state/app-context.ts';
 import { Button } from '../../ui/Button.tsx';
 import { ConfirmSheet } from '../../ui/ConfirmSheet.tsx';
 import { Sheet } from '../../ui/Sheet.tsx';
@@ -21,25 +21,13 @@ interface SetValueSheetProps {
 export function SetValueSheet({ layer, featureIds, onSaved }: SetValueSheetProps): ReactNode {
   const storage = useStorage();
   const { showSheet } = useSheets();
-  const { showToast } = useToasts();
-  const runBulkEdit = useBulkEdit(layer);
+  const { applyEdit } = useBulkEdit();
   const countText = formatFeatureCount(layer, featureIds.length);
 
-  function reportCompletion(changedCount: number): void {
+  async function saveValue(field: Field, value: AttributeValue | null): Promise<void> {
+    const change = { kind: 'setValue', fieldId: field.id, value } as const;
+    await applyEdit(createBulkEdit(storage, { layerId: layer.id, featureIds }, change));
     onSaved();
-    showToast({
-      tone: 'success',
-      title:
-        changedCount === 0
-          ? 'Nothing needed changing'
-          : `${formatFeatureCount(layer, changedCount)} changed`,
-    });
-  }
-
-  function saveValue(field: Field, value: AttributeValue | null): Promise<void> {
-    const apply = (ids: readonly string[]): Promise<number> =>
-      setFeatureValues(storage, { layerId: layer.id, featureIds: ids }, field.id, value);
-    return runBulkEdit({ participle: 'changed', apply, onComplete: reportCompletion }, featureIds);
   }
 
   function confirmClearing(field: Field): void {

@@ -1,54 +1,99 @@
-import type { Layer } from '@offline-mapper/core/model/layer.ts';
-import { PartialEditError } from '@offline-mapper/core/storage/bulk-edits.ts';
-import { useAppContext, useSheets } from '../../state/app-context.ts';
+import type { BulkEdit } from '@offline-mapper/core/storage/bulk-edit-rows.ts';
+import {
+  createRestoration,
+  PartialEditError,
+  runBulkEdit,
+} from '@offline-mapper/core/storage/bulk-edits.ts';
+import { getEntity } from '@offline-mapper/core/storage/entity-store.ts';
+import { useAppContext, useSheets, useToasts } from '../../state/app-context.ts';
+import { describeError } from '../../text/errors.ts';
+import { formatCount } from '../../text/numbers.ts';
 import { formatFeatureCount } from '../analysis/analysis-text.ts';
 import { PartialEditSheet } from './PartialEditSheet.tsx';
 
-export interface BulkEdit {
-  participle: 'changed' | 'deleted' | 'restored';
-  /** Returns how many features changed. */
-  apply: (featureIds: readonly string[]) => Promise<number>;
-  /** Receives the number of changes over all attempts. */
-  onComplete?: (changedCount: number) => void;
-  onInterrupt?: (remainingIds: readonly string[]) => void;
-  undo?: () => Promise<void>;
+const VERB_FORMS = {
+  setValue: { progressive: 'Changing', participle: 'changed' },
+  delete: { progressive: 'Deleting', participle: 'deleted' },
+  restore: { progressive: 'Restoring', participle: 'restored' },
+};
+
+export interface BulkEditActions {
+  /** If the edit stops midway, a sheet says how far it got. Rejects only if it changed nothing. */
+  applyEdit: (edit: BulkEdit) => Promise<void>;
+  /** For an edit of an earlier launch. It opens no sheet, which could replace another question. */
+  resumeEdit: (edit: BulkEdit) => Promise<void>;
 }
 
-type RunBulkEdit = (edit: BulkEdit, featureIds: readonly string[]) => Promise<void>;
-
-/**
- * Returns a function that runs an edit of many features. If it stops midway, a sheet says how far
- * it got. The function rejects only for an attempt that changed nothing.
- */
-export function useBulkEdit(layer: Layer): RunBulkEdit {
-  const { diagnostics } = useAppContext();
+/** Runs edits of many features, and reports their progress and their outcome. */
+export function useBulkEdit(): BulkEditActions {
+  const { storage, diagnostics } = useAppContext();
   const { showSheet } = useSheets();
+  const { showToast, hideToast, showError } = useToasts();
+
+  function describeFeatures({ layerId }: BulkEdit, count: number): string {
+    // The layer can have been deleted since the edit began.
+    const layer = getEntity(storage.store, 'layers', layerId);
+    return layer ? formatFeatureCount(layer, count) : formatCount(count, 'feature');
+  }
+
+  function describeOutcome(edit: BulkEdit, count: number): string {
+    return `${describeFeatures(edit, count)} ${VERB_FORMS[edit.change.kind].participle}`;
+  }
+
+  function showCompletion(edit: BulkEdit): void {
+    const { change, changedCount } = edit;
+    const onPress = (): void => void applyEdit(createRestoration(edit)).catch(showError);
+    showToast({
+      tone: 'success',
+      title: changedCount === 0 ? 'Nothing needed changing' : describeOutcome(edit, changedCount),
+      action: change.kind === 'delete' ? { label: 'Undo', onPress } : undefined,
+    });
+  }
+
+  function showPartialEdit({ edit, cause }: PartialEditError): void {
+    const { change, featureIds, processedCount } = edit;
+    const remainder = describeFeatures(edit, featureIds.length - processedCount);
+    showSheet(
+      <PartialEditSheet
+        title={`Only ${describeOutcome(edit, processedCount)}`}
+        message={`${remainder} couldn’t be ${VERB_FORMS[change.kind].participle} yet. If you close this, the app finishes the rest later.`}
+        cause={cause}
+        onRetry={() => applyEdit(edit)}
+        onUndo={change.kind === 'delete' ? () => applyEdit(createRestoration(edit)) : undefined}
+      />,
+    );
+  }
+
+  function offerDetails(error: PartialEditError): void {
+    showToast({
+      tone: 'warning',
+      title: `Only ${describeOutcome(error.edit, error.edit.processedCount)}`,
+      detail: describeError(error.cause).title,
+      action: { label: 'Details', onPress: () => showPartialEdit(error) },
+    });
+  }
 
   async function runAttempt(
     edit: BulkEdit,
-    featureIds: readonly string[],
-    previousCount: number,
+    onInterrupt: (error: PartialEditError) => void,
   ): Promise<void> {
+    // A large selection takes seconds, and Undo has no button that could show it.
+    const countText = describeFeatures(edit, edit.featureIds.length);
+    const title = `${VERB_FORMS[edit.change.kind].progressive} ${countText}…`;
+    const toastId = showToast({ tone: 'pending', title });
     try {
-      const changedCount = await edit.apply(featureIds);
-      edit.onComplete?.(previousCount + changedCount);
+      showCompletion(await runBulkEdit(storage, edit));
     } catch (error) {
+      hideToast(toastId);
       if (!(error instanceof PartialEditError)) throw error;
-      const { remainingIds, cause } = error;
-      const changedCount = previousCount + error.changedCount;
-      diagnostics.recordError(cause);
-      edit.onInterrupt?.(remainingIds);
-      showSheet(
-        <PartialEditSheet
-          title={`Only ${formatFeatureCount(layer, changedCount)} ${edit.participle}`}
-          message={`${formatFeatureCount(layer, remainingIds.length)} couldn’t be ${edit.participle}.`}
-          cause={cause}
-          onRetry={() => runAttempt(edit, remainingIds, changedCount)}
-          onUndo={edit.undo}
-        />,
-      );
+      diagnostics.recordError(error.cause);
+      onInterrupt(error);
     }
   }
 
-  return (edit, featureIds) => runAttempt(edit, featureIds, 0);
+  function applyEdit(edit: BulkEdit): Promise<void> {
+    return runAttempt(edit, showPartialEdit);
+  }
+
+  return { applyEdit, resumeEdit: (edit) => runAttempt(edit, offerDetails) };
 }

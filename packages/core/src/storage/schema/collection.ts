@@ -51,4 +51,28 @@ CREATE TABLE pending_capture (
   target TEXT NOT NULL,
   source TEXT
 ) STRICT;
+
+-- The bulk edit that has committed some of its batches. change and start_versions are JSON.
+CREATE TABLE bulk_edits (
+  id TEXT PRIMARY KEY,
+  layer_id TEXT NOT NULL REFERENCES layers (id) ON DELETE CASCADE,
+  change TEXT NOT NULL,
+  start_versions TEXT NOT NULL,
+  processed_count INTEGER NOT NULL,
+  changed_count INTEGER NOT NULL
+) STRICT;
+
+-- Apart from bulk_edits, so that a batch never rewrites a large selection.
+CREATE TABLE bulk_edit_selections (
+  edit_id TEXT PRIMARY KEY REFERENCES bulk_edits (id) ON DELETE CASCADE,
+  feature_ids TEXT NOT NULL
+) STRICT;
+
+-- An edit of a layer's fields that the features after last_feature_key do not follow yet.
+CREATE TABLE backfills (
+  key INTEGER PRIMARY KEY,
+  layer_id TEXT NOT NULL REFERENCES layers (id) ON DELETE CASCADE,
+  removed_field_ids TEXT NOT NULL,
+  last_feature_key INTEGER NOT NULL
+) STRICT;
 `;
