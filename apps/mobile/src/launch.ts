@@ -1,4 +1,7 @@
-import { runLaunchCleanup } from '@offline-mapper/core/recovery/launch-cleanup.ts';
+import {
+  runBackgroundCleanup,
+  runLaunchCleanup,
+} from '@offline-mapper/core/recovery/launch-cleanup.ts';
 import type { Services } from './services/services.ts';
 import { createAppContextValue, type AppContextValue } from './state/app-context.ts';
 
@@ -7,6 +10,7 @@ export async function launchApp(services: Services): Promise<AppContextValue> {
   const storage = await services.getStorage();
   // Awaited, because a file that is being attached has no row yet and would look like an orphan.
   await runLaunchCleanup(storage);
+  void runBackgroundCleanup(storage);
   const context = createAppContextValue(services, storage);
   context.diagnostics.recordLaunch();
   return context;

@@ -8,8 +8,8 @@ import { createCorruptFileError } from '../model/errors.ts';
 import type { MergeReview } from '../model/merge.ts';
 import type { Storage } from '../storage/context.ts';
 import { deleteHiddenLayers } from '../storage/hidden-layers.ts';
+import { finishPendingWork } from '../storage/pending-work.ts';
 import { selectVersions } from '../storage/project-versions.ts';
-import { finishInterruptedPurge } from '../storage/purge.ts';
 import { queryOne } from '../storage/sql.ts';
 import { sortUndecidedFirst } from './decisions.ts';
 import { discardMerge, openMerge } from './discard-merge.ts';
@@ -147,7 +147,7 @@ export function stageMerge(
   return withProjectFile(storage, importFile, async (sql) => {
     const manifest = await readFromFile(() => readManifest(sql));
     if (manifest === null) throw createCorruptFileError(`${importFile.name} is not a project file`);
-    await finishInterruptedPurge(storage);
+    await finishPendingWork(storage);
     const file = await summarizeProjectFile(storage, sql, manifest);
     const getCopyId = isCopy ? createIdMapping(storage) : null;
     const projectId = getCopyId?.(manifest.projectId) ?? manifest.projectId;

@@ -4,6 +4,7 @@ import { removeOrphanMapFiles } from '../map-catalog/orphan-map-files.ts';
 import { lockAllMaps } from '../map-catalog/unlock-map.ts';
 import { removeFinishedMerges } from '../merge/discard-merge.ts';
 import { deleteOrphanFiles } from '../storage/attachment-files.ts';
+import { finishBackfills } from '../storage/backfills.ts';
 import type { Storage } from '../storage/context.ts';
 import { isDamaged } from '../storage/damage.ts';
 import { purgeExpiredItems } from '../storage/purge.ts';
@@ -13,12 +14,21 @@ type CleanupTask = (storage: Storage) => Promise<unknown>;
 const CACHE_TASKS: readonly CleanupTask[] = [lockAllMaps, removeOldExports];
 
 const DOCUMENT_TASKS: readonly CleanupTask[] = [
-  purgeExpiredItems,
   removeUnfinishedImports,
   removeFinishedMerges,
   deleteOrphanFiles,
   removeOrphanMapFiles,
 ];
+
+/** These take seconds at 100,000 features, in short transactions. */
+const BACKGROUND_TASKS: readonly CleanupTask[] = [purgeExpiredItems, finishBackfills];
+
+async function runUnlessDamaged(storage: Storage, tasks: readonly CleanupTask[]): Promise<void> {
+  for (const runTask of tasks) {
+    // A damaged database may have lost rows, whose files would look like orphans.
+    if (!isDamaged(storage)) await runTask(storage).catch(() => undefined);
+  }
+}
 
 /**
  * Deletes what earlier processes left behind. It must finish before anything stores a file. Never
@@ -26,8 +36,10 @@ const DOCUMENT_TASKS: readonly CleanupTask[] = [
  */
 export async function runLaunchCleanup(storage: Storage): Promise<void> {
   for (const runTask of CACHE_TASKS) await runTask(storage).catch(() => undefined);
-  for (const runTask of DOCUMENT_TASKS) {
-    // A damaged database may have lost rows, whose files would look like orphans.
-    if (!isDamaged(storage)) await runTask(storage).catch(() => undefined);
-  }
+  await runUnlessDamaged(storage, DOCUMENT_TASKS);
+}
+
+/** The cleanup that runs while the app is in use. It never rejects either. */
+export function runBackgroundCleanup(storage: Storage): Promise<void> {
+  return runUnlessDamaged(storage, BACKGROUND_TASKS);
 }

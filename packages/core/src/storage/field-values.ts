@@ -48,24 +48,27 @@ export function selectDistinctTexts(
   );
 }
 
+/** Follows `WHERE` with the features of a layer's key that are in a `KeyRange`. */
+const IN_KEY_RANGE = 'layer_key = ? AND key BETWEEN ? AND ?';
+
+export type KeyRange = readonly [firstKey: number, lastKey: number];
+
+const ALL_KEYS: KeyRange = [0, Number.MAX_SAFE_INTEGER];
+
 export async function removeFieldValues(
   { transaction, revision }: Edit,
   layerKey: number,
   fieldId: string,
+  keyRange: KeyRange,
 ): Promise<void> {
   const path = getValuePath(fieldId);
+  const stamps = JSON.stringify(createStamps([getAttributeKey(fieldId)], revision));
   await transaction.query(
     `UPDATE features
      SET attributes = json_remove(attributes, ?), search_texts = json_remove(search_texts, ?),
        field_revisions = json_patch(field_revisions, ?)
-     WHERE layer_key = ? AND attributes -> ? IS NOT NULL`,
-    [
-      path,
-      path,
-      JSON.stringify(createStamps([getAttributeKey(fieldId)], revision)),
-      layerKey,
-      path,
-    ],
+     WHERE ${IN_KEY_RANGE} AND attributes -> ? IS NOT NULL`,
+    [path, path, stamps, layerKey, ...keyRange, path],
   );
 }
 
@@ -84,10 +87,11 @@ export async function refreshStatuses(
   sql: SqlExecutor,
   layerKey: number,
   fields: readonly Field[],
+  keyRange = ALL_KEYS,
 ): Promise<void> {
   const { text, parameters } = buildStatusExpression(fields, 'is_form_saved');
   await sql.query(
-    `UPDATE features SET status = ${text} WHERE layer_key = ? AND status != ${text}`,
-    [...parameters, layerKey, ...parameters],
+    `UPDATE features SET status = ${text} WHERE ${IN_KEY_RANGE} AND status != ${text}`,
+    [...parameters, layerKey, ...keyRange, ...parameters],
   );
 }

@@ -1,6 +1,7 @@
 import { AppError } from '../model/errors.ts';
 import { parseField, toChoiceField } from '../model/field-rules.ts';
 import type { Field } from '../model/field.ts';
+import { finishBackfills } from './backfills.ts';
 import type { Storage } from './context.ts';
 import { selectDistinctTexts } from './field-values.ts';
 import { editLayer } from './layer-edits.ts';
@@ -11,15 +12,17 @@ function replaceField(fields: readonly Field[], field: Field): Field[] {
 
 /**
  * Appends a field from `instantiateField`, or replaces the stored field that has its id. A stored
- * field keeps its type and its choices, which can be renamed, reordered and added to.
+ * field keeps its type and its choices, which can be renamed, reordered and added to. It resolves
+ * once every status follows the field. If that fails, a repeated call or the next launch goes on.
  */
-export function saveField(storage: Storage, layerId: string, input: Field): Promise<void> {
-  return editLayer(storage, layerId, ({ fields }) => {
+export async function saveField(storage: Storage, layerId: string, input: Field): Promise<void> {
+  await editLayer(storage, layerId, ({ fields }) => {
     const field = parseField(input, fields);
     if (fields.length === 0) return { fields: [field], titleFieldId: field.id };
     const isStored = fields.some(({ id }) => id === field.id);
     return { fields: isStored ? replaceField(fields, field) : [...fields, field] };
   });
+  await finishBackfills(storage);
 }
 
 /** Fields that `fieldIds` omits are kept, after the others. */
@@ -49,7 +52,10 @@ export function convertToChoiceField(
   });
 }
 
-/** Deletes the field and its values for good. `countFieldValues` tells how many will go. */
+/**
+ * Deletes the field and its values for good, in one short commit. `countFieldValues` tells how many
+ * will go. Follow with `finishBackfills`, for which the user need not wait.
+ */
 export function deleteField(storage: Storage, layerId: string, fieldId: string): Promise<void> {
   return editLayer(storage, layerId, ({ fields }) => ({
     fields: fields.filter(({ id }) => id !== fieldId),

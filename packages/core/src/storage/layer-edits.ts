@@ -4,9 +4,9 @@ import { instantiateLayer, type LayerTemplate } from '../model/layer-template.ts
 import type { LayerDefinition } from '../model/layer.ts';
 import { parseName } from '../model/name.ts';
 import { listLayerChanges } from '../model/row-values.ts';
+import { startBackfill } from './backfills.ts';
 import type { Storage } from './context.ts';
 import type { Transaction } from './database.ts';
-import { refreshStatuses, removeFieldValues } from './field-values.ts';
 import {
   LAYER_MIRROR,
   selectLayerRow,
@@ -36,8 +36,8 @@ function joinRequiredIds(fields: readonly Field[]): string {
 }
 
 /**
- * Applies the changes that `getChanges` returns for the stored layer, stamps those that differ,
- * and brings the values and statuses of its features in line with its fields.
+ * Applies the changes that `getChanges` returns for the stored layer, and stamps those that differ.
+ * If they affect the values or statuses of its features, it starts a backfill.
  */
 export function editLayer(
   storage: Storage,
@@ -60,14 +60,12 @@ export function editLayer(
     const edit = await beginEdit(storage, transaction, row.project_id);
     const columns = toLayerColumns(next);
     await updateVersionedRow(edit, { table: 'layers', id: layerId, columns, changedFields });
-    for (const field of previous.fields) {
-      if (!next.fields.some(({ id }) => id === field.id)) {
-        await removeFieldValues(edit, row.key, field.id);
-      }
-    }
-    if (joinRequiredIds(previous.fields) !== joinRequiredIds(next.fields)) {
-      await refreshStatuses(transaction, row.key, next.fields);
-    }
+    const removedIds = previous.fields
+      .map(({ id }) => id)
+      .filter((fieldId) => !next.fields.some(({ id }) => id === fieldId));
+    const hasOtherRequirements = joinRequiredIds(previous.fields) !== joinRequiredIds(next.fields);
+    if (removedIds.length > 0 || hasOtherRequirements)
+      await startBackfill(edit, layerId, removedIds);
     await publishLayer(edit, layerId);
   });
 }

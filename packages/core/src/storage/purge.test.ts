@@ -10,6 +10,7 @@ import { createFeatures, queryRows, reopenStorage } from '../../testing/storage.
 import { setFeaturesDeleted } from './bulk-edits.ts';
 import { setLayerDeleted } from './layer-edits.ts';
 import { listLayers } from './layers.ts';
+import { finishPendingWork } from './pending-work.ts';
 import { createProject, setProjectDeleted } from './projects.ts';
 import { PURGE_BATCH_SIZE } from './purge-batches.ts';
 import { purgeDeletedItems, purgeDeletedProjects, purgeExpiredItems, purgeItem } from './purge.ts';
@@ -123,6 +124,15 @@ describe('a list of more features than one batch', () => {
     await purgeDeletedItems(storage, projectId, { onProgress });
 
     expect(await queryRows(storage, 'SELECT id FROM features')).toEqual([{ id: lastId }]);
+  });
+
+  test('is purged before a send or a merge goes on', async () => {
+    const purge = purgeDeletedItems(storage, projectId);
+
+    await finishPendingWork(storage);
+
+    expect(await countRows(storage, 'features')).toBe(0);
+    await purge;
   });
 
   test('leaves each feature either whole or a tombstone after a failure', async () => {

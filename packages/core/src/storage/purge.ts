@@ -1,11 +1,13 @@
+import pLimit from 'p-limit';
 import type { SqlExecutor } from '../io/sqlite.ts';
 import type { TaskOptions } from '../io/task.ts';
-import { RETENTION_MS, type DeletedItem, type DeletedItemKind } from '../model/deleted-item.ts';
+import type { DeletedItem, DeletedItemKind } from '../model/deleted-item.ts';
 import type { SharedTable } from '../model/shared-row.ts';
 import { deleteFiles, selectReferencedPaths } from './attachment-files.ts';
 import type { Storage } from './context.ts';
 import type { Transaction } from './database.ts';
 import { hideContainers, planPurge, type PurgeScope } from './purge-batches.ts';
+import { getExpiryCutoffMs } from './recently-deleted.ts';
 import { PROJECT_ID_BY_TABLE } from './shared-tables.ts';
 import type { SqlFragment } from './sql.ts';
 
@@ -20,6 +22,9 @@ const TABLE_BY_KIND: Record<DeletedItemKind, SharedTable> = {
   track: 'tracks',
   project: 'projects',
 };
+
+/** A purge ends by deleting every hidden row, which would be all of another purge's in one commit. */
+const enqueue = pLimit(1);
 
 async function selectUnusedPaths(sql: SqlExecutor, paths: ReadonlySet<string>): Promise<string[]> {
   const referencedPaths = await selectReferencedPaths(sql);
@@ -40,10 +45,10 @@ export async function purgeWithFiles(
 }
 
 /** Files go after their rows, so a crash leaves only orphans, which the next launch deletes. */
-async function purgeScope(
+async function runPurge(
   storage: Storage,
   scope: PurgeScope,
-  { onProgress }: PurgeOptions = {},
+  { onProgress }: PurgeOptions,
 ): Promise<void> {
   await hideContainers(storage, scope);
   const batches = await planPurge(storage, scope);
@@ -59,6 +64,14 @@ async function purgeScope(
     const unusedPaths = await storage.database.read((sql) => selectUnusedPaths(sql, previousPaths));
     await deleteFiles(storage, unusedPaths);
   }
+}
+
+function purgeScope(
+  storage: Storage,
+  scope: PurgeScope,
+  options: PurgeOptions = {},
+): Promise<void> {
+  return enqueue(runPurge, storage, scope, options);
 }
 
 function createChildScope(getCondition: (table: SharedTable) => SqlFragment): PurgeScope {
@@ -92,14 +105,23 @@ export function purgeDeletedProjects(storage: Storage, options?: PurgeOptions): 
   return purgeScope(storage, { projects: { text: 'TRUE', parameters: [] } }, options);
 }
 
-/** Purges everything that was deleted 30 days ago or earlier. Runs at launch. */
+/** Purges everything that was deleted 30 days ago or earlier. The app can be used meanwhile. */
 export function purgeExpiredItems(storage: Storage): Promise<void> {
-  const cutoffMs = storage.clock.now() - RETENTION_MS;
-  const isExpired = { text: 'deleted_at_ms <= ?', parameters: [cutoffMs] };
-  return purgeScope(storage, { ...createChildScope(() => isExpired), projects: isExpired });
+  const isExpired = { text: 'deleted_at_ms <= ?', parameters: [getExpiryCutoffMs(storage)] };
+  // An interrupted bulk edit may be about to restore them.
+  const features = {
+    ...isExpired,
+    text: `${isExpired.text} AND layer_key NOT IN (
+      SELECT layers.key FROM bulk_edits JOIN layers ON layers.id = layer_id)`,
+  };
+  return purgeScope(storage, {
+    ...createChildScope(() => isExpired),
+    projects: isExpired,
+    features,
+  });
 }
 
-/** Deletes what a failed purge left hidden, whose ids a merge may want to store again. */
+/** Waits for the running purge, and deletes what a failed one left hidden. */
 export function finishInterruptedPurge(storage: Storage): Promise<void> {
   return purgeScope(storage, {});
 }

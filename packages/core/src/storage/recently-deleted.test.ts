@@ -4,7 +4,12 @@ import { listAttachments } from './attachments.ts';
 import { setFeatureDeleted } from './features.ts';
 import { setLayerDeleted } from './layer-edits.ts';
 import { setProjectDeleted } from './projects.ts';
-import { listDeletedItems, listDeletedProjects, restoreItem } from './recently-deleted.ts';
+import {
+  countDeletedItems,
+  listDeletedItems,
+  listDeletedProjects,
+  restoreItem,
+} from './recently-deleted.ts';
 import { listTracks } from './tracks.ts';
 
 describe('listing', () => {
@@ -34,6 +39,28 @@ describe('listing', () => {
     expect(await listDeletedProjects(storage)).toMatchObject([
       { title: 'Line 4', featureCount: 1 },
     ]);
+  });
+});
+
+describe('items that have expired and wait for their purge', () => {
+  let storage, projectId;
+
+  beforeEach(async () => {
+    const project = await createDeletedFeature();
+    ({ storage, projectId } = project);
+    await createDeletedTrack(storage, projectId);
+    await setLayerDeleted(storage, project.layerId, true);
+    await setProjectDeleted(storage, projectId, true);
+    project.platform.clock.advance(30 * DAY_MS);
+  });
+
+  test('are not listed', async () => {
+    expect(await listDeletedItems(storage, projectId)).toEqual([]);
+    expect(await listDeletedProjects(storage)).toEqual([]);
+  });
+
+  test('are not counted', async () => {
+    expect(await countDeletedItems(storage, projectId)).toBe(0);
   });
 });
 

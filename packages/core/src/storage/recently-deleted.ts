@@ -1,5 +1,10 @@
 import type { SqlExecutor } from '../io/sqlite.ts';
-import { getDaysLeft, type DeletedItem, type DeletedItemKind } from '../model/deleted-item.ts';
+import {
+  getDaysLeft,
+  RETENTION_MS,
+  type DeletedItem,
+  type DeletedItemKind,
+} from '../model/deleted-item.ts';
 import { formatTitleValue } from '../model/feature.ts';
 import type { AttributeValue } from '../model/field.ts';
 import type { Storage } from './context.ts';
@@ -23,21 +28,30 @@ interface DeletedFeatureRow {
   titleValue: AttributeValue | null;
 }
 
-/** Follows `SELECT` with the deleted features of the project with an id. */
+/** An item that was deleted at this time or earlier is no longer listed, and waits for its purge. */
+export function getExpiryCutoffMs({ clock }: Storage): number {
+  return clock.now() - RETENTION_MS;
+}
+
+/** Follows `SELECT` with the features of project `?1` that were deleted after `?2`. */
 const FROM_DELETED_FEATURES = `
   FROM features INDEXED BY deleted_features CROSS JOIN layers ON layers.key = layer_key
-  WHERE features.deleted_at_ms IS NOT NULL AND is_staged = 0 AND project_id = ?`;
+  WHERE features.deleted_at_ms > ?2 AND is_staged = 0 AND project_id = ?1`;
+
+/** The same condition for layers and tracks. */
+const IS_LISTED = 'deleted_at_ms > ?2 AND is_staged = 0 AND project_id = ?1';
 
 function selectDeletedFeatures(
   sql: SqlExecutor,
   projectId: string,
+  cutoffMs: number,
   limit: number,
 ): Promise<DeletedFeatureRow[]> {
   return sql.query(
     `SELECT features.id, layer_key AS layerKey, features.deleted_at_ms AS deletedAtMs,
        attributes ->> ('$."' || title_field_id || '"') AS titleValue
-     ${FROM_DELETED_FEATURES} ORDER BY features.deleted_at_ms DESC LIMIT ?`,
-    [projectId, limit],
+     ${FROM_DELETED_FEATURES} ORDER BY features.deleted_at_ms DESC LIMIT ?3`,
+    [projectId, cutoffMs, limit],
   );
 }
 
@@ -79,19 +93,22 @@ export function listDeletedItems(
   projectId: string,
   limit = DELETED_PAGE_SIZE,
 ): Promise<DeletedItem[]> {
+  const cutoffMs = getExpiryCutoffMs(storage);
   return storage.database.read(async (sql) => {
     const tracks = await sql.query<UndatedItem>(
       `SELECT 'track' AS kind, id, name AS title, deleted_at_ms AS deletedAtMs, NULL AS layer,
          NULL AS featureCount
-       FROM tracks WHERE project_id = ? AND deleted_at_ms IS NOT NULL AND is_staged = 0`,
-      [projectId],
+       FROM tracks WHERE ${IS_LISTED}`,
+      [projectId, cutoffMs],
     );
     const layerRows = await sql.query<DeletableLayerRow>(
       'SELECT * FROM layers WHERE project_id = ? AND is_staged = 0',
       [projectId],
     );
-    const features = await selectDeletedFeatures(sql, projectId, limit);
-    const layerItems = layerRows.flatMap((row) => listLayerItems(row, features));
+    const features = await selectDeletedFeatures(sql, projectId, cutoffMs, limit);
+    const layerItems = layerRows
+      .flatMap((row) => listLayerItems(row, features))
+      .filter(({ deletedAtMs }) => deletedAtMs > cutoffMs);
     return toDeletedItems(storage, [...tracks, ...layerItems]).slice(0, limit);
   });
 }
@@ -102,10 +119,9 @@ export async function countDeletedItems(storage: Storage, projectId: string): Pr
     queryOne<{ count: number }>(
       sql,
       `SELECT (SELECT count(*) ${FROM_DELETED_FEATURES})
-         + (SELECT count(deleted_at_ms) FROM layers WHERE project_id = ? AND is_staged = 0)
-         + (SELECT count(deleted_at_ms) FROM tracks WHERE project_id = ? AND is_staged = 0)
-         AS count`,
-      [projectId, projectId, projectId],
+         + (SELECT count(*) FROM layers WHERE ${IS_LISTED})
+         + (SELECT count(*) FROM tracks WHERE ${IS_LISTED}) AS count`,
+      [projectId, getExpiryCutoffMs(storage)],
     ),
   );
   return count;
@@ -119,7 +135,8 @@ export async function listDeletedProjects(storage: Storage): Promise<DeletedItem
          (SELECT coalesce(sum(feature_count), 0) FROM layers
           WHERE project_id = projects.id AND layers.deleted_at_ms IS NULL AND layers.is_staged = 0
          ) AS featureCount
-       FROM projects WHERE deleted_at_ms IS NOT NULL AND is_staged = 0`,
+       FROM projects WHERE deleted_at_ms > ? AND is_staged = 0`,
+      [getExpiryCutoffMs(storage)],
     ),
   );
   return toDeletedItems(storage, items);

@@ -1,7 +1,8 @@
 import type { Field } from '@offline-mapper/core/model/field.ts';
+import { finishBackfills } from '@offline-mapper/core/storage/backfills.ts';
 import { deleteField } from '@offline-mapper/core/storage/fields.ts';
 import type { ReactNode } from 'react';
-import { useStorage } from '../../state/app-context.ts';
+import { useAppContext } from '../../state/app-context.ts';
 import { formatCount } from '../../text/numbers.ts';
 import { quoteName } from '../../text/phrases.ts';
 import { ConfirmSheet } from '../../ui/ConfirmSheet.tsx';
@@ -19,7 +20,7 @@ export function DeleteFieldSheet({
   valueCount,
   onDeleted,
 }: DeleteFieldSheetProps): ReactNode {
-  const storage = useStorage();
+  const { storage, diagnostics } = useAppContext();
   return (
     <ConfirmSheet
       title={`Delete ${quoteName(field.label)}?`}
@@ -33,6 +34,8 @@ export function DeleteFieldSheet({
       onConfirm={async () => {
         await deleteField(storage, layerId, field.id);
         onDeleted();
+        // The field is gone either way, and the next launch goes on after a failure.
+        finishBackfills(storage).catch((error: unknown) => diagnostics.recordError(error));
       }}
     />
   );

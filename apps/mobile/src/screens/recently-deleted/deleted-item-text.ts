@@ -20,9 +20,8 @@ export function describeItem({ kind, layer, featureCount }: DeletedItem): string
   }
 }
 
-/** An expired item stays until the next launch. */
 export function formatDaysLeft(daysLeft: number): string {
-  return daysLeft === 0 ? 'Last day' : `${formatCount(daysLeft, 'day')} left`;
+  return daysLeft === 1 ? 'Last day' : `${formatCount(daysLeft, 'day')} left`;
 }
 
 export function describePurge({ kind }: DeletedItem): string {
