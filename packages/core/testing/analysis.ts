@@ -1,5 +1,5 @@
 import { bufferLayer } from '../src/analysis/buffer-layer.ts';
-import { listFeaturePage } from '../src/storage/feature-list.ts';
+import { listSortedKeys, readFeaturePreviews } from '../src/storage/feature-list.ts';
 import { createFeature } from '../src/storage/features.ts';
 import { createFormProject } from './collection.ts';
 import { createFeatureContent, createPoint } from './factories.ts';
@@ -44,13 +44,10 @@ export async function createPoleProject() {
 /** Returns the listed poles as their indexes in the table above. */
 export async function listPoleIndexes(
   { storage, layerId, featureIds },
-  {
-    filter = {},
-    sort = { by: 'created', isDescending: false },
-    page = { offset: 0, limit: 10 },
-  } = {},
+  { filter = {}, sort = { by: 'created', isDescending: false } } = {},
 ) {
-  const features = await listFeaturePage(storage, { layerId, ...filter }, sort, page);
+  const keys = await listSortedKeys(storage, { layerId, ...filter }, sort);
+  const features = await readFeaturePreviews(storage, keys);
   return features.map(({ id }) => featureIds.indexOf(id));
 }
 

@@ -1,8 +1,10 @@
 import { createPoleProject } from '../../testing/analysis.ts';
+import { setFeatureValues } from '../storage/bulk-edits.ts';
 import { NEWEST_FIRST, readFeatureGeometries } from '../storage/feature-list.ts';
 import {
   changeQueryLayer,
   createFeatureQuery,
+  extendFeatureList,
   loadFeatureList,
   setValueCondition,
 } from './feature-query.ts';
@@ -32,6 +34,30 @@ test('counts every match but loads only rowCount rows', async () => {
   const list = await loadFeatureList(storage, createFeatureQuery(layerId), 3);
 
   expect([list.totalCount, list.features.length]).toEqual([4, 3]);
+});
+
+test.each([
+  [NEWEST_FIRST, [3, 2, 1]],
+  [{ by: 'added', isDescending: false }, [0, 1, 2]],
+  [{ by: 'distance', origin: [0.0021, 0], isDescending: false }, [3, 0, 1]],
+])('appends the next page in the order %j', async (sort, expected) => {
+  const { storage, layerId, featureIds } = await createPoleProject();
+  const list = await loadFeatureList(storage, { ...createFeatureQuery(layerId), sort }, 1);
+
+  const { features } = await extendFeatureList(storage, list, 2);
+
+  expect(features.map(({ id }) => featureIds.indexOf(id))).toEqual(expected);
+});
+
+test('repeats no row when an edit between two pages changes the order', async () => {
+  const { storage, layerId, featureIds, height } = await createPoleProject();
+  const sort = { by: 'field', field: height, isDescending: false };
+  const list = await loadFeatureList(storage, { ...createFeatureQuery(layerId), sort }, 2);
+  await setFeatureValues(storage, { layerId, featureIds: [featureIds[3]] }, height.id, 1);
+
+  const { features } = await extendFeatureList(storage, list, 2);
+
+  expect(features.map(({ id }) => featureIds.indexOf(id))).toEqual([0, 2, 1, 3]);
 });
 
 test('combines a spatial condition with the status', async () => {

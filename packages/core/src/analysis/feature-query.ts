@@ -2,8 +2,10 @@ import type { TaskOptions } from '../io/task.ts';
 import type { Storage } from '../storage/context.ts';
 import {
   countFeatures,
-  listFeaturePage,
+  listFirstKeys,
+  listSortedKeys,
   NEWEST_FIRST,
+  readFeaturePreviews,
   type FeatureFilter,
   type FeatureSort,
   type ValueCondition,
@@ -21,6 +23,9 @@ export interface FeatureQuery extends Pick<FeatureFilter, 'layerId' | 'status'> 
 
 export interface FeatureList {
   filter: FeatureFilter;
+  sort: FeatureSort;
+  /** Every row's key, so that no page scans the layer. Null where an index has the order. */
+  sortedKeys: readonly number[] | null;
   totalCount: number;
   /** The rows that are loaded so far, from the first one on. */
   features: FeaturePreview[];
@@ -51,19 +56,36 @@ export function setValueCondition(query: FeatureQuery, condition: ValueCondition
   return { ...query, values: [...values, condition] };
 }
 
-/** Counts the features that match `query`, and loads the first `rowCount` of them. */
+/** Returns `list` with up to `rowCount` more rows. */
+export async function extendFeatureList(
+  storage: Storage,
+  list: FeatureList,
+  rowCount: number,
+): Promise<FeatureList> {
+  const { filter, sort, sortedKeys, features } = list;
+  const endIndex = features.length + rowCount;
+  const keys = sortedKeys ?? (await listFirstKeys(storage, filter.layerId, sort, endIndex));
+  const page = await readFeaturePreviews(storage, keys.slice(features.length, endIndex));
+  return { ...list, features: [...features, ...page] };
+}
+
+/**
+ * Counts and orders the features that match `query`, and loads the first `rowCount` of them. After
+ * an edit of the layer, the list must be loaded again.
+ */
 export async function loadFeatureList(
   storage: Storage,
-  { layerId, status, values, spatial, sort }: FeatureQuery,
+  query: FeatureQuery,
   rowCount: number,
   options: TaskOptions = {},
 ): Promise<FeatureList> {
+  const { layerId, status, values, spatial, sort } = query;
   const featureKeys =
     spatial && (await findSpatialMatches(storage, layerId, spatial.condition, options));
   const filter = { layerId, status, values, featureKeys };
-  const [totalCount, features] = await Promise.all([
-    countFeatures(storage, filter),
-    listFeaturePage(storage, filter, sort, { offset: 0, limit: rowCount }),
-  ]);
-  return { filter, totalCount, features };
+  const needsScan = sort.by !== 'added' || hasConditions(query);
+  const sortedKeys = needsScan ? await listSortedKeys(storage, filter, sort) : null;
+  const totalCount = sortedKeys?.length ?? (await countFeatures(storage, filter));
+  const list = { filter, sort, sortedKeys, totalCount, features: [] };
+  return extendFeatureList(storage, list, rowCount);
 }

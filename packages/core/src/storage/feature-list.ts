@@ -127,26 +127,6 @@ function listSortKeys(sort: FeatureSort, bind: Bind): string[] {
   }
 }
 
-/** Returns one page of the filtered features. */
-export async function listFeaturePage(
-  { database }: Storage,
-  filter: FeatureFilter,
-  sort: FeatureSort,
-  { offset, limit }: { offset: number; limit: number },
-): Promise<FeaturePreview[]> {
-  const { parameters, bind } = createBinder();
-  const direction = sort.isDescending ? 'DESC' : 'ASC';
-  const sortKeys = listSortKeys(sort, bind).map((sortKey) => `${sortKey} ${direction} NULLS LAST`);
-  const order = `ORDER BY ${[...sortKeys, `key ${direction}`].join(', ')}`;
-  // Only keys pass through the sorter, and only the page's rows are read in full.
-  const statement = `
-    SELECT ${PREVIEW_COLUMNS} FROM features WHERE key IN (
-      SELECT key ${buildFilterClause(filter, bind)} ${order} LIMIT ${bind(limit)} OFFSET ${bind(offset)}
-    ) ${order}`;
-  const rows = await database.read((sql) => sql.query<PreviewRow>(statement, parameters));
-  return rows.map(toFeaturePreview);
-}
-
 /** Evaluates an SQL aggregate that yields JSON over the filtered features. */
 function aggregateFeatures<Result>(
   { database }: Storage,
@@ -156,6 +136,49 @@ function aggregateFeatures<Result>(
   const { parameters, bind } = createBinder();
   const statement = `SELECT ${buildAggregate(bind)} AS json ${buildFilterClause(filter, bind)}`;
   return database.read((sql) => queryJson(sql, statement, parameters));
+}
+
+/** Returns the keys of all filtered features in order. It reads the whole layer. */
+export function listSortedKeys(
+  storage: Storage,
+  filter: FeatureFilter,
+  sort: FeatureSort,
+): Promise<number[]> {
+  return aggregateFeatures(storage, filter, (bind) => {
+    const direction = sort.isDescending ? 'DESC' : 'ASC';
+    const terms = listSortKeys(sort, bind).map((sortKey) => `${sortKey} ${direction} NULLS LAST`);
+    return `json_group_array(key ORDER BY ${[...terms, `key ${direction}`].join(', ')})`;
+  });
+}
+
+/** Returns the layer's first `limit` keys in the order of arrival, and reads no further. */
+export function listFirstKeys(
+  { database }: Storage,
+  layerId: string,
+  { isDescending }: FeatureSort,
+  limit: number,
+): Promise<number[]> {
+  const { parameters, bind } = createBinder();
+  const order = `ORDER BY key ${isDescending ? 'DESC' : 'ASC'}`;
+  const statement = `SELECT json_group_array(key ${order}) AS json
+    FROM (SELECT key ${buildFilterClause({ layerId }, bind)} ${order} LIMIT ${bind(limit)})`;
+  return database.read((sql) => queryJson(sql, statement, parameters));
+}
+
+/** Returns the features of `keys` in that order, also those that have been deleted since. */
+export async function readFeaturePreviews(
+  { database }: Storage,
+  keys: readonly number[],
+): Promise<FeaturePreview[]> {
+  const rows = await database.read((sql) =>
+    sql.query<PreviewRow>(
+      `SELECT ${PREVIEW_COLUMNS}
+       FROM (SELECT key AS row_index, value AS feature_key FROM json_each(?))
+       CROSS JOIN features ON features.key = feature_key ORDER BY row_index`,
+      [JSON.stringify(keys)],
+    ),
+  );
+  return rows.map(toFeaturePreview);
 }
 
 /** Reads no feature when the layer's statistics have the answer. */

@@ -1,17 +1,14 @@
 import {
+  extendFeatureList,
   loadFeatureList,
   type FeatureList,
   type FeatureQuery,
 } from '@offline-mapper/core/analysis/feature-query.ts';
 import type { Layer } from '@offline-mapper/core/model/layer.ts';
-import { listFeaturePage } from '@offline-mapper/core/storage/feature-list.ts';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useStorage, useToasts } from '../../state/app-context.ts';
 
-const FIRST_PAGE_SIZE = 100;
-
-/** With a sort or a filter each page scans the layer again, and saves wait meanwhile. */
-const NEXT_PAGE_SIZE = 500;
+const PAGE_SIZE = 100;
 
 interface LoadState {
   query: FeatureQuery;
@@ -36,7 +33,7 @@ export function useFeatureList(layer: Layer, query: FeatureQuery): PagedFeatureL
   // The list whose next page has been requested.
   const extendedListRef = useRef<FeatureList>(null);
   // Loading as many rows as before keeps the scroll position after an edit.
-  const getRowCount = useEffectEvent(() => Math.max(FIRST_PAGE_SIZE, list?.features.length ?? 0));
+  const getRowCount = useEffectEvent(() => Math.max(PAGE_SIZE, list?.features.length ?? 0));
 
   useEffect(() => {
     const controller = new AbortController();
@@ -49,10 +46,7 @@ export function useFeatureList(layer: Layer, query: FeatureQuery): PagedFeatureL
   }, [storage, query, layer.contentVersion]);
 
   async function appendPage(previousList: FeatureList): Promise<void> {
-    const { filter, features } = previousList;
-    const range = { offset: features.length, limit: NEXT_PAGE_SIZE };
-    const page = await listFeaturePage(storage, filter, query.sort, range);
-    const nextList = { ...previousList, features: [...features, ...page] };
+    const nextList = await extendFeatureList(storage, previousList, PAGE_SIZE);
     setState((current) =>
       current.list === previousList ? { ...current, list: nextList } : current,
     );
