@@ -26,15 +26,14 @@ function selectCells(
   pixelSizeDeg: SizeDeg,
 ): Promise<CellRow[]> {
   // Sorting takes most of the time, and is quickest on one integer. It can exceed 2^53.
+  const cellKey = `(CAST((longitude + 180) / ? AS INTEGER) << 32) + CAST((latitude + 90) / ? AS INTEGER)`;
+  // LIMIT keeps SQLite from flattening the subquery, which would sort all four bounds of each row.
   return sql.query(
-    `SELECT CAST(cell_key AS TEXT) AS cell, total(longitude) AS longitudeSum,
-       total(latitude) AS latitudeSum, count(*) AS featureCount
-     FROM (
-       SELECT (west + east) / 2 AS longitude, (south + north) / 2 AS latitude,
-         (CAST(((west + east) / 2 + 180) / ? AS INTEGER) << 32)
-           + CAST(((south + north) / 2 + 90) / ? AS INTEGER) AS cell_key
-       ${clause})
-     GROUP BY cell_key`,
+    `SELECT CAST(cell_key AS TEXT) AS cell, longitudeSum, latitudeSum, featureCount FROM (
+       SELECT ${cellKey} AS cell_key, total(longitude) AS longitudeSum,
+         total(latitude) AS latitudeSum, count(*) AS featureCount
+       FROM (SELECT (west + east) / 2 AS longitude, (south + north) / 2 AS latitude ${clause} LIMIT -1)
+       GROUP BY cell_key)`,
     [CLUSTER_SIZE_PX * pixelSizeDeg.width, CLUSTER_SIZE_PX * pixelSizeDeg.height, ...parameters],
   );
 }
