@@ -1,10 +1,12 @@
+import { JSON_ROWS, listJsonCells } from '../formats/json-rows.ts';
 import { yieldToEventLoop } from '../io/task.ts';
 import type { Storage } from '../storage/context.ts';
 
 /** A commit of this size spreads its cost well, and holds the database for about 100 ms. */
 const COMMIT_JSON_LENGTH = 1_500_000;
 
-export type BufferedRow = readonly (string | number | null)[];
+/** An object is stored as its JSON text. */
+export type BufferedRow = readonly (string | number | object | null)[];
 
 /** Collects rows and inserts them in few commits. */
 export interface CommitBuffer {
@@ -18,11 +20,9 @@ export function createCommitBuffer(
   table: string,
   columnNames: readonly string[],
 ): CommitBuffer {
-  // The phone's driver converts each parameter on the JavaScript thread, so the rows are one text.
-  const cells = columnNames.map((_, index) => `value ->> '$[${index}]'`);
   const statement = `
     INSERT INTO ${table} (${columnNames.join()})
-    SELECT ${cells.join()} FROM jsonb_each(?)`;
+    SELECT ${listJsonCells(columnNames.length).join()} FROM ${JSON_ROWS}`;
   const batches: string[] = [];
 
   async function flush(): Promise<void> {

@@ -1,5 +1,5 @@
 import { insertHiddenLayer } from '../storage/hidden-layers.ts';
-import { fromSharedRow } from '../storage/shared-rows.ts';
+import { fromFeatureRow, fromSharedRow } from '../storage/shared-rows.ts';
 import type { Columns } from '../storage/sql.ts';
 import { createCommitBuffer, type BufferedRow, type CommitBuffer } from './commit-buffer.ts';
 import { isLive } from './merge-row.ts';
@@ -30,20 +30,21 @@ export async function stageNewLayers(
   }
   let features: CommitBuffer | undefined;
 
-  function toColumns({ id, layer, local, next }: FeaturePlan): Columns | null {
+  async function toColumns({ id, layer, local, next }: FeaturePlan): Promise<Columns | null> {
     const layerKey = layerKeys.get(layer?.id ?? '');
     if (layerKey === undefined || !layer?.definition || next.row === null) return null;
     // A tombstone or the merge's own revision needs a write, by which the merge keeps track of it.
     if (local.deletionRevision !== null) return null;
     if (Object.values(next.row.fieldRevisions).includes(revision)) return null;
-    const columns = fromSharedRow(recordOwnVector(next.row), layer.definition);
+    const columns = await fromFeatureRow(recordOwnVector(next.row), layer.definition, null);
     columns.id = id;
     columns.layer_key = layerKey;
     return columns;
   }
 
   async function storeFeatures(plans: readonly FeaturePlan[]): Promise<FeaturePlan[]> {
-    const results = plans.map(toColumns);
+    const results: (Columns | null)[] = [];
+    for (const plan of plans) results.push(await toColumns(plan));
     const rows = results.filter((columns) => columns !== null);
     if (rows[0] !== undefined) {
       // Every feature has the same columns, and none is a blob.

@@ -4,7 +4,8 @@ import type { LayerDefinition } from '../model/layer.ts';
 import { getAttributeKey, getFieldKey } from '../model/row-values.ts';
 import { DELETION_FIELD, type RowState, type SharedRow } from '../model/shared-row.ts';
 import { selectDistinctTexts } from '../storage/field-values.ts';
-import { fromSharedRow } from '../storage/shared-rows.ts';
+import { toFeatureUpdate } from '../storage/merge-updates.ts';
+import { fromFeatureRow, fromSharedRow } from '../storage/shared-rows.ts';
 import type { Columns } from '../storage/sql.ts';
 import { createCommitBuffer, type BufferedRow, type CommitBuffer } from './commit-buffer.ts';
 import { storeAttachmentFile, storeSpareTrack, type ContentImport } from './incoming-content.ts';
@@ -32,6 +33,10 @@ const WRITE_COLUMNS = [
   'next_tombstone',
   'previous_columns',
   'next_columns',
+  'feature_key',
+  'changed_names',
+  'previous_tokens',
+  'next_tokens',
 ];
 
 export interface WriteSummary {
@@ -68,7 +73,10 @@ async function toNextColumns(
   const fieldRevisions = deletionRevision
     ? { ...stamps, [DELETION_FIELD]: deletionRevision }
     : stamps;
-  const columns = fromSharedRow({ ...row, fieldRevisions }, layer);
+  const stampedRow = { ...row, fieldRevisions };
+  const columns = layer
+    ? await fromFeatureRow(stampedRow, layer, local.row)
+    : fromSharedRow(stampedRow);
   columns.deleted_at_ms =
     deletionRevision && (local.columns?.deleted_at_ms ?? Math.round(planner.storage.clock.now()));
   if (row.table !== 'attachments') return columns;
@@ -87,6 +95,16 @@ async function stageTrackPoints({ content }: WriteStaging, plan: RowPlan): Promi
   return storeSpareTrack(content, next.row, incoming.source as TrackSource);
 }
 
+/** Returns the cells of a write from `previous_columns` on. Those that it omits are NULL. */
+function toColumnCells({ table, local }: RowPlan, nextColumns: Columns | null): BufferedRow {
+  if (local.columns === null || nextColumns === null) return [null, nextColumns];
+  if (table !== 'features') {
+    return [pickColumns(local.columns, Object.keys(nextColumns)), nextColumns];
+  }
+  const { columns, featureKey, changedNames, tokens } = toFeatureUpdate(local.columns, nextColumns);
+  return [columns.previous, columns.next, featureKey, changedNames, tokens.previous, tokens.next];
+}
+
 async function toWrite(
   staging: WriteStaging,
   plan: RowPlan,
@@ -95,8 +113,6 @@ async function toWrite(
   const { table, id, local, next } = plan;
   const spareTrackId = table === 'tracks' ? await stageTrackPoints(staging, plan) : null;
   const nextColumns = next.row && (await toNextColumns(staging, plan, next.row, layer));
-  const previousColumns =
-    local.columns && pickColumns(local.columns, Object.keys(nextColumns ?? {}));
   const revisions = `${next.deletionRevision} ${nextColumns?.field_revisions}`;
   staging.isStamped ||= revisions.includes(staging.planner.revision);
   staging.writeCount++;
@@ -107,7 +123,7 @@ async function toWrite(
     spareTrackId,
     getTombstone(local),
     getTombstone(next),
-    ...[previousColumns, nextColumns].map((columns) => columns && JSON.stringify(columns)),
+    ...toColumnCells(plan, nextColumns),
   ];
 }
 

@@ -7,14 +7,15 @@ import type { Transaction } from './database.ts';
 import { selectDraft } from './drafts.ts';
 import { refreshStatuses } from './field-values.ts';
 import { LAYER_MIRROR, toLayer, type LayerRow } from './layer-rows.ts';
+import { storeFeatureUpdates, type WriteState } from './merge-updates.ts';
 import { publishProjectRows, publishRow } from './mirror.ts';
 import { publishOpenFeatures } from './open-features.ts';
 import { PROJECT_MIRROR } from './project-rows.ts';
 import { STAGED_BY_MERGE } from './shared-tables.ts';
 import { assertNoActiveTrack, TRACK_MIRROR } from './track-rows.ts';
 
-/** A merge stores the `next` state of its writes, and undoing it stores the `previous` one. */
-export type WriteState = 'previous' | 'next';
+/** Excludes the updates of features by the index alone, which spares reading them. */
+const IS_WHOLE_ROW = 'changed_names IS NULL';
 
 /** The columns that only a new row takes, with their values in SQL. */
 const INSERTED_COLUMNS: Record<SharedTable, Record<string, string>> = {
@@ -84,7 +85,8 @@ async function upsertRows(
   state: WriteState,
 ): Promise<void> {
   const writes = `FROM merge_writes
-    WHERE merge_key = ? AND table_name = '${table}' AND ${state}_columns IS NOT NULL`;
+    WHERE merge_key = ? AND table_name = '${table}' AND ${IS_WHOLE_ROW}
+      AND ${state}_columns IS NOT NULL`;
   const [first] = await sql.query<{ columns: string }>(
     `SELECT ${state}_columns AS columns ${writes} LIMIT 1`,
     [mergeKey],
@@ -114,13 +116,14 @@ async function writeTombstones(
 ): Promise<void> {
   await sql.query(
     `DELETE FROM tombstones WHERE project_id = ? AND id IN (
-       SELECT id FROM merge_writes WHERE merge_key = ? AND previous_tombstone IS NOT next_tombstone)`,
+       SELECT id FROM merge_writes
+       WHERE merge_key = ? AND ${IS_WHOLE_ROW} AND previous_tombstone IS NOT next_tombstone)`,
     [projectId, mergeKey],
   );
   await sql.query(
     `REPLACE INTO tombstones (project_id, id, table_name, revision)
      SELECT ?, id, table_name, ${state}_tombstone FROM merge_writes
-     WHERE merge_key = ? AND ${state}_tombstone IS NOT NULL`,
+     WHERE merge_key = ? AND ${IS_WHOLE_ROW} AND ${state}_tombstone IS NOT NULL`,
     [projectId, mergeKey],
   );
 }
@@ -140,7 +143,7 @@ async function refreshWrittenLayers(sql: SqlExecutor, mergeKey: number): Promise
  * `draftExists` or `trackRecording` rather than lose unsaved work.
  */
 export async function storeMergeWrites(
-  sql: SqlExecutor,
+  sql: Transaction,
   { mergeKey, projectId }: { mergeKey: number; projectId: string },
   state: WriteState,
 ): Promise<void> {
@@ -151,10 +154,12 @@ export async function storeMergeWrites(
     await sql.query(
       `DELETE FROM ${table} WHERE id IN (
          SELECT id FROM merge_writes
-         WHERE merge_key = ? AND table_name = '${table}' AND ${state}_columns IS NULL)`,
+         WHERE merge_key = ? AND table_name = '${table}' AND ${IS_WHOLE_ROW}
+           AND ${state}_columns IS NULL)`,
       [mergeKey],
     );
   }
+  await storeFeatureUpdates(sql, mergeKey, state);
   for (const table of SHARED_TABLES) await upsertRows(sql, mergeKey, table, state);
   await writeTombstones(sql, mergeKey, projectId, state);
   await refreshWrittenLayers(sql, mergeKey);

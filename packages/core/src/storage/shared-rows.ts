@@ -1,3 +1,4 @@
+import { precomputeGeometryColumns } from '../geo/geometry-columns.ts';
 import type { SqlExecutor, SqlValue } from '../io/sqlite.ts';
 import { AppError } from '../model/errors.ts';
 import type { LayerDefinition } from '../model/layer.ts';
@@ -16,7 +17,12 @@ import {
   type SharedRow,
   type SharedTable,
 } from '../model/shared-row.ts';
-import { toFeature, toFeatureColumns, type FeatureRow } from './feature-rows.ts';
+import {
+  toAttributeColumns,
+  toFeature,
+  toFeatureColumns,
+  type FeatureRow,
+} from './feature-rows.ts';
 import { toLayer, toLayerColumns, type LayerRow } from './layer-rows.ts';
 import { PARENT_ID_BY_TABLE, PROJECT_ID_BY_TABLE } from './shared-tables.ts';
 import type { Columns } from './sql.ts';
@@ -92,7 +98,7 @@ export function toSharedRow(table: SharedTable, columns: Columns): SharedRow {
   };
 }
 
-function toValueColumns({ table, values }: SharedRow, layer?: LayerDefinition): RowValues {
+function toValueColumns({ table, values }: SharedRow): RowValues {
   const { name, kind } = values;
   switch (table) {
     case 'projects':
@@ -100,8 +106,7 @@ function toValueColumns({ table, values }: SharedRow, layer?: LayerDefinition): 
     case 'layers':
       return { ...toLayerColumns(fromLayerValues(values)), sort_order: values.order };
     case 'features':
-      if (layer === undefined) throw new TypeError('layer is required for a feature');
-      return toFeatureColumns(fromFeatureValues(values), layer);
+      throw new TypeError('a feature must be converted by fromFeatureRow');
     case 'attachments': {
       const levels = values.levels ? JSON.stringify(values.levels) : null;
       return { kind, name, mime: values.mime, duration_s: values.durationS ?? null, levels };
@@ -117,18 +122,37 @@ function toValueColumns({ table, values }: SharedRow, layer?: LayerDefinition): 
   }
 }
 
+/** Adds the columns that every shared table has, and `parent_id`. */
+function addSharedColumns(columns: Columns, row: SharedRow): Columns {
+  columns.parent_id = row.parentId;
+  columns.created_revision = row.createdRevision;
+  columns.field_revisions = JSON.stringify(row.fieldRevisions);
+  columns.created_at_ms = row.createdAtMs;
+  columns.updated_at_ms = row.updatedAtMs;
+  columns.created_by = row.createdBy;
+  columns.updated_by = row.updatedBy;
+  return columns;
+}
+
 /** Returns the columns to store, apart from an attachment's file and a track's points. */
-export function fromSharedRow(row: SharedRow, layer?: LayerDefinition): Columns {
-  return {
-    parent_id: row.parentId,
-    created_revision: row.createdRevision,
-    field_revisions: JSON.stringify(row.fieldRevisions),
-    created_at_ms: row.createdAtMs,
-    updated_at_ms: row.updatedAtMs,
-    created_by: row.createdBy,
-    updated_by: row.updatedBy,
-    ...(toValueColumns(row, layer) as Columns),
-  };
+export function fromSharedRow(row: SharedRow): Columns {
+  return addSharedColumns(toValueColumns(row) as Columns, row);
+}
+
+/** Returns a feature's columns, without those of a geometry that it has kept from `storedRow`. */
+export async function fromFeatureRow(
+  row: SharedRow,
+  layer: LayerDefinition,
+  storedRow: SharedRow | null,
+): Promise<Columns> {
+  const content = fromFeatureValues(row.values);
+  if (row.values.geometry === storedRow?.values.geometry) {
+    const columns = toAttributeColumns(content, layer);
+    columns.heading_deg = content.headingDeg;
+    return addSharedColumns(columns, row);
+  }
+  if (content.geometry.type !== 'Point') await precomputeGeometryColumns(content.geometry);
+  return addSharedColumns(toFeatureColumns(content, layer), row);
 }
 
 /** The columns that `toSharedRow` reads. */

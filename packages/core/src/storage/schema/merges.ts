@@ -55,9 +55,14 @@ CREATE TABLE merge_writes (
   spare_track_id TEXT,
   previous_tombstone TEXT,
   next_tombstone TEXT,
+  -- Set for the update of a stored feature, which has only the columns that changed_names lists.
+  feature_key INTEGER,
+  changed_names TEXT,
   previous_columns TEXT,
-  next_columns TEXT
+  next_columns TEXT,
+  previous_tokens TEXT,
+  next_tokens TEXT
 ) STRICT;
 
-CREATE INDEX merge_writes_by_table ON merge_writes (merge_key, table_name);
+CREATE INDEX merge_writes_by_table ON merge_writes (merge_key, table_name, changed_names, feature_key);
 `;
