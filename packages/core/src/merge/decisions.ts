@@ -10,12 +10,13 @@ import type { StagedMerge } from './staging.ts';
 
 /* A decision outlasts its review. It holds whenever the same file brings the same conflict again. */
 
-/** Follows `SELECT` with the conflicts of merge `?` and their decisions. */
-export const FROM_CONFLICTS = `
-  FROM merge_items LEFT JOIN merge_decisions AS decisions
+export const ITEMS_WITH_DECISIONS = `
+  merge_items LEFT JOIN merge_decisions AS decisions
     ON project_id = (SELECT project_id FROM merges WHERE merges.key = merge_key)
-      AND decisions.conflict_id = merge_items.conflict_id
-  WHERE merge_key = ? AND type = 'conflict'`;
+      AND decisions.conflict_id = merge_items.conflict_id`;
+
+/** Follows `SELECT` with the conflicts of merge `?` and their decisions. */
+export const FROM_CONFLICTS = `FROM ${ITEMS_WITH_DECISIONS} WHERE merge_key = ? AND type = 'conflict'`;
 
 /** Returns a value that changes with whatever this device can lose by the conflict. */
 function getLocalVersion(planner: Planner, plan: RowPlan, conflict: Conflict): unknown {

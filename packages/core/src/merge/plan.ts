@@ -51,7 +51,12 @@ export interface Planner extends EditFinder {
 }
 
 export function isUnchanged({ local, next }: RowPlan): boolean {
-  return local.deletionRevision === next.deletionRevision && isSameValue(local.row, next.row);
+  // The revisions settle most rows, without serializing a large geometry.
+  return (
+    local.deletionRevision === next.deletionRevision &&
+    isSameValue(local.row?.fieldRevisions, next.row?.fieldRevisions) &&
+    isSameValue(local.row, next.row)
+  );
 }
 
 function getParentId({ local, incoming }: StagedRow): string {
@@ -230,7 +235,11 @@ export async function* planFeatures(
   layers: Map<string, LayerPlan>,
 ): AsyncGenerator<FeaturePlan[]> {
   for await (const rows of readStagedRows(planner, 'features')) {
-    yield rows.map((staged) => planFeature(planner, staged, layers));
+    // Parsing a large shape, comparing it and storing it each take a good part of a time slice.
+    await planner.checkpoint();
+    const plans = rows.map((staged) => planFeature(planner, staged, layers));
+    await planner.checkpoint();
+    yield plans;
     await planner.checkpoint(rows.length);
   }
 }

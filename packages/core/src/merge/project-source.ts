@@ -65,7 +65,6 @@ async function* readDeletions(
       condition: `deleted_at_ms IS NOT NULL AND ${PROJECT_ID_BY_TABLE[table]} = ?2`,
       parameters: [projectId],
       key: 'key',
-      largeColumn: 'id',
     });
   }
   let lastId = '';

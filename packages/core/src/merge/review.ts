@@ -1,3 +1,4 @@
+import { selectPage } from '../formats/select-pages.ts';
 import type { SqlValue } from '../io/sqlite.ts';
 import { NO_CHOICE_COLOR } from '../model/layer.ts';
 import type {
@@ -10,7 +11,7 @@ import type {
 } from '../model/merge.ts';
 import type { Storage } from '../storage/context.ts';
 import { queryOne } from '../storage/sql.ts';
-import { FROM_CONFLICTS } from './decisions.ts';
+import { FROM_CONFLICTS, ITEMS_WITH_DECISIONS } from './decisions.ts';
 
 /** For each of the four types. */
 const MAX_SHAPE_COUNT = 1000;
@@ -23,24 +24,30 @@ type Review = Pick<MergeReview, 'mergeKey' | 'projectId'>;
 export interface PageOptions {
   /** The `key` of the previous page's last item. */
   afterKey?: number;
+  /** A page with large shapes or texts has fewer items, but it is empty only after the last. */
   limit: number;
 }
 
 export async function listMergeChanges(
   { database }: Storage,
   { mergeKey }: Review,
-  { type, afterKey = 0, limit }: PageOptions & { type: ChangeType },
+  { type, afterKey, limit }: PageOptions & { type: ChangeType },
 ): Promise<MergeChange[]> {
   const rows = await database.read((sql) =>
-    sql.query<{ key: number; description: string; geometry: string | null }>(
-      `SELECT key, description, geometry FROM merge_items
-       WHERE merge_key = ? AND type = ? AND key > ? ORDER BY key LIMIT ?`,
-      [mergeKey, type, afterKey, limit],
-    ),
+    selectPage<{ description: string; geometry: string | null }>(sql, {
+      columns: 'description, geometry',
+      from: 'merge_items',
+      condition: 'merge_key = ?2 AND type = ?3',
+      parameters: [mergeKey, type],
+      key: 'key',
+      sizeBytes: 'octet_length(description) + coalesce(octet_length(geometry), 0)',
+      afterKey,
+      maxRowCount: limit,
+    }),
   );
-  return rows.map(({ key, description, geometry }) => ({
+  return rows.map(({ pageKey, description, geometry }) => ({
     ...JSON.parse(description),
-    key,
+    key: pageKey,
     geometry: geometry === null ? null : JSON.parse(geometry),
   }));
 }
@@ -48,17 +55,23 @@ export async function listMergeChanges(
 export async function listMergeConflicts(
   { database }: Storage,
   { mergeKey }: Review,
-  { afterKey = 0, limit }: PageOptions,
+  { afterKey, limit }: PageOptions,
 ): Promise<MergeConflict[]> {
   const rows = await database.read((sql) =>
-    sql.query<{ key: number; description: string; resolution: MergeSide | null }>(
-      `SELECT key, description, resolution ${FROM_CONFLICTS} AND key > ? ORDER BY key LIMIT ?`,
-      [mergeKey, afterKey, limit],
-    ),
+    selectPage<{ description: string; resolution: MergeSide | null }>(sql, {
+      columns: 'description, resolution',
+      from: ITEMS_WITH_DECISIONS,
+      condition: `merge_key = ?2 AND type = 'conflict'`,
+      parameters: [mergeKey],
+      key: 'key',
+      sizeBytes: 'octet_length(description)',
+      afterKey,
+      maxRowCount: limit,
+    }),
   );
-  return rows.map(({ key, description, resolution }) => ({
+  return rows.map(({ pageKey, description, resolution }) => ({
     ...JSON.parse(description),
-    key,
+    key: pageKey,
     resolution,
   }));
 }

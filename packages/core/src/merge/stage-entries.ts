@@ -104,13 +104,12 @@ export async function stageEntries(
     const loadedState = entry.load();
     if (loadedState.row) assertValidRow(loadedState.row);
     const state = getCopyId ? toCopy(loadedState, getCopyId) : loadedState;
-    const incoming = JSON.stringify(state);
     if (entry.isEditedExternally) {
       isEditedExternally = true;
-      hash.update(new TextEncoder().encode(entry.id + incoming));
+      hash.update(new TextEncoder().encode(entry.id + JSON.stringify(state)));
     }
     const id = getCopyId?.(entry.id) ?? entry.id;
-    return [mergeKey, entry.table, id, state.row?.parentId ?? null, incoming];
+    return [mergeKey, entry.table, id, state.row?.parentId ?? null, state];
   };
 
   const batches = readProjectEntries(reader);

@@ -1,5 +1,6 @@
 import { calculateBounds, unionBounds } from '../geo/bounds.ts';
 import { listPositions } from '../geo/geometry.ts';
+import { runStepsAsync, type Steps } from '../geo/steps.ts';
 import type { Bounds } from '../geo/types.ts';
 import type { MergeReview } from '../model/merge.ts';
 import { getFieldKey } from '../model/row-values.ts';
@@ -16,6 +17,7 @@ import {
 } from './describe.ts';
 import { addWarning, findDuplicateFeatures, findDuplicateNames } from './duplicates.ts';
 import { listOneSidedFields } from './merge-layer.ts';
+import type { Conflict } from './merge-row.ts';
 import {
   isUnchanged,
   planFeatures,
@@ -64,60 +66,76 @@ interface ReviewStaging {
   draftRowIds: readonly (string | null)[];
 }
 
-/** Returns the plan's rows for `merge_items`, and adds them to the totals and to `shownBounds`. */
-function toItems(staging: ReviewStaging, shownBounds: Bounds[], plan: ReviewedPlan): BufferedRow[] {
+interface ItemPage {
+  /** For `merge_items`. */
+  rows: BufferedRow[];
+  /** Of each shape among them. */
+  bounds: Bounds[];
+}
+
+function countNewAttachments(totals: ReviewTotals, attachments: readonly RowPlan[]): void {
+  for (const { values } of listNewAttachments(attachments)) {
+    totals.attachmentCount++;
+    if (values.kind === 'photo') totals.photoCount++;
+  }
+}
+
+function describeConflict(plan: ReviewedPlan, conflict: Conflict): object {
+  const { layer } = plan;
+  return {
+    ...describeItem(plan, layer),
+    ...describeSubject(conflict.key, layer),
+    local: describeConflictSide(plan, conflict, 'local', layer),
+    incoming: describeConflictSide(plan, conflict, 'incoming', layer),
+  };
+}
+
+/** Adds the plan to the page and the totals. It pauses wherever a large shape was serialized. */
+function* addItems(staging: ReviewStaging, page: ItemPage, plan: ReviewedPlan): Steps<void> {
   const { planner, totals, draftRowIds } = staging;
   const { mergeKey } = planner;
   const { id, layer, attachments = [] } = plan;
   if (draftRowIds.includes(id) && !isUnchanged(plan)) totals.isBlockedByDraft = true;
   const change = plan.table === 'attachments' ? null : findChange(plan, layer, attachments);
-  const attachmentItems = attachments.flatMap((attachment) =>
-    toItems(staging, shownBounds, attachment),
-  );
-  for (const { values } of listNewAttachments(attachments)) {
-    totals.attachmentCount++;
-    if (values.kind === 'photo') totals.photoCount++;
-  }
-  if (change === null && plan.conflicts.length === 0) return attachmentItems;
+  if (attachments.length > 0) countNewAttachments(totals, attachments);
+  if (change === null && plan.conflicts.length === 0) return;
 
-  const item = describeItem(plan, layer);
   const geometry = getShownGeometry(plan);
+  if (geometry?.type !== 'Point') yield;
   const geometryJson = geometry && JSON.stringify(geometry);
-  if (geometry) shownBounds.push(calculateBounds(listPositions(geometry)));
-  const items: BufferedRow[] = plan.conflicts.map((conflict) => {
-    const description = {
-      ...item,
-      ...describeSubject(conflict.key, layer),
-      local: describeConflictSide(plan, conflict, 'local', layer),
-      incoming: describeConflictSide(plan, conflict, 'incoming', layer),
-    };
-    const conflictId = getConflictId(planner, plan, conflict);
-    return [
-      mergeKey,
-      'conflict',
-      id,
-      conflict.key,
-      conflictId,
-      JSON.stringify(description),
-      geometryJson,
-    ];
-  });
-  totals.conflictCount += items.length;
-  if (change !== null) {
-    totals.changeCounts[change.type]++;
-    const description = JSON.stringify({ ...item, ...change });
-    items.push([mergeKey, change.type, id, null, null, description, geometryJson]);
+  if (geometry) {
+    page.bounds.push(calculateBounds(listPositions(geometry)));
+    totals.shapeCount += plan.conflicts.length + (change === null ? 0 : 1);
   }
-  if (geometry) totals.shapeCount += items.length;
-  return [...items, ...attachmentItems];
+  for (const conflict of plan.conflicts) {
+    yield;
+    const conflictId = getConflictId(planner, plan, conflict);
+    const description = JSON.stringify(describeConflict(plan, conflict));
+    page.rows.push([mergeKey, 'conflict', id, conflict.key, conflictId, description, geometryJson]);
+    totals.conflictCount++;
+  }
+  if (change !== null) {
+    const description = Object.assign(describeItem(plan, layer), change);
+    page.rows.push([mergeKey, change.type, id, null, null, description, geometryJson]);
+    totals.changeCounts[change.type]++;
+  }
+}
+
+function* toItemPage(staging: ReviewStaging, plans: readonly ReviewedPlan[]): Steps<ItemPage> {
+  const page: ItemPage = { rows: [], bounds: [] };
+  for (const plan of plans) {
+    yield* addItems(staging, page, plan);
+    for (const attachment of plan.attachments ?? []) yield* addItems(staging, page, attachment);
+  }
+  yield;
+  return page;
 }
 
 async function storeItems(staging: ReviewStaging, plans: readonly ReviewedPlan[]): Promise<void> {
   const { totals } = staging;
-  const shownBounds = totals.bounds ? [totals.bounds] : [];
-  const items = plans.flatMap((plan) => toItems(staging, shownBounds, plan));
-  if (shownBounds.length > 0) totals.bounds = unionBounds(shownBounds);
-  await staging.items.add(items);
+  const { rows, bounds } = await runStepsAsync(toItemPage(staging, plans));
+  totals.bounds = unionBounds(totals.bounds ? [totals.bounds, ...bounds] : bounds);
+  await staging.items.add(rows);
 }
 
 /** Stages the local features that have a value in a field that the merge may delete. */

@@ -41,6 +41,10 @@ export interface StagedRow {
 
 const ABSENT: LocalState = { row: null, deletionRevision: null, columns: null };
 
+/** Without a row from the file, as for a deletion, what can be large is the local geometry. */
+const STAGED_SIZE_BYTES = `iif(parent_id IS NOT NULL, octet_length(incoming),
+  (SELECT octet_length(geometry) FROM features WHERE features.id = merge_rows.id))`;
+
 /** Pages through the app's database, which is free for other work between two pages. */
 export function selectStoredPages<Row>(storage: Storage, query: PageQuery): AsyncGenerator<Row[]> {
   const runQuery = <Result>(
@@ -133,7 +137,7 @@ export async function* readStagedRows(
     condition: 'merge_key = ?2 AND table_name = ?3 AND (?4 IS NULL OR parent_id = ?4)',
     parameters: [merge.mergeKey, table, parentId],
     key: 'key',
-    largeColumn: 'incoming',
+    sizeBytes: STAGED_SIZE_BYTES,
   });
   for await (const records of pages) {
     yield await merge.storage.database.read((sql) => toStagedRows(merge, sql, table, records));

@@ -52,7 +52,7 @@ async function* readFeatures(
     condition: 'layer_key = (SELECT key FROM layers WHERE id = ?2) AND deleted_at_ms IS NULL',
     parameters: [layerId],
     key: 'key',
-    largeColumn: 'geometry',
+    sizeBytes: 'octet_length(geometry)',
   });
   for await (const rows of pages)
     yield await selectStagedFeatures(

@@ -16,7 +16,9 @@ import { usePages } from './use-pages.ts';
 
 function ChangeList({ review, type }: RouteParams['MergeChanges']): ReactNode {
   const storage = useStorage();
-  const pages = usePages((range) => listMergeChanges(storage, review, { type, ...range }));
+  const pages = usePages(review.changeCounts[type], (range) =>
+    listMergeChanges(storage, review, { type, ...range }),
+  );
   const changes = pages.items ?? [];
   return (
     <FlashList

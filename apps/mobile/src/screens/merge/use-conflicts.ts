@@ -20,7 +20,9 @@ export interface Conflicts {
 /** Lists the conflicts of a freshly staged merge. A decision shows once it is stored. */
 export function useConflicts(review: MergeReview): Conflicts {
   const storage = useStorage();
-  const pages = usePages((range) => listMergeConflicts(storage, review, range));
+  const pages = usePages(review.conflictCount, (range) =>
+    listMergeConflicts(storage, review, range),
+  );
   const [unresolvedCount, setUnresolvedCount] = useState(
     review.conflictCount - review.keptDecisionCount,
   );

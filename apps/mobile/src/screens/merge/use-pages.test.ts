@@ -8,7 +8,7 @@ async function loadItems({ afterKey = 0, limit }) {
 }
 
 test('loads every item once, a page at a time', async () => {
-  const { result } = await renderHook(() => usePages(loadItems));
+  const { result } = await renderHook(() => usePages(ITEMS.length, loadItems));
 
   await act(async () => result.current.loadNextPage());
   await act(async () => result.current.loadNextPage());
@@ -17,7 +17,7 @@ test('loads every item once, a page at a time', async () => {
 });
 
 test('ignores a repeated request from an earlier render', async () => {
-  const { result } = await renderHook(() => usePages(loadItems));
+  const { result } = await renderHook(() => usePages(ITEMS.length, loadItems));
   const { loadNextPage } = result.current;
 
   await act(async () => loadNextPage());
@@ -28,9 +28,18 @@ test('ignores a repeated request from an earlier render', async () => {
 
 test('loads a page again after a failure', async () => {
   const loadPage = jest.fn(loadItems).mockRejectedValueOnce(new Error('disk I/O error'));
-  const { result } = await renderHook(() => usePages(loadPage));
+  const { result } = await renderHook(() => usePages(ITEMS.length, loadPage));
 
   await act(async () => result.current.loadNextPage());
 
   expect(result.current).toMatchObject({ items: ITEMS.slice(0, 50), error: null });
+});
+
+test('goes on after a page that is shorter than its limit', async () => {
+  const loadOneItem = ({ afterKey }) => loadItems({ afterKey, limit: 1 });
+  const { result } = await renderHook(() => usePages(ITEMS.length, loadOneItem));
+
+  await act(async () => result.current.loadNextPage());
+
+  expect(result.current).toMatchObject({ items: ITEMS.slice(0, 2), isComplete: false });
 });

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 const PAGE_SIZE = 50;
 
-/** Returns up to `limit` items in ascending order of `key`. */
+/** Returns up to `limit` items in ascending order of `key`, and fewer when they are large. */
 type LoadPage<Item> = (range: { afterKey?: number; limit: number }) => Promise<Item[]>;
 
 interface PagesState<Item> {
@@ -19,8 +19,14 @@ export interface Pages<Item> extends PagesState<Item> {
   updateItems: (update: (item: Item) => Item) => void;
 }
 
-/** Loads a list a page at a time. `loadPage` must list the same items while the caller is mounted. */
-export function usePages<Item extends { key: number }>(loadPage: LoadPage<Item>): Pages<Item> {
+/**
+ * Loads a list of `itemCount` items a page at a time. `loadPage` must list the same items while the
+ * caller is mounted.
+ */
+export function usePages<Item extends { key: number }>(
+  itemCount: number,
+  loadPage: LoadPage<Item>,
+): Pages<Item> {
   const [state, setState] = useState<PagesState<Item>>({ isComplete: false, error: null });
   const isLoadingRef = useRef(false);
 
@@ -34,7 +40,8 @@ export function usePages<Item extends { key: number }>(loadPage: LoadPage<Item>)
         const { items = [] } = current;
         // A caller from an earlier render can request a page that is already there.
         if (items.at(-1)?.key !== afterKey) return current;
-        return { items: [...items, ...page], isComplete: page.length < PAGE_SIZE, error: null };
+        const isComplete = page.length === 0 || items.length + page.length >= itemCount;
+        return { items: [...items, ...page], isComplete, error: null };
       });
     } catch (error) {
       setState((current) => ({ ...current, error }));

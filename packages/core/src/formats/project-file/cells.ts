@@ -1,14 +1,14 @@
 import { getGeometryType } from '../../geo/geometry.ts';
+import { runSteps, type Steps } from '../../geo/steps.ts';
 import type { Geometry, GeometryType } from '../../geo/types.ts';
-import { quoteIdentifier, type SqlExecutor, type SqlValue } from '../../io/sqlite.ts';
+import type { SqlValue } from '../../io/sqlite.ts';
 import { dateSchema } from '../../model/date-text.ts';
 import type { Field } from '../../model/field.ts';
 import { parseAttributeKey } from '../../model/row-values.ts';
-import { listColumns } from '../geopackage/attachment-reader.ts';
 import { decodeGeometry } from '../geopackage/geometry-reader.ts';
 import { GeometryConverter } from '../reading/geometry.ts';
-import { selectPages } from '../select-pages.ts';
 import type { VisibleTable } from './schema.ts';
+import type { VisibleRow } from './visible-rows.ts';
 
 /** What a decoder returns for a cell that its column cannot hold. */
 export const INVALID_CELL = Symbol('invalid cell');
@@ -21,20 +21,46 @@ const NUMBER_KEYS = ['accuracyM', 'headingDeg', 'widthPx'];
 /** Returns the cell's value, undefined for an empty cell, or `INVALID_CELL`. */
 export type CellDecoder = (cell: SqlValue) => unknown;
 
-export interface VisibleRow {
-  fid: number;
-  uuid: SqlValue;
-  /** In the order of the table's hashed columns. */
-  cells: SqlValue[];
+/** About 6,000 vertices, which an interpreter decodes in 5 ms. */
+const MIN_LARGE_GEOMETRY_BYTES = 100_000;
+
+/** What `predecodeGeometries` found in each cell. */
+const predecodedGeometries = new WeakMap<object, Geometry | null>();
+
+function* parseGeometryInSteps(
+  source: unknown,
+  geometryType: GeometryType,
+): Steps<Geometry | null> {
+  const geometries = yield* new GeometryConverter(null, false).convertInSteps(source);
+  if (typeof geometries === 'string' || geometries.length !== 1) return null;
+  const [geometry] = geometries;
+  return geometry && getGeometryType(geometry) === geometryType ? geometry : null;
 }
 
 /** Returns the geometry if `source` is a valid one of `geometryType`. */
 export function parseGeometry(source: unknown, geometryType: GeometryType): Geometry | null {
-  const geometries = new GeometryConverter(null, false).convert(source);
-  const [geometry, ...others] = typeof geometries === 'string' ? [] : geometries;
-  return geometry && others.length === 0 && getGeometryType(geometry) === geometryType
-    ? geometry
-    : null;
+  return runSteps(parseGeometryInSteps(source, geometryType));
+}
+
+/** Decodes the rows' large geometries with pauses, so that their decoder has them at once. */
+export function* predecodeGeometries(
+  table: VisibleTable,
+  rows: readonly VisibleRow[],
+): Steps<void> {
+  if (table.kind === 'tracks') return;
+  for (const { cells } of rows) {
+    const cell = cells.at(-1);
+    if (typeof cell !== 'object' || cell === null || cell.length < MIN_LARGE_GEOMETRY_BYTES)
+      continue;
+    const source = decodeGeometry(cell);
+    yield;
+    predecodedGeometries.set(cell, yield* parseGeometryInSteps(source, table.geometryType));
+  }
+}
+
+function decodeGeometryCell(cell: SqlValue, geometryType: GeometryType): unknown {
+  const predecoded = typeof cell === 'object' && cell ? predecodedGeometries.get(cell) : undefined;
+  return predecoded ?? parseGeometry(decodeGeometry(cell), geometryType) ?? INVALID_CELL;
 }
 
 function decodeText(cell: SqlValue): unknown {
@@ -68,57 +94,10 @@ function createFieldDecoder({ type, choices }: Field): CellDecoder {
 export function createCellDecoders(table: VisibleTable, fields: readonly Field[]): CellDecoder[] {
   return table.columns.map(({ key }): CellDecoder => {
     if (key === TRACK_LINE_KEY) return () => undefined;
-    if (key === 'geometry') {
-      return (cell) => parseGeometry(decodeGeometry(cell), table.geometryType) ?? INVALID_CELL;
-    }
+    if (key === 'geometry') return (cell) => decodeGeometryCell(cell, table.geometryType);
     const field = fields.find(({ id }) => id === parseAttributeKey(key));
     const decodeOther = NUMBER_KEYS.includes(key) ? decodeNumber : decodeText;
     const decode = field === undefined ? decodeOther : createFieldDecoder(field);
     return (cell) => (cell === null || cell === '' ? undefined : decode(cell));
   });
-}
-
-/** Drivers refuse or round an integer beyond 2^53, so it becomes text. */
-function buildCellExpression(column: string): string {
-  const isUnsafe = `typeof(${column}) = 'integer' AND ${column} NOT BETWEEN -9e15 AND 9e15`;
-  return `iif(${isUnsafe}, CAST(${column} AS TEXT), ${column})`;
-}
-
-export interface VisibleRowQuery {
-  tableName: string;
-  /** The last one is the geometry column. A column that the table lacks has empty cells. */
-  columnNames: readonly string[];
-  uuidColumn?: string | null;
-  condition?: string;
-}
-
-export async function* readVisibleRows(
-  sql: SqlExecutor,
-  { tableName, columnNames, uuidColumn = null, condition = 'TRUE' }: VisibleRowQuery,
-): AsyncGenerator<VisibleRow[]> {
-  const actualNames = (await listColumns(sql, tableName)).map(({ name }) => name);
-  const quoteColumn = (name?: string | null): string =>
-    name && actualNames.includes(name) ? quoteIdentifier(name) : 'NULL';
-  const aliases = columnNames.map((_, index) => `c${index}`);
-  const columns = [
-    `${buildCellExpression(quoteColumn(uuidColumn))} AS uuid`,
-    ...columnNames.map(
-      (name, index) => `${buildCellExpression(quoteColumn(name))} AS ${aliases[index]}`,
-    ),
-  ];
-  const pages = selectPages<Record<string, SqlValue>>(sql, {
-    columns: columns.join(', '),
-    from: quoteIdentifier(tableName),
-    condition,
-    // A field can be named `rowid`, and every GeoPackage from this app has the key `fid`.
-    key: 'fid',
-    largeColumn: quoteColumn(columnNames.at(-1)),
-  });
-  for await (const rows of pages) {
-    yield rows.map((row) => ({
-      fid: row.pageKey,
-      uuid: row.uuid ?? null,
-      cells: aliases.map((alias) => row[alias] ?? null),
-    }));
-  }
 }

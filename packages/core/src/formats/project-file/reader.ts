@@ -61,7 +61,7 @@ async function* readDeletions({ sql }: FileContext): AsyncGenerator<FileEntry[]>
     from: DELETION_TABLE,
     condition: `id NOT IN (SELECT id FROM ${RECORD_TABLE})`,
     key: 'rowid',
-    largeColumn: 'revision',
+    sizeBytes: 'octet_length(revision)',
   });
   for await (const rows of pages) {
     yield rows.map(({ id, kind, revision }) => {
@@ -93,7 +93,7 @@ async function* readMissingRows(
     condition: 'table_name = ?2 AND kind = ?3',
     parameters,
     key: 'rowid',
-    largeColumn: 'id',
+    sizeBytes: 'octet_length(id)',
   });
   for await (const rows of pages) {
     const missingRows = rows.filter(({ id }) => !matchedIds.has(id));

@@ -6,9 +6,9 @@ import type { RowValues, SharedRow } from '../../model/shared-row.ts';
 import type { DataValue } from '../dataset.ts';
 import { JSON_ROWS, listJsonCells, toJsonRows } from '../json-rows.ts';
 import { createCellCheck } from './cell-check.ts';
-import type { VisibleRow } from './cells.ts';
 import { listExtraValues, type TableCodec } from './extra-values.ts';
-import { hashCells } from './hash.ts';
+import type { HashedRow } from './hashed-rows.ts';
+import { RECORD_TABLE, type RowRecord, type VisibleTable } from './schema.ts';
 
 type Location = [tableName: string | null, rowId: number | null];
 
@@ -50,6 +50,37 @@ export function toRecord(
   ];
 }
 
+/** Returns the records of the table's rows with the uuids or, if it has none, the fids. */
+export async function selectTableRecords(
+  sql: SqlExecutor,
+  { name, kind, parentId, uuidColumn }: VisibleTable,
+  identities: readonly (string | number)[],
+): Promise<RowRecord[]> {
+  // The drivers convert each cell separately, so the records are one JSON text.
+  const [result] = await sql.query<{ json: string }>(
+    `SELECT json_group_array(json_array(id, row_id, created_revision, field_revisions, created_at_ms,
+       updated_at_ms, created_by, updated_by, hashes, extra_values)) AS json
+     FROM ${RECORD_TABLE} WHERE table_name = ? AND kind = ? AND parent_id = ?
+       AND ${uuidColumn === null ? 'row_id' : 'id'} IN (SELECT value FROM json_each(?))`,
+    [name, kind, parentId, JSON.stringify(identities)],
+  );
+  return JSON.parse(result?.json ?? '[]').map((cells: unknown[]) => ({
+    kind,
+    parent_id: parentId,
+    table_name: name,
+    id: cells[0],
+    row_id: cells[1],
+    created_revision: cells[2],
+    field_revisions: cells[3],
+    created_at_ms: cells[4],
+    updated_at_ms: cells[5],
+    created_by: cells[6],
+    updated_by: cells[7],
+    hashes: cells[8],
+    extra_values: cells[9],
+  }));
+}
+
 function createMissingRowError({ table }: TableCodec, fid: number): AppError {
   return new AppError({ code: 'projectChanged' }, `row ${fid} of ${table.name} is gone`);
 }
@@ -57,31 +88,26 @@ function createMissingRowError({ table }: TableCodec, fid: number): AppError {
 /** Returns the record of a mark or a track. `row` is undefined if it was deleted meanwhile. */
 export function toVisibleRecord(
   codec: TableCodec,
-  { fid, cells }: VisibleRow,
+  { fid, cells, hashes }: HashedRow,
   row: SharedRow | undefined,
 ): DataValue[] {
   if (row === undefined) throw createMissingRowError(codec, fid);
-  return toRecord(
-    row,
-    [codec.table.name, fid],
-    hashCells(cells),
-    listExtraValues(codec, row, cells),
-  );
+  return toRecord(row, [codec.table.name, fid], hashes, listExtraValues(codec, row, cells));
 }
 
 /** `features` are in the order of `visibleRows`, without those that were deleted meanwhile. */
 export function toFeatureRecords(
   codec: TableCodec,
-  visibleRows: readonly VisibleRow[],
+  visibleRows: readonly HashedRow[],
   features: readonly SentFeature[],
 ): DataValue[][] {
   const isHeldByCells = createCellCheck(codec);
-  return visibleRows.map(({ fid, uuid, cells }, index) => {
+  return visibleRows.map(({ fid, uuid, cells, hashes }, index) => {
     const feature = features[index];
     if (feature?.id !== uuid) throw createMissingRowError(codec, fid);
     const extraValues = isHeldByCells(feature, cells)
       ? {}
       : listExtraValues(codec, { ...feature, values: toFeatureValues(feature) }, cells);
-    return toRecord(feature, [codec.table.name, fid], hashCells(cells), extraValues);
+    return toRecord(feature, [codec.table.name, fid], hashes, extraValues);
   });
 }

@@ -5,7 +5,7 @@ import type { Field } from '../../model/field.ts';
 import { MARK_COLORS, MARK_WIDTHS_PX } from '../../model/mark.ts';
 import { fromLayerValues, parseAttributeKey } from '../../model/row-values.ts';
 import type { RowValues, SharedRow } from '../../model/shared-row.ts';
-import { createCellDecoders, parseGeometry, readVisibleRows, type VisibleRow } from './cells.ts';
+import { createCellDecoders, parseGeometry } from './cells.ts';
 import {
   createExternalRow,
   createInvalidEditError,
@@ -14,9 +14,10 @@ import {
   type FileEntry,
 } from './entries.ts';
 import { decodeRowValues, type TableCodec } from './extra-values.ts';
-import { hashCell, hashCells } from './hash.ts';
+import { readHashedRows, type HashedRow } from './hashed-rows.ts';
+import { selectTableRecords } from './records.ts';
 import { assertValidRow } from './row-schemas.ts';
-import { RECORD_TABLE, toSharedRow, type RowRecord } from './schema.ts';
+import { toSharedRow, type RowRecord } from './schema.ts';
 import type { FileContext, TableLayout } from './table-layout.ts';
 
 /** A row of a visible table. */
@@ -28,22 +29,21 @@ export interface TableEntry extends FileEntry {
 
 interface TableReader extends FileContext, TableLayout, TableCodec {
   fields: readonly Field[];
+  /** True unless another program added, dropped or moved a hashed column. */
+  isLayoutUnchanged: boolean;
 }
 
 /** Returns each row's record, if it has one, by fid. A repeated uuid belongs to its first row. */
 async function matchRecords(
   { sql, table }: TableReader,
-  rows: readonly VisibleRow[],
+  rows: readonly HashedRow[],
   matchedIds: Set<string>,
 ): Promise<Map<number, RowRecord>> {
   const hasUuids = table.uuidColumn !== null;
   const identities = rows.map(({ fid, uuid }) => (hasUuids ? String(uuid) : fid));
-  const records = await sql.query<RowRecord>(
-    `SELECT * FROM ${RECORD_TABLE} WHERE table_name = ? AND kind = ? AND parent_id = ?
-       AND ${hasUuids ? 'id' : 'row_id'} IN (SELECT value FROM json_each(?))`,
-    [table.name, table.kind, table.parentId, JSON.stringify(identities)],
-  );
-  const recordsByIdentity = new Map(records.map((r) => [hasUuids ? r.id : r.row_id, r]));
+  const records = await selectTableRecords(sql, table, identities);
+  const recordsByIdentity = new Map<string | number | null, RowRecord>();
+  for (const record of records) recordsByIdentity.set(hasUuids ? record.id : record.row_id, record);
   const recordsByFid = new Map<number, RowRecord>();
   rows.forEach(({ fid }, index) => {
     const record = recordsByIdentity.get(identities[index] ?? null);
@@ -54,14 +54,13 @@ async function matchRecords(
   return recordsByFid;
 }
 
-function listEditedKeys(reader: TableReader, { cells }: VisibleRow, record: RowRecord): string[] {
-  const isLayoutUnchanged = reader.hashIndexes.every((hashIndex, index) => hashIndex === index);
-  if (isLayoutUnchanged && hashCells(cells) === record.hashes) return [];
-  const hashes = record.hashes.split(',');
+function listEditedKeys(reader: TableReader, { hashes }: HashedRow, record: RowRecord): string[] {
+  if (reader.isLayoutUnchanged && hashes === record.hashes) return [];
+  const [actualHashes, sentHashes] = [hashes.split(','), record.hashes.split(',')];
   return reader.table.columns
-    .filter((_, index) => {
-      return hashCell(cells[index] ?? null) !== (hashes[reader.hashIndexes[index] ?? -1] ?? '');
-    })
+    .filter(
+      (_, index) => actualHashes[index] !== (sentHashes[reader.hashIndexes[index] ?? -1] ?? ''),
+    )
     .map(({ key }) => key);
 }
 
@@ -89,7 +88,7 @@ function isExtraValueValid({ table, fields }: TableReader, key: string, value: u
 
 function decodeValues(
   reader: TableReader,
-  { fid, cells }: VisibleRow,
+  { fid, cells }: HashedRow,
   extraValues: RowValues,
   editedKeys: readonly string[],
 ): RowValues {
@@ -105,7 +104,7 @@ function decodeValues(
 
 function loadSentRow(
   reader: TableReader,
-  visibleRow: VisibleRow,
+  visibleRow: HashedRow,
   record: RowRecord,
   editedKeys: readonly string[],
 ): SharedRow {
@@ -129,7 +128,7 @@ function assertValidEdit({ table }: TableReader, row: SharedRow, entry: TableEnt
   }
 }
 
-function toTableEntry(reader: TableReader, visibleRow: VisibleRow, record?: RowRecord): TableEntry {
+function toTableEntry(reader: TableReader, visibleRow: HashedRow, record?: RowRecord): TableEntry {
   const { crypto, manifest, table } = reader;
   const id = record?.id ?? deriveId(crypto, manifest, table.parentId, table.name, visibleRow.fid);
   const editedKeys = record ? listEditedKeys(reader, visibleRow, record) : null;
@@ -162,10 +161,10 @@ export async function* readTableEntries(
 ): AsyncGenerator<TableEntry[]> {
   const { table, layer } = layout;
   const fields = layer === null ? [] : fromLayerValues(layer.values).fields;
-  const reader = { ...context, ...layout, fields, decoders: createCellDecoders(table, fields) };
-  const columnNames = table.columns.map(({ name }) => name);
-  const query = { tableName: table.name, columnNames, uuidColumn: table.uuidColumn };
-  for await (const rows of readVisibleRows(context.sql, query)) {
+  const decoders = createCellDecoders(table, fields);
+  const isLayoutUnchanged = layout.hashIndexes.every((hashIndex, index) => hashIndex === index);
+  const reader = { ...context, ...layout, fields, decoders, isLayoutUnchanged };
+  for await (const rows of readHashedRows(context.sql, table)) {
     const records = await matchRecords(reader, rows, matchedIds);
     yield rows.map((row) => toTableEntry(reader, row, records.get(row.fid)));
   }

@@ -3,10 +3,11 @@ import type { SqlExecutor, SqlValue } from '../../io/sqlite.ts';
 import type { TrackPoint } from '../../model/track.ts';
 import type { Checkpoint } from '../checkpoint.ts';
 import { decodeGeometry } from '../geopackage/geometry-reader.ts';
-import { parseGeometry, readVisibleRows, type VisibleRow } from './cells.ts';
+import { parseGeometry } from './cells.ts';
 import { createInvalidEditError } from './entries.ts';
 import { hashCell, hashCells } from './hash.ts';
 import { DISTANCE_TABLE } from './schema.ts';
+import { readVisibleRows, type VisibleRow } from './visible-rows.ts';
 
 const COLUMN_NAMES = ['track_number', 'segment_number', 'time', 'point_accuracy_m', 'geom'];
 
@@ -90,8 +91,13 @@ export async function* readTrackPoints(
   sql: SqlExecutor,
   { tableName, trackNumber, firstFid, lastFid }: TrackPointRange,
 ): AsyncGenerator<TrackPoint[]> {
-  const condition = `fid BETWEEN ${firstFid} AND ${lastFid} AND track_number = ${trackNumber}`;
-  const pages = readVisibleRows(sql, { tableName, columnNames: COLUMN_NAMES, condition });
+  const pages = readVisibleRows(sql, {
+    tableName,
+    columnNames: COLUMN_NAMES,
+    condition: `track_number = ${trackNumber}`,
+    afterKey: firstFid - 1,
+    lastKey: lastFid,
+  });
   for await (const rows of pages) yield rows.map((row) => toTrackPoint(tableName, row));
 }
 

@@ -8,8 +8,8 @@ import type { Checkpoint } from '../checkpoint.ts';
 import { listDerivedColumns } from '../columns.ts';
 import { listColumns } from '../geopackage/attachment-reader.ts';
 import { ATTACHMENT_TABLE, BEGIN_WITHOUT_JOURNAL } from '../geopackage/schema.ts';
-import { createCellDecoders, readVisibleRows, TRACK_LINE_KEY, type VisibleRow } from './cells.ts';
-import type { TableCodec } from './extra-values.ts';
+import { createCellDecoders, TRACK_LINE_KEY } from './cells.ts';
+import { readHashedRows } from './hashed-rows.ts';
 import { appendRows, toFeatureRecords, toRecord, toVisibleRecord } from './records.ts';
 import {
   DELETION_TABLE,
@@ -95,25 +95,14 @@ async function writeAttachmentRecords(writer: Writer, featureIds: string[]): Pro
 }
 
 /** Reads the table back, so that the hashes are of what the file really holds. */
-function openTable(
-  sql: SqlExecutor,
-  table: VisibleTable,
-  fields: readonly Field[],
-): { codec: TableCodec; pages: AsyncIterable<VisibleRow[]> } {
-  const columnNames = table.columns.map(({ name }) => name);
-  const query = { tableName: table.name, columnNames, uuidColumn: table.uuidColumn };
-  const codec = { table, decoders: createCellDecoders(table, fields) };
-  return { codec, pages: readVisibleRows(sql, query) };
-}
-
 async function writeFeatureRecords(
   writer: Writer,
   table: VisibleTable,
   { fields }: TableSource,
 ): Promise<void> {
   const { sql, source, checkpoint } = writer;
-  const { codec, pages } = openTable(sql, table, fields);
-  for await (const visibleRows of pages) {
+  const codec = { table, decoders: createCellDecoders(table, fields) };
+  for await (const visibleRows of readHashedRows(sql, table)) {
     const ids = visibleRows.map(({ uuid }) => String(uuid));
     const features = await source.readFeatures(ids);
     await appendRows(sql, RECORD_TABLE, toFeatureRecords(codec, visibleRows, features));
@@ -129,8 +118,8 @@ async function writeTableRecords(
   { ids: orderedIds }: TableSource,
   adjustRow: (row: SharedRow, fid: number) => SharedRow = (row) => row,
 ): Promise<void> {
-  const { codec, pages } = openTable(sql, table, []);
-  for await (const visibleRows of pages) {
+  const codec = { table, decoders: createCellDecoders(table, []) };
+  for await (const visibleRows of readHashedRows(sql, table)) {
     const ids = visibleRows.map(({ fid }) => orderedIds?.[fid - 1] ?? '');
     const rows = await source.readRows(table.kind, ids);
     const records = visibleRows.map((visibleRow, index) => {
