@@ -44,13 +44,25 @@ export default defineConfig({
     },
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: '**/screenshots/**', testMatch: '*.spec.ts' },
+    {
+      name: 'e2e',
+      testDir: 'e2e',
+      testIgnore: ['**/screenshots/**', '**/large-project/**'],
+      testMatch: '*.spec.ts',
+    },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',
       timeout: 240_000,
       use: { deviceScaleFactor: 2 },
       teardown: 'contact-sheets',
+    },
+    {
+      name: 'large-project',
+      testDir: 'e2e/large-project',
+      timeout: 600_000,
+      expect: { timeout: 300_000 },
+      use: { actionTimeout: 120_000 },
     },
     { name: 'contact-sheets', testDir: 'e2e/support', testMatch: 'contact-sheets.teardown.ts' },
   ],

@@ -22,3 +22,20 @@ export async function suspendFileSystem(
   }, method);
   return () => suspension.evaluate(({ resolve }) => resolve());
 }
+
+/** Copies a directory of this machine into the app's files, under its own name. The app is closed. */
+export async function installDirectory(page: Page, path: string): Promise<void> {
+  await page.setContent('<input type="file" webkitdirectory>');
+  const input = page.locator('input');
+  await input.setInputFiles(path);
+  await input.evaluate(async ({ files }: HTMLInputElement) => {
+    for (const file of files) {
+      let directory = await navigator.storage.getDirectory();
+      for (const name of file.webkitRelativePath.split('/').slice(0, -1)) {
+        directory = await directory.getDirectoryHandle(name, { create: true });
+      }
+      const handle = await directory.getFileHandle(file.name, { create: true });
+      await file.stream().pipeTo(await handle.createWritable());
+    }
+  });
+}

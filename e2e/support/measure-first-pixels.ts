@@ -1,26 +1,14 @@
-// Usage: node measure-first-pixels.ts EXPORT_DIRECTORY DATABASE_PATH PROFILE_DIRECTORY
+// Usage: node measure-first-pixels.ts EXPORT_DIRECTORY DOCUMENT_DIRECTORY PROFILE_DIRECTORY
 // Prints the milliseconds from the press on a project until the preview's map draws its features.
 // The benchmark runs it.
 import { join } from 'node:path';
-import { DATABASE_FILE_NAME } from '@offline-mapper/core/storage/database-file.ts';
-import { chromium, type Page } from '@playwright/test';
+import { chromium } from '@playwright/test';
 import { findChromium } from './chromium.ts';
 import { DeviceDriver } from './device-driver.ts';
+import { installDirectory } from './device-storage.ts';
 
 /** Nothing listens here: the browser's requests are answered from the export's files. */
 const BASE_URL = 'http://localhost';
-
-async function installDatabase(page: Page, path: string): Promise<void> {
-  await page.setContent('<input type="file">');
-  const input = page.locator('input');
-  await input.setInputFiles(path);
-  await input.evaluate(async ({ files }: HTMLInputElement, name) => {
-    const root = await navigator.storage.getDirectory();
-    const directory = await root.getDirectoryHandle('documents', { create: true });
-    const handle = await directory.getFileHandle(name, { create: true });
-    await files?.[0]?.stream().pipeTo(await handle.createWritable());
-  }, DATABASE_FILE_NAME);
-}
 
 async function timeFirstPixels(projectButton: HTMLElement): Promise<number> {
   const { previewControl } = window;
@@ -32,7 +20,7 @@ async function timeFirstPixels(projectButton: HTMLElement): Promise<number> {
   return performance.now() - startTimeMs;
 }
 
-const [exportDirectory = '', databasePath = '', profileDirectory = ''] = process.argv.slice(2);
+const [exportDirectory = '', documentDirectory = '', profileDirectory = ''] = process.argv.slice(2);
 
 // A profile on disk, because a temporary one keeps files in another process's memory.
 await using context = await chromium.launchPersistentContext(profileDirectory, {
@@ -49,7 +37,7 @@ await context.route('**', (route) => {
 const page = await context.newPage();
 const device = new DeviceDriver(page);
 await device.forceClose();
-await installDatabase(page, databasePath);
+await installDirectory(page, documentDirectory);
 await device.openApp({ locationAccess: 'granted', hasSignal: false });
 await page.getByRole('button', { name: /^All projects/ }).click();
 const projectButton = page.getByRole('button', { name: /^Survey/ });
