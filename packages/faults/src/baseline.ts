@@ -2,7 +2,11 @@ import assert from 'node:assert/strict';
 import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { recoverCapture } from '@offline-mapper/core/collection/capture.ts';
-import { runLaunchCleanup } from '@offline-mapper/core/recovery/launch-cleanup.ts';
+import {
+  runBackgroundCleanup,
+  runLaunchCleanup,
+} from '@offline-mapper/core/recovery/launch-cleanup.ts';
+import { finishInterruptedBulkEdit } from '@offline-mapper/core/storage/bulk-edits.ts';
 import { recoverTrack } from '@offline-mapper/core/tracking/track-recorder.ts';
 import { describeDifference, readContent, type Content } from './content.ts';
 import { createDevice, type Device, type DeviceOptions } from './device.ts';
@@ -58,6 +62,7 @@ export function assertRelaunch(
   return withDevice(directory, { migrations: operation.migrations }, async (device) => {
     const storage = await device.getStorage();
     await runLaunchCleanup(storage);
+    await Promise.all([runBackgroundCleanup(storage), finishInterruptedBulkEdit(storage)]);
     const content = await readContent(storage);
     const differences = contents
       .filter((_, stepCount) => stepCounts.includes(stepCount))

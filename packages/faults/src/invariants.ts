@@ -26,7 +26,9 @@ const STAGED_ROWS_QUERY = `
   UNION ALL SELECT name FROM layers WHERE is_staged <> 0
   UNION ALL SELECT name FROM tracks WHERE is_staged <> 0
     AND NOT EXISTS (SELECT 1 FROM merge_writes WHERE spare_track_id = tracks.id)
-  UNION ALL SELECT id FROM merge_rows`;
+  UNION ALL SELECT id FROM merge_rows
+  UNION ALL SELECT id FROM bulk_edits
+  UNION ALL SELECT layer_id FROM backfills`;
 
 const STORED_FILES_QUERY = `
   SELECT file_path AS path, size_bytes AS sizeBytes, NULL AS sha256 FROM maps

@@ -1,5 +1,6 @@
 import type { Operation } from '../operation.ts';
 import { ATTACHING } from './attaching.ts';
+import { BULK_EDITING } from './bulk-editing.ts';
 import { IMPORTING_MAP } from './importing-map.ts';
 import { IMPORTING } from './importing.ts';
 import { MERGING } from './merging.ts';
@@ -17,6 +18,7 @@ export const OPERATIONS: readonly Operation[] = [
   MERGING,
   MIGRATING,
   RESTORING,
+  BULK_EDITING,
 ];
 
 export function getOperation(name: string): Operation {
