@@ -8,6 +8,7 @@ import { updateRow } from './sql.ts';
 import { storeFullChunks } from './track-chunks.ts';
 import { selectTrackPoints } from './track-points.ts';
 import { TRACK_MIRROR, type TrackRow } from './track-rows.ts';
+import { advanceTrackSummary } from './track-summaries.ts';
 
 export interface NewTrackPoint extends TrackPoint {
   /** The distance from the track's start. By default, the length of its segments up to here. */
@@ -72,6 +73,7 @@ export async function appendTrackPoints(
   });
   await insertPoints(sql, row, points);
   await storeFullChunks(sql, row, row.point_count + points.length);
+  await advanceTrackSummary(sql, row, points);
 
   const { bounds, startPosition } = TRACK_MIRROR.toEntity(row);
   const positions = points.map(getTrackPointPosition);

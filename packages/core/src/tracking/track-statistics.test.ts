@@ -8,7 +8,8 @@ import {
   getTrack,
   importTrack,
 } from '../../testing/tracks.ts';
-import { findProfileSample, MAX_PROFILE_SAMPLE_COUNT } from './elevation-profile.ts';
+import { findProfileSample, MAX_PROFILE_SAMPLE_COUNT } from '../model/elevation-profile.ts';
+import { CHUNK_POINT_COUNT } from '../storage/track-chunks.ts';
 import { readTrackPath } from './track-path.ts';
 import { calculateTrackStatistics } from './track-statistics.ts';
 
@@ -95,10 +96,34 @@ test('reports only the distance of a track without times and altitudes', async (
   });
 });
 
-test('stops when cancelled', async () => {
+test('gives the same statistics for points that arrive in small batches', async () => {
+  const legs = [{ durationS: 3000, climbMps: 0.1 }];
+  const { storage, trackId } = await createRecording();
+  const { fixes } = simulateRoute(legs, { startTimeMs: START_TIME_MS });
+  for (let index = 0; index < fixes.length; index += 170) {
+    await deliverFixes(storage, fixes.slice(index, index + 170));
+  }
+
+  const statistics = await calculateTrackStatistics(storage, getTrack(storage, trackId));
+
+  expect(statistics).toEqual(await measureRoute(legs));
+});
+
+test('reads none of the points in full chunks', async () => {
+  const { storage, projectId } = await createTestProject();
+  const points = Array.from({ length: 2 * CHUNK_POINT_COUNT }, (_, index) =>
+    createTrackPoint({ latitude: 47 + index * 0.0001, timeMs: index * 1000 }),
+  );
+  const track = await importTrack(storage, projectId, points);
+  await storage.database.write((sql) => sql.query('DELETE FROM track_points'));
+
+  expect((await calculateTrackStatistics(storage, track)).movingMs).toBe(511_000);
+});
+
+test('stops reading a path when cancelled', async () => {
   const { storage, trackId } = await createRecording(5);
 
-  const result = calculateTrackStatistics(storage, getTrack(storage, trackId), {
+  const result = readTrackPath(storage, getTrack(storage, trackId), {
     signal: AbortSignal.abort(),
   });
 

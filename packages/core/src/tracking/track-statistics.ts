@@ -1,10 +1,9 @@
-import type { TaskOptions } from '../io/task.ts';
+import { listProfileSamples, type ProfileSample } from '../model/elevation-profile.ts';
+import { closeMovementWindow } from '../model/movement.ts';
 import { getElapsedMs, type Track } from '../model/track.ts';
 import type { Storage } from '../storage/context.ts';
-import { addToClimb, type Climb } from './climb.ts';
-import { addToProfile, createProfile, type ProfileSample } from './elevation-profile.ts';
-import { addToMovement, closeMovementWindow, type Movement } from './movement.ts';
-import { visitTrackPoints } from './track-path.ts';
+import { selectTrackRow } from '../storage/track-rows.ts';
+import { selectTrackSummary } from '../storage/track-summaries.ts';
 
 export interface TrackStatistics {
   distanceM: number;
@@ -18,19 +17,14 @@ export interface TrackStatistics {
   profile: ProfileSample[];
 }
 
+/** The cost does not depend on the track's length. */
 export async function calculateTrackStatistics(
   storage: Storage,
   track: Track,
-  options: TaskOptions = {},
 ): Promise<TrackStatistics> {
-  const movement: Movement = { movingMs: 0, movingDistanceM: 0, window: null };
-  const climb: Climb = { ascentM: 0, descentM: 0, segment: null };
-  const profile = createProfile(track.distanceM);
-  await visitTrackPoints(storage, track, options, (point) => {
-    addToMovement(movement, point);
-    addToClimb(climb, point);
-    addToProfile(profile, point);
-  });
+  const { movement, climb, profile } = await storage.database.read(async (sql) =>
+    selectTrackSummary(sql, await selectTrackRow(sql, track.id)),
+  );
   closeMovementWindow(movement);
 
   const { movingMs, movingDistanceM } = movement;
@@ -43,6 +37,6 @@ export async function calculateTrackStatistics(
     movingSpeedMps: movingMs === 0 ? null : (movingDistanceM / movingMs) * 1000,
     ascentM: climb.segment && climb.ascentM,
     descentM: climb.segment && climb.descentM,
-    profile: profile.samples,
+    profile: listProfileSamples(profile, track.distanceM),
   };
 }

@@ -64,4 +64,11 @@ CREATE TABLE track_chunks (
 -- Covers the search for a viewport, which then never reads geometry that it does not draw.
 CREATE INDEX track_chunks_by_bounds
   ON track_chunks (track_key, tolerance_m, west, south, east, north, vertex_count);
+
+-- Derived from the points: the running totals of the statistics, as JSON. They are not in tracks,
+-- whose row each fix rewrites.
+CREATE TABLE track_summaries (
+  track_key INTEGER PRIMARY KEY REFERENCES tracks (key) ON DELETE CASCADE,
+  summary TEXT NOT NULL
+) STRICT;
 `;

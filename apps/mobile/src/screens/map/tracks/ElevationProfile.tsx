@@ -1,7 +1,7 @@
 import {
   findProfileSample,
   type ProfileSample,
-} from '@offline-mapper/core/tracking/elevation-profile.ts';
+} from '@offline-mapper/core/model/elevation-profile.ts';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';

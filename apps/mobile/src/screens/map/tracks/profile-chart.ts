@@ -1,5 +1,5 @@
 import type { ScreenPoint } from '@offline-mapper/core/geo/types.ts';
-import type { ProfileSample } from '@offline-mapper/core/tracking/elevation-profile.ts';
+import type { ProfileSample } from '@offline-mapper/core/model/elevation-profile.ts';
 
 export const CHART_HEIGHTS = { regular: 96, compact: 72 };
 /** Of the regular chart with its distance axis, at the default text size. */

@@ -1,5 +1,5 @@
 import { calculateDistanceM } from '../geo/distance.ts';
-import { getTrackPointPosition, type StoredTrackPoint } from '../model/track.ts';
+import { getTrackPointPosition, type StoredTrackPoint } from './track.ts';
 
 /** Speed is judged over at least this long, so that jitter at a stop is not movement. */
 const SPEED_WINDOW_MS = 10_000;

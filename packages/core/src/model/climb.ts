@@ -1,4 +1,4 @@
-import type { StoredTrackPoint } from '../model/track.ts';
+import type { StoredTrackPoint } from './track.ts';
 
 /*
  * GPS heights wander by several metres on flat ground. They are smoothed over distance, and a rise
