@@ -1,4 +1,5 @@
 import type { EntityStore } from '@offline-mapper/core/storage/entity-store.ts';
+import isEqual from 'fast-deep-equal';
 
 /** The arguments of `useSyncExternalStore`. */
 export interface StoreSnapshot<Value> {
@@ -8,7 +9,7 @@ export interface StoreSnapshot<Value> {
 
 /**
  * Calls `readValue` once for each change. TinyBase's own hooks parse an entity's JSON on every
- * render, which takes tens of milliseconds for a large shape. `addListener` returns a listener id.
+ * render, and give it a new identity. `addListener` returns a listener id.
  */
 export function createStoreSnapshot<Value>(
   store: EntityStore,
@@ -24,7 +25,7 @@ export function createStoreSnapshot<Value>(
         onChange();
       }
       // The store can change between a render and its subscription.
-      if (JSON.stringify(readValue()) !== JSON.stringify(value)) refreshValue();
+      if (!isEqual(readValue(), value)) refreshValue();
       const listenerId = addListener(refreshValue);
       return () => void store.delListener(listenerId);
     },

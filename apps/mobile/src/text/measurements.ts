@@ -1,22 +1,29 @@
 import {
-  calculateAreaM2,
-  calculateLengthM,
-  getGeometryType,
-} from '@offline-mapper/core/geo/geometry.ts';
+  measureGeometry,
+  type GeometryMeasures,
+} from '@offline-mapper/core/geo/geometry-columns.ts';
+import { getGeometryType } from '@offline-mapper/core/geo/geometry.ts';
 import type { Geometry } from '@offline-mapper/core/geo/types.ts';
 import { joinQuantity, type Formatter } from './quantities.ts';
+
+export interface MeasurementText {
+  label: string;
+  /** Null while the shape is being measured. */
+  text: string | null;
+}
 
 /** Returns a line's length, a polygon's area and then its perimeter, or nothing for a point. */
 export function listMeasurements(
   geometry: Geometry,
   formatter: Formatter,
-): { label: string; text: string }[] {
+  measures: GeometryMeasures | null = measureGeometry(geometry),
+): MeasurementText[] {
   const geometryType = getGeometryType(geometry);
   if (geometryType === 'point') return [];
-  const lengthText = joinQuantity(formatter.formatDistance(calculateLengthM(geometry)));
+  const lengthText = measures && joinQuantity(formatter.formatDistance(measures.length_m));
   if (geometryType === 'line') return [{ label: 'Length', text: lengthText }];
   return [
-    { label: 'Area', text: joinQuantity(formatter.formatArea(calculateAreaM2(geometry))) },
+    { label: 'Area', text: measures && joinQuantity(formatter.formatArea(measures.area_m2)) },
     { label: 'Perimeter', text: lengthText },
   ];
 }

@@ -2,10 +2,11 @@ import { type } from 'arktype';
 import { createCheckpoint } from '../formats/checkpoint.ts';
 import { createDataFeature, type DataFeature, type DataLayer } from '../formats/dataset.ts';
 import { bufferGeometryInSteps } from '../geo/buffer.ts';
+import { countPathVertices, listPaths } from '../geo/geometry.ts';
 import { runStepsAsync } from '../geo/steps.ts';
 import { openProjectDataset } from '../import-export/export-dataset.ts';
 import { importDataset } from '../import-export/import-dataset.ts';
-import type { TaskOptions } from '../io/task.ts';
+import { toSubtask, type TaskOptions } from '../io/task.ts';
 import { AppError } from '../model/errors.ts';
 import { parseName } from '../model/name.ts';
 import type { Storage } from '../storage/context.ts';
@@ -13,6 +14,8 @@ import { selectLayerRow } from '../storage/layer-rows.ts';
 
 export const MIN_BUFFER_DISTANCE_M = 0.1;
 export const MAX_BUFFER_DISTANCE_M = 100_000;
+
+const MIN_PROGRESS_VERTEX_COUNT = 1000;
 
 const bufferDistanceSchema = type.number
   .atLeast(MIN_BUFFER_DISTANCE_M)
@@ -30,9 +33,12 @@ export interface BufferRequest {
 async function bufferFeature(
   { id, geometry, values }: DataFeature,
   distanceM: number,
-  signal: AbortSignal | undefined,
+  { signal, onProgress }: TaskOptions,
 ): Promise<DataFeature> {
-  const polygon = await runStepsAsync(bufferGeometryInSteps(geometry, distanceM), signal);
+  const polygon = await runStepsAsync(
+    bufferGeometryInSteps(geometry, distanceM, onProgress),
+    signal,
+  );
   if (polygon === null) {
     throw new AppError(
       { code: 'invalidGeometry' },
@@ -48,6 +54,16 @@ function toBufferLayer(
   options: TaskOptions,
 ): DataLayer {
   const checkpoint = createCheckpoint(source.featureCount, options);
+  let bufferedCount = 0;
+
+  /** One large shape can take a minute, so it moves the progress through its own share. */
+  function createFeatureOptions({ geometry }: DataFeature): TaskOptions {
+    const { featureCount } = source;
+    if (countPathVertices(listPaths(geometry)) < MIN_PROGRESS_VERTEX_COUNT)
+      return { signal: options.signal };
+    return toSubtask(options, bufferedCount / featureCount, (bufferedCount + 1) / featureCount);
+  }
+
   return {
     ...source,
     name: parseName(name),
@@ -57,7 +73,8 @@ function toBufferLayer(
       for await (const features of source.readFeatures()) {
         const buffers: DataFeature[] = [];
         for (const feature of features) {
-          buffers.push(await bufferFeature(feature, distanceM, options.signal));
+          buffers.push(await bufferFeature(feature, distanceM, createFeatureOptions(feature)));
+          bufferedCount++;
           await checkpoint(1);
         }
         yield buffers;

@@ -1,12 +1,18 @@
 import { createCheckpoint } from '../formats/checkpoint.ts';
 import { padBoundsM } from '../geo/bounds.ts';
 import { getGeometryType } from '../geo/geometry.ts';
-import { isInsidePolygon, isWithinDistance, prepareGeometry } from '../geo/spatial-relations.ts';
+import {
+  isInsidePolygonInSteps,
+  isWithinDistanceInSteps,
+  prepareGeometry,
+} from '../geo/spatial-relations.ts';
+import { runStepsAsync, type Steps } from '../geo/steps.ts';
 import type { Geometry } from '../geo/types.ts';
 import type { TaskOptions } from '../io/task.ts';
 import { AppError } from '../model/errors.ts';
 import type { Storage } from '../storage/context.ts';
 import { listKeysInBounds, readRowBatches } from '../storage/feature-keys.ts';
+import type { FeatureRow } from '../storage/feature-rows.ts';
 import { selectFeature } from '../storage/features.ts';
 
 export type SpatialCondition =
@@ -41,11 +47,19 @@ export async function findSpatialMatches(
       `geometry must be a polygon, received ${geometry.type}`,
     );
   }
-  const reference = await prepareGeometry(geometry);
-  const isMatch = (candidate: Geometry): boolean =>
-    condition.kind === 'inside'
-      ? isInsidePolygon(reference, candidate)
-      : isWithinDistance(reference, candidate, distanceM);
+  const reference = await prepareGeometry(geometry, options.signal);
+  function* listMatchingKeys(rows: readonly FeatureRow[]): Steps<number[]> {
+    const keys: number[] = [];
+    for (const row of rows.filter(({ id }) => id !== condition.featureId)) {
+      const candidate: Geometry = JSON.parse(row.geometry);
+      yield;
+      const isMatch = yield* condition.kind === 'inside'
+        ? isInsidePolygonInSteps(reference, candidate)
+        : isWithinDistanceInSteps(reference, candidate, distanceM);
+      if (isMatch) keys.push(row.key);
+    }
+    return keys;
+  }
 
   const candidateKeys = await listKeysInBounds(
     storage,
@@ -55,11 +69,7 @@ export async function findSpatialMatches(
   const checkpoint = createCheckpoint(candidateKeys.length, options);
   const matchingKeys: number[] = [];
   for await (const rows of readRowBatches(storage, candidateKeys)) {
-    for (const row of rows) {
-      if (row.id !== condition.featureId && isMatch(JSON.parse(row.geometry))) {
-        matchingKeys.push(row.key);
-      }
-    }
+    matchingKeys.push(...(await runStepsAsync(listMatchingKeys(rows), options.signal)));
     await checkpoint(rows.length);
   }
   return matchingKeys;

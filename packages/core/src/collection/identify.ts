@@ -1,8 +1,7 @@
-import { calculateBounds } from '../geo/bounds.ts';
-import { getGeometryType, listPositions } from '../geo/geometry.ts';
+import { calculateGeometryBounds, dividePathsInSteps, getGeometryType } from '../geo/geometry.ts';
 import { calculateScreenDistancePx, getBoundsAround } from '../geo/mercator.ts';
 import { findNearestPosition } from '../geo/nearest.ts';
-import { mapInSteps, runStepsAsync } from '../geo/steps.ts';
+import { runStepsAsync, type Steps } from '../geo/steps.ts';
 import type { Camera, Geometry, GeometryType, Position } from '../geo/types.ts';
 import type { Feature } from '../model/feature.ts';
 import type { Storage } from '../storage/context.ts';
@@ -28,18 +27,27 @@ interface Candidate {
 }
 
 function calculateExtentDeg2(geometry: Geometry): number {
-  const [west, south, east, north] = calculateBounds(listPositions(geometry));
+  const [west, south, east, north] = calculateGeometryBounds(geometry);
   return (east - west) * (north - south);
 }
 
-function toCandidate(feature: Feature, position: Position, zoom: number): Candidate {
-  const nearest = findNearestPosition(feature.geometry, position);
-  return {
-    feature,
-    typeRank: TYPE_RANK[getGeometryType(feature.geometry)],
-    distancePx: calculateScreenDistancePx(position, nearest.position, zoom),
-    extentDeg2: calculateExtentDeg2(feature.geometry),
-  };
+function* listCandidates(
+  features: readonly Feature[],
+  position: Position,
+  zoom: number,
+): Steps<Candidate[]> {
+  const candidates: Candidate[] = [];
+  for (const feature of features) {
+    yield* dividePathsInSteps(feature.geometry);
+    const nearest = findNearestPosition(feature.geometry, position);
+    candidates.push({
+      feature,
+      typeRank: TYPE_RANK[getGeometryType(feature.geometry)],
+      distancePx: calculateScreenDistancePx(position, nearest.position, zoom),
+      extentDeg2: calculateExtentDeg2(feature.geometry),
+    });
+  }
+  return candidates;
 }
 
 /**
@@ -53,9 +61,7 @@ export async function identifyFeatures(
   const bounds = getBoundsAround(position, TAP_RADIUS_PX, camera.zoom);
   // Above the budget the map draws clusters, so the limit never omits a drawn feature.
   const features = await listFeaturesInBounds(storage, { layerIds, bounds, limit: FEATURE_BUDGET });
-  const candidates = await runStepsAsync(
-    mapInSteps(features, (feature) => toCandidate(feature, position, camera.zoom)),
-  );
+  const candidates = await runStepsAsync(listCandidates(features, position, camera.zoom));
   return candidates
     .filter(({ distancePx }) => distancePx <= TAP_RADIUS_PX)
     .sort(

@@ -1,6 +1,8 @@
-import { generalizeForView } from '../geo/generalize-view.ts';
-import { listPaths } from '../geo/geometry.ts';
+import { generalizeForViewInSteps } from '../geo/generalize-view.ts';
+import { countPathVertices, listPaths } from '../geo/geometry.ts';
+import { runStepsAsync, type Steps } from '../geo/steps.ts';
 import type { Bounds, Geometry } from '../geo/types.ts';
+import type { Feature } from '../model/feature.ts';
 import type { Storage } from '../storage/context.ts';
 import { listFeaturesInBounds } from '../storage/feature-queries.ts';
 import { listFeatureSources } from '../storage/feature-sources.ts';
@@ -17,8 +19,11 @@ export interface SnapTargetQuery {
   excludedFeatureId?: string | null;
 }
 
-function countVertices(geometries: readonly Geometry[]): number {
-  return geometries.flatMap(listPaths).reduce((count, path) => count + path.length, 0);
+function* listVisibleParts(features: readonly Feature[], bounds: Bounds): Steps<Geometry[]> {
+  const parts: Geometry[] = [];
+  for (const { geometry } of features)
+    parts.push(yield* generalizeForViewInSteps(geometry, bounds, 0));
+  return parts;
 }
 
 /**
@@ -35,12 +40,9 @@ export async function loadSnapTargets(
     const query = { layerIds: source.layerIds, bounds, limit };
     const features = await listFeaturesInBounds(storage, query);
     if (features.length === limit) break;
-    const allTargets = targets.concat(
-      features
-        .filter(({ id }) => id !== excludedFeatureId)
-        .map(({ geometry }) => generalizeForView(geometry, bounds, 0)),
-    );
-    if (countVertices(allTargets) > MAX_TARGET_VERTEX_COUNT) break;
+    const otherFeatures = features.filter(({ id }) => id !== excludedFeatureId);
+    const allTargets = targets.concat(await runStepsAsync(listVisibleParts(otherFeatures, bounds)));
+    if (countPathVertices(allTargets.flatMap(listPaths)) > MAX_TARGET_VERTEX_COUNT) break;
     targets = allTargets;
   }
   return targets;

@@ -1,7 +1,9 @@
 import { unwrapLongitude, wrapLongitude } from './angles.ts';
-import { calculateRingAreaM2 } from './area.ts';
-import { calculateDistanceM, calculatePathLengthM } from './distance.ts';
+import { calculateRingAreaInSteps } from './area.ts';
+import { calculateDistanceM } from './distance.ts';
+import { serializeGeometryInSteps } from './geometry-json.ts';
 import { MIN_VERTEX_COUNT } from './geometry.ts';
+import { calculateLengthInSteps } from './measure-steps.ts';
 import { findNearestPosition } from './nearest.ts';
 import { traceOutlines } from './outline.ts';
 import { closeRing, openRing, removeRepeatedPositions } from './planar.ts';
@@ -16,6 +18,7 @@ export interface Boundary {
   isValid: true;
   geometry: Polygon;
   areaM2: number;
+  perimeterM: number;
   isRepaired: boolean;
   /** The area of the smaller loops that the repair left out. */
   droppedAreaM2: number;
@@ -53,14 +56,13 @@ function* normalizePath(path: readonly Position[], origin: Position): Steps<Posi
 }
 
 /** When the path overshoots its start, its ends lie beside its other half and leave no real gap. */
-function calculateClosingGapM(path: Position[], start: Position, end: Position): number {
+function* calculateClosingGapM(path: Position[], start: Position, end: Position): Steps<number> {
   const middleIndex = Math.floor(path.length / 2);
   const getOffsetM = (coordinates: Position[], position: Position): number =>
     findNearestPosition({ type: 'LineString', coordinates }, position).distanceM;
-  const overshootOffsetM = Math.max(
-    getOffsetM(path.slice(middleIndex), start),
-    getOffsetM(path.slice(0, middleIndex + 1), end),
-  );
+  const startOffsetM = getOffsetM(path.slice(middleIndex), start);
+  yield;
+  const overshootOffsetM = Math.max(startOffsetM, getOffsetM(path.slice(0, middleIndex + 1), end));
   return overshootOffsetM <= MAX_OVERSHOOT_OFFSET_M
     ? overshootOffsetM
     : calculateDistanceM(start, end);
@@ -70,8 +72,10 @@ function calculateClosingGapM(path: Position[], start: Position, end: Position):
 function* repairRing(ring: Position[]): Steps<Region | null> {
   const regions: { geometry: Polygon; areaM2: number }[] = [];
   for (const outline of yield* traceOutlines(ring)) {
-    yield;
-    regions.push({ geometry: createPolygon(outline), areaM2: calculateRingAreaM2(outline) });
+    regions.push({
+      geometry: createPolygon(outline),
+      areaM2: yield* calculateRingAreaInSteps(outline),
+    });
   }
   yield;
   const [largest, ...dropped] = regions.sort((first, second) => second.areaM2 - first.areaM2);
@@ -85,7 +89,8 @@ function* findEnclosedRegion(path: Position[]): Steps<Region | null> {
   const geometry = createPolygon(ring);
   const problem = yield* findGeometryProblemInSteps(geometry);
   if (problem === null) {
-    return { geometry, areaM2: calculateRingAreaM2(ring), isRepaired: false, droppedAreaM2: 0 };
+    const areaM2 = yield* calculateRingAreaInSteps(ring);
+    return { geometry, areaM2, isRepaired: false, droppedAreaM2: 0 };
   }
   return problem.kind === 'self_intersection' ? yield* repairRing(ring) : null;
 }
@@ -102,10 +107,18 @@ function* buildBoundaryInSteps(walkedPath: readonly Position[]): Steps<BoundaryR
   const region = yield* findEnclosedRegion(path);
   if (region === null) return { isValid: false, reason: 'no_area' };
   yield;
-  const closingGapM = calculateClosingGapM(path, origin, end);
-  yield;
-  const maxGapM = Math.min(LARGE_GAP_M, LARGE_GAP_RATIO * calculatePathLengthM(path));
-  return { isValid: true, ...region, closingGapM, isClosingGapLarge: closingGapM > maxGapM };
+  const closingGapM = yield* calculateClosingGapM(path, origin, end);
+  const maxGapM = Math.min(LARGE_GAP_M, LARGE_GAP_RATIO * (yield* calculateLengthInSteps([path])));
+  const perimeterM = yield* calculateLengthInSteps(region.geometry.coordinates);
+  // The preview draws the polygon next, and finds its text cached.
+  yield* serializeGeometryInSteps(region.geometry);
+  return {
+    isValid: true,
+    ...region,
+    perimeterM,
+    closingGapM,
+    isClosingGapLarge: closingGapM > maxGapM,
+  };
 }
 
 /** Closes and simplifies a walked path, repairing it if needed. The geometry is always valid. */

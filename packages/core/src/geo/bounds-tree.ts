@@ -54,9 +54,18 @@ export function* buildBoundsTreeInSteps<Item>(
 }
 
 export function searchBoundsTree<Item>(tree: BoundsTree<Item>, bounds: Bounds): Item[] {
-  if (!overlapsBounds(tree.bounds, bounds)) return [];
-  if ('item' in tree) return [tree.item];
-  return searchBoundsTree(tree.left, bounds).concat(searchBoundsTree(tree.right, bounds));
+  const items: Item[] = [];
+  function visitNode(node: BoundsTree<Item>): void {
+    if (!overlapsBounds(node.bounds, bounds)) return;
+    if ('item' in node) {
+      items.push(node.item);
+    } else {
+      visitNode(node.left);
+      visitNode(node.right);
+    }
+  }
+  visitNode(tree);
+  return items;
 }
 
 function listBlocks<Item>(tree: BoundsTree<Item>): BoundsTree<Item>[] {

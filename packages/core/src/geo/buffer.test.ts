@@ -39,6 +39,25 @@ function createCircleRing(radiusM) {
   });
 }
 
+/** Rows of 200 m, `spacingM` apart, with a vertex that sways by 5 cm every 10 m. */
+function createRows(rowCount, spacingM) {
+  return Array.from({ length: rowCount }, (_, rowIndex) =>
+    Array.from({ length: 21 }, (_, index) =>
+      getPosition(index * 10, rowIndex * spacingM + (index % 2) * 0.05),
+    ),
+  );
+}
+
+/** `lineCount` lines each way, 50 m apart, which enclose (`lineCount` - 1)² cells. */
+function createGrid(lineCount) {
+  const endM = (lineCount - 1) * 50;
+  const coordinates = Array.from({ length: lineCount }, (_, index) => [
+    [getPosition(0, index * 50), getPosition(endM, index * 50)],
+    [getPosition(index * 50, 0), getPosition(index * 50, endM)],
+  ]).flat();
+  return { type: 'MultiLineString', coordinates };
+}
+
 const DISC_M2 = Math.PI * 10 ** 2;
 
 test.each([
@@ -83,6 +102,17 @@ test.each([
     },
     Math.PI * (110 ** 2 - 60 ** 2 + 40 ** 2),
   ],
+  [
+    'many separate lines',
+    { type: 'MultiLineString', coordinates: createRows(30, 50) },
+    30 * (200 * 20 + DISC_M2),
+  ],
+  [
+    'many overlapping lines',
+    { type: 'MultiLineString', coordinates: createRows(101, 2) },
+    200 ** 2 + 800 * 10 + DISC_M2,
+  ],
+  ['a grid of lines', createGrid(15), 700 ** 2 + 2800 * 10 + DISC_M2 - 14 ** 2 * 30 ** 2],
 ])('buffers %s by 10 m to within 0.5%% of the exact area', (_, geometry, expectedAreaM2) => {
   const buffer = bufferGeometry(geometry, 10);
 
@@ -97,6 +127,32 @@ test('keeps each vertex at the geodesic distance', () => {
     Math.abs(WGS84.Inverse(47.5, 10.4, latitude, longitude).s12 - 1000),
   );
   expect(Math.max(...errorsM)).toBeLessThan(0.05);
+});
+
+test('joins the tiles of a large result into one polygon with its holes', () => {
+  const { type, coordinates } = bufferGeometry(createGrid(15), 10);
+
+  expect([type, coordinates.length]).toEqual(['Polygon', 1 + 14 ** 2]);
+});
+
+test('reports progress up to 1', () => {
+  const onProgress = jest.fn();
+
+  runSteps(bufferGeometryInSteps(createGrid(2), 10, onProgress));
+
+  expect(onProgress.mock.calls.flat()).toEqual([0.25, 0.5, 0.75, 1]);
+});
+
+test('refuses a result with too many vertices before half of the work is done', () => {
+  const coordinates = Array.from({ length: 7000 }, (_, index) => getPosition(index * 30, 0));
+  const onProgress = jest.fn();
+
+  const steps = bufferGeometryInSteps({ type: 'MultiPoint', coordinates }, 10, onProgress);
+
+  expect(() => runSteps(steps)).toThrow(
+    expect.objectContaining({ failure: { code: 'bufferTooDetailed', maxVertexCount: 250_000 } }),
+  );
+  expect(onProgress.mock.lastCall[0]).toBeLessThan(0.5);
 });
 
 test('returns null for a buffer around a pole', () => {

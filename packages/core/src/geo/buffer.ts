@@ -1,25 +1,32 @@
+import { EndType, FillRule, inflatePaths, isPositive, JoinType, union } from 'clipper2-ts';
+import { AppError } from '../model/errors.ts';
+import { getBoundsCenter, padBoundsM } from './bounds.ts';
+import { createPlane, type Plane } from './buffer-plane.ts';
+import { buildPolygons, dropInteriorOutlines } from './buffer-polygons.ts';
+import { MILLIMETERS_PER_METER } from './clipper.ts';
 import {
-  booleanOpWithPolyTree,
-  ClipType,
-  EndType,
-  FillRule,
-  inflatePaths,
-  isPositive,
-  JoinType,
-  PolyTree64,
-  union,
-  type PolyPath64,
-} from 'clipper2-ts';
-import { calculateBounds, getBoundsCenter, padBoundsM } from './bounds.ts';
-import { listChildren, MILLIMETERS_PER_METER, toMeters, toMillimeters } from './clipper.ts';
-import { listPaths, listPolygons, listPositions } from './geometry.ts';
-import { isInsideGeometry } from './nearest.ts';
+  calculateGeometryBounds,
+  countPathVertices,
+  getGeometryType,
+  listPaths,
+  listPolygons,
+} from './geometry.ts';
 import { splitPath } from './path-sections.ts';
-import { closeRing, listSegments, openRing, type PlanePoint } from './planar.ts';
+import { listSegments, openRing, type PlanePoint } from './planar.ts';
 import { simplifyPathInSteps } from './simplify.ts';
-import { mapInSteps, type Steps } from './steps.ts';
-import { getTransverseMercator } from './transverse-mercator.ts';
+import type { Steps } from './steps.ts';
+import { traceTileOutlines } from './tile-outlines.ts';
+import { addOutlines, createRootTile, MAX_TILE_VERTEX_COUNT, type Tile } from './tiled-union.ts';
 import type { Geometry, Position } from './types.ts';
+
+/** Parsing a larger result would block for over 100 ms each time that it is shown. */
+export const MAX_BUFFER_VERTEX_COUNT = 250_000;
+
+/** From this many vertices on, the finished part predicts the size of the whole result. */
+const MIN_SAMPLE_VERTEX_COUNT = 40_000;
+
+/** Bounds the memory of the pieces, since densifying multiplies the vertices of long edges. */
+const MAX_PIECE_COUNT = 100_000;
 
 /** A circle gets 41 vertices, and 0.4% less than its true area. Time grows with the vertex count. */
 const ARC_TOLERANCE_RATIO = 0.003;
@@ -30,64 +37,31 @@ const MAX_EDGE_DEG = 0.01;
 /** At the edge of a result this wide, the projection's scale is off by 1% at most. */
 const MAX_WIDTH_DEG = 16;
 
-/** About a millimetre. More digits would only make the stored geometry larger. */
-const UNITS_PER_DEGREE = 1e8;
+/** Clipper cannot pause, and its time grows up to the square of the edges that it offsets at once. */
+const PIECE_EDGE_COUNT = 16;
+const MAX_SMALL_POLYGON_VERTEX_COUNT = 64;
 
-/** Clipper cannot pause, and its time grows up to the square of the edges that it gets at once. */
-const PIECE_EDGE_COUNT = 32;
-
-/** A shape with fewer vertices is buffered in one piece. */
+/** A shape with fewer vertices is not simplified. */
 const LARGE_VERTEX_COUNT = 100;
 
-/** A conformal plane in whole millimetres. */
-interface Plane {
-  toPoint: (position: Position) => PlanePoint;
-  toPosition: (point: PlanePoint) => Position;
-}
-
-function createPlane(centralLongitude: number): Plane {
-  const projection = getTransverseMercator(centralLongitude);
-  return {
-    toPoint: (position) => toMillimeters(projection.project(position)),
-    toPosition(point) {
-      const [longitude, latitude] = projection.unproject(toMeters(point));
-      return [
-        Math.round(longitude * UNITS_PER_DEGREE) / UNITS_PER_DEGREE,
-        Math.round(latitude * UNITS_PER_DEGREE) / UNITS_PER_DEGREE,
-      ];
-    },
-  };
+interface BufferTask {
+  distanceM: number;
+  plane: Plane;
+  /** Receives the outlines that have become too large to be united in one call. */
+  rootTile: Tile;
+  onPieceBuffered: () => void;
 }
 
 function densifyPath(path: readonly Position[]): Position[] {
-  const positions = listSegments(path).flatMap(([[startX, startY], [endX, endY]]) => {
-    const length = Math.ceil(Math.hypot(endX - startX, endY - startY) / MAX_EDGE_DEG);
-    return Array.from({ length }, (_, index): Position => [
-      startX + ((endX - startX) * index) / length,
-      startY + ((endY - startY) * index) / length,
-    ]);
-  });
-  return [...positions, ...path.slice(-1)];
-}
-
-/** Returns each shell under `node` with its holes, followed by the islands in those holes. */
-function collectPolygons(node: PolyPath64): PlanePoint[][][] {
-  return listChildren(node).flatMap((shell) => {
-    const holes = listChildren(shell);
-    return [[shell, ...holes].map(({ poly }) => poly ?? []), ...holes.flatMap(collectPolygons)];
-  });
-}
-
-function nestRings(rings: PlanePoint[][]): PlanePoint[][][] {
-  if (rings.length === 1) return [rings];
-  const tree = new PolyTree64();
-  booleanOpWithPolyTree(ClipType.Union, rings, null, tree, FillRule.NonZero);
-  return collectPolygons(tree);
-}
-
-/** Clipper tells a hole from a shell by its winding, which stored polygons do not guarantee. */
-function orientRing(ring: PlanePoint[], ringIndex: number): PlanePoint[] {
-  return isPositive(ring) === (ringIndex === 0) ? ring : ring.reverse();
+  const positions: Position[] = [];
+  for (const [[startX, startY], [endX, endY]] of listSegments(path)) {
+    const partCount = Math.ceil(Math.hypot(endX - startX, endY - startY) / MAX_EDGE_DEG);
+    for (let index = 0; index < partCount; index++) {
+      const fraction = index / partCount;
+      positions.push([startX + (endX - startX) * fraction, startY + (endY - startY) * fraction]);
+    }
+  }
+  return positions.concat(path.slice(-1));
 }
 
 function inflate(paths: PlanePoint[][], distanceM: number, endType: EndType): PlanePoint[][] {
@@ -96,75 +70,120 @@ function inflate(paths: PlanePoint[][], distanceM: number, endType: EndType): Pl
   return inflatePaths(paths, distanceMm, JoinType.Round, endType, undefined, arcToleranceMm);
 }
 
-function bufferSmallGeometry(geometry: Geometry, distanceM: number, plane: Plane): PlanePoint[][] {
-  const rings = listPolygons(geometry).flatMap((polygon) =>
-    polygon.map((ring) => openRing(densifyPath(ring)).map(plane.toPoint)).map(orientRing),
+function assertAtMost(name: string, count: number, maxCount: number): void {
+  if (count <= maxCount) return;
+  throw new AppError(
+    { code: 'bufferTooDetailed', maxVertexCount: MAX_BUFFER_VERTEX_COUNT },
+    `${name} must be at most ${maxCount}, received ${count}`,
   );
-  if (rings.length > 0) return inflate(rings, distanceM, EndType.Polygon);
-  const paths = listPaths(geometry).map((path) => densifyPath(path).map(plane.toPoint));
-  return inflate(paths, distanceM, EndType.Round);
 }
 
-/** Unites the buffers of the two halves of `pieces`, which discards their overlap early. */
-function* bufferPieces(
-  pieces: Position[][],
-  distanceM: number,
-  plane: Plane,
-): Steps<PlanePoint[][]> {
-  if (pieces.length === 1) {
-    return bufferSmallGeometry({ type: 'MultiLineString', coordinates: pieces }, distanceM, plane);
-  }
-  const middleIndex = Math.floor(pieces.length / 2);
-  const first = yield* bufferPieces(pieces.slice(0, middleIndex), distanceM, plane);
-  yield;
-  const second = yield* bufferPieces(pieces.slice(middleIndex), distanceM, plane);
-  yield;
-  return union(first.concat(second), FillRule.NonZero);
+/** Clipper tells a hole from a shell by its winding, which stored polygons do not guarantee. */
+function orientRing(ring: PlanePoint[], ringIndex: number): PlanePoint[] {
+  return isPositive(ring) === (ringIndex === 0) ? ring : ring.reverse();
 }
 
-/** Buffers each path as a line. Dropping the outlines inside a polygon then adds its interior. */
-function* bufferLargeGeometry(
+/** Offsets one side of each ring, four times faster than by pieces. Null for any other geometry. */
+function bufferSmallPolygon(
   geometry: Geometry,
   distanceM: number,
   plane: Plane,
+): PlanePoint[][] | null {
+  const isSmall = (rings: Position[][]): boolean =>
+    countPathVertices(rings) <= MAX_SMALL_POLYGON_VERTEX_COUNT;
+  if (getGeometryType(geometry) !== 'polygon' || !isSmall(listPaths(geometry))) return null;
+  const polygons = listPolygons(geometry).map((rings) => rings.map(densifyPath));
+  if (!isSmall(polygons.flat())) return null;
+  const outlines = polygons.flatMap((rings) =>
+    rings.map((ring) => openRing(ring).map(plane.toPoint)).map(orientRing),
+  );
+  return inflate(outlines, distanceM, EndType.Polygon);
+}
+
+function* splitIntoPieces(paths: Position[][], distanceM: number): Steps<Position[][]> {
+  const isSimplified = countPathVertices(paths) >= LARGE_VERTEX_COUNT;
+  const toleranceM = distanceM * ARC_TOLERANCE_RATIO;
+  const pieces: Position[][] = [];
+  for (const path of paths) {
+    const simplifiedPath = isSimplified ? yield* simplifyPathInSteps(path, toleranceM) : path;
+    for (const part of splitPath(simplifiedPath, PIECE_EDGE_COUNT)) {
+      pieces.push(...splitPath(densifyPath(part), PIECE_EDGE_COUNT));
+      assertAtMost('pieceCount', pieces.length, MAX_PIECE_COUNT);
+      yield;
+    }
+  }
+  return pieces;
+}
+
+/**
+ * Unites the buffers of the two halves of `pieces`, which discards their overlap early. Returns
+ * the outlines that it has not moved to the tiles.
+ */
+function* bufferPieces(pieces: Position[][], task: BufferTask): Steps<PlanePoint[][]> {
+  let outlines: PlanePoint[][];
+  if (pieces.length > 1) {
+    const middleIndex = Math.floor(pieces.length / 2);
+    const first = yield* bufferPieces(pieces.slice(0, middleIndex), task);
+    const second = yield* bufferPieces(pieces.slice(middleIndex), task);
+    outlines = first.concat(second);
+    if (first.length > 0 && second.length > 0) outlines = union(outlines, FillRule.NonZero);
+  } else {
+    const paths = pieces.map((piece) => piece.map(task.plane.toPoint));
+    outlines = inflate(paths, task.distanceM, EndType.Round);
+    task.onPieceBuffered();
+  }
+  yield;
+  if (countPathVertices(outlines) <= MAX_TILE_VERTEX_COUNT / 2) return outlines;
+  yield* addOutlines(task.rootTile, outlines);
+  return [];
+}
+
+/** Buffers each point, line or ring as a line. */
+function* bufferPaths(
+  geometry: Geometry,
+  distanceM: number,
+  plane: Plane,
+  onProgress?: (fraction: number) => void,
 ): Steps<PlanePoint[][]> {
-  const pieceLists: Position[][][] = [];
-  for (const path of listPaths(geometry)) {
-    const simplifiedPath = yield* simplifyPathInSteps(path, distanceM * ARC_TOLERANCE_RATIO);
-    pieceLists.push(splitPath(simplifiedPath, PIECE_EDGE_COUNT));
+  const pieces = yield* splitIntoPieces(listPaths(geometry), distanceM);
+  const rootTile = createRootTile();
+  // About half of a polygon's outlines lie inside it, and will be dropped.
+  const keptShare = getGeometryType(geometry) === 'polygon' ? 0.5 : 1;
+  let bufferedCount = 0;
+  function onPieceBuffered(): void {
+    const fraction = ++bufferedCount / pieces.length;
+    if (rootTile.vertexCount >= MIN_SAMPLE_VERTEX_COUNT) {
+      const predictedCount = Math.round((keptShare * rootTile.vertexCount) / fraction);
+      assertAtMost('predicted vertexCount', predictedCount, MAX_BUFFER_VERTEX_COUNT);
+    }
+    onProgress?.(fraction);
   }
-  const outlines: PlanePoint[][] = [];
-  for (const outline of yield* bufferPieces(pieceLists.flat(), distanceM, plane)) {
-    yield;
-    const [point] = outline;
-    if (point && !isInsideGeometry(plane.toPosition(point), geometry)) outlines.push(outline);
-  }
-  return outlines;
+  const outlines = yield* bufferPieces(pieces, { distanceM, plane, rootTile, onPieceBuffered });
+  if (rootTile.vertexCount === 0) return outlines;
+  yield* addOutlines(rootTile, outlines);
+  return yield* traceTileOutlines(rootTile);
 }
 
 /**
  * Returns the area within `distanceM` of `geometry`, measured on the WGS84 ellipsoid. Returns null
  * when that area reaches a pole or spans more than 16° of longitude, or the geometry is degenerate.
+ * Throws `bufferTooDetailed` once the result is predicted to exceed `MAX_BUFFER_VERTEX_COUNT`.
  */
 export function* bufferGeometryInSteps(
   geometry: Geometry,
   distanceM: number,
+  onProgress?: (fraction: number) => void,
 ): Steps<Geometry | null> {
-  const positions = listPositions(geometry);
-  const bounds = padBoundsM(calculateBounds(positions), distanceM);
+  const bounds = padBoundsM(calculateGeometryBounds(geometry), distanceM);
   if (bounds[2] - bounds[0] > MAX_WIDTH_DEG) return null;
-  // Whole degrees let the features of a layer share a projection.
-  const plane = createPlane(Math.round(getBoundsCenter(bounds)[0]));
-  const outlines =
-    positions.length < LARGE_VERTEX_COUNT
-      ? bufferSmallGeometry(geometry, distanceM, plane)
-      : yield* bufferLargeGeometry(geometry, distanceM, plane);
-  const polygons: Position[][][] = [];
-  for (const polygon of nestRings(outlines)) {
-    const rings: Position[][] = [];
-    for (const ring of polygon) rings.push(closeRing(yield* mapInSteps(ring, plane.toPosition)));
-    polygons.push(rings);
+  const plane = createPlane(getBoundsCenter(bounds));
+  let outlines = bufferSmallPolygon(geometry, distanceM, plane);
+  if (outlines === null) {
+    const pathOutlines = yield* bufferPaths(geometry, distanceM, plane, onProgress);
+    outlines = yield* dropInteriorOutlines(pathOutlines, geometry, plane);
   }
+  assertAtMost('vertexCount', countPathVertices(outlines), MAX_BUFFER_VERTEX_COUNT);
+  const polygons = yield* buildPolygons(outlines, plane);
   if (polygons.length > 1) return { type: 'MultiPolygon', coordinates: polygons };
   return polygons[0] ? { type: 'Polygon', coordinates: polygons[0] } : null;
 }

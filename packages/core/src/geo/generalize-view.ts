@@ -1,15 +1,16 @@
 import { unwrapBounds } from './bounds.ts';
-import { generalizeGeometry } from './generalize.ts';
-import { listPaths } from './geometry.ts';
-import { calculatePathBounds } from './path-sections.ts';
+import { generalizeGeometryInSteps } from './generalize.ts';
+import { calculateGeometryBounds } from './geometry.ts';
+import type { Steps } from './steps.ts';
 import type { Bounds, Geometry } from './types.ts';
 
-/** Like `generalizeGeometry`, for a `viewBounds` that may lie whole turns away from `geometry`. */
-export function generalizeForView(
+/** Like `generalizeGeometryInSteps`, for `viewBounds` that may lie whole turns from `geometry`. */
+export function* generalizeForViewInSteps(
   geometry: Geometry,
   viewBounds: Bounds,
   toleranceDeg: number,
-): Geometry {
-  const bounds = unwrapBounds(viewBounds, calculatePathBounds(listPaths(geometry)));
-  return generalizeGeometry(geometry, bounds, toleranceDeg);
+): Steps<Geometry> {
+  yield;
+  const bounds = unwrapBounds(viewBounds, calculateGeometryBounds(geometry));
+  return yield* generalizeGeometryInSteps(geometry, bounds, toleranceDeg);
 }

@@ -1,7 +1,10 @@
 import { createLine, createPolygon } from '../../testing/shapes.ts';
-import { generalizeGeometry } from './generalize.ts';
+import { generalizeGeometryInSteps } from './generalize.ts';
+import { runSteps } from './steps.ts';
 
 const BOUNDS = [0, 0, 10, 10];
+
+const generalizeGeometry = (...parameters) => runSteps(generalizeGeometryInSteps(...parameters));
 
 test.each([
   ['drops vertices closer than the tolerance', '1 1, 1.1 1, 1.2 1, 5 5', '1 1, 5 5'],

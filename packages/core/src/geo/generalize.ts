@@ -1,5 +1,6 @@
-import { mapPaths } from './geometry.ts';
+import { getGeometryType, listPaths, mapPaths } from './geometry.ts';
 import { listPathSections } from './path-sections.ts';
+import { STEP_EDGE_COUNT, type Steps } from './steps.ts';
 import type { Bounds, Geometry, Position } from './types.ts';
 
 /** Returns one bit for each side of `bounds` that `position` lies beyond (Cohen-Sutherland). */
@@ -21,12 +22,17 @@ function dropHiddenSections(path: Position[], bounds: Bounds): Position[] {
   return keptPositions;
 }
 
-function generalizePath(path: Position[], bounds: Bounds, toleranceDeg: number): Position[] {
+function* generalizePath(
+  path: Position[],
+  bounds: Bounds,
+  toleranceDeg: number,
+): Steps<Position[]> {
   let [previous] = path;
   if (previous === undefined) return [];
   let previousOutcode = getOutcode(previous, bounds);
   const keptPositions = [previous];
   for (let index = 1; index < path.length; index++) {
+    if (index % STEP_EDGE_COUNT === 0) yield;
     const position: Position = path[index] ?? previous;
     const next = path[index + 1];
     const isTooClose =
@@ -46,12 +52,17 @@ function generalizePath(path: Position[], bounds: Bounds, toleranceDeg: number):
  * Drops the vertices that do not change how `geometry` looks inside `bounds`: those within
  * `toleranceDeg` of the previous one, and those in a run beyond one side. For display only.
  */
-export function generalizeGeometry(
+export function* generalizeGeometryInSteps(
   geometry: Geometry,
   bounds: Bounds,
   toleranceDeg: number,
-): Geometry {
-  return mapPaths(geometry, (path) =>
-    generalizePath(dropHiddenSections(path, bounds), bounds, toleranceDeg),
-  );
+): Steps<Geometry> {
+  if (getGeometryType(geometry) === 'point') return geometry;
+  const generalizedPaths = new Map<Position[], Position[]>();
+  for (const path of listPaths(geometry)) {
+    yield;
+    const visiblePath = dropHiddenSections(path, bounds);
+    generalizedPaths.set(path, yield* generalizePath(visiblePath, bounds, toleranceDeg));
+  }
+  return mapPaths(geometry, (path) => generalizedPaths.get(path) ?? path);
 }

@@ -1,17 +1,10 @@
 import { wrapLongitude } from './angles.ts';
-import { calculateRingAreaInSteps } from './area.ts';
 import { calculateBounds, wrapBounds } from './bounds.ts';
-import { calculatePathLengthM } from './distance.ts';
-import {
-  calculateAreaM2,
-  calculateLengthM,
-  listPaths,
-  listPolygons,
-  listPositions,
-} from './geometry.ts';
-import { splitPath } from './path-sections.ts';
+import { serializeGeometryInSteps } from './geometry-json.ts';
+import { calculateAreaM2, calculateLengthM, listPaths, listPositions } from './geometry.ts';
+import { calculateAreaInSteps, calculateLengthInSteps } from './measure-steps.ts';
 import { getGridCell } from './spatial-grid.ts';
-import { runStepsAsync, STEP_EDGE_COUNT, type Steps } from './steps.ts';
+import { runStepsAsync, type Steps } from './steps.ts';
 import type { Geometry, Position } from './types.ts';
 
 /** The columns that are derived from a geometry. */
@@ -77,23 +70,12 @@ export function toGeometryColumns(geometry: Geometry): GeometryColumns {
 }
 
 export function* measureGeometryInSteps(geometry: Geometry): Steps<GeometryMeasures> {
-  let lengthM = 0;
-  for (const part of listPaths(geometry).flatMap((path) => splitPath(path, STEP_EDGE_COUNT))) {
-    lengthM += calculatePathLengthM(part);
-    yield;
-  }
-  let areaM2 = 0;
-  for (const rings of listPolygons(geometry)) {
-    for (const [ringIndex, ring] of rings.entries()) {
-      areaM2 += (ringIndex === 0 ? 1 : -1) * (yield* calculateRingAreaInSteps(ring));
-    }
-  }
-  return buildMeasures(geometry, lengthM, areaM2);
+  const lengthM = yield* calculateLengthInSteps(listPaths(geometry));
+  return buildMeasures(geometry, lengthM, yield* calculateAreaInSteps(geometry));
 }
 
 function* toGeometryColumnsInSteps(geometry: Geometry): Steps<GeometryColumns> {
-  const json = JSON.stringify(geometry);
-  yield;
+  const json = yield* serializeGeometryInSteps(geometry);
   return { geometry: json, ...(yield* measureGeometryInSteps(geometry)) };
 }
 

@@ -1,6 +1,8 @@
 import { calculatePolygonAreaM2 } from './area.ts';
 import { calculatePathLengthM } from './distance.ts';
-import type { Geometry, GeometryType, Position } from './types.ts';
+import { calculatePathBounds, listPathSections } from './path-sections.ts';
+import { mapInSteps, type Steps } from './steps.ts';
+import type { Bounds, Geometry, GeometryType, Position } from './types.ts';
 
 /** The fewest distinct vertices that a path of each type needs. */
 export const MIN_VERTEX_COUNT: Record<GeometryType, number> = { point: 1, line: 2, polygon: 3 };
@@ -47,8 +49,23 @@ export function joinPaths(paths: readonly Position[][]): Position[] {
   return paths.length === 1 && paths[0] ? paths[0].slice() : paths.flat();
 }
 
+export function countPathVertices(paths: readonly (readonly unknown[])[]): number {
+  return paths.reduce((vertexCount, path) => vertexCount + path.length, 0);
+}
+
 export function listPositions(geometry: Geometry): Position[] {
   return joinPaths(listPaths(geometry));
+}
+
+export function calculateGeometryBounds(geometry: Geometry): Bounds {
+  return calculatePathBounds(listPaths(geometry));
+}
+
+/** Caches the sections of each path, which the first search of a large shape would have to build. */
+export function* dividePathsInSteps(geometry: Geometry): Steps<void> {
+  if (getGeometryType(geometry) !== 'point')
+    yield* mapInSteps(listPaths(geometry), listPathSections);
+  yield;
 }
 
 /** Returns a copy with each line or ring replaced by `transform`'s result. Points are kept. */

@@ -1,5 +1,6 @@
 import { calculateBounds, getBoundsCenter } from './bounds.ts';
-import { getGeometryType, joinPaths, listPaths, listPolygons } from './geometry.ts';
+import { getGeometryType, listPaths, listPolygons } from './geometry.ts';
+import { calculatePathBounds, listPathSections } from './path-sections.ts';
 import type { Geometry, Position } from './types.ts';
 
 function findLargest<Item>(
@@ -15,16 +16,16 @@ function findLargest<Item>(
   return largest?.item;
 }
 
-function getExtentDeg(positions: readonly Position[]): number {
-  const [west, south, east, north] = calculateBounds(positions);
+function getExtentDeg(path: Position[]): number {
+  const [west, south, east, north] = calculatePathBounds([path]);
   return east - west + north - south;
 }
 
-/** Returns the longitudes at which the closed `ring` crosses `latitude`. */
-function listCrossings(ring: readonly Position[], latitude: number): number[] {
+/** Returns the longitudes at which `path` crosses `latitude`. */
+function listCrossings(path: readonly Position[], latitude: number): number[] {
   const longitudes: number[] = [];
   let start: Position | undefined;
-  for (const end of ring) {
+  for (const end of path) {
     if (start && start[1] > latitude !== end[1] > latitude) {
       const fraction = (latitude - start[1]) / (end[1] - start[1]);
       longitudes.push(start[0] + fraction * (end[0] - start[0]));
@@ -36,10 +37,12 @@ function listCrossings(ring: readonly Position[], latitude: number): number[] {
 
 /** Returns the middle of the widest stretch of the polygon along its middle latitude. */
 function findInteriorPosition(rings: readonly Position[][]): Position {
-  const center = getBoundsCenter(calculateBounds(joinPaths(rings)));
+  const center = getBoundsCenter(calculatePathBounds(rings.slice(0, 1)));
   const latitude = center[1];
   const crossings = rings
-    .flatMap((ring) => listCrossings(ring, latitude))
+    .flatMap(listPathSections)
+    .filter(({ bounds }) => bounds[1] <= latitude && bounds[3] >= latitude)
+    .flatMap(({ positions }) => listCrossings(positions, latitude))
     .sort((first, second) => first - second);
   // Each even crossing enters the polygon, and the next one leaves it.
   const spans = crossings.flatMap((west, index) =>
@@ -52,9 +55,7 @@ function findInteriorPosition(rings: readonly Position[][]): Position {
 /** Returns one position on the geometry's largest part: inside a polygon, or halfway along a line. */
 export function findLabelPosition(geometry: Geometry): Position {
   if (getGeometryType(geometry) === 'polygon') {
-    const rings = findLargest(listPolygons(geometry), (polygon) =>
-      getExtentDeg(joinPaths(polygon)),
-    );
+    const rings = findLargest(listPolygons(geometry), ([shell = []]) => getExtentDeg(shell));
     return findInteriorPosition(rings ?? []);
   }
   const path = findLargest(listPaths(geometry), getExtentDeg) ?? [];

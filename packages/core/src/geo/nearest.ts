@@ -30,7 +30,7 @@ export function findNearestOnSegment([start, end]: Segment, origin: Position): P
 }
 
 /** Like `isInsideRing`, but reads only the sections at the position's latitude. */
-function isInsideSections(position: Position, ring: readonly Position[]): boolean {
+export function isInsideSections(position: Position, ring: readonly Position[]): boolean {
   const crossingCount = listPathSections(ring)
     .filter(({ bounds }) => bounds[1] <= position[1] && bounds[3] >= position[1])
     .reduce((count, { positions }) => count + countEastwardCrossings(position, positions), 0);

@@ -1,4 +1,5 @@
 import { buildBoundsTreeInSteps, findInOverlappingPairs } from './bounds-tree.ts';
+import { countPathVertices } from './geometry.ts';
 import { findCrossing, getSegmentBounds } from './intersection.ts';
 import { isSamePosition, listSegments, removeRepeatedPositions, type Segment } from './planar.ts';
 import { mapInSteps, type Steps } from './steps.ts';
@@ -42,17 +43,20 @@ function passesThroughCell(segment: Segment, position: Position): boolean {
   return Math.abs(offsetX * height - offsetY * width) < maxCrossProduct;
 }
 
-function addSplits(first: Edge, second: Edge): void {
+/** Returns the number of splits that it added. */
+function addSplits(first: Edge, second: Edge): number {
   const previousCount = first.splits.length + second.splits.length;
   for (const end of second.segment) if (passesThroughCell(first.segment, end)) addSplit(first, end);
   for (const end of first.segment)
     if (passesThroughCell(second.segment, end)) addSplit(second, end);
   // Existing vertices come first, or nearly parallel edges would cross again after each rounding.
-  if (first.splits.length + second.splits.length > previousCount) return;
-  const crossing = findCrossing(first.segment, second.segment);
-  if (crossing === null) return;
-  addSplit(first, roundToGrid(crossing));
-  addSplit(second, roundToGrid(crossing));
+  const hasNewSplits = first.splits.length + second.splits.length > previousCount;
+  const crossing = hasNewSplits ? null : findCrossing(first.segment, second.segment);
+  if (crossing !== null) {
+    addSplit(first, roundToGrid(crossing));
+    addSplit(second, roundToGrid(crossing));
+  }
+  return first.splits.length + second.splits.length - previousCount;
 }
 
 /** Returns the edge's splits from its start on, followed by its end. */
@@ -64,29 +68,55 @@ function listEdgePositions({ segment, splits }: Edge): Position[] {
   return removeRepeatedPositions([...splits, end]);
 }
 
-function* splitEdges(path: readonly Position[]): Steps<Position[]> {
-  const edges = yield* mapInSteps(listSegments(path), (segment): Edge => ({ segment, splits: [] }));
-  const tree = yield* buildBoundsTreeInSteps(edges, ({ segment }) => getSegmentBounds(segment));
-  yield* findInOverlappingPairs(tree, (first, second) => {
-    addSplits(first, second);
-    // Without a result, the search visits every pair.
-    return null;
-  });
-  const splitPath = path.slice(0, 1);
-  for (const edge of edges) {
-    splitPath.push(...listEdgePositions(edge));
-    yield;
+/** Returns null when the edges need more than `maxSplitCount` splits. */
+function* splitEdges(
+  paths: readonly Position[][],
+  maxSplitCount: number,
+): Steps<Position[][] | null> {
+  const edgeLists: Edge[][] = [];
+  for (const path of paths) {
+    edgeLists.push(yield* mapInSteps(listSegments(path), (segment) => ({ segment, splits: [] })));
   }
-  return splitPath;
+  const tree = yield* buildBoundsTreeInSteps(edgeLists.flat(), ({ segment }) =>
+    getSegmentBounds(segment),
+  );
+  let splitCount = 0;
+  // Without a result, the search visits every pair.
+  yield* findInOverlappingPairs(tree, (first, second) => {
+    splitCount += addSplits(first, second);
+    return splitCount > maxSplitCount ? splitCount : null;
+  });
+  if (splitCount > maxSplitCount) return null;
+  const splitPaths: Position[][] = [];
+  for (const edges of edgeLists) {
+    const splitPath = edges.slice(0, 1).map(({ segment }) => segment[0]);
+    for (const edge of edges) {
+      splitPath.push(...listEdgePositions(edge));
+      yield;
+    }
+    splitPaths.push(splitPath);
+  }
+  return splitPaths;
 }
 
-/** Returns `path` on a fine grid, with a vertex wherever two of its edges meet. */
-export function* nodePath(path: readonly Position[]): Steps<Position[]> {
-  let nodedPath = removeRepeatedPositions(yield* mapInSteps(path, roundToGrid));
-  for (let passIndex = 0; passIndex < MAX_PASS_COUNT && nodedPath.length > 1; passIndex++) {
-    const previousLength = nodedPath.length;
-    nodedPath = yield* splitEdges(nodedPath);
-    if (nodedPath.length === previousLength) break;
+/**
+ * Returns `paths` on a fine grid, with a vertex wherever two edges meet. Returns null when one pass
+ * would add more than `maxSplitCount` vertices.
+ */
+export function* nodePaths(
+  paths: readonly (readonly Position[])[],
+  maxSplitCount: number,
+): Steps<Position[][] | null> {
+  let nodedPaths: Position[][] = [];
+  for (const path of paths) {
+    const roundedPath = removeRepeatedPositions(yield* mapInSteps(path, roundToGrid));
+    if (roundedPath.length > 1) nodedPaths.push(roundedPath);
   }
-  return nodedPath;
+  for (let passIndex = 0; passIndex < MAX_PASS_COUNT && nodedPaths.length > 0; passIndex++) {
+    const splitPaths: Position[][] | null = yield* splitEdges(nodedPaths, maxSplitCount);
+    if (splitPaths === null) return null;
+    if (countPathVertices(splitPaths) === countPathVertices(nodedPaths)) break;
+    nodedPaths = splitPaths;
+  }
+  return nodedPaths;
 }

@@ -31,7 +31,16 @@ test.each([
   expect(listOutlineAreas(createPolygon(ringText).coordinates[0])).toEqual(expectedAreas);
 });
 
-test('encloses what Clipper’s outline of the same scribble does', async () => {
+function calculateOutlineArea(path) {
+  return listOutlineAreas(path).reduce((sum, value) => sum + value, 0);
+}
+
+function calculateClipperArea(path) {
+  const strokes = inflatePaths([toClipperPath(path)], 5, JoinType.Square, EndType.Square);
+  return Math.max(0, ...strokes.map(area)) / CLIPPER_SCALE ** 2;
+}
+
+test('encloses what Clipper’s outline of the same scribble does', () => {
   // Tenths are inexact in binary, so collinear edges become nearly collinear.
   const coordinate = fc.integer({ min: 0, max: 5 }).map((step) => step / 10);
   const scribble = fc.array(fc.tuple(coordinate, coordinate), {
@@ -40,15 +49,18 @@ test('encloses what Clipper’s outline of the same scribble does', async () => 
     size: 'max',
   });
 
-  await fc.assert(
+  fc.assert(
     fc.property(scribble.map(closeRing), (path) => {
-      const strokes = inflatePaths([toClipperPath(path)], 5, JoinType.Square, EndType.Square);
-      const expectedArea = Math.max(0, ...strokes.map(area)) / CLIPPER_SCALE ** 2;
-
-      const totalArea = listOutlineAreas(path).reduce((sum, value) => sum + value, 0);
-
-      expect(totalArea).toBeCloseTo(expectedArea, 3);
+      expect(calculateOutlineArea(path)).toBeCloseTo(calculateClipperArea(path), 3);
     }),
     { seed: 7, numRuns: 100 },
   );
+});
+
+test('encloses the same for a path with thousands of crossings, which it traces by halves', () => {
+  const path = closeRing(
+    Array.from({ length: 150 }, (_, index) => [Math.sin(index ** 2), Math.cos(index ** 3)]),
+  );
+
+  expect(calculateOutlineArea(path)).toBeCloseTo(calculateClipperArea(path), 3);
 });

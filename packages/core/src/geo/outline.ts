@@ -1,6 +1,10 @@
-import { nodePath } from './noding.ts';
+import { nodePaths } from './noding.ts';
+import { splitPath } from './path-sections.ts';
 import type { Steps } from './steps.ts';
 import type { Position } from './types.ts';
+
+/** A path is halved once it needs more splits than this, and more than it has vertices. */
+const MIN_SPLIT_LIMIT = 500;
 
 /** A vertex of the planar graph that a path forms. */
 interface GraphNode {
@@ -8,22 +12,24 @@ interface GraphNode {
   neighbors: GraphNode[];
 }
 
-/** Returns the westernmost node of the graph, or undefined for an empty path. */
-function* buildGraph(nodedPath: readonly Position[]): Steps<GraphNode | undefined> {
+/** Returns the westernmost node of the graph, or undefined without a path. */
+function* buildGraph(nodedPaths: readonly Position[][]): Steps<GraphNode | undefined> {
   const nodesByKey = new Map<string, GraphNode>();
-  let previous: GraphNode | undefined;
   let westernmost: GraphNode | undefined;
-  for (const position of nodedPath) {
-    const key = position.join();
-    const node = nodesByKey.get(key) ?? { position, neighbors: [] };
-    nodesByKey.set(key, node);
-    if (previous && !node.neighbors.includes(previous)) {
-      node.neighbors.push(previous);
-      previous.neighbors.push(node);
+  for (const path of nodedPaths) {
+    let previous: GraphNode | undefined;
+    for (const position of path) {
+      const key = position.join();
+      const node = nodesByKey.get(key) ?? { position, neighbors: [] };
+      nodesByKey.set(key, node);
+      if (previous && !node.neighbors.includes(previous)) {
+        node.neighbors.push(previous);
+        previous.neighbors.push(node);
+      }
+      if (!westernmost || position[0] < westernmost.position[0]) westernmost = node;
+      previous = node;
+      yield;
     }
-    if (!westernmost || position[0] < westernmost.position[0]) westernmost = node;
-    previous = node;
-    yield;
   }
   return westernmost;
 }
@@ -54,6 +60,23 @@ function* traceOuterFace(start: GraphNode): Steps<GraphNode[]> {
   return face;
 }
 
+/**
+ * A path can cross itself by the square of its length, as GPS jitter does during a long stop. Then
+ * each half is first reduced to its own outer face, since nothing inside that can be on the outside.
+ */
+function* findOuterFace(path: readonly Position[]): Steps<GraphNode[]> {
+  let nodedPaths = yield* nodePaths([path], Math.max(MIN_SPLIT_LIMIT, path.length));
+  if (nodedPaths === null) {
+    const faces: Position[][] = [];
+    for (const half of splitPath(path, Math.floor(path.length / 2))) {
+      faces.push((yield* findOuterFace(half)).map(({ position }) => position));
+    }
+    nodedPaths = yield* nodePaths(faces, Infinity);
+  }
+  const start = yield* buildGraph(nodedPaths ?? []);
+  return start ? yield* traceOuterFace(start) : [];
+}
+
 /** Cuts off a closed ring each time that `face` returns to a node. */
 function* splitIntoRings(face: readonly GraphNode[]): Steps<Position[][]> {
   const rings: Position[][] = [];
@@ -74,6 +97,5 @@ function* splitIntoRings(face: readonly GraphNode[]): Steps<Position[][]> {
  * Regions that meet at one position are separate, and a dead end gives a ring without area.
  */
 export function* traceOutlines(path: readonly Position[]): Steps<Position[][]> {
-  const start = yield* buildGraph(yield* nodePath(path));
-  return start ? yield* splitIntoRings(yield* traceOuterFace(start)) : [];
+  return yield* splitIntoRings(yield* findOuterFace(path));
 }

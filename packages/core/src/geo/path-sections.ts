@@ -12,7 +12,7 @@ export interface PathSection {
 /** Paths are never changed in place, and each GPS fix asks about the same one again. */
 const sectionsByPath = new WeakMap<readonly Position[], PathSection[]>();
 
-export function splitPath(path: readonly Position[], edgeCount: number): Position[][] {
+export function splitPath<Vertex>(path: readonly Vertex[], edgeCount: number): Vertex[][] {
   const parts = [path.slice(0, edgeCount + 1)];
   for (let index = edgeCount; index < path.length - 1; index += edgeCount) {
     parts.push(path.slice(index, index + edgeCount + 1));
@@ -29,15 +29,21 @@ export function listPathSections(path: readonly Position[]): PathSection[] {
     positions,
     bounds: calculateBounds(positions),
   }));
-  if (sections.length > 1) sectionsByPath.set(path, sections);
+  sectionsByPath.set(path, sections);
   return sections;
 }
 
 /** Reads only the sections, so it is cheap for a long path that was divided before. */
 export function calculatePathBounds(paths: readonly Position[][]): Bounds {
-  const corners = paths.flatMap(listPathSections).flatMap(({ bounds }): Position[] => [
-    [bounds[0], bounds[1]],
-    [bounds[2], bounds[3]],
-  ]);
+  const corners: Position[] = [];
+  for (const path of paths) {
+    if (path.length === 1) {
+      corners.push(...path);
+      continue;
+    }
+    for (const { bounds } of listPathSections(path)) {
+      corners.push([bounds[0], bounds[1]], [bounds[2], bounds[3]]);
+    }
+  }
   return calculateBounds(corners);
 }

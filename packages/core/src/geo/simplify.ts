@@ -2,8 +2,11 @@ import { unwrapLongitude } from './angles.ts';
 import { METERS_PER_DEGREE } from './distance.ts';
 import { getMetersPerLongitudeDegree, projectToLocal } from './local-plane.ts';
 import { splitPath } from './path-sections.ts';
-import { STEP_EDGE_COUNT, type Steps } from './steps.ts';
+import { runSteps, STEP_EDGE_COUNT, type Steps } from './steps.ts';
 import type { Position } from './types.ts';
+
+/** On a zigzag, each split removes one edge from a range, so long ranges are read many times. */
+const LONG_RANGE_EDGE_COUNT = 100;
 
 /** Returns the index of the position farthest from the range's chord, if beyond `toleranceM`. */
 function findSplitIndex(
@@ -39,17 +42,22 @@ function findSplitIndex(
   return splitIndex;
 }
 
-/** Douglas-Peucker. Keeps both ends, and returns the input's own positions. */
-export function simplifyPath(path: readonly Position[], toleranceM: number): Position[] {
+function* runDouglasPeucker(path: readonly Position[], toleranceM: number): Steps<Position[]> {
   const keptIndexes = new Set([0, path.length - 1]);
   const pendingRanges: [number, number][] = [[0, path.length - 1]];
   for (let range = pendingRanges.pop(); range; range = pendingRanges.pop()) {
+    if (range[1] - range[0] > LONG_RANGE_EDGE_COUNT) yield;
     const splitIndex = findSplitIndex(path, range, toleranceM);
     if (splitIndex === null) continue;
     keptIndexes.add(splitIndex);
     pendingRanges.push([range[0], splitIndex], [splitIndex, range[1]]);
   }
   return path.filter((_, index) => keptIndexes.has(index));
+}
+
+/** Keeps both ends, and returns the input's own positions. */
+export function simplifyPath(path: readonly Position[], toleranceM: number): Position[] {
+  return runSteps(runDouglasPeucker(path, toleranceM));
 }
 
 /** Like `simplifyPath`, but also keeps the position at which each step ends. */
@@ -59,7 +67,7 @@ export function* simplifyPathInSteps(
 ): Steps<Position[]> {
   const simplifiedPath = path.slice(0, 1);
   for (const part of splitPath(path, STEP_EDGE_COUNT)) {
-    simplifiedPath.push(...simplifyPath(part, toleranceM).slice(1));
+    simplifiedPath.push(...(yield* runDouglasPeucker(part, toleranceM)).slice(1));
     yield;
   }
   return simplifiedPath;

@@ -1,13 +1,14 @@
 import { parseMetricPath } from '../../testing/shapes.ts';
 import { addVertex } from './sketch-edits.ts';
-import { calculateSketchAreaM2, calculateSketchLengthM } from './sketch-measurements.ts';
+import { calculateSketchAreaM2, calculateSketchLengthInSteps } from './sketch-measurements.ts';
 import { countVertices, createSketch } from './sketch.ts';
+import { runSteps } from './steps.ts';
 
 function measurePolygon(text) {
   const sketch = parseMetricPath(text).reduce(addVertex, createSketch('polygon'));
   return {
     vertexCount: countVertices(sketch),
-    lengthM: calculateSketchLengthM(sketch),
+    lengthM: runSteps(calculateSketchLengthInSteps(sketch)),
     areaM2: calculateSketchAreaM2(sketch),
   };
 }

@@ -1,11 +1,11 @@
 import { calculatePolygonAreaM2 } from './area.ts';
-import { calculatePathLengthM } from './distance.ts';
+import { calculateLengthInSteps } from './measure-steps.ts';
 import { getOutline, isCompleteRing, type Sketch } from './sketch.ts';
+import type { Steps } from './steps.ts';
 
 /** Returns the length of a line, or the perimeter of a polygon including its holes. */
-export function calculateSketchLengthM(sketch: Sketch): number {
-  const outlines = sketch.parts.flat().map((path) => getOutline(sketch, path));
-  return outlines.reduce((lengthM, outline) => lengthM + calculatePathLengthM(outline), 0);
+export function calculateSketchLengthInSteps(sketch: Sketch): Steps<number> {
+  return calculateLengthInSteps(sketch.parts.flat().map((path) => getOutline(sketch, path)));
 }
 
 export function calculateSketchAreaM2({ geometryType, parts }: Sketch): number {

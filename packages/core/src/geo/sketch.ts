@@ -1,4 +1,10 @@
-import { getGeometryType, listPaths, listPolygons, MIN_VERTEX_COUNT } from './geometry.ts';
+import {
+  countPathVertices,
+  getGeometryType,
+  listPaths,
+  listPolygons,
+  MIN_VERTEX_COUNT,
+} from './geometry.ts';
 import { closeRing, openRing } from './planar.ts';
 import type { Geometry, GeometryType, Position } from './types.ts';
 
@@ -117,7 +123,7 @@ export function getOutline({ geometryType }: Sketch, path: Position[]): Position
 }
 
 export function countVertices({ parts }: Sketch): number {
-  return parts.flat().reduce((vertexCount, path) => vertexCount + path.length, 0);
+  return countPathVertices(parts.flat());
 }
 
 function convertOpenPath(path: Position[]): Geometry[] {

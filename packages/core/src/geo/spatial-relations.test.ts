@@ -1,5 +1,13 @@
 import { createPoint, createRectangle } from '../../testing/factories.ts';
-import { isInsidePolygon, isWithinDistance, prepareGeometry } from './spatial-relations.ts';
+import {
+  isInsidePolygonInSteps,
+  isWithinDistanceInSteps,
+  prepareGeometry,
+} from './spatial-relations.ts';
+import { runSteps } from './steps.ts';
+
+const isInsidePolygon = (...parameters) => runSteps(isInsidePolygonInSteps(...parameters));
+const isWithinDistance = (...parameters) => runSteps(isWithinDistanceInSteps(...parameters));
 
 const createLine = (...coordinates) => ({ type: 'LineString', coordinates });
 

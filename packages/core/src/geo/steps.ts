@@ -45,3 +45,15 @@ export function* mapInSteps<Item, Result>(
   }
   return results;
 }
+
+/** Like `items.some(predicate)`, with one item in each step. */
+export function* someInSteps<Item>(
+  items: readonly Item[],
+  predicate: (item: Item) => boolean,
+): Steps<boolean> {
+  for (const item of items) {
+    if (predicate(item)) return true;
+    yield;
+  }
+  return false;
+}

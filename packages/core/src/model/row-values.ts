@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import type { Geometry } from '../geo/types.ts';
 import type { FeatureContent } from './feature.ts';
 import type { Attributes, Field } from './field.ts';
@@ -137,7 +138,11 @@ export function fromLayerValues(values: RowValues): LayerDefinition {
 }
 
 export function listFeatureChanges(previous: FeatureContent, next: FeatureContent): string[] {
-  return listChangedKeys(toFeatureValues(previous), toFeatureValues(next));
+  // Serializing two large geometries to compare them would take several times as long.
+  const { geometry: previousGeometry, ...previousValues } = toFeatureValues(previous);
+  const { geometry: nextGeometry, ...nextValues } = toFeatureValues(next);
+  const changedKeys = listChangedKeys(previousValues, nextValues);
+  return isEqual(previousGeometry, nextGeometry) ? changedKeys : ['geometry', ...changedKeys];
 }
 
 export function listLayerChanges(previous: LayerDefinition, next: LayerDefinition): string[] {

@@ -23,6 +23,24 @@ test('follows an update', async () => {
   expect(getFeature().attributes).toEqual({ name: 'Pole 2' });
 });
 
+test('follows a move', async () => {
+  const { storage, featureId, getFeature } = await createOpenFeature();
+  const geometry = { type: 'Point', coordinates: [11, 48] };
+
+  await updateFeature(storage, featureId, { geometry });
+
+  expect(getFeature().geometry).toEqual(geometry);
+});
+
+test('keeps the identity of a geometry that an update leaves alone', async () => {
+  const { storage, featureId, getFeature } = await createOpenFeature();
+  const { geometry } = getFeature();
+
+  await updateFeature(storage, featureId, { attributes: { name: 'Pole 2' } });
+
+  expect(getFeature().geometry).toBe(geometry);
+});
+
 test('ignores an update that fails to commit', async () => {
   const { platform, storage, featureId, getFeature } = await createOpenFeature();
   platform.faults.isDiskFull = true;

@@ -1,4 +1,8 @@
+import { setGeometryJson } from '../geo/geometry-json.ts';
+import { dividePathsInSteps } from '../geo/geometry.ts';
+import { runStepsAsync, type Steps } from '../geo/steps.ts';
 import type { SqlExecutor } from '../io/sqlite.ts';
+import type { Feature } from '../model/feature.ts';
 import { getPackagedLayerId } from '../model/packaged-layer.ts';
 import type { Storage } from './context.ts';
 import type { Transaction } from './database.ts';
@@ -26,21 +30,37 @@ function getOpenIds(store: EntityStore): Set<string> {
   return new Set(openIdsByStore.get(store)?.values());
 }
 
-function selectRows(sql: SqlExecutor, ids: readonly string[]): Promise<FeatureRow[]> {
-  return sql.query(
+function* parseRows(rows: readonly FeatureRow[]): Steps<Feature[]> {
+  const features: Feature[] = [];
+  for (const row of rows) {
+    const feature = toFeature(row);
+    setGeometryJson(feature.geometry, row.geometry);
+    features.push(feature);
+    yield* dividePathsInSteps(feature.geometry);
+  }
+  return features;
+}
+
+async function selectFeatures(sql: SqlExecutor, ids: readonly string[]): Promise<Feature[]> {
+  const rows = await sql.query<FeatureRow>(
     `SELECT ${FEATURE_COLUMNS} FROM ${FEATURES_WITH_LAYERS}
      WHERE features.id IN (SELECT value FROM json_each(?)) AND ${IS_FEATURE_LIVE}`,
     [JSON.stringify(ids)],
   );
+  return runStepsAsync(parseRows(rows));
 }
 
-function mirrorRows(store: EntityStore, ids: readonly string[], rows: readonly FeatureRow[]): void {
+function mirrorFeatures(
+  store: EntityStore,
+  ids: readonly string[],
+  features: readonly Feature[],
+): void {
   // A handle can be released while its row is being read.
   const openIds = getOpenIds(store);
   store.transaction(() => {
     for (const id of ids) {
-      const row = rows.find((candidate) => candidate.id === id);
-      if (row !== undefined && openIds.has(id)) setEntities(store, 'features', [toFeature(row)]);
+      const feature = features.find((candidate) => candidate.id === id);
+      if (feature !== undefined && openIds.has(id)) setEntities(store, 'features', [feature]);
       else store.delRow('features', id);
     }
   });
@@ -54,7 +74,7 @@ export function openFeature(storage: Storage, featureId: string): FeatureHandle 
   const openIds = openIdsByStore.get(store) ?? new Map<FeatureHandle, string>();
   const handle: FeatureHandle = {
     loaded: database.read(async (sql) => {
-      mirrorRows(store, [featureId], await selectRows(sql, [featureId]));
+      mirrorFeatures(store, [featureId], await selectFeatures(sql, [featureId]));
     }),
     release() {
       openIds.delete(handle);
@@ -72,6 +92,6 @@ export async function publishOpenFeatures(
 ): Promise<void> {
   const ids = [...getOpenIds(store)].filter((id) => getPackagedLayerId(id) === null);
   if (ids.length === 0) return;
-  const rows = await selectRows(transaction, ids);
-  transaction.afterCommit(() => mirrorRows(store, ids, rows));
+  const features = await selectFeatures(transaction, ids);
+  transaction.afterCommit(() => mirrorFeatures(store, ids, features));
 }

@@ -1,9 +1,11 @@
 import { toRadians } from '../geo/angles.ts';
 import { getBoundsCenter } from '../geo/bounds.ts';
-import { generalizeForView } from '../geo/generalize-view.ts';
-import { listPositions } from '../geo/geometry.ts';
+import { generalizeForViewInSteps } from '../geo/generalize-view.ts';
+import { serializeGeometryInSteps } from '../geo/geometry-json.ts';
+import { countPathVertices, listPaths } from '../geo/geometry.ts';
 import { getDegreesPerPixel, MAX_LATITUDE } from '../geo/mercator.ts';
-import type { Bounds, Position } from '../geo/types.ts';
+import { runStepsAsync, type Steps } from '../geo/steps.ts';
+import type { Bounds, Geometry, Position } from '../geo/types.ts';
 import type { SqlExecutor } from '../io/sqlite.ts';
 import type { FeatureStatus } from '../model/feature.ts';
 import type { AttributeValue } from '../model/field.ts';
@@ -78,18 +80,22 @@ async function selectFeatures(
   );
 }
 
-function generalizeFeatures(
+function* generalizeFeatures(
   features: readonly ViewportFeature[],
   bounds: Bounds,
   toleranceDeg: number,
-): LoadedFeatures {
-  let vertexCount = 0;
-  const generalizedFeatures = features.map((feature) => {
-    const geometry = generalizeForView(JSON.parse(feature.geometryJson), bounds, toleranceDeg);
-    vertexCount += listPositions(geometry).length;
-    return { ...feature, geometryJson: JSON.stringify(geometry) };
-  });
-  return { features: generalizedFeatures, vertexCount };
+): Steps<LoadedFeatures> {
+  const generalized: LoadedFeatures = { features: [], vertexCount: 0 };
+  for (const feature of features) {
+    const stored: Geometry = JSON.parse(feature.geometryJson);
+    const geometry = yield* generalizeForViewInSteps(stored, bounds, toleranceDeg);
+    generalized.features.push({
+      ...feature,
+      geometryJson: yield* serializeGeometryInSteps(geometry),
+    });
+    generalized.vertexCount += countPathVertices(listPaths(geometry));
+  }
+  return generalized;
 }
 
 /** Returns null when the source's features exceed `budget`, even with fewer vertices. */
@@ -112,7 +118,9 @@ async function loadFeatures(
     return { features, vertexCount };
   });
   if (stored === null || stored.vertexCount <= budget.vertexCount) return stored;
-  const generalized = generalizeFeatures(stored.features, bounds, pixelSizeDeg.height);
+  const generalized = await runStepsAsync(
+    generalizeFeatures(stored.features, bounds, pixelSizeDeg.height),
+  );
   return generalized.vertexCount <= budget.vertexCount ? generalized : null;
 }
 

@@ -1,4 +1,5 @@
-import { generalizeForView } from '@offline-mapper/core/geo/generalize-view.ts';
+import { generalizeForViewInSteps } from '@offline-mapper/core/geo/generalize-view.ts';
+import { serializeGeometryInSteps } from '@offline-mapper/core/geo/geometry-json.ts';
 import { getDegreesPerPixel } from '@offline-mapper/core/geo/mercator.ts';
 import { listAdjacentPositions } from '@offline-mapper/core/geo/sketch-handles.ts';
 import {
@@ -9,11 +10,14 @@ import {
   type Sketch,
 } from '@offline-mapper/core/geo/sketch.ts';
 import { findSnap, type SnapIndex } from '@offline-mapper/core/geo/snap.ts';
+import type { Steps } from '@offline-mapper/core/geo/steps.ts';
 import type { Geometry, Position } from '@offline-mapper/core/geo/types.ts';
-import { useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useFormatter } from '../../hooks/use-formatter.ts';
+import { useSteps } from '../../hooks/use-steps.ts';
 import { useServices } from '../../services/context.ts';
+import type { MapLayerGroup } from '../../services/map-view.ts';
 import { useMapLayerGroup, useMapState } from '../map-context.ts';
 import { buildSelectionGroup } from '../style/selection.ts';
 import { useViewportArea, type ViewportArea } from '../viewport-area.ts';
@@ -26,16 +30,25 @@ const SNAPPED_TOLERANCE_PX = 0.05;
 /** A smaller shape is sent whole, so that it stays right while the map pans or zooms. */
 const MAX_UNGENERALIZED_VERTEX_COUNT = 2000;
 
+const EMPTY_SHAPE_GROUP = buildSelectionGroup('sketch', []);
+
 /** The handles draw the vertices of lines and polygons. */
 function listShapes(sketch: Sketch): Geometry[] {
   const geometries = listDisplayGeometries(sketch);
   return geometries.filter(({ type }) => type !== 'Point' || sketch.geometryType === 'point');
 }
 
-function generalizeShapes(shapes: Geometry[], area: ViewportArea | null): Geometry[] {
-  if (area === null) return shapes;
+function* buildShapeGroup(shapes: Geometry[], area: ViewportArea | null): Steps<MapLayerGroup> {
+  if (area === null) return buildSelectionGroup('sketch', shapes);
   const toleranceDeg = getDegreesPerPixel(area.zoom + 1);
-  return shapes.map((shape) => generalizeForView(shape, area.bounds, toleranceDeg));
+  const generalizedShapes: Geometry[] = [];
+  for (const shape of shapes) {
+    const generalizedShape = yield* generalizeForViewInSteps(shape, area.bounds, toleranceDeg);
+    // The group then finds the text cached.
+    yield* serializeGeometryInSteps(generalizedShape);
+    generalizedShapes.push(generalizedShape);
+  }
+  return buildSelectionGroup('sketch', generalizedShapes);
 }
 
 interface SketchLayersProps {
@@ -60,9 +73,10 @@ export function SketchLayers({ drawing, snapIndex }: SketchLayersProps): null {
   const problemPosition = problem?.position ?? null;
 
   const shapes = useMemo(() => listShapes(sketch), [sketch]);
-  const shapeGroup = useMemo(
-    () => buildSelectionGroup('sketch', generalizeShapes(shapes, area)),
-    [shapes, area],
+  // The group exists from the first render on, so that it lies below the handles.
+  const { value: shapeGroup = EMPTY_SHAPE_GROUP } = useSteps(
+    useCallback(() => buildShapeGroup(shapes, area), [shapes, area]),
+    vertexCount,
   );
   const activeGroup = useMemo(() => {
     const geometries: Geometry[] = [];

@@ -2,9 +2,11 @@ import type { GeometryType } from '@offline-mapper/core/geo/types.ts';
 import type { GeometryProblem, GeometryProblemKind } from '@offline-mapper/core/geo/validity.ts';
 import type { Message } from '../../text/errors.ts';
 import { formatNumber } from '../../text/numbers.ts';
-import type { Formatter } from '../../text/quantities.ts';
+import type { Formatter, Quantity } from '../../text/quantities.ts';
 import type { Figure, PanelNote } from './DrawingPanel.tsx';
 import type { Drawing } from './use-drawing.ts';
+
+const UNKNOWN_QUANTITY: Quantity = { value: '–', unit: '' };
 
 const TOO_FEW_VERTICES_MESSAGES: Record<GeometryType, Message> = {
   point: { title: 'The point has no position.', detail: 'Tap the map, or use At GPS.' },
@@ -54,13 +56,24 @@ export function createCountFigure(label: string, count: number): Figure {
   return { label, quantity: { value: formatNumber(count), unit: '' } };
 }
 
+export function createLengthFigure(
+  label: string,
+  { lengthM }: Drawing,
+  formatter: Formatter,
+): Figure {
+  return {
+    label,
+    quantity: lengthM === null ? UNKNOWN_QUANTITY : formatter.formatDistance(lengthM),
+  };
+}
+
 export function listPolygonFigures(drawing: Drawing, formatter: Formatter): Figure[] {
-  const { areaM2, lengthM, vertexCount, problem } = drawing;
-  const area = areaM2 === null ? { value: '–', unit: '' } : formatter.formatArea(areaM2);
+  const { areaM2, vertexCount, problem } = drawing;
+  const area = areaM2 === null ? UNKNOWN_QUANTITY : formatter.formatArea(areaM2);
   const isTooLargeToMeasure = areaM2 === null && problem === null;
   return [
     { label: isTooLargeToMeasure ? 'Area on save' : 'Area', quantity: area, isMain: true },
-    { label: 'Perimeter', quantity: formatter.formatDistance(lengthM) },
+    createLengthFigure('Perimeter', drawing, formatter),
     createCountFigure('Corners', vertexCount),
   ];
 }

@@ -1,12 +1,13 @@
 import { listHandles, type SketchHandle } from '@offline-mapper/core/geo/sketch-handles.ts';
 import {
-  calculateSketchLengthM,
   calculateSketchAreaM2,
+  calculateSketchLengthInSteps,
 } from '@offline-mapper/core/geo/sketch-measurements.ts';
 import { convertToGeometry, countVertices, type Sketch } from '@offline-mapper/core/geo/sketch.ts';
 import { findGeometryProblem, type GeometryProblem } from '@offline-mapper/core/geo/validity.ts';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useSteps } from '../../hooks/use-steps.ts';
 import { useMapState } from '../map-context.ts';
 import { useViewportArea } from '../viewport-area.ts';
 import type { SketchStore } from './sketch-store.ts';
@@ -23,7 +24,8 @@ export interface Drawing {
   /** The sketch to show, which follows a drag unless it is too large. */
   sketch: Sketch;
   vertexCount: number;
-  lengthM: number;
+  /** Null until a large shape is first measured. After an edit, it follows a moment later. */
+  lengthM: number | null;
   /** Null for a shape that is too large to measure live, and for one whose edges cross. */
   areaM2: number | null;
   problem: GeometryProblem | null;
@@ -33,16 +35,13 @@ export interface Drawing {
   touchHandles: SketchHandle[] | null;
 }
 
-function analyzeSketch(
-  sketch: Sketch,
-): Pick<Drawing, 'vertexCount' | 'lengthM' | 'areaM2' | 'problem'> {
-  const size = { vertexCount: countVertices(sketch), lengthM: calculateSketchLengthM(sketch) };
-  if (size.vertexCount > MAX_LIVE_CHECK_VERTEX_COUNT) {
-    return { ...size, areaM2: null, problem: null };
-  }
+function analyzeSketch(sketch: Sketch): Pick<Drawing, 'vertexCount' | 'areaM2' | 'problem'> {
+  const vertexCount = countVertices(sketch);
+  if (vertexCount > MAX_LIVE_CHECK_VERTEX_COUNT)
+    return { vertexCount, areaM2: null, problem: null };
   const problem = findGeometryProblem(convertToGeometry(sketch));
   const hasArea = problem === null || problem.position === null;
-  return { ...size, problem, areaM2: hasArea ? calculateSketchAreaM2(sketch) : null };
+  return { vertexCount, problem, areaM2: hasArea ? calculateSketchAreaM2(sketch) : null };
 }
 
 export function useDrawing(store: SketchStore): Drawing {
@@ -54,6 +53,10 @@ export function useDrawing(store: SketchStore): Drawing {
   );
   const sketch = draggedSketch ?? restingSketch;
   const analysis = useMemo(() => analyzeSketch(sketch), [sketch]);
+  const { value: lengthM = null } = useSteps(
+    useCallback(() => calculateSketchLengthInSteps(sketch), [sketch]),
+    analysis.vertexCount,
+  );
   const touchHandles = useMemo(
     () => listHandles(restingSketch, bounds, zoom),
     [restingSketch, bounds, zoom],
@@ -62,5 +65,5 @@ export function useDrawing(store: SketchStore): Drawing {
     () => (draggedSketch ? listHandles(draggedSketch, bounds, zoom) : touchHandles),
     [draggedSketch, bounds, zoom, touchHandles],
   );
-  return { store, sketch, handles, touchHandles, ...analysis };
+  return { store, sketch, handles, touchHandles, lengthM, ...analysis };
 }

@@ -1,4 +1,5 @@
 import type { FilterSpecification } from '@maplibre/maplibre-gl-style-spec';
+import { serializeGeometry } from '@offline-mapper/core/geo/geometry-json.ts';
 import type { Geometry, Position } from '@offline-mapper/core/geo/types.ts';
 import type { MapSource } from '../../services/map-view.ts';
 
@@ -16,7 +17,7 @@ export function createPointFeature(position: Position, properties?: MapPropertie
 
 export function createGeoJsonSource(features: readonly MapFeature[]): MapSource {
   const serializedFeatures = features.map(({ geometry, properties = {} }) => {
-    const geometryJson = typeof geometry === 'string' ? geometry : JSON.stringify(geometry);
+    const geometryJson = typeof geometry === 'string' ? geometry : serializeGeometry(geometry);
     return `{"type":"Feature","properties":${JSON.stringify(properties)},"geometry":${geometryJson}}`;
   });
   return {

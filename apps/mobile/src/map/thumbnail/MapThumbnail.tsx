@@ -1,5 +1,5 @@
-import { calculateBounds, unionBounds } from '@offline-mapper/core/geo/bounds.ts';
-import { listPositions } from '@offline-mapper/core/geo/geometry.ts';
+import { unionBounds } from '@offline-mapper/core/geo/bounds.ts';
+import { calculateGeometryBounds } from '@offline-mapper/core/geo/geometry.ts';
 import { fitCamera } from '@offline-mapper/core/geo/mercator.ts';
 import type { Camera, Size } from '@offline-mapper/core/geo/types.ts';
 import { fitCameraToMap } from '@offline-mapper/core/map-catalog/map-view.ts';
@@ -31,9 +31,7 @@ function findCamera(
   size: Size,
   fit: ShapeFit,
 ): Camera | null {
-  const bounds = unionBounds(
-    shapes.map(({ geometry }) => calculateBounds(listPositions(geometry))),
-  );
+  const bounds = unionBounds(shapes.map(({ geometry }) => calculateGeometryBounds(geometry)));
   if (bounds) return fitCamera(bounds, { size, ...SHAPE_FITS[fit] });
   if (map === undefined) return null;
   const camera = fitCameraToMap(map, { size, mode: 'cover' });

@@ -8,10 +8,9 @@ import { useAction } from '../../hooks/use-action.ts';
 import { useEntity } from '../../hooks/use-entities.ts';
 import { useFeatureEditor } from '../../hooks/use-feature-editor.ts';
 import { useFormatter } from '../../hooks/use-formatter.ts';
+import { useMeasurements } from '../../hooks/use-measurements.ts';
 import { useOpenFeature } from '../../hooks/use-open-feature.ts';
 import { MapThumbnail } from '../../map/thumbnail/MapThumbnail.tsx';
-import { listMeasurements } from '../../text/measurements.ts';
-import type { Formatter } from '../../text/quantities.ts';
 import { Card } from '../../ui/Card.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { Text } from '../../ui/Text.tsx';
@@ -23,10 +22,13 @@ import { useFormContext, useFormState } from './form-context.ts';
 const SHAPE_STYLE = { color: MAP_COLORS.selection, outlineColor: MAP_COLORS.ink, radius: 7 };
 
 /** Returns a point's coordinates, a line's length or a polygon's area. */
-function summarizeGeometry(geometry: Geometry, formatter: Formatter): string {
-  if (geometry.type === 'Point') return formatter.formatPosition(geometry.coordinates);
-  const [measurement] = listMeasurements(geometry, formatter);
-  return measurement ? `${measurement.label} ${measurement.text}` : 'Several points';
+function useGeometrySummary(geometry: Geometry | null): string {
+  const { formatPosition } = useFormatter();
+  const [measurement] = useMeasurements(geometry);
+  if (geometry === null) return '';
+  if (geometry.type === 'Point') return formatPosition(geometry.coordinates);
+  if (measurement === undefined) return 'Several points';
+  return measurement.text === null ? 'Measuring…' : `${measurement.label} ${measurement.text}`;
 }
 
 /** Returns the draft's geometry once it has been touched, and the stored one until then. */
@@ -47,10 +49,7 @@ export function LocationCard(): ReactNode {
   const map = useEntity('maps', useEntity('projects', layer.projectId)?.mapId ?? null);
   const { geometry, accuracyM } = useDraftLocation();
   const shapes = useMemo(() => (geometry ? [{ geometry, ...SHAPE_STYLE }] : []), [geometry]);
-  const summary = useMemo(
-    () => (geometry ? summarizeGeometry(geometry, formatter) : ''),
-    [geometry, formatter],
-  );
+  const summary = useGeometrySummary(geometry);
   const editGeometry = useAction(async () => {
     if (!(await mediaStore.getState().finishActivity())) return;
     showGeometry();

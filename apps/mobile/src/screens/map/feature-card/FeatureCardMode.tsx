@@ -1,5 +1,4 @@
-import { calculateBounds } from '@offline-mapper/core/geo/bounds.ts';
-import { listPositions } from '@offline-mapper/core/geo/geometry.ts';
+import { calculateGeometryBounds } from '@offline-mapper/core/geo/geometry.ts';
 import { useMemo, type ReactNode } from 'react';
 import { useEntity } from '../../../hooks/use-entities.ts';
 import { useMapLayerGroup, useMapStore } from '../../../map/map-context.ts';
@@ -29,7 +28,7 @@ export function FeatureCardMode({ featureId }: { featureId: string }): ReactNode
   return (
     <ModeLayout
       onFreeAreaChange={() =>
-        mapStore.getState().revealBounds(calculateBounds(listPositions(feature.geometry)))
+        mapStore.getState().revealBounds(calculateGeometryBounds(feature.geometry))
       }
       sheet={<FeatureCard feature={feature} layer={layer} />}
     />

@@ -4,19 +4,20 @@ import type { Field } from '@offline-mapper/core/model/field.ts';
 import type { Layer } from '@offline-mapper/core/model/layer.ts';
 import { isPackagedLayer } from '@offline-mapper/core/model/packaged-layer.ts';
 import Copy from 'lucide-react-native/icons/copy';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatFieldValue } from '../../../fields/field-text.ts';
 import { useEntity } from '../../../hooks/use-entities.ts';
 import { useFormatter } from '../../../hooks/use-formatter.ts';
+import { useMeasurements } from '../../../hooks/use-measurements.ts';
 import { formatBearing } from '../../../location/bearing-text.ts';
 import { useCopyCoordinates } from '../../../sharing/use-copy-coordinates.ts';
-import { listMeasurements } from '../../../text/measurements.ts';
 import { joinQuantity } from '../../../text/quantities.ts';
 import { DetailRow } from '../../../ui/DetailRow.tsx';
 import { Icon } from '../../../ui/Icon.tsx';
 import { useIsLargeText } from '../../../ui/primitives.ts';
 import { Divider } from '../../../ui/RowGroup.tsx';
+import { Skeleton, SkeletonBlock } from '../../../ui/Skeleton.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { SIZE, SPACE } from '../../../ui/tokens.ts';
 import { Touchable } from '../../../ui/Touchable.tsx';
@@ -26,6 +27,8 @@ import { StatusBadge } from './StatusBadge.tsx';
 
 /** When a label and its value are longer together, the value is set below, across the card. */
 const MAX_INLINE_LENGTH = 48;
+
+const PENDING_VALUE_WIDTH = 88;
 
 /** An empty field has a row only when it is required. */
 function FieldRow({ field, text }: { field: Field; text: string }): ReactNode {
@@ -64,7 +67,7 @@ export function FeatureDetails({ feature, layer, position }: FeatureDetailsProps
   const map = useEntity('maps', isPackagedLayer(layer) ? layer.mapId : null);
   const textAlign = useIsLargeText() ? 'left' : 'right';
   const copyCoordinates = useCopyCoordinates();
-  const measurements = useMemo(() => listMeasurements(geometry, formatter), [geometry, formatter]);
+  const measurements = useMeasurements(geometry);
   const positionText = formatter.formatPosition(position);
   const heightM = geometry.type === 'Point' ? geometry.coordinates[2] : undefined;
   // The title is the card's heading already.
@@ -76,7 +79,13 @@ export function FeatureDetails({ feature, layer, position }: FeatureDetailsProps
         {map ? <ReadOnlyBadge /> : <StatusBadge status={feature.status} />}
       </DetailRow>
       {measurements.map(({ label, text }) => (
-        <DetailRow key={label} label={label} value={text} />
+        <DetailRow key={label} label={label} value={text ?? undefined}>
+          {text === null && (
+            <Skeleton label={`Measuring ${label.toLowerCase()}`}>
+              <SkeletonBlock width={PENDING_VALUE_WIDTH} />
+            </Skeleton>
+          )}
+        </DetailRow>
       ))}
       {fields.map((field) => (
         <FieldRow

@@ -11,6 +11,7 @@ import { useStore } from 'zustand';
 import { useFormatter } from '../../../hooks/use-formatter.ts';
 import {
   createCountFigure,
+  createLengthFigure,
   getShapeNote,
   listPolygonFigures,
 } from '../../../map/drawing/drawing-text.ts';
@@ -80,7 +81,7 @@ function listFigures(drawing: Drawing, capture: GpsCapture, formatter: Formatter
       return listPolygonFigures(drawing, formatter);
     case 'line':
       return [
-        { label: 'Length', quantity: formatter.formatDistance(drawing.lengthM), isMain: true },
+        { ...createLengthFigure('Length', drawing, formatter), isMain: true },
         createCountFigure('Points', drawing.vertexCount),
       ];
     case 'point':

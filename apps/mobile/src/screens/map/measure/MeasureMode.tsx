@@ -19,6 +19,7 @@ import { AccuracyChip } from '../../../map/controls/AccuracyChip.tsx';
 import { Toolbar, ToolbarItem } from '../../../map/controls/Toolbar.tsx';
 import {
   createCountFigure,
+  createLengthFigure,
   getShapeNote,
   listPolygonFigures,
 } from '../../../map/drawing/drawing-text.ts';
@@ -51,12 +52,10 @@ function toggleClosure(sketch: Sketch): Sketch {
   return { ...sketch, geometryType, selectedIndex: null };
 }
 
-function listLineFigures(
-  { sketch, lengthM, vertexCount }: Drawing,
-  formatter: Formatter,
-): Figure[] {
+function listLineFigures(drawing: Drawing, formatter: Formatter): Figure[] {
+  const { sketch, vertexCount } = drawing;
   return [
-    { label: 'Distance', quantity: formatter.formatDistance(lengthM), isMain: true },
+    { ...createLengthFigure('Distance', drawing, formatter), isMain: true },
     { label: 'Segment', quantity: formatter.formatDistance(calculateActiveEdgeLengthM(sketch)) },
     createCountFigure('Points', vertexCount),
   ];

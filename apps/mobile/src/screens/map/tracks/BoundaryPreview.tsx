@@ -1,6 +1,5 @@
 import { resolveTargetLayer } from '@offline-mapper/core/collection/target-layer.ts';
 import type { Boundary } from '@offline-mapper/core/geo/boundary.ts';
-import { calculatePathLengthM } from '@offline-mapper/core/geo/distance.ts';
 import { findTargetLayer } from '@offline-mapper/core/model/layer.ts';
 import type { Track } from '@offline-mapper/core/model/track.ts';
 import { createBoundaryFeature } from '@offline-mapper/core/tracking/boundary-feature.ts';
@@ -38,7 +37,7 @@ function BoundarySummary({ boundary }: { boundary: Boundary }): ReactNode {
       <FigureGrid
         figures={[
           { label: 'Area', quantity: formatArea(boundary.areaM2) },
-          { label: 'Perimeter', quantity: formatDistance(calculatePathLengthM(ring)) },
+          { label: 'Perimeter', quantity: formatDistance(boundary.perimeterM) },
           { label: 'Corners', quantity: { value: formatNumber(ring.length - 1), unit: '' } },
         ]}
       />

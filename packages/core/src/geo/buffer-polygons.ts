@@ -1,0 +1,85 @@
+import { area } from 'clipper2-ts';
+import type { Plane } from './buffer-plane.ts';
+import { listPolygons, MIN_VERTEX_COUNT } from './geometry.ts';
+import { splitPath } from './path-sections.ts';
+import { closeRing, type PlanePoint } from './planar.ts';
+import { buildRingIndex, listItemsAround } from './ring-index.ts';
+import { mapInSteps, STEP_EDGE_COUNT, type Steps } from './steps.ts';
+import type { Geometry, Position } from './types.ts';
+
+/** Rounding to millimetres leaves slivers, which have less area than this. */
+const MIN_OUTLINE_AREA_MM2 = 100;
+
+/** Details of this size come from rounding, and the rounding to degrees would make them cross. */
+const MIN_EDGE_MM = 3;
+
+const ORIGIN: PlanePoint = { x: 0, y: 0 };
+
+/** Positive for a shell. Sums the areas of the fans that the outline's parts form with one point. */
+function* calculateSignedAreaMm2(outline: readonly PlanePoint[]): Steps<number> {
+  let areaMm2 = 0;
+  for (const part of splitPath(outline.concat(outline.slice(0, 1)), STEP_EDGE_COUNT)) {
+    yield;
+    areaMm2 += area([ORIGIN, ...part]);
+  }
+  return areaMm2;
+}
+
+function isShortEdge(start: PlanePoint, end: PlanePoint): boolean {
+  return Math.abs(end.x - start.x) < MIN_EDGE_MM && Math.abs(end.y - start.y) < MIN_EDGE_MM;
+}
+
+function* toRing(outline: readonly PlanePoint[], plane: Plane): Steps<Position[]> {
+  const points: PlanePoint[] = [];
+  let previous = outline.at(-1);
+  for (const point of outline) {
+    if (previous && !isShortEdge(previous, point)) points.push(point);
+    previous = point;
+  }
+  return closeRing(yield* mapInSteps(points, plane.toPosition));
+}
+
+/** Adds the interior of a polygon to the buffer of its rings, by dropping the outlines inside it. */
+export function* dropInteriorOutlines(
+  outlines: PlanePoint[][],
+  geometry: Geometry,
+  plane: Plane,
+): Steps<PlanePoint[][]> {
+  const rings = listPolygons(geometry).flatMap((polygon) =>
+    polygon.map((ring, index) => ({ ring, winding: index === 0 ? 1 : -1 })),
+  );
+  const index = yield* buildRingIndex(rings, ({ ring }) => ring);
+  if (index === null) return outlines;
+  const keptOutlines: PlanePoint[][] = [];
+  for (const outline of outlines) {
+    const ringsAround = outline[0] ? listItemsAround(index, plane.toPosition(outline[0])) : [];
+    const windingNumber = ringsAround.reduce((sum, { winding }) => sum + winding, 0);
+    if (windingNumber <= 0) keptOutlines.push(outline);
+    yield;
+  }
+  return keptOutlines;
+}
+
+/** Returns each shell with its holes. A hole belongs to the smallest shell around it. */
+export function* buildPolygons(
+  outlines: readonly PlanePoint[][],
+  plane: Plane,
+): Steps<Position[][][]> {
+  const shells: { ring: Position[]; areaMm2: number; holes: Position[][] }[] = [];
+  const holes: Position[][] = [];
+  for (const outline of outlines) {
+    const areaMm2 = yield* calculateSignedAreaMm2(outline);
+    if (Math.abs(areaMm2) < MIN_OUTLINE_AREA_MM2) continue;
+    const ring = yield* toRing(outline, plane);
+    if (ring.length <= MIN_VERTEX_COUNT.polygon) continue;
+    if (areaMm2 > 0) shells.push({ ring, areaMm2, holes: [] });
+    else holes.push(ring);
+  }
+  const index = holes.length === 0 ? null : yield* buildRingIndex(shells, ({ ring }) => ring);
+  for (const hole of holes) {
+    const shellsAround = hole[0] ? listItemsAround(index, hole[0]) : [];
+    shellsAround.sort((first, second) => first.areaMm2 - second.areaMm2)[0]?.holes.push(hole);
+    yield;
+  }
+  return shells.map((shell) => [shell.ring, ...shell.holes]);
+}
