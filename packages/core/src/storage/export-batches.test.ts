@@ -48,3 +48,16 @@ test('shortens the batches of a layer with very many fields', async () => {
 
   expect(batches.map(({ ids }) => ids.length)).toEqual([20, 1]);
 });
+
+test('gives a feature with a very long text a batch of its own', async () => {
+  const { storage, pointLayer } = await createTestProject();
+  const [field] = pointLayer.fields;
+  for (const length of [1, 1, 500_000, 1]) {
+    const attributes = { [field.id]: 'a'.repeat(length) };
+    await createFeature(storage, pointLayer.id, createFeatureContent({ attributes }));
+  }
+
+  const batches = await readBatches(storage, pointLayer);
+
+  expect(batches.map(({ ids }) => ids.length)).toEqual([2, 1, 1]);
+});

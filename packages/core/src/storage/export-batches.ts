@@ -5,14 +5,19 @@ import type { Attributes } from '../model/field.ts';
 import type { Layer } from '../model/layer.ts';
 import type { Storage } from './context.ts';
 import { IS_FEATURE_LIVE } from './feature-rows.ts';
+import {
+  FEATURE_SIZE_BYTES,
+  IS_LARGE_FEATURE,
+  MAX_SMALL_FEATURE_SIZE_BYTES,
+} from './schema/features.ts';
 import { queryJson, queryOne } from './sql.ts';
 
 /** A batch takes about 15 ms to write at either limit. A larger feature is a batch of its own. */
-const MAX_BATCH_VERTEX_COUNT = 10_000;
+const MAX_BATCH_SIZE_BYTES = 400_000;
 const MAX_BATCH_VALUE_COUNT = 20_000;
 
-/** What a smaller feature counts as, which limits a batch to 500 features. */
-const MIN_FEATURE_VERTEX_COUNT = 20;
+/** Listing the sizes of this many large features takes about 10 ms. */
+const MEASURED_KEY_COUNT = 10_000;
 
 /** A batch of features, with one array for each property. */
 export interface ExportBatch {
@@ -65,41 +70,43 @@ function parseBatch(row: BatchRow): ExportBatch {
   return Object.fromEntries(entries);
 }
 
-/** Returns the vertex counts above `MIN_FEATURE_VERTEX_COUNT` by key. It reads only an index. */
-async function getLargeVertexCounts(
+/** Returns the sizes of the large features by key, in the range of the ascending `keys`. */
+async function getLargeSizes(
   { database }: Storage,
   layerId: string,
+  keys: readonly number[],
 ): Promise<Map<number, number>> {
   const statement = `
-    SELECT json_group_array(json_array(key, vertex_count)) AS json FROM features
-    WHERE layer_key = (SELECT key FROM layers WHERE id = ?) AND deleted_at_ms IS NULL
-      AND vertex_count > ${MIN_FEATURE_VERTEX_COUNT}`;
+    SELECT json_group_array(json_array(key, ${FEATURE_SIZE_BYTES})) AS json FROM features
+    WHERE layer_key = (SELECT key FROM layers WHERE id = ?) AND key BETWEEN ? AND ?
+      AND ${IS_LARGE_FEATURE}`;
+  const parameters = [layerId, keys[0] ?? null, keys.at(-1) ?? null];
   const entries = await database.read((sql) =>
-    queryJson<[number, number][]>(sql, statement, [layerId]),
+    queryJson<[number, number][]>(sql, statement, parameters),
   );
   return new Map(entries);
 }
 
+/** Every small feature counts as the largest one, which limits a batch to 500 features. */
 function* splitKeys(
   keys: readonly number[],
-  vertexCounts: ReadonlyMap<number, number>,
+  largeSizes: ReadonlyMap<number, number>,
   maxFeatureCount: number,
 ): Generator<number[]> {
-  let batch: number[] = [];
-  let batchVertexCount = 0;
-  for (const key of keys) {
-    const vertexCount = vertexCounts.get(key) ?? MIN_FEATURE_VERTEX_COUNT;
+  let startIndex = 0;
+  let batchSizeBytes = 0;
+  for (let index = 0; index < keys.length; index++) {
+    const sizeBytes = largeSizes.get(keys[index] as number) ?? MAX_SMALL_FEATURE_SIZE_BYTES;
     const isFull =
-      batch.length >= maxFeatureCount || batchVertexCount + vertexCount > MAX_BATCH_VERTEX_COUNT;
-    if (isFull && batch.length > 0) {
-      yield batch;
-      batch = [];
-      batchVertexCount = 0;
+      index - startIndex >= maxFeatureCount || batchSizeBytes + sizeBytes > MAX_BATCH_SIZE_BYTES;
+    if (isFull && index > startIndex) {
+      yield keys.slice(startIndex, index);
+      startIndex = index;
+      batchSizeBytes = 0;
     }
-    batch.push(key);
-    batchVertexCount += vertexCount;
+    batchSizeBytes += sizeBytes;
   }
-  if (batch.length > 0) yield batch;
+  yield keys.slice(startIndex);
 }
 
 /** Yields the layer's features with the ascending `keys`. Writes can run between two batches. */
@@ -108,11 +115,14 @@ export async function* readExportBatches(
   layer: Layer,
   keys: readonly number[],
 ): AsyncGenerator<ExportBatch> {
-  const vertexCounts = await getLargeVertexCounts(storage, layer.id);
   const maxFeatureCount = MAX_BATCH_VALUE_COUNT / layer.fields.length;
-  const keyBatches = splitKeys(keys, vertexCounts, maxFeatureCount);
-  for await (const row of readAhead(keyBatches, (batchKeys) => selectBatch(storage, batchKeys))) {
-    const batch = parseBatch(row);
-    if (batch.ids.length > 0) yield batch;
+  for (let index = 0; index < keys.length; index += MEASURED_KEY_COUNT) {
+    const measuredKeys = keys.slice(index, index + MEASURED_KEY_COUNT);
+    const largeSizes = await getLargeSizes(storage, layer.id, measuredKeys);
+    const keyBatches = splitKeys(measuredKeys, largeSizes, maxFeatureCount);
+    for await (const row of readAhead(keyBatches, (batchKeys) => selectBatch(storage, batchKeys))) {
+      const batch = parseBatch(row);
+      if (batch.ids.length > 0) yield batch;
+    }
   }
 }

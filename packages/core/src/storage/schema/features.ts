@@ -22,10 +22,15 @@ UPDATE layers SET (feature_count, complete_count, length_m, area_m2, content_ver
   FROM features WHERE features.key > ?1
 ) WHERE key = ?2`;
 
-/** The conditions of two partial indexes, which a query has to repeat in order to use them. */
+/** The conditions of partial indexes, which a query has to repeat in order to use them. */
 export const IS_LIVE_MULTI_GEOMETRY = `features.deleted_at_ms IS NULL AND instr(geometry, '"Multi')`;
 export const IS_LIVE_WITH_AUTHOR = `
   features.deleted_at_ms IS NULL AND coalesce(features.created_by, features.updated_by) IS NOT NULL`;
+
+/** Roughly the length of a feature's JSON. A vertex takes 40 bytes at full precision. */
+export const FEATURE_SIZE_BYTES = 'max(40 * vertex_count, length(attributes))';
+export const MAX_SMALL_FEATURE_SIZE_BYTES = 800;
+export const IS_LARGE_FEATURE = `${FEATURE_SIZE_BYTES} > ${MAX_SMALL_FEATURE_SIZE_BYTES}`;
 
 export const FEATURE_TABLES = `
 CREATE TABLE layers (
@@ -85,6 +90,8 @@ CREATE INDEX features_by_cell
 CREATE INDEX multi_features ON features (layer_key) WHERE ${IS_LIVE_MULTI_GEOMETRY};
 
 CREATE INDEX features_with_author ON features (layer_key) WHERE ${IS_LIVE_WITH_AUTHOR};
+
+CREATE INDEX large_features ON features (layer_key) WHERE ${IS_LARGE_FEATURE};
 
 CREATE INDEX deleted_features ON features (deleted_at_ms) WHERE deleted_at_ms IS NOT NULL;
 
