@@ -1,6 +1,7 @@
+import type { FileSystem } from '../io/file-system.ts';
 import { throwIfCancelled } from '../io/task.ts';
-import { concatenateBytes, writeFile, type Output } from './output.ts';
-import { openFileRange, toDataView } from './reading/bytes.ts';
+import { concatenateBytes, joinChunks, readChunks, writeChunks, type Output } from './output.ts';
+import { ByteCursor, CHUNK_SIZE_BYTES, openFileRange, toDataView } from './reading/bytes.ts';
 import {
   DEFLATE_METHOD,
   END_SIGNATURE,
@@ -9,7 +10,6 @@ import {
   ENTRY_SIZE_BYTES,
   LOCAL_HEADER_SIZE_BYTES,
   locateDirectory,
-  openEntryData,
   readEntryRecords,
   STORED_METHOD,
   type EntryRecord,
@@ -73,10 +73,65 @@ function encodeDirectory(headers: readonly Uint8Array[], offsetBytes: number): U
   return bytes;
 }
 
+/** Returns the size of the local header at the cursor, after skipping it. */
+async function skipLocalHeader(source: ByteCursor): Promise<number> {
+  const header = toDataView(await source.read(LOCAL_HEADER_SIZE_BYTES));
+  const nameAndExtra = await source.read(header.getUint16(26, true) + header.getUint16(28, true));
+  return LOCAL_HEADER_SIZE_BYTES + nameAndExtra.length;
+}
+
+/** Reads the source once from front to back, so that an entry costs no file call of its own. */
+async function* encodeArchive(
+  fileSystem: FileSystem,
+  sourcePath: string,
+  records: readonly EntryRecord[],
+  signal: AbortSignal | undefined,
+): AsyncGenerator<Uint8Array> {
+  let sourceOffsetBytes = records[0]?.headerOffsetBytes ?? 0;
+  const source = new ByteCursor({
+    sizeBytes: Infinity,
+    readChunks: () => readChunks(fileSystem, sourcePath, { offsetBytes: sourceOffsetBytes }),
+  });
+  const directoryHeaders: Uint8Array[] = [];
+  let offsetBytes = 0;
+  try {
+    for (const record of records) {
+      const { headerOffsetBytes, compressedSizeBytes } = record;
+      // A data descriptor can follow the previous entry.
+      await source.read(headerOffsetBytes - sourceOffsetBytes);
+      sourceOffsetBytes = headerOffsetBytes + (await skipLocalHeader(source)) + compressedSizeBytes;
+      const localHeader = encodeLocalHeader(record);
+      yield localHeader;
+      for (let remainingBytes = compressedSizeBytes; remainingBytes > 0; remainingBytes -= CHUNK_SIZE_BYTES) {
+        throwIfCancelled(signal);
+        yield await source.read(Math.min(remainingBytes, CHUNK_SIZE_BYTES));
+      }
+      directoryHeaders.push(encodeDirectoryHeader(record, offsetBytes));
+      offsetBytes += localHeader.length + compressedSizeBytes;
+    }
+  } finally {
+    await source.close();
+  }
+  yield encodeDirectory(directoryHeaders, offsetBytes);
+}
+
+/**
+ * Creates a ZIP 2.0 archive at `path` from entries of the one at `sourcePath`, as they are
+ * compressed. `records` give the new headers, and must be in the order of the source's content.
+ */
+export function copyZipEntries(
+  fileSystem: FileSystem,
+  { sourcePath, path }: { sourcePath: string; path: string },
+  records: readonly EntryRecord[],
+  signal?: AbortSignal,
+): Promise<void> {
+  const chunks = encodeArchive(fileSystem, sourcePath, records, signal);
+  return writeChunks(fileSystem, path, joinChunks(chunks));
+}
+
 /**
  * Moves the archive at `sourcePath` to the output, with ZIP 2.0 headers unless it is too large for
- * them. The iOS library writes ZIP64 at any size, which some programs cannot read. Entries are
- * copied as they are compressed.
+ * them. The iOS library writes ZIP64 at any size, which some programs cannot read.
  */
 export async function convertToClassicZip(output: Output, sourcePath: string): Promise<void> {
   const { fileSystem } = output.platform;
@@ -88,20 +143,6 @@ export async function convertToClassicZip(output: Output, sourcePath: string): P
     records.length > MAX_ENTRY_COUNT ||
     records.some((record) => record.sizeBytes > MAX_SIZE_BYTES);
   if (needsZip64) return fileSystem.move(sourcePath, output.path);
-
-  await writeFile(fileSystem, output.path, async (writeChunk) => {
-    const directoryHeaders: Uint8Array[] = [];
-    let offsetBytes = 0;
-    for (const record of records) {
-      const localHeader = encodeLocalHeader(record);
-      await writeChunk(localHeader);
-      for await (const chunk of (await openEntryData(openRange, record)).readChunks()) {
-        throwIfCancelled(output.signal);
-        await writeChunk(chunk);
-      }
-      directoryHeaders.push(encodeDirectoryHeader(record, offsetBytes));
-      offsetBytes += localHeader.length + record.compressedSizeBytes;
-    }
-    await writeChunk(encodeDirectory(directoryHeaders, offsetBytes));
-  });
+  records.sort((first, second) => first.headerOffsetBytes - second.headerOffsetBytes);
+  await copyZipEntries(fileSystem, { sourcePath, path: output.path }, records, output.signal);
 }

@@ -3,8 +3,8 @@ import { runOverlapped } from '../io/overlap.ts';
 import type { Platform } from '../io/platform.ts';
 import type { Checkpoint } from './checkpoint.ts';
 
-const CHUNK_SIZE_BYTES = 256 * 1024;
-const TEXT_BUFFER_SIZE_BYTES = 1024 * 1024;
+/** Each read or write crosses into native code on the phone, so they are few and large. */
+const CHUNK_SIZE_BYTES = 1024 * 1024;
 
 /** Where a writer puts its result. */
 export interface Output {
@@ -35,8 +35,8 @@ export function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array {
  */
 export async function* encodeUtf8(texts: AsyncIterable<string>): AsyncGenerator<Uint8Array> {
   const encoder = new TextEncoder();
-  let buffer = new Uint8Array(TEXT_BUFFER_SIZE_BYTES);
-  let otherBuffer = new Uint8Array(TEXT_BUFFER_SIZE_BYTES);
+  let buffer = new Uint8Array(CHUNK_SIZE_BYTES);
+  let otherBuffer = new Uint8Array(CHUNK_SIZE_BYTES);
   let sizeBytes = 0;
   for await (let text of texts) {
     for (;;) {
@@ -52,15 +52,39 @@ export async function* encodeUtf8(texts: AsyncIterable<string>): AsyncGenerator<
   yield buffer.subarray(0, sizeBytes);
 }
 
+/** Joins small chunks, which must never change, into ones that are worth a write. */
+export async function* joinChunks(chunks: AsyncIterable<Uint8Array>): AsyncGenerator<Uint8Array> {
+  const pendingChunks: Uint8Array[] = [];
+  let sizeBytes = 0;
+  for await (const chunk of chunks) {
+    pendingChunks.push(chunk);
+    sizeBytes += chunk.length;
+    if (sizeBytes < CHUNK_SIZE_BYTES) continue;
+    yield concatenateBytes(pendingChunks.splice(0));
+    sizeBytes = 0;
+  }
+  yield concatenateBytes(pendingChunks);
+}
+
+export interface ReadOptions {
+  offsetBytes?: number;
+  /** The most to read. With the file's own size, it saves the read that finds the end. */
+  sizeBytes?: number;
+  chunkSizeBytes?: number;
+}
+
 export async function* readChunks(
   fileSystem: FileSystem,
   path: string,
+  { offsetBytes = 0, sizeBytes = Infinity, chunkSizeBytes = CHUNK_SIZE_BYTES }: ReadOptions = {},
 ): AsyncGenerator<Uint8Array> {
   const reader = await fileSystem.openReader(path);
   try {
-    for (;;) {
-      const chunk = await reader.read(CHUNK_SIZE_BYTES);
+    if (offsetBytes > 0) await reader.seek(offsetBytes);
+    for (let remainingBytes = sizeBytes; remainingBytes > 0; ) {
+      const chunk = await reader.read(Math.min(remainingBytes, chunkSizeBytes));
       if (chunk.length === 0) return;
+      remainingBytes -= chunk.length;
       yield chunk;
     }
   } finally {

@@ -55,3 +55,27 @@ test('stops compressing when it is cancelled', async () => {
     failure: { code: 'cancelled' },
   });
 });
+
+test('opens the archive no more often for many entries than for one', async () => {
+  async function countReaders(entryCount) {
+    const platform = createTestPlatform();
+    const openReader = jest.spyOn(platform.fileSystem, 'openReader');
+    const entries = Array.from({ length: entryCount }, (_, index) => ({
+      ...DOCUMENT,
+      name: `${index}.kml`,
+    }));
+    await writeArchive(entries, { platform });
+    return openReader.mock.calls.length;
+  }
+
+  expect(await countReaders(20)).toBe(await countReaders(1));
+});
+
+test('keeps entries that lie across the ends of its reads', async () => {
+  const photos = [1, 2, 3].map((value) => Buffer.alloc(700_000, value));
+  const entries = photos.map((bytes, index) => ({ name: `${index}.jpg`, chunks: [bytes] }));
+
+  const files = Object.values(unzipSync(new Uint8Array(await writeArchive(entries))));
+
+  expect(files.map((bytes, index) => photos[index].equals(bytes))).toEqual([true, true, true]);
+});

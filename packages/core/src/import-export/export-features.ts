@@ -61,10 +61,11 @@ function toDataAttachment(
     mime,
     sizeBytes,
     async *readBytes() {
-      if ((await storage.fileSystem.getSizeBytes(path)) === null) {
+      const fileSizeBytes = await storage.fileSystem.getSizeBytes(path);
+      if (fileSizeBytes === null) {
         throw new AppError({ code: 'attachmentMissing', name }, `no file exists at ${filePath}`);
       }
-      yield* readChunks(storage.fileSystem, path);
+      yield* readChunks(storage.fileSystem, path, { sizeBytes: fileSizeBytes });
     },
   };
 }
