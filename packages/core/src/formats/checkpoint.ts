@@ -13,6 +13,7 @@ export function createCheckpoint(
   let work = 0;
   let reportedPercent = 0;
   let yieldedAtMs = Date.now();
+  let pendingYield: Promise<void> | null = null;
   return async (completedWork = 0) => {
     work += completedWork;
     const percent = Math.min(100, Math.floor((100 * work) / totalWork));
@@ -20,10 +21,13 @@ export function createCheckpoint(
       reportedPercent = percent;
       onProgress?.(percent / 100);
     }
-    if (Math.abs(Date.now() - yieldedAtMs) >= YIELD_INTERVAL_MS) {
-      await yieldToEventLoop();
+    // The timer is set ahead. It fires whenever the task waits for SQL or a file, and then the task
+    // need not wait for it too.
+    pendingYield ??= yieldToEventLoop().then(() => {
       yieldedAtMs = Date.now();
-    }
+      pendingYield = null;
+    });
+    if (Math.abs(Date.now() - yieldedAtMs) >= YIELD_INTERVAL_MS) await pendingYield;
     throwIfCancelled(signal);
   };
 }
