@@ -1,5 +1,7 @@
+import * as fc from 'fast-check';
 import { createRectangle } from '../../testing/factories.ts';
 import { calculateBounds } from '../geo/bounds.ts';
+import { listPaths } from '../geo/geometry.ts';
 import { cutAtAntimeridian } from './antimeridian.ts';
 
 /** Returns the bounds of each ring of each part, from south-west to north-east. */
@@ -7,6 +9,16 @@ function listRingBounds({ coordinates }) {
   return coordinates
     .map((rings) => rings.map((ring) => calculateBounds(ring)))
     .sort(([first], [second]) => first[0] - second[0] || first[1] - second[1]);
+}
+
+function createPolygon(vertices) {
+  return { type: 'Polygon', coordinates: [[...vertices, vertices[0]]] };
+}
+
+/** The shoelace formula, in square degrees. */
+function calculatePlanarArea(ring) {
+  const products = ring.slice(1).map(([x, y], index) => ring[index][0] * y - x * ring[index][1]);
+  return Math.abs(products.reduce((sum, product) => sum + product)) / 2;
 }
 
 test('keeps a shape that only touches 180°', () => {
@@ -91,4 +103,74 @@ test('separates the arms of a concave polygon', () => {
     [[-180, 2, -178, 3]],
     [[178, 0, 180, 3]],
   ]);
+});
+
+test('opens a hole that crosses 180° into both parts', () => {
+  const coordinates = [
+    [178, 0, 182, 4],
+    [179, 1, 181, 3],
+  ].map((bounds) => createRectangle(bounds).coordinates[0]);
+
+  const { coordinates: polygons } = cutAtAntimeridian({ type: 'Polygon', coordinates });
+
+  expect(polygons.map((rings) => rings.map(calculatePlanarArea))).toEqual([[6], [6]]);
+});
+
+test('keeps a hole that touches 180° at one vertex', () => {
+  const [shell] = createRectangle([178, 0, 182, 4]).coordinates;
+  const [hole] = createPolygon([
+    [179, 1],
+    [180, 2],
+    [179, 3],
+  ]).coordinates;
+
+  const { coordinates } = cutAtAntimeridian({ type: 'Polygon', coordinates: [shell, hole] });
+
+  expect(coordinates.map((rings) => rings.slice(1))).toContainEqual([hole]);
+});
+
+test('gives each arm of a concave polygon its own hole', () => {
+  const shell = [
+    [178, 0],
+    [184, 0],
+    [184, 3],
+    [179, 3],
+    [179, 4],
+    [184, 4],
+    [184, 7],
+    [178, 7],
+    [178, 0],
+  ];
+  const holes = [1, 5].map((south) => createRectangle([181, south, 182, south + 1]).coordinates[0]);
+
+  const geometry = cutAtAntimeridian({ type: 'Polygon', coordinates: [shell, ...holes] });
+
+  expect(listRingBounds(geometry).map((rings) => rings.map(([, south]) => south))).toEqual([
+    [0, 1],
+    [4, 5],
+    [0],
+  ]);
+});
+
+test('cuts a polygon that is wider than the world at both ends', () => {
+  const { coordinates } = cutAtAntimeridian(createRectangle([-181, 0, 182, 1]));
+
+  expect(coordinates.map(([shell]) => calculatePlanarArea(shell)).sort()).toEqual([1, 2, 360]);
+});
+
+test('keeps the area of a polygon with vertices and edges on 180°', () => {
+  // The left and right sides of each row of the polygon, so that it never crosses itself.
+  const row = fc.tuple(fc.integer({ min: 177, max: 182 }), fc.integer({ min: 1, max: 3 }));
+  const property = fc.property(fc.array(row, { minLength: 2 }), (rows) => {
+    const left = rows.map(([west], latitude) => [west, latitude]);
+    const right = rows.map(([west, width], latitude) => [west + width, latitude]);
+    const polygon = createPolygon([...right, ...left.reverse()]);
+
+    const rings = listPaths(cutAtAntimeridian(polygon));
+
+    const area = rings.reduce((sum, ring) => sum + calculatePlanarArea(ring), 0);
+    expect(area).toBeCloseTo(calculatePlanarArea(polygon.coordinates[0]), 6);
+  });
+
+  fc.assert(property, { seed: 1, numRuns: 300 });
 });

@@ -1,25 +1,38 @@
-import { booleanOpWithPolyTree, ClipType, FillRule, PolyTree64 } from 'clipper2-ts';
-import type { Point64 } from 'clipper2-ts';
-import { calculateBounds } from '../geo/bounds.ts';
-import { listChildren } from '../geo/clipper.ts';
 import { listPaths, listPolygons } from '../geo/geometry.ts';
-import { closeRing, listSegments, openRing } from '../geo/planar.ts';
+import { isInsideRing } from '../geo/planar.ts';
 import type { Geometry, Position } from '../geo/types.ts';
+import { joinArcs } from './join-arcs.ts';
+import { listVertexLists } from './shapes.ts';
 
-/** Clipper works on integers. One unit is about 0.1 mm. */
-const CLIPPER_UNITS_PER_DEGREE = 1e9;
+/** What a polygon has between two consecutive antimeridians. */
+interface PolygonPiece {
+  /** Parts of rings, which start and end on an antimeridian. */
+  arcs: Position[][];
+  shells: Position[][];
+  holes: Position[][];
+}
 
 /** Returns how many whole turns east of [-180, 180) the longitude lies. */
 function getTurnCount(longitude: number): number {
   return Math.floor((longitude + 180) / 360);
 }
 
-function shiftWest([longitude, ...rest]: Position, turnCount: number): Position {
-  return [longitude - 360 * turnCount, ...rest];
+function shiftWest(position: Position, turnCount: number): Position {
+  const longitude = position[0] - 360 * turnCount;
+  const altitudeM = position[2];
+  return altitudeM === undefined ? [longitude, position[1]] : [longitude, position[1], altitudeM];
+}
+
+function shiftPathWest(path: Position[], turnCount: number): Position[] {
+  return turnCount === 0 ? path : path.map((position) => shiftWest(position, turnCount));
 }
 
 function isInRange(position: Position): boolean {
   return position[0] >= -180 && position[0] <= 180;
+}
+
+function isOnAntimeridian(position: Position): boolean {
+  return (position[0] + 180) % 360 === 0;
 }
 
 /** Returns the same position with its longitude in [-180, 180]. */
@@ -34,78 +47,111 @@ function interpolateAtLongitude(start: Position, end: Position, longitude: numbe
   return [longitude, latitude, start[2] + (end[2] - start[2]) * fraction];
 }
 
-/** Adds a vertex wherever the path crosses the antimeridian. */
-function insertCrossings(path: readonly Position[]): Position[] {
-  const positions = path.slice(0, 1);
-  for (const [start, end] of listSegments(path)) {
-    const east = Math.max(start[0], end[0]);
-    const antimeridian = 360 * getTurnCount(east) - 180;
-    if (Math.min(start[0], end[0]) < antimeridian && antimeridian < east) {
-      positions.push(interpolateAtLongitude(start, end, antimeridian));
-    }
-    positions.push(end);
+/** Returns where the segment crosses an antimeridian, in order and without its own ends. */
+function listCrossings(start: Position, end: Position): Position[] {
+  const crossings: Position[] = [];
+  const east = Math.max(start[0], end[0]);
+  const firstLongitude = 360 * getTurnCount(Math.min(start[0], end[0])) + 180;
+  for (let longitude = firstLongitude; longitude < east; longitude += 360) {
+    crossings.push(interpolateAtLongitude(start, end, longitude));
   }
-  return positions;
+  return start[0] < end[0] ? crossings : crossings.reverse();
+}
+
+/** Splits the path wherever it meets an antimeridian. Each section ends where the next starts. */
+function splitPath(path: readonly Position[]): Position[][] {
+  const sections: Position[][] = [];
+  let section: Position[] = [];
+  let west = Infinity;
+  const addPosition = (position: Position): void => {
+    section.push(position);
+    west = 360 * getTurnCount(position[0]) - 180;
+    if (position[0] !== west || section.length === 1) return;
+    sections.push(section);
+    section = [position];
+  };
+  path.forEach((position, index) => {
+    // Most vertices lie between the same two antimeridians as the one before.
+    if (position[0] > west && position[0] < west + 360) {
+      section.push(position);
+    } else {
+      listCrossings(path[index - 1] ?? position, position).forEach(addPosition);
+      addPosition(position);
+    }
+  });
+  return section.length > 1 ? [...sections, section] : sections;
+}
+
+function getSectionTurnCount(section: readonly Position[]): number {
+  const [start, end] = section as [Position, Position];
+  return getTurnCount((start[0] + end[0]) / 2);
 }
 
 function cutLine(path: readonly Position[]): Position[][] {
   const parts: Position[][] = [];
   let previousTurnCount: number | undefined;
-  for (const [start, end] of listSegments(insertCrossings(path))) {
-    const turnCount = getTurnCount((start[0] + end[0]) / 2);
-    if (turnCount !== previousTurnCount) parts.push([shiftWest(start, turnCount)]);
-    parts.at(-1)?.push(shiftWest(end, turnCount));
+  for (const section of splitPath(path)) {
+    const turnCount = getSectionTurnCount(section);
+    const positions = shiftPathWest(section, turnCount);
+    // A line that only touches the antimeridian goes on in the same part.
+    const part = turnCount === previousTurnCount ? parts.at(-1) : undefined;
+    if (part) positions.slice(1).forEach((position) => part.push(position));
+    else parts.push(positions);
     previousTurnCount = turnCount;
   }
   return parts;
 }
 
-function toClipperPoint([longitude, latitude]: Position): Point64 {
-  return {
-    x: Math.round(longitude * CLIPPER_UNITS_PER_DEGREE),
-    y: Math.round(latitude * CLIPPER_UNITS_PER_DEGREE),
-  };
+/** Like `splitPath`, but the ring's first vertex splits nothing unless it is on an antimeridian. */
+function splitRing(ring: Position[]): Position[][] {
+  const sections = splitPath(ring);
+  if (ring.slice(0, 1).some(isOnAntimeridian)) return sections;
+  // Without a middle section, the ring meets an antimeridian at one vertex or not at all.
+  if (sections.length < 3) return [ring];
+  const [firstSection = [], ...otherSections] = sections;
+  const lastSection = otherSections.pop() ?? [];
+  return [...otherSections, lastSection.concat(firstSection.slice(1))];
 }
 
-/** Returns the rings of each polygon inside the world that lies `turnCount` turns east. */
-function clipToWorld(rings: readonly Position[][], turnCount: number): Point64[][][] {
-  const [west, east] = [360 * turnCount - 180, 360 * turnCount + 180];
-  const world: Position[] = [
-    [west, -90],
-    [east, -90],
-    [east, 90],
-    [west, 90],
-  ];
-  const subject = rings.map((ring) => openRing(ring).map(toClipperPoint));
-  const clip = [world.map(toClipperPoint)];
-  const tree = new PolyTree64();
-  booleanOpWithPolyTree(ClipType.Intersection, subject, clip, tree, FillRule.EvenOdd);
-  return listChildren(tree).map((shell) =>
-    [shell, ...listChildren(shell)].map((node) => node.poly ?? []),
-  );
+function isAlongAntimeridian(section: readonly Position[]): boolean {
+  return section.length === 2 && section[0]?.[0] === section[1]?.[0];
 }
 
-function cutPolygon(sourceRings: readonly Position[][]): Position[][][] {
-  const rings = sourceRings.map(insertCrossings);
-  const positions = rings.flat();
-  // Looking a clipped vertex up restores its altitude and its full precision.
-  const getKey = ({ x, y }: Point64): string => `${x} ${y}`;
-  const positionsByKey = new Map(
-    positions.map((position) => [getKey(toClipperPoint(position)), position]),
-  );
-  const toPosition = (point: Point64): Position =>
-    positionsByKey.get(getKey(point)) ?? [
-      point.x / CLIPPER_UNITS_PER_DEGREE,
-      point.y / CLIPPER_UNITS_PER_DEGREE,
-    ];
-  const [west, , east] = calculateBounds(positions);
-  const polygons: Position[][][] = [];
-  for (let turnCount = getTurnCount(west); turnCount <= getTurnCount(east); turnCount++) {
-    const toRing = (points: Point64[]): Position[] =>
-      closeRing(points.map((point) => shiftWest(toPosition(point), turnCount)));
-    for (const polygon of clipToWorld(rings, turnCount)) polygons.push(polygon.map(toRing));
+/** Returns the pieces by their turn count. */
+function splitPolygon(rings: readonly Position[][]): Map<number, PolygonPiece> {
+  const pieces = new Map<number, PolygonPiece>();
+  rings.forEach((ring, ringIndex) => {
+    const sections = splitRing(ring);
+    const wholeRingKind = ringIndex === 0 ? 'shells' : 'holes';
+    for (const section of sections) {
+      if (isAlongAntimeridian(section)) continue;
+      const turnCount = getSectionTurnCount(section);
+      const piece = pieces.get(turnCount) ?? { arcs: [], shells: [], holes: [] };
+      piece[sections.length > 1 ? 'arcs' : wholeRingKind].push(shiftPathWest(section, turnCount));
+      pieces.set(turnCount, piece);
+    }
+  });
+  return pieces;
+}
+
+function assemblePolygons({ arcs, shells, holes }: PolygonPiece): Position[][][] {
+  const polygons = [...shells, ...joinArcs(arcs)]
+    .sort((first, second) => first.length - second.length)
+    .map((shell): [Position[], ...Position[][]] => [shell]);
+  // The longest shell takes the holes that are in no other, which saves the costliest test.
+  const otherPolygons = polygons.slice(0, -1);
+  for (const hole of holes) {
+    // A hole may touch its shell, but only at single points.
+    const [start, end] = hole as [Position, Position];
+    const midpoint: Position = [(start[0] + end[0]) / 2, (start[1] + end[1]) / 2];
+    const polygon = otherPolygons.find(([shell]) => isInsideRing(midpoint, shell));
+    (polygon ?? polygons.at(-1))?.push(hole);
   }
   return polygons;
+}
+
+function cutPolygon(rings: readonly Position[][]): Position[][][] {
+  return [...splitPolygon(rings).values()].flatMap(assemblePolygons);
 }
 
 /** Returns the geometry within ±180°, as RFC 7946 asks: a shape that crosses becomes multi-part. */
@@ -114,7 +160,7 @@ export function cutAtAntimeridian(geometry: Geometry): Geometry {
     if (isInRange(geometry.coordinates)) return geometry;
     return { type: 'Point', coordinates: wrapPosition(geometry.coordinates) };
   }
-  if (listPaths(geometry).every((path) => path.every(isInRange))) return geometry;
+  if (listVertexLists(geometry).every((vertices) => vertices.every(isInRange))) return geometry;
   switch (geometry.type) {
     case 'MultiPoint':
       return { type: 'MultiPoint', coordinates: geometry.coordinates.map(wrapPosition) };

@@ -10,7 +10,8 @@ export function getWinding(ring: readonly Position[]): Winding {
   let doubleArea = 0;
   let previousX = 0;
   let previousY = 0;
-  for (const position of ring) {
+  for (let index = 0; index < ring.length; index++) {
+    const position = ring[index] as Position;
     const x = position[0] - originX;
     const y = position[1] - originY;
     doubleArea += previousX * y - x * previousY;
@@ -24,7 +25,7 @@ export function getWinding(ring: readonly Position[]): Winding {
 export function orientPolygons(geometry: Geometry, shellWinding: Winding): Geometry {
   if (geometry.type !== 'Polygon' && geometry.type !== 'MultiPolygon') return geometry;
   const orientRing = (ring: Position[], index: number): Position[] =>
-    (getWinding(ring) === shellWinding) === (index === 0) ? ring : [...ring].reverse();
+    (getWinding(ring) === shellWinding) === (index === 0) ? ring : ring.slice().reverse();
   return geometry.type === 'Polygon'
     ? { type: 'Polygon', coordinates: geometry.coordinates.map(orientRing) }
     : {
@@ -33,10 +34,19 @@ export function orientPolygons(geometry: Geometry, shellWinding: Winding): Geome
       };
 }
 
+/** Like `listPaths`, but the points of a MultiPoint stay in one list, which costs nothing. */
+export function listVertexLists(geometry: Geometry): Position[][] {
+  return geometry.type === 'MultiPoint' ? [geometry.coordinates] : listPaths(geometry);
+}
+
+function hasZ(position: Position): boolean {
+  return position.length > 2;
+}
+
 /** Formats with one dimension for all vertices write 0 for a missing altitude, as GDAL does. */
 export function hasAltitude(geometry: Geometry): boolean {
-  if (geometry.type === 'Point') return geometry.coordinates.length > 2;
-  return listPaths(geometry).some((path) => path.some((position) => position.length > 2));
+  if (geometry.type === 'Point') return hasZ(geometry.coordinates);
+  return listVertexLists(geometry).some((vertices) => vertices.some(hasZ));
 }
 
 export function createEmptyBounds(): Bounds {
@@ -64,7 +74,7 @@ export function extendBounds(bounds: Bounds, geometry: Geometry): Bounds {
   if (geometry.type === 'Point') {
     includePosition(bounds, geometry.coordinates);
   } else {
-    for (const path of listPaths(geometry)) includeBounds(bounds, calculateBounds(path));
+    for (const vertices of listVertexLists(geometry)) includeBounds(bounds, calculateBounds(vertices));
   }
   return bounds;
 }
