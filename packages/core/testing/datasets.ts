@@ -62,6 +62,15 @@ export function createDataLayer({ features = [createTestFeature()], ...overrides
   };
 }
 
+export function createSingleBatchLayer(overrides) {
+  return createDataLayer({
+    ...overrides,
+    async *readFeatures() {
+      yield overrides.features;
+    },
+  });
+}
+
 export function createGeometryLayer(...geometries) {
   return createDataLayer({
     features: geometries.map((geometry) => createTestFeature({ geometry })),

@@ -49,11 +49,11 @@ export function buildRow(layer: LayerSchema, feature: MeasuredFeature): DataValu
   }
   if (layer.geometryType !== 'point') {
     const lengthM = feature.lengthM ?? calculateLengthM(feature.geometry);
-    row.push(Number(lengthM.toFixed(3)));
+    row.push(Math.round(lengthM * 1000) / 1000);
   }
   if (layer.geometryType === 'polygon') {
     const areaM2 = feature.areaM2 ?? calculateAreaM2(feature.geometry);
-    row.push(Number((areaM2 / SQUARE_METERS_PER_HECTARE).toFixed(6)));
+    row.push(Math.round(areaM2 * 100) / (100 * SQUARE_METERS_PER_HECTARE));
   }
   return row;
 }

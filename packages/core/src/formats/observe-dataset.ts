@@ -12,13 +12,15 @@ export function estimateWork(dataset: Dataset, passCount: number): number {
   return recordCount * passCount + dataset.attachmentSizeBytes / BYTES_PER_WORK_UNIT;
 }
 
-/** Returns a dataset that passes `checkpoint` after each batch, so that writers need not. */
+/** Returns a dataset that passes `checkpoint` around each batch, so that writers need not. */
 export function observeDataset(dataset: Dataset, checkpoint: Checkpoint): Dataset {
   async function* observe<Batch extends { length: number }>(
     batches: AsyncIterable<Batch>,
     workPerItem: number,
   ): AsyncGenerator<Batch> {
     for await (const batch of batches) {
+      // Reading a batch of one large shape can take as long as writing it.
+      await checkpoint();
       yield batch;
       await checkpoint(batch.length * workPerItem);
     }

@@ -6,18 +6,7 @@ import type { Checkpoint } from './checkpoint.ts';
 /** Formatting a slice takes about 5 ms. */
 export const SLICE_VERTEX_COUNT = 2000;
 
-/** Visits `path` slice by slice, and passes `checkpoint` before each. */
-export async function visitSlices(
-  path: readonly Position[],
-  visitSlice: (slice: Position[]) => void,
-  checkpoint: Checkpoint,
-): Promise<void> {
-  for (let index = 0; index < path.length; index += SLICE_VERTEX_COUNT) {
-    await checkpoint();
-    visitSlice(path.slice(index, index + SLICE_VERTEX_COUNT));
-  }
-}
-
+/** Formats `path` slice by slice, and passes `checkpoint` before each. */
 export async function joinSlices(
   path: readonly Position[],
   separator: string,
@@ -25,7 +14,10 @@ export async function joinSlices(
   checkpoint: Checkpoint,
 ): Promise<string> {
   const texts: string[] = [];
-  await visitSlices(path, (slice) => texts.push(formatSlice(slice)), checkpoint);
+  for (let index = 0; index < path.length; index += SLICE_VERTEX_COUNT) {
+    await checkpoint();
+    texts.push(formatSlice(path.slice(index, index + SLICE_VERTEX_COUNT)));
+  }
   return texts.join(separator);
 }
 

@@ -1,7 +1,6 @@
 import { listPaths, listPolygons, listPositions } from '../../geo/geometry.ts';
 import type { Bounds, Geometry, Position } from '../../geo/types.ts';
 import { ByteWriter } from '../byte-writer.ts';
-import type { Checkpoint } from '../checkpoint.ts';
 import {
   createEmptyBounds,
   extendBounds,
@@ -9,7 +8,6 @@ import {
   includeBounds,
   includePosition,
 } from '../shapes.ts';
-import { visitSlices } from '../slices.ts';
 import { WGS84_SRS_ID } from './schema.ts';
 
 const WKB_TYPE_CODES: Record<Geometry['type'], number> = {
@@ -50,17 +48,17 @@ const Z_SIZE_BYTES = 8;
  */
 export class GeometryEncoder {
   readonly writer = new ByteWriter();
-  private readonly checkpoint: Checkpoint;
   readonly bounds: Bounds = createEmptyBounds();
   /** The number of geometries that had an altitude. */
   zCount = 0;
 
-  constructor(checkpoint: Checkpoint) {
-    this.checkpoint = checkpoint;
+  /** It needs no pause, since 100,000 vertices take about 20 ms. */
+  writeGeometry(geometry: Geometry): void {
+    if (geometry.type === 'Point') this.writePoint(geometry.coordinates);
+    else this.writeShape(geometry);
   }
 
-  /** Synchronous, because awaiting would cost a point more than encoding it. */
-  writePoint(position: Position): void {
+  private writePoint(position: Position): void {
     const hasZ = position.length > 2;
     if (hasZ) this.zCount++;
     includePosition(this.bounds, position);
@@ -75,8 +73,7 @@ export class GeometryEncoder {
     if (hasZ) view.setFloat64(offset + 29, position[2] ?? 0, true);
   }
 
-  async writeShape(geometry: Geometry): Promise<void> {
-    await this.checkpoint();
+  private writeShape(geometry: Geometry): void {
     const hasZ = hasAltitude(geometry);
     if (hasZ) this.zCount++;
     const envelope = extendBounds(createEmptyBounds(), geometry);
@@ -85,39 +82,35 @@ export class GeometryEncoder {
     this.writer.writeInt32(WGS84_SRS_ID);
     const [west, south, east, north] = envelope;
     for (const value of [west, east, south, north]) this.writer.writeFloat64(value);
-    await this.writeWkb(geometry, hasZ);
+    this.writeWkb(geometry, hasZ);
   }
 
   private writeType(type: Geometry['type'], hasZ: boolean): void {
-    this.writer.writeUint8(WKB_LITTLE_ENDIAN);
-    this.writer.writeInt32(WKB_TYPE_CODES[type] + (hasZ ? WKB_Z_OFFSET : 0));
+    const offset = this.writer.reserve(5);
+    const { view } = this.writer;
+    view.setUint8(offset, WKB_LITTLE_ENDIAN);
+    view.setInt32(offset + 1, WKB_TYPE_CODES[type] + (hasZ ? WKB_Z_OFFSET : 0), true);
   }
 
-  private writePath(path: readonly Position[], hasZ: boolean): Promise<void> {
+  private writePath(path: readonly Position[], hasZ: boolean): void {
     this.writer.writeInt32(path.length);
-    return visitSlices(path, (slice) => this.writer.writePositions(slice, hasZ), this.checkpoint);
+    this.writer.writePositions(path, hasZ);
   }
 
-  private async writeWkb({ type, coordinates }: Geometry, hasZ: boolean): Promise<void> {
+  private writeWkb({ type, coordinates }: Geometry, hasZ: boolean): void {
     this.writeType(type, hasZ);
     if (type === 'Point') return this.writer.writePositions([coordinates], hasZ);
     if (type === 'LineString') return this.writePath(coordinates, hasZ);
     this.writer.writeInt32(coordinates.length);
     switch (type) {
       case 'Polygon':
-        for (const ring of coordinates) await this.writePath(ring, hasZ);
-        break;
+        return coordinates.forEach((ring) => this.writePath(ring, hasZ));
       case 'MultiPoint':
-        for (const part of coordinates)
-          await this.writeWkb({ type: 'Point', coordinates: part }, hasZ);
-        break;
+        return coordinates.forEach((part) => this.writeWkb({ type: 'Point', coordinates: part }, hasZ));
       case 'MultiLineString':
-        for (const part of coordinates)
-          await this.writeWkb({ type: 'LineString', coordinates: part }, hasZ);
-        break;
+        return coordinates.forEach((part) => this.writeWkb({ type: 'LineString', coordinates: part }, hasZ));
       case 'MultiPolygon':
-        for (const part of coordinates)
-          await this.writeWkb({ type: 'Polygon', coordinates: part }, hasZ);
+        return coordinates.forEach((part) => this.writeWkb({ type: 'Polygon', coordinates: part }, hasZ));
     }
   }
 }

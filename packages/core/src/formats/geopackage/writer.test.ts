@@ -6,6 +6,7 @@ import {
   createDataTrack,
   createGeometryLayer,
   createRecordLayer,
+  createSingleBatchLayer,
   createTestFeature,
   LINE,
   TRACK_SEGMENTS,
@@ -203,4 +204,19 @@ test('stores a large attachment in chunks that add up to it', async () => {
   );
 
   expect(Buffer.concat(rows.map(({ data }) => data)).equals(bytes)).toBe(true);
+});
+
+test('writes a value that is the same throughout a batch to each row', async () => {
+  const rows = [
+    ['P1', 'Wood', null],
+    ['P2', 'Wood', null],
+  ];
+  const layer = createSingleBatchLayer({
+    fields: ['name', 'material', 'notes'].map((name) => ({ name, type: 'text' })),
+    features: rows.map((values) => createTestFeature({ values })),
+  });
+
+  const records = await writeAndQuery([layer], 'SELECT name, material, notes FROM Poles');
+
+  expect(records.map(Object.values)).toEqual(rows);
 });

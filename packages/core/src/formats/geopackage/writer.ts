@@ -1,8 +1,7 @@
 import type { Bounds, Geometry, GeometryType } from '../../geo/types.ts';
 import { runOverlapped } from '../../io/overlap.ts';
-import { quoteIdentifier, type SqlExecutor, type SqlValue } from '../../io/sqlite.ts';
+import { quoteIdentifier, type SqlExecutor } from '../../io/sqlite.ts';
 import { cutAtAntimeridian } from '../antimeridian.ts';
-import type { Checkpoint } from '../checkpoint.ts';
 import { buildRow, listColumns } from '../columns.ts';
 import type {
   DataFeature,
@@ -87,37 +86,43 @@ function prepareGeometry(layer: DataLayer, geometry: Geometry): Geometry {
   return layer.hasMultiGeometry ? toMultiGeometry(wrapped) : wrapped;
 }
 
-/** `?1` has rows that end with the start and size of their geometry in the BLOB `?2`. */
-function buildInsertStatement(tableName: string, layer: DataLayer): string {
-  const columnNames = listTableColumns(layer).map(({ name }) => name);
+/**
+ * `?1` has `rows`, and `?2` only the first. Each ends with the start and size of its geometry in the
+ * BLOB `?3`. Looking up cells takes most of SQLite's time, so a column with the same value in all
+ * rows, such as the status or an empty field, is looked up once.
+ */
+function buildInsertStatement(
+  tableName: string,
+  columnNames: readonly string[],
+  rows: readonly DataValue[][],
+): string {
+  const [firstRow = []] = rows;
   const valueCount = columnNames.length - 1;
-  const cells = listJsonCells(valueCount + 2);
+  const cells = listJsonCells(valueCount + 2).map((cell, index) =>
+    rows.every((row) => row[index] === firstRow[index]) ? `(?2 ->> '$[0][${index}]')` : cell,
+  );
   const [startOffset, sizeBytes] = cells.slice(valueCount);
-  const geometry = `substr(?2, 1 + ${startOffset}, ${sizeBytes})`;
+  const geometry = `substr(?3, 1 + ${startOffset}, ${sizeBytes})`;
   return `
     INSERT INTO ${quoteIdentifier(tableName)} (${columnNames.join()})
     SELECT ${[...cells.slice(0, valueCount), geometry].join()} FROM ${JSON_ROWS}`;
 }
 
-/** Returns the parameters of `buildInsertStatement`. */
-async function encodeBatch(
+/** Returns the rows of `buildInsertStatement`, and leaves their geometries in `encoder`. */
+function encodeFeatures(
   layer: DataLayer,
   features: readonly DataFeature[],
   encoder: GeometryEncoder,
-): Promise<SqlValue[]> {
+): DataValue[][] {
   const { writer } = encoder;
-  const rows: DataValue[][] = [];
-  for (const feature of features) {
-    const geometry = prepareGeometry(layer, feature.geometry);
+  return features.map((feature) => {
     const startOffset = writer.length;
-    if (geometry.type === 'Point') encoder.writePoint(geometry.coordinates);
-    else await encoder.writeShape(geometry);
+    encoder.writeGeometry(prepareGeometry(layer, feature.geometry));
     const row = buildRow(layer, feature);
     if (layer.hasMetadata) row.push(feature.id);
     row.push(startOffset, writer.length - startOffset);
-    rows.push(row);
-  }
-  return [toJsonRows(rows), writer.takeBytes()];
+    return row;
+  });
 }
 
 async function insertFeatures(
@@ -125,14 +130,15 @@ async function insertFeatures(
   tableName: string,
   layer: DataLayer,
   writeAttachments: WriteAttachments,
-  checkpoint: Checkpoint,
 ): Promise<TableSummary> {
-  const encoder = new GeometryEncoder(checkpoint);
-  const statement = buildInsertStatement(tableName, layer);
+  const encoder = new GeometryEncoder();
+  const columnNames = listTableColumns(layer).map(({ name }) => name);
   let rowCount = 0;
   await runOverlapped(async (startOperation) => {
     for await (const features of layer.readFeatures()) {
-      const parameters = await encodeBatch(layer, features, encoder);
+      const rows = encodeFeatures(layer, features, encoder);
+      const statement = buildInsertStatement(tableName, columnNames, rows);
+      const parameters = [toJsonRows(rows), toJsonRows(rows.slice(0, 1)), encoder.writer.takeBytes()];
       const firstFid = rowCount + 1;
       await startOperation(async () => {
         await sql.query(statement, parameters);
@@ -184,7 +190,7 @@ export async function writeGeoPackage(dataset: Dataset, output: Output): Promise
     const writeAttachments = createAttachmentWriter(sql, allocateTableName);
     for (const { layer, name } of tables) {
       await createFeatureTable(sql, name, layer);
-      const summary = await insertFeatures(sql, name, layer, writeAttachments, output.checkpoint);
+      const summary = await insertFeatures(sql, name, layer, writeAttachments);
       await registerFeatureTable(sql, name, layer, summary);
     }
     await sql.execute('COMMIT');

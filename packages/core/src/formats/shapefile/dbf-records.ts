@@ -5,8 +5,11 @@ import { getRecordSizeBytes, MAX_TEXT_BYTES, type DbfColumn } from './dbf-writer
 
 /*
  * A column is as wide as its widest cell, which is known only after the last record. A batch is
- * therefore packed without padding first, and padded into records later. A packed batch holds, for
- * each column, one byte for the size of each cell and then the cells, with a separator between two.
+ * therefore packed without padding first, and padded into records later. A packed column holds one
+ * byte for the size of each cell and then the cells, each followed by a separator.
+ *
+ * A column with the same value throughout the batch, such as the layer or an empty field, is packed
+ * as one cell.
  */
 
 const MAX_DECIMAL_COUNT = 15;
@@ -16,44 +19,62 @@ const NULL_DATE = '00000000';
 
 /** Pads the cells, and at the start of a record marks it as not deleted. */
 const SPACE = 0x20;
-const DELETION_FLAG_SIZE_BYTES = 1;
 
-/** Keeps the unpaired surrogates of two cells from being encoded as one character. */
-const SEPARATOR = ' ';
+/** Also keeps the unpaired surrogates of two cells from being encoded as one character. */
+const SEPARATOR = '\0';
+const SEPARATOR_BYTE = 0;
 const SEPARATOR_SIZE_BYTES = 1;
+
+type Rows = readonly DataValue[][];
+
+/** Describes the bytes of a packed batch, whose constant columns come first. */
+export interface BatchLayout {
+  sizeBytes: number;
+  recordCount: number;
+  constantColumns: DbfColumn[];
+  varyingColumns: DbfColumn[];
+}
 
 const textEncoder = new TextEncoder();
 
-/** Holds a character more than a cell does, which is enough to tell that a text is too long. */
-const scratchBytes = new Uint8Array(MAX_TEXT_BYTES + 4);
-
-function getCappedSizeBytes(text: string): number {
-  return textEncoder.encodeInto(text, scratchBytes).written;
-}
-
 /** Numbers keep their shortest exact text. Readers parse it whatever the decimal count says. */
-function widenNumberColumn(column: DbfColumn, text: string): void {
-  const pointIndex = text.indexOf('.');
-  if (pointIndex >= 0 || text.includes('e')) {
-    const decimalCount = Math.min(MAX_DECIMAL_COUNT, text.length - pointIndex - 1);
-    column.decimalCount = Math.max(column.decimalCount, decimalCount);
-  }
-  const integerLength = pointIndex < 0 ? text.length : pointIndex;
+function widenNumberColumn(column: DbfColumn, texts: readonly string[], hasExponent: boolean): void {
+  let integerLength = 0;
+  let decimalCount = hasExponent ? MAX_DECIMAL_COUNT : column.decimalCount;
+  texts.forEach((text) => {
+    const pointIndex = text.indexOf('.');
+    const endIndex = pointIndex < 0 ? text.length : pointIndex;
+    if (endIndex > integerLength) integerLength = endIndex;
+    if (text.length - endIndex - 1 > decimalCount) decimalCount = text.length - endIndex - 1;
+  });
+  column.decimalCount = Math.min(MAX_DECIMAL_COUNT, decimalCount);
   const fractionLength = column.decimalCount > 0 ? 1 + column.decimalCount : 0;
-  column.widthBytes = Math.max(column.widthBytes, text.length, integerLength + fractionLength);
+  column.widthBytes = Math.max(column.widthBytes, integerLength + fractionLength);
 }
 
-function listTexts({ type }: DbfColumn, index: number, rows: readonly DataValue[][]): string[] {
+function listTexts({ type }: DbfColumn, index: number, rows: Rows): string[] {
   if (type !== 'date') return rows.map((row) => `${row[index] ?? ''}`);
   return rows.map((row) => `${row[index] ?? ''}`.replaceAll('-', '') || NULL_DATE);
 }
 
+/** Finding the separators in `bytes` costs a fraction of encoding each text again. */
+function measureCells(texts: readonly string[], bytes: Uint8Array): number[] {
+  let offset = 0;
+  const sizesBytes = texts.map(() => {
+    const sizeBytes = bytes.indexOf(SEPARATOR_BYTE, offset) - offset;
+    offset += sizeBytes + SEPARATOR_SIZE_BYTES;
+    return sizeBytes;
+  });
+  const hasSeparatorInText = offset < bytes.length;
+  return hasSeparatorInText ? texts.map((text) => textEncoder.encode(text).length) : sizesBytes;
+}
+
 /** Returns the sizes and the cells, and widens `column` in place so that they fit. */
 function packColumn(column: DbfColumn, texts: readonly string[]): Uint8Array[] {
-  const joinedText = texts.join(SEPARATOR);
+  const joinedText = texts.join(SEPARATOR) + SEPARATOR;
   const bytes = textEncoder.encode(joinedText);
   const isAscii = bytes.length === joinedText.length;
-  const sizesBytes = texts.map(isAscii ? (text) => text.length : getCappedSizeBytes);
+  const sizesBytes = isAscii ? texts.map((text) => text.length) : measureCells(texts, bytes);
   const maxSizeBytes = Math.max(...sizesBytes);
   if (maxSizeBytes > MAX_TEXT_BYTES) {
     return packColumn(
@@ -62,43 +83,63 @@ function packColumn(column: DbfColumn, texts: readonly string[]): Uint8Array[] {
     );
   }
   column.widthBytes = Math.max(column.widthBytes, maxSizeBytes);
-  if (column.type === 'number') {
-    for (const text of new Set(texts)) if (text) widenNumberColumn(column, text);
-  }
+  if (column.type === 'number') widenNumberColumn(column, texts, joinedText.includes('e'));
   return [new Uint8Array(sizesBytes), bytes];
 }
 
 /** Packs the rows, and widens `columns` in place so that they fit. */
-export function packBatch(columns: readonly DbfColumn[], rows: readonly DataValue[][]): Uint8Array {
-  return concatenateBytes(
-    columns.flatMap((column, index) => packColumn(column, listTexts(column, index, rows))),
+export function packBatch(
+  columns: readonly DbfColumn[],
+  rows: Rows,
+): { bytes: Uint8Array; layout: BatchLayout } {
+  const [firstRow = []] = rows;
+  const constantColumns = columns.filter((_, index) =>
+    rows.every((row) => row[index] === firstRow[index]),
   );
+  const varyingColumns = columns.filter((column) => !constantColumns.includes(column));
+  const packCells = (column: DbfColumn, cellRows: Rows): Uint8Array[] =>
+    packColumn(column, listTexts(column, columns.indexOf(column), cellRows));
+  const bytes = concatenateBytes([
+    ...constantColumns.flatMap((column) => packCells(column, [firstRow])),
+    ...varyingColumns.flatMap((column) => packCells(column, rows)),
+  ]);
+  const recordCount = rows.length;
+  return { bytes, layout: { sizeBytes: bytes.length, recordCount, constantColumns, varyingColumns } };
 }
 
 /** Returns the records of a packed batch. */
 export function padBatch(
   columns: readonly DbfColumn[],
   batch: Uint8Array,
-  recordCount: number,
+  { recordCount, constantColumns, varyingColumns }: BatchLayout,
 ): Uint8Array {
   const recordSizeBytes = getRecordSizeBytes(columns);
   // The batch and the records share a buffer, because `copyWithin` needs no view of each cell.
   const bytes = new Uint8Array(batch.length + recordCount * recordSizeBytes).fill(SPACE);
   bytes.set(batch);
+  const records = bytes.subarray(batch.length);
   let sizesOffset = 0;
-  let columnOffset = batch.length + DELETION_FLAG_SIZE_BYTES;
-  for (const { type, widthBytes } of columns) {
+
+  function unpackColumn(column: DbfColumn, cellCount: number): void {
+    const { type, widthBytes } = column;
     const isRightAligned = type === 'number';
-    let cellOffset = sizesOffset + recordCount;
-    for (let index = 0; index < recordCount; index++) {
+    const previousColumns = columns.slice(0, columns.indexOf(column));
+    let offset = batch.length + getRecordSizeBytes(previousColumns);
+    let cellOffset = sizesOffset + cellCount;
+    for (let index = 0; index < cellCount; index++, offset += recordSizeBytes) {
       const sizeBytes = bytes[sizesOffset + index] as number;
-      const offset = columnOffset + index * recordSizeBytes;
       const target = isRightAligned ? offset + widthBytes - sizeBytes : offset;
       bytes.copyWithin(target, cellOffset, cellOffset + sizeBytes);
       cellOffset += sizeBytes + SEPARATOR_SIZE_BYTES;
     }
-    sizesOffset = cellOffset - SEPARATOR_SIZE_BYTES;
-    columnOffset += widthBytes;
+    sizesOffset = cellOffset;
   }
-  return bytes.subarray(batch.length);
+
+  for (const column of constantColumns) unpackColumn(column, 1);
+  // Each copy doubles the records that have the constant cells.
+  for (let offset = recordSizeBytes; offset < records.length; offset *= 2) {
+    records.copyWithin(offset, 0, offset);
+  }
+  for (const column of varyingColumns) unpackColumn(column, recordCount);
+  return records;
 }

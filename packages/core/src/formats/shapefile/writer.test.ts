@@ -4,6 +4,7 @@ import {
   createDataTrack,
   createGeometryLayer,
   createRecordLayer,
+  createSingleBatchLayer,
   createTestFeature,
   LINE,
   POLYGON_WITH_HOLE,
@@ -166,4 +167,39 @@ test('pads earlier records to the width of a later one', async () => {
   expect(features.map(({ properties }) => [properties.material, properties.height])).toEqual(
     records,
   );
+});
+
+describe('in a batch of several records', () => {
+  async function readColumns(...columns) {
+    const fields = columns.map((values, index) => ({
+      name: `f${index}`,
+      type: typeof values[0] === 'number' ? 'number' : 'text',
+    }));
+    const features = columns[0].map((_, index) =>
+      createTestFeature({ values: columns.map((values) => values[index]) }),
+    );
+    const records = await readProperties(createSingleBatchLayer({ fields, features }));
+    return fields.map(({ name }) => records.map((record) => record[name]));
+  }
+
+  test('repeats the cells that are the same throughout', async () => {
+    const columns = [['a', 'bb', 'c'], Array(3).fill('Wood'), [1, null, -2.25], Array(3).fill(7)];
+
+    expect(await readColumns(...columns)).toEqual(columns);
+  });
+
+  test('aligns text of different sizes in UTF-8', async () => {
+    const columns = [
+      ['é', null, '東京 🌲', 'x'],
+      [1, 2, 3, 4],
+    ];
+
+    expect(await readColumns(...columns)).toEqual(columns);
+  });
+
+  test('keeps the cells after a text that has a NUL', async () => {
+    const [texts] = await readColumns(['é\0a', 'b', 'ü']);
+
+    expect(texts.slice(1)).toEqual(['b', 'ü']);
+  });
 });

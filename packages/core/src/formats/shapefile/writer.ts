@@ -11,7 +11,7 @@ import {
 import { ByteCursor } from '../reading/bytes.ts';
 import { hasAltitude } from '../shapes.ts';
 import { writeZip, type ZipEntry } from '../zip-writer.ts';
-import { packBatch, padBatch } from './dbf-records.ts';
+import { packBatch, padBatch, type BatchLayout } from './dbf-records.ts';
 import { createDbfColumns, encodeDbfHeader, END_OF_FILE, type DbfColumn } from './dbf-writer.ts';
 import { listShapefileSets, type ShapefileSet } from './sets.ts';
 import { ShapeEncoder } from './shp-writer.ts';
@@ -27,7 +27,7 @@ interface SpooledSet {
   columns: DbfColumn[];
   shapeEncoder: ShapeEncoder;
   /** The packed batches in the `cells` file. */
-  batches: { sizeBytes: number; recordCount: number }[];
+  batches: BatchLayout[];
   /** The index stays in memory, at 8 bytes a record. */
   shxChunks: Uint8Array[];
 }
@@ -50,11 +50,12 @@ async function spoolRecords(
     const geometries = records.map(({ geometry }) => geometry);
     const rows = records.map(({ row }) => row);
     if (!hasZ && geometries.some(hasAltitude)) return null;
-    const { shp, shx } = await shapeEncoder.encodeRecords(geometries, checkpoint);
-    const cells = packBatch(columns, rows);
+    await checkpoint();
+    const { shp, shx } = shapeEncoder.encodeRecords(geometries);
+    const { bytes, layout } = packBatch(columns, rows);
     await writers.writeShapes(shp);
-    await writers.writeCells(cells);
-    spooledSet.batches.push({ sizeBytes: cells.length, recordCount: rows.length });
+    await writers.writeCells(bytes);
+    spooledSet.batches.push(layout);
     spooledSet.shxChunks.push(shx);
   }
   return spooledSet;
@@ -82,8 +83,8 @@ async function* encodeDbf(
     readChunks: () => readChunks(fileSystem, getSpoolPath(output, 'cells')),
   });
   try {
-    for (const { sizeBytes, recordCount } of batches) {
-      yield padBatch(columns, await reader.read(sizeBytes), recordCount);
+    for (const layout of batches) {
+      yield padBatch(columns, await reader.read(layout.sizeBytes), layout);
       await output.checkpoint();
     }
   } finally {
