@@ -1,5 +1,5 @@
 import type { FeatureQuery } from '@offline-mapper/core/analysis/feature-query.ts';
-import type { Bounds, Position } from '@offline-mapper/core/geo/types.ts';
+import type { Bounds, Camera, Position } from '@offline-mapper/core/geo/types.ts';
 import type { FeatureFilter } from '@offline-mapper/core/storage/feature-list.ts';
 import { createStore, type StoreApi } from 'zustand';
 
@@ -19,6 +19,8 @@ export type MapMode =
   | { name: 'navigate'; destination: Destination; skippedIds?: readonly string[] }
   /** Moves to a feature, and then opens its card. */
   | { name: 'locate'; featureId: string; bounds: Bounds }
+  /** Moves to `camera`, and then browses. */
+  | { name: 'jump'; camera: Camera }
   /** The features that match `filter`, which is `query` with its spatial condition resolved. */
   | { name: 'result'; query: FeatureQuery; filter: FeatureFilter }
   /** Track Detail. */

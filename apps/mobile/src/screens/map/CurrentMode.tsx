@@ -8,6 +8,7 @@ import { BrowseMode } from './browse/BrowseMode.tsx';
 import { FeatureCardMode } from './feature-card/FeatureCardMode.tsx';
 import { GeometryMode } from './geometry/GeometryMode.tsx';
 import { IdentifyMode } from './identify/IdentifyMode.tsx';
+import { JumpMode } from './JumpMode.tsx';
 import { MarksMode } from './marks/MarksMode.tsx';
 import { MeasureMode } from './measure/MeasureMode.tsx';
 import { NavigateMode } from './navigate/NavigateMode.tsx';
@@ -18,8 +19,15 @@ import { TrackMode } from './tracks/TrackMode.tsx';
 export function CurrentMode(): ReactNode {
   const mode = useStore(useAppContext().mapModeStore, (state) => state.mode);
   switch (mode.name) {
+    // One tree for both, so that a jump does not mount the controls again.
     case 'browse':
-      return <BrowseMode />;
+    case 'jump':
+      return (
+        <>
+          <BrowseMode />
+          {mode.name === 'jump' && <JumpMode camera={mode.camera} />}
+        </>
+      );
     case 'position':
       return <PositionMode position={mode.position} />;
     case 'feature':

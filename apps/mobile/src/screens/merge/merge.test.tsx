@@ -1,7 +1,7 @@
 import { listEntities } from '@offline-mapper/core/storage/entity-store.ts';
 import { createLayer } from '@offline-mapper/core/storage/layer-edits.ts';
 import { setProjectDeleted } from '@offline-mapper/core/storage/projects.ts';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   createTeam,
   pickFile,
@@ -21,7 +21,9 @@ import {
 import {
   createPhone,
   getMapFeatures,
+  getMapProps,
   openProject,
+  panMap,
   press,
   validateMapStyle,
 } from '../../../testing/render-app.tsx';
@@ -179,6 +181,22 @@ describe('review', () => {
     await finishMerge('Merge 3 changes');
 
     expect(await readNotes(team)).toStrictEqual({ 'Pole 1': 'Broken', 'Pole 3': undefined });
+  });
+
+  test('shows the changes on the map that was already open', async () => {
+    const team = await createTeam(0);
+    await addPoint(team.colleague, 'Points', { Name: 'Pole 1' }, [4.5, 51.1]);
+    const file = await createProjectFile(team.colleague);
+    await openProject(team);
+    await panMap({ center: [100, 10], zoom: 15 });
+    const { initialCamera } = getMapProps();
+    await act(async () => team.device.openWith(file));
+    await press('Review changes');
+
+    await finishMerge();
+
+    await waitFor(() => expect(getMapFeatures('features')).toHaveLength(1));
+    expect(getMapProps().initialCamera).toBe(initialCamera);
   });
 
   /** Starts a merge that waits at its check of free space until `resumeMerge` is called. */
