@@ -4,6 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../hooks/use-formatter.ts';
+import { useMeasurements } from '../../hooks/use-measurements.ts';
 import { Card } from '../../ui/Card.tsx';
 import { Icon } from '../../ui/Icon.tsx';
 import { ColorDot } from '../../ui/LayerTile.tsx';
@@ -35,7 +36,8 @@ function SideOption({
   const isLargeText = useIsLargeText();
   const value = conflict[side];
   const label = formatSide(side, review.file);
-  const text = formatConflictValue(value, conflict.property, useFormatter());
+  const measurements = useMeasurements(value.kind === 'geometry' ? value.geometry : null);
+  const text = formatConflictValue(value, conflict.property, useFormatter(), measurements);
   const isSelected = conflict.resolution === side;
   return (
     <Touchable

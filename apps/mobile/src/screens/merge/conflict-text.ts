@@ -3,14 +3,18 @@ import type { Field, FieldType } from '@offline-mapper/core/model/field.ts';
 import type { ConflictValue, MergeProperty } from '@offline-mapper/core/model/merge.ts';
 import { formatFieldValue } from '../../fields/field-text.ts';
 import { FIELD_TYPE_LABELS, PREFILL_LABELS } from '../../text/layers.ts';
-import { listMeasurements } from '../../text/measurements.ts';
+import type { MeasurementText } from '../../text/measurements.ts';
 import { formatCount, formatNumber } from '../../text/numbers.ts';
 import type { Formatter } from '../../text/quantities.ts';
 
-function formatGeometry(geometry: Geometry, formatter: Formatter): string {
+function formatGeometry(
+  geometry: Geometry,
+  formatter: Formatter,
+  measurements: readonly MeasurementText[],
+): string {
   if (geometry.type === 'Point') return formatter.formatPosition(geometry.coordinates);
   if (geometry.type === 'MultiPoint') return formatCount(geometry.coordinates.length, 'point');
-  return listMeasurements(geometry, formatter)[0]?.text ?? '';
+  return measurements[0]?.text ?? 'Measuring…';
 }
 
 function formatPrefill(field: Field): string {
@@ -20,10 +24,12 @@ function formatPrefill(field: Field): string {
     : PREFILL_LABELS[prefill.kind];
 }
 
+/** `measurements` are those of a geometry. */
 export function formatConflictValue(
   value: ConflictValue,
   property: MergeProperty,
   formatter: Formatter,
+  measurements: readonly MeasurementText[],
 ): string {
   switch (value.kind) {
     case 'deleted':
@@ -45,7 +51,7 @@ export function formatConflictValue(
     case 'color':
       return 'This colour';
     case 'geometry':
-      return formatGeometry(value.geometry, formatter);
+      return formatGeometry(value.geometry, formatter, measurements);
     case 'prefill':
       return formatPrefill(value.field);
     case 'points':
