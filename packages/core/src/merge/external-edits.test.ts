@@ -207,6 +207,12 @@ test('a value that does not fit its field is refused with its row and column', a
   });
 });
 
+test('a BLOB in a text column is refused', async () => {
+  await expect(mergeEdited(`UPDATE Poles SET Name = x'00'`)).rejects.toMatchObject({
+    failure: { code: 'invalidExternalEdit', tableName: 'Poles', fid: 1, columnName: 'Name' },
+  });
+});
+
 test('a reprojected layer is refused', async () => {
   await expect(mergeEdited('UPDATE gpkg_geometry_columns SET srs_id = -1')).rejects.toMatchObject({
     failure: { code: 'projectFileReprojected', tableName: 'Poles' },

@@ -2,6 +2,12 @@ import { quoteIdentifier, type SqlExecutor, type SqlValue } from '../../io/sqlit
 import { listColumns } from '../geopackage/attachment-reader.ts';
 import { selectPages, type PageQuery } from '../select-pages.ts';
 
+/** An interpreter decodes this many cells in about 15 ms. */
+const MAX_PAGE_CELL_COUNT = 5000;
+
+/** What a narrower row counts as, because each row has costs of its own. */
+const MIN_ROW_CELL_COUNT = 5;
+
 export interface VisibleRow {
   fid: number;
   uuid: SqlValue;
@@ -87,6 +93,7 @@ export async function* readVisibleRows(
     // A field can be named `rowid`, and every GeoPackage from this app has the key `fid`.
     key: 'fid',
     sizeBytes: `octet_length(${geometry})`,
+    maxRowCount: Math.ceil(MAX_PAGE_CELL_COUNT / Math.max(columnNames.length, MIN_ROW_CELL_COUNT)),
   });
   for await (const [page] of pages) if (page) yield unpackPage(page, aliases);
 }
