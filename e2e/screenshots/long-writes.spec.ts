@@ -23,14 +23,24 @@ test('a deletion that stops midway, and a purge', async ({ app, capture, device,
   await expect(app.getText('Only 2,000 points deleted')).toBeVisible();
   await capture('longWrites-1-partial-deletion');
 
-  await app.press('Close', 'End selection', 'Back', 'Project menu', 'Recently deleted');
+  await device.openApp();
+  await expect(app.getButton('Details')).toBeVisible();
+  await capture('longWrites-2-stopped-at-launch');
+
+  await executeSql(page, 'DROP TRIGGER fail_second_batch');
+  await device.openApp();
+  await expect(app.getText(/^4,\d{3} points deleted$/)).toBeVisible();
+  await capture('longWrites-3-finished-at-launch');
+
+  await app.openProject('Line 4 inspection');
+  await app.press('Project menu', 'Recently deleted');
   await expect(app.getButton('Empty the list')).toBeVisible();
-  await capture('longWrites-2-list');
+  await capture('longWrites-4-list');
   await app.press('Empty the list');
   await expect(app.getButton('Delete for good')).toBeVisible();
   await device.setState({ databaseReads: 'pending' });
   await app.press('Delete for good');
-  await capture('longWrites-3-purging');
+  await capture('longWrites-5-purging');
 
   await device.setState({ databaseReads: 'normal' });
   await expect(app.getText('Nothing deleted.')).toBeVisible();

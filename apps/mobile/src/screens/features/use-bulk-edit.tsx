@@ -40,12 +40,13 @@ export function useBulkEdit(): BulkEditActions {
     return `${describeFeatures(edit, count)} ${VERB_FORMS[edit.change.kind].participle}`;
   }
 
-  function showCompletion(edit: BulkEdit): void {
+  function showCompletion(edit: BulkEdit, detail?: string): void {
     const { change, changedCount } = edit;
     const onPress = (): void => void applyEdit(createRestoration(edit)).catch(showError);
     showToast({
       tone: 'success',
       title: changedCount === 0 ? 'Nothing needed changing' : describeOutcome(edit, changedCount),
+      detail,
       action: change.kind === 'delete' ? { label: 'Undo', onPress } : undefined,
     });
   }
@@ -76,13 +77,14 @@ export function useBulkEdit(): BulkEditActions {
   async function runAttempt(
     edit: BulkEdit,
     onInterrupt: (error: PartialEditError) => void,
+    detail?: string,
   ): Promise<void> {
     // A large selection takes seconds, and Undo has no button that could show it.
     const countText = describeFeatures(edit, edit.featureIds.length);
     const title = `${VERB_FORMS[edit.change.kind].progressive} ${countText}…`;
-    const toastId = showToast({ tone: 'pending', title });
+    const toastId = showToast({ tone: 'pending', title, detail });
     try {
-      showCompletion(await runBulkEdit(storage, edit));
+      showCompletion(await runBulkEdit(storage, edit), detail);
     } catch (error) {
       hideToast(toastId);
       if (!(error instanceof PartialEditError)) throw error;
@@ -95,5 +97,9 @@ export function useBulkEdit(): BulkEditActions {
     return runAttempt(edit, showPartialEdit);
   }
 
-  return { applyEdit, resumeEdit: (edit) => runAttempt(edit, offerDetails) };
+  function resumeEdit(edit: BulkEdit): Promise<void> {
+    return runAttempt(edit, offerDetails, 'This completes an edit that was interrupted.');
+  }
+
+  return { applyEdit, resumeEdit };
 }
