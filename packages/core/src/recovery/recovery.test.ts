@@ -83,7 +83,7 @@ describe('damage', () => {
   test('keeps launch cleanup away from the photos', async () => {
     const project = await createFormProject();
     await attachPhoto(project.storage, await startPointDraft(project.storage, project.layerId));
-    await damageTable(project.storage, 'deleted_features');
+    await damageTable(project.storage, 'merges');
     const storage = await openStorage(project.platform);
 
     await runLaunchCleanup(storage);
