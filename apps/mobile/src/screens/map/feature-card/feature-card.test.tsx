@@ -63,6 +63,21 @@ describe('Feature Card', () => {
     expect(await screen.findByText('3.35 ha')).toBeOnTheScreen();
   });
 
+  test('shows the area of a polygon that is too large to measure at once', async () => {
+    const phone = await createPhoneWithPole();
+    const [ring] = createRectangle([9.999, 47.499, 10.001, 47.501]).coordinates;
+    const geometry = {
+      type: 'Polygon',
+      coordinates: [ring.flatMap((corner) => Array(1500).fill(corner))],
+    };
+    await createFeature(phone.storage, phone.layers[1].id, createFeatureContent({ geometry }));
+    await openMapAtPole(phone);
+
+    await pressMap([10.0008, 47.5008]);
+
+    expect(await screen.findByText('3.35 ha')).toBeOnTheScreen();
+  });
+
   test('lists several features under a tap, and opens the chosen one', async () => {
     await openPoleInField();
     await pressMap(POLE_POSITION);
