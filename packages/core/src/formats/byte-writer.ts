@@ -1,4 +1,6 @@
+import type { Steps } from '../geo/steps.ts';
 import type { Position } from '../geo/types.ts';
+import { SLICE_VERTEX_COUNT } from './slices.ts';
 
 const INITIAL_CAPACITY_BYTES = 64 * 1024;
 
@@ -54,6 +56,14 @@ export class ByteWriter {
       view.setFloat64(offset + 8, position[1], true);
       if (hasZ) view.setFloat64(offset + 16, position[2] ?? 0, true);
       offset += positionSizeBytes;
+    }
+  }
+
+  /** Like `writePositions`, for a path of any length. */
+  *writePath(path: readonly Position[], hasZ: boolean): Steps<void> {
+    for (let index = 0; index < path.length; index += SLICE_VERTEX_COUNT) {
+      this.writePositions(path.slice(index, index + SLICE_VERTEX_COUNT), hasZ);
+      yield;
     }
   }
 

@@ -1,7 +1,7 @@
 import { throwIfCancelled, yieldToEventLoop, type TaskOptions } from '../io/task.ts';
 
-/** On the phone a yield can take a whole frame, which is too long to spend after every batch. */
-const YIELD_INTERVAL_MS = 40;
+/** Leaves room for parsing one very large shape within 100 ms. */
+const YIELD_INTERVAL_MS = 20;
 
 /** Reports progress by `completedWork`, yields from time to time, and throws when cancelled. */
 export type Checkpoint = (completedWork?: number) => Promise<void>;
@@ -21,8 +21,8 @@ export function createCheckpoint(
       reportedPercent = percent;
       onProgress?.(percent / 100);
     }
-    // The timer is set ahead. It fires whenever the task waits for SQL or a file, and then the task
-    // need not wait for it too.
+    // The timer is set ahead. It then fires while the task waits for SQL or a file, whereas waiting
+    // for a new one can take a whole frame on the phone.
     pendingYield ??= yieldToEventLoop().then(() => {
       yieldedAtMs = Date.now();
       pendingYield = null;

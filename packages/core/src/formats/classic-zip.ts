@@ -102,7 +102,11 @@ async function* encodeArchive(
       sourceOffsetBytes = headerOffsetBytes + (await skipLocalHeader(source)) + compressedSizeBytes;
       const localHeader = encodeLocalHeader(record);
       yield localHeader;
-      for (let remainingBytes = compressedSizeBytes; remainingBytes > 0; remainingBytes -= CHUNK_SIZE_BYTES) {
+      for (
+        let remainingBytes = compressedSizeBytes;
+        remainingBytes > 0;
+        remainingBytes -= CHUNK_SIZE_BYTES
+      ) {
         throwIfCancelled(signal);
         yield await source.read(Math.min(remainingBytes, CHUNK_SIZE_BYTES));
       }

@@ -57,16 +57,3 @@ export function buildRow(layer: LayerSchema, feature: MeasuredFeature): DataValu
   }
   return row;
 }
-
-/** Returns `buildRow` with its text escaped. Only a field can hold what `escapeText` changes. */
-export function buildEscapedRow(
-  layer: LayerSchema,
-  feature: MeasuredFeature,
-  escapeText: (text: string) => string,
-): DataValue[] {
-  const row = buildRow(layer, feature);
-  // Most features need no change, which one test of all their values shows sooner.
-  const allText = feature.values.join(' ');
-  if (escapeText(allText) === allText) return row;
-  return row.map((value) => (typeof value === 'string' ? escapeText(value) : value));
-}

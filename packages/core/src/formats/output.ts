@@ -81,7 +81,7 @@ export async function* readChunks(
   const reader = await fileSystem.openReader(path);
   try {
     if (offsetBytes > 0) await reader.seek(offsetBytes);
-    for (let remainingBytes = sizeBytes; remainingBytes > 0; ) {
+    for (let remainingBytes = sizeBytes; remainingBytes > 0;) {
       const chunk = await reader.read(Math.min(remainingBytes, chunkSizeBytes));
       if (chunk.length === 0) return;
       remainingBytes -= chunk.length;

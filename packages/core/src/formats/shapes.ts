@@ -74,7 +74,8 @@ export function extendBounds(bounds: Bounds, geometry: Geometry): Bounds {
   if (geometry.type === 'Point') {
     includePosition(bounds, geometry.coordinates);
   } else {
-    for (const vertices of listVertexLists(geometry)) includeBounds(bounds, calculateBounds(vertices));
+    for (const vertices of listVertexLists(geometry))
+      includeBounds(bounds, calculateBounds(vertices));
   }
   return bounds;
 }

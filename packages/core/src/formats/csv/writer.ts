@@ -15,16 +15,14 @@ const BYTE_ORDER_MARK = '\ufeff';
 const COORDINATE_COLUMNS = ['longitude', 'latitude', 'altitude_m'];
 const WKT_COLUMN = 'WKT';
 
-/** Most text needs no escaping, which this one test shows. */
-const PLAIN_TEXT = /^\w[^"\0]*$/;
-
 /** Text is always quoted, which tells "007" from 7 for readers that look. */
 function formatCell(value: DataValue): string {
   if (typeof value !== 'string') return `${value ?? ''}`;
-  if (PLAIN_TEXT.test(value)) return `"${value}"`;
+  const text = escapeFormula(value);
+  // Most text needs no more, and searching costs less than replacing.
+  if (!text.includes('"') && !text.includes('\0')) return `"${text}"`;
   // Readers written in C take a NUL for the end of the line, and lose the cells after it.
-  const text = escapeFormula(value).replaceAll('"', '""').replaceAll('\0', '\ufffd');
-  return `"${text}"`;
+  return `"${text.replaceAll('"', '""').replaceAll('\0', '\ufffd')}"`;
 }
 
 function formatLine(values: readonly DataValue[]): string {

@@ -1,4 +1,5 @@
 import { listPaths, listPolygons, listPositions } from '../../geo/geometry.ts';
+import type { Steps } from '../../geo/steps.ts';
 import type { Bounds, Geometry, Position } from '../../geo/types.ts';
 import { ByteWriter } from '../byte-writer.ts';
 import {
@@ -52,13 +53,8 @@ export class GeometryEncoder {
   /** The number of geometries that had an altitude. */
   zCount = 0;
 
-  /** It needs no pause, since 100,000 vertices take about 20 ms. */
-  writeGeometry(geometry: Geometry): void {
-    if (geometry.type === 'Point') this.writePoint(geometry.coordinates);
-    else this.writeShape(geometry);
-  }
-
-  private writePoint(position: Position): void {
+  /** It has no steps, because they would cost a point more than encoding it. */
+  writePoint(position: Position): void {
     const hasZ = position.length > 2;
     if (hasZ) this.zCount++;
     includePosition(this.bounds, position);
@@ -73,7 +69,7 @@ export class GeometryEncoder {
     if (hasZ) view.setFloat64(offset + 29, position[2] ?? 0, true);
   }
 
-  private writeShape(geometry: Geometry): void {
+  *writeShape(geometry: Geometry): Steps<void> {
     const hasZ = hasAltitude(geometry);
     if (hasZ) this.zCount++;
     const envelope = extendBounds(createEmptyBounds(), geometry);
@@ -82,7 +78,7 @@ export class GeometryEncoder {
     this.writer.writeInt32(WGS84_SRS_ID);
     const [west, south, east, north] = envelope;
     for (const value of [west, east, south, north]) this.writer.writeFloat64(value);
-    this.writeWkb(geometry, hasZ);
+    yield* this.writeWkb(geometry, hasZ);
   }
 
   private writeType(type: Geometry['type'], hasZ: boolean): void {
@@ -92,25 +88,31 @@ export class GeometryEncoder {
     view.setInt32(offset + 1, WKB_TYPE_CODES[type] + (hasZ ? WKB_Z_OFFSET : 0), true);
   }
 
-  private writePath(path: readonly Position[], hasZ: boolean): void {
+  private writePath(path: readonly Position[], hasZ: boolean): Steps<void> {
     this.writer.writeInt32(path.length);
-    this.writer.writePositions(path, hasZ);
+    return this.writer.writePath(path, hasZ);
   }
 
-  private writeWkb({ type, coordinates }: Geometry, hasZ: boolean): void {
+  private *writeWkb({ type, coordinates }: Geometry, hasZ: boolean): Steps<void> {
     this.writeType(type, hasZ);
-    if (type === 'Point') return this.writer.writePositions([coordinates], hasZ);
-    if (type === 'LineString') return this.writePath(coordinates, hasZ);
+    if (type === 'Point') return yield* this.writer.writePath([coordinates], hasZ);
+    if (type === 'LineString') return yield* this.writePath(coordinates, hasZ);
     this.writer.writeInt32(coordinates.length);
     switch (type) {
       case 'Polygon':
-        return coordinates.forEach((ring) => this.writePath(ring, hasZ));
+        for (const ring of coordinates) yield* this.writePath(ring, hasZ);
+        break;
       case 'MultiPoint':
-        return coordinates.forEach((part) => this.writeWkb({ type: 'Point', coordinates: part }, hasZ));
+        for (const part of coordinates)
+          yield* this.writeWkb({ type: 'Point', coordinates: part }, hasZ);
+        break;
       case 'MultiLineString':
-        return coordinates.forEach((part) => this.writeWkb({ type: 'LineString', coordinates: part }, hasZ));
+        for (const part of coordinates)
+          yield* this.writeWkb({ type: 'LineString', coordinates: part }, hasZ);
+        break;
       case 'MultiPolygon':
-        return coordinates.forEach((part) => this.writeWkb({ type: 'Polygon', coordinates: part }, hasZ));
+        for (const part of coordinates)
+          yield* this.writeWkb({ type: 'Polygon', coordinates: part }, hasZ);
     }
   }
 }

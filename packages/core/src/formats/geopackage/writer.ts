@@ -1,6 +1,7 @@
+import { runStepsAsync, type Steps } from '../../geo/steps.ts';
 import type { Bounds, Geometry, GeometryType } from '../../geo/types.ts';
 import { runOverlapped } from '../../io/overlap.ts';
-import { quoteIdentifier, type SqlExecutor } from '../../io/sqlite.ts';
+import { quoteIdentifier, type SqlExecutor, type SqlValue } from '../../io/sqlite.ts';
 import { cutAtAntimeridian } from '../antimeridian.ts';
 import { buildRow, listColumns } from '../columns.ts';
 import type {
@@ -86,43 +87,37 @@ function prepareGeometry(layer: DataLayer, geometry: Geometry): Geometry {
   return layer.hasMultiGeometry ? toMultiGeometry(wrapped) : wrapped;
 }
 
-/**
- * `?1` has `rows`, and `?2` only the first. Each ends with the start and size of its geometry in the
- * BLOB `?3`. Looking up cells takes most of SQLite's time, so a column with the same value in all
- * rows, such as the status or an empty field, is looked up once.
- */
-function buildInsertStatement(
-  tableName: string,
-  columnNames: readonly string[],
-  rows: readonly DataValue[][],
-): string {
-  const [firstRow = []] = rows;
+/** `?1` has rows that end with the start and size of their geometry in the BLOB `?2`. */
+function buildInsertStatement(tableName: string, layer: DataLayer): string {
+  const columnNames = listTableColumns(layer).map(({ name }) => name);
   const valueCount = columnNames.length - 1;
-  const cells = listJsonCells(valueCount + 2).map((cell, index) =>
-    rows.every((row) => row[index] === firstRow[index]) ? `(?2 ->> '$[0][${index}]')` : cell,
-  );
+  const cells = listJsonCells(valueCount + 2);
   const [startOffset, sizeBytes] = cells.slice(valueCount);
-  const geometry = `substr(?3, 1 + ${startOffset}, ${sizeBytes})`;
+  const geometry = `substr(?2, 1 + ${startOffset}, ${sizeBytes})`;
   return `
     INSERT INTO ${quoteIdentifier(tableName)} (${columnNames.join()})
     SELECT ${[...cells.slice(0, valueCount), geometry].join()} FROM ${JSON_ROWS}`;
 }
 
-/** Returns the rows of `buildInsertStatement`, and leaves their geometries in `encoder`. */
-function encodeFeatures(
+/** Returns the parameters of `buildInsertStatement`. */
+function* encodeBatch(
   layer: DataLayer,
   features: readonly DataFeature[],
   encoder: GeometryEncoder,
-): DataValue[][] {
+): Steps<SqlValue[]> {
   const { writer } = encoder;
-  return features.map((feature) => {
+  const rows: DataValue[][] = [];
+  for (const feature of features) {
+    const geometry = prepareGeometry(layer, feature.geometry);
     const startOffset = writer.length;
-    encoder.writeGeometry(prepareGeometry(layer, feature.geometry));
+    if (geometry.type === 'Point') encoder.writePoint(geometry.coordinates);
+    else yield* encoder.writeShape(geometry);
     const row = buildRow(layer, feature);
     if (layer.hasMetadata) row.push(feature.id);
     row.push(startOffset, writer.length - startOffset);
-    return row;
-  });
+    rows.push(row);
+  }
+  return [toJsonRows(rows), writer.takeBytes()];
 }
 
 async function insertFeatures(
@@ -132,13 +127,11 @@ async function insertFeatures(
   writeAttachments: WriteAttachments,
 ): Promise<TableSummary> {
   const encoder = new GeometryEncoder();
-  const columnNames = listTableColumns(layer).map(({ name }) => name);
+  const statement = buildInsertStatement(tableName, layer);
   let rowCount = 0;
   await runOverlapped(async (startOperation) => {
     for await (const features of layer.readFeatures()) {
-      const rows = encodeFeatures(layer, features, encoder);
-      const statement = buildInsertStatement(tableName, columnNames, rows);
-      const parameters = [toJsonRows(rows), toJsonRows(rows.slice(0, 1)), encoder.writer.takeBytes()];
+      const parameters = await runStepsAsync(encodeBatch(layer, features, encoder));
       const firstFid = rowCount + 1;
       await startOperation(async () => {
         await sql.query(statement, parameters);

@@ -2,8 +2,9 @@ import { wrapLongitude } from '../../geo/angles.ts';
 import { listPaths } from '../../geo/geometry.ts';
 import type { Position } from '../../geo/types.ts';
 import type { Checkpoint } from '../checkpoint.ts';
-import { buildEscapedRow, listColumns } from '../columns.ts';
-import type { DataFeature, DataLayer, Dataset, DataTrack, DataTrackPoint } from '../dataset.ts';
+import { listColumns } from '../columns.ts';
+import type { DataLayer, Dataset, DataTrack, DataTrackPoint, DataValue } from '../dataset.ts';
+import { readEscapedRecords } from '../escaped-records.ts';
 import { formatBatches } from '../format-batches.ts';
 import { createNameAllocator } from '../names.ts';
 import { writeText, type Output } from '../output.ts';
@@ -49,11 +50,10 @@ function listExtensionColumns(layer: DataLayer): ExtensionColumn[] {
 }
 
 /** Returns a formatter of what waypoints and routes share. GPS receivers show only `<desc>`. */
-function createDetailFormatter(layer: DataLayer): (feature: DataFeature) => string {
+function createDetailFormatter(layer: DataLayer): (row: readonly DataValue[]) => string {
   const columns = listExtensionColumns(layer);
   const typeElement = formatElement('type', layer.name);
-  return (feature) => {
-    const row = buildEscapedRow(layer, feature, escapeXml);
+  return (row) => {
     let title = '';
     let description = '';
     let extensions = '';
@@ -100,13 +100,15 @@ async function formatRoute(
 /** GPX has no multi-part geometry, so each part becomes a waypoint or a route of its own. */
 function formatLayer(layer: DataLayer, checkpoint: Checkpoint): AsyncIterable<string> {
   const formatDetails = createDetailFormatter(layer);
-  return formatBatches(layer.readFeatures(), (feature) => {
+  return formatBatches(readEscapedRecords(layer, escapeXml), ({ feature, row }) => {
     const { geometry } = feature;
     const time = layer.geometryType === 'point' ? formatTime(feature.createdAtMs) : '';
-    const details = time + formatDetails(feature);
+    const details = time + formatDetails(row);
     if (geometry.type === 'Point') return formatPoint('wpt', geometry.coordinates, details);
     if (geometry.type === 'MultiPoint') {
-      return geometry.coordinates.map((position) => formatPoint('wpt', position, details)).join('');
+      const formatSlice = (slice: Position[]): string =>
+        slice.map((position) => formatPoint('wpt', position, details)).join('');
+      return joinSlices(geometry.coordinates, '', formatSlice, checkpoint);
     }
     return joinParts(listPaths(geometry), '', (path) => formatRoute(path, details, checkpoint));
   });

@@ -1,6 +1,7 @@
 import type { Checkpoint } from '../checkpoint.ts';
 import { listColumns } from '../columns.ts';
 import type { DataLayer, Dataset } from '../dataset.ts';
+import { readEscapedRecords } from '../escaped-records.ts';
 import { formatBatches } from '../format-batches.ts';
 import { createNameAllocator } from '../names.ts';
 import { toTrackLineLayers } from '../track-layers.ts';
@@ -33,11 +34,12 @@ async function* formatFolder(
 ): AsyncGenerator<string> {
   const formatPlacemark = createPlacemarkFormatter(kmlLayer, archive);
   yield `<Folder>${formatElement('name', kmlLayer.layer.name)}\n`;
-  yield* formatBatches(kmlLayer.layer.readFeatures(), (feature) => {
-    const { geometry } = feature;
+  // What is escaped for the balloon is also XML for the same text.
+  yield* formatBatches(readEscapedRecords(kmlLayer.layer, escapeHtml), (record) => {
+    const { geometry } = record.feature;
     return geometry.type === 'Point'
-      ? formatPlacemark(feature, formatPoint(geometry.coordinates))
-      : formatGeometry(geometry, checkpoint).then((text) => formatPlacemark(feature, text));
+      ? formatPlacemark(record, formatPoint(geometry.coordinates))
+      : formatGeometry(geometry, checkpoint).then((text) => formatPlacemark(record, text));
   });
   yield '</Folder>\n';
 }

@@ -1,5 +1,6 @@
-import { buildEscapedRow, METADATA_COLUMNS } from '../columns.ts';
+import { METADATA_COLUMNS } from '../columns.ts';
 import type { DataAttachment, DataFeature, DataField, DataLayer, DataValue } from '../dataset.ts';
+import type { EscapedRecord } from '../escaped-records.ts';
 import { escapeXml } from '../xml.ts';
 import { escapeHtml, formatAttachmentLink, formatDescription } from './balloon.ts';
 import { formatMarkStyle } from './styles.ts';
@@ -108,14 +109,12 @@ function formatAttachmentLinks({ attachments }: DataFeature, archive: KmlArchive
 export function createPlacemarkFormatter(
   kmlLayer: KmlLayer,
   archive: KmlArchive | null,
-): (feature: DataFeature, geometryText: string) => string {
+): (record: EscapedRecord, geometryText: string) => string {
   const { layer, styleId } = kmlLayer;
   const formatData = (archive ? createPlainDataFormatter : createSchemaDataFormatter)(kmlLayer);
   const formatTable = createTableFormatter(kmlLayer);
   const styleUrl = `<styleUrl>#${styleId}</styleUrl>`;
-  return (feature, geometryText) => {
-    // What is escaped for the balloon is also XML for the same text.
-    const row = buildEscapedRow(layer, feature, escapeHtml);
+  return ({ feature, row }, geometryText) => {
     const title = layer.titleFieldIndex === null ? '' : `${row[layer.titleFieldIndex] ?? ''}`;
     const links = archive ? formatAttachmentLinks(feature, archive) : '';
     const balloon = (title && `<h3>${title}</h3>`) + formatTable(row) + links;

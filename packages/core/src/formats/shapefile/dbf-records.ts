@@ -38,7 +38,11 @@ export interface BatchLayout {
 const textEncoder = new TextEncoder();
 
 /** Numbers keep their shortest exact text. Readers parse it whatever the decimal count says. */
-function widenNumberColumn(column: DbfColumn, texts: readonly string[], hasExponent: boolean): void {
+function widenNumberColumn(
+  column: DbfColumn,
+  texts: readonly string[],
+  hasExponent: boolean,
+): void {
   let integerLength = 0;
   let decimalCount = hasExponent ? MAX_DECIMAL_COUNT : column.decimalCount;
   texts.forEach((text) => {
@@ -104,7 +108,10 @@ export function packBatch(
     ...varyingColumns.flatMap((column) => packCells(column, rows)),
   ]);
   const recordCount = rows.length;
-  return { bytes, layout: { sizeBytes: bytes.length, recordCount, constantColumns, varyingColumns } };
+  return {
+    bytes,
+    layout: { sizeBytes: bytes.length, recordCount, constantColumns, varyingColumns },
+  };
 }
 
 /** Returns the records of a packed batch. */

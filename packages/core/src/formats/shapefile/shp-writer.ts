@@ -1,3 +1,4 @@
+import type { Steps } from '../../geo/steps.ts';
 import type { Geometry, Position } from '../../geo/types.ts';
 import { AppError } from '../../model/errors.ts';
 import { ByteWriter } from '../byte-writer.ts';
@@ -59,12 +60,11 @@ export class ShapeEncoder {
     this.typeCode = SHAPE_TYPE_CODES[kind] + (hasZ ? Z_TYPE_OFFSET : 0);
   }
 
-  /** It needs no pause, since 100,000 vertices take about 30 ms. */
-  encodeRecords(geometries: readonly Geometry[]): ShapeBytes {
-    geometries.forEach((geometry) => {
+  *encodeRecords(geometries: readonly Geometry[]): Steps<ShapeBytes> {
+    for (const geometry of geometries) {
       if (this.kind === 'point' && geometry.type === 'Point') this.writePoint(geometry.coordinates);
-      else this.writeParts(geometry);
-    });
+      else yield* this.writeParts(geometry);
+    }
     return { shp: this.shp.takeBytes(), shx: this.shx.takeBytes() };
   }
 
@@ -121,21 +121,23 @@ export class ShapeEncoder {
     this.shp.writeFloat64(NO_MEASURE);
   }
 
-  private writeParts(geometry: Geometry): void {
+  private *writeParts(geometry: Geometry): Steps<void> {
     const paths = listVertexLists(orientPolygons(geometry, 'clockwise'));
     const vertexCount = paths.reduce((count, path) => count + path.length, 0);
     const hasParts = this.kind !== 'multipoint';
     const partsSizeBytes = hasParts ? 4 + 4 * paths.length : 0;
     const zSizeBytes = this.hasZ ? 16 + 8 * vertexCount : 0;
     this.beginRecord(32 + 4 + partsSizeBytes + 16 * vertexCount + zSizeBytes);
+    yield;
     const bounds = extendBounds(createEmptyBounds(), geometry);
+    yield;
     includeBounds(this.bounds, bounds);
     for (const value of bounds) this.shp.writeFloat64(value);
     if (hasParts) this.shp.writeInt32(paths.length);
     this.shp.writeInt32(vertexCount);
     if (hasParts) this.writePartIndexes(paths);
-    paths.forEach((path) => this.shp.writePositions(path, false));
-    if (this.hasZ) this.writeZValues(paths, vertexCount);
+    for (const path of paths) yield* this.shp.writePath(path, false);
+    if (this.hasZ) yield* this.writeZValues(paths, vertexCount);
   }
 
   private writePartIndexes(paths: readonly Position[][]): void {
@@ -147,7 +149,7 @@ export class ShapeEncoder {
   }
 
   /** The values follow their range. */
-  private writeZValues(paths: readonly Position[][], vertexCount: number): void {
+  private *writeZValues(paths: readonly Position[][], vertexCount: number): Steps<void> {
     const rangeOffset = this.shp.reserve(16);
     let offset = this.shp.reserve(8 * vertexCount);
     const { view } = this.shp;
@@ -158,7 +160,10 @@ export class ShapeEncoder {
       view.setFloat64(offset, z, true);
       offset += 8;
     };
-    paths.forEach((path) => path.forEach(writeZ));
+    for (const path of paths) {
+      path.forEach(writeZ);
+      yield;
+    }
     range.forEach((z, index) => {
       extendRange(this.zRange, z);
       view.setFloat64(rangeOffset + 8 * index, z, true);

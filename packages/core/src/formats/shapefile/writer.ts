@@ -1,3 +1,4 @@
+import { runStepsAsync } from '../../geo/steps.ts';
 import type { FileSystem } from '../../io/file-system.ts';
 import type { Checkpoint } from '../checkpoint.ts';
 import type { Dataset, DataTrack } from '../dataset.ts';
@@ -51,7 +52,7 @@ async function spoolRecords(
     const rows = records.map(({ row }) => row);
     if (!hasZ && geometries.some(hasAltitude)) return null;
     await checkpoint();
-    const { shp, shx } = shapeEncoder.encodeRecords(geometries);
+    const { shp, shx } = await runStepsAsync(shapeEncoder.encodeRecords(geometries));
     const { bytes, layout } = packBatch(columns, rows);
     await writers.writeShapes(shp);
     await writers.writeCells(bytes);
