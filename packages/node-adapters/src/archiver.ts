@@ -1,8 +1,16 @@
+import assert from 'node:assert/strict';
 import { createReadStream, createWriteStream } from 'node:fs';
 import { join } from 'node:path';
+import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
-import { constants, crc32, createDeflateRaw } from 'node:zlib';
-import type { ArchiveFile, ArchiveOptions, Archiver } from '@offline-mapper/core/io/archiver.ts';
+import { constants, crc32, createDeflateRaw, createInflateRaw } from 'node:zlib';
+import { LOCAL_HEADER_SIZE_BYTES } from '@offline-mapper/core/formats/reading/zip-directory.ts';
+import type {
+  ArchiveFile,
+  ArchiveOptions,
+  Archiver,
+  ExtractOptions,
+} from '@offline-mapper/core/io/archiver.ts';
 import { throwIfCancelled } from '@offline-mapper/core/io/task.ts';
 import { Zip, type ZipInputFile } from 'fflate';
 
@@ -47,6 +55,35 @@ async function* encodeZip(
   yield* pendingChunks;
 }
 
+async function extractZip(
+  path: string,
+  { directory, name }: ArchiveFile,
+  { maxSizeBytes, signal }: ExtractOptions,
+): Promise<void> {
+  // The only entry's local header starts the archive. See PKWARE's APPNOTE.TXT, section 4.3.7.
+  const header = await buffer(createReadStream(path, { end: LOCAL_HEADER_SIZE_BYTES - 1 }));
+  const start = LOCAL_HEADER_SIZE_BYTES + header.readUInt16LE(26) + header.readUInt16LE(28);
+  const end = start + header.readUInt32LE(18) - 1;
+  await pipeline(
+    createReadStream(path, { start, end, highWaterMark: CHUNK_SIZE_BYTES }),
+    createInflateRaw({ chunkSize: CHUNK_SIZE_BYTES }),
+    async function* verifyChunks(chunks: AsyncIterable<Buffer>) {
+      let sizeBytes = 0;
+      let checksum = 0;
+      for await (const chunk of chunks) {
+        throwIfCancelled(signal);
+        sizeBytes += chunk.length;
+        assert.ok(sizeBytes <= maxSizeBytes, `${name} has more than ${maxSizeBytes} bytes`);
+        checksum = crc32(chunk, checksum);
+        yield chunk;
+      }
+      assert.equal(checksum, header.readUInt32LE(14), `${name} does not match its checksum`);
+    },
+    createWriteStream(join(directory, name)),
+  );
+}
+
 export const nodeArchiver: Archiver = {
   createZip: (files, path, options) => pipeline(encodeZip(files, options), createWriteStream(path)),
+  extractZip,
 };

@@ -2,7 +2,7 @@
 
 import { File } from 'expo-file-system';
 import { NativeModules } from 'react-native';
-import { archiver } from './archiver.ts';
+import { archiver, EXTRACTION_POLL_INTERVAL_MS } from './archiver.ts';
 
 jest.mock('react-native-quick-crypto', () => ({}));
 
@@ -15,6 +15,7 @@ const FILES = [
 
 const nativeModule = {
   zipFiles: jest.fn(),
+  unzip: jest.fn(),
   cancel: jest.fn(async () => {}),
   addListener() {},
   removeListeners() {},
@@ -67,4 +68,50 @@ test('passes on a native failure', async () => {
   nativeModule.zipFiles.mockRejectedValueOnce(new Error('ENOSPC'));
 
   await expect(archiver.createZip(FILES, PATH, { isCompressed: true })).rejects.toThrow('ENOSPC');
+});
+
+describe('extraction', () => {
+  const ENTRY = { directory: '/mock/cache', name: 'entry' };
+  const archive = new File('file:///mock/cache/archive.zip');
+
+  /** The native task writes `content`, runs for one poll, and fails if its archive is empty then. */
+  async function extractContent(content, options) {
+    await archive.write('deflated');
+    nativeModule.unzip.mockImplementationOnce(async () => {
+      await new File('file:///mock/cache/entry').write(content);
+      jest.advanceTimersByTime(EXTRACTION_POLL_INTERVAL_MS);
+      if (archive.size === 0) throw new Error('Unexpected EOF');
+    });
+    await archiver.extractZip('/mock/cache/archive.zip', ENTRY, { maxSizeBytes: 4, ...options });
+  }
+
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test('passes the archive and the directory as plain paths', async () => {
+    await extractContent('1234');
+
+    expect(nativeModule.unzip.mock.calls).toEqual([
+      ['/mock/cache/archive.zip', '/mock/cache', 'UTF-8', null],
+    ]);
+  });
+
+  test('stops an entry that outgrows its size', async () => {
+    await expect(extractContent('12345')).rejects.toThrow('Unexpected EOF');
+  });
+
+  test('stops at an abort, and reports it as cancelled', async () => {
+    const controller = new AbortController();
+    controller.abort();
+
+    await expect(extractContent('12', { signal: controller.signal })).rejects.toMatchObject({
+      failure: { code: 'cancelled' },
+    });
+  });
+
+  test('leaves no timer running', async () => {
+    await extractContent('1234');
+
+    expect(jest.getTimerCount()).toBe(0);
+  });
 });

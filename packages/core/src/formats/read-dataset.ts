@@ -15,7 +15,13 @@ import { Collector } from './reading/collector.ts';
 import { toReadLayers, toReadTrack, type ReadLayer, type ReadTrack } from './reading/layers.ts';
 import { assertWithinLimit } from './reading/limits.ts';
 import { QuestionError, type ReadAnswers, type ReadQuestion } from './reading/questions.ts';
-import { SKIP_REASONS, type Reader, type SkipReason, type Source } from './reading/source.ts';
+import {
+  SKIP_REASONS,
+  type Reader,
+  type ReaderSource,
+  type SkipReason,
+  type Source,
+} from './reading/source.ts';
 import { Spool } from './reading/spool.ts';
 import { readText } from './reading/text.ts';
 import { findRootName } from './reading/xml-parser.ts';
@@ -103,7 +109,7 @@ async function detectFormat(source: Source): Promise<FileFormat> {
 }
 
 async function collectDataset(
-  source: Source,
+  source: ReaderSource,
   spoolPath: string,
   options: TaskOptions,
 ): Promise<ReadDataset> {
@@ -148,8 +154,10 @@ export async function readDataset(
   if (sizeBytes === null) throw new AppError({ code: 'notFound' }, `no file at ${path}`);
   assertWithinLimit('fileSizeBytes', sizeBytes);
   const name = fileName.replace(/(\.shp)?\.\w+$/i, '').trim() || 'Import';
+  const temporaryDirectory = `${spoolPath}.files`;
+  const { signal } = options;
   try {
-    const source = { platform, path, name, sizeBytes, answers };
+    const source = { platform, path, name, sizeBytes, answers, temporaryDirectory, signal };
     const dataset = await collectDataset(source, spoolPath, options);
     options.onProgress?.(1);
     return { kind: 'dataset', dataset };
@@ -158,5 +166,8 @@ export async function readDataset(
     if (getFailure(error)) throw error;
     // SQLite, the inflater, JSON.parse and DataView each report malformed input in their own way.
     throw createCorruptFileError(`${fileName} is malformed: ${String(error)}`, { cause: error });
+  } finally {
+    // What remains goes with the spool's directory.
+    await platform.fileSystem.delete(temporaryDirectory).catch(() => undefined);
   }
 }

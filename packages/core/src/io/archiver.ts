@@ -13,6 +13,13 @@ export interface ArchiveOptions {
   signal?: AbortSignal;
 }
 
+export interface ExtractOptions {
+  /** An entry that outgrows this is stopped soon afterwards, not at once. */
+  maxSizeBytes: number;
+  /** Aborting it rejects with the failure `cancelled`. */
+  signal?: AbortSignal;
+}
+
 /** Compression is the host's work, because Hermes deflates only about 4 MB/s. */
 export interface Archiver {
   /**
@@ -20,4 +27,10 @@ export interface Archiver {
    * order, but the files of one directory may not. A failure can leave a partial file.
    */
   createZip(files: readonly ArchiveFile[], path: string, options: ArchiveOptions): Promise<void>;
+  /**
+   * Extracts the archive at `path`, whose only entry is `file` and is deflated. Rejects if the
+   * checksum differs. The headers are trusted, so the archive must be one that the app wrote. A
+   * failure can leave a partial file and an empty archive.
+   */
+  extractZip(path: string, file: ArchiveFile, options: ExtractOptions): Promise<void>;
 }

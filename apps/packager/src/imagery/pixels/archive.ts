@@ -12,7 +12,7 @@ export function withArchive<T>(
   return withTemporaryDirectory(tmpdir(), async (directory) => {
     const platform = createNodePlatform(directory);
     const sizeBytes = (await stat(path)).size;
-    return read(await listZipEntries({ platform, path, sizeBytes, name: '', answers: {} }));
+    return read(await listZipEntries({ platform, path, sizeBytes }));
   });
 }
 

@@ -1,8 +1,9 @@
 import { createCorruptFileError } from '../../model/errors.ts';
 import { openFileRange } from '../reading/bytes.ts';
-import type { ReaderResult, RecordSink, Source } from '../reading/source.ts';
+import type { ReaderResult, ReaderSource, RecordSink, Source } from '../reading/source.ts';
 import { readText } from '../reading/text.ts';
 import { readXml } from '../reading/xml.ts';
+import { extractZipEntry } from '../reading/zip-extraction.ts';
 import { listZipEntries } from '../reading/zip.ts';
 import { KmlDocumentReader } from './document-reader.ts';
 
@@ -17,7 +18,7 @@ export async function readKml(source: Source, sink: RecordSink): Promise<ReaderR
 }
 
 /** Reads every KML document of the archive, and attaches the files that balloons refer to. */
-export async function readKmz(source: Source, sink: RecordSink): Promise<ReaderResult> {
+export async function readKmz(source: ReaderSource, sink: RecordSink): Promise<ReaderResult> {
   const entries = await listZipEntries(source);
   const entriesByName = new Map(entries.map((entry) => [entry.name, entry]));
   const documents = entries.filter(
@@ -26,7 +27,8 @@ export async function readKmz(source: Source, sink: RecordSink): Promise<ReaderR
   let name: string | undefined;
   for (const [index, document] of documents.entries()) {
     const reader = new KmlDocumentReader(sink, source.name, entriesByName);
-    await readXml(readText(document, source.answers.encoding), {
+    const bytes = await extractZipEntry(source, document);
+    await readXml(readText(bytes, source.answers.encoding), {
       textElementName: reader.textElementName,
       closeElement: (element, parent) => reader.closeElement(element, parent),
       flush: (fraction) => sink.flush((index + fraction) / documents.length),

@@ -1,6 +1,6 @@
 import type { FileSystem } from '../../io/file-system.ts';
 import { createCorruptFileError } from '../../model/errors.ts';
-import { concatenateBytes } from '../output.ts';
+import { concatenateBytes, readChunks } from '../output.ts';
 
 /** Parsing this much takes a few tens of milliseconds on Hermes. */
 export const CHUNK_SIZE_BYTES = 64 * 1024;
@@ -29,20 +29,12 @@ export function openFileRange(
 ): ByteSource {
   return {
     sizeBytes,
-    async *readChunks() {
-      const reader = await fileSystem.openReader(pathOrUri);
-      try {
-        if (offsetBytes > 0) await reader.seek(offsetBytes);
-        for (let remainingBytes = sizeBytes; remainingBytes > 0;) {
-          const chunk = await reader.read(Math.min(remainingBytes, CHUNK_SIZE_BYTES));
-          if (chunk.length === 0) return;
-          remainingBytes -= chunk.length;
-          yield chunk;
-        }
-      } finally {
-        await reader.close();
-      }
-    },
+    readChunks: () =>
+      readChunks(fileSystem, pathOrUri, {
+        offsetBytes,
+        sizeBytes,
+        chunkSizeBytes: CHUNK_SIZE_BYTES,
+      }),
   };
 }
 

@@ -38,6 +38,14 @@ export interface Source {
   answers: ReadAnswers;
 }
 
+/** A source with what a reader needs for long work. */
+export interface ReaderSource extends Source {
+  /** For intermediate files. It may not exist yet, and is deleted when the reader has finished. */
+  temporaryDirectory: string;
+  /** For work between two flushes. */
+  signal?: AbortSignal;
+}
+
 export interface TableOptions {
   name: string;
   /** An EPSG code or WKT. Null when the file does not say. */
@@ -106,4 +114,4 @@ export interface ReaderResult {
   readAttachment?: (key: string) => AsyncIterable<Uint8Array>;
 }
 
-export type Reader = (source: Source, sink: RecordSink) => Promise<ReaderResult>;
+export type Reader = (source: ReaderSource, sink: RecordSink) => Promise<ReaderResult>;

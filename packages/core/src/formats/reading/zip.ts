@@ -1,10 +1,10 @@
 import { Inflate } from 'pako';
+import type { Platform } from '../../io/platform.ts';
 import { AppError, createCorruptFileError } from '../../model/errors.ts';
 import { CHUNK_SIZE_BYTES, openFileRange } from './bytes.ts';
 import type { ByteSource } from './bytes.ts';
 import { updateCrc32 } from './crc32.ts';
 import { assertWithinLimit } from './limits.ts';
-import type { Source } from './source.ts';
 import {
   locateDirectory,
   openEntryData,
@@ -23,9 +23,16 @@ const MIN_REFUSED_SIZE_BYTES = 32e6;
 /** Directories, and the resource forks that macOS adds. */
 const IGNORED_ENTRY_NAME = /\/$|(^|\/)(__MACOSX\/|\._)/;
 
+interface ZipSource {
+  platform: Pick<Platform, 'fileSystem'>;
+  path: string;
+  sizeBytes: number;
+}
+
 export interface ZipEntry extends ByteSource {
   /** Untrusted text with `/` separators. It never becomes a path. */
   name: string;
+  record: EntryRecord;
 }
 
 /** Ends with the deflate stream, or where that is damaged. */
@@ -71,7 +78,11 @@ async function* readEntry(openRange: OpenRange, record: EntryRecord): AsyncGener
 }
 
 /** Lists the files of a ZIP or ZIP64 archive from its central directory. */
-export async function listZipEntries({ platform, path, sizeBytes }: Source): Promise<ZipEntry[]> {
+export async function listZipEntries({
+  platform,
+  path,
+  sizeBytes,
+}: ZipSource): Promise<ZipEntry[]> {
   const openRange: OpenRange = (...range) => openFileRange(platform.fileSystem, path, ...range);
   const location = await locateDirectory(openRange, sizeBytes);
   assertWithinLimit('zipEntryCount', location.entryCount);
@@ -89,6 +100,7 @@ export async function listZipEntries({ platform, path, sizeBytes }: Source): Pro
     .map((record) => ({
       name: record.name,
       sizeBytes: record.sizeBytes,
+      record,
       readChunks: () => readEntry(openRange, record),
     }));
 }

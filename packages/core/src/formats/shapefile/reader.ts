@@ -1,9 +1,16 @@
 import { createCorruptFileError } from '../../model/errors.ts';
-import { ByteCursor, decodeAscii, readBytes, toDataView } from '../reading/bytes.ts';
+import {
+  ByteCursor,
+  decodeAscii,
+  readBytes,
+  toDataView,
+  type ByteSource,
+} from '../reading/bytes.ts';
 import { assertWithinLimit } from '../reading/limits.ts';
 import { LAYER_COLUMN_NAME, memoizeTables } from '../reading/named-tables.ts';
-import type { ReaderResult, RecordSink, Source, SourceTable } from '../reading/source.ts';
+import type { ReaderResult, ReaderSource, RecordSink, SourceTable } from '../reading/source.ts';
 import { createDecoder } from '../reading/text.ts';
+import { extractZipEntry } from '../reading/zip-extraction.ts';
 import { listZipEntries, type ZipEntry } from '../reading/zip.ts';
 import { decodeDbfRecord, readDbfEncoding, readDbfLayout, toEncodingLabel } from './dbf-reader.ts';
 import type { DbfLayout, DbfText } from './dbf-reader.ts';
@@ -103,7 +110,7 @@ async function readSet(set: ShapefileSet, { shp, dbf, text, sink }: SetReader): 
 }
 
 /** Reads every Shapefile in a ZIP archive, in any directory. */
-export async function readShapefile(source: Source, sink: RecordSink): Promise<ReaderResult> {
+export async function readShapefile(source: ReaderSource, sink: RecordSink): Promise<ReaderResult> {
   const sets = await listSets(await listZipEntries(source));
   const totalBytes = sets.reduce(
     (sum, { shp, dbf }) => sum + shp.sizeBytes + (dbf?.sizeBytes ?? 0),
@@ -111,11 +118,11 @@ export async function readShapefile(source: Source, sink: RecordSink): Promise<R
   );
   let completedBytes = 0;
   // Flushing by chunks rather than by records also pauses inside a large shape.
-  const openCursor = (entry: ZipEntry): ByteCursor =>
+  const openCursor = (bytes: ByteSource): ByteCursor =>
     new ByteCursor({
-      sizeBytes: entry.sizeBytes,
+      sizeBytes: bytes.sizeBytes,
       async *readChunks() {
-        for await (const chunk of entry.readChunks()) {
+        for await (const chunk of bytes.readChunks()) {
           await sink.flush((completedBytes += chunk.length) / totalBytes);
           yield chunk;
         }
@@ -130,8 +137,8 @@ export async function readShapefile(source: Source, sink: RecordSink): Promise<R
       decode: createDecoder(label ?? 'utf-8'),
       isDeclaredUtf8: /^utf-?8$/i.test(label ?? ''),
     };
-    const shp = openCursor(set.shp);
-    const dbf = set.dbf ? openCursor(set.dbf) : null;
+    const shp = openCursor(await extractZipEntry(source, set.shp));
+    const dbf = set.dbf ? openCursor(await extractZipEntry(source, set.dbf)) : null;
     try {
       await readSet(set, { shp, dbf, text, sink });
     } finally {
