@@ -1,13 +1,11 @@
 import type { Attributes } from './field.ts';
+import { memoizeByText } from './memoize.ts';
 
-const LETTERS_AND_SPACES_PATTERN = /^[a-z\d ]*$/;
+const UNFOLDED_PATTERN = /[^a-z\d ]/;
+const NON_ASCII_PATTERN = /[^\0-\x7F]/gu;
 const ASCII_SEPARATOR_PATTERN = /[^a-z\d\x80-\uFFFF]+/g;
-
-const ASCII_PATTERN = /^[\0-\x7F]*$/;
-
-// Unicode classes are slow to match, so a lookahead keeps ASCII from them.
-const MARK_PATTERN = /(?![\0-\x7F])\p{M}/gu;
-const SEPARATOR_PATTERN = /(?![\0-\x7F])[^\p{L}\p{N}]/gu;
+const MARK_PATTERN = /\p{M}/gu;
+const SEPARATOR_PATTERN = /[^\p{L}\p{N}]/gu;
 
 /** Thai, Lao, Myanmar, Khmer, kana and Han, which have no spaces between words. */
 const UNSPACED_PATTERN =
@@ -30,15 +28,16 @@ const BASE_LETTERS: Record<string, string> = {
 
 const BASE_LETTER_PATTERN = new RegExp(`[${Object.keys(BASE_LETTERS).join('')}]`, 'g');
 
-function foldUnicodeText(text: string): string {
-  return text
+/** Unicode classes are slow to match, and on Android `normalize` is a call into Java. */
+const foldCharacter = memoizeByText((character) =>
+  character
     .normalize('NFKD')
     .toLowerCase()
     .replace(MARK_PATTERN, '')
     .replace(BASE_LETTER_PATTERN, (letter) => BASE_LETTERS[letter] ?? letter)
     .replace(UNSPACED_PATTERN, ' $& ')
-    .replace(SEPARATOR_PATTERN, ' ');
-}
+    .replace(SEPARATOR_PATTERN, ' '),
+);
 
 /**
  * Returns the words of `text` in lower case and without accents, with spaces in place of all else.
@@ -46,10 +45,10 @@ function foldUnicodeText(text: string): string {
  */
 export function foldText(text: string): string {
   const lowerCaseText = text.toLowerCase();
-  if (LETTERS_AND_SPACES_PATTERN.test(lowerCaseText) && !text.includes('  ')) return lowerCaseText;
-  // Most text is ASCII, and on Android `normalize` is a call into Java.
-  const foldedText = ASCII_PATTERN.test(text) ? lowerCaseText : foldUnicodeText(text);
-  return foldedText.replace(ASCII_SEPARATOR_PATTERN, ' ');
+  if (!UNFOLDED_PATTERN.test(lowerCaseText) && !text.includes('  ')) return lowerCaseText;
+  return lowerCaseText
+    .replace(NON_ASCII_PATTERN, foldCharacter)
+    .replace(ASCII_SEPARATOR_PATTERN, ' ');
 }
 
 /** Returns the form in which stored text and queries are compared: words and single spaces. */

@@ -1,4 +1,5 @@
 import { dateSchema } from '../../model/date-text.ts';
+import { memoizeByText } from '../../model/memoize.ts';
 import type { DateOrder, DecimalSeparator } from './questions.ts';
 
 // A leading zero or plus sign marks a code or a telephone number. An exponent needs a fraction or
@@ -61,10 +62,10 @@ function parseIsoDate(text: string): string | null {
   return isValid ? text : null;
 }
 
-/** GDAL writes a date as 2024/03/15 in CSV, GPX and KML. */
-export function parseMachineDate(text: string): string | null {
-  return parseIsoDate(text[4] === '/' ? text.replaceAll('/', '-') : text);
-}
+/** GDAL writes a date as 2024/03/15 in CSV, GPX and KML. A large file repeats its dates. */
+export const parseMachineDate = memoizeByText((text) =>
+  parseIsoDate(text[4] === '/' ? text.replaceAll('/', '-') : text),
+);
 
 function buildDate(year = '', month = '', day = ''): string | null {
   const monthNumber = /\d/.test(month)

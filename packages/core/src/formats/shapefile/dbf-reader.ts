@@ -1,4 +1,5 @@
 import { createCorruptFileError } from '../../model/errors.ts';
+import { memoizeByText } from '../../model/memoize.ts';
 import type { DataValue } from '../dataset.ts';
 import { toDataView, type ByteCursor } from '../reading/bytes.ts';
 import type { ColumnKind } from '../reading/columns.ts';
@@ -123,18 +124,30 @@ export async function readDbfLayout(
   return { fields, recordCount: header.getUint32(4, true), recordSizeBytes };
 }
 
+/** Zeros mark a null date. */
+const parseDate = memoizeByText((text) => {
+  if (Number(text) === 0) return null;
+  return /^\d{8}$/.test(text) ? `${text.slice(0, 4)}-${text.slice(4, 6)}-${text.slice(6)}` : text;
+});
+
 /** Text that does not fit its declared type is kept, and makes the column a text field. */
 function parseCell(kind: ColumnKind, cell: string): DataValue {
   const nulIndex = cell.indexOf('\0');
-  const text = (nulIndex < 0 ? cell : cell.slice(0, nulIndex)).trimEnd();
-  if (kind === 'text') return text;
-  const value = text.trimStart();
-  // Asterisks mark a null or overflowed number, and zeros a null date.
-  if (value === '' || value.startsWith('*') || (kind === 'date' && Number(value) === 0))
-    return null;
-  if (kind !== 'date') return parseExactNumber(value) ?? value;
-  if (!/^\d{8}$/.test(value)) return value;
-  return `${value.slice(0, 4)}-${value.slice(4, 6)}-${value.slice(6)}`;
+  const paddedText = nulIndex < 0 ? cell : cell.slice(0, nulIndex);
+  if (kind === 'text') return paddedText.trimEnd();
+  const text = paddedText.trim();
+  // Asterisks mark a null or overflowed number.
+  if (text === '' || text[0] === '*') return null;
+  return kind === 'date' ? parseDate(text) : (parseExactNumber(text) ?? text);
+}
+
+/** It is native, and the decoders of other encodings are many times slower. */
+const UTF8_DECODER = new TextDecoder();
+
+/** Returns null unless `bytes` are ASCII, which reads the same in every encoding. */
+function decodeIfAscii(bytes: Uint8Array): string | null {
+  const text = UTF8_DECODER.decode(bytes);
+  return text.length === bytes.length && !text.includes('\ufffd') ? text : null;
 }
 
 /** Returns null for a deleted record. */
@@ -144,21 +157,21 @@ export function decodeDbfRecord(
   { decode, isDeclaredUtf8 }: DbfText,
 ): DataValue[] | null {
   if (bytes[0] === DELETED_MARK) return null;
-  if (isDeclaredUtf8) {
-    for (const { startOffset, endOffset } of fields) {
-      const endsInAscii = (bytes[endOffset - 1] ?? 0) < 0x80;
-      if (!endsInAscii) eraseCutCharacter(bytes, startOffset, endOffset);
+  let text = decodeIfAscii(bytes);
+  if (text === null) {
+    if (isDeclaredUtf8) {
+      for (const field of fields) eraseCutCharacter(bytes, field.startOffset, field.endOffset);
     }
+    text = decode(bytes);
   }
   // Where each byte is one character, one decoding serves all cells.
-  const text = decode(bytes);
   const isSingleByte = text.length === bytes.length;
-  return fields.map(({ kind, startOffset, endOffset }) =>
-    parseCell(
-      kind,
-      isSingleByte
-        ? text.slice(startOffset, endOffset)
-        : decode(bytes.subarray(startOffset, endOffset)),
-    ),
-  );
+  const values: DataValue[] = [];
+  for (const { kind, startOffset, endOffset } of fields) {
+    const cell = isSingleByte
+      ? text.slice(startOffset, endOffset)
+      : decode(bytes.subarray(startOffset, endOffset));
+    values.push(parseCell(kind, cell));
+  }
+  return values;
 }
