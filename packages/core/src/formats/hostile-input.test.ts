@@ -209,10 +209,12 @@ describe('Shapefile', () => {
   test('reads many counterclockwise rings as shells', () => {
     const record = createTriangles(Array.from({ length: 5000 }, (_, index) => 2 * index));
 
-    expect(decodeShape(record).coordinates).toHaveLength(5000);
+    expect(runSteps(decodeShape(record)()).coordinates).toHaveLength(5000);
   });
 
   test('skips a polygon with many rings on top of each other', () => {
-    expect(decodeShape(createTriangles(Array(5000).fill(0)))).toBe(MALFORMED_GEOMETRY);
+    const record = createTriangles(Array(5000).fill(0));
+
+    expect(runSteps(decodeShape(record)())).toBe(MALFORMED_GEOMETRY);
   });
 });

@@ -3,6 +3,7 @@ import {
   measureGeometryInSteps,
   type GeometryMeasures,
 } from '../geo/geometry-columns.ts';
+import { serializeGeometryInSteps } from '../geo/geometry-json.ts';
 import { getGeometryType } from '../geo/geometry.ts';
 import type { Steps } from '../geo/steps.ts';
 import type { Geometry } from '../geo/types.ts';
@@ -94,9 +95,10 @@ function toRow(
   id: string | undefined,
   feature: ImportedFeature,
   { attributes, texts }: EncodedValues,
+  geometry: Geometry | string,
   measures: GeometryMeasures,
 ): unknown[] {
-  const { geometry, accuracyM, headingDeg, createdAtMs } = feature;
+  const { accuracyM, headingDeg, createdAtMs } = feature;
   const row: unknown[] = [
     measures.west,
     measures.south,
@@ -138,12 +140,14 @@ export function createRowEncoder(
       if (getGeometryType(geometry) !== layer.geometryType) {
         throw new TypeError(`geometry must be a ${layer.geometryType}, received ${geometry.type}`);
       }
-      const measures =
-        geometry.type === 'Point'
-          ? measureGeometry(geometry)
-          : yield* measureGeometryInSteps(geometry);
+      const isPoint = geometry.type === 'Point';
+      const measures = isPoint
+        ? measureGeometry(geometry)
+        : yield* measureGeometryInSteps(geometry);
+      // A shape's JSON usually exists already, and SQLite copies a string faster than it parses one.
+      const shape = isPoint ? geometry : yield* serializeGeometryInSteps(geometry);
       const values = encodeValues(fields, feature);
-      rows.push(toRow(ids[rows.length], feature, values, measures));
+      rows.push(toRow(ids[rows.length], feature, values, shape, measures));
       rowTokens.push(values.tokens);
     }
     yield;

@@ -2,12 +2,12 @@ import type { EncodedRows } from './import-encoding.ts';
 import type { Edit } from './revisions.ts';
 import { ADD_STATISTICS_AFTER_KEY } from './schema/features.ts';
 import { queryOne } from './sql.ts';
+import { withoutTriggers } from './triggers.ts';
 
 /* Stores what `toFeatureColumns` and the insert triggers would, for many features at once. */
 
 interface Column {
   name: string;
-  isJson?: boolean;
   /** The SQL for a value that is null, or that the row ends before. `?3` is the edit's time. */
   fallback?: string;
 }
@@ -18,9 +18,9 @@ const COLUMNS: readonly Column[] = [
   { name: 'south' },
   { name: 'grid_cell' },
   { name: 'id' },
-  { name: 'attributes', isJson: true },
-  { name: 'search_texts', isJson: true },
-  { name: 'geometry', isJson: true },
+  { name: 'attributes' },
+  { name: 'search_texts' },
+  { name: 'geometry' },
   { name: 'east', fallback: `value ->> '$[0]'` },
   { name: 'north', fallback: `value ->> '$[1]'` },
   { name: 'vertex_count', fallback: '1' },
@@ -41,9 +41,10 @@ const INDEX_TOKENS_AFTER_KEY = `
   INSERT INTO feature_search (rowid, tokens) SELECT ?1 + 1 + key, value FROM json_each(?2)`;
 
 function buildInsertStatement(valueCount: number): string {
-  const expressions = COLUMNS.map(({ isJson, fallback }, index) => {
+  const expressions = COLUMNS.map(({ fallback }, index) => {
     if (index >= valueCount) return fallback ?? 'NULL';
-    const value = `value ${isJson ? '->' : '->>'} '$[${index}]'`;
+    // An object becomes its JSON.
+    const value = `value ->> '$[${index}]'`;
     return fallback ? `coalesce(${value}, ${fallback})` : value;
   });
   return `
@@ -53,10 +54,7 @@ function buildInsertStatement(valueCount: number): string {
     SELECT ?1, ?2, ?4, ?4, ${expressions.join()} FROM jsonb_each(?5)`;
 }
 
-/**
- * Inserts the rows and adds them to the statistics and the search index. Triggers would do that one
- * row at a time, so they are dropped meanwhile. No other transaction sees the schema without them.
- */
+/** Inserts the rows, and does the work of the insert triggers for all of them at once. */
 export async function insertEncodedRows(
   { transaction, revision, timeMs, author }: Edit,
   layerKey: number,
@@ -65,15 +63,13 @@ export async function insertEncodedRows(
   const statement = buildInsertStatement(Math.max(...batches.map((batch) => batch.valueCount)));
   const json = `[${batches.map((batch) => batch.json).join()}]`;
   const tokensJson = `[${batches.map((batch) => batch.tokensJson).join()}]`;
-  const { lastKey, triggers } = await queryOne<{ lastKey: number; triggers: string }>(
+  const { lastKey } = await queryOne<{ lastKey: number }>(
     transaction,
-    `SELECT (SELECT coalesce(max(key), 0) FROM features) AS lastKey, group_concat(sql, ';') AS triggers
-     FROM sqlite_schema WHERE name IN (?, ?)`,
-    INSERT_TRIGGER_NAMES,
+    'SELECT coalesce(max(key), 0) AS lastKey FROM features',
   );
-  await transaction.execute(INSERT_TRIGGER_NAMES.map((name) => `DROP TRIGGER ${name}`).join(';'));
-  await transaction.query(statement, [layerKey, revision, Math.round(timeMs), author, json]);
-  await transaction.execute(triggers);
+  await withoutTriggers(transaction, INSERT_TRIGGER_NAMES, () =>
+    transaction.query(statement, [layerKey, revision, Math.round(timeMs), author, json]),
+  );
   await transaction.query(ADD_STATISTICS_AFTER_KEY, [lastKey, layerKey]);
   await transaction.query(INDEX_TOKENS_AFTER_KEY, [lastKey, tokensJson]);
 }

@@ -1,4 +1,4 @@
-import type { Steps } from '../../geo/steps.ts';
+import { mapInSteps, type Steps } from '../../geo/steps.ts';
 import { MALFORMED_GEOMETRY, UNSUPPORTED_GEOMETRY } from '../reading/geometry.ts';
 import { assertWithinLimit } from '../reading/limits.ts';
 
@@ -11,6 +11,7 @@ const GEOJSON_TYPES = new Map(
 const WKT_START =
   /^\s*(?:SRID=\d+;\s*)?((?:MULTI)?(?:POINT|LINESTRING|POLYGON|CURVE|SURFACE)|GEOMETRYCOLLECTION|CIRCULARSTRING|COMPOUNDCURVE|CURVEPOLYGON)\s*(?:(ZM|Z|M)\s*)?(?=\(|EMPTY)/i;
 
+const TOKEN = /[()]|[^(),\s][^(),]*/g;
 const TOKENS_PER_STEP = 1000;
 
 export function isWkt(text: string): boolean {
@@ -21,7 +22,7 @@ export function isWkt(text: string): boolean {
 function* parseNesting(body: string, ordinateCount: number): Steps<unknown[] | null> {
   const stack: unknown[][] = [[]];
   let tokenCount = 0;
-  for (const token of body.match(/[()]|[^(),\s][^(),]*/g) ?? []) {
+  for (const { 0: token } of body.matchAll(TOKEN)) {
     if (tokenCount++ % TOKENS_PER_STEP === 0) yield;
     const members = stack.at(-1);
     if (members === undefined) return null;
@@ -40,11 +41,13 @@ function* parseNesting(body: string, ordinateCount: number): Steps<unknown[] | n
 }
 
 /** Splits the members of a collection at the commas outside their parentheses. */
-function splitMembers(body: string): string[] {
+function* splitMembers(body: string): Steps<string[]> {
   const members: string[] = [];
   let depth = 0;
   let startIndex = 1;
+  let markCount = 0;
   for (const { 0: mark, index } of body.matchAll(/[(),]/g)) {
+    if (++markCount % TOKENS_PER_STEP === 0) yield;
     if (mark !== ',') depth += mark === '(' ? 1 : -1;
     assertWithinLimit('nestingDepth', depth);
     if (depth !== (mark === ',' ? 1 : 0)) continue;
@@ -63,7 +66,7 @@ export function* parseWkt(text: string): Steps<object | null> {
   if (!body.startsWith('(')) return null;
   if (name.toUpperCase() === 'GEOMETRYCOLLECTION') {
     const geometries: unknown[] = [];
-    for (const member of splitMembers(body)) geometries.push(yield* parseWkt(member));
+    for (const member of yield* splitMembers(body)) geometries.push(yield* parseWkt(member));
     return { type: 'GeometryCollection', geometries };
   }
   const type = GEOJSON_TYPES.get(name.toUpperCase());
@@ -73,6 +76,6 @@ export function* parseWkt(text: string): Steps<object | null> {
   if (type === 'Point') return { type, coordinates: coordinates[0] };
   // The points of a MULTIPOINT come with or without parentheses of their own.
   if (type === 'MultiPoint')
-    return { type, coordinates: coordinates.map((point) => [point].flat(2)) };
+    return { type, coordinates: yield* mapInSteps(coordinates, (point) => [point].flat(2)) };
   return { type, coordinates };
 }

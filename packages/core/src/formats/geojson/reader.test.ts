@@ -51,6 +51,13 @@ test('reads NaN as an empty value', async () => {
   expect((await loadLayer(content)).records).toEqual([{ depth: null, note: ':NaN' }]);
 });
 
+test('leaves a long fraction alone in a feature with NaN', async () => {
+  const properties = { depth: 0, ratio: 0.12345678901234568 };
+  const content = createFeatureCollection([{ properties }]).replace(':0,', ': NaN,');
+
+  expect((await loadLayer(content)).records).toEqual([{ ...properties, depth: null }]);
+});
+
 test('reads coordinates that are quoted', async () => {
   const content = createFeatureCollection([
     { geometry: { type: 'Point', coordinates: ['4.5', '51'] } },

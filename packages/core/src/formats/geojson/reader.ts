@@ -1,13 +1,14 @@
 import { getCrsName, resolveCrs, WGS84_CODE } from '../../geo/crs/crs.ts';
+import { runStepsAsync, type Steps } from '../../geo/steps.ts';
 import { AppError } from '../../model/errors.ts';
 import type { DataValue } from '../dataset.ts';
 import { openFileRange } from '../reading/bytes.ts';
 import { LAYER_COLUMN_NAME, memoizeTables } from '../reading/named-tables.ts';
 import { QuestionError, type ReadAnswers } from '../reading/questions.ts';
-import type { ReaderResult, RecordSink, Source, SourceRecord } from '../reading/source.ts';
+import type { ReaderResult, ReaderSource, RecordSink, SourceRecord } from '../reading/source.ts';
 import { readText } from '../reading/text.ts';
 import { parseExactNumber } from '../reading/value-text.ts';
-import { FeatureSplitter } from './split-reader.ts';
+import { FeatureSplitter, type JsonPart } from './split-reader.ts';
 
 /** How our writer starts a feature. In other files `layer` is an ordinary property. */
 const OWN_FEATURE_START = /^\{"type":"Feature",(?:"id":"[^"]*",)?"properties":\{"layer":"/;
@@ -52,22 +53,31 @@ function toValue(value: unknown): DataValue {
 }
 
 const UNUSUAL_NUMBER = /[:,[]\s*-?(?:\d{16}|NaN|Infinity)/;
-const STRING_OR_UNUSUAL_NUMBER = /"[^"\\]*(?:\\.[^"\\]*)*"|-?(?:\d[\d.eE+-]{15,}|NaN|Infinity)/g;
+const STRING_OR_UNUSUAL_NUMBER =
+  /"[^"\\]*(?:\\.[^"\\]*)*"|([:,[]\s*)(-?(?:\d{16}[\d.eE+-]*|NaN|Infinity))/g;
+
+/** Each pass over a shorter text takes under a millisecond. */
+const MIN_PAUSED_LENGTH = 50_000;
 
 /** GDAL and Python write NaN for a missing number. An integer that a double would round is text. */
-function repairNumber(token: string): string {
-  if (token.startsWith('"') || parseExactNumber(token) !== null) return token;
-  return token.endsWith('NaN') ? 'null' : `"${token}"`;
+function repairNumber(match: string, prefix?: string, number?: string): string {
+  if (number === undefined || parseExactNumber(number) !== null) return match;
+  return prefix + (number.endsWith('NaN') ? 'null' : `"${number}"`);
 }
 
-function parseFeature(json: string): GeoJsonObject {
-  return JSON.parse(
-    UNUSUAL_NUMBER.test(json) ? json.replace(STRING_OR_UNUSUAL_NUMBER, repairNumber) : json,
-  );
+function* parseObject(json: string): Steps<GeoJsonObject> {
+  const isLong = json.length >= MIN_PAUSED_LENGTH;
+  const needsRepair = UNUSUAL_NUMBER.test(json);
+  if (isLong) yield;
+  const validJson = needsRepair ? json.replace(STRING_OR_UNUSUAL_NUMBER, repairNumber) : json;
+  if (isLong) yield;
+  const object: GeoJsonObject = JSON.parse(validJson);
+  if (isLong) yield;
+  return object;
 }
 
 /** Reads a FeatureCollection, a Feature, a geometry, or a sequence of them. */
-export async function readGeoJson(source: Source, sink: RecordSink): Promise<ReaderResult> {
+export async function readGeoJson(source: ReaderSource, sink: RecordSink): Promise<ReaderResult> {
   let name: string | undefined;
   let crs: string | null = null;
   let featureCount = 0;
@@ -114,16 +124,21 @@ export async function readGeoJson(source: Source, sink: RecordSink): Promise<Rea
     addFeature({ type: 'Feature', geometry: document }, false);
   }
 
+  function* readParts(parts: readonly JsonPart[]): Steps<void> {
+    for (const { kind, json } of parts) {
+      const object = yield* parseObject(json);
+      if (kind === 'feature') addFeature(object, OWN_FEATURE_START.test(json));
+      else if (kind === 'header') readHeader(object);
+      else endDocument(object);
+    }
+  }
+
   const bytes = openFileRange(source.platform.fileSystem, source.path, 0, source.sizeBytes);
-  const splitter = new FeatureSplitter({
-    startFeatures: (json) => readHeader(JSON.parse(json)),
-    addFeature: (json) => addFeature(parseFeature(json), OWN_FEATURE_START.test(json)),
-    endDocument: (json) => endDocument(parseFeature(json)),
-  });
+  const splitter = new FeatureSplitter();
   for await (const { text, fraction } of readText(bytes, source.answers.encoding)) {
-    splitter.write(text);
+    await runStepsAsync(readParts(splitter.write(text)), source.signal);
     await sink.flush(fraction);
   }
-  splitter.end();
+  await runStepsAsync(readParts(splitter.end()), source.signal);
   return { name };
 }

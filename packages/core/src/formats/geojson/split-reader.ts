@@ -9,17 +9,18 @@ const FEATURES_START = /"features"\s*:\s*\[\s*$/;
 /** What may surround top-level objects, in a text sequence or an array. */
 const DOCUMENT_SEPARATOR = /^[\s\x1e[\],]*$/;
 
-export interface JsonHandler {
-  /** Receives a collection's members that precede its features, closed to be valid JSON. */
-  startFeatures(headerJson: string): void;
-  addFeature(json: string): void;
-  /** Receives each top-level object, without the features that were passed on. */
-  endDocument(json: string): void;
+export interface JsonPart {
+  /**
+   * A `header` has a collection's members that precede its features, closed to be valid JSON. A
+   * `document` is a top-level object, without the features that were returned before it.
+   */
+  kind: 'header' | 'feature' | 'document';
+  json: string;
 }
 
 /** Cuts GeoJSON into its features by counting braces, so `JSON.parse` never gets the whole file. */
 export class FeatureSplitter {
-  private readonly handler: JsonHandler;
+  private readonly parts: JsonPart[] = [];
   private unscannedText = '';
   private retryLength = 0;
   private depth = 0;
@@ -30,24 +31,23 @@ export class FeatureSplitter {
   /** The current feature, or the text since the previous one. */
   private featureText = '';
 
-  constructor(handler: JsonHandler) {
-    this.handler = handler;
-  }
-
-  write(chunk: string): void {
+  /** Returns the parts that `chunk` completes. */
+  write(chunk: string): JsonPart[] {
     this.unscannedText += chunk;
     // Waiting until an unfinished string has doubled keeps a very long one from costing n² time.
     if (this.unscannedText.length >= this.retryLength) this.scanText();
     const pendingLength =
       this.closedText.length + this.documentText.length + this.featureText.length;
     assertWithinLimit('recordLength', pendingLength + this.unscannedText.length);
+    return this.parts.splice(0);
   }
 
-  end(): void {
+  end(): JsonPart[] {
     this.scanText();
     if (this.depth !== 0 || !DOCUMENT_SEPARATOR.test(this.documentText + this.unscannedText)) {
       throw createCorruptFileError('JSON ends inside a value');
     }
+    return this.parts.splice(0);
   }
 
   private scanText(): void {
@@ -99,7 +99,7 @@ export class FeatureSplitter {
       else if (this.featureText.trim().startsWith(']')) this.leaveFeatures();
       else throw createCorruptFileError('features must be objects that commas separate');
     } else if (FEATURES_START.test(this.documentText)) {
-      this.handler.startFeatures(`${this.closedText}${this.documentText}]}`);
+      this.parts.push({ kind: 'header', json: `${this.closedText}${this.documentText}]}` });
       this.isInFeatures = true;
     }
     this.append('{');
@@ -110,11 +110,11 @@ export class FeatureSplitter {
     if (this.depth === 1) this.leaveFeatures();
     this.append('}');
     if (this.depth === 1) {
-      this.handler.endDocument(this.closedText + this.documentText);
+      this.parts.push({ kind: 'document', json: this.closedText + this.documentText });
       this.closedText = '';
       this.documentText = '';
     } else if (this.isInFeatures) {
-      this.handler.addFeature(this.featureText);
+      this.parts.push({ kind: 'feature', json: this.featureText });
       this.featureText = '';
     } else {
       // The search for the start of the features must not cover this text again.

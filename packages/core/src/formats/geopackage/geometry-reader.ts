@@ -1,6 +1,11 @@
+import { runSteps, STEP_EDGE_COUNT, type Steps } from '../../geo/steps.ts';
 import { AppError } from '../../model/errors.ts';
 import { toDataView } from '../reading/bytes.ts';
-import { MALFORMED_GEOMETRY, UNSUPPORTED_GEOMETRY } from '../reading/geometry.ts';
+import {
+  MALFORMED_GEOMETRY,
+  UNSUPPORTED_GEOMETRY,
+  type LazyGeometry,
+} from '../reading/geometry.ts';
 import { assertWithinLimit } from '../reading/limits.ts';
 
 /** "GP" in ASCII. */
@@ -45,21 +50,30 @@ class WkbReader {
     this.offset = offset;
   }
 
+  /** Returns null, and stays at its offset, unless a point follows. */
+  readPoint(): WkbGeometry | null {
+    const { offset } = this;
+    if (this.readType() === POINT) return { type: 'Point', coordinates: this.readPosition() };
+    this.offset = offset;
+    return null;
+  }
+
   /** Curve containers are read when all their segments are straight, as ArcGIS exports have. */
-  readGeometry(depth: number): WkbGeometry {
+  *readGeometry(depth: number): Steps<WkbGeometry> {
     assertWithinLimit('nestingDepth', depth);
     const type = this.readType();
     if (type === POINT) return { type: 'Point', coordinates: this.readPosition() };
-    if (type === LINE_STRING) return { type: 'LineString', coordinates: this.readPath() };
+    if (type === LINE_STRING) return { type: 'LineString', coordinates: yield* this.readPath() };
     if (type === POLYGON)
-      return { type: 'Polygon', coordinates: this.readList(() => this.readPath()) };
+      return { type: 'Polygon', coordinates: yield* this.readList(() => this.readPath()) };
     if (type !== COMPOUND_CURVE && type !== CURVE_POLYGON && !COLLECTION_TYPES.includes(type)) {
       throw new UnsupportedTypeError(`WKB type ${type} has no linear form`);
     }
-    const geometries = this.readList(() => this.readGeometry(depth + 1));
+    const geometries = yield* this.readList(() => this.readGeometry(depth + 1));
+    if (type !== COMPOUND_CURVE && type !== CURVE_POLYGON)
+      return { type: 'GeometryCollection', geometries };
     const paths = geometries.map(({ coordinates = [] }) => coordinates);
     if (type === CURVE_POLYGON) return { type: 'Polygon', coordinates: paths };
-    if (type !== COMPOUND_CURVE) return { type: 'GeometryCollection', geometries };
     return {
       type: 'LineString',
       coordinates: paths.flatMap((path, index) => path.slice(index > 0 ? 1 : 0)),
@@ -81,14 +95,21 @@ class WkbReader {
     return this.view.getUint32(this.offset - 4, this.isLittleEndian);
   }
 
-  private readList<Item>(readItem: () => Item): Item[] {
+  private *readList<Item>(readItem: () => Steps<Item>): Steps<Item[]> {
     const items: Item[] = [];
-    for (let count = this.readUint32(); count > 0; count--) items.push(readItem());
+    for (let count = this.readUint32(); count > 0; count--) {
+      items.push(yield* readItem());
+      yield;
+    }
     return items;
   }
 
-  private readPath(): number[][] {
-    return this.readList(() => this.readPosition());
+  private *readPath(): Steps<number[][]> {
+    const path: number[][] = [];
+    for (let count = this.readUint32(); count > 0; count--) {
+      if (path.push(this.readPosition()) % STEP_EDGE_COUNT === 0) yield;
+    }
+    return path;
   }
 
   private readPosition(): number[] {
@@ -103,8 +124,22 @@ class WkbReader {
   }
 }
 
-/** Decodes a GeoPackage geometry as GeoJSON that is yet to be validated, or null when empty. */
-export function decodeGeometry(blob: unknown): object | null {
+function toFailedGeometry(error: unknown): WkbGeometry {
+  if (error instanceof AppError) throw error;
+  // Otherwise a count led past the end of the blob.
+  return error instanceof UnsupportedTypeError ? UNSUPPORTED_GEOMETRY : MALFORMED_GEOMETRY;
+}
+
+function* readShape(reader: WkbReader): Steps<object> {
+  try {
+    return yield* reader.readGeometry(0);
+  } catch (error) {
+    return toFailedGeometry(error);
+  }
+}
+
+/** Like `decodeGeometry`, but leaves any shape other than a point to be decoded in steps. */
+export function decodeGeometryLazily(blob: unknown): LazyGeometry {
   if (blob === null) return null;
   if (typeof blob !== 'object') return MALFORMED_GEOMETRY;
   const view = toDataView(blob as Uint8Array);
@@ -114,10 +149,15 @@ export function decodeGeometry(blob: unknown): object | null {
     const envelopeSizeBytes = ENVELOPE_SIZES_BYTES[(flags >> 1) & 0b111];
     if (view.getUint16(0) !== MAGIC || envelopeSizeBytes === undefined) return MALFORMED_GEOMETRY;
     if (flags & EMPTY_FLAG) return null;
-    return new WkbReader(view, HEADER_SIZE_BYTES + envelopeSizeBytes).readGeometry(0);
+    const reader = new WkbReader(view, HEADER_SIZE_BYTES + envelopeSizeBytes);
+    return reader.readPoint() ?? (() => readShape(reader));
   } catch (error) {
-    if (error instanceof AppError) throw error;
-    // Otherwise a count led past the end of the blob.
-    return error instanceof UnsupportedTypeError ? UNSUPPORTED_GEOMETRY : MALFORMED_GEOMETRY;
+    return toFailedGeometry(error);
   }
+}
+
+/** Decodes a GeoPackage geometry as GeoJSON that is yet to be validated, or null when empty. */
+export function decodeGeometry(blob: unknown): object | null {
+  const geometry = decodeGeometryLazily(blob);
+  return typeof geometry === 'function' ? runSteps(geometry()) : geometry;
 }

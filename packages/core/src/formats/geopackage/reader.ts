@@ -11,7 +11,7 @@ import {
   openGeoPackage,
   readAttachment,
 } from './attachment-reader.ts';
-import { decodeGeometry } from './geometry-reader.ts';
+import { decodeGeometryLazily } from './geometry-reader.ts';
 import { readRowBatches, type TableLayout } from './row-reader.ts';
 import { ATTACHMENT_CHUNK_TABLE } from './schema.ts';
 
@@ -102,7 +102,7 @@ async function readTable(
   for await (const rows of readRowBatches(sql, featureTable)) {
     for (const row of rows) {
       sink.addRecord(table, {
-        geometry: decodeGeometry(row.geometry),
+        geometry: decodeGeometryLazily(row.geometry),
         values: row.values,
         attachments: attachmentsById.get(row.key),
       });

@@ -1,10 +1,16 @@
-import { mapInSteps, type Steps } from '../../geo/steps.ts';
+import type { Steps } from '../../geo/steps.ts';
 import { UNSUPPORTED_GEOMETRY } from '../reading/geometry.ts';
 import type { RecordSink } from '../reading/source.ts';
 import { parseFloatStrictly, parseTimestamp } from '../reading/value-text.ts';
 import { findChild, type XmlElement } from '../reading/xml.ts';
 
 const GEOMETRY_NAME = /^(Point|LineString|LinearRing|Polygon|MultiGeometry|Model)$/;
+
+/** One step parses about this many characters of coordinates. */
+const STEP_LENGTH = 20_000;
+
+/** The last character of a tuple, the spaces after it and the first character of the next. */
+const TUPLE_GAP = /[^\s,]\s+[^\s,]/g;
 
 /** A tuple of more than three numbers has run into the next one, so it is no position. */
 function parseTuple(tuple: string): number[] {
@@ -13,12 +19,23 @@ function parseTuple(tuple: string): number[] {
 }
 
 /** Google Earth also accepts spaces beside the commas of a tuple. */
+function parseTuples(text: string): number[][] {
+  const tuples = /\s,|,\s/.test(text) ? text.replace(/\s+/g, ' ').replace(/ ?, ?/g, ',') : text;
+  return tuples.split(/\s+/).map(parseTuple);
+}
+
 function* readCoordinates(element: XmlElement): Steps<number[][]> {
-  let text = findChild(element, 'coordinates')?.text.trim() ?? '';
-  if (text === '') return [];
-  if (/\s,|,\s/.test(text)) text = text.replace(/\s+/g, ' ').replace(/ ?, ?/g, ',');
-  yield;
-  return yield* mapInSteps(text.split(/\s+/), parseTuple);
+  const text = findChild(element, 'coordinates')?.text.trim() ?? '';
+  const positions: number[][] = [];
+  for (let startIndex = 0; startIndex < text.length;) {
+    TUPLE_GAP.lastIndex = startIndex + STEP_LENGTH;
+    const endIndex = (TUPLE_GAP.exec(text)?.index ?? text.length) + 1;
+    const tuples = parseTuples(text.slice(startIndex, endIndex).trimStart());
+    for (const tuple of tuples) positions.push(tuple);
+    startIndex = endIndex;
+    yield;
+  }
+  return positions;
 }
 
 function* readRings(polygon: XmlElement, boundaryName: string): Steps<number[][][]> {

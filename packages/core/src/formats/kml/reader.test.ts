@@ -49,6 +49,20 @@ test('accepts spaces beside the commas of coordinates', async () => {
   ]);
 });
 
+test.each([',', ' , ', ',\n'])(
+  'reads every vertex of a long line with %j in its tuples',
+  async (comma) => {
+    const coordinates = Array.from({ length: 6000 }, (_, index) => [index / 1000, 51]);
+    const text = coordinates.map((position) => position.join(comma)).join('\n ');
+
+    const layer = await loadLayer(
+      createPlacemarkKml(`<LineString><coordinates>${text}</coordinates></LineString>`),
+    );
+
+    expect(layer.geometries).toEqual([{ type: 'LineString', coordinates }]);
+  },
+);
+
 test('splits a mixed MultiGeometry by type', async () => {
   const line = '<LineString><coordinates>1,2 3,4</coordinates></LineString>';
 

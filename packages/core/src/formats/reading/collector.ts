@@ -1,4 +1,5 @@
 import { getCrsName, resolveCrs, type CrsProblem } from '../../geo/crs/crs.ts';
+import { serializeGeometryInSteps } from '../../geo/geometry-json.ts';
 import { getGeometryType } from '../../geo/geometry.ts';
 import { runStepsAsync, type Steps } from '../../geo/steps.ts';
 import type { Geometry, GeometryType, Position } from '../../geo/types.ts';
@@ -28,13 +29,14 @@ const VERTEX_WEIGHT = 4;
 const VALUE_WEIGHT = 0.25;
 const CHARACTER_WEIGHT = 0.01;
 
-export type SpooledRecord = [Geometry, SourceRecord['values'], SourceAttachment[]?];
+/** A point is its position. Any other shape is its JSON, which storing it can use as it is. */
+export type SpooledRecord = [Position | string, SourceRecord['values'], SourceAttachment[]?];
 
 export interface CollectedLayer {
   table: SourceTable;
   geometryType: GeometryType;
   hasMultiGeometry: boolean;
-  firstRecord: SpooledRecord;
+  firstRecord: [Geometry, SourceRecord['values']];
   records: Sequence<SpooledRecord>;
   sampler: Sampler<Geometry>;
 }
@@ -127,9 +129,9 @@ export class Collector implements RecordSink {
     for (const { state, record } of this.queuedRecords.splice(0)) {
       const { geometry: source, values } = record;
       const { converter } = state;
-      const geometries = yield* converter.convertInSteps(
-        typeof source === 'function' ? yield* source() : source,
-      );
+      const geometries =
+        converter.convertPoint(source) ??
+        (yield* converter.convertInSteps(typeof source === 'function' ? yield* source() : source));
       state.recordCount++;
       if (typeof geometries === 'string') {
         this.skipRecord(state, geometries);
@@ -142,14 +144,18 @@ export class Collector implements RecordSink {
         VALUE_WEIGHT * values.length +
         CHARACTER_WEIGHT * textLength;
       for (const geometry of geometries) {
-        const spooled: SpooledRecord = [geometry, values];
-        if (record.attachments) spooled.push(this.acceptAttachments(record.attachments));
-        const geometryType = getGeometryType(geometry);
-        const layer = (state.layers[geometryType] ??= this.createLayer(state.table, spooled));
-        layer.hasMultiGeometry ||= geometry.type.startsWith('Multi');
+        const layer = (state.layers[getGeometryType(geometry)] ??= this.createLayer(state.table, [
+          geometry,
+          values,
+        ]));
         this.overview.addGeometry(layer.sampler, geometry);
-        // Appending a large shape serializes it at once.
-        if (geometry.type !== 'Point') yield;
+        layer.hasMultiGeometry ||= geometry.type.startsWith('Multi');
+        const shape =
+          geometry.type === 'Point'
+            ? geometry.coordinates
+            : yield* serializeGeometryInSteps(geometry);
+        const spooled: SpooledRecord = [shape, values];
+        if (record.attachments) spooled.push(this.acceptAttachments(record.attachments));
         layer.records.append(spooled, weight);
       }
     }
@@ -199,7 +205,10 @@ export class Collector implements RecordSink {
     return state;
   }
 
-  private createLayer(table: SourceTable, firstRecord: SpooledRecord): CollectedLayer {
+  private createLayer(
+    table: SourceTable,
+    firstRecord: CollectedLayer['firstRecord'],
+  ): CollectedLayer {
     const layer: CollectedLayer = {
       table,
       geometryType: getGeometryType(firstRecord[0]),

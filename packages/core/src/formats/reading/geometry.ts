@@ -19,21 +19,26 @@ export const UNSUPPORTED_GEOMETRY = { type: 'Unsupported' };
 /** What a parser returns for a geometry that it cannot decode. */
 export const MALFORMED_GEOMETRY = { type: 'Malformed' };
 
+/** An unvalidated GeoJSON geometry, or a function that decodes one in steps, which can be long. */
+export type LazyGeometry = { type: string; coordinates?: unknown } | (() => Steps<object>) | null;
+
 export function isLongitudeLatitude(x: number, y: number): boolean {
   return Math.abs(x) <= MAX_LONGITUDE && Math.abs(y) <= MAX_LATITUDE;
 }
 
 /** Leaves a ring around a pole, and an edge along the whole width of the map, as they are. */
-function unwrapPath(path: Position[], referenceLongitude: number): Position[] {
+function* unwrapPath(path: Position[], referenceLongitude: number): Steps<Position[]> {
   let previous = referenceLongitude;
-  const unwrapped = path.map((position): Position => {
-    const isNear = Math.abs(position[0] - previous) <= 180;
-    previous = isNear ? position[0] : unwrapLongitude(position[0], previous);
+  let spansMap = false;
+  const unwrapped = yield* mapInSteps(path, (position, index): Position => {
+    const x = position[0];
+    spansMap ||= Math.abs(x - (path[index - 1]?.[0] ?? x)) === 360;
+    const isNear = Math.abs(x - previous) <= 180;
+    previous = isNear ? x : unwrapLongitude(x, previous);
     if (isNear) return position;
     return position.length === 3 ? [previous, position[1], position[2]] : [previous, position[1]];
   });
   const isOpened = path[0]?.[0] === path.at(-1)?.[0] && unwrapped[0]?.[0] !== previous;
-  const spansMap = path.some(([x], index) => Math.abs(x - (path[index - 1]?.[0] ?? x)) === 360);
   return isOpened || spansMap ? path : unwrapped;
 }
 
@@ -63,14 +68,20 @@ export class GeometryConverter {
     return runSteps(this.convertInSteps(source));
   }
 
-  *convertInSteps(source: unknown): Steps<Geometry[] | SkipReason> {
+  /** Returns null unless `source` is a point. Most features are, and they need no steps or lists. */
+  convertPoint(source: unknown): Geometry[] | SkipReason | null {
+    if (!isPoint(source)) return null;
     this.vertexCount = 0;
     this.problem = null;
-    if (isPoint(source)) {
-      // Most features are points, which need none of the lists.
-      const coordinates = this.toPosition(source.coordinates);
-      return this.problem ?? [{ type: 'Point', coordinates }];
-    }
+    const coordinates = this.toPosition(source.coordinates);
+    return this.problem ?? [{ type: 'Point', coordinates }];
+  }
+
+  *convertInSteps(source: unknown): Steps<Geometry[] | SkipReason> {
+    const point = this.convertPoint(source);
+    if (point !== null) return point;
+    this.vertexCount = 0;
+    this.problem = null;
     this.isMulti = false;
     this.points = [];
     this.lines = [];
@@ -164,7 +175,8 @@ export class GeometryConverter {
     const vertices = this.toArray(source);
     assertWithinLimit('vertexCount', this.vertexCount + vertices.length);
     const path = yield* mapInSteps(vertices, (vertex) => this.toPosition(vertex));
-    return this.hasShortestEdges ? unwrapPath(path, referenceLongitude ?? path[0]?.[0] ?? 0) : path;
+    if (!this.hasShortestEdges) return path;
+    return yield* unwrapPath(path, referenceLongitude ?? path[0]?.[0] ?? 0);
   }
 
   private toPosition(source: unknown): Position {

@@ -1,3 +1,4 @@
+import { setGeometryJson } from '../../geo/geometry-json.ts';
 import type { Geometry, Position } from '../../geo/types.ts';
 import { getFailure, createCorruptFileError } from '../../model/errors.ts';
 import { createDataFeature } from '../dataset.ts';
@@ -72,6 +73,13 @@ async function* verifyAttachment(
     throw createCorruptFileError(`${name} does not have ${sizeBytes} bytes`);
 }
 
+function toGeometry(shape: SpooledRecord[0]): Geometry {
+  if (typeof shape !== 'string') return { type: 'Point', coordinates: shape };
+  const geometry: Geometry = JSON.parse(shape);
+  setGeometryJson(geometry, shape);
+  return geometry;
+}
+
 function toReadLayer(
   layer: CollectedLayer,
   name: string,
@@ -84,7 +92,7 @@ function toReadLayer(
   function toFeature(record: SpooledRecord): DataFeature {
     const values = record[1];
     const fieldValues = fields.map((field) => field.convert(values[field.columnIndex]));
-    const feature = createDataFeature(record[0], fieldValues);
+    const feature = createDataFeature(toGeometry(record[0]), fieldValues);
     if (readMetadata) Object.assign(feature, readMetadata(values));
     if (record[2] && readAttachment) {
       feature.attachments = record[2].map(({ key, ...details }) => ({

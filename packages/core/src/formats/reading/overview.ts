@@ -29,7 +29,10 @@ function reduceGeometry(geometry: Geometry): Geometry {
     candidate.length > longest.length ? candidate : longest,
   );
   const stride = Math.ceil(path.length / MAX_SAMPLE_VERTEX_COUNT);
-  const coordinates = path.filter((_, index) => index % stride === 0 || index === path.length - 1);
+  const coordinates: Position[] = [];
+  for (let index = 0; index < path.length - 1; index += stride)
+    coordinates.push(path[index] as Position);
+  coordinates.push(...path.slice(-1));
   if (geometry.type.endsWith('Polygon')) return { type: 'Polygon', coordinates: [coordinates] };
   const [first, second] = coordinates;
   return first && !second

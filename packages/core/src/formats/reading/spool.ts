@@ -1,14 +1,10 @@
 import type { SqliteConnection, SqliteDriver } from '../../io/sqlite.ts';
-import { yieldToEventLoop } from '../../io/task.ts';
 
 /** Converting or storing a batch of this weight takes a few tens of milliseconds on Hermes. */
 const MAX_BATCH_WEIGHT = 2500;
 
 /** Bounds memory when many sequences grow at once. */
 const MAX_PENDING_WEIGHT = 40 * MAX_BATCH_WEIGHT;
-
-/** Only a batch with a large shape is this long, and parsing it uses up a time slice. */
-const LARGE_BATCH_JSON_LENGTH = 500_000;
 
 /** The records of one layer or track, in order. */
 export interface Sequence<Item> {
@@ -104,9 +100,7 @@ export class Spool {
           [id],
         );
         if (row === undefined) throw new RangeError(`spool ${this.path} has no batch ${id}`);
-        const items: Item[] = JSON.parse(row.items);
-        if (row.items.length > LARGE_BATCH_JSON_LENGTH) await yieldToEventLoop();
-        yield items;
+        yield JSON.parse(row.items);
       }
     } finally {
       await connection.close();

@@ -1,9 +1,14 @@
-import { isInsideRing } from '../../geo/planar.ts';
-import type { Bounds, Position } from '../../geo/types.ts';
+import { buildBoundsTreeInSteps, searchBoundsTree } from '../../geo/bounds-tree.ts';
 import { calculateBounds } from '../../geo/bounds.ts';
-import { buildBoundsTree, searchBoundsTree } from '../../geo/bounds-tree.ts';
+import { isInsideRing } from '../../geo/planar.ts';
+import { STEP_EDGE_COUNT, type Steps } from '../../geo/steps.ts';
+import type { Bounds, Position } from '../../geo/types.ts';
 import { toDataView } from '../reading/bytes.ts';
-import { MALFORMED_GEOMETRY, UNSUPPORTED_GEOMETRY } from '../reading/geometry.ts';
+import {
+  MALFORMED_GEOMETRY,
+  UNSUPPORTED_GEOMETRY,
+  type LazyGeometry,
+} from '../reading/geometry.ts';
 import { assertWithinLimit } from '../reading/limits.ts';
 import { getWinding } from '../shapes.ts';
 
@@ -23,32 +28,35 @@ const Z_RANGE_SIZE_BYTES = 16;
 /** The mean over a polygon's rings. Nested contours have the most. */
 const MAX_OVERLAPS_PER_RING = 100;
 
-function readPositions(
+function readPosition(view: DataView, offset: number, zOffset: number | null): Position {
+  const x = view.getFloat64(offset, true);
+  const y = view.getFloat64(offset + 8, true);
+  return zOffset === null ? [x, y] : [x, y, view.getFloat64(zOffset, true)];
+}
+
+function* readVertices(
   view: DataView,
   offset: number,
   count: number,
-  zOffset: number | null,
-): Position[] {
+  hasZ: boolean,
+): Steps<Position[]> {
   assertWithinLimit('vertexCount', count);
+  const zOffset = offset + count * POINT_SIZE_BYTES + Z_RANGE_SIZE_BYTES;
   const positions: Position[] = [];
   for (let index = 0; index < count; index++) {
-    const x = view.getFloat64(offset + index * POINT_SIZE_BYTES, true);
-    const y = view.getFloat64(offset + index * POINT_SIZE_BYTES + 8, true);
-    positions.push(zOffset === null ? [x, y] : [x, y, view.getFloat64(zOffset + index * 8, true)]);
+    positions.push(
+      readPosition(view, offset + index * POINT_SIZE_BYTES, hasZ ? zOffset + index * 8 : null),
+    );
+    if (positions.length % STEP_EDGE_COUNT === 0) yield;
   }
   return positions;
 }
 
-function readVertices(view: DataView, offset: number, count: number, hasZ: boolean): Position[] {
-  const zOffset = offset + count * POINT_SIZE_BYTES + Z_RANGE_SIZE_BYTES;
-  return readPositions(view, offset, count, hasZ ? zOffset : null);
-}
-
-function readParts(view: DataView, hasZ: boolean): Position[][] {
+function* readParts(view: DataView, hasZ: boolean): Steps<Position[][]> {
   const partCount = view.getUint32(COUNTS_OFFSET, true);
   const vertexCount = view.getUint32(COUNTS_OFFSET + 4, true);
   const partsOffset = COUNTS_OFFSET + 8;
-  const vertices = readVertices(view, partsOffset + 4 * partCount, vertexCount, hasZ);
+  const vertices = yield* readVertices(view, partsOffset + 4 * partCount, vertexCount, hasZ);
   const parts: Position[][] = [];
   let startIndex = 0;
   for (let index = 1; index <= Math.min(partCount, vertexCount); index++) {
@@ -73,7 +81,7 @@ function getBoxArea({ bounds: [west, south, east, north] }: Ring): number {
 }
 
 /** Returns the smallest shell around the hole. A hole can touch its shell, so vertices vote. */
-function findShell(rings: readonly Ring[], hole: Ring): Ring | undefined {
+function* findShell(rings: readonly Ring[], hole: Ring): Steps<Ring | undefined> {
   const [west, south, east, north] = hole.bounds;
   const candidates = rings
     .filter(({ polygon }) => polygon !== null)
@@ -83,26 +91,33 @@ function findShell(rings: readonly Ring[], hole: Ring): Ring | undefined {
     )
     .sort((first, second) => getBoxArea(first) - getBoxArea(second));
   if (candidates.length < 2) return candidates[0];
-  const isAround = ({ positions }: Ring): boolean =>
-    hole.positions.slice(0, 3).filter((position) => isInsideRing(position, positions)).length >= 2;
-  return candidates.find(isAround);
+  for (const candidate of candidates) {
+    let voteCount = 0;
+    for (const position of hole.positions.slice(0, 3)) {
+      if (isInsideRing(position, candidate.positions)) voteCount++;
+      yield;
+    }
+    if (voteCount >= 2) return candidate;
+  }
+  return undefined;
 }
 
 /**
  * Shells are clockwise. A counterclockwise ring outside every shell is a shell too. Returns null
  * for rings that lie on top of each other, which would take n² steps.
  */
-function groupRings(paths: readonly Position[][]): Position[][][] | null {
+function* groupRings(paths: readonly Position[][]): Steps<Position[][][] | null> {
   if (paths.length < 2) return paths.map((path) => [path]);
-  const rings = paths.map((positions): Ring => ({
-    positions,
-    bounds: calculateBounds(positions),
-    polygon: getWinding(positions) === 'clockwise' ? [positions] : null,
-  }));
+  const rings: Ring[] = [];
+  for (const positions of paths) {
+    const polygon = getWinding(positions) === 'clockwise' ? [positions] : null;
+    rings.push({ positions, bounds: calculateBounds(positions), polygon });
+    yield;
+  }
   const sortedRings = [...rings].sort(
     (first, second) => first.bounds[0] - second.bounds[0] || first.bounds[1] - second.bounds[1],
   );
-  const tree = buildBoundsTree(sortedRings, ({ bounds }) => bounds);
+  const tree = yield* buildBoundsTreeInSteps(sortedRings, ({ bounds }) => bounds);
   let overlapCount = 0;
   for (const ring of rings.filter(({ polygon }) => polygon === null)) {
     // A shell around the ring also covers the corner of its box.
@@ -110,15 +125,35 @@ function groupRings(paths: readonly Position[][]): Position[][][] | null {
     const overlappingRings = searchBoundsTree(tree, [west, south, west, south]);
     overlapCount += overlappingRings.length;
     if (overlapCount > MAX_OVERLAPS_PER_RING * rings.length) return null;
-    const polygon = findShell(overlappingRings, ring)?.polygon;
+    const polygon = (yield* findShell(overlappingRings, ring))?.polygon;
     if (polygon) polygon.push(ring.positions);
     else ring.polygon = [ring.positions];
+    yield;
   }
   return rings.flatMap(({ polygon }) => (polygon ? [polygon] : []));
 }
 
+function* decodeMultiPoint(view: DataView, hasZ: boolean): Steps<object> {
+  const count = view.getUint32(COUNTS_OFFSET, true);
+  const coordinates = yield* readVertices(view, COUNTS_OFFSET + 4, count, hasZ);
+  return { type: 'MultiPoint', coordinates };
+}
+
+function* decodePolyline(view: DataView, hasZ: boolean): Steps<object> {
+  const parts = yield* readParts(view, hasZ);
+  if (parts.length === 1) return { type: 'LineString', coordinates: parts[0] };
+  return { type: 'MultiLineString', coordinates: parts };
+}
+
+function* decodePolygon(view: DataView, hasZ: boolean): Steps<object> {
+  const polygons = yield* groupRings(yield* readParts(view, hasZ));
+  if (polygons === null) return MALFORMED_GEOMETRY;
+  if (polygons.length === 1) return { type: 'Polygon', coordinates: polygons[0] };
+  return { type: 'MultiPolygon', coordinates: polygons };
+}
+
 /** Decodes the content of a `.shp` record as a GeoJSON geometry, or null for a null shape. */
-export function decodeShape(bytes: Uint8Array): object | null {
+export function decodeShape(bytes: Uint8Array): LazyGeometry {
   const view = toDataView(bytes);
   const shapeType = view.getUint32(0, true);
   if (shapeType === MULTIPATCH_TYPE) return UNSUPPORTED_GEOMETRY;
@@ -126,28 +161,17 @@ export function decodeShape(bytes: Uint8Array): object | null {
   switch (shapeType % 10) {
     case NULL_SHAPE:
       return null;
-    case POINT: {
-      const zOffset = hasZ ? 4 + POINT_SIZE_BYTES : null;
-      return { type: 'Point', coordinates: readPositions(view, 4, 1, zOffset)[0] };
-    }
-    case MULTIPOINT: {
-      const count = view.getUint32(COUNTS_OFFSET, true);
+    case POINT:
       return {
-        type: 'MultiPoint',
-        coordinates: readVertices(view, COUNTS_OFFSET + 4, count, hasZ),
+        type: 'Point',
+        coordinates: readPosition(view, 4, hasZ ? 4 + POINT_SIZE_BYTES : null),
       };
-    }
-    case POLYLINE: {
-      const parts = readParts(view, hasZ);
-      if (parts.length === 1) return { type: 'LineString', coordinates: parts[0] };
-      return { type: 'MultiLineString', coordinates: parts };
-    }
-    case POLYGON: {
-      const polygons = groupRings(readParts(view, hasZ));
-      if (polygons === null) return MALFORMED_GEOMETRY;
-      if (polygons.length === 1) return { type: 'Polygon', coordinates: polygons[0] };
-      return { type: 'MultiPolygon', coordinates: polygons };
-    }
+    case MULTIPOINT:
+      return () => decodeMultiPoint(view, hasZ);
+    case POLYLINE:
+      return () => decodePolyline(view, hasZ);
+    case POLYGON:
+      return () => decodePolygon(view, hasZ);
     default:
       return UNSUPPORTED_GEOMETRY;
   }
