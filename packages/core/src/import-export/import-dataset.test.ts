@@ -191,6 +191,44 @@ test('leaves nothing after cancellation', async () => {
   expect(await dumpStorage(storage)).toEqual(before);
 });
 
+describe('with more features than one commit takes', () => {
+  /** `afterFirstCommit` runs when the batch after a full commit is requested. */
+  function createLargeDataset(afterFirstCommit) {
+    async function* readFeatures() {
+      yield Array(5000).fill(createTestFeature());
+      await afterFirstCommit();
+      yield [createTestFeature()];
+    }
+    return createDataset({ layers: [createDataLayer({ featureCount: 5001, readFeatures })] });
+  }
+
+  test('reads on while the commit runs', async () => {
+    const { storage, projectId } = await createTestProject({ layers: [] });
+    const nextBatchRequest = Promise.withResolvers();
+    const { write } = storage.database;
+    let writeCount = 0;
+    // The third write, after those of the project and the layer, has the first features.
+    storage.database.write = async (task) => {
+      if (++writeCount === 3) await nextBatchRequest.promise;
+      return write(task);
+    };
+
+    await importDataset(storage, createLargeDataset(nextBatchRequest.resolve), { projectId });
+
+    expect(listLayers(storage, projectId)[0].statistics.featureCount).toBe(5001);
+  });
+
+  test('leaves nothing when reading fails during the commit', async () => {
+    const { storage, projectId } = await createTestProject();
+    const before = await dumpStorage(storage);
+    const dataset = createLargeDataset(() => Promise.reject(new Error('read failed')));
+
+    await expect(importDataset(storage, dataset, { projectId })).rejects.toThrow('read failed');
+
+    expect(await dumpStorage(storage)).toEqual(before);
+  });
+});
+
 describe('after an import that could not clean up', () => {
   async function restartWithStagedRows() {
     const { storage, platform } = await createTestProject();

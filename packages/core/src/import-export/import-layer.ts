@@ -1,7 +1,7 @@
 import type { DataLayer } from '../formats/dataset.ts';
 import { runStepsAsync } from '../geo/steps.ts';
 import type { Crypto } from '../io/crypto.ts';
-import { yieldToEventLoop } from '../io/task.ts';
+import { runOverlapped, type StartOperation } from '../io/overlap.ts';
 import type { AttachmentContent } from '../model/attachment.ts';
 import { instantiateLayer } from '../model/layer-template.ts';
 import type { LayerDefinition } from '../model/layer.ts';
@@ -69,10 +69,12 @@ function isCommitDue({ batches, attachments }: PendingRows): boolean {
   );
 }
 
+/** Each commit runs on SQLite's thread while the rows of the next one are encoded. */
 async function stageFeatures(
   context: LayerImport,
   layer: StagedLayer,
   dataLayer: DataLayer,
+  startCommit: StartOperation,
 ): Promise<void> {
   const createId = createIdSequence(context.storage.crypto);
   const encodeRows = createRowEncoder(layer);
@@ -93,11 +95,11 @@ async function stageFeatures(
     }
     pending.batches.push(await runStepsAsync(encodeRows(features, featureIds)));
     if (!isCommitDue(pending)) continue;
-    await yieldToEventLoop();
-    await commitRows(context, layer, pending);
+    const rows = pending;
+    await startCommit(() => commitRows(context, layer, rows));
     pending = { batches: [], attachments: [] };
   }
-  await commitRows(context, layer, pending);
+  await startCommit(() => commitRows(context, layer, pending));
 }
 
 function toLayerDefinition(
@@ -119,6 +121,6 @@ function toLayerDefinition(
 export async function stageLayer(context: LayerImport, dataLayer: ColoredLayer): Promise<string> {
   const definition = toLayerDefinition(dataLayer, context.storage.crypto);
   const layer = await insertStagedLayer(context, definition);
-  await stageFeatures(context, layer, dataLayer);
+  await runOverlapped((startCommit) => stageFeatures(context, layer, dataLayer, startCommit));
   return layer.id;
 }
