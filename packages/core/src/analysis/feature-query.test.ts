@@ -1,5 +1,5 @@
 import { createPoleProject } from '../../testing/analysis.ts';
-import { setFeatureValues } from '../storage/bulk-edits.ts';
+import { setFeatureValues } from '../../testing/bulk-edits.ts';
 import { NEWEST_FIRST, readFeatureGeometries } from '../storage/feature-list.ts';
 import {
   changeQueryLayer,

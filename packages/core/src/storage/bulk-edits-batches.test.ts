@@ -1,8 +1,9 @@
+import { setFeaturesDeleted } from '../../testing/bulk-edits.ts';
 import { getLayer } from '../../testing/collection.ts';
 import { createPoint } from '../../testing/factories.ts';
 import { afterNextEdit, interruptEdit } from '../../testing/interruptions.ts';
 import { createFeatures, createTestProject, queryRows } from '../../testing/storage.ts';
-import { BULK_BATCH_SIZE, runBulkEdit, setFeaturesDeleted } from './bulk-edits.ts';
+import { BULK_BATCH_SIZE, runBulkEdit } from './bulk-edits.ts';
 import { countDeletedItems, listDeletedItems } from './recently-deleted.ts';
 import { updateSettings } from './settings.ts';
 

@@ -1,9 +1,9 @@
 import { createPoleProject, listPoleIndexes } from '../../testing/analysis.ts';
+import { setFeaturesDeleted, setFeatureValues } from '../../testing/bulk-edits.ts';
 import { getLayer, listStampedKeys, readFeature } from '../../testing/collection.ts';
 import { searchProject } from '../search/search-project.ts';
-import { setFeaturesDeleted, setFeatureValues } from './bulk-edits.ts';
 
-describe('setFeatureValues', () => {
+describe('setting a value', () => {
   test('changes one value and keeps the others', async () => {
     const project = await createPoleProject();
     const { storage, featureIds, height } = project;
@@ -59,7 +59,7 @@ describe('setFeatureValues', () => {
   });
 });
 
-describe('setFeaturesDeleted', () => {
+describe('deleting and restoring', () => {
   test('removes only the selected features from the list', async () => {
     const project = await createPoleProject();
     const { storage, layerId, featureIds } = project;

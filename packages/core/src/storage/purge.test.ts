@@ -1,3 +1,4 @@
+import { setFeaturesDeleted } from '../../testing/bulk-edits.ts';
 import {
   createFeatureWithPhoto,
   createFormProject,
@@ -7,7 +8,6 @@ import {
 import { createDeletedFeature, createDeletedTrack, DAY_MS } from '../../testing/deleted-items.ts';
 import { createPoint } from '../../testing/factories.ts';
 import { createFeatures, queryRows, reopenStorage } from '../../testing/storage.ts';
-import { setFeaturesDeleted } from './bulk-edits.ts';
 import { setLayerDeleted } from './layer-edits.ts';
 import { listLayers } from './layers.ts';
 import { finishPendingWork } from './pending-work.ts';
@@ -126,7 +126,7 @@ describe('a list of more features than one batch', () => {
     expect(await queryRows(storage, 'SELECT id FROM features')).toEqual([{ id: lastId }]);
   });
 
-  test('is purged before a send or a merge goes on', async () => {
+  test('is purged before a merge goes on', async () => {
     const purge = purgeDeletedItems(storage, projectId);
 
     await finishPendingWork(storage);

@@ -1,4 +1,4 @@
-import { setFeaturesDeleted } from '@offline-mapper/core/storage/bulk-edits.ts';
+import { setFeaturesDeleted } from '@offline-mapper/core/testing/bulk-edits.ts';
 import { getLayer } from '@offline-mapper/core/testing/collection.ts';
 import { DAY_MS } from '@offline-mapper/core/testing/deleted-items.ts';
 import {

@@ -1,10 +1,10 @@
-import { setFeaturesDeleted } from '@offline-mapper/core/storage/bulk-edits.ts';
 import { createFeature, setFeatureDeleted } from '@offline-mapper/core/storage/features.ts';
 import { listLayers } from '@offline-mapper/core/storage/layers.ts';
 import {
   DELETED_PAGE_SIZE,
   listDeletedItems,
 } from '@offline-mapper/core/storage/recently-deleted.ts';
+import { setFeaturesDeleted } from '@offline-mapper/core/testing/bulk-edits.ts';
 import { createFeatureContent, createPoint } from '@offline-mapper/core/testing/factories.ts';
 import { createFeatures } from '@offline-mapper/core/testing/storage.ts';
 import { screen, waitFor } from '@testing-library/react-native';
