@@ -1,15 +1,15 @@
-import { getLayer, readFeature } from '../../testing/collection.ts';
+import { setFeaturesDeleted, setFeatureValues } from '../../testing/bulk-edits.ts';
+import { attachPhoto, getLayer, readFeature, startFormDraft } from '../../testing/collection.ts';
 import { DAY_MS } from '../../testing/deleted-items.ts';
 import { createTwoBatchProject, interruptEdit } from '../../testing/interruptions.ts';
 import { reopenStorage } from '../../testing/storage.ts';
 import { updateFeature } from '../../testing/update-feature.ts';
+import { commitDraft } from '../collection/drafts.ts';
 import {
   createRestoration,
   finishInterruptedBulkEdit,
   readInterruptedBulkEdit,
   runBulkEdit,
-  setFeaturesDeleted,
-  setFeatureValues,
 } from './bulk-edits.ts';
 import { countFieldValues } from './field-values.ts';
 import { deleteField } from './fields.ts';
@@ -107,6 +107,15 @@ describe('an interrupted deletion', () => {
 
   test('spares a feature that was edited since', async () => {
     await updateFeature(storage, project.lastId, { attributes: { [project.name.id]: 'Mast' } });
+
+    await finishAtNextLaunch();
+
+    expect(getFeatureCount()).toBe(1);
+  });
+
+  test('spares a feature that was given a photo since', async () => {
+    const draft = await startFormDraft(storage, project.lastId);
+    await commitDraft(storage, await attachPhoto(storage, draft));
 
     await finishAtNextLaunch();
 

@@ -9,7 +9,7 @@ import {
   type BulkEdit,
   type FeatureSelection,
 } from './bulk-edit-rows.ts';
-import { buildUneditedCondition, buildUpdate, type BulkChange } from './bulk-updates.ts';
+import { buildUpdate, type BulkChange } from './bulk-updates.ts';
 import type { Storage } from './context.ts';
 import type { Transaction } from './database.ts';
 import { FROM_SELECTED_FEATURES } from './feature-keys.ts';
@@ -61,14 +61,13 @@ async function updateBatch(
   const { projectId, fields } = toLayer(layerRow);
   const startVersions =
     bulkEdit.startVersions ?? (await selectVersions(transaction, projectId)).data;
-  const { condition, conflictKeys, buildAssignments } = buildUpdate(change, fields);
-  const isUnedited = buildUneditedCondition(conflictKeys, startVersions);
+  const { conditions, buildAssignments } = buildUpdate(change, fields, startVersions);
   const batchIds = featureIds.slice(processedCount, processedCount + BULK_BATCH_SIZE);
   const { keys, count } = await queryOne<{ keys: string; count: number }>(
     transaction,
     `SELECT json_group_array(features.key) AS keys, count(DISTINCT features.key) AS count
-     ${FROM_SELECTED_FEATURES} AND ${condition.text} AND ${isUnedited.text}`,
-    [JSON.stringify(batchIds), layerId, ...condition.parameters, ...isUnedited.parameters],
+     ${FROM_SELECTED_FEATURES} AND ${conditions.map(({ text }) => text).join(' AND ')}`,
+    [JSON.stringify(batchIds), layerId, ...conditions.flatMap(({ parameters }) => parameters)],
   );
   if (count > 0) {
     const edit = await beginEdit(storage, transaction, projectId);

@@ -11,16 +11,40 @@ import type { SqlFragment } from './sql.ts';
 /* The SQL for one batch of a bulk edit. */
 
 export type BulkChange =
-  /** Null empties the field. */
+  /** Null empties the field. It counts as saving each form, so it can complete Quick Points. */
   | { kind: 'setValue'; fieldId: string; value: AttributeValue | null }
   | { kind: 'delete' | 'restore' };
 
 interface Update {
-  /** False for a feature that the update would not change. */
-  condition: SqlFragment;
-  /** A feature keeps a later edit of any of these keys of `field_revisions`. */
-  conflictKeys: string[];
+  /** One is false for a feature that needs no change, or that has a later, conflicting edit. */
+  conditions: SqlFragment[];
   buildAssignments: (edit: Edit) => SqlFragment;
+}
+
+/** True if the revision in `column` is newer than the version vector that is bound as JSON. */
+function buildNewerCondition(column: string): string {
+  const replicaId = `substr(${column}, 1, instr(${column}, ':') - 1)`;
+  const counter = `CAST(substr(${column}, instr(${column}, ':') + 1) AS INTEGER)`;
+  return `${counter} > coalesce(? ->> ('$."' || ${replicaId} || '"'), 0)`;
+}
+
+/** True for a feature in which none of `keys` has a revision that is newer than `versions`. */
+function buildUneditedCondition(keys: readonly string[], versions: VersionVector): SqlFragment {
+  return {
+    text: `NOT EXISTS (
+      SELECT 1 FROM json_each(field_revisions) AS stamp
+      WHERE stamp.key IN (SELECT value FROM json_each(?)) AND ${buildNewerCondition('stamp.value')})`,
+    parameters: [JSON.stringify(keys), JSON.stringify(versions)],
+  };
+}
+
+function buildNoNewAttachmentCondition(versions: VersionVector): SqlFragment {
+  return {
+    text: `NOT EXISTS (
+      SELECT 1 FROM attachments
+      WHERE feature_id = features.id AND ${buildNewerCondition('attachments.created_revision')})`,
+    parameters: [JSON.stringify(versions)],
+  };
 }
 
 /** Returns `value` as a form would store it, or throws `invalidInput`. */
@@ -71,24 +95,35 @@ function buildValueUpdate(
   fields: readonly Field[],
   fieldId: string,
   input: AttributeValue | null,
+  versions: VersionVector,
 ): Update {
   const field = fields.find(({ id }) => id === fieldId);
   if (field === undefined) throw new AppError({ code: 'notFound' }, `no field ${fieldId}`);
   const value = parseValue(field, input);
   return {
-    condition: {
-      text: 'deleted_at_ms IS NULL AND attributes ->> ? IS NOT ?',
-      parameters: [getValuePath(fieldId), value],
-    },
-    conflictKeys: [getAttributeKey(fieldId)],
+    conditions: [
+      {
+        text: 'deleted_at_ms IS NULL AND attributes ->> ? IS NOT ?',
+        parameters: [getValuePath(fieldId), value],
+      },
+      buildUneditedCondition([getAttributeKey(fieldId)], versions),
+    ],
     buildAssignments: (edit) => buildValueAssignments(edit, fields, field, value),
   };
 }
 
-function buildDeletionUpdate(fields: readonly Field[], isDeleted: boolean): Update {
+function buildDeletionUpdate(
+  fields: readonly Field[],
+  isDeleted: boolean,
+  versions: VersionVector,
+): Update {
+  const conflictKeys = [DELETION_FIELD, 'geometry', ...fields.map(({ id }) => getAttributeKey(id))];
   return {
-    condition: { text: `deleted_at_ms IS ${isDeleted ? '' : 'NOT'} NULL`, parameters: [] },
-    conflictKeys: [DELETION_FIELD, 'geometry', ...fields.map(({ id }) => getAttributeKey(id))],
+    conditions: [
+      { text: `deleted_at_ms IS ${isDeleted ? '' : 'NOT'} NULL`, parameters: [] },
+      buildUneditedCondition(conflictKeys, versions),
+      buildNoNewAttachmentCondition(versions),
+    ],
     buildAssignments: ({ revision, timeMs }) => ({
       text: 'deleted_at_ms = ?, field_revisions = json_patch(field_revisions, ?)',
       parameters: [isDeleted ? timeMs : null, JSON.stringify({ [DELETION_FIELD]: revision })],
@@ -96,25 +131,16 @@ function buildDeletionUpdate(fields: readonly Field[], isDeleted: boolean): Upda
   };
 }
 
-/** Throws `notFound` or `invalidInput` for a value that `fields` cannot hold. */
-export function buildUpdate(change: BulkChange, fields: readonly Field[]): Update {
-  return change.kind === 'setValue'
-    ? buildValueUpdate(fields, change.fieldId, change.value)
-    : buildDeletionUpdate(fields, change.kind === 'delete');
-}
-
-/** True for a feature in which none of `keys` has a revision that is newer than `versions`. */
-export function buildUneditedCondition(
-  keys: readonly string[],
+/**
+ * `versions` are the project's when the bulk edit began. Throws `notFound` or `invalidInput` for a
+ * value that `fields` cannot hold.
+ */
+export function buildUpdate(
+  change: BulkChange,
+  fields: readonly Field[],
   versions: VersionVector,
-): SqlFragment {
-  const replicaId = `substr(stamp.value, 1, instr(stamp.value, ':') - 1)`;
-  const counter = `CAST(substr(stamp.value, instr(stamp.value, ':') + 1) AS INTEGER)`;
-  return {
-    text: `NOT EXISTS (
-      SELECT 1 FROM json_each(field_revisions) AS stamp
-      WHERE stamp.key IN (SELECT value FROM json_each(?))
-        AND ${counter} > coalesce(? ->> ('$."' || ${replicaId} || '"'), 0))`,
-    parameters: [JSON.stringify(keys), JSON.stringify(versions)],
-  };
+): Update {
+  return change.kind === 'setValue'
+    ? buildValueUpdate(fields, change.fieldId, change.value, versions)
+    : buildDeletionUpdate(fields, change.kind === 'delete', versions);
 }
