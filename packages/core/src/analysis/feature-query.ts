@@ -2,7 +2,6 @@ import type { TaskOptions } from '../io/task.ts';
 import type { Storage } from '../storage/context.ts';
 import {
   countFeatures,
-  listFirstKeys,
   listSortedKeys,
   NEWEST_FIRST,
   readFeaturePreviews,
@@ -64,7 +63,7 @@ export async function extendFeatureList(
 ): Promise<FeatureList> {
   const { filter, sort, sortedKeys, features } = list;
   const endIndex = features.length + rowCount;
-  const keys = sortedKeys ?? (await listFirstKeys(storage, filter.layerId, sort, endIndex));
+  const keys = sortedKeys ?? (await listSortedKeys(storage, filter, sort, endIndex));
   const page = await readFeaturePreviews(storage, keys.slice(features.length, endIndex));
   return { ...list, features: [...features, ...page] };
 }

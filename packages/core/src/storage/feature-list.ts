@@ -131,37 +131,31 @@ function listSortKeys(sort: FeatureSort, bind: Bind): string[] {
 function aggregateFeatures<Result>(
   { database }: Storage,
   filter: FeatureFilter,
-  buildAggregate: (bind: Bind) => string,
+  aggregate: string,
 ): Promise<Result> {
   const { parameters, bind } = createBinder();
-  const statement = `SELECT ${buildAggregate(bind)} AS json ${buildFilterClause(filter, bind)}`;
+  const statement = `SELECT ${aggregate} AS json ${buildFilterClause(filter, bind)}`;
   return database.read((sql) => queryJson(sql, statement, parameters));
 }
 
-/** Returns the keys of all filtered features in order. It reads the whole layer. */
+/**
+ * Returns the keys of the filtered features in order, or only the first `limit`. It reads the whole
+ * layer, unless the order is that of arrival and there is a limit.
+ */
 export function listSortedKeys(
-  storage: Storage,
+  { database }: Storage,
   filter: FeatureFilter,
   sort: FeatureSort,
-): Promise<number[]> {
-  return aggregateFeatures(storage, filter, (bind) => {
-    const direction = sort.isDescending ? 'DESC' : 'ASC';
-    const terms = listSortKeys(sort, bind).map((sortKey) => `${sortKey} ${direction} NULLS LAST`);
-    return `json_group_array(key ORDER BY ${[...terms, `key ${direction}`].join(', ')})`;
-  });
-}
-
-/** Returns the layer's first `limit` keys in the order of arrival, and reads no further. */
-export function listFirstKeys(
-  { database }: Storage,
-  layerId: string,
-  { isDescending }: FeatureSort,
-  limit: number,
+  limit?: number,
 ): Promise<number[]> {
   const { parameters, bind } = createBinder();
-  const order = `ORDER BY key ${isDescending ? 'DESC' : 'ASC'}`;
-  const statement = `SELECT json_group_array(key ${order}) AS json
-    FROM (SELECT key ${buildFilterClause({ layerId }, bind)} ${order} LIMIT ${bind(limit)})`;
+  const direction = sort.isDescending ? 'DESC' : 'ASC';
+  const terms = listSortKeys(sort, bind).map((sortKey) => `${sortKey} ${direction} NULLS LAST`);
+  // A subquery sorts faster than an ORDER BY inside the aggregate.
+  const statement = `SELECT json_group_array(key) AS json FROM (
+    SELECT key ${buildFilterClause(filter, bind)}
+    ORDER BY ${[...terms, `key ${direction}`].join(', ')}
+    ${limit === undefined ? '' : `LIMIT ${bind(limit)}`})`;
   return database.read((sql) => queryJson(sql, statement, parameters));
 }
 
@@ -185,7 +179,7 @@ export async function readFeaturePreviews(
 export async function countFeatures(storage: Storage, filter: FeatureFilter): Promise<number> {
   const { layerId, status, values = [], featureKeys } = filter;
   if (values.length > 0 || featureKeys) {
-    return aggregateFeatures(storage, filter, () => 'json_quote(count(*))');
+    return aggregateFeatures(storage, filter, 'json_quote(count(*))');
   }
   const layer = await storage.database.read((sql) => selectLayerRow(sql, layerId));
   if (status === undefined) return layer.feature_count;
@@ -193,7 +187,7 @@ export async function countFeatures(storage: Storage, filter: FeatureFilter): Pr
 }
 
 export function listFeatureIds(storage: Storage, filter: FeatureFilter): Promise<string[]> {
-  return aggregateFeatures(storage, filter, () => 'json_group_array(id)');
+  return aggregateFeatures(storage, filter, 'json_group_array(id)');
 }
 
 /** Returns null when the filtered features have more than `maxVertexCount` vertices in all. */
@@ -210,7 +204,7 @@ export async function readFeatureGeometries(
     queryOne<{ vertexCount: number }>(sql, statement, parameters),
   );
   if (vertexCount > maxVertexCount) return null;
-  return aggregateFeatures(storage, filter, () => 'json_group_array(json(geometry))');
+  return aggregateFeatures(storage, filter, 'json_group_array(json(geometry))');
 }
 
 /** Returns the box around the filtered features, across the antimeridian where that is narrower. */
@@ -223,8 +217,7 @@ export async function readFeatureBounds(
   const boxes = await aggregateFeatures<[Bounds, Bounds] | null>(
     storage,
     filter,
-    () =>
-      `iif(count(*) = 0, 'null', json_array(${buildBox('0')}, ${buildBox('360 * (west < 0)')}))`,
+    `iif(count(*) = 0, 'null', json_array(${buildBox('0')}, ${buildBox('360 * (west < 0)')}))`,
   );
   if (boxes === null) return null;
   const [box, shiftedBox] = boxes;
