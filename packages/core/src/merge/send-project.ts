@@ -10,7 +10,7 @@ import { toSubtask, type TaskOptions } from '../io/task.ts';
 import type { Storage } from '../storage/context.ts';
 import { listLayers } from '../storage/layers.ts';
 import { publishRow } from '../storage/mirror.ts';
-import { finishPendingWork } from '../storage/pending-work.ts';
+import { attemptPendingWork } from '../storage/pending-work.ts';
 import { PROJECT_MIRROR } from '../storage/project-rows.ts';
 import { assertVersionsUnchanged, selectVersions } from '../storage/project-versions.ts';
 import { beginEdit, updateVersionedRow } from '../storage/revisions.ts';
@@ -107,7 +107,7 @@ export async function sendProject(
   { isTemplate = false, ...options }: SendOptions = {},
 ): Promise<ProjectExport> {
   await removeOldExports(storage);
-  await finishPendingWork(storage);
+  await attemptPendingWork(storage);
   if (!isTemplate) await stampActiveTrack(storage, projectId);
   const versions = await storage.database.read((sql) => selectVersions(sql, projectId));
   const scope = { selection: selectContent(storage, projectId, isTemplate), isTemplate, versions };

@@ -6,14 +6,12 @@ import { removeFinishedMerges } from '../merge/discard-merge.ts';
 import { deleteOrphanFiles } from '../storage/attachment-files.ts';
 import { finishBackfills } from '../storage/backfills.ts';
 import type { Storage } from '../storage/context.ts';
-import { isDamaged } from '../storage/damage.ts';
+import { runUnlessDamaged, type StorageTask } from '../storage/damage.ts';
 import { purgeExpiredItems } from '../storage/purge.ts';
 
-type CleanupTask = (storage: Storage) => Promise<unknown>;
+const CACHE_TASKS: readonly StorageTask[] = [lockAllMaps, removeOldExports];
 
-const CACHE_TASKS: readonly CleanupTask[] = [lockAllMaps, removeOldExports];
-
-const DOCUMENT_TASKS: readonly CleanupTask[] = [
+const DOCUMENT_TASKS: readonly StorageTask[] = [
   removeUnfinishedImports,
   removeFinishedMerges,
   deleteOrphanFiles,
@@ -21,14 +19,7 @@ const DOCUMENT_TASKS: readonly CleanupTask[] = [
 ];
 
 /** These take seconds at 100,000 features, in short transactions. */
-const BACKGROUND_TASKS: readonly CleanupTask[] = [purgeExpiredItems, finishBackfills];
-
-async function runUnlessDamaged(storage: Storage, tasks: readonly CleanupTask[]): Promise<void> {
-  for (const runTask of tasks) {
-    // A damaged database may have lost rows, whose files would look like orphans.
-    if (!isDamaged(storage)) await runTask(storage).catch(() => undefined);
-  }
-}
+const BACKGROUND_TASKS: readonly StorageTask[] = [purgeExpiredItems, finishBackfills];
 
 /**
  * Deletes what earlier processes left behind. It must finish before anything stores a file. Never
@@ -36,6 +27,7 @@ async function runUnlessDamaged(storage: Storage, tasks: readonly CleanupTask[])
  */
 export async function runLaunchCleanup(storage: Storage): Promise<void> {
   for (const runTask of CACHE_TASKS) await runTask(storage).catch(() => undefined);
+  // A damaged database may have lost rows, whose files would look like orphans.
   await runUnlessDamaged(storage, DOCUMENT_TASKS);
 }
 

@@ -11,7 +11,7 @@ import { queryOne } from './sql.ts';
  * An edit of a layer's fields takes effect in one commit. A backfill then removes the values of
  * deleted fields and derives the statuses again, in short transactions, so that a recording never
  * waits long. Meanwhile those values are unreachable, because screens, search and exports go by the
- * layer's fields. Sending and merging read whole rows, and so finish every backfill first.
+ * layer's fields. Exports, sends and merges finish every backfill first.
  */
 
 /** A track point waits for at most one transaction of this many features. */

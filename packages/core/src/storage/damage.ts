@@ -26,6 +26,18 @@ export function isDamaged({ store }: Storage): boolean {
   return store.hasValue(DAMAGE_VALUE);
 }
 
+export type StorageTask = (storage: Storage) => Promise<unknown>;
+
+/** Runs `tasks` in order until damage is known. Never rejects: a task that fails is skipped. */
+export async function runUnlessDamaged(
+  storage: Storage,
+  tasks: readonly StorageTask[],
+): Promise<void> {
+  for (const runTask of tasks) {
+    if (!isDamaged(storage)) await runTask(storage).catch(() => undefined);
+  }
+}
+
 /** Calls `onDamage` when damage is first found, and returns a function that stops watching. */
 export function watchDamage({ store }: Storage, onDamage: () => void): () => void {
   const listenerId = store.addValueListener(DAMAGE_VALUE, onDamage);

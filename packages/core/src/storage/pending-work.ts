@@ -1,14 +1,25 @@
 import { finishBackfills } from './backfills.ts';
 import { finishInterruptedBulkEdit } from './bulk-edits.ts';
 import type { Storage } from './context.ts';
-import { isDamaged } from './damage.ts';
+import { runUnlessDamaged, type StorageTask } from './damage.ts';
 import { finishInterruptedPurge } from './purge.ts';
 
-/** Finishes all work that commits in batches, so that a send or a merge never sees half of it. */
+/** Each finishes one kind of work that commits in batches. */
+const PENDING_TASKS: readonly StorageTask[] = [
+  finishInterruptedBulkEdit,
+  finishBackfills,
+  finishInterruptedPurge,
+];
+
+/** Must succeed before a merge: a backfill would remove the values of a field that it restores. */
 export async function finishPendingWork(storage: Storage): Promise<void> {
-  // Damage may be what stopped the work, and must not keep readable projects from being sent.
-  if (isDamaged(storage)) return;
-  await finishInterruptedBulkEdit(storage);
-  await finishBackfills(storage);
-  await finishInterruptedPurge(storage);
+  for (const runTask of PENDING_TASKS) await runTask(storage);
+}
+
+/**
+ * For an export or a send. Never rejects, so that a full disk or damage cannot keep data on the
+ * device. The file then holds the project as the screens show it.
+ */
+export function attemptPendingWork(storage: Storage): Promise<void> {
+  return runUnlessDamaged(storage, PENDING_TASKS);
 }
