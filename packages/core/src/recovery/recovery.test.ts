@@ -35,7 +35,7 @@ import { getSettings, updateSettings } from '../storage/settings.ts';
 import { findUsableSnapshot, takeDailySnapshot } from '../storage/snapshots.ts';
 import { openStorage } from '../storage/storage.ts';
 import { exportDatabaseFiles, exportQuarantine } from './export-damaged-data.ts';
-import { runLaunchCleanup } from './launch-cleanup.ts';
+import { runBackgroundCleanup, runLaunchCleanup } from './launch-cleanup.ts';
 import { prepareRestore } from './restore-snapshot.ts';
 
 const DAMAGE_FAILURE = { failure: { code: 'databaseDamaged' } };
@@ -87,6 +87,18 @@ describe('damage', () => {
     const storage = await openStorage(project.platform);
 
     await runLaunchCleanup(storage);
+
+    expect(await listAttachmentFiles(storage)).toHaveLength(1);
+  });
+
+  test.each(['attachments', 'deleted_features'])('in %s costs no stored photo', async (name) => {
+    const project = await createFormProject();
+    await createFeatureWithPhoto(project.storage, project.layerId);
+    await damageTable(project.storage, name);
+    const storage = await openStorage(project.platform);
+
+    await runLaunchCleanup(storage);
+    await runBackgroundCleanup(storage);
 
     expect(await listAttachmentFiles(storage)).toHaveLength(1);
   });
