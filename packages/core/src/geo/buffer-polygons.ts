@@ -1,6 +1,6 @@
 import { area } from 'clipper2-ts';
 import type { Plane } from './buffer-plane.ts';
-import { listPolygons, MIN_VERTEX_COUNT } from './geometry.ts';
+import { listPolygons } from './geometry.ts';
 import { splitPath } from './path-sections.ts';
 import { closeRing, type PlanePoint } from './planar.ts';
 import { buildRingIndex, listItemsAround } from './ring-index.ts';
@@ -9,9 +9,6 @@ import type { Geometry, Position } from './types.ts';
 
 /** Rounding to millimetres leaves slivers, which have less area than this. */
 const MIN_OUTLINE_AREA_MM2 = 100;
-
-/** Details of this size come from rounding, and the rounding to degrees would make them cross. */
-const MIN_EDGE_MM = 3;
 
 const ORIGIN: PlanePoint = { x: 0, y: 0 };
 
@@ -23,20 +20,6 @@ function* calculateSignedAreaMm2(outline: readonly PlanePoint[]): Steps<number> 
     areaMm2 += area([ORIGIN, ...part]);
   }
   return areaMm2;
-}
-
-function isShortEdge(start: PlanePoint, end: PlanePoint): boolean {
-  return Math.abs(end.x - start.x) < MIN_EDGE_MM && Math.abs(end.y - start.y) < MIN_EDGE_MM;
-}
-
-function* toRing(outline: readonly PlanePoint[], plane: Plane): Steps<Position[]> {
-  const points: PlanePoint[] = [];
-  let previous = outline.at(-1);
-  for (const point of outline) {
-    if (previous && !isShortEdge(previous, point)) points.push(point);
-    previous = point;
-  }
-  return closeRing(yield* mapInSteps(points, plane.toPosition));
 }
 
 /** Adds the interior of a polygon to the buffer of its rings, by dropping the outlines inside it. */
@@ -70,8 +53,7 @@ export function* buildPolygons(
   for (const outline of outlines) {
     const areaMm2 = yield* calculateSignedAreaMm2(outline);
     if (Math.abs(areaMm2) < MIN_OUTLINE_AREA_MM2) continue;
-    const ring = yield* toRing(outline, plane);
-    if (ring.length <= MIN_VERTEX_COUNT.polygon) continue;
+    const ring = closeRing(yield* mapInSteps(outline, plane.toPosition));
     if (areaMm2 > 0) shells.push({ ring, areaMm2, holes: [] });
     else holes.push(ring);
   }

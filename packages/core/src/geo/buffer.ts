@@ -1,6 +1,6 @@
 import { EndType, FillRule, inflatePaths, isPositive, JoinType, union } from 'clipper2-ts';
 import { AppError } from '../model/errors.ts';
-import { getBoundsCenter, padBoundsM } from './bounds.ts';
+import { padBoundsM } from './bounds.ts';
 import { createPlane, type Plane } from './buffer-plane.ts';
 import { buildPolygons, dropInteriorOutlines } from './buffer-polygons.ts';
 import { MILLIMETERS_PER_METER } from './clipper.ts';
@@ -146,7 +146,7 @@ function* bufferPaths(
   onProgress?: (fraction: number) => void,
 ): Steps<PlanePoint[][]> {
   const pieces = yield* splitIntoPieces(listPaths(geometry), distanceM);
-  const rootTile = createRootTile();
+  const rootTile = createRootTile(plane.radiusMm);
   // About half of a polygon's outlines lie inside it, and will be dropped.
   const keptShare = getGeometryType(geometry) === 'polygon' ? 0.5 : 1;
   let bufferedCount = 0;
@@ -176,7 +176,7 @@ export function* bufferGeometryInSteps(
 ): Steps<Geometry | null> {
   const bounds = padBoundsM(calculateGeometryBounds(geometry), distanceM);
   if (bounds[2] - bounds[0] > MAX_WIDTH_DEG) return null;
-  const plane = createPlane(getBoundsCenter(bounds));
+  const plane = createPlane(bounds);
   let outlines = bufferSmallPolygon(geometry, distanceM, plane);
   if (outlines === null) {
     const pathOutlines = yield* bufferPaths(geometry, distanceM, plane, onProgress);

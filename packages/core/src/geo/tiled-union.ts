@@ -11,9 +11,6 @@ import type { Steps } from './steps.ts';
 /** A tile with more vertices is split. Uniting twice as many takes about 10 ms on an interpreter. */
 export const MAX_TILE_VERTEX_COUNT = 200;
 
-/** In millimetres this is 34,000 km, which holds any plane of the Earth. */
-const ROOT_RADIUS = 2 ** 35;
-
 /** The line on which a tile was split. */
 export interface Seam {
   axis: 'x' | 'y';
@@ -33,13 +30,9 @@ function createTile(rect: Rect64): Tile {
   return { rect, outlines: [], halves: null, vertexCount: 0 };
 }
 
-export function createRootTile(): Tile {
-  return createTile({
-    left: -ROOT_RADIUS,
-    top: -ROOT_RADIUS,
-    right: ROOT_RADIUS,
-    bottom: ROOT_RADIUS,
-  });
+/** Every outline must lie within `radius` of the origin on both axes. */
+export function createRootTile(radius: number): Tile {
+  return createTile({ left: -radius, top: -radius, right: radius, bottom: radius });
 }
 
 function findSeamCrossing(start: PlanePoint, end: PlanePoint, { axis, offset }: Seam): PlanePoint {
