@@ -8,6 +8,7 @@ import {
   type ShapefileSet,
 } from '@offline-mapper/core/formats/shapefile/sets.ts';
 import { hasAltitude } from '@offline-mapper/core/formats/shapes.ts';
+import { toTableDataset } from '@offline-mapper/core/formats/tables.ts';
 import { formatCount } from '../messages.ts';
 
 function listFieldNotices({ table }: ShapefileSet): string[] {
@@ -25,11 +26,12 @@ async function listValueNotices({ table }: ShapefileSet): Promise<string[]> {
   let longTextCount = 0;
   let flatCount = 0;
   let hasZ = false;
-  for await (const records of table.readRecords()) {
-    for (const { geometry, row } of records) {
-      if (hasAltitude(geometry)) hasZ = true;
-      else flatCount++;
-      longTextCount += row.filter(
+  for await (const { geometries, columns } of table.readBatches()) {
+    const zCount = geometries.filter(hasAltitude).length;
+    hasZ ||= zCount > 0;
+    flatCount += geometries.length - zCount;
+    for (const column of columns) {
+      longTextCount += column.filter(
         (value) => typeof value === 'string' && Buffer.byteLength(value) > MAX_TEXT_BYTES,
       ).length;
     }
@@ -48,7 +50,7 @@ async function listValueNotices({ table }: ShapefileSet): Promise<string[]> {
 /** Returns what a Shapefile changes in the dataset, which this reads once. */
 export async function listShapefileNotices(dataset: Dataset): Promise<string[]> {
   const notices: string[] = [];
-  for (const set of listShapefileSets(dataset)) {
+  for (const set of listShapefileSets(toTableDataset(dataset))) {
     notices.push(...listFieldNotices(set), ...(await listValueNotices(set)));
   }
   return notices;

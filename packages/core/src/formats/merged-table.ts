@@ -1,14 +1,10 @@
-import type { Geometry } from '../geo/types.ts';
 import { cutAtAntimeridian } from './antimeridian.ts';
-import { buildRow, listDerivedColumns } from './columns.ts';
-import type { DataField, DataLayer, DataValue } from './dataset.ts';
+import { listDerivedColumns, type Column } from './columns.ts';
+import type { DataField, DataValue } from './dataset.ts';
+import type { TableBatch, TableLayer } from './tables.ts';
 
-export interface TableRecord {
-  /** Cut at the antimeridian. */
-  geometry: Geometry;
-  /** One value for each of the table's columns. */
-  row: DataValue[];
-}
+/** Its geometries are cut at the antimeridian, and its columns are the merged table's. */
+export type MergedBatch = Pick<TableBatch, 'length' | 'geometries' | 'columns'>;
 
 /** Several layers as one table, for formats that hold only one. */
 export interface MergedTable {
@@ -16,7 +12,7 @@ export interface MergedTable {
   columns: DataField[];
   /** The layers' own fields. Those with the same type and name, in any case, share a column. */
   fields: DataField[];
-  readRecords(): AsyncIterable<TableRecord[]>;
+  readBatches(): AsyncIterable<MergedBatch>;
 }
 
 /** Returns the index in `columns` of each of `fields`, after appending those that are missing. */
@@ -34,7 +30,7 @@ function mergeColumns(columns: DataField[], fields: readonly DataField[]): numbe
   return indexes;
 }
 
-export function mergeLayers(layers: readonly DataLayer[]): MergedTable {
+export function mergeLayers(layers: readonly TableLayer[]): MergedTable {
   const fields: DataField[] = [];
   const derivedColumns: DataField[] = [];
   const sources = layers.map((layer) => ({
@@ -44,29 +40,27 @@ export function mergeLayers(layers: readonly DataLayer[]): MergedTable {
   }));
   const columns: DataField[] = [{ name: 'layer', type: 'text' }, ...fields, ...derivedColumns];
 
-  async function* readRecords(): AsyncGenerator<TableRecord[]> {
+  async function* readBatches(): AsyncGenerator<MergedBatch> {
     for (const { layer, fieldIndexes, derivedIndexes } of sources) {
-      const layerCell: DataValue[] = [layer.name];
-      const emptyRow = columns.map((_, index) => layerCell[index] ?? null);
       const columnIndexes = [
         ...fieldIndexes.map((index) => 1 + index),
         ...derivedIndexes.map((index) => 1 + fields.length + index),
       ];
-      const toRow = (values: DataValue[]): DataValue[] => {
-        // The columns of a single layer are in the table's order already.
-        if (layers.length === 1) return layerCell.concat(values);
-        const row = emptyRow.slice();
-        columnIndexes.forEach((columnIndex, index) => (row[columnIndex] = values[index] ?? null));
-        return row;
-      };
-      for await (const features of layer.readFeatures()) {
-        yield features.map((feature) => ({
-          geometry: cutAtAntimeridian(feature.geometry),
-          row: toRow(buildRow(layer, feature)),
-        }));
+      const sourceIndexes = columns.map((_, index) => columnIndexes.indexOf(index)).slice(1);
+      for await (const { length, geometries, columns: sourceColumns } of layer.readBatches()) {
+        const repeatValue = (value: DataValue): Column => new Array<DataValue>(length).fill(value);
+        const emptyColumn = repeatValue(null);
+        yield {
+          length,
+          geometries: geometries.map(cutAtAntimeridian),
+          columns: [
+            repeatValue(layer.name),
+            ...sourceIndexes.map((index) => sourceColumns[index] ?? emptyColumn),
+          ],
+        };
       }
     }
   }
 
-  return { columns, fields, readRecords };
+  return { columns, fields, readBatches };
 }

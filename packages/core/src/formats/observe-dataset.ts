@@ -1,5 +1,6 @@
 import type { Checkpoint } from './checkpoint.ts';
 import type { DataAttachment, DataFeature, Dataset } from './dataset.ts';
+import type { TableDataset } from './tables.ts';
 
 /** Copying this much of an attachment takes about as long as writing one feature. */
 export const BYTES_PER_WORK_UNIT = 2048;
@@ -12,43 +13,65 @@ export function estimateWork(dataset: Dataset, passCount: number): number {
   return recordCount * passCount + dataset.attachmentSizeBytes / BYTES_PER_WORK_UNIT;
 }
 
-/** Returns a dataset that passes `checkpoint` around each batch, so that writers need not. */
-export function observeDataset(dataset: Dataset, checkpoint: Checkpoint): Dataset {
-  async function* observe<Batch extends { length: number }>(
-    batches: AsyncIterable<Batch>,
-    workPerItem: number,
-  ): AsyncGenerator<Batch> {
-    for await (const batch of batches) {
-      // Reading a batch of one large shape can take as long as writing it.
-      await checkpoint();
-      yield batch;
-      await checkpoint(batch.length * workPerItem);
-    }
+async function* observeBatches<Batch extends { length: number }>(
+  batches: AsyncIterable<Batch>,
+  checkpoint: Checkpoint,
+  workPerItem = 1,
+): AsyncGenerator<Batch> {
+  for await (const batch of batches) {
+    // Reading a batch of one large shape can take as long as writing it.
+    await checkpoint();
+    yield batch;
+    await checkpoint(batch.length * workPerItem);
   }
+}
 
-  const observeAttachment = (attachment: DataAttachment): DataAttachment => ({
+function observeAttachments(
+  attachments: readonly DataAttachment[],
+  checkpoint: Checkpoint,
+): DataAttachment[] {
+  return attachments.map((attachment) => ({
     ...attachment,
-    readBytes: () => observe(attachment.readBytes(), 1 / BYTES_PER_WORK_UNIT),
-  });
+    readBytes: () => observeBatches(attachment.readBytes(), checkpoint, 1 / BYTES_PER_WORK_UNIT),
+  }));
+}
 
+/** Returns a dataset that passes `checkpoint` around each batch, so that its consumer need not. */
+export function observeDataset(dataset: Dataset, checkpoint: Checkpoint): Dataset {
   const observeFeature = (feature: DataFeature): DataFeature =>
     feature.attachments.length === 0
       ? feature
-      : { ...feature, attachments: feature.attachments.map(observeAttachment) };
+      : { ...feature, attachments: observeAttachments(feature.attachments, checkpoint) };
 
   return {
     ...dataset,
     layers: dataset.layers.map((layer) => ({
       ...layer,
       async *readFeatures() {
-        for await (const features of observe(layer.readFeatures(), 1)) {
+        for await (const features of observeBatches(layer.readFeatures(), checkpoint)) {
           yield features.map(observeFeature);
         }
       },
     })),
     tracks: dataset.tracks.map((track) => ({
       ...track,
-      readPoints: () => observe(track.readPoints(), 1),
+      readPoints: () => observeBatches(track.readPoints(), checkpoint),
+    })),
+  };
+}
+
+/** Like `observeDataset`, for the layers' `readBatches`. */
+export function observeTables(dataset: TableDataset, checkpoint: Checkpoint): TableDataset {
+  return {
+    ...observeDataset(dataset, checkpoint),
+    layers: dataset.layers.map((layer) => ({
+      ...layer,
+      async *readBatches() {
+        for await (const batch of observeBatches(layer.readBatches(), checkpoint)) {
+          const attachments = batch.attachments.map((list) => observeAttachments(list, checkpoint));
+          yield { ...batch, attachments };
+        }
+      },
     })),
   };
 }

@@ -2,6 +2,7 @@ import { calculateDistanceM } from '../geo/distance.ts';
 import type { Position } from '../geo/types.ts';
 import type { MeasuredFeature } from './columns.ts';
 import { createDataFeature, type DataLayer, type DataTrack } from './dataset.ts';
+import { toTableLayer, type TableLayer } from './tables.ts';
 import { formatTimestamp } from './timestamps.ts';
 
 /** The red that tracks have on the map. */
@@ -36,7 +37,7 @@ async function readTrackFeature(track: DataTrack): Promise<MeasuredFeature> {
 }
 
 /** Returns a layer with one line for each track and one part for each segment, if any has points. */
-export function toTrackLineLayers(allTracks: readonly DataTrack[]): DataLayer[] {
+export function toTrackLineLayers(allTracks: readonly DataTrack[]): TableLayer[] {
   const tracks = allTracks.filter((track) => track.pointCount > 0);
   const layer: DataLayer = {
     name: 'tracks',
@@ -55,11 +56,11 @@ export function toTrackLineLayers(allTracks: readonly DataTrack[]): DataLayer[] 
       for (const track of tracks) yield [await readTrackFeature(track)];
     },
   };
-  return tracks.length > 0 ? [layer] : [];
+  return tracks.length > 0 ? [toTableLayer(layer)] : [];
 }
 
 /** Returns a layer of all track points, if there are any. Tracks and segments count from 1. */
-export function toTrackPointLayers(allTracks: readonly DataTrack[]): DataLayer[] {
+export function toTrackPointLayers(allTracks: readonly DataTrack[]): TableLayer[] {
   const tracks = allTracks.filter((track) => track.pointCount > 0);
   const layer: DataLayer = {
     name: 'track_points',
@@ -92,5 +93,5 @@ export function toTrackPointLayers(allTracks: readonly DataTrack[]): DataLayer[]
       }
     },
   };
-  return tracks.length > 0 ? [layer] : [];
+  return tracks.length > 0 ? [toTableLayer(layer)] : [];
 }

@@ -8,14 +8,15 @@ import { writeGeoJson } from './geojson/writer.ts';
 import { writeGeoPackage } from './geopackage/writer.ts';
 import { writeGpx } from './gpx/writer.ts';
 import { writeKml, writeKmz } from './kml/writer.ts';
-import { estimateWork, observeDataset } from './observe-dataset.ts';
+import { estimateWork, observeTables } from './observe-dataset.ts';
 import type { Output } from './output.ts';
 import { writeShapefile } from './shapefile/writer.ts';
+import { toTableDataset, type TableDataset } from './tables.ts';
 
 /** The part of the progress that is left for creating a ZIP archive, which reports none. */
 const ARCHIVE_PROGRESS_RATIO = 0.2;
 
-const WRITERS: Record<FileFormat, (dataset: Dataset, output: Output) => Promise<void>> = {
+const WRITERS: Record<FileFormat, (dataset: TableDataset, output: Output) => Promise<void>> = {
   geopackage: writeGeoPackage,
   gpx: writeGpx,
   kml: writeKml,
@@ -25,15 +26,20 @@ const WRITERS: Record<FileFormat, (dataset: Dataset, output: Output) => Promise<
   csv: writeCsv,
 };
 
+interface Destination {
+  format: FileFormat;
+  path: string;
+}
+
 export function isArchiveFormat(format: FileFormat): boolean {
   return format === 'kmz' || format === 'shapefile';
 }
 
 /** Creates the file at `path`, which must not exist, only once it is complete. */
-export async function writeDataset(
+export async function writeTables(
   platform: Platform,
-  dataset: Dataset,
-  { format, path }: { format: FileFormat; path: string },
+  dataset: TableDataset,
+  { format, path }: Destination,
   options: TaskOptions = {},
 ): Promise<void> {
   const { fileSystem, crypto } = platform;
@@ -54,11 +60,21 @@ export async function writeDataset(
   };
   try {
     await fileSystem.createDirectory(temporaryDirectory);
-    await WRITERS[format](observeDataset(content, checkpoint), output);
+    await WRITERS[format](observeTables(content, checkpoint), output);
     throwIfCancelled(signal);
     await fileSystem.move(output.path, path);
   } finally {
     await fileSystem.delete(temporaryDirectory);
   }
   onProgress?.(1);
+}
+
+/** Like `writeTables`, for what a reader produces. */
+export function writeDataset(
+  platform: Platform,
+  dataset: Dataset,
+  destination: Destination,
+  options: TaskOptions = {},
+): Promise<void> {
+  return writeTables(platform, toTableDataset(dataset), destination, options);
 }

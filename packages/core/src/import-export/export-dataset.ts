@@ -1,5 +1,6 @@
-import type { DataField, DataLayer, Dataset, DataTrack } from '../formats/dataset.ts';
+import type { DataField, DataTrack } from '../formats/dataset.ts';
 import { FILE_FORMATS, type FileFormat } from '../formats/file-format.ts';
+import { toTableLayer, type TableDataset, type TableLayer } from '../formats/tables.ts';
 import { AppError } from '../model/errors.ts';
 import type { Layer } from '../model/layer.ts';
 import type { Mark } from '../model/mark.ts';
@@ -16,7 +17,13 @@ import { listKeysByIds } from '../storage/feature-keys.ts';
 import { listLayers } from '../storage/layers.ts';
 import { listMarks } from '../storage/marks.ts';
 import { listTracks } from '../storage/tracks.ts';
-import { addAttachments, toDataFeatures } from './export-features.ts';
+import {
+  listBatchAttachments,
+  listFieldColumns,
+  toDataFeatures,
+  toTableBatch,
+  type StoredBatch,
+} from './export-features.ts';
 import { toDataLayerSchema } from './export-layer-schema.ts';
 import { toMarkLayers } from './export-marks.ts';
 import { toDataTrack } from './export-tracks.ts';
@@ -78,24 +85,34 @@ export function listSelectedLayers(storage: Storage, selection: ExportSelection)
   );
 }
 
-function toDataLayer(
+function toStoredLayer(
   storage: Storage,
   layer: Layer,
   source: FeatureSource,
   { hasMultiGeometry, hasAuthors, hasAttachments }: LayerTraits & { hasAttachments: boolean },
-): DataLayer {
-  const schema = toDataLayerSchema(layer);
+): TableLayer {
+  async function* readStoredBatches(): AsyncGenerator<StoredBatch> {
+    for await (const batch of source.readBatches()) {
+      const authorColumns = hasAuthors ? [batch.creators, batch.updaters] : [];
+      yield {
+        ...batch,
+        fieldColumns: [...listFieldColumns(layer.fields, batch), ...authorColumns],
+        attachments: hasAttachments ? await listBatchAttachments(storage, batch) : [],
+      };
+    }
+  }
+
+  const schema = { ...toDataLayerSchema(layer), hasMetadata: true };
   return {
     ...schema,
     fields: hasAuthors ? [...schema.fields, ...AUTHOR_FIELDS] : schema.fields,
     hasMultiGeometry,
-    hasMetadata: true,
     featureCount: source.featureCount,
     async *readFeatures() {
-      for await (const batch of source.readBatches()) {
-        const features = toDataFeatures(batch, layer.fields, hasAuthors);
-        yield hasAttachments ? await addAttachments(storage, features) : features;
-      }
+      for await (const batch of readStoredBatches()) yield toDataFeatures(batch);
+    },
+    async *readBatches() {
+      for await (const batch of readStoredBatches()) yield toTableBatch(schema, batch);
     },
   };
 }
@@ -112,7 +129,7 @@ export async function openProjectDataset(
   storage: Storage,
   selection: ExportSelection,
   format: FileFormat,
-): Promise<Dataset> {
+): Promise<TableDataset> {
   const project = getEntity(storage.store, 'projects', selection.projectId);
   if (project === undefined) {
     throw new AppError({ code: 'notFound' }, `no project with id ${selection.projectId}`);
@@ -130,17 +147,18 @@ export async function openProjectDataset(
   );
   const dataLayers = await Promise.all(
     layers.map(async (layer) =>
-      toDataLayer(storage, layer, await openFeatureSource(storage, layer, selection), {
+      toStoredLayer(storage, layer, await openFeatureSource(storage, layer, selection), {
         ...(await getLayerTraits(storage, layer.id)),
         hasAttachments: attachmentTotals.count > 0,
       }),
     ),
   );
+  const markLayers = toMarkLayers(listSelectedMarks(storage, selection, format));
   const singleTrack = layers.length === 0 && tracks.length === 1 ? tracks[0] : undefined;
   return {
     name: singleTrack?.name ?? project.name,
     description: project.description,
-    layers: [...dataLayers, ...toMarkLayers(listSelectedMarks(storage, selection, format))],
+    layers: [...dataLayers, ...markLayers.map(toTableLayer)],
     tracks,
     attachmentSizeBytes: attachmentTotals.sizeBytes,
   };

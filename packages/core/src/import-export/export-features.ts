@@ -1,53 +1,48 @@
-import type { MeasuredFeature } from '../formats/columns.ts';
-import type { DataAttachment, DataFeature, DataValue } from '../formats/dataset.ts';
+import { buildColumns, getRow, type Column, type LayerSchema } from '../formats/columns.ts';
+import type { DataAttachment, DataFeature } from '../formats/dataset.ts';
 import { readChunks } from '../formats/output.ts';
+import type { TableBatch } from '../formats/tables.ts';
 import type { Attachment } from '../model/attachment.ts';
 import { AppError } from '../model/errors.ts';
-import { getValueText, type Attributes, type Field } from '../model/field.ts';
+import { getValueText, type Field } from '../model/field.ts';
 import { listAttachmentsByFeature } from '../storage/attachments.ts';
 import { resolveDocumentPath, type Storage } from '../storage/context.ts';
 import type { ExportBatch } from '../storage/export-batches.ts';
 
-const NO_ATTACHMENTS: readonly DataAttachment[] = [];
-
-/** Returns each feature's values, with labels in place of the ids of choices. */
-function listValues(fields: readonly Field[], allAttributes: readonly Attributes[]): DataValue[][] {
-  const fieldIds = fields.map(({ id }) => id);
-  const rows = allAttributes.map((attributes) => fieldIds.map((id) => attributes[id] ?? null));
-  fields.forEach((field, index) => {
-    if (field.type !== 'choice') return;
-    for (const row of rows) {
-      const choiceId = row[index] ?? null;
-      if (choiceId !== null) row[index] = getValueText(field, choiceId);
-    }
-  });
-  return rows;
+/** A stored batch with the values of the layer's fields, and the attachments if any were read. */
+export interface StoredBatch extends ExportBatch {
+  fieldColumns: Column[];
+  attachments: DataAttachment[][];
 }
 
-/** Returns the features without their attachments. With `hasAuthors`, two names end the values. */
-export function toDataFeatures(
-  batch: ExportBatch,
-  fields: readonly Field[],
-  hasAuthors: boolean,
-): MeasuredFeature[] {
+/** Returns the values of each field, with labels in place of the ids of choices. */
+export function listFieldColumns(fields: readonly Field[], { attributes }: ExportBatch): Column[] {
+  return fields.map((field) => {
+    const { id } = field;
+    const values = attributes.map((featureAttributes) => featureAttributes[id] ?? null);
+    if (field.type !== 'choice') return values;
+    return values.map((choiceId) => (choiceId === null ? null : getValueText(field, choiceId)));
+  });
+}
+
+export function toTableBatch(layer: LayerSchema, batch: StoredBatch): TableBatch {
+  const { ids, geometries, attachments } = batch;
+  const columns = buildColumns(layer, batch);
+  return { length: ids.length, ids, geometries, columns, attachments, markStyles: [] };
+}
+
+export function toDataFeatures(batch: StoredBatch): DataFeature[] {
   const { ids, statuses, accuraciesM, headingsDeg, creationTimesMs, updateTimesMs } = batch;
-  const { lengthsM, areasM2, creators, updaters } = batch;
-  const rows = listValues(fields, batch.attributes);
-  if (hasAuthors) {
-    rows.forEach((row, index) => row.push(creators[index] ?? null, updaters[index] ?? null));
-  }
   return batch.geometries.map((geometry, index) => ({
     id: ids[index] ?? null,
     geometry,
-    values: rows[index] ?? [],
+    values: getRow(batch.fieldColumns, index),
     status: statuses[index] ?? null,
     accuracyM: accuraciesM[index] ?? null,
     headingDeg: headingsDeg[index] ?? null,
-    lengthM: lengthsM[index],
-    areaM2: areasM2[index],
     createdAtMs: creationTimesMs[index] ?? null,
     updatedAtMs: updateTimesMs[index] ?? null,
-    attachments: NO_ATTACHMENTS,
+    attachments: batch.attachments[index] ?? [],
   }));
 }
 
@@ -70,16 +65,13 @@ function toDataAttachment(
   };
 }
 
-export async function addAttachments(
+/** Returns the attachments of each feature of the batch. */
+export async function listBatchAttachments(
   storage: Storage,
-  features: readonly DataFeature[],
-): Promise<DataFeature[]> {
-  const ids = features.map(({ id }) => id ?? '');
+  { ids }: ExportBatch,
+): Promise<DataAttachment[][]> {
   const attachmentsByFeature = await listAttachmentsByFeature(storage, ids);
-  return features.map((feature) => {
-    const attachments = attachmentsByFeature
-      .get(feature.id ?? '')
-      ?.map((attachment) => toDataAttachment(storage, attachment));
-    return attachments ? { ...feature, attachments } : feature;
-  });
+  return ids.map((id) =>
+    (attachmentsByFeature.get(id) ?? []).map((attachment) => toDataAttachment(storage, attachment)),
+  );
 }

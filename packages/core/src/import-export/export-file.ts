@@ -1,7 +1,8 @@
 import type { Dataset } from '../formats/dataset.ts';
 import { FILE_FORMATS, type FileFormat } from '../formats/file-format.ts';
 import { toFileStem } from '../formats/names.ts';
-import { isArchiveFormat, writeDataset } from '../formats/write-dataset.ts';
+import { toTableDataset, type TableDataset } from '../formats/tables.ts';
+import { isArchiveFormat, writeTables } from '../formats/write-dataset.ts';
 import { requireFreeSpace } from '../io/free-space.ts';
 import type { Platform } from '../io/platform.ts';
 import type { TaskOptions } from '../io/task.ts';
@@ -36,9 +37,9 @@ export async function removeOldExports(platform: Platform): Promise<void> {
 }
 
 /** Writes the dataset to a file with its name, in a directory of its own. */
-export async function exportDataset(
+export async function exportTables(
   platform: Platform,
-  dataset: Dataset,
+  dataset: TableDataset,
   format: FileFormat,
   options: TaskOptions = {},
 ): Promise<ExportedFile> {
@@ -50,10 +51,20 @@ export async function exportDataset(
   const directory = buildExportDirectory(platform);
   const path = `${directory}/${toFileStem(dataset.name, 'Export')}.${extension}`;
   try {
-    await writeDataset(platform, dataset, { format, path }, options);
+    await writeTables(platform, dataset, { format, path }, options);
   } catch (error) {
     await fileSystem.delete(directory);
     throw error;
   }
   return { path, mime, sizeBytes: (await fileSystem.getSizeBytes(path)) ?? 0 };
+}
+
+/** Like `exportTables`, for a dataset that yields only features. */
+export function exportDataset(
+  platform: Platform,
+  dataset: Dataset,
+  format: FileFormat,
+  options: TaskOptions = {},
+): Promise<ExportedFile> {
+  return exportTables(platform, toTableDataset(dataset), format, options);
 }

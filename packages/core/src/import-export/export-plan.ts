@@ -1,7 +1,7 @@
-import type { Dataset } from '../formats/dataset.ts';
 import { FILE_FORMATS, type FileFormat } from '../formats/file-format.ts';
 import { createDbfColumns, MAX_TEXT_BYTES } from '../formats/shapefile/dbf-writer.ts';
 import { listShapefileSets } from '../formats/shapefile/sets.ts';
+import type { TableDataset } from '../formats/tables.ts';
 import type { Storage } from '../storage/context.ts';
 import { countAltitudes, countLongValues, sumAttachments } from '../storage/export-queries.ts';
 import { listMarks } from '../storage/marks.ts';
@@ -41,7 +41,7 @@ export interface ExportPlan {
   notices: ExportNotice[];
 }
 
-function listShapefileFieldNotices(dataset: Dataset): ExportNotice[] {
+function listShapefileFieldNotices(dataset: TableDataset): ExportNotice[] {
   const renamedFields = new Map<string, { name: string; exportedName: string }>();
   const skippedNames = new Set<string>();
   for (const { table } of listShapefileSets(dataset)) {

@@ -2,7 +2,7 @@ import type { FileFormat } from '../formats/file-format.ts';
 import type { TaskOptions } from '../io/task.ts';
 import type { Storage } from '../storage/context.ts';
 import { openProjectDataset, type ExportSelection } from './export-dataset.ts';
-import { exportDataset, removeOldExports, type ExportedFile } from './export-file.ts';
+import { exportTables, removeOldExports, type ExportedFile } from './export-file.ts';
 
 export type { ExportSelection };
 
@@ -20,7 +20,7 @@ export async function exportProject(
 ): Promise<ExportResult> {
   await removeOldExports(storage);
   const dataset = await openProjectDataset(storage, selection, format);
-  const file = await exportDataset(storage, dataset, format, options);
+  const file = await exportTables(storage, dataset, format, options);
   const featureCount = dataset.layers.reduce((count, layer) => count + layer.featureCount, 0);
   return { ...file, featureCount: featureCount + dataset.tracks.length };
 }

@@ -1,10 +1,12 @@
 import type { Geometry } from '../../geo/types.ts';
 import type { Checkpoint } from '../checkpoint.ts';
-import type { DataLayer, Dataset, DataValue } from '../dataset.ts';
+import { getRow } from '../columns.ts';
+import type { DataValue } from '../dataset.ts';
 import { formatBatches } from '../format-batches.ts';
 import { mergeLayers } from '../merged-table.ts';
 import { createNameAllocator } from '../names.ts';
 import { writeText, type Output } from '../output.ts';
+import type { TableDataset, TableLayer } from '../tables.ts';
 import { toTrackPointLayers } from '../track-layers.ts';
 import { escapeFormula } from './formula.ts';
 import { formatWkt } from './wkt.ts';
@@ -34,11 +36,11 @@ function listCoordinates({ type, coordinates }: Geometry): DataValue[] {
   return [coordinates[0], coordinates[1], coordinates[2] ?? null];
 }
 
-function hasOnlyPoints(layer: DataLayer): boolean {
+function hasOnlyPoints(layer: TableLayer): boolean {
   return layer.geometryType === 'point' && !layer.hasMultiGeometry;
 }
 
-async function* formatCsv(dataset: Dataset, checkpoint: Checkpoint): AsyncGenerator<string> {
+async function* formatCsv(dataset: TableDataset, checkpoint: Checkpoint): AsyncGenerator<string> {
   const layers = [...dataset.layers, ...toTrackPointLayers(dataset.tracks)];
   const filledLayers = layers.filter((layer) => layer.featureCount > 0);
   const hasWkt = !filledLayers.every(hasOnlyPoints);
@@ -51,7 +53,9 @@ async function* formatCsv(dataset: Dataset, checkpoint: Checkpoint): AsyncGenera
   const allocateName = createNameAllocator([...COORDINATE_COLUMNS, WKT_COLUMN]);
   const columnNames = table.columns.map(({ name }) => allocateName(name));
   yield BYTE_ORDER_MARK + formatLine([...columnNames, ...geometryColumns]);
-  yield* formatBatches(table.readRecords(), ({ geometry, row }) => {
+  yield* formatBatches(table.readBatches(), ({ geometries, columns }, index) => {
+    const geometry = geometries[index] as Geometry;
+    const row = getRow(columns, index);
     if (hasCoordinates) row.push(...listCoordinates(geometry));
     if (!hasWkt) return formatLine(row);
     return formatWkt(geometry, checkpoint).then((wkt) => formatLine([...row, wkt]));
@@ -59,6 +63,6 @@ async function* formatCsv(dataset: Dataset, checkpoint: Checkpoint): AsyncGenera
 }
 
 /** Writes one RFC 4180 table with a row for each feature and each track point. */
-export function writeCsv(dataset: Dataset, output: Output): Promise<void> {
+export function writeCsv(dataset: TableDataset, output: Output): Promise<void> {
   return writeText(output, formatCsv(dataset, output.checkpoint));
 }

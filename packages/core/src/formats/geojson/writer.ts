@@ -1,12 +1,13 @@
+import type { Geometry } from '../../geo/types.ts';
 import { cutAtAntimeridian } from '../antimeridian.ts';
 import type { Checkpoint } from '../checkpoint.ts';
-import { buildRow, listColumns } from '../columns.ts';
-import type { DataFeature, DataLayer, Dataset } from '../dataset.ts';
+import { listColumns } from '../columns.ts';
 import { formatBatches } from '../format-batches.ts';
 import { createNameAllocator } from '../names.ts';
 import { writeText, type Output } from '../output.ts';
 import { orientPolygons } from '../shapes.ts';
 import { formatNestedPaths, type ListSyntax } from '../slices.ts';
+import type { TableBatch, TableDataset, TableLayer } from '../tables.ts';
 import { toTrackLineLayers } from '../track-layers.ts';
 
 const JSON_SYNTAX: ListSyntax = {
@@ -17,34 +18,38 @@ const JSON_SYNTAX: ListSyntax = {
 
 /** Properties are joined as text: an object would reorder "2024" and swallow "__proto__". */
 function createFeatureFormatter(
-  layer: DataLayer,
-): (feature: DataFeature, geometryJson: string) => string {
+  layer: TableLayer,
+): (batch: TableBatch, index: number, geometryJson: string) => string {
   const allocateName = createNameAllocator(['layer']);
   const keys = listColumns(layer).map(({ name }) => `,${JSON.stringify(allocateName(name))}:`);
   const layerProperty = `"layer":${JSON.stringify(layer.name)}`;
-  return (feature, geometryJson) => {
+  return ({ ids, columns }, index, geometryJson) => {
     let properties = layerProperty;
-    buildRow(layer, feature).forEach((value, index) => {
-      properties += keys[index] + JSON.stringify(value);
+    columns.forEach((column, columnIndex) => {
+      properties += keys[columnIndex] + JSON.stringify(column[index]);
     });
-    const id = feature.id === null ? '' : `"id":${JSON.stringify(feature.id)},`;
+    const id = ids[index] === null ? '' : `"id":${JSON.stringify(ids[index])},`;
     return `{"type":"Feature",${id}"properties":{${properties}},"geometry":${geometryJson}}`;
   };
 }
 
-async function* formatGeoJson(dataset: Dataset, checkpoint: Checkpoint): AsyncGenerator<string> {
+async function* formatGeoJson(
+  dataset: TableDataset,
+  checkpoint: Checkpoint,
+): AsyncGenerator<string> {
   yield `{"type":"FeatureCollection","name":${JSON.stringify(dataset.name)},"features":[`;
   let featureCount = 0;
   for (const layer of [...dataset.layers, ...toTrackLineLayers(dataset.tracks)]) {
     const formatFeature = createFeatureFormatter(layer);
-    yield* formatBatches(layer.readFeatures(), (feature) => {
+    yield* formatBatches(layer.readBatches(), (batch, index) => {
       const { type, coordinates } = orientPolygons(
-        cutAtAntimeridian(feature.geometry),
+        cutAtAntimeridian(batch.geometries[index] as Geometry),
         'counterclockwise',
       );
       const separator = featureCount++ === 0 ? '\n' : ',\n';
       const formatItem = (coordinatesJson: string): string =>
-        separator + formatFeature(feature, `{"type":"${type}","coordinates":${coordinatesJson}}`);
+        separator +
+        formatFeature(batch, index, `{"type":"${type}","coordinates":${coordinatesJson}}`);
       return type === 'Point'
         ? formatItem(JSON.stringify(coordinates))
         : formatNestedPaths(coordinates, JSON_SYNTAX, checkpoint).then(formatItem);
@@ -54,6 +59,6 @@ async function* formatGeoJson(dataset: Dataset, checkpoint: Checkpoint): AsyncGe
 }
 
 /** Writes one RFC 7946 FeatureCollection, whose features have a `layer` property. */
-export function writeGeoJson(dataset: Dataset, output: Output): Promise<void> {
+export function writeGeoJson(dataset: TableDataset, output: Output): Promise<void> {
   return writeText(output, formatGeoJson(dataset, output.checkpoint));
 }

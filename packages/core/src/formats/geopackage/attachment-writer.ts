@@ -1,5 +1,5 @@
 import { quoteIdentifier, type SqlExecutor } from '../../io/sqlite.ts';
-import type { DataAttachment, DataFeature } from '../dataset.ts';
+import type { DataAttachment } from '../dataset.ts';
 import { insertRows } from '../insert-rows.ts';
 import { concatenateBytes } from '../output.ts';
 import {
@@ -13,11 +13,11 @@ import {
 /** A BLOB is bound whole and copied twice on its way to SQLite, so a larger one is chunked. */
 export const MAX_INLINE_SIZE_BYTES = 16 * 1024 * 1024;
 
-/** Stores the attachments of `features`, which are the rows of `tableName` from `firstFid` on. */
+/** Stores the attachments of each of the rows of `tableName` from `firstFid` on. */
 export type WriteAttachments = (
   tableName: string,
   firstFid: number,
-  features: readonly DataFeature[],
+  attachmentLists: readonly (readonly DataAttachment[])[],
 ) => Promise<void>;
 
 async function readAllBytes(attachment: DataAttachment): Promise<Uint8Array> {
@@ -79,8 +79,8 @@ export function createAttachmentWriter(
 ): WriteAttachments {
   const mappingNames = new Map<string, string>();
   let attachmentId = 0;
-  return async (tableName, firstFid, features) => {
-    if (!features.some(({ attachments }) => attachments.length > 0)) return;
+  return async (tableName, firstFid, attachmentLists) => {
+    if (!attachmentLists.some((attachments) => attachments.length > 0)) return;
     if (attachmentId === 0) await sql.execute(ATTACHMENT_TABLES);
     let mappingName = mappingNames.get(tableName);
     if (mappingName === undefined) {
@@ -89,7 +89,7 @@ export function createAttachmentWriter(
       await createRelation(sql, tableName, mappingName);
     }
     const mappingRows: number[][] = [];
-    for (const [index, { attachments }] of features.entries()) {
+    for (const [index, attachments] of attachmentLists.entries()) {
       for (const attachment of attachments) {
         await insertAttachment(sql, ++attachmentId, attachment);
         mappingRows.push([firstFid + index, attachmentId]);

@@ -206,17 +206,17 @@ test('stores a large attachment in chunks that add up to it', async () => {
   expect(Buffer.concat(rows.map(({ data }) => data)).equals(bytes)).toBe(true);
 });
 
-test('writes a value that is the same throughout a batch to each row', async () => {
+test('writes both the constant and the varying columns of a batch', async () => {
   const rows = [
-    ['P1', 'Wood', null],
-    ['P2', 'Wood', null],
+    ['Wood', 'P1', null, 'a'],
+    ['Wood', 'P2', null, null],
   ];
   const layer = createSingleBatchLayer({
-    fields: ['name', 'material', 'notes'].map((name) => ({ name, type: 'text' })),
+    fields: ['material', 'name', 'notes', 'tag'].map((name) => ({ name, type: 'text' })),
     features: rows.map((values) => createTestFeature({ values })),
   });
 
-  const records = await writeAndQuery([layer], 'SELECT name, material, notes FROM Poles');
+  const records = await writeAndQuery([layer], 'SELECT material, name, notes, tag FROM Poles');
 
   expect(records.map(Object.values)).toEqual(rows);
 });

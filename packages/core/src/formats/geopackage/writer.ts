@@ -1,23 +1,17 @@
 import { runStepsAsync, type Steps } from '../../geo/steps.ts';
 import type { Bounds, Geometry, GeometryType } from '../../geo/types.ts';
 import { runOverlapped } from '../../io/overlap.ts';
-import { quoteIdentifier, type SqlExecutor, type SqlValue } from '../../io/sqlite.ts';
+import { quoteIdentifier, type SqlExecutor } from '../../io/sqlite.ts';
 import { cutAtAntimeridian } from '../antimeridian.ts';
-import { buildRow, listColumns } from '../columns.ts';
-import type {
-  DataFeature,
-  DataField,
-  DataFieldType,
-  DataLayer,
-  Dataset,
-  DataValue,
-} from '../dataset.ts';
-import { JSON_ROWS, listJsonCells, toJsonRows } from '../json-rows.ts';
+import { listColumns, type Column } from '../columns.ts';
+import type { DataField, DataFieldType } from '../dataset.ts';
 import { createNameAllocator } from '../names.ts';
 import type { Output } from '../output.ts';
+import type { TableBatch, TableDataset, TableLayer } from '../tables.ts';
 import { toTrackLineLayers, toTrackPointLayers } from '../track-layers.ts';
 import { createAttachmentWriter, type WriteAttachments } from './attachment-writer.ts';
 import { GeometryEncoder, toMultiGeometry } from './geometry-writer.ts';
+import { buildInsert } from './insert-writer.ts';
 import {
   ATTACHMENT_CHUNK_TABLE,
   ATTACHMENT_TABLE,
@@ -52,12 +46,12 @@ interface TableSummary {
   zRowCount: number;
 }
 
-function getGeometryTypeName(layer: DataLayer): string {
+function getGeometryTypeName(layer: TableLayer): string {
   return (layer.hasMultiGeometry ? 'MULTI' : '') + GEOMETRY_TYPE_NAMES[layer.geometryType];
 }
 
 /** Returns the columns after `fid`, which counts from 1, with quoted names. */
-function listTableColumns(layer: DataLayer): { name: string; type: string }[] {
+function listTableColumns(layer: TableLayer): { name: string; type: string }[] {
   const allocateName = createNameAllocator(['fid', 'geom']);
   const fields = [...listColumns(layer), ...(layer.hasMetadata ? [UUID_COLUMN] : [])];
   return [
@@ -72,7 +66,7 @@ function listTableColumns(layer: DataLayer): { name: string; type: string }[] {
 async function createFeatureTable(
   sql: SqlExecutor,
   tableName: string,
-  layer: DataLayer,
+  layer: TableLayer,
 ): Promise<void> {
   const definitions = [
     'fid INTEGER PRIMARY KEY AUTOINCREMENT NOT NULL',
@@ -82,62 +76,52 @@ async function createFeatureTable(
 }
 
 /** Lines and polygons keep their continuous longitudes, so that they stay one editable shape. */
-function prepareGeometry(layer: DataLayer, geometry: Geometry): Geometry {
+function prepareGeometry(layer: TableLayer, geometry: Geometry): Geometry {
   const wrapped = layer.geometryType === 'point' ? cutAtAntimeridian(geometry) : geometry;
   return layer.hasMultiGeometry ? toMultiGeometry(wrapped) : wrapped;
 }
 
-/** `?1` has rows that end with the start and size of their geometry in the BLOB `?2`. */
-function buildInsertStatement(tableName: string, layer: DataLayer): string {
-  const columnNames = listTableColumns(layer).map(({ name }) => name);
-  const valueCount = columnNames.length - 1;
-  const cells = listJsonCells(valueCount + 2);
-  const [startOffset, sizeBytes] = cells.slice(valueCount);
-  const geometry = `substr(?2, 1 + ${startOffset}, ${sizeBytes})`;
-  return `
-    INSERT INTO ${quoteIdentifier(tableName)} (${columnNames.join()})
-    SELECT ${[...cells.slice(0, valueCount), geometry].join()} FROM ${JSON_ROWS}`;
-}
-
-/** Returns the parameters of `buildInsertStatement`. */
-function* encodeBatch(
-  layer: DataLayer,
-  features: readonly DataFeature[],
+/** Returns the offset and the size of each geometry in the encoder's bytes. */
+function* encodeGeometries(
+  layer: TableLayer,
+  { geometries }: TableBatch,
   encoder: GeometryEncoder,
-): Steps<SqlValue[]> {
+): Steps<Column[]> {
   const { writer } = encoder;
-  const rows: DataValue[][] = [];
-  for (const feature of features) {
-    const geometry = prepareGeometry(layer, feature.geometry);
-    const startOffset = writer.length;
+  const offsets: number[] = [];
+  const sizesBytes: number[] = [];
+  for (let index = 0; index < geometries.length; index++) {
+    const geometry = prepareGeometry(layer, geometries[index] as Geometry);
+    const offset = writer.length;
     if (geometry.type === 'Point') encoder.writePoint(geometry.coordinates);
     else yield* encoder.writeShape(geometry);
-    const row = buildRow(layer, feature);
-    if (layer.hasMetadata) row.push(feature.id);
-    row.push(startOffset, writer.length - startOffset);
-    rows.push(row);
+    offsets[index] = offset;
+    sizesBytes[index] = writer.length - offset;
   }
-  return [toJsonRows(rows), writer.takeBytes()];
+  return [offsets, sizesBytes];
 }
 
 async function insertFeatures(
   sql: SqlExecutor,
   tableName: string,
-  layer: DataLayer,
+  layer: TableLayer,
   writeAttachments: WriteAttachments,
 ): Promise<TableSummary> {
   const encoder = new GeometryEncoder();
-  const statement = buildInsertStatement(tableName, layer);
+  const columnNames = listTableColumns(layer).map(({ name }) => name);
+  const target = `${quoteIdentifier(tableName)} (${columnNames.join()})`;
   let rowCount = 0;
   await runOverlapped(async (startOperation) => {
-    for await (const features of layer.readFeatures()) {
-      const parameters = await runStepsAsync(encodeBatch(layer, features, encoder));
+    for await (const batch of layer.readBatches()) {
+      const ranges = await runStepsAsync(encodeGeometries(layer, batch, encoder));
+      const columns = [...batch.columns, ...(layer.hasMetadata ? [batch.ids] : []), ...ranges];
+      const { statement, parameters } = buildInsert(target, columns, encoder.writer.takeBytes());
       const firstFid = rowCount + 1;
       await startOperation(async () => {
         await sql.query(statement, parameters);
-        await writeAttachments(tableName, firstFid, features);
+        await writeAttachments(tableName, firstFid, batch.attachments);
       });
-      rowCount += features.length;
+      rowCount += batch.length;
     }
   });
   return { bounds: encoder.bounds, rowCount, zRowCount: encoder.zCount };
@@ -151,7 +135,7 @@ function getZUsage({ rowCount, zRowCount }: TableSummary): number {
 async function registerFeatureTable(
   sql: SqlExecutor,
   tableName: string,
-  layer: DataLayer,
+  layer: TableLayer,
   summary: TableSummary,
 ): Promise<void> {
   await sql.query(
@@ -166,7 +150,7 @@ async function registerFeatureTable(
 }
 
 /** Writes a table for each layer, `tracks`, `track_points` and the attachments. */
-export async function writeGeoPackage(dataset: Dataset, output: Output): Promise<void> {
+export async function writeGeoPackage(dataset: TableDataset, output: Output): Promise<void> {
   const layers = [
     ...dataset.layers,
     ...toTrackLineLayers(dataset.tracks),

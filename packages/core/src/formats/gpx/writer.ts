@@ -1,14 +1,15 @@
 import { wrapLongitude } from '../../geo/angles.ts';
 import { listPaths } from '../../geo/geometry.ts';
-import type { Position } from '../../geo/types.ts';
+import type { Geometry, Position } from '../../geo/types.ts';
 import type { Checkpoint } from '../checkpoint.ts';
-import { listColumns } from '../columns.ts';
-import type { DataLayer, Dataset, DataTrack, DataTrackPoint, DataValue } from '../dataset.ts';
-import { readEscapedRecords } from '../escaped-records.ts';
+import { CREATION_TIME_COLUMN, listColumns, type Column } from '../columns.ts';
+import type { DataTrack, DataTrackPoint, DataValue } from '../dataset.ts';
+import { readEscapedBatches } from '../escaped-batches.ts';
 import { formatBatches } from '../format-batches.ts';
 import { createNameAllocator } from '../names.ts';
 import { writeText, type Output } from '../output.ts';
 import { joinParts, joinSlices } from '../slices.ts';
+import type { TableDataset, TableLayer } from '../tables.ts';
 import { formatTimestamp } from '../timestamps.ts';
 import { formatDecimal } from '../values.ts';
 import { escapeXml, formatElement, XML_DECLARATION } from '../xml.ts';
@@ -32,7 +33,7 @@ interface ExtensionColumn {
   endTag: string;
 }
 
-function listExtensionColumns(layer: DataLayer): ExtensionColumn[] {
+function listExtensionColumns(layer: TableLayer): ExtensionColumn[] {
   const allocateName = createNameAllocator();
   return listColumns(layer).map(({ name }, index) => {
     const localName = name.replace(NON_NAME_CHARACTERS, '_');
@@ -50,15 +51,17 @@ function listExtensionColumns(layer: DataLayer): ExtensionColumn[] {
 }
 
 /** Returns a formatter of what waypoints and routes share. GPS receivers show only `<desc>`. */
-function createDetailFormatter(layer: DataLayer): (row: readonly DataValue[]) => string {
-  const columns = listExtensionColumns(layer);
+function createDetailFormatter(
+  layer: TableLayer,
+): (columns: readonly Column[], featureIndex: number) => string {
+  const extensionColumns = listExtensionColumns(layer);
   const typeElement = formatElement('type', layer.name);
-  return (row) => {
+  return (columns, featureIndex) => {
     let title = '';
     let description = '';
     let extensions = '';
-    columns.forEach((column, index) => {
-      const value = row[index] ?? null;
+    extensionColumns.forEach((column, index) => {
+      const value = columns[index]?.[featureIndex] ?? null;
       if (value === null) return;
       const text = `${value}`;
       extensions += column.startTag + text + column.endTag;
@@ -81,8 +84,8 @@ function formatPoint(tagName: string, position: Position, content: string): stri
   return `<${tagName} lat="${latitude}" lon="${longitude}">${elevation}${content}</${tagName}>\n`;
 }
 
-function formatTime(timestampMs: number | null): string {
-  return timestampMs === null ? '' : `<time>${formatTimestamp(timestampMs)}</time>`;
+function formatTime(time: DataValue): string {
+  return time === null ? '' : `<time>${time}</time>`;
 }
 
 function formatRoutePoints(path: readonly Position[]): string {
@@ -98,12 +101,15 @@ async function formatRoute(
 }
 
 /** GPX has no multi-part geometry, so each part becomes a waypoint or a route of its own. */
-function formatLayer(layer: DataLayer, checkpoint: Checkpoint): AsyncIterable<string> {
+function formatLayer(layer: TableLayer, checkpoint: Checkpoint): AsyncIterable<string> {
   const formatDetails = createDetailFormatter(layer);
-  return formatBatches(readEscapedRecords(layer, escapeXml), ({ feature, row }) => {
-    const { geometry } = feature;
-    const time = layer.geometryType === 'point' ? formatTime(feature.createdAtMs) : '';
-    const details = time + formatDetails(row);
+  // Only waypoints have a time.
+  const timeIndex =
+    layer.geometryType === 'point' ? listColumns(layer).indexOf(CREATION_TIME_COLUMN) : -1;
+  return formatBatches(readEscapedBatches(layer, escapeXml), ({ geometries, columns }, index) => {
+    const geometry = geometries[index] as Geometry;
+    const time = timeIndex < 0 ? null : (columns[timeIndex]?.[index] ?? null);
+    const details = formatTime(time) + formatDetails(columns, index);
     if (geometry.type === 'Point') return formatPoint('wpt', geometry.coordinates, details);
     if (geometry.type === 'MultiPoint') {
       const formatSlice = (slice: Position[]): string =>
@@ -119,13 +125,14 @@ function formatTrackPoint({ position, timestampMs, accuracyM }: DataTrackPoint):
     accuracyM === null
       ? ''
       : `<extensions><ogr:accuracy_m>${accuracyM}</ogr:accuracy_m></extensions>`;
-  return formatPoint('trkpt', position, formatTime(timestampMs) + extensions);
+  return formatPoint('trkpt', position, formatTime(formatTimestamp(timestampMs)) + extensions);
 }
 
 async function* formatTrack(track: DataTrack): AsyncGenerator<string> {
   yield `<trk>${formatElement('name', track.name)}<trkseg>\n`;
   let segmentIndex: number | undefined;
-  yield* formatBatches(track.readPoints(), (point) => {
+  yield* formatBatches(track.readPoints(), (points, index) => {
+    const point = points[index] as DataTrackPoint;
     const isNewSegment = point.segmentIndex !== (segmentIndex ?? point.segmentIndex);
     segmentIndex = point.segmentIndex;
     return (isNewSegment ? '</trkseg><trkseg>\n' : '') + formatTrackPoint(point);
@@ -133,7 +140,7 @@ async function* formatTrack(track: DataTrack): AsyncGenerator<string> {
   yield '</trkseg></trk>\n';
 }
 
-async function* formatGpx(dataset: Dataset, checkpoint: Checkpoint): AsyncGenerator<string> {
+async function* formatGpx(dataset: TableDataset, checkpoint: Checkpoint): AsyncGenerator<string> {
   const metadata = formatElement('name', dataset.name) + formatElement('desc', dataset.description);
   yield `${XML_DECLARATION}${ROOT_TAG}<metadata>${metadata}</metadata>\n`;
   // The schema requires waypoints, then routes, then tracks.
@@ -147,6 +154,6 @@ async function* formatGpx(dataset: Dataset, checkpoint: Checkpoint): AsyncGenera
 }
 
 /** Writes GPX 1.1, which holds neither polygons nor attachments. */
-export function writeGpx(dataset: Dataset, output: Output): Promise<void> {
+export function writeGpx(dataset: TableDataset, output: Output): Promise<void> {
   return writeText(output, formatGpx(dataset, output.checkpoint));
 }

@@ -1,9 +1,10 @@
+import type { Geometry } from '../../geo/types.ts';
 import type { Checkpoint } from '../checkpoint.ts';
 import { listColumns } from '../columns.ts';
-import type { DataLayer, Dataset } from '../dataset.ts';
-import { readEscapedRecords } from '../escaped-records.ts';
+import { readEscapedBatches } from '../escaped-batches.ts';
 import { formatBatches } from '../format-batches.ts';
 import { createNameAllocator } from '../names.ts';
+import type { TableDataset, TableLayer } from '../tables.ts';
 import { toTrackLineLayers } from '../track-layers.ts';
 import { escapeXml, formatElement, XML_DECLARATION } from '../xml.ts';
 import { escapeHtml, formatDescription } from './balloon.ts';
@@ -12,7 +13,7 @@ import { createPlacemarkFormatter, type KmlArchive, type KmlLayer } from './plac
 import { formatLayerStyle } from './styles.ts';
 
 /** Import recognises the app's own files by these ids. */
-function toKmlLayer(layer: DataLayer, layerIndex: number): KmlLayer {
+function toKmlLayer(layer: TableLayer, layerIndex: number): KmlLayer {
   const allocateName = createNameAllocator();
   const columns = listColumns(layer).map((field) => ({ name: allocateName(field.name), field }));
   const schemaId = `layer-${layerIndex + 1}`;
@@ -35,18 +36,18 @@ async function* formatFolder(
   const formatPlacemark = createPlacemarkFormatter(kmlLayer, archive);
   yield `<Folder>${formatElement('name', kmlLayer.layer.name)}\n`;
   // What is escaped for the balloon is also XML for the same text.
-  yield* formatBatches(readEscapedRecords(kmlLayer.layer, escapeHtml), (record) => {
-    const { geometry } = record.feature;
+  yield* formatBatches(readEscapedBatches(kmlLayer.layer, escapeHtml), (batch, index) => {
+    const geometry = batch.geometries[index] as Geometry;
     return geometry.type === 'Point'
-      ? formatPlacemark(record, formatPoint(geometry.coordinates))
-      : formatGeometry(geometry, checkpoint).then((text) => formatPlacemark(record, text));
+      ? formatPlacemark(batch, index, formatPoint(geometry.coordinates))
+      : formatGeometry(geometry, checkpoint).then((text) => formatPlacemark(batch, index, text));
   });
   yield '</Folder>\n';
 }
 
 /** Yields a KML 2.2 document with a Folder for each layer and one for the tracks. */
 export async function* formatKml(
-  dataset: Dataset,
+  dataset: TableDataset,
   archive: KmlArchive | null,
   checkpoint: Checkpoint,
 ): AsyncGenerator<string> {

@@ -1,6 +1,6 @@
-import { METADATA_COLUMNS } from '../columns.ts';
-import type { DataAttachment, DataFeature, DataField, DataLayer, DataValue } from '../dataset.ts';
-import type { EscapedRecord } from '../escaped-records.ts';
+import { METADATA_COLUMNS, type Column } from '../columns.ts';
+import type { DataAttachment, DataField } from '../dataset.ts';
+import type { TableBatch, TableLayer } from '../tables.ts';
 import { escapeXml } from '../xml.ts';
 import { escapeHtml, formatAttachmentLink, formatDescription } from './balloon.ts';
 import { formatMarkStyle } from './styles.ts';
@@ -19,14 +19,14 @@ export interface KmlColumn {
 
 /** A layer with the names that the document gives it. */
 export interface KmlLayer {
-  layer: DataLayer;
+  layer: TableLayer;
   schemaId: string;
   styleId: string;
-  /** One for each value of a row. */
+  /** One for each column of a batch. */
   columns: KmlColumn[];
 }
 
-type RowFormatter = (row: readonly DataValue[]) => string;
+type RowFormatter = (columns: readonly Column[], rowIndex: number) => string;
 
 /** The markup around the values of a row. */
 interface ListMarkup {
@@ -46,12 +46,12 @@ function createListFormatter({ start, itemStarts, itemEnd, end }: ListMarkup): R
   const firstPrefixes = itemStarts.map((itemStart) => [start, itemStart].join(''));
   const laterPrefixes = itemStarts.map((itemStart) => [itemEnd, itemStart].join(''));
   const suffix = [itemEnd, end].join('');
-  return (row) => {
+  return (columns, rowIndex) => {
     let text = '';
     let prefixes = firstPrefixes;
     for (let itemIndex = 0; itemIndex < indexes.length; itemIndex++) {
       const index = indexes[itemIndex] as number;
-      const value = row[index];
+      const value = (columns[index] as Column)[rowIndex];
       if (value === null) continue;
       text += (prefixes[index] as string) + value;
       prefixes = laterPrefixes;
@@ -96,7 +96,10 @@ function createTableFormatter({ layer, columns }: KmlLayer): RowFormatter {
   });
 }
 
-function formatAttachmentLinks({ attachments }: DataFeature, archive: KmlArchive): string {
+function formatAttachmentLinks(
+  attachments: readonly DataAttachment[],
+  archive: KmlArchive,
+): string {
   return attachments
     .map((attachment) => formatAttachmentLink(attachment, archive.addAttachment(attachment)))
     .join('');
@@ -104,26 +107,29 @@ function formatAttachmentLinks({ attachments }: DataFeature, archive: KmlArchive
 
 /**
  * Each placemark has its own balloon, rather than a template in the layer's style: a template would
- * interpret the values as HTML, and viewers without templates would show no values.
+ * interpret the values as HTML, and viewers without templates would show no values. The
+ * batch's text must be escaped.
  */
 export function createPlacemarkFormatter(
   kmlLayer: KmlLayer,
   archive: KmlArchive | null,
-): (record: EscapedRecord, geometryText: string) => string {
+): (batch: TableBatch, index: number, geometryText: string) => string {
   const { layer, styleId } = kmlLayer;
   const formatData = (archive ? createPlainDataFormatter : createSchemaDataFormatter)(kmlLayer);
   const formatTable = createTableFormatter(kmlLayer);
   const styleUrl = `<styleUrl>#${styleId}</styleUrl>`;
-  return ({ feature, row }, geometryText) => {
-    const title = layer.titleFieldIndex === null ? '' : `${row[layer.titleFieldIndex] ?? ''}`;
-    const links = archive ? formatAttachmentLinks(feature, archive) : '';
-    const balloon = (title && `<h3>${title}</h3>`) + formatTable(row) + links;
+  return ({ columns, attachments, markStyles }, index, geometryText) => {
+    const titles = layer.titleFieldIndex === null ? undefined : columns[layer.titleFieldIndex];
+    const title = `${titles?.[index] ?? ''}`;
+    const links = archive ? formatAttachmentLinks(attachments[index] ?? [], archive) : '';
+    const balloon = (title && `<h3>${title}</h3>`) + formatTable(columns, index) + links;
+    const markStyle = markStyles[index];
     return (
       `<Placemark>${title && `<name>${title}</name>`}<Snippet maxLines="0"/>` +
       formatDescription(balloon) +
       styleUrl +
-      (feature.markStyle ? formatMarkStyle(feature.markStyle) : '') +
-      formatData(row) +
+      (markStyle ? formatMarkStyle(markStyle) : '') +
+      formatData(columns, index) +
       geometryText +
       '</Placemark>\n'
     );

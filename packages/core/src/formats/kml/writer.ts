@@ -1,6 +1,7 @@
 import type { Checkpoint } from '../checkpoint.ts';
-import type { DataAttachment, Dataset } from '../dataset.ts';
+import type { DataAttachment } from '../dataset.ts';
 import { encodeUtf8, writeText, type Output } from '../output.ts';
+import type { TableDataset } from '../tables.ts';
 import { writeZip, type ZipEntry } from '../zip-writer.ts';
 import { formatKml } from './document.ts';
 import type { KmlArchive } from './placemark.ts';
@@ -14,7 +15,10 @@ function buildEntryName(attachment: DataAttachment, number: number): string {
   return `files/${number}-${name.slice(-MAX_ENTRY_NAME_LENGTH)}`;
 }
 
-async function* listKmzEntries(dataset: Dataset, checkpoint: Checkpoint): AsyncGenerator<ZipEntry> {
+async function* listKmzEntries(
+  dataset: TableDataset,
+  checkpoint: Checkpoint,
+): AsyncGenerator<ZipEntry> {
   const attachmentsByName = new Map<string, DataAttachment>();
   const archive: KmlArchive = {
     addAttachment(attachment) {
@@ -32,11 +36,11 @@ async function* listKmzEntries(dataset: Dataset, checkpoint: Checkpoint): AsyncG
 }
 
 /** Writes KML 2.2 without attachments. */
-export function writeKml(dataset: Dataset, output: Output): Promise<void> {
+export function writeKml(dataset: TableDataset, output: Output): Promise<void> {
   return writeText(output, formatKml(dataset, null, output.checkpoint));
 }
 
 /** Writes KML 2.2 in a ZIP archive, with the attachments linked from the balloons. */
-export function writeKmz(dataset: Dataset, output: Output): Promise<void> {
+export function writeKmz(dataset: TableDataset, output: Output): Promise<void> {
   return writeZip(output, listKmzEntries(dataset, output.checkpoint));
 }

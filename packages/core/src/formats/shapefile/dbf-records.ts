@@ -1,4 +1,5 @@
-import type { DataValue } from '../dataset.ts';
+import { isConstantColumn, type Column } from '../columns.ts';
+import type { MergedBatch } from '../merged-table.ts';
 import { concatenateBytes } from '../output.ts';
 import { truncateUtf8 } from '../values.ts';
 import { getRecordSizeBytes, MAX_TEXT_BYTES, type DbfColumn } from './dbf-writer.ts';
@@ -24,8 +25,6 @@ const SPACE = 0x20;
 const SEPARATOR = '\0';
 const SEPARATOR_BYTE = 0;
 const SEPARATOR_SIZE_BYTES = 1;
-
-type Rows = readonly DataValue[][];
 
 /** Describes the bytes of a packed batch, whose constant columns come first. */
 export interface BatchLayout {
@@ -56,9 +55,9 @@ function widenNumberColumn(
   column.widthBytes = Math.max(column.widthBytes, integerLength + fractionLength);
 }
 
-function listTexts({ type }: DbfColumn, index: number, rows: Rows): string[] {
-  if (type !== 'date') return rows.map((row) => `${row[index] ?? ''}`);
-  return rows.map((row) => `${row[index] ?? ''}`.replaceAll('-', '') || NULL_DATE);
+function listTexts({ type }: DbfColumn, values: Column): string[] {
+  if (type !== 'date') return values.map((value) => `${value ?? ''}`);
+  return values.map((value) => `${value ?? ''}`.replaceAll('-', '') || NULL_DATE);
 }
 
 /** Finding the separators in `bytes` costs a fraction of encoding each text again. */
@@ -91,23 +90,21 @@ function packColumn(column: DbfColumn, texts: readonly string[]): Uint8Array[] {
   return [new Uint8Array(sizesBytes), bytes];
 }
 
-/** Packs the rows, and widens `columns` in place so that they fit. */
+/** Packs the batch, and widens `columns` in place so that it fits. */
 export function packBatch(
   columns: readonly DbfColumn[],
-  rows: Rows,
+  batch: MergedBatch,
 ): { bytes: Uint8Array; layout: BatchLayout } {
-  const [firstRow = []] = rows;
-  const constantColumns = columns.filter((_, index) =>
-    rows.every((row) => row[index] === firstRow[index]),
-  );
+  const getValues = (column: DbfColumn): Column => batch.columns[columns.indexOf(column)] ?? [];
+  const packCells = (column: DbfColumn, cellCount: number): Uint8Array[] =>
+    packColumn(column, listTexts(column, getValues(column).slice(0, cellCount)));
+  const constantColumns = columns.filter((column) => isConstantColumn(getValues(column)));
   const varyingColumns = columns.filter((column) => !constantColumns.includes(column));
-  const packCells = (column: DbfColumn, cellRows: Rows): Uint8Array[] =>
-    packColumn(column, listTexts(column, columns.indexOf(column), cellRows));
+  const recordCount = batch.length;
   const bytes = concatenateBytes([
-    ...constantColumns.flatMap((column) => packCells(column, [firstRow])),
-    ...varyingColumns.flatMap((column) => packCells(column, rows)),
+    ...constantColumns.flatMap((column) => packCells(column, 1)),
+    ...varyingColumns.flatMap((column) => packCells(column, recordCount)),
   ]);
-  const recordCount = rows.length;
   return {
     bytes,
     layout: { sizeBytes: bytes.length, recordCount, constantColumns, varyingColumns },

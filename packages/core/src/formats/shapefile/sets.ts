@@ -1,7 +1,7 @@
 import type { GeometryType } from '../../geo/types.ts';
-import type { DataLayer, Dataset } from '../dataset.ts';
 import { mergeLayers, type MergedTable } from '../merged-table.ts';
 import { toFileStem } from '../names.ts';
+import type { TableDataset, TableLayer } from '../tables.ts';
 import { toTrackLineLayers } from '../track-layers.ts';
 import type { ShapeKind } from './shp-writer.ts';
 
@@ -14,14 +14,14 @@ export interface ShapefileSet {
   table: MergedTable;
 }
 
-function getShapeKind(geometryType: GeometryType, layers: readonly DataLayer[]): ShapeKind {
+function getShapeKind(geometryType: GeometryType, layers: readonly TableLayer[]): ShapeKind {
   if (geometryType === 'line') return 'polyline';
   if (geometryType === 'polygon') return 'polygon';
   return layers.some((layer) => layer.hasMultiGeometry) ? 'multipoint' : 'point';
 }
 
 /** Tracks are lines. Empty layers are left out, unless the archive would then have no files. */
-export function listShapefileSets(dataset: Dataset): ShapefileSet[] {
+export function listShapefileSets(dataset: TableDataset): ShapefileSet[] {
   const allLayers = [...dataset.layers, ...toTrackLineLayers(dataset.tracks)];
   const filledLayers = allLayers.filter((layer) => layer.featureCount > 0);
   const writtenLayers = filledLayers.length > 0 ? filledLayers : allLayers;

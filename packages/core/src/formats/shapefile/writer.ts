@@ -1,7 +1,7 @@
 import { runStepsAsync } from '../../geo/steps.ts';
 import type { FileSystem } from '../../io/file-system.ts';
 import type { Checkpoint } from '../checkpoint.ts';
-import type { Dataset, DataTrack } from '../dataset.ts';
+import type { DataTrack } from '../dataset.ts';
 import {
   concatenateBytes,
   readChunks,
@@ -11,6 +11,7 @@ import {
 } from '../output.ts';
 import { ByteCursor } from '../reading/bytes.ts';
 import { hasAltitude } from '../shapes.ts';
+import type { TableDataset } from '../tables.ts';
 import { writeZip, type ZipEntry } from '../zip-writer.ts';
 import { packBatch, padBatch, type BatchLayout } from './dbf-records.ts';
 import { createDbfColumns, encodeDbfHeader, END_OF_FILE, type DbfColumn } from './dbf-writer.ts';
@@ -47,13 +48,13 @@ async function spoolRecords(
   const columns = createDbfColumns(set.table.columns);
   const shapeEncoder = new ShapeEncoder(set.kind, hasZ);
   const spooledSet: SpooledSet = { columns, shapeEncoder, batches: [], shxChunks: [] };
-  for await (const records of set.table.readRecords()) {
-    const geometries = records.map(({ geometry }) => geometry);
-    const rows = records.map(({ row }) => row);
+  for await (const batch of set.table.readBatches()) {
+    const { geometries } = batch;
+    if (geometries.length === 0) continue;
     if (!hasZ && geometries.some(hasAltitude)) return null;
     await checkpoint();
     const { shp, shx } = await runStepsAsync(shapeEncoder.encodeRecords(geometries));
-    const { bytes, layout } = packBatch(columns, rows);
+    const { bytes, layout } = packBatch(columns, batch);
     await writers.writeShapes(shp);
     await writers.writeCells(bytes);
     spooledSet.batches.push(layout);
@@ -130,7 +131,7 @@ async function startsWithAltitudes(track: DataTrack | undefined): Promise<boolea
   return false;
 }
 
-async function* listEntries(dataset: Dataset, output: Output): AsyncGenerator<ZipEntry> {
+async function* listEntries(dataset: TableDataset, output: Output): AsyncGenerator<ZipEntry> {
   // Tracks are the last lines, so finding their altitudes only then would repeat the whole set.
   const hasTrackAltitudes = await startsWithAltitudes(dataset.tracks[0]);
   for (const set of listShapefileSets(dataset)) {
@@ -139,6 +140,6 @@ async function* listEntries(dataset: Dataset, output: Output): AsyncGenerator<Zi
 }
 
 /** Writes a ZIP archive with one Shapefile for each geometry type. */
-export function writeShapefile(dataset: Dataset, output: Output): Promise<void> {
+export function writeShapefile(dataset: TableDataset, output: Output): Promise<void> {
   return writeZip(output, listEntries(dataset, output));
 }
