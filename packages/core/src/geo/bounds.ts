@@ -8,8 +8,9 @@ export function calculateBounds(positions: readonly Position[]): Bounds {
   let south = Infinity;
   let east = -Infinity;
   let north = -Infinity;
-  // On an interpreter, destructuring and `Math.min` would make this loop five times slower.
-  for (const position of positions) {
+  // On an interpreter, an iterator, destructuring and `Math.min` would each slow this loop down.
+  for (let index = 0; index < positions.length; index++) {
+    const position = positions[index] as Position;
     if (position[0] < west) west = position[0];
     if (position[0] > east) east = position[0];
     if (position[1] < south) south = position[1];
