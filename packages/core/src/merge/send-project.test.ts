@@ -1,7 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { readWithGdal } from '../../testing/gdal.ts';
+import { createTwoBatchProject } from '../../testing/interruptions.ts';
 import { createTeam, getProject, sendFile, setValue } from '../../testing/merge.ts';
+import { markDamaged } from '../storage/damage.ts';
 import { setFeatureDeleted } from '../storage/features.ts';
+import { deleteField } from '../storage/fields.ts';
 import { markProjectSent, sendProject } from './send-project.ts';
 
 test('GDAL reads the layers of a project file', async () => {
@@ -28,6 +31,15 @@ test('a deleted feature travels without its content', async () => {
 
   expect(content).toContain(poleId);
   expect(content).not.toContain('Pole 17');
+});
+
+test('the values of a deleted field do not travel while they await removal', async () => {
+  const { storage, projectId, layerId, lastId, name } = await createTwoBatchProject();
+  await setValue(storage, lastId, name, 'Secret');
+  await deleteField(storage, layerId, name.id);
+  markDamaged(storage);
+
+  expect(readFileSync(await sendFile(storage, projectId)).includes('Secret')).toBe(false);
 });
 
 test('a value is in the file once, so that removing it there removes it', async () => {

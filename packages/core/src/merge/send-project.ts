@@ -1,10 +1,10 @@
 import { createCheckpoint } from '../formats/checkpoint.ts';
-import type { Dataset } from '../formats/dataset.ts';
 import { estimateWork } from '../formats/observe-dataset.ts';
 import { EXTENSION_PREFIX } from '../formats/project-file/schema.ts';
 import { writeProjectTables, type ProjectSource } from '../formats/project-file/writer.ts';
+import type { TableDataset } from '../formats/tables.ts';
 import { openProjectDataset, type ExportSelection } from '../import-export/export-dataset.ts';
-import { exportDataset, removeOldExports } from '../import-export/export-file.ts';
+import { exportTables, removeOldExports } from '../import-export/export-file.ts';
 import type { ExportResult } from '../import-export/export-project.ts';
 import { toSubtask, type TaskOptions } from '../io/task.ts';
 import type { Storage } from '../storage/context.ts';
@@ -56,7 +56,7 @@ function selectContent(storage: Storage, projectId: string, isTemplate: boolean)
 async function openDataset(
   storage: Storage,
   { selection, isTemplate }: SendScope,
-): Promise<Dataset> {
+): Promise<TableDataset> {
   const dataset = await openProjectDataset(storage, selection, 'geopackage');
   const layers = dataset.layers.map((layer) => {
     const isReserved = layer.name.toLowerCase().startsWith(EXTENSION_PREFIX);
@@ -117,7 +117,7 @@ export async function sendProject(
   const work = estimateWork(dataset, 1);
   const rowCount = estimateWork({ ...dataset, attachmentSizeBytes: 0 }, 1);
   const exportRatio = work / (work + 2 * rowCount || 1);
-  const file = await exportDataset(
+  const file = await exportTables(
     storage,
     dataset,
     'geopackage',

@@ -31,7 +31,10 @@ export interface TrackPointsValue {
 }
 
 export function isSameValue(first: unknown, second: unknown): boolean {
-  return first === second || JSON.stringify(first ?? null) === JSON.stringify(second ?? null);
+  if (first === second) return true;
+  // Serializing two large geometries to compare them would take several times as long.
+  if (typeof first === 'object' && first && 'coordinates' in first) return isEqual(first, second);
+  return JSON.stringify(first ?? null) === JSON.stringify(second ?? null);
 }
 
 /** Returns the keys whose values differ, including those that only one side has. */
@@ -138,11 +141,7 @@ export function fromLayerValues(values: RowValues): LayerDefinition {
 }
 
 export function listFeatureChanges(previous: FeatureContent, next: FeatureContent): string[] {
-  // Serializing two large geometries to compare them would take several times as long.
-  const { geometry: previousGeometry, ...previousValues } = toFeatureValues(previous);
-  const { geometry: nextGeometry, ...nextValues } = toFeatureValues(next);
-  const changedKeys = listChangedKeys(previousValues, nextValues);
-  return isEqual(previousGeometry, nextGeometry) ? changedKeys : ['geometry', ...changedKeys];
+  return listChangedKeys(toFeatureValues(previous), toFeatureValues(next));
 }
 
 export function listLayerChanges(previous: LayerDefinition, next: LayerDefinition): string[] {

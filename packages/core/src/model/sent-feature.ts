@@ -1,5 +1,17 @@
 import type { FeatureContent } from './feature.ts';
-import type { SharedRow } from './shared-row.ts';
 
-/** A feature's shared row, with its content as stored: flattening that into values takes long. */
-export type SentFeature = Omit<SharedRow, 'values'> & FeatureContent;
+/** A feature with its content as stored: flattening that into values takes long. */
+export interface SentFeature extends FeatureContent {
+  id: string;
+  /** What a project file records besides the values, in the order of its columns. */
+  history: RowHistory;
+}
+
+export type RowHistory = [
+  createdRevision: string,
+  fieldRevisionsJson: string,
+  createdAtMs: number,
+  updatedAtMs: number,
+  createdBy: string | null,
+  updatedBy: string | null,
+];

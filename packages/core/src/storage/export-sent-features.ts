@@ -5,14 +5,9 @@ import { queryJson } from './sql.ts';
 // One JSON text is read and parsed faster than rows that each have JSON cells.
 const SELECT_FEATURES = `
   SELECT concat('[', group_concat(concat(
-    '{"table":"features","id":', json_quote(features.id),
-    ',"parentId":', json_quote(layers.id),
-    ',"createdRevision":', json_quote(features.created_revision),
-    ',"fieldRevisions":', features.field_revisions,
-    ',"createdAtMs":', features.created_at_ms,
-    ',"updatedAtMs":', features.updated_at_ms,
-    ',"createdBy":', json_quote(features.created_by),
-    ',"updatedBy":', json_quote(features.updated_by),
+    '{"id":', json_quote(features.id),
+    ',"history":', json_array(
+      created_revision, field_revisions, created_at_ms, updated_at_ms, created_by, updated_by),
     ',"isFormSaved":', iif(is_form_saved, 'true', 'false'),
     ',"accuracyM":', json_quote(accuracy_m),
     ',"headingDeg":', json_quote(heading_deg),
@@ -22,7 +17,6 @@ const SELECT_FEATURES = `
   FROM json_each(?) AS selected
   -- CROSS JOIN makes SQLite visit the features in the order of the ids.
   CROSS JOIN features ON features.id = selected.value
-  CROSS JOIN layers ON layers.key = features.layer_key
   WHERE features.deleted_at_ms IS NULL`;
 
 /** Returns the features in the order of `ids`, apart from those that are deleted. */

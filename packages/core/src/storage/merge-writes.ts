@@ -97,12 +97,14 @@ async function upsertRows(
   const values = {
     id: 'id',
     ...INSERTED_COLUMNS[table],
-    ...Object.fromEntries(names.map((name) => [name, `columns ->> '${name}'`])),
+    ...Object.fromEntries(names.map((name) => [name, `columns ->> '$.${name}'`])),
   };
+  // OFFSET makes SQLite parse each row once, not once for each column.
   await sql.query(
     `INSERT INTO ${table} (${Object.keys(values).join(', ')})
      SELECT ${Object.values(values).join(', ')}
-     FROM (SELECT id, ${state}_columns AS columns ${writes} ORDER BY key) WHERE TRUE
+     FROM (SELECT id, jsonb(${state}_columns) AS columns ${writes} ORDER BY key LIMIT -1 OFFSET 0)
+     WHERE TRUE
      ON CONFLICT (id) DO UPDATE SET ${names.map((name) => `${name} = excluded.${name}`).join(', ')}`,
     [mergeKey],
   );

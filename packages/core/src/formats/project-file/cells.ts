@@ -1,14 +1,15 @@
 import { getGeometryType } from '../../geo/geometry.ts';
-import { runSteps, type Steps } from '../../geo/steps.ts';
+import type { Steps } from '../../geo/steps.ts';
 import type { Geometry, GeometryType } from '../../geo/types.ts';
 import type { SqlValue } from '../../io/sqlite.ts';
 import { dateSchema } from '../../model/date-text.ts';
 import type { Field } from '../../model/field.ts';
 import { parseAttributeKey } from '../../model/row-values.ts';
-import { decodeGeometry } from '../geopackage/geometry-reader.ts';
+import { decodeGeometry, decodeGeometryLazily } from '../geopackage/geometry-reader.ts';
 import { GeometryConverter } from '../reading/geometry.ts';
+import type { SkipReason } from '../reading/source.ts';
 import type { VisibleTable } from './schema.ts';
-import type { VisibleRow } from './visible-rows.ts';
+import { isLargeBlob, type VisibleRow } from './visible-rows.ts';
 
 /** What a decoder returns for a cell that its column cannot hold. */
 export const INVALID_CELL = Symbol('invalid cell');
@@ -21,25 +22,22 @@ const NUMBER_KEYS = ['accuracyM', 'headingDeg', 'widthPx'];
 /** Returns the cell's value, undefined for an empty cell, or `INVALID_CELL`. */
 export type CellDecoder = (cell: SqlValue) => unknown;
 
-/** About 6,000 vertices, which an interpreter decodes in 5 ms. */
-const MIN_LARGE_GEOMETRY_BYTES = 100_000;
-
 /** What `predecodeGeometries` found in each cell. */
 const predecodedGeometries = new WeakMap<object, Geometry | null>();
 
-function* parseGeometryInSteps(
-  source: unknown,
+function pickGeometry(
+  geometries: Geometry[] | SkipReason,
   geometryType: GeometryType,
-): Steps<Geometry | null> {
-  const geometries = yield* new GeometryConverter(null, false).convertInSteps(source);
+): Geometry | null {
   if (typeof geometries === 'string' || geometries.length !== 1) return null;
-  const [geometry] = geometries;
+  const geometry = geometries[0];
   return geometry && getGeometryType(geometry) === geometryType ? geometry : null;
 }
 
 /** Returns the geometry if `source` is a valid one of `geometryType`. */
 export function parseGeometry(source: unknown, geometryType: GeometryType): Geometry | null {
-  return runSteps(parseGeometryInSteps(source, geometryType));
+  const converter = new GeometryConverter(null, false);
+  return pickGeometry(converter.convertPoint(source) ?? converter.convert(source), geometryType);
 }
 
 /** Decodes the rows' large geometries with pauses, so that their decoder has them at once. */
@@ -50,16 +48,16 @@ export function* predecodeGeometries(
   if (table.kind === 'tracks') return;
   for (const { cells } of rows) {
     const cell = cells.at(-1);
-    if (typeof cell !== 'object' || cell === null || cell.length < MIN_LARGE_GEOMETRY_BYTES)
-      continue;
-    const source = decodeGeometry(cell);
-    yield;
-    predecodedGeometries.set(cell, yield* parseGeometryInSteps(source, table.geometryType));
+    if (!isLargeBlob(cell)) continue;
+    const lazyGeometry = decodeGeometryLazily(cell);
+    const source = typeof lazyGeometry === 'function' ? yield* lazyGeometry() : lazyGeometry;
+    const geometries = yield* new GeometryConverter(null, false).convertInSteps(source);
+    predecodedGeometries.set(cell, pickGeometry(geometries, table.geometryType));
   }
 }
 
 function decodeGeometryCell(cell: SqlValue, geometryType: GeometryType): unknown {
-  const predecoded = typeof cell === 'object' && cell ? predecodedGeometries.get(cell) : undefined;
+  const predecoded = isLargeBlob(cell) ? predecodedGeometries.get(cell) : null;
   return predecoded ?? parseGeometry(decodeGeometry(cell), geometryType) ?? INVALID_CELL;
 }
 

@@ -1,7 +1,12 @@
 import type { Geometry } from '../../geo/types.ts';
 import type { SqlValue } from '../../io/sqlite.ts';
-import { isSameValue, toMeasuredGeometry, type MeasuredGeometry } from '../../model/row-values.ts';
-import type { RowValues, SharedRow } from '../../model/shared-row.ts';
+import {
+  isSameValue,
+  parseAttributeKey,
+  toMeasuredGeometry,
+  type MeasuredGeometry,
+} from '../../model/row-values.ts';
+import type { RowValues } from '../../model/shared-row.ts';
 import { toMultiGeometry } from '../geopackage/geometry-writer.ts';
 import { INVALID_CELL, type CellDecoder } from './cells.ts';
 import type { VisibleTable } from './schema.ts';
@@ -17,18 +22,25 @@ export interface TableCodec {
 }
 
 /** Gives a feature's accuracy a key of its own, as it has a column of its own. */
-function toCellValues({ table, values }: SharedRow): RowValues {
-  if (table !== 'features') return { ...values };
+function toCellValues({ kind, columns }: VisibleTable, values: RowValues): RowValues {
+  if (kind !== 'features') return { ...values };
   const { accuracyM, ...geometry } = values.geometry as MeasuredGeometry;
-  return { ...values, geometry, accuracyM, isFormSaved: values.isFormSaved ? undefined : false };
+  const cellValues: RowValues = { ...values, geometry, accuracyM };
+  cellValues.isFormSaved = values.isFormSaved ? undefined : false;
+  // A deleted field's values stay in the database until its backfill has finished.
+  const columnKeys = new Set(columns.map(({ key }) => key));
+  for (const key in values) {
+    if (parseAttributeKey(key) !== null && !columnKeys.has(key)) cellValues[key] = undefined;
+  }
+  return cellValues;
 }
 
 export function listExtraValues(
   { table, decoders }: TableCodec,
-  row: SharedRow,
+  values: RowValues,
   cells: readonly SqlValue[],
 ): RowValues {
-  const extraValues = toCellValues(row);
+  const extraValues = toCellValues(table, values);
   table.columns.forEach(({ key }, index) => {
     const value = decoders[index]?.(cells[index] ?? null);
     if (value === INVALID_CELL) return;

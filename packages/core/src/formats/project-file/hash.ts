@@ -1,15 +1,12 @@
 import type { Steps } from '../../geo/steps.ts';
 import type { SqlValue } from '../../io/sqlite.ts';
-import type { VisibleRow } from './visible-rows.ts';
+import { isLargeBlob, LARGE_BLOB_SIZE_BYTES, type VisibleRow } from './visible-rows.ts';
 
 const FNV_OFFSET_BASIS = 0x811c9dc5;
 const FNV_PRIME = 0x01000193;
 
 /** The size of a GeoPackage geometry's header, by the envelope indicator in its flags. */
 const GEOMETRY_HEADER_SIZES_BYTES = [8, 40, 56, 56, 72];
-
-/** An interpreter hashes this many bytes in about 5 ms. */
-const STEP_SIZE_BYTES = 100_000;
 
 const { imul } = Math;
 
@@ -52,8 +49,8 @@ export function hashCells(cells: readonly SqlValue[]): string {
 
 function* hashGeometryInSteps(blob: Uint8Array): Steps<string> {
   let hash = FNV_OFFSET_BASIS;
-  for (let start = getHeaderSizeBytes(blob); start < blob.length; start += STEP_SIZE_BYTES) {
-    hash = hashBytes(blob, start, Math.min(start + STEP_SIZE_BYTES, blob.length), hash);
+  for (let start = getHeaderSizeBytes(blob); start < blob.length; start += LARGE_BLOB_SIZE_BYTES) {
+    hash = hashBytes(blob, start, Math.min(start + LARGE_BLOB_SIZE_BYTES, blob.length), hash);
     yield;
   }
   return (hash >>> 0).toString(36);
@@ -63,8 +60,8 @@ function* hashGeometryInSteps(blob: Uint8Array): Steps<string> {
 export function* hashRowsInSteps(rows: readonly VisibleRow[]): Steps<string[]> {
   const rowHashes: string[] = [];
   for (const { cells } of rows) {
-    const blob = cells.at(-1) ?? null;
-    if (typeof blob === 'object' && blob !== null && blob.length > STEP_SIZE_BYTES) {
+    const blob = cells.at(-1);
+    if (isLargeBlob(blob)) {
       const geometryHash = yield* hashGeometryInSteps(blob);
       rowHashes.push([...cells.slice(0, -1).map(hashCell), geometryHash].join());
     } else {

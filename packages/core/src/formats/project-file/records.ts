@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '../../io/sqlite.ts';
 import { AppError } from '../../model/errors.ts';
 import { toFeatureValues } from '../../model/row-values.ts';
-import type { SentFeature } from '../../model/sent-feature.ts';
+import type { RowHistory, SentFeature } from '../../model/sent-feature.ts';
 import type { RowValues, SharedRow } from '../../model/shared-row.ts';
 import type { DataValue } from '../dataset.ts';
 import { JSON_ROWS, listJsonCells, toJsonRows } from '../json-rows.ts';
@@ -26,28 +26,21 @@ export async function appendRows(
   ]);
 }
 
+function toHistory(row: SharedRow): RowHistory {
+  const { createdRevision, fieldRevisions, createdAtMs, updatedAtMs, createdBy, updatedBy } = row;
+  const fieldRevisionsJson = JSON.stringify(fieldRevisions);
+  return [createdRevision, fieldRevisionsJson, createdAtMs, updatedAtMs, createdBy, updatedBy];
+}
+
 /** Returns a row of `RECORD_TABLE`. */
 export function toRecord(
-  row: Omit<SharedRow, 'values'>,
+  row: SharedRow,
   location: Location,
   hashes: string,
   extraValues: RowValues,
 ): DataValue[] {
-  return [
-    row.id,
-    row.table,
-    row.parentId,
-    location[0],
-    location[1],
-    row.createdRevision,
-    JSON.stringify(row.fieldRevisions),
-    row.createdAtMs,
-    row.updatedAtMs,
-    row.createdBy,
-    row.updatedBy,
-    hashes,
-    JSON.stringify(extraValues),
-  ];
+  const { id, table, parentId } = row;
+  return [id, table, parentId, ...location, ...toHistory(row), hashes, JSON.stringify(extraValues)];
 }
 
 /** Returns the records of the table's rows with the uuids or, if it has none, the fids. */
@@ -92,22 +85,29 @@ export function toVisibleRecord(
   row: SharedRow | undefined,
 ): DataValue[] {
   if (row === undefined) throw createMissingRowError(codec, fid);
-  return toRecord(row, [codec.table.name, fid], hashes, listExtraValues(codec, row, cells));
+  return toRecord(row, [codec.table.name, fid], hashes, listExtraValues(codec, row.values, cells));
 }
 
 /** `features` are in the order of `visibleRows`, without those that were deleted meanwhile. */
-export function toFeatureRecords(
+export async function appendFeatureRecords(
+  sql: SqlExecutor,
   codec: TableCodec,
   visibleRows: readonly HashedRow[],
   features: readonly SentFeature[],
-): DataValue[][] {
+): Promise<void> {
   const isHeldByCells = createCellCheck(codec);
-  return visibleRows.map(({ fid, uuid, cells, hashes }, index) => {
+  const rows = visibleRows.map(({ fid, uuid, cells, hashes }, index) => {
     const feature = features[index];
     if (feature?.id !== uuid) throw createMissingRowError(codec, fid);
     const extraValues = isHeldByCells(feature, cells)
-      ? {}
-      : listExtraValues(codec, { ...feature, values: toFeatureValues(feature) }, cells);
-    return toRecord(feature, [codec.table.name, fid], hashes, extraValues);
+      ? '{}'
+      : JSON.stringify(listExtraValues(codec, toFeatureValues(feature), cells));
+    return [feature.id, fid, ...feature.history, hashes, extraValues];
   });
+  const [id, ...otherCells] = listJsonCells(rows[0]?.length ?? 0);
+  await sql.query(
+    `INSERT INTO ${RECORD_TABLE} SELECT NULL, ${id}, 'features', ?2, ?3, ${otherCells.join()}
+     FROM ${JSON_ROWS}`,
+    [toJsonRows(rows), codec.table.parentId, codec.table.name],
+  );
 }

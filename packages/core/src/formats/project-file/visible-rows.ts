@@ -8,6 +8,9 @@ const MAX_PAGE_CELL_COUNT = 5000;
 /** What a narrower row counts as, because each row has costs of its own. */
 const MIN_ROW_CELL_COUNT = 5;
 
+/** About 6,000 vertices, which an interpreter hashes or decodes in 5 ms. */
+export const LARGE_BLOB_SIZE_BYTES = 100_000;
+
 export interface VisibleRow {
   fid: number;
   uuid: SqlValue;
@@ -30,6 +33,10 @@ interface PackedPage extends Record<`c${number}`, string> {
   geometrySizes: string;
   /** The BLOBs, end to end. */
   geometries: Uint8Array | null;
+}
+
+export function isLargeBlob(cell: SqlValue | undefined): cell is Uint8Array {
+  return typeof cell === 'object' && cell !== null && cell.length > LARGE_BLOB_SIZE_BYTES;
 }
 
 /**

@@ -10,7 +10,7 @@ import { listColumns } from '../geopackage/attachment-reader.ts';
 import { ATTACHMENT_TABLE, BEGIN_WITHOUT_JOURNAL } from '../geopackage/schema.ts';
 import { createCellDecoders, TRACK_LINE_KEY } from './cells.ts';
 import { readHashedRows } from './hashed-rows.ts';
-import { appendRows, toFeatureRecords, toRecord, toVisibleRecord } from './records.ts';
+import { appendFeatureRecords, appendRows, toRecord, toVisibleRecord } from './records.ts';
 import {
   DELETION_TABLE,
   DISTANCE_TABLE,
@@ -105,7 +105,8 @@ async function writeFeatureRecords(
   for await (const visibleRows of readHashedRows(sql, table)) {
     const ids = visibleRows.map(({ uuid }) => String(uuid));
     const features = await source.readFeatures(ids);
-    await appendRows(sql, RECORD_TABLE, toFeatureRecords(codec, visibleRows, features));
+    await checkpoint();
+    await appendFeatureRecords(sql, codec, visibleRows, features);
     await writeAttachmentRecords(writer, ids);
     await checkpoint(visibleRows.length);
   }
