@@ -2,11 +2,12 @@ import type { Geometry } from '../../geo/types.ts';
 import type { Checkpoint } from '../checkpoint.ts';
 import { getRow } from '../columns.ts';
 import type { DataValue } from '../dataset.ts';
+import { readEscapedBatches } from '../escaped-batches.ts';
 import { formatBatches } from '../format-batches.ts';
 import { mergeLayers } from '../merged-table.ts';
 import { createNameAllocator } from '../names.ts';
 import { writeText, type Output } from '../output.ts';
-import type { TableDataset, TableLayer } from '../tables.ts';
+import type { TableBatch, TableDataset, TableLayer } from '../tables.ts';
 import { toTrackPointLayers } from '../track-layers.ts';
 import { escapeFormula } from './formula.ts';
 import { formatWkt } from './wkt.ts';
@@ -17,14 +18,19 @@ const BYTE_ORDER_MARK = '\ufeff';
 const COORDINATE_COLUMNS = ['longitude', 'latitude', 'altitude_m'];
 const WKT_COLUMN = 'WKT';
 
-/** Text is always quoted, which tells "007" from 7 for readers that look. */
+/** Readers written in C take a NUL for the end of the line, and lose the cells after it. */
+function escapeText(text: string): string {
+  return text.replaceAll('"', '""').replaceAll('\0', '\ufffd');
+}
+
+function escapeLayer(layer: TableLayer): TableLayer {
+  const readBatches = (): AsyncIterable<TableBatch> => readEscapedBatches(layer, escapeText);
+  return { ...layer, name: escapeText(layer.name), readBatches };
+}
+
+/** Text must be escaped. It is always quoted, which tells "007" from 7 for readers that look. */
 function formatCell(value: DataValue): string {
-  if (typeof value !== 'string') return `${value ?? ''}`;
-  const text = escapeFormula(value);
-  // Most text needs no more, and searching costs less than replacing.
-  if (!text.includes('"') && !text.includes('\0')) return `"${text}"`;
-  // Readers written in C take a NUL for the end of the line, and lose the cells after it.
-  return `"${text.replaceAll('"', '""').replaceAll('\0', '\ufffd')}"`;
+  return typeof value === 'string' ? `"${escapeFormula(value)}"` : `${value ?? ''}`;
 }
 
 function formatLine(values: readonly DataValue[]): string {
@@ -49,9 +55,9 @@ async function* formatCsv(dataset: TableDataset, checkpoint: Checkpoint): AsyncG
     ...(hasCoordinates ? COORDINATE_COLUMNS : []),
     ...(hasWkt ? [WKT_COLUMN] : []),
   ];
-  const table = mergeLayers(filledLayers);
+  const table = mergeLayers(filledLayers.map(escapeLayer));
   const allocateName = createNameAllocator([...COORDINATE_COLUMNS, WKT_COLUMN]);
-  const columnNames = table.columns.map(({ name }) => allocateName(name));
+  const columnNames = table.columns.map(({ name }) => escapeText(allocateName(name)));
   yield BYTE_ORDER_MARK + formatLine([...columnNames, ...geometryColumns]);
   yield* formatBatches(table.readBatches(), ({ geometries, columns }, index) => {
     const geometry = geometries[index] as Geometry;
