@@ -4,9 +4,9 @@ import type { DataAttachment, DataLayer } from '@offline-mapper/core/formats/dat
 import { exportProject } from '@offline-mapper/core/import-export/export-project.ts';
 import { importDataset } from '@offline-mapper/core/import-export/import-dataset.ts';
 import { sendProject } from '@offline-mapper/core/merge/send-project.ts';
-import { setFeatureValues } from '@offline-mapper/core/storage/bulk-edits.ts';
 import { listLayers } from '@offline-mapper/core/storage/layers.ts';
 import { openStorage } from '@offline-mapper/core/storage/storage.ts';
+import { setFeatureValues } from '@offline-mapper/core/testing/bulk-edits.ts';
 import { createNodePlatform } from '@offline-mapper/node-adapters/platform.ts';
 import sharp from 'sharp';
 import { createDataset } from '../../bench/data/features.ts';

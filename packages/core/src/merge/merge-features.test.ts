@@ -1,3 +1,4 @@
+import { setFeatureValues } from '../../testing/bulk-edits.ts';
 import { createPointFeature, readFeature } from '../../testing/collection.ts';
 import { createPoint } from '../../testing/factories.ts';
 import {
@@ -10,7 +11,6 @@ import {
 } from '../../testing/merge.ts';
 import { createFeatures, queryRows, reopenStorage } from '../../testing/storage.ts';
 import { updateFeature } from '../../testing/update-feature.ts';
-import { setFeatureValues } from '../storage/bulk-edits.ts';
 import { setFeatureDeleted } from '../storage/features.ts';
 import { setProjectDeleted } from '../storage/projects.ts';
 import { purgeDeletedProjects } from '../storage/purge.ts';

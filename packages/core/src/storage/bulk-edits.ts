@@ -1,6 +1,5 @@
 import pLimit from 'p-limit';
 import { getFailure } from '../model/errors.ts';
-import type { AttributeValue } from '../model/field.ts';
 import {
   deleteBulkEdit,
   insertBulkEdit,
@@ -175,28 +174,4 @@ export function runBulkEdit(storage: Storage, edit: BulkEdit): Promise<BulkEdit>
     await finishStoredEdit(storage, edit.id);
     return commitBatches(storage, edit);
   });
-}
-
-/**
- * Sets one field, or empties it with null, and returns how many features changed. For each of them
- * this counts as saving its form, so Quick Points can be completed together.
- */
-export async function setFeatureValues(
-  storage: Storage,
-  selection: FeatureSelection,
-  fieldId: string,
-  value: AttributeValue | null,
-): Promise<number> {
-  const edit = createBulkEdit(storage, selection, { kind: 'setValue', fieldId, value });
-  return (await runBulkEdit(storage, edit)).changedCount;
-}
-
-/** Moves the features into or out of "Recently deleted", and returns how many moved. */
-export async function setFeaturesDeleted(
-  storage: Storage,
-  selection: FeatureSelection,
-  isDeleted: boolean,
-): Promise<number> {
-  const edit = createBulkEdit(storage, selection, { kind: isDeleted ? 'delete' : 'restore' });
-  return (await runBulkEdit(storage, edit)).changedCount;
 }
