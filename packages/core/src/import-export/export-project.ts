@@ -1,6 +1,7 @@
 import type { FileFormat } from '../formats/file-format.ts';
 import type { TaskOptions } from '../io/task.ts';
 import type { Storage } from '../storage/context.ts';
+import { attemptPendingWork } from '../storage/pending-work.ts';
 import { openProjectDataset, type ExportSelection } from './export-dataset.ts';
 import { exportTables, removeOldExports, type ExportedFile } from './export-file.ts';
 
@@ -19,6 +20,7 @@ export async function exportProject(
   options: TaskOptions = {},
 ): Promise<ExportResult> {
   await removeOldExports(storage);
+  await attemptPendingWork(storage);
   const dataset = await openProjectDataset(storage, selection, format);
   const file = await exportTables(storage, dataset, format, options);
   const featureCount = dataset.layers.reduce((count, layer) => count + layer.featureCount, 0);
