@@ -1,6 +1,7 @@
 import { area } from 'clipper2-ts';
 import type { Plane } from './buffer-plane.ts';
 import { listPolygons } from './geometry.ts';
+import { findLabelPosition } from './label-position.ts';
 import { splitPath } from './path-sections.ts';
 import { closeRing, type PlanePoint } from './planar.ts';
 import { buildRingIndex, listItemsAround } from './ring-index.ts';
@@ -11,6 +12,11 @@ import type { Geometry, Position } from './types.ts';
 const MIN_OUTLINE_AREA_MM2 = 100;
 
 const ORIGIN: PlanePoint = { x: 0, y: 0 };
+
+interface MeasuredRing {
+  ring: Position[];
+  areaMm2: number;
+}
 
 /** Positive for a shell. Sums the areas of the fans that the outline's parts form with one point. */
 function* calculateSignedAreaMm2(outline: readonly PlanePoint[]): Steps<number> {
@@ -48,19 +54,23 @@ export function* buildPolygons(
   outlines: readonly PlanePoint[][],
   plane: Plane,
 ): Steps<Position[][][]> {
-  const shells: { ring: Position[]; areaMm2: number; holes: Position[][] }[] = [];
-  const holes: Position[][] = [];
+  const shells: (MeasuredRing & { holes: Position[][] })[] = [];
+  const holes: MeasuredRing[] = [];
   for (const outline of outlines) {
     const areaMm2 = yield* calculateSignedAreaMm2(outline);
     if (Math.abs(areaMm2) < MIN_OUTLINE_AREA_MM2) continue;
     const ring = closeRing(yield* mapInSteps(outline, plane.toPosition));
     if (areaMm2 > 0) shells.push({ ring, areaMm2, holes: [] });
-    else holes.push(ring);
+    else holes.push({ ring, areaMm2: -areaMm2 });
   }
   const index = holes.length === 0 ? null : yield* buildRingIndex(shells, ({ ring }) => ring);
   for (const hole of holes) {
-    const shellsAround = hole[0] ? listItemsAround(index, hole[0]) : [];
-    shellsAround.sort((first, second) => first.areaMm2 - second.areaMm2)[0]?.holes.push(hole);
+    // A vertex can lie on a shell. An interior position can lie in an island, which is smaller.
+    const position = findLabelPosition({ type: 'Polygon', coordinates: [hole.ring] });
+    const [shell] = listItemsAround(index, position)
+      .filter(({ areaMm2 }) => areaMm2 > hole.areaMm2)
+      .sort((first, second) => first.areaMm2 - second.areaMm2);
+    shell?.holes.push(hole.ring);
     yield;
   }
   return shells.map((shell) => [shell.ring, ...shell.holes]);
