@@ -135,6 +135,27 @@ test('joins the tiles of a large result into one polygon with its holes', () => 
   expect([type, coordinates.length]).toEqual(['Polygon', 1 + 14 ** 2]);
 });
 
+function countSteps(geometry) {
+  return [...bufferGeometryInSteps(geometry, 10)].length;
+}
+
+test.each([
+  ['line', (ring) => ({ type: 'LineString', coordinates: ring })],
+  ['polygon', (ring) => ({ type: 'Polygon', coordinates: [ring] })],
+])('buffers a smooth %s of under 100 vertices in one call', (_, createGeometry) => {
+  const ring = createCircleRing(100).filter((_, index) => index % 25 === 0);
+
+  expect(countSteps(createGeometry(ring))).toBeLessThan(10);
+});
+
+test('buffers a short line that crosses itself often in pieces', () => {
+  const coordinates = Array.from({ length: 99 }, (_, index) =>
+    getPosition(5 * Math.sin(index ** 2), 5 * Math.cos(index ** 3)),
+  );
+
+  expect(countSteps({ type: 'LineString', coordinates })).toBeGreaterThan(10);
+});
+
 test('reports progress up to 1', () => {
   const onProgress = jest.fn();
 

@@ -1,18 +1,24 @@
-import { EndType, FillRule, inflatePaths, isPositive, JoinType, union } from 'clipper2-ts';
+import { EndType, FillRule, union } from 'clipper2-ts';
 import { AppError } from '../model/errors.ts';
 import { padBoundsM } from './bounds.ts';
+import {
+  ARC_TOLERANCE_RATIO,
+  bufferSmallGeometry,
+  densifyPath,
+  inflate,
+  isLarge,
+  PIECE_EDGE_COUNT,
+} from './buffer-offset.ts';
 import { createPlane, type Plane } from './buffer-plane.ts';
 import { buildPolygons, dropInteriorOutlines } from './buffer-polygons.ts';
-import { MILLIMETERS_PER_METER } from './clipper.ts';
 import {
   calculateGeometryBounds,
   countPathVertices,
   getGeometryType,
   listPaths,
-  listPolygons,
 } from './geometry.ts';
 import { splitPath } from './path-sections.ts';
-import { listSegments, openRing, type PlanePoint } from './planar.ts';
+import type { PlanePoint } from './planar.ts';
 import { simplifyPathInSteps } from './simplify.ts';
 import type { Steps } from './steps.ts';
 import { traceTileOutlines } from './tile-outlines.ts';
@@ -28,21 +34,8 @@ const MIN_SAMPLE_VERTEX_COUNT = 40_000;
 /** Bounds the memory of the pieces, since densifying multiplies the vertices of long edges. */
 const MAX_PIECE_COUNT = 100_000;
 
-/** A circle gets 41 vertices, and 0.4% less than its true area. Time grows with the vertex count. */
-const ARC_TOLERANCE_RATIO = 0.003;
-
-/** An edge of this length is straight to within a few centimetres in the projection too. */
-const MAX_EDGE_DEG = 0.01;
-
 /** At the edge of a result this wide, the projection's scale is off by 1% at most. */
 const MAX_WIDTH_DEG = 16;
-
-/** Clipper cannot pause, and its time grows up to the square of the edges that it offsets at once. */
-const PIECE_EDGE_COUNT = 16;
-const MAX_SMALL_POLYGON_VERTEX_COUNT = 64;
-
-/** A shape with fewer vertices is not simplified. */
-const LARGE_VERTEX_COUNT = 100;
 
 interface BufferTask {
   distanceM: number;
@@ -50,24 +43,6 @@ interface BufferTask {
   /** Receives the outlines that have become too large to be united in one call. */
   rootTile: Tile;
   onPieceBuffered: () => void;
-}
-
-function densifyPath(path: readonly Position[]): Position[] {
-  const positions: Position[] = [];
-  for (const [[startX, startY], [endX, endY]] of listSegments(path)) {
-    const partCount = Math.ceil(Math.hypot(endX - startX, endY - startY) / MAX_EDGE_DEG);
-    for (let index = 0; index < partCount; index++) {
-      const fraction = index / partCount;
-      positions.push([startX + (endX - startX) * fraction, startY + (endY - startY) * fraction]);
-    }
-  }
-  return positions.concat(path.slice(-1));
-}
-
-function inflate(paths: PlanePoint[][], distanceM: number, endType: EndType): PlanePoint[][] {
-  const distanceMm = distanceM * MILLIMETERS_PER_METER;
-  const arcToleranceMm = distanceMm * ARC_TOLERANCE_RATIO;
-  return inflatePaths(paths, distanceMm, JoinType.Round, endType, undefined, arcToleranceMm);
 }
 
 function assertAtMost(name: string, count: number, maxCount: number): void {
@@ -78,30 +53,8 @@ function assertAtMost(name: string, count: number, maxCount: number): void {
   );
 }
 
-/** Clipper tells a hole from a shell by its winding, which stored polygons do not guarantee. */
-function orientRing(ring: PlanePoint[], ringIndex: number): PlanePoint[] {
-  return isPositive(ring) === (ringIndex === 0) ? ring : ring.reverse();
-}
-
-/** Offsets one side of each ring, four times faster than by pieces. Null for any other geometry. */
-function bufferSmallPolygon(
-  geometry: Geometry,
-  distanceM: number,
-  plane: Plane,
-): PlanePoint[][] | null {
-  const isSmall = (rings: Position[][]): boolean =>
-    countPathVertices(rings) <= MAX_SMALL_POLYGON_VERTEX_COUNT;
-  if (getGeometryType(geometry) !== 'polygon' || !isSmall(listPaths(geometry))) return null;
-  const polygons = listPolygons(geometry).map((rings) => rings.map(densifyPath));
-  if (!isSmall(polygons.flat())) return null;
-  const outlines = polygons.flatMap((rings) =>
-    rings.map((ring) => openRing(ring).map(plane.toPoint)).map(orientRing),
-  );
-  return inflate(outlines, distanceM, EndType.Polygon);
-}
-
 function* splitIntoPieces(paths: Position[][], distanceM: number): Steps<Position[][]> {
-  const isSimplified = countPathVertices(paths) >= LARGE_VERTEX_COUNT;
+  const isSimplified = isLarge(paths);
   const toleranceM = distanceM * ARC_TOLERANCE_RATIO;
   const pieces: Position[][] = [];
   for (const path of paths) {
@@ -177,7 +130,7 @@ export function* bufferGeometryInSteps(
   const bounds = padBoundsM(calculateGeometryBounds(geometry), distanceM);
   if (bounds[2] - bounds[0] > MAX_WIDTH_DEG) return null;
   const plane = createPlane(bounds);
-  let outlines = bufferSmallPolygon(geometry, distanceM, plane);
+  let outlines = bufferSmallGeometry(geometry, distanceM, plane);
   if (outlines === null) {
     const pathOutlines = yield* bufferPaths(geometry, distanceM, plane, onProgress);
     outlines = yield* dropInteriorOutlines(pathOutlines, geometry, plane);

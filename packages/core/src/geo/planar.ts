@@ -33,12 +33,14 @@ export function openRing(ring: readonly Position[]): Position[] {
   return isClosed ? ring.slice(0, -1) : ring.slice();
 }
 
-export function listSegments(path: readonly Position[]): Segment[] {
-  const segments: Segment[] = [];
-  let previous: Position | undefined;
-  for (const position of path) {
-    if (previous) segments.push([previous, position]);
-    previous = position;
+export function listSegments<Vertex extends Position | PlanePoint>(
+  path: readonly Vertex[],
+): [Vertex, Vertex][] {
+  const segments: [Vertex, Vertex][] = [];
+  let previous: Vertex | undefined;
+  for (const vertex of path) {
+    if (previous) segments.push([previous, vertex]);
+    previous = vertex;
   }
   return segments;
 }
