@@ -15,6 +15,8 @@ async function createOpenFeature() {
   return { ...project, featureId, handle, getFeature };
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 test('follows an update', async () => {
   const { storage, featureId, getFeature } = await createOpenFeature();
 
@@ -39,6 +41,17 @@ test('keeps the identity of a geometry that an update leaves alone', async () =>
   await updateFeature(storage, featureId, { attributes: { name: 'Pole 2' } });
 
   expect(getFeature().geometry).toBe(geometry);
+});
+
+test('commits a slow update without a timer, which Android pauses in the background', async () => {
+  const { storage, featureId } = await createOpenFeature();
+  let nowMs = Date.now();
+  jest.spyOn(Date, 'now').mockImplementation(() => (nowMs += 100));
+  const setTimer = jest.spyOn(globalThis, 'setTimeout');
+
+  await updateFeature(storage, featureId, { attributes: { name: 'Pole 2' } });
+
+  expect(setTimer).not.toHaveBeenCalled();
 });
 
 test('ignores an update that fails to commit', async () => {

@@ -30,24 +30,25 @@ function getOpenIds(store: EntityStore): Set<string> {
   return new Set(openIdsByStore.get(store)?.values());
 }
 
-function* parseRows(rows: readonly FeatureRow[]): Steps<Feature[]> {
-  const features: Feature[] = [];
-  for (const row of rows) {
-    const feature = toFeature(row);
-    setGeometryJson(feature.geometry, row.geometry);
-    features.push(feature);
-    yield* dividePathsInSteps(feature.geometry);
-  }
-  return features;
-}
-
-async function selectFeatures(sql: SqlExecutor, ids: readonly string[]): Promise<Feature[]> {
-  const rows = await sql.query<FeatureRow>(
+function selectLiveRows(sql: SqlExecutor, ids: readonly string[]): Promise<FeatureRow[]> {
+  return sql.query(
     `SELECT ${FEATURE_COLUMNS} FROM ${FEATURES_WITH_LAYERS}
      WHERE features.id IN (SELECT value FROM json_each(?)) AND ${IS_FEATURE_LIVE}`,
     [JSON.stringify(ids)],
   );
-  return runStepsAsync(parseRows(rows));
+}
+
+function parseRow(row: FeatureRow): Feature {
+  const feature = toFeature(row);
+  setGeometryJson(feature.geometry, row.geometry);
+  return feature;
+}
+
+/** Also divides each shape into the sections that the card's first render searches. */
+function* parseRowsInSteps(rows: readonly FeatureRow[]): Steps<Feature[]> {
+  const features = rows.map(parseRow);
+  for (const { geometry } of features) yield* dividePathsInSteps(geometry);
+  return features;
 }
 
 function mirrorFeatures(
@@ -74,7 +75,8 @@ export function openFeature(storage: Storage, featureId: string): FeatureHandle 
   const openIds = openIdsByStore.get(store) ?? new Map<FeatureHandle, string>();
   const handle: FeatureHandle = {
     loaded: database.read(async (sql) => {
-      mirrorFeatures(store, [featureId], await selectFeatures(sql, [featureId]));
+      const rows = await selectLiveRows(sql, [featureId]);
+      mirrorFeatures(store, [featureId], await runStepsAsync(parseRowsInSteps(rows)));
     }),
     release() {
       openIds.delete(handle);
@@ -92,6 +94,7 @@ export async function publishOpenFeatures(
 ): Promise<void> {
   const ids = [...getOpenIds(store)].filter((id) => getPackagedLayerId(id) === null);
   if (ids.length === 0) return;
-  const features = await selectFeatures(transaction, ids);
+  // Not in steps: a commit must not wait for a timer, which Android pauses in the background.
+  const features = (await selectLiveRows(transaction, ids)).map(parseRow);
   transaction.afterCommit(() => mirrorFeatures(store, ids, features));
 }
