@@ -1,7 +1,4 @@
-import {
-  measureGeometry,
-  type GeometryMeasures,
-} from '@offline-mapper/core/geo/geometry-columns.ts';
+import type { GeometryMeasures } from '@offline-mapper/core/geo/geometry-columns.ts';
 import { getGeometryType } from '@offline-mapper/core/geo/geometry.ts';
 import type { Geometry } from '@offline-mapper/core/geo/types.ts';
 import { joinQuantity, type Formatter } from './quantities.ts';
@@ -16,7 +13,7 @@ export interface MeasurementText {
 export function listMeasurements(
   geometry: Geometry,
   formatter: Formatter,
-  measures: GeometryMeasures | null = measureGeometry(geometry),
+  measures: GeometryMeasures | null,
 ): MeasurementText[] {
   const geometryType = getGeometryType(geometry);
   if (geometryType === 'point') return [];
