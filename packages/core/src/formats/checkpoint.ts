@@ -1,7 +1,7 @@
 import { throwIfCancelled, yieldToEventLoop, type TaskOptions } from '../io/task.ts';
 
-/** Leaves room for parsing one very large shape within 100 ms. */
-const YIELD_INTERVAL_MS = 20;
+/** Leaves room for two runs, and for parsing one very large shape, within 100 ms. */
+const YIELD_INTERVAL_MS = 15;
 
 /** Reports progress by `completedWork`, yields from time to time, and throws when cancelled. */
 export type Checkpoint = (completedWork?: number) => Promise<void>;
@@ -14,6 +14,13 @@ export function createCheckpoint(
   let reportedPercent = 0;
   let yieldedAtMs = Date.now();
   let pendingYield: Promise<void> | null = null;
+
+  async function setTimer(): Promise<void> {
+    await yieldToEventLoop();
+    yieldedAtMs = Date.now();
+    pendingYield = null;
+  }
+
   return async (completedWork = 0) => {
     work += completedWork;
     const percent = Math.min(100, Math.floor((100 * work) / totalWork));
@@ -23,11 +30,11 @@ export function createCheckpoint(
     }
     // The timer is set ahead. It then fires while the task waits for SQL or a file, whereas waiting
     // for a new one can take a whole frame on the phone.
-    pendingYield ??= yieldToEventLoop().then(() => {
-      yieldedAtMs = Date.now();
-      pendingYield = null;
-    });
-    if (Math.abs(Date.now() - yieldedAtMs) >= YIELD_INTERVAL_MS) await pendingYield;
+    pendingYield ??= setTimer();
+    const runTimeMs = Math.abs(Date.now() - yieldedAtMs);
+    if (runTimeMs >= YIELD_INTERVAL_MS) await pendingYield;
+    // Events that arrived meanwhile are queued behind that timer, and would wait for another run.
+    if (runTimeMs >= 2 * YIELD_INTERVAL_MS) await setTimer();
     throwIfCancelled(signal);
   };
 }
