@@ -19,8 +19,8 @@ function* escapeInSlices(text: string, escapeText: EscapeText): Steps<string> {
 }
 
 function* escapeColumn(column: Column, escapeText: EscapeText): Steps<Column> {
-  // Most columns need no change, which one test of their distinct values shows sooner.
-  const allText = [...new Set(column)].join('');
+  // Most columns need no change, which one test of all their values shows sooner.
+  const allText = column.join('');
   if (allText.length <= TEXT_SLICE_LENGTH && escapeText(allText) === allText) return column;
   const values: DataValue[] = [];
   for (const value of column) {
