@@ -1,7 +1,6 @@
-import type { Dataset } from '../formats/dataset.ts';
 import { FILE_FORMATS, type FileFormat } from '../formats/file-format.ts';
 import { toFileStem } from '../formats/names.ts';
-import { toTableDataset, type TableDataset } from '../formats/tables.ts';
+import type { TableDataset } from '../formats/tables.ts';
 import { isArchiveFormat, writeTables } from '../formats/write-dataset.ts';
 import { requireFreeSpace } from '../io/free-space.ts';
 import type { Platform } from '../io/platform.ts';
@@ -57,14 +56,4 @@ export async function exportTables(
     throw error;
   }
   return { path, mime, sizeBytes: (await fileSystem.getSizeBytes(path)) ?? 0 };
-}
-
-/** Like `exportTables`, for a dataset that yields only features. */
-export function exportDataset(
-  platform: Platform,
-  dataset: Dataset,
-  format: FileFormat,
-  options: TaskOptions = {},
-): Promise<ExportedFile> {
-  return exportTables(platform, toTableDataset(dataset), format, options);
 }

@@ -1,7 +1,8 @@
 import { createDataFeature, type DataLayer } from '../formats/dataset.ts';
+import { toTableDataset } from '../formats/tables.ts';
 import type { Position } from '../geo/types.ts';
 import type { Platform } from '../io/platform.ts';
-import { exportDataset, type ExportedFile } from './export-file.ts';
+import { exportTables, type ExportedFile } from './export-file.ts';
 
 /** Writes a GPX file with one waypoint. */
 export function exportPoint(
@@ -23,5 +24,5 @@ export function exportPoint(
     },
   };
   const dataset = { name, description: '', layers: [layer], tracks: [], attachmentSizeBytes: 0 };
-  return exportDataset(platform, dataset, 'gpx');
+  return exportTables(platform, toTableDataset(dataset), 'gpx');
 }
