@@ -1,5 +1,5 @@
 import { WGS84_CODE } from '../../geo/crs/crs.ts';
-import { openFileRange } from '../reading/bytes.ts';
+import { openFile } from '../reading/bytes.ts';
 import { LAYER_COLUMN_NAME, memoizeTables } from '../reading/named-tables.ts';
 import type { ReaderResult, RecordSink, Source } from '../reading/source.ts';
 import { readText, type TextChunk } from '../reading/text.ts';
@@ -30,7 +30,7 @@ function listGeometryIndexes(geometry: GeometryColumns): number[] {
 /** Reads a table of points or WKT, as spreadsheets and people save it. */
 export async function readCsv(source: Source, sink: RecordSink): Promise<ReaderResult> {
   const { answers } = source;
-  const bytes = openFileRange(source.platform.fileSystem, source.path, 0, source.sizeBytes);
+  const bytes = openFile(source.platform.fileSystem, source.path, source.sizeBytes);
   const head = await readHead(readText(bytes, answers.encoding));
   const layout = detectLayout(head, answers.coordinateColumns);
   const { names, geometry, delimiter } = layout;

@@ -2,7 +2,7 @@ import { getCrsName, resolveCrs, WGS84_CODE } from '../../geo/crs/crs.ts';
 import { runStepsAsync, type Steps } from '../../geo/steps.ts';
 import { AppError } from '../../model/errors.ts';
 import type { DataValue } from '../dataset.ts';
-import { openFileRange } from '../reading/bytes.ts';
+import { openFile } from '../reading/bytes.ts';
 import { LAYER_COLUMN_NAME, memoizeTables } from '../reading/named-tables.ts';
 import { QuestionError, type ReadAnswers } from '../reading/questions.ts';
 import type { ReaderResult, ReaderSource, RecordSink, SourceRecord } from '../reading/source.ts';
@@ -133,7 +133,7 @@ export async function readGeoJson(source: ReaderSource, sink: RecordSink): Promi
     }
   }
 
-  const bytes = openFileRange(source.platform.fileSystem, source.path, 0, source.sizeBytes);
+  const bytes = openFile(source.platform.fileSystem, source.path, source.sizeBytes);
   const splitter = new FeatureSplitter();
   for await (const { text, fraction } of readText(bytes, source.answers.encoding)) {
     await runStepsAsync(readParts(splitter.write(text)), source.signal);

@@ -1,5 +1,5 @@
 import { WGS84_CODE } from '../../geo/crs/crs.ts';
-import { openFileRange } from '../reading/bytes.ts';
+import { openFile } from '../reading/bytes.ts';
 import { assertWithinLimit } from '../reading/limits.ts';
 import { memoizeTables } from '../reading/named-tables.ts';
 import type {
@@ -139,7 +139,7 @@ export async function readGpx(source: Source, sink: RecordSink): Promise<ReaderR
     }
   }
 
-  const bytes = openFileRange(source.platform.fileSystem, source.path, 0, source.sizeBytes);
+  const bytes = openFile(source.platform.fileSystem, source.path, source.sizeBytes);
   await readXml(readText(bytes, source.answers.encoding), {
     textElementName: 'desc',
     openElement(element) {

@@ -1,5 +1,5 @@
 import { createCorruptFileError } from '../../model/errors.ts';
-import { openFileRange } from '../reading/bytes.ts';
+import { openFile } from '../reading/bytes.ts';
 import type { ReaderResult, ReaderSource, RecordSink, Source } from '../reading/source.ts';
 import { readText } from '../reading/text.ts';
 import { readXml } from '../reading/xml.ts';
@@ -11,7 +11,7 @@ import { KmlDocumentReader } from './document-reader.ts';
 const OWN_ATTACHMENT_NAME = /^files\/\d+-/;
 
 export async function readKml(source: Source, sink: RecordSink): Promise<ReaderResult> {
-  const bytes = openFileRange(source.platform.fileSystem, source.path, 0, source.sizeBytes);
+  const bytes = openFile(source.platform.fileSystem, source.path, source.sizeBytes);
   const reader = new KmlDocumentReader(sink, source.name, new Map());
   await readXml(readText(bytes, source.answers.encoding), reader);
   return { name: reader.name };

@@ -38,6 +38,23 @@ export function openFileRange(
   };
 }
 
+/**
+ * Returns a whole file as a source. Each read is a native call, so it takes many chunks, between
+ * which the caller has to yield to the event loop.
+ */
+export function openFile(fileSystem: FileSystem, path: string, sizeBytes: number): ByteSource {
+  return {
+    sizeBytes,
+    async *readChunks() {
+      for await (const bytes of readChunks(fileSystem, path, { sizeBytes })) {
+        for (let offset = 0; offset < bytes.length; offset += CHUNK_SIZE_BYTES) {
+          yield bytes.subarray(offset, offset + CHUNK_SIZE_BYTES);
+        }
+      }
+    },
+  };
+}
+
 /** Returns the start of the source, or all of it. */
 export async function readBytes(source: ByteSource, maxBytes = Infinity): Promise<Uint8Array> {
   const chunks: Uint8Array[] = [];

@@ -1,9 +1,9 @@
 import { checkFreeSpace } from '../../io/free-space.ts';
 import { throwIfCancelled } from '../../io/task.ts';
 import { copyZipEntries } from '../classic-zip.ts';
-import { openFileRange, type ByteSource } from './bytes.ts';
+import { openFile, type ByteSource } from './bytes.ts';
 import type { ReaderSource } from './source.ts';
-import { type EntryRecord } from './zip-directory.ts';
+import type { EntryRecord } from './zip-directory.ts';
 import type { ZipEntry } from './zip.ts';
 
 /*
@@ -48,7 +48,7 @@ async function extractRecord(
   if (sizeBytes !== record.sizeBytes) {
     throw new RangeError(`${record.name} has ${sizeBytes} bytes, expected ${record.sizeBytes}`);
   }
-  return openFileRange(fileSystem, entryPath, 0, sizeBytes);
+  return openFile(fileSystem, entryPath, sizeBytes);
 }
 
 /**
