@@ -50,23 +50,25 @@ interface SearchTerms {
 
 interface FieldEncoder {
   id: string;
-  getTerms(value: AttributeValue): SearchTerms;
+  tokenize(words: string): string;
+  termsByValue: Map<AttributeValue, SearchTerms>;
 }
 
 function createFieldEncoder(layerKey: number, id: string): FieldEncoder {
-  const tokenize = createValueTokenizer(layerKey, id);
-  const cache = new Map<AttributeValue, SearchTerms>();
-  function getTerms(value: AttributeValue): SearchTerms {
-    const isCaching = cache.size < MAX_CACHED_VALUE_COUNT;
-    let terms = isCaching ? cache.get(value) : undefined;
-    if (terms !== undefined) return terms;
-    const valueText = `${value}`;
-    const text = normalizeText(valueText);
-    terms = { text, tokens: tokenize(text) };
-    if (isCaching && valueText.length <= MAX_CACHED_LENGTH) cache.set(value, terms);
-    return terms;
+  return { id, tokenize: createValueTokenizer(layerKey, id), termsByValue: new Map() };
+}
+
+function computeTerms(
+  { tokenize, termsByValue }: FieldEncoder,
+  value: AttributeValue,
+): SearchTerms {
+  const valueText = `${value}`;
+  const text = normalizeText(valueText);
+  const terms = { text, tokens: tokenize(text) };
+  if (termsByValue.size < MAX_CACHED_VALUE_COUNT && valueText.length <= MAX_CACHED_LENGTH) {
+    termsByValue.set(value, terms);
   }
-  return { id, getTerms };
+  return terms;
 }
 
 interface EncodedValues {
@@ -83,7 +85,7 @@ function encodeValues(fields: readonly FieldEncoder[], { values }: ImportedFeatu
   for (const field of fields) {
     const value = values[index++] ?? null;
     if (value === null) continue;
-    const terms = field.getTerms(value);
+    const terms = field.termsByValue.get(value) ?? computeTerms(field, value);
     attributes[field.id] = value;
     texts[field.id] = terms.text;
     tokens += terms.tokens;
@@ -144,7 +146,7 @@ export function createRowEncoder(
       const measures = isPoint
         ? measureGeometry(geometry)
         : yield* measureGeometryInSteps(geometry);
-      // A shape's JSON usually exists already, and SQLite copies a string faster than it parses one.
+      // The spool usually has this JSON already, and a large shape must not be serialized at once.
       const shape = isPoint ? geometry : yield* serializeGeometryInSteps(geometry);
       const values = encodeValues(fields, feature);
       rows.push(toRow(ids[rows.length], feature, values, shape, measures));

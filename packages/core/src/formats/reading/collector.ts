@@ -144,10 +144,7 @@ export class Collector implements RecordSink {
         VALUE_WEIGHT * values.length +
         CHARACTER_WEIGHT * textLength;
       for (const geometry of geometries) {
-        const layer = (state.layers[getGeometryType(geometry)] ??= this.createLayer(state.table, [
-          geometry,
-          values,
-        ]));
+        const layer = this.getOrCreateLayer(state, geometry, values);
         this.overview.addGeometry(layer.sampler, geometry);
         layer.hasMultiGeometry ||= geometry.type.startsWith('Multi');
         const shape =
@@ -205,19 +202,24 @@ export class Collector implements RecordSink {
     return state;
   }
 
-  private createLayer(
-    table: SourceTable,
-    firstRecord: CollectedLayer['firstRecord'],
+  private getOrCreateLayer(
+    state: TableState,
+    geometry: Geometry,
+    values: SourceRecord['values'],
   ): CollectedLayer {
+    const geometryType = getGeometryType(geometry);
+    const existingLayer = state.layers[geometryType];
+    if (existingLayer) return existingLayer;
     const layer: CollectedLayer = {
-      table,
-      geometryType: getGeometryType(firstRecord[0]),
+      table: state.table,
+      geometryType,
       hasMultiGeometry: false,
-      firstRecord,
+      firstRecord: [geometry, values],
       records: this.spool.createSequence(),
       sampler: new Sampler(),
     };
     assertWithinLimit('layerCount', this.layers.push(layer));
+    state.layers[geometryType] = layer;
     return layer;
   }
 

@@ -180,6 +180,12 @@ export class GeometryConverter {
   }
 
   private toPosition(source: unknown): Position {
+    // Most positions are WGS84 and need neither parsing nor a copy.
+    if (this.toWgs84 === null && isPlainPosition(source)) {
+      this.vertexCount++;
+      this.firstCoordinates ??= source;
+      return source;
+    }
     const vertex = this.toArray(source);
     const sourceX = toOrdinate(vertex[0]);
     const sourceY = toOrdinate(vertex[1]);
@@ -199,6 +205,13 @@ export class GeometryConverter {
     }
     return Number.isFinite(z) ? [x, y, z] : [x, y];
   }
+}
+
+function isPlainPosition(source: unknown): source is Position {
+  if (!Array.isArray(source) || source.length !== 2) return false;
+  const x: unknown = source[0];
+  const y: unknown = source[1];
+  return typeof x === 'number' && typeof y === 'number' && isLongitudeLatitude(x, y);
 }
 
 function isPoint(source: unknown): source is { coordinates: unknown[] } {
