@@ -71,6 +71,7 @@ export async function readBytes(source: ByteSource, maxBytes = Infinity): Promis
 export class ByteCursor {
   private readonly chunks: AsyncIterator<Uint8Array>;
   private buffer: Uint8Array = new Uint8Array();
+  private view = toDataView(this.buffer);
   private offset = 0;
 
   constructor(source: ByteSource) {
@@ -92,17 +93,28 @@ export class ByteCursor {
       bufferedBytes += result.value.length;
     }
     this.buffer = concatenateBytes(parts);
+    this.view = toDataView(this.buffer);
     this.offset = 0;
     return this.has(sizeBytes);
   }
 
-  /** Throws `corruptFile` unless `sizeBytes` are buffered. */
-  take(sizeBytes: number): Uint8Array {
-    if (sizeBytes < 0 || !this.has(sizeBytes)) {
+  /** Returns the offset of the skipped bytes. Throws `corruptFile` unless they are buffered. */
+  private skip(sizeBytes: number): number {
+    const { offset } = this;
+    if (sizeBytes < 0 || offset + sizeBytes > this.buffer.length) {
       throw createCorruptFileError(`data ends before the next ${sizeBytes} bytes`);
     }
-    this.offset += sizeBytes;
-    return this.buffer.subarray(this.offset - sizeBytes, this.offset);
+    this.offset = offset + sizeBytes;
+    return offset;
+  }
+
+  take(sizeBytes: number): Uint8Array {
+    return this.buffer.subarray(this.skip(sizeBytes), this.offset);
+  }
+
+  /** Takes `sizeBytes`, and returns the big-endian integer at `offset` in them. */
+  takeUint32(sizeBytes: number, offset: number): number {
+    return this.view.getUint32(this.skip(sizeBytes) + offset);
   }
 
   async read(sizeBytes: number): Promise<Uint8Array> {

@@ -16,7 +16,7 @@ const MAX_SAMPLE_LENGTH = 60;
 
 /** A value with a non-ASCII character, between the delimiters of any of our formats. */
 const VALUE_DELIMITER = /[\0-\x1f",;<>]| {2,}/;
-const NON_ASCII_CHARACTER = /[^\0-\x7f]/;
+export const NON_ASCII_CHARACTER = /[^\0-\x7f]/;
 
 export const HEAD_SIZE_BYTES = 4096;
 

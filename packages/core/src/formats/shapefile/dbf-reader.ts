@@ -3,7 +3,7 @@ import { memoizeByText } from '../../model/memoize.ts';
 import type { DataValue } from '../dataset.ts';
 import { toDataView, type ByteCursor } from '../reading/bytes.ts';
 import type { ColumnKind } from '../reading/columns.ts';
-import type { Decode } from '../reading/text.ts';
+import { NON_ASCII_CHARACTER, type Decode } from '../reading/text.ts';
 import { parseExactNumber } from '../reading/value-text.ts';
 
 const DESCRIPTOR_SIZE_BYTES = 32;
@@ -131,11 +131,8 @@ const parseDate = memoizeByText((text) => {
 });
 
 /** Text that does not fit its declared type is kept, and makes the column a text field. */
-function parseCell(kind: ColumnKind, cell: string): DataValue {
-  const nulIndex = cell.indexOf('\0');
-  const paddedText = nulIndex < 0 ? cell : cell.slice(0, nulIndex);
-  if (kind === 'text') return paddedText.trimEnd();
-  const text = paddedText.trim();
+function parseTypedCell(kind: ColumnKind, cell: string): DataValue {
+  const text = cell.trim();
   // Asterisks mark a null or overflowed number.
   if (text === '' || text[0] === '*') return null;
   return kind === 'date' ? parseDate(text) : (parseExactNumber(text) ?? text);
@@ -144,34 +141,43 @@ function parseCell(kind: ColumnKind, cell: string): DataValue {
 /** It is native, and the decoders of other encodings are many times slower. */
 const UTF8_DECODER = new TextDecoder();
 
-/** Returns null unless `bytes` are ASCII, which reads the same in every encoding. */
-function decodeIfAscii(bytes: Uint8Array): string | null {
-  const text = UTF8_DECODER.decode(bytes);
-  return text.length === bytes.length && !text.includes('\ufffd') ? text : null;
-}
-
-/** Returns null for a deleted record. */
-export function decodeDbfRecord(
+function decodeRecord(
   bytes: Uint8Array,
   fields: readonly DbfField[],
   { decode, isDeclaredUtf8 }: DbfText,
+): string {
+  const text = UTF8_DECODER.decode(bytes);
+  // ASCII reads the same in every encoding.
+  if (!text.includes('\ufffd') && (isDeclaredUtf8 || text.length === bytes.length)) return text;
+  if (isDeclaredUtf8) {
+    for (const field of fields) eraseCutCharacter(bytes, field.startOffset, field.endOffset);
+  }
+  return decode(bytes);
+}
+
+/** Returns null for a deleted record. One decoding serves every cell with one byte a character. */
+export function decodeDbfRecord(
+  bytes: Uint8Array,
+  fields: readonly DbfField[],
+  dbfText: DbfText,
 ): DataValue[] | null {
   if (bytes[0] === DELETED_MARK) return null;
-  let text = decodeIfAscii(bytes);
-  if (text === null) {
-    if (isDeclaredUtf8) {
-      for (const field of fields) eraseCutCharacter(bytes, field.startOffset, field.endOffset);
+  // Another mark must not join the first cell's bytes in one character.
+  bytes[0] = SPACE;
+  const text = decodeRecord(bytes, fields, dbfText);
+  const hasNul = text.includes('\0');
+  // A shift is a number of bytes less that of their characters. A decoder drops a leading byte
+  // order mark, which would falsify it.
+  const hasByteOrderMark = text.includes('\ufeff');
+  const totalShift = bytes.length - text.length;
+  let shift = 0;
+  return fields.map(({ kind, startOffset, endOffset }) => {
+    let cell = text.slice(startOffset - shift, endOffset - shift);
+    if (hasByteOrderMark || (shift < totalShift && NON_ASCII_CHARACTER.test(cell))) {
+      cell = dbfText.decode(bytes.subarray(startOffset, endOffset));
+      shift += endOffset - startOffset - cell.length;
     }
-    text = decode(bytes);
-  }
-  // Where each byte is one character, one decoding serves all cells.
-  const isSingleByte = text.length === bytes.length;
-  const values: DataValue[] = [];
-  for (const { kind, startOffset, endOffset } of fields) {
-    const cell = isSingleByte
-      ? text.slice(startOffset, endOffset)
-      : decode(bytes.subarray(startOffset, endOffset));
-    values.push(parseCell(kind, cell));
-  }
-  return values;
+    if (hasNul) cell = cell.split('\0', 1).join();
+    return kind === 'text' ? cell.trimEnd() : parseTypedCell(kind, cell);
+  });
 }

@@ -91,7 +91,7 @@ async function readSet(set: ShapefileSet, { shp, dbf, text, sink }: SetReader): 
   let recordCount = 0;
   for (let offset = SHP_HEADER_SIZE_BYTES; offset < shpSizeBytes; recordCount++) {
     if (!shp.has(RECORD_HEADER_SIZE_BYTES)) await shp.fill(RECORD_HEADER_SIZE_BYTES);
-    const contentSizeBytes = 2 * toDataView(shp.take(RECORD_HEADER_SIZE_BYTES)).getUint32(4);
+    const contentSizeBytes = 2 * shp.takeUint32(RECORD_HEADER_SIZE_BYTES, 4);
     assertWithinLimit('recordLength', contentSizeBytes);
     if (!shp.has(contentSizeBytes)) await shp.fill(contentSizeBytes);
     const geometry = decodeShape(shp.take(contentSizeBytes));
