@@ -56,7 +56,7 @@ function parseOrdinate(
   isGeographic: boolean,
 ): number {
   if (separator !== ',' && PLAIN_DECIMAL.test(cell)) return Number(cell);
-  const text = cell.trim().replace(FULLWIDTH_CHARACTERS, (match) => match.normalize('NFKC'));
+  const text = cell.replace(FULLWIDTH_CHARACTERS, (match) => match.normalize('NFKC'));
   // An angle is never grouped, so 52.123 in a file with decimal commas is not 52,123.
   const groupedValue = isGeographic || !separator ? null : parseNumberText(text, separator);
   if (groupedValue !== null) return groupedValue;
@@ -81,16 +81,16 @@ export function readRowGeometry(
   { separator, hemispheres }: CoordinateNotation,
 ): RowGeometry {
   if (columns.kind !== 'axes') {
-    const text = row[columns.index] ?? '';
-    if (text.trim() === '') return null;
+    const text = row[columns.index]?.trim() ?? '';
+    if (text === '') return null;
     if (columns.kind === 'wkt') return () => parseWkt(text);
     const parsed = parseCoordinates(text);
     return { type: 'Point', coordinates: parsed.isValid ? parsed.position : null };
   }
-  const x = row[columns.x] ?? '';
-  const y = row[columns.y] ?? '';
-  const z = row[columns.z];
-  if (x.trim() === '' && y.trim() === '') return null;
+  const x = row[columns.x]?.trim() ?? '';
+  const y = row[columns.y]?.trim() ?? '';
+  const z = row[columns.z]?.trim();
+  if (x === '' && y === '') return null;
   const longitude = parseOrdinate(x, 'longitude', separator, columns.isGeographic);
   const latitude = parseOrdinate(y, 'latitude', separator, columns.isGeographic);
   const coordinates = [

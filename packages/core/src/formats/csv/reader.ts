@@ -66,12 +66,12 @@ export async function readCsv(source: Source, sink: RecordSink): Promise<ReaderR
     if (sourceRow.length > names.length && !isEmptyRow(sourceRow.slice(names.length))) {
       return sink.skipRecords('malformedRecord');
     }
-    const row = isOwnExport ? sourceRow.map(unescapeFormula) : sourceRow.map((cell) => cell.trim());
+    const row = isOwnExport ? sourceRow.map(unescapeFormula) : sourceRow;
     const rowGeometry = readRowGeometry(row, geometry, notation);
     if (!isOwnExport && isTotalRow(row, rowGeometry)) return sink.skipRecords('totalRow');
     sink.addRecord(getTable((isOwnExport && row[0]) || source.name), {
       geometry: rowGeometry,
-      values: fieldIndexes.map((index) => row[index]),
+      values: fieldIndexes.map((index) => (isOwnExport ? row[index] : row[index]?.trim())),
     });
   }
 

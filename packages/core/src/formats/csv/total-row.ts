@@ -32,7 +32,7 @@ export function createTotalRowDetector(): (
     // 0, 0 stands for a missing position, and adds nothing to the sums.
     if (Number.isNaN(x + y) || (x === 0 && y === 0)) return false;
     const hasSums = rowCount >= MIN_SUMMED_ROW_COUNT && isNearSum(x, sumX) && isNearSum(y, sumY);
-    if (hasSums && row.some((cell) => TOTAL_LABEL.test(cell))) return true;
+    if (hasSums && row.some((cell) => TOTAL_LABEL.test(cell.trim()))) return true;
     sumX += x;
     sumY += y;
     rowCount++;
