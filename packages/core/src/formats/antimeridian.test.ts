@@ -174,3 +174,58 @@ test('keeps the area of a polygon with vertices and edges on 180°', () => {
 
   fc.assert(property, { seed: 1, numRuns: 300 });
 });
+
+test('keeps a hole whose repeated vertex touches 180°', () => {
+  const [shell] = createRectangle([178, 0, 182, 4]).coordinates;
+  const [hole] = createPolygon([
+    [179, 1],
+    [180, 2],
+    [180, 2],
+    [179, 3],
+  ]).coordinates;
+
+  const geometry = cutAtAntimeridian({ type: 'Polygon', coordinates: [shell, hole] });
+
+  expect(listRingBounds(geometry)).toContainEqual([
+    [178, 0, 180, 4],
+    [179, 1, 180, 3],
+  ]);
+});
+
+// Converting from another coordinate system leaves such neighbors of 180°.
+describe.each([179.99999999999997, 180.00000000000003])('with a vertex at %d°', (longitude) => {
+  test('cuts a polygon', () => {
+    const polygon = createPolygon([
+      [179, 0],
+      [longitude, 0],
+      [181, 0],
+      [181, 1],
+      [179, 1],
+    ]);
+
+    expect(listRingBounds(cutAtAntimeridian(polygon))).toEqual([
+      [[-180, 0, -179, 1]],
+      [[179, 0, 180, 1]],
+    ]);
+  });
+
+  test('moves a line that starts there into range as one part', () => {
+    const coordinates = [
+      [longitude, 0, 10],
+      [181, 1, 20],
+    ];
+
+    expect(cutAtAntimeridian({ type: 'LineString', coordinates }).coordinates).toEqual([
+      [
+        [-180, 0, 10],
+        [-179, 1, 20],
+      ],
+    ]);
+  });
+});
+
+test('cuts no sliver off a polar polygon that passes 180° by a rounding error', () => {
+  const polygon = createRectangle([-180, -90, 180.00000000000014, -70]);
+
+  expect(listRingBounds(cutAtAntimeridian(polygon))).toEqual([[[-180, -90, 180, -70]]]);
+});

@@ -1,8 +1,14 @@
 import { listPaths, listPolygons } from '../geo/geometry.ts';
-import { isInsideRing } from '../geo/planar.ts';
+import { isInsideRing, isSamePosition } from '../geo/planar.ts';
 import type { Geometry, Position } from '../geo/types.ts';
 import { joinArcs } from './join-arcs.ts';
 import { listVertexLists } from './shapes.ts';
+
+/**
+ * About 0.1 mm. A vertex this near an antimeridian is moved onto it, because the cut would leave a
+ * sliver, and `getTurnCount` can round it to the wrong side.
+ */
+const SNAP_TOLERANCE_DEG = 1e-9;
 
 /** What a polygon has between two consecutive antimeridians. */
 interface PolygonPiece {
@@ -17,10 +23,19 @@ function getTurnCount(longitude: number): number {
   return Math.floor((longitude + 180) / 360);
 }
 
-function shiftWest(position: Position, turnCount: number): Position {
-  const longitude = position[0] - 360 * turnCount;
+function replaceLongitude(position: Position, longitude: number): Position {
   const altitudeM = position[2];
   return altitudeM === undefined ? [longitude, position[1]] : [longitude, position[1], altitudeM];
+}
+
+function shiftWest(position: Position, turnCount: number): Position {
+  return replaceLongitude(position, position[0] - 360 * turnCount);
+}
+
+function snapToAntimeridian(position: Position): Position {
+  const longitude = 360 * Math.floor(position[0] / 360) + 180;
+  const isNear = Math.abs(position[0] - longitude) < SNAP_TOLERANCE_DEG;
+  return isNear ? replaceLongitude(position, longitude) : position;
 }
 
 function shiftPathWest(path: Position[], turnCount: number): Position[] {
@@ -62,21 +77,23 @@ function listCrossings(start: Position, end: Position): Position[] {
 function splitPath(path: readonly Position[]): Position[][] {
   const sections: Position[][] = [];
   let section: Position[] = [];
-  let west = Infinity;
+  // The longitudes between the antimeridians around the last position that are near neither.
+  let [minLongitude, maxLongitude] = [Infinity, -Infinity];
   const addPosition = (position: Position): void => {
     section.push(position);
-    west = 360 * getTurnCount(position[0]) - 180;
+    const west = 360 * getTurnCount(position[0]) - 180;
+    [minLongitude, maxLongitude] = [west + SNAP_TOLERANCE_DEG, west + 360 - SNAP_TOLERANCE_DEG];
     if (position[0] !== west || section.length === 1) return;
     sections.push(section);
     section = [position];
   };
-  path.forEach((position, index) => {
-    // Most vertices lie between the same two antimeridians as the one before.
-    if (position[0] > west && position[0] < west + 360) {
+  path.forEach((position) => {
+    if (position[0] > minLongitude && position[0] < maxLongitude) {
       section.push(position);
     } else {
-      listCrossings(path[index - 1] ?? position, position).forEach(addPosition);
-      addPosition(position);
+      const end = snapToAntimeridian(position);
+      listCrossings(section.at(-1) ?? end, end).forEach(addPosition);
+      addPosition(end);
     }
   });
   return section.length > 1 ? [...sections, section] : sections;
@@ -102,14 +119,19 @@ function cutLine(path: readonly Position[]): Position[][] {
   return parts;
 }
 
+function isRepeatedVertex(section: readonly Position[]): boolean {
+  const [start, end] = section as [Position, Position];
+  return section.length === 2 && isSamePosition(start, end);
+}
+
 /** Like `splitPath`, but the ring's first vertex splits nothing unless it is on an antimeridian. */
 function splitRing(ring: Position[]): Position[][] {
-  const sections = splitPath(ring);
-  if (ring.slice(0, 1).some(isOnAntimeridian)) return sections;
-  // Without a middle section, the ring meets an antimeridian at one vertex or not at all.
-  if (sections.length < 3) return [ring];
+  const sections = splitPath(ring).filter((section) => !isRepeatedVertex(section));
   const [firstSection = [], ...otherSections] = sections;
-  const lastSection = otherSections.pop() ?? [];
+  const lastSection = otherSections.pop();
+  if (!lastSection || firstSection.slice(0, 1).some(isOnAntimeridian)) return sections;
+  // Without a middle section, the ring only touches an antimeridian, at one vertex.
+  if (otherSections.length === 0) return [firstSection.concat(lastSection.slice(1))];
   return [...otherSections, lastSection.concat(firstSection.slice(1))];
 }
 
