@@ -220,3 +220,20 @@ test('writes both the constant and the varying columns of a batch', async () => 
 
   expect(records.map(Object.values)).toEqual(rows);
 });
+
+test('writes a batch that has no constant column', async () => {
+  const longerLine = { ...LINE, coordinates: [...LINE.coordinates, [11, 51]] };
+  const layer = createSingleBatchLayer({
+    geometryType: 'line',
+    hasMetadata: false,
+    fields: [{ name: 'name', type: 'text' }],
+    features: [
+      createTestFeature({ geometry: LINE, values: ['A'] }),
+      createTestFeature({ geometry: longerLine, values: ['B'] }),
+    ],
+  });
+
+  const records = await writeAndQuery([layer], 'SELECT name FROM Poles WHERE geom IS NOT NULL');
+
+  expect(records.map(({ name }) => name)).toEqual(['A', 'B']);
+});
