@@ -42,6 +42,20 @@ test.each([
   expect(listEntities(device.store, 'projects')).toEqual([]);
 });
 
+test('a file with a view that never ends is refused', async () => {
+  const { lead, firstFile } = await createTeam();
+  runOnFile(
+    firstFile,
+    'ALTER TABLE offline_mapper_manifest RENAME TO original',
+    `CREATE VIEW offline_mapper_manifest AS
+     WITH RECURSIVE n (i) AS (SELECT 1 UNION ALL SELECT i + 1 FROM n) SELECT original.* FROM n, original`,
+  );
+
+  await expect(inspectProjectFile(lead, await openFile(lead, firstFile))).rejects.toMatchObject({
+    failure: { code: 'corruptFile' },
+  });
+});
+
 test('a text that the extra values give to a number field is refused', async () => {
   const { firstFile, height } = await createTeam();
   const extraValues = JSON.stringify({ [`attribute:${height.id}`]: 'tall' });

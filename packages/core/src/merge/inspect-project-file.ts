@@ -1,11 +1,11 @@
 import { readHiddenRows } from '../formats/project-file/reader.ts';
-import { readManifest, type Manifest } from '../formats/project-file/schema.ts';
+import type { Manifest } from '../formats/project-file/schema.ts';
 import { getImportFilePath, type ImportFile } from '../import-export/import-file.ts';
 import type { SqlExecutor } from '../io/sqlite.ts';
 import type { ProjectFileSummary } from '../model/merge.ts';
 import { findMapId } from '../storage/base-map-links.ts';
 import type { Storage } from '../storage/context.ts';
-import { readFromFile, withProjectFile } from './project-file.ts';
+import { readCheckedManifest, readFromFile, withProjectFile } from './project-file.ts';
 
 const SQLITE_MAGIC = 'SQLite format 3';
 
@@ -50,7 +50,7 @@ export async function inspectProjectFile(
 ): Promise<ProjectFileSummary | null> {
   if (!(await isSqliteFile(storage, file))) return null;
   return withProjectFile(storage, file, async (sql) => {
-    const manifest = await readFromFile(() => readManifest(sql));
+    const manifest = await readCheckedManifest(sql, file);
     return manifest && summarizeProjectFile(storage, sql, manifest);
   });
 }

@@ -1,4 +1,6 @@
 import { openGeoPackage } from '../formats/geopackage/attachment-reader.ts';
+import { checkViews } from '../formats/mbtiles/sqlite-file.ts';
+import { readManifest, type Manifest } from '../formats/project-file/schema.ts';
 import type { Source } from '../formats/reading/source.ts';
 import { getImportFilePath, type ImportFile } from '../import-export/import-file.ts';
 import type { Platform } from '../io/platform.ts';
@@ -19,6 +21,14 @@ export async function readFromFile<Result>(task: () => Promise<Result>): Promise
       ? error
       : createCorruptFileError('project file is invalid', { cause: error });
   }
+}
+
+/** Call it before any other query. Returns null for a database that is not a project file. */
+export function readCheckedManifest(sql: SqlExecutor, file: ImportFile): Promise<Manifest | null> {
+  return readFromFile(async () => {
+    await checkViews(sql, file.sizeBytes);
+    return readManifest(sql);
+  });
 }
 
 export async function withProjectFile<Result>(

@@ -1,6 +1,6 @@
 import { createCheckpoint } from '../formats/checkpoint.ts';
 import { EXTERNAL_REVISION } from '../formats/project-file/entries.ts';
-import { readManifest, RECORD_TABLE, type Manifest } from '../formats/project-file/schema.ts';
+import { RECORD_TABLE, type Manifest } from '../formats/project-file/schema.ts';
 import type { ImportFile } from '../import-export/import-file.ts';
 import type { SqlExecutor } from '../io/sqlite.ts';
 import { toSubtask, type TaskOptions } from '../io/task.ts';
@@ -15,7 +15,7 @@ import { sortUndecidedFirst } from './decisions.ts';
 import { discardMerge, openMerge } from './discard-merge.ts';
 import { summarizeProjectFile } from './inspect-project-file.ts';
 import { createPlanner } from './plan.ts';
-import { readFromFile, withProjectFile } from './project-file.ts';
+import { readCheckedManifest, readFromFile, withProjectFile } from './project-file.ts';
 import { countUnresolvedConflicts } from './review.ts';
 import { hasSeen, joinVectors, toVector } from './revisions.ts';
 import { stageEntries, type EntryStaging } from './stage-entries.ts';
@@ -145,7 +145,7 @@ export function stageMerge(
   { isCopy = false, ...options }: StageOptions = {},
 ): Promise<MergeReview> {
   return withProjectFile(storage, importFile, async (sql) => {
-    const manifest = await readFromFile(() => readManifest(sql));
+    const manifest = await readCheckedManifest(sql, importFile);
     if (manifest === null) throw createCorruptFileError(`${importFile.name} is not a project file`);
     await finishPendingWork(storage);
     const file = await summarizeProjectFile(storage, sql, manifest);
