@@ -30,6 +30,12 @@ test.each([
   `UPDATE offline_mapper_manifest SET manifest = json_set(manifest, '$.versions.data.a', 1e300)`,
   `UPDATE offline_mapper_manifest SET manifest = json_set(manifest, '$.tables[#]', manifest -> '$.tables[0]')`,
   `UPDATE offline_mapper_rows SET extra_values = json_set(extra_values, '$.fieldOrder[#]', extra_values ->> '$.fieldOrder[0]') WHERE kind = 'layers'`,
+  `UPDATE offline_mapper_rows SET extra_values = json_set(extra_values, '$.geometry', 'a') WHERE kind = 'projects'`,
+  `UPDATE offline_mapper_rows SET field_revisions = '{"__proto__": "a:1"}' WHERE kind = 'features'`,
+  `UPDATE offline_mapper_manifest SET manifest = json_set(manifest, '$.versions.data.constructor', 1)`,
+  `UPDATE offline_mapper_rows SET extra_values = '{"geometry": {"type": "GeometryCollection", "geometries": [{"type": "Point", "coordinates": [1, 2]}]}}' WHERE kind = 'features'`,
+  `UPDATE offline_mapper_rows SET extra_values = '{"geometry": {"type": "MultiPoint", "coordinates": [[1, 2], null]}}' WHERE kind = 'features'`,
+  `UPDATE offline_mapper_rows SET extra_values = '{"geometry": {"type": "Point", "coordinates": [1, 2, "a"]}}' WHERE kind = 'features'`,
 ])('a file is refused, and leaves no project, after: %s', async (statement) => {
   const { firstFile } = await createTeam();
   runOnFile(firstFile, statement);

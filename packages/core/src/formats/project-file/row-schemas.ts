@@ -4,7 +4,7 @@ import { parseName } from '../../model/name.ts';
 import { fromLayerValues } from '../../model/row-values.ts';
 import type { RowValues, SharedRow, SharedTable } from '../../model/shared-row.ts';
 import { parseGeometry } from './cells.ts';
-import { idSchema, integerSchema } from './schema.ts';
+import { hasPlainKeys, idSchema, integerSchema } from './schema.ts';
 
 /* A file can hold anything. These checks throw for what the app could not store or show. */
 
@@ -16,7 +16,7 @@ const rowSchema = type({
   id: idSchema,
   parentId: idSchema,
   createdRevision: revisionSchema,
-  fieldRevisions: { '[string]': revisionSchema },
+  fieldRevisions: type({ '[string]': revisionSchema }).narrow(hasPlainKeys),
   createdAtMs: 'number.epoch',
   updatedAtMs: 'number.epoch',
   createdBy: 'string | null',
@@ -47,6 +47,17 @@ const layerSchema = type({
     prefill: prefillSchema,
   }).array(),
 });
+
+const positionSchema = type('2 <= number[] <= 3').narrow((values) => values.every(Number.isFinite));
+const pathsSchema = positionSchema.array().atLeastLength(2).array().atLeastLength(1);
+
+/** For a geometry that is stored as the file has it. `parseGeometry` also accepts what it repairs. */
+export const geometrySchema = type.or(
+  { type: "'Point'", coordinates: positionSchema },
+  { type: "'MultiPoint' | 'LineString'", coordinates: positionSchema.array() },
+  { type: "'MultiLineString' | 'Polygon'", coordinates: pathsSchema },
+  { type: "'MultiPolygon'", coordinates: pathsSchema.array() },
+);
 
 const featureSchema = type({
   geometry: { accuracyM: optionalNumber },
@@ -118,7 +129,30 @@ const VALUE_CHECKS: Record<SharedTable, (values: RowValues) => unknown> = {
   bookmarks: (values) => parseName(bookmarkSchema.assert(values).name),
 };
 
+/** Besides the keys of fields, choices and attributes, which have a colon. */
+const VALUE_KEYS: Record<SharedTable, readonly string[]> = {
+  projects: ['name', 'description'],
+  layers: [
+    ...['name', 'geometryType', 'color', 'order'],
+    ...['titleFieldId', 'hasLabels', 'colorFieldId', 'fieldOrder'],
+  ],
+  features: ['geometry', 'isFormSaved', 'headingDeg'],
+  attachments: ['kind', 'name', 'mime', 'sizeBytes', 'durationS', 'sha256', 'levels'],
+  tracks: ['name', 'points'],
+  marks: ['kind', 'text', 'color', 'widthPx', 'geometry'],
+  bookmarks: ['name', 'bounds', 'zoom'],
+};
+
+/** The review shows any row's `geometry`, `name` or `color`, so an unchecked one must not pass. */
+function assertKnownKeys({ table, values }: SharedRow): void {
+  for (const key in values) {
+    if (key.includes(':') || VALUE_KEYS[table].includes(key)) continue;
+    throw new TypeError(`key ${key} is invalid for a row of ${table}`);
+  }
+}
+
 export function assertValidRow(row: SharedRow): void {
   rowSchema.assert(row);
+  assertKnownKeys(row);
   VALUE_CHECKS[row.table](row.values);
 }

@@ -81,7 +81,12 @@ export const idSchema = type(/^[\dA-Za-z-]{1,64}$/);
 /** SQLite refuses a larger number in an integer column. */
 export const integerSchema = type('number.integer & number.safe');
 
-const vectorSchema = type({ '[string]': integerSchema.atLeast(0) });
+/** Looking up a key such as `constructor` in an object that lacks it gives a function. */
+export function hasPlainKeys(record: object): boolean {
+  return Object.keys(record).every((key) => !(key in Object.prototype));
+}
+
+const vectorSchema = type({ '[string]': integerSchema.atLeast(0) }).narrow(hasPlainKeys);
 
 const visibleTableSchema = type({
   name: 'string',

@@ -16,7 +16,7 @@ import {
 import { decodeRowValues, type TableCodec } from './extra-values.ts';
 import { readHashedRows, type HashedRow } from './hashed-rows.ts';
 import { selectTableRecords } from './records.ts';
-import { assertValidRow } from './row-schemas.ts';
+import { assertValidRow, geometrySchema } from './row-schemas.ts';
 import { toSharedRow, type RowRecord } from './schema.ts';
 import type { FileContext, TableLayout } from './table-layout.ts';
 
@@ -80,7 +80,9 @@ function completeMark(values: RowValues): RowValues {
 
 /** Cells are checked by their decoders, and extra values here. */
 function isExtraValueValid({ table, fields }: TableReader, key: string, value: unknown): boolean {
-  if (key === 'geometry') return parseGeometry(value, table.geometryType) !== null;
+  if (key === 'geometry') {
+    return geometrySchema.allows(value) && parseGeometry(value, table.geometryType) !== null;
+  }
   const field = fields.find(({ id }) => id === parseAttributeKey(key));
   if (field === undefined) return true;
   return field.type === 'number' ? Number.isFinite(value) : typeof value === 'string';
