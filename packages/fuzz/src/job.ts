@@ -8,6 +8,7 @@ export const TARGET_NAMES = [
   'csv',
   'shapefile',
   'geopackage',
+  'project',
   'mbtiles',
   'mappack',
   'envelope',

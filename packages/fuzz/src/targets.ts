@@ -5,10 +5,12 @@ import type { Platform } from '@offline-mapper/core/io/platform.ts';
 import type { Check } from './checks/check.ts';
 import { checkDataset } from './checks/dataset.ts';
 import { checkMap } from './checks/map.ts';
+import { checkProjectFile } from './checks/project.ts';
 import { checkCoordinates, checkCrs, checkNumber } from './checks/text.ts';
 import { mutateBytes, type Mutation } from './mutations/bytes.ts';
 import { mutateDatabase } from './mutations/database.ts';
 import { mutateEnvelopeHeader } from './mutations/envelope.ts';
+import { mutateJsonCell, mutateRow } from './mutations/project.ts';
 import { mutateText } from './mutations/text.ts';
 import { createZip, listEntries, mutateZipEntry } from './mutations/zip.ts';
 import { SAMPLE_DATASET } from './samples/dataset.ts';
@@ -17,6 +19,7 @@ import {
   createMbtilesSamples,
   createPackageSamples,
 } from './samples/maps.ts';
+import { createProjectSamples } from './samples/project.ts';
 import * as texts from './samples/texts.ts';
 import type { TargetName } from './job.ts';
 
@@ -66,6 +69,11 @@ export const TARGETS: Record<TargetName, Target> = {
   csv: createDatasetTarget('csv', [mutateText], texts.CSV_TEXTS),
   shapefile: createDatasetTarget('shapefile', ZIP_MUTATIONS),
   geopackage: createDatasetTarget('geopackage', DATABASE_MUTATIONS),
+  project: {
+    createSamples: createProjectSamples,
+    mutations: [...DATABASE_MUTATIONS, mutateJsonCell, mutateJsonCell, mutateJsonCell, mutateRow],
+    check: checkProjectFile,
+  },
   mbtiles: {
     createSamples: async () => createMbtilesSamples(),
     mutations: DATABASE_MUTATIONS,

@@ -83,7 +83,7 @@ const alterTable: DatabaseMutation = (database, { table, column }, random) =>
   );
 
 /** A BLOB column is listed several times, since geometries and tiles have parsers of their own. */
-function listColumns(database: DatabaseSync): Column[] {
+export function listColumns(database: DatabaseSync): Column[] {
   const rows = database
     .prepare(
       `SELECT list.name AS tableName, info.name, info.type
