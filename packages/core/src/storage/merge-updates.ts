@@ -1,6 +1,6 @@
 import type { SqlExecutor } from '../io/sqlite.ts';
 import { AppError } from '../model/errors.ts';
-import { delimitValue, formatTokens } from '../model/search-index.ts';
+import { createValueTokenizer } from '../model/search-index.ts';
 import type { Transaction } from './database.ts';
 import type { Columns } from './sql.ts';
 import { withoutTriggers } from './triggers.ts';
@@ -30,7 +30,7 @@ function buildTokens(layerKey: number, columns: Columns): string | null {
   const texts: Record<string, string> = JSON.parse(String(columns.search_texts));
   let tokens = '';
   for (const fieldId in texts) {
-    tokens += ` ${formatTokens(layerKey, fieldId, delimitValue(texts[fieldId] ?? ''))}`;
+    tokens += createValueTokenizer(layerKey, fieldId)(texts[fieldId] ?? '');
   }
   return tokens;
 }
