@@ -1,6 +1,7 @@
+import { readChunks, writeChunks } from '../io/file-chunks.ts';
 import type { FileSystem } from '../io/file-system.ts';
 import { throwIfCancelled } from '../io/task.ts';
-import { concatenateBytes, joinChunks, readChunks, writeChunks, type Output } from './output.ts';
+import { concatenateBytes, joinChunks, type Output } from './output.ts';
 import { ByteCursor, CHUNK_SIZE_BYTES, openFileRange, toDataView } from './reading/bytes.ts';
 import {
   DEFLATE_METHOD,

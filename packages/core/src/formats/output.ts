@@ -1,10 +1,6 @@
-import type { FileSystem } from '../io/file-system.ts';
-import { runOverlapped } from '../io/overlap.ts';
+import { CHUNK_SIZE_BYTES, writeChunks } from '../io/file-chunks.ts';
 import type { Platform } from '../io/platform.ts';
 import type { Checkpoint } from './checkpoint.ts';
-
-/** Each read or write crosses into native code on the phone, so they are few and large. */
-const CHUNK_SIZE_BYTES = 1024 * 1024;
 
 /** Where a writer puts its result. */
 export interface Output {
@@ -64,62 +60,6 @@ export async function* joinChunks(chunks: AsyncIterable<Uint8Array>): AsyncGener
     sizeBytes = 0;
   }
   yield concatenateBytes(pendingChunks);
-}
-
-export interface ReadOptions {
-  offsetBytes?: number;
-  /** The most to read. With the file's own size, it saves the read that finds the end. */
-  sizeBytes?: number;
-  chunkSizeBytes?: number;
-}
-
-export async function* readChunks(
-  fileSystem: FileSystem,
-  path: string,
-  { offsetBytes = 0, sizeBytes = Infinity, chunkSizeBytes = CHUNK_SIZE_BYTES }: ReadOptions = {},
-): AsyncGenerator<Uint8Array> {
-  const reader = await fileSystem.openReader(path);
-  try {
-    if (offsetBytes > 0) await reader.seek(offsetBytes);
-    for (let remainingBytes = sizeBytes; remainingBytes > 0;) {
-      const chunk = await reader.read(Math.min(remainingBytes, chunkSizeBytes));
-      if (chunk.length === 0) return;
-      remainingBytes -= chunk.length;
-      yield chunk;
-    }
-  } finally {
-    await reader.close();
-  }
-}
-
-/** Resolves once the previous chunk is written. `chunk` must not change until the next call resolves. */
-export type WriteChunk = (chunk: Uint8Array) => Promise<void>;
-
-/** Creates the file and lets `task` fill it. Each chunk is written while the next is produced. */
-export async function writeFile<Result>(
-  fileSystem: FileSystem,
-  path: string,
-  task: (writeChunk: WriteChunk) => Promise<Result>,
-): Promise<Result> {
-  const writer = await fileSystem.openWriter(path);
-  try {
-    return await runOverlapped((startOperation) =>
-      task((chunk) => startOperation(() => writer.write(chunk))),
-    );
-  } finally {
-    await writer.close();
-  }
-}
-
-/** A chunk must not change until the one after the next is requested. */
-export function writeChunks(
-  fileSystem: FileSystem,
-  path: string,
-  chunks: AsyncIterable<Uint8Array> | Iterable<Uint8Array>,
-): Promise<void> {
-  return writeFile(fileSystem, path, async (writeChunk) => {
-    for await (const chunk of chunks) await writeChunk(chunk);
-  });
 }
 
 export function writeText(output: Output, chunks: AsyncIterable<string>): Promise<void> {

@@ -1,8 +1,9 @@
 import type { ArchiveFile } from '../io/archiver.ts';
+import { writeFile } from '../io/file-chunks.ts';
 import type { FileSystem } from '../io/file-system.ts';
 import { requireFreeSpace } from '../io/free-space.ts';
 import { convertToClassicZip } from './classic-zip.ts';
-import { writeFile, type Output } from './output.ts';
+import { type Output } from './output.ts';
 
 /** One level applies to the whole archive. Below this share, deflating saves too little. */
 const MIN_COMPRESSIBLE_RATIO = 0.1;

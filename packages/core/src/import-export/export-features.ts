@@ -1,7 +1,7 @@
 import { buildColumns, getRow, type Column, type LayerSchema } from '../formats/columns.ts';
 import type { DataAttachment, DataFeature } from '../formats/dataset.ts';
-import { readChunks } from '../formats/output.ts';
 import type { TableBatch } from '../formats/tables.ts';
+import { readChunks } from '../io/file-chunks.ts';
 import type { Attachment } from '../model/attachment.ts';
 import { AppError } from '../model/errors.ts';
 import { getValueText, type Field } from '../model/field.ts';

@@ -1,6 +1,6 @@
 import { copyAttachment, type CreateThumbnail } from '../collection/store-attachment.ts';
 import type { DataAttachment } from '../formats/dataset.ts';
-import { writeChunks } from '../formats/output.ts';
+import { writeChunks } from '../io/file-chunks.ts';
 import {
   getAttachmentKind,
   listAttachmentPaths,

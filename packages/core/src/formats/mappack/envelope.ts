@@ -4,11 +4,12 @@ import {
   type Crypto,
   type ScryptParameters,
 } from '../../io/crypto.ts';
+import { writeChunksAtomically } from '../../io/file-chunks.ts';
 import type { FileReader, FileSystem } from '../../io/file-system.ts';
 import type { Platform } from '../../io/platform.ts';
 import { throwIfCancelled, type TaskOptions } from '../../io/task.ts';
 import { AppError, createCorruptFileError } from '../../model/errors.ts';
-import { concatenateBytes, writeChunks } from '../output.ts';
+import { concatenateBytes } from '../output.ts';
 import { toDataView } from '../reading/bytes.ts';
 import {
   createEnvelopeHeader,
@@ -103,14 +104,9 @@ async function transformFile(
   { sourcePath, destinationPath }: DecryptionRequest,
   transform: (reader: FileReader) => AsyncIterable<Uint8Array>,
 ): Promise<void> {
-  const temporaryPath = `${destinationPath}.partial`;
   const reader = await fileSystem.openReader(sourcePath);
   try {
-    await writeChunks(fileSystem, temporaryPath, transform(reader));
-    await fileSystem.move(temporaryPath, destinationPath);
-  } catch (error) {
-    await fileSystem.delete(temporaryPath);
-    throw error;
+    await writeChunksAtomically(fileSystem, destinationPath, transform(reader));
   } finally {
     await reader.close();
   }

@@ -1,6 +1,7 @@
+import { readChunks } from '../../io/file-chunks.ts';
 import type { FileSystem } from '../../io/file-system.ts';
 import { createCorruptFileError } from '../../model/errors.ts';
-import { concatenateBytes, readChunks } from '../output.ts';
+import { concatenateBytes } from '../output.ts';
 
 /** Parsing this much takes a few tens of milliseconds on Hermes. */
 export const CHUNK_SIZE_BYTES = 64 * 1024;

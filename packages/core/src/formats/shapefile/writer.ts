@@ -1,14 +1,9 @@
 import { runStepsAsync } from '../../geo/steps.ts';
+import { readChunks, writeFile, type WriteChunk } from '../../io/file-chunks.ts';
 import type { FileSystem } from '../../io/file-system.ts';
 import type { Checkpoint } from '../checkpoint.ts';
 import type { DataTrack } from '../dataset.ts';
-import {
-  concatenateBytes,
-  readChunks,
-  writeFile,
-  type Output,
-  type WriteChunk,
-} from '../output.ts';
+import { concatenateBytes, type Output } from '../output.ts';
 import { ByteCursor } from '../reading/bytes.ts';
 import { hasAltitude } from '../shapes.ts';
 import type { TableDataset } from '../tables.ts';
