@@ -227,6 +227,21 @@ describe('with more features than one commit takes', () => {
 
     expect(await dumpStorage(storage)).toEqual(before);
   });
+
+  test('leaves nothing when a commit fails and the next one would succeed', async () => {
+    const { storage, projectId } = await createTestProject();
+    const before = await dumpStorage(storage);
+    await queryRows(
+      storage,
+      `CREATE TEMP TRIGGER reject_second_feature BEFORE INSERT ON features
+       WHEN NEW.id LIKE '%00000001' BEGIN SELECT RAISE(ABORT, 'insert failed'); END`,
+    );
+    const dataset = createLargeDataset(() => {});
+
+    await expect(importDataset(storage, dataset, { projectId })).rejects.toThrow('insert failed');
+
+    expect(await dumpStorage(storage)).toEqual(before);
+  });
 });
 
 describe('after an import that could not clean up', () => {
