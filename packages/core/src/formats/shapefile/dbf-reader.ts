@@ -162,20 +162,20 @@ export function decodeDbfRecord(
   dbfText: DbfText,
 ): DataValue[] | null {
   if (bytes[0] === DELETED_MARK) return null;
-  // Another mark must not join the first cell's bytes in one character.
+  // A stray byte in place of the deletion mark must not form a character with the first cell.
   bytes[0] = SPACE;
   const text = decodeRecord(bytes, fields, dbfText);
   const hasNul = text.includes('\0');
-  // A shift is a number of bytes less that of their characters. A decoder drops a leading byte
-  // order mark, which would falsify it.
+  // A decoder drops a byte order mark at the start of a cell, which falsifies the cell's length.
   const hasByteOrderMark = text.includes('\ufeff');
-  const totalShift = bytes.length - text.length;
-  let shift = 0;
+  // A multi-byte character has extra bytes, so the text after it lies before its byte offset.
+  const totalExtraBytes = bytes.length - text.length;
+  let extraBytes = 0;
   return fields.map(({ kind, startOffset, endOffset }) => {
-    let cell = text.slice(startOffset - shift, endOffset - shift);
-    if (hasByteOrderMark || (shift < totalShift && NON_ASCII_CHARACTER.test(cell))) {
+    let cell = text.slice(startOffset - extraBytes, endOffset - extraBytes);
+    if (hasByteOrderMark || (extraBytes < totalExtraBytes && NON_ASCII_CHARACTER.test(cell))) {
       cell = dbfText.decode(bytes.subarray(startOffset, endOffset));
-      shift += endOffset - startOffset - cell.length;
+      extraBytes += endOffset - startOffset - cell.length;
     }
     if (hasNul) cell = cell.split('\0', 1).join();
     return kind === 'text' ? cell.trimEnd() : parseTypedCell(kind, cell);
