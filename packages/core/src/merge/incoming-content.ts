@@ -18,7 +18,7 @@ import { updateRow, type Columns } from '../storage/sql.ts';
 import { storeLastChunk } from '../storage/track-chunks.ts';
 import { appendImportedPoints, insertStagedTrack } from '../storage/track-import.ts';
 import { selectTrackRow } from '../storage/track-rows.ts';
-import { readFromFile, toSource } from './project-file.ts';
+import { iterateFromFile, readFromFile, toSource } from './project-file.ts';
 
 /* Attachments and track points are too large to stage as values. They are copied before the commit. */
 
@@ -38,7 +38,7 @@ export async function storeAttachmentFile(
   const { storage, file, checkpoint } = context;
   const { kind, name, mime, sizeBytes, sha256 } = row.values as unknown as AttachmentContent;
   async function* readBytes(): AsyncGenerator<Uint8Array> {
-    for await (const bytes of readAttachment(toSource(storage, file), sourceKey)) {
+    for await (const bytes of iterateFromFile(readAttachment(toSource(storage, file), sourceKey))) {
       yield bytes;
       await checkpoint(bytes.length / BYTES_PER_WORK_UNIT);
     }
@@ -73,7 +73,7 @@ export async function storeSpareTrack(
     readTrackDistances(fileSql, source.distanceTrackId ?? ''),
   );
   let index = 0;
-  for await (const batch of readTrackPoints(fileSql, source)) {
+  for await (const batch of iterateFromFile(readTrackPoints(fileSql, source))) {
     const points = batch.map((point) => ({ ...point, distanceM: distancesM[index++] }));
     await database.write((sql) => appendImportedPoints(sql, id, points));
     await checkpoint();

@@ -103,6 +103,15 @@ describe('in a file that another program edited', () => {
     expect(await readAttachmentTexts(device, featureId)).toEqual(['abc']);
   });
 
+  test('an attachment whose chunks are missing refuses the file', async () => {
+    const { path } = await sendPhoto();
+    runOnFile(path, 'UPDATE attachments SET is_chunked = 1');
+
+    await expect(mergeFile(await createDevice(), path)).rejects.toMatchObject({
+      failure: { code: 'corruptFile' },
+    });
+  });
+
   test('replaced content replaces the attachment', async () => {
     const { lead, featureId, path } = await sendPhoto();
     runOnFile(path, `UPDATE attachments SET data = CAST('sharper' AS BLOB)`);

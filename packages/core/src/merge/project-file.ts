@@ -12,14 +12,27 @@ export function toSource(platform: Platform, file: ImportFile): Source {
   return { platform, path: getImportFilePath(platform, file), name, sizeBytes, answers: {} };
 }
 
+function toFileError(error: unknown): unknown {
+  return getFailure(error)
+    ? error
+    : createCorruptFileError('project file is invalid', { cause: error });
+}
+
 /** Runs a task that reads only the file, so that an unexpected error is the file's fault. */
 export async function readFromFile<Result>(task: () => Promise<Result>): Promise<Result> {
   try {
     return await task();
   } catch (error) {
-    throw getFailure(error)
-      ? error
-      : createCorruptFileError('project file is invalid', { cause: error });
+    throw toFileError(error);
+  }
+}
+
+/** `readFromFile` for each item. An error in the caller's loop stays as it is. */
+export async function* iterateFromFile<Item>(items: AsyncIterable<Item>): AsyncGenerator<Item> {
+  try {
+    yield* items;
+  } catch (error) {
+    throw toFileError(error);
   }
 }
 

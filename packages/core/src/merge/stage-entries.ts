@@ -7,7 +7,7 @@ import { toImportedName, MAX_NAME_LENGTH } from '../model/name.ts';
 import { DELETION_FIELD, SHARED_TABLES, type SharedTable } from '../model/shared-row.ts';
 import type { Storage } from '../storage/context.ts';
 import { createCommitBuffer, type BufferedRow } from './commit-buffer.ts';
-import { readFromFile } from './project-file.ts';
+import { iterateFromFile, readFromFile } from './project-file.ts';
 
 const COPY_SUFFIX = ' (copy)';
 
@@ -112,10 +112,7 @@ export async function stageEntries(
     return [mergeKey, entry.table, id, state.row?.parentId ?? null, state];
   };
 
-  const batches = readProjectEntries(reader);
-  for (;;) {
-    const { done, value: entries } = await readFromFile(() => batches.next());
-    if (done) break;
+  for await (const entries of iterateFromFile(readProjectEntries(reader))) {
     const unknownEntries = await listUnknownEntries(staging, entries);
     await records.add(await readFromFile(async () => unknownEntries.map(toRecord)));
     await reader.checkpoint(entries.length);
