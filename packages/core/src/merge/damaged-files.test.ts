@@ -1,6 +1,9 @@
+import { createPointFeature } from '../../testing/collection.ts';
 import { writeInputFile } from '../../testing/imports.ts';
 import { createDevice, createTeam, mergeFile, openFile, runOnFile } from '../../testing/merge.ts';
+import { createTextMark } from '../../testing/marks.ts';
 import { listEntities } from '../storage/entity-store.ts';
+import { createMark } from '../storage/marks.ts';
 import { inspectProjectFile } from './inspect-project-file.ts';
 
 test('a file that is no project file has no summary', async () => {
@@ -80,6 +83,34 @@ test('a file in which a number field of the project is a text field is refused',
   runOnFile(
     firstFile,
     `UPDATE offline_mapper_rows SET extra_values = replace(extra_values, '"number"', '"text"')`,
+  );
+
+  await expect(mergeFile(lead, firstFile)).rejects.toMatchObject({
+    failure: { code: 'corruptFile' },
+  });
+});
+
+test('a file in which a feature has the id of a local mark is refused', async () => {
+  const { lead, firstFile, projectId } = await createTeam();
+  const markId = await createMark(lead, projectId, createTextMark());
+  runOnFile(
+    firstFile,
+    `UPDATE offline_mapper_rows SET id = '${markId}' WHERE kind = 'features'`,
+    `UPDATE Poles SET uuid = '${markId}'`,
+  );
+
+  await expect(mergeFile(lead, firstFile)).rejects.toMatchObject({
+    failure: { code: 'corruptFile' },
+  });
+});
+
+test('a file in which a layer has the id of a local feature is refused', async () => {
+  const { lead, firstFile, layerId } = await createTeam();
+  const featureId = await createPointFeature(lead, layerId);
+  runOnFile(
+    firstFile,
+    `UPDATE offline_mapper_rows SET id = '${featureId}' WHERE kind = 'layers'`,
+    `UPDATE offline_mapper_manifest SET manifest = replace(manifest, '${layerId}', '${featureId}')`,
   );
 
   await expect(mergeFile(lead, firstFile)).rejects.toMatchObject({

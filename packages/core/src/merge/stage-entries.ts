@@ -84,6 +84,22 @@ function toCopy(state: IncomingState, getCopyId: (id: string) => string): Incomi
   };
 }
 
+/** A file lists every row by its id alone, so a project with one id in two tables cannot be sent. */
+async function assertIdsUnique(sql: SqlExecutor, mergeKey: number): Promise<void> {
+  const otherTables = SHARED_TABLES.filter((table) => table !== 'features');
+  // CROSS JOIN keeps the features, which are many, out of the outer loop.
+  const queries = otherTables.flatMap((table) => [
+    `SELECT id FROM ${table} CROSS JOIN merge_rows USING (id)
+     WHERE merge_key = ?1 AND table_name <> '${table}'`,
+    `SELECT id FROM merge_rows CROSS JOIN features USING (id)
+     WHERE merge_key = ?1 AND table_name = '${table}'`,
+  ]);
+  const [row] = await sql.query<{ id: string }>(`${queries.join(' UNION ALL ')} LIMIT 1`, [
+    mergeKey,
+  ]);
+  if (row) throw createCorruptFileError(`id ${row.id} belongs to a row of another table`);
+}
+
 /**
  * Stores the file's rows and deletions that differ from this device's. Returns a digest of the
  * edits that another program made, or null when it made none.
@@ -118,5 +134,6 @@ export async function stageEntries(
     await reader.checkpoint(entries.length);
   }
   await records.flush();
+  await storage.database.read((sql) => assertIdsUnique(sql, mergeKey));
   return isEditedExternally ? hash.digest() : null;
 }
