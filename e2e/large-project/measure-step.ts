@@ -4,6 +4,9 @@ import type { Page } from '@playwright/test';
 const IDLE_DURATION_MS = 200;
 const NAME_WIDTH = 36;
 
+/** Only tasks. With Chromium's default categories, the trace of an export exceeds 500 MB. */
+const TRACE_CATEGORIES = ['-*', 'disabled-by-default-devtools.timeline'];
+
 interface TraceEvent {
   name: string;
   pid: number;
@@ -33,7 +36,7 @@ export async function measureStep(
   action: () => Promise<unknown>,
 ): Promise<void> {
   const browser = page.context().browser();
-  await browser.startTracing(page, { categories: ['disabled-by-default-devtools.timeline'] });
+  await browser.startTracing(page, { categories: TRACE_CATEGORIES });
   const startTimeMs = performance.now();
   await action();
   await page.evaluate(() => window.previewControl.waitUntilIdle());
