@@ -1,4 +1,5 @@
 import type { SqlExecutor, SqlValue } from '../io/sqlite.ts';
+import { createCorruptFileError } from '../model/errors.ts';
 
 const MAX_PAGE_ROW_COUNT = 250;
 
@@ -62,6 +63,10 @@ export async function* selectPages<Row>(
     const rows = await selectPage<Row>(sql, { ...query, afterKey });
     const lastRow = rows.at(-1);
     if (lastRow === undefined) return;
+    // The phone's driver rounds such a key, and the same page would follow forever.
+    if (!Number.isSafeInteger(lastRow.pageKey)) {
+      throw createCorruptFileError(`${query.key} must be a safe integer, is ${lastRow.pageKey}`);
+    }
     yield rows;
     afterKey = lastRow.pageKey;
   }
