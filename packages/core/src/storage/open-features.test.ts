@@ -1,4 +1,5 @@
 import { createFormProject, createPointFeature } from '../../testing/collection.ts';
+import { createPoint } from '../../testing/factories.ts';
 import { updateFeature } from '../../testing/update-feature.ts';
 import { getEntity } from './entity-store.ts';
 import { setFeatureDeleted } from './features.ts';
@@ -108,4 +109,22 @@ test('leaves nothing behind when released before it has loaded', async () => {
   await secondHandle.loaded;
 
   expect(getFeature()).toBeUndefined();
+});
+
+test('lets an edit commit while it waits for a timer, and keeps that edit', async () => {
+  const { storage, layerId } = await createFormProject();
+  const featureId = await createPointFeature(storage, layerId);
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+  let timeMs = 0;
+  jest.spyOn(Date, 'now').mockImplementation(() => (timeMs += 1000));
+  try {
+    const { loaded } = openFeature(storage, featureId);
+    await updateFeature(storage, featureId, { geometry: createPoint(11, 48) });
+    await jest.runAllTimersAsync();
+    await loaded;
+  } finally {
+    jest.useRealTimers();
+  }
+
+  expect(getEntity(storage.store, 'features', featureId).geometry).toEqual(createPoint(11, 48));
 });

@@ -26,6 +26,9 @@ export interface FeatureHandle {
 /** The id that each unreleased handle keeps open. */
 const openIdsByStore = new WeakMap<EntityStore, Map<FeatureHandle, string>>();
 
+/** How often a commit has refreshed the open features. */
+const refreshCounts = new WeakMap<EntityStore, number>();
+
 function getOpenIds(store: EntityStore): Set<string> {
   return new Set(openIdsByStore.get(store)?.values());
 }
@@ -67,17 +70,26 @@ function mirrorFeatures(
   });
 }
 
-/** Keeps the feature current in the TinyBase `features` table until every handle is released. */
-export function openFeature(storage: Storage, featureId: string): FeatureHandle {
+async function loadFeature(storage: Storage, featureId: string): Promise<void> {
   const { store } = storage;
   const layerId = getPackagedLayerId(featureId);
   const database = layerId === null ? storage.database : getLayerDatabase(storage, layerId);
+  const { rows, refreshCount } = await database.read(async (sql) => ({
+    rows: await selectLiveRows(sql, [featureId]),
+    refreshCount: refreshCounts.get(store),
+  }));
+  // Outside the read: the queue must not wait for a timer, which Android pauses in the background.
+  const features = await runStepsAsync(parseRowsInSteps(rows));
+  const isOutdated = layerId === null && refreshCounts.get(store) !== refreshCount;
+  if (!isOutdated) mirrorFeatures(store, [featureId], features);
+}
+
+/** Keeps the feature current in the TinyBase `features` table until every handle is released. */
+export function openFeature(storage: Storage, featureId: string): FeatureHandle {
+  const { store } = storage;
   const openIds = openIdsByStore.get(store) ?? new Map<FeatureHandle, string>();
   const handle: FeatureHandle = {
-    loaded: database.read(async (sql) => {
-      const rows = await selectLiveRows(sql, [featureId]);
-      mirrorFeatures(store, [featureId], await runStepsAsync(parseRowsInSteps(rows)));
-    }),
+    loaded: loadFeature(storage, featureId),
     release() {
       openIds.delete(handle);
       if (!getOpenIds(store).has(featureId)) store.delRow('features', featureId);
@@ -96,5 +108,8 @@ export async function publishOpenFeatures(
   if (ids.length === 0) return;
   // Not in steps: a commit must not wait for a timer, which Android pauses in the background.
   const features = (await selectLiveRows(transaction, ids)).map(parseRow);
-  transaction.afterCommit(() => mirrorFeatures(store, ids, features));
+  transaction.afterCommit(() => {
+    refreshCounts.set(store, (refreshCounts.get(store) ?? 0) + 1);
+    mirrorFeatures(store, ids, features);
+  });
 }
