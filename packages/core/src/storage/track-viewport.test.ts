@@ -68,6 +68,14 @@ test('keeps the chunk version while only the tail grows', async () => {
   expect(getChunkVersion({ ...track, pointCount: 511 })).toBe(getChunkVersion(track));
 });
 
+test('has another chunk version when a saved track keeps its count of points but not its length', async () => {
+  const { storage, trackId } = await createRecording(5);
+  await stopTrack(storage);
+  const track = getTrack(storage, trackId);
+
+  expect(getChunkVersion({ ...track, distanceM: 60 })).not.toBe(getChunkVersion(track));
+});
+
 test('draws a continued track once, with no line between its segments', async () => {
   const { storage, trackId } = await createRecording(100);
   await stopTrack(storage);

@@ -6,12 +6,7 @@ import type { Storage } from './context.ts';
 import { getEntity } from './entity-store.ts';
 import { buildIntersectionCondition } from './spatial-filter.ts';
 import { queryOne } from './sql.ts';
-import {
-  CHUNK_POINT_COUNT,
-  CHUNK_TOLERANCES_M,
-  countFullChunks,
-  selectChunkPaths,
-} from './track-chunks.ts';
+import { CHUNK_TOLERANCES_M, countFullChunks, selectChunkPaths } from './track-chunks.ts';
 import { selectTrackRow } from './track-rows.ts';
 
 /** For all tracks together, beside the features' own budget. */
@@ -34,9 +29,13 @@ export interface TrackChunk {
   geometryJson: string;
 }
 
-/** Changes when the track's chunks do: every 256 points while it records, and when it is saved. */
-export function getChunkVersion({ status, pointCount }: Track): number {
-  return status === 'saved' ? pointCount : countFullChunks(pointCount) * CHUNK_POINT_COUNT;
+/**
+ * Changes when the track's chunks do: every 256 points while it records, when it is saved, and when
+ * a merge moves its points.
+ */
+export function getChunkVersion({ status, pointCount, distanceM, bounds }: Track): string {
+  if (status === 'saved') return `${pointCount} ${distanceM} ${bounds}`;
+  return `${countFullChunks(pointCount)}`;
 }
 
 /** Returns the chunks in `bounds`, simplified to a pixel, or further to meet the vertex budget. */
