@@ -195,19 +195,17 @@ test.describe('in the project', () => {
     await measure('Open the settings', () => app.press('Project menu', 'Settings'));
   });
 
-  test('deleting', async ({ app, measure }) => {
+  test('deleting', async ({ page, app, measure }) => {
     await app.press('Project menu', /^Features/);
     await measure('Select all features', () => app.press('Select', 'All'));
     await measure('Delete them', () => app.press('Delete'));
     await app.press('Back');
     await measure('Open Recently deleted', () => app.press('Project menu', 'Recently deleted'));
     await app.press('Empty the list');
-    await measure('Empty it', () =>
-      app
-        .getButton(/^Delete/)
-        .last()
-        .click(),
-    );
+    await measure('Empty it', async () => {
+      await page.getByRole('dialog').getByRole('button', { name: 'Delete for good' }).click();
+      await expect(app.getText('Nothing deleted.')).toBeVisible();
+    });
   });
 
   test('import', async ({ app, system, inputs, measure }) => {
